@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { daySchema, instantSchema } from '../calendar';
+
+const priceSchema = z.number().positive();
+
+export const instrumentSchema = z.object({
+  id: z.string(),
+  kind: z.enum(['currency', 'metal', 'bazaar', 'stock', 'fund']),
+  symbol: z.string(),
+  name: z.string(),
+  currency: z.string(),
+});
+export type Instrument = z.infer<typeof instrumentSchema>;
+
+export const quoteSchema = z.object({
+  instrumentId: z.string(),
+  bid: priceSchema,
+  ask: priceSchema,
+  last: priceSchema,
+  prevClose: priceSchema,
+  at: instantSchema.describe('When the server last confirmed that this is the current price'),
+  asOf: instantSchema.optional().describe("The price's own time"),
+  source: z.string(),
+});
+export type Quote = z.infer<typeof quoteSchema>;
+
+export const historyRangeSchema = z.enum(['1D', '1W', '1M', '1Y', '5Y']);
+export type HistoryRange = z.infer<typeof historyRangeSchema>;
+
+export const pricePointSchema = z.object({
+  instrumentId: z.string(),
+  at: instantSchema,
+  price: priceSchema,
+});
+export type PricePoint = z.infer<typeof pricePointSchema>;
+
+export const MAX_RATE_DATES = 100;
+
+export const dayRatesSchema = z.object({
+  date: daySchema,
+  rateDate: daySchema.describe('The latest bulletin on or before the date'),
+  usdTry: priceSchema,
+  eurTry: priceSchema,
+});
+export type DayRates = z.infer<typeof dayRatesSchema>;
+
+export const inflationPointSchema = z.object({ month: z.string(), index: priceSchema });
+export type InflationPoint = z.infer<typeof inflationPointSchema>;

@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { daySchema } from '../calendar';
+import { kurusSchema } from '../money';
+import { importMarks, labelSchema, recordIdSchema, type Stored } from '../record/fields';
+
+export const MAX_CARD_INSTALMENTS = 48;
+
+export const last4Schema = z.string().regex(/^\d{4}$/);
+
+export const cardSchema = z.object({
+  name: labelSchema.min(1),
+  bank: labelSchema,
+  last4: last4Schema,
+  /** Virtual and extra cards billed on the same statement. */
+  otherLast4: z.array(last4Schema).max(20),
+  limit: kurusSchema.positive(),
+  cutDay: z.int().min(1).max(28),
+  dueOffsetDays: z.int().min(1).max(30),
+  addedOn: daySchema,
+  /** The bank's own figure from a mid-period summary, and which figure it was. */
+  bankCurrentDebt: kurusSchema.optional(),
+  bankDebtAt: daySchema.optional(),
+  bankDebtKind: z.enum(['currentDebt', 'periodSpending']).optional(),
+});
+export type Card = Stored<typeof cardSchema>;
+
+export const cardSpendSchema = z.object({
+  cardId: recordIdSchema,
+  /** The whole purchase. A refund is negative. */
+  amount: kurusSchema,
+  date: daySchema,
+  description: labelSchema,
+  instalments: z.int().min(1).max(MAX_CARD_INSTALMENTS),
+  /** Parts paid before tracking began, which are owed nowhere. */
+  settledParts: z.int().min(0).max(MAX_CARD_INSTALMENTS).optional(),
+  ...importMarks,
+});
+export type CardSpend = Stored<typeof cardSpendSchema>;
+
+/** A statement as the bank printed it. */
+export const cardStatementSchema = z.object({
+  cardId: recordIdSchema,
+  cutDate: daySchema,
+  debt: kurusSchema,
+  minPayment: kurusSchema.nonnegative().optional(),
+  dueDate: daySchema,
+  nextCutDate: daySchema.optional(),
+  nextDueDate: daySchema.optional(),
+  ...importMarks,
+});
+export type CardStatement = Stored<typeof cardStatementSchema>;

@@ -1,0 +1,2 @@
+export * from './banks';
+export * from './catalogue';

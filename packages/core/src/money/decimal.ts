@@ -1,0 +1,19 @@
+import Big from 'big.js';
+import { z } from 'zod';
+
+/** An exact decimal in plain notation, such as "0.118734". */
+export type Decimal = string;
+
+export const MAX_DECIMALS = 9;
+
+export const decimalSchema = z.string().regex(/^\d{1,15}$|^\d{1,15}\.\d{1,9}$/);
+
+export const positiveDecimalSchema = decimalSchema.regex(/[1-9]/);
+
+/** Rounds half up and drops trailing zeros. */
+export function toDecimal(value: Big.BigSource, decimals = MAX_DECIMALS): Decimal {
+  const rounded = new Big(value).round(decimals, Big.roundHalfUp);
+  return rounded.eq(0) ? '0' : rounded.toFixed();
+}
+
+export const signOf = (value: Big.BigSource) => new Big(value).cmp(0);

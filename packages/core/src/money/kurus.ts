@@ -1,0 +1,25 @@
+import Big from 'big.js';
+import { z } from 'zod';
+import type { Decimal } from './decimal';
+
+/** A whole number of kuruş. Every debt is kept and summed in these. */
+export type Kurus = number;
+
+/** ₺999,999,999.99: ninety thousand such amounts still sum exactly. */
+export const MAX_KURUS = 99_999_999_999;
+
+export const kurusSchema = z.int().min(-MAX_KURUS).max(MAX_KURUS);
+
+/** Rounds a fractional number of kuruş half up. Adding 0 turns −0 into 0. */
+export const roundKurus = (kurus: Big.BigSource): Kurus =>
+  new Big(kurus).round(0, Big.roundHalfUp).toNumber() + 0;
+
+export const toKurus = (lira: Big.BigSource): Kurus => roundKurus(new Big(lira).times(100));
+
+export function toLira(kurus: Kurus): Decimal {
+  if (!Number.isSafeInteger(kurus)) throw new RangeError(`Not a whole number of kuruş: ${kurus}`);
+  return new Big(kurus + 0).times('0.01').toFixed(2);
+}
+
+export const percentOf = (kurus: Kurus, percent: Big.BigSource): Kurus =>
+  roundKurus(new Big(kurus).times(percent).times('0.01'));

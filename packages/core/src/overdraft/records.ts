@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import { daySchema } from '../calendar';
+import { decimalSchema, kurusSchema } from '../money';
+import { labelSchema, recordIdSchema, type Stored } from '../record/fields';
+
+export const overdraftSchema = z.object({
+  bank: labelSchema.min(1),
+  limit: kurusSchema.positive(),
+  monthlyRate: decimalSchema,
+  statementDay: z.int().min(1).max(31),
+});
+export type Overdraft = Stored<typeof overdraftSchema>;
+
+export const overdraftDrawSchema = z.object({
+  overdraftId: recordIdSchema,
+  amount: kurusSchema.positive(),
+  date: daySchema,
+});
+export type OverdraftDraw = Stored<typeof overdraftDrawSchema>;

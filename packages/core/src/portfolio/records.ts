@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { daySchema, instantSchema } from '../calendar';
+import { currencySchema, decimalSchema, positiveDecimalSchema } from '../money';
+import { importMarks, labelSchema, recordIdSchema, type Stored } from '../record/fields';
+
+export const HOLDING_TYPES = [
+  'gold-physical',
+  'gold-digital',
+  'silver-physical',
+  'silver-digital',
+  'stock',
+  'fund',
+  'cash',
+] as const;
+export type HoldingType = (typeof HOLDING_TYPES)[number];
+
+export const holdingSchema = z.object({
+  type: z.enum(HOLDING_TYPES),
+  instrumentId: z.string().min(1).max(64),
+  bank: labelSchema.optional(),
+  createdAt: instantSchema,
+  manualPrice: z.object({ price: positiveDecimalSchema, at: instantSchema }).optional(),
+});
+export type Holding = Stored<typeof holdingSchema>;
+
+export const transactionSchema = z.object({
+  holdingId: recordIdSchema,
+  side: z.enum(['buy', 'sell', 'split', 'dividend']),
+  date: daySchema,
+  /** Orders the transactions of one day: the time of entry in milliseconds. */
+  entryOrder: z.int(),
+  quantity: decimalSchema.optional(),
+  unitPrice: decimalSchema.optional(),
+  /** The amount before fees, where that was given rather than a unit price. */
+  total: decimalSchema.optional(),
+  fee: decimalSchema.optional(),
+  factor: positiveDecimalSchema.optional(),
+  currency: currencySchema,
+  /** That day's rates. Absent while they are pending. */
+  usdTry: positiveDecimalSchema.optional(),
+  eurTry: positiveDecimalSchema.optional(),
+  ...importMarks,
+});
+export type Transaction = Stored<typeof transactionSchema>;

@@ -1,0 +1,6 @@
+export * from './book';
+export * from './fields';
+export * from './payment';
+export * from './refusal';
+export * from './version';
+export * from './write';
