@@ -1,0 +1,3 @@
+import type { Api, ServerContext } from '../context';
+
+export async function registerAccounts(_app: Api, _context: ServerContext) {}
