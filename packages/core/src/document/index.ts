@@ -1,1 +1,3 @@
+export * from './limits';
 export * from './reading';
+export * from './sums';

@@ -1,0 +1,33 @@
+import Big from 'big.js';
+import { sumBy } from 'es-toolkit';
+import { toKurus, type Kurus } from '../money';
+import type { CardRow, ReadingFields } from './reading';
+
+type Billed = Pick<CardRow, 'amount' | 'kind'>;
+
+const netOf = (rows: readonly Billed[]) =>
+  sumBy(rows, ({ amount, kind }) =>
+    toKurus(kind === 'payment' || kind === 'refund' ? -amount : amount)
+  );
+
+/**
+ * The printed total less what the rows give: 0 when they add up, undefined with nothing to check.
+ * A statement's debt is previous − payments + purchases − refunds + fees.
+ */
+export function gapToPrintedTotal(
+  { periodDebt, previousBalance = 0, periodSpending }: ReadingFields,
+  rows: readonly Billed[]
+): Kurus | undefined {
+  if (rows.length === 0) return undefined;
+  if (periodDebt !== undefined) return toKurus(periodDebt) - toKurus(previousBalance) - netOf(rows);
+  if (periodSpending === undefined) return undefined;
+  return toKurus(periodSpending) - netOf(rows.filter(({ kind }) => kind !== 'payment'));
+}
+
+/** Whether quantity × price is the amount, allowing for the rounding of a printed price. */
+export function tradeAddsUp(trade: Record<'quantity' | 'unitPrice' | 'amount', Big.BigSource>) {
+  const quantity = new Big(trade.quantity);
+  const gap = quantity.times(trade.unitPrice).minus(trade.amount).abs().minus('0.01');
+  const decimals = Math.max(2, new Big(trade.unitPrice).toFixed().split('.')[1]?.length ?? 0);
+  return gap.lte(quantity.times(`5e-${decimals + 1}`)) && gap.times(1000).lte(trade.amount);
+}
