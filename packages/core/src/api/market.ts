@@ -46,3 +46,18 @@ export type DayRates = z.infer<typeof dayRatesSchema>;
 
 export const inflationPointSchema = z.object({ month: z.string(), index: priceSchema });
 export type InflationPoint = z.infer<typeof inflationPointSchema>;
+
+const sourceHealthSchema = z.object({
+  name: z.string(),
+  state: z
+    .enum(['ok', 'degraded', 'down', 'idle', 'off'])
+    .describe('Degraded: answers, but not in full. Idle: not needed yet'),
+  lastSuccess: instantSchema.nullable(),
+  problem: z.string().optional(),
+});
+export type SourceHealth = z.infer<typeof sourceHealthSchema>;
+
+export const healthSchema = z.object({
+  status: z.literal('ok'),
+  sources: z.array(sourceHealthSchema),
+});

@@ -1,0 +1,68 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type { ServerContext } from '../context';
+import { createClient, type SourceRequest } from './client';
+import { describeHealth, loadSourceStates, recordAttempt } from './health';
+import { sourceFault } from './source-error';
+
+/** A name is a provider, or one of its feeds as `provider/feed`. */
+export const providerOf = (name: string) => name.replace(/\/.*/, '');
+
+/** What `npm run sources:check` tries. It resolves to a few words on what was read. */
+export interface Probe {
+  name: string;
+  run(request: SourceRequest): Promise<string>;
+}
+
+export const isSwitchedOn = (off: string[], name: string) =>
+  !['all', name, providerOf(name)].some((entry) => off.includes(entry));
+
+/** The one way out to other hosts: it obeys SOURCES_OFF and keeps each source's health. */
+export function createSources({ settings, db, now }: ServerContext, log: FastifyBaseLogger) {
+  const stopping = new AbortController();
+  const request = createClient({ gateway: settings.SOURCE_GATEWAY, now, signal: stopping.signal });
+  const names = new Set<string>();
+  const isOn = (name: string) => isSwitchedOn(settings.SOURCES_OFF, name);
+
+  /** Resolves to undefined when the source is off or fails. */
+  async function attempt<Result>(
+    name: string,
+    task: (request: SourceRequest) => Promise<Result>,
+    problemOf?: (result: Result) => string | undefined
+  ) {
+    if (!isOn(name)) return undefined;
+    const at = now();
+    try {
+      const result = await task(request);
+      await recordAttempt(db, { name, at, failed: false, problem: problemOf?.(result) });
+      return result;
+    } catch (error) {
+      if (stopping.signal.aborted) return undefined;
+      const fault = sourceFault(error);
+      if (!fault) log.error({ err: error, source: name }, 'Reading a source failed');
+      await recordAttempt(db, { name, at, failed: true, problem: fault ?? 'Internal error' });
+    }
+  }
+
+  return {
+    isOn,
+    attempt,
+    /** Lists a source in /health and lets SOURCES_OFF name it. */
+    declare: (name: string) => void names.add(name),
+    /** An attempt on a user's behalf, whose requests yield to polling. */
+    onDemand: <Result>(name: string, task: (request: SourceRequest) => Promise<Result>) =>
+      attempt(name, () => task((url, options) => request(url, { ...options, onDemand: true }))),
+    /** A misspelt name would leave on a source that the operator meant to leave alone. */
+    checkSwitches() {
+      const known = new Set(['all', ...names, ...[...names].map(providerOf)]);
+      const unknown = settings.SOURCES_OFF.find((name) => !known.has(name));
+      if (unknown) throw new Error(`Bad setting. SOURCES_OFF: No source is named ${unknown}`);
+    },
+    async health() {
+      const states = await loadSourceStates(db);
+      return [...names].map((name) => describeHealth(name, isOn(name), states.get(name)));
+    },
+    stop: () => stopping.abort(),
+  };
+}
+
+export type Sources = ReturnType<typeof createSources>;
