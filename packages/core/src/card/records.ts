@@ -33,6 +33,14 @@ export const cardSpendSchema = z.object({
   instalments: z.int().min(1).max(MAX_CARD_INSTALMENTS),
   /** Parts paid before tracking began, which are owed nowhere. */
   settledParts: z.int().min(0).max(MAX_CARD_INSTALMENTS).optional(),
+  /** Set on what the bank itself charged. */
+  kind: z.enum(['fee', 'interest']).optional(),
+  /** The cut that bills part 1, where the date alone would say otherwise. */
+  firstCut: daySchema.optional(),
+  /** The cut that bills every remaining part of a plan closed early. */
+  lastCut: daySchema.optional(),
+  /** The cut that had billed it whole before it was split. The first part's cut gives that back. */
+  wholeCut: daySchema.optional(),
   ...importMarks,
 });
 export type CardSpend = Stored<typeof cardSpendSchema>;

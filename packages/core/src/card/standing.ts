@@ -1,0 +1,66 @@
+import { clamp, sortBy } from 'es-toolkit';
+import type { Day } from '../calendar';
+import { foldText } from '../text';
+import { cardAccount, type CardAccount, type CardBook } from './account';
+import { cutCalendar } from './cut-calendar';
+import { cardLedger, type StatementSummary } from './statements';
+
+/** Past its last day, a statement is `carried` once the minimum is paid, and else `overdue`. */
+export type ClosedStatus = 'clear' | 'due' | 'carried' | 'overdue';
+
+/** A statement with something to pay. Here `amount` is what is still owed on it. */
+export interface CardDue extends StatementSummary {
+  status: Exclude<ClosedStatus, 'clear'> | 'coming';
+}
+
+export type CardStanding = ReturnType<typeof cardStanding>;
+
+/** Everything a card's records come to on a day. */
+export function cardStanding(account: CardAccount, today: Day) {
+  const calendar = cutCalendar(account.card, account.printed);
+  const ledger = cardLedger(account, calendar, today);
+  const { closed, open, accumulated, credit, closedStatement, comingStatements } = ledger;
+  const minimumLeft = clamp(closedStatement.minimum - closedStatement.paid, 0, closed);
+  const late = minimumLeft > 0 ? 'overdue' : 'carried';
+  const unpaid = today > closedStatement.payBy ? late : 'due';
+  const previous = ledger.pastStatements[ledger.pastStatements.length - 2];
+  const unpaidBefore = previous ? previous.amount - previous.paid - closedStatement.paid : 0;
+  const dues: CardDue[] = [
+    { ...closedStatement, amount: closed, status: unpaid },
+    ...comingStatements.map((statement) => ({ ...statement, status: 'coming' as const })),
+  ];
+  return {
+    ...account,
+    ...ledger,
+    today,
+    calendar,
+    totalOwed: Math.max(0, closed + open + accumulated),
+    /** Negative when the card is over its limit. */
+    available: account.card.limit - closed - open - accumulated + credit,
+    status: (closed > 0 ? unpaid : 'clear') as ClosedStatus,
+    minimumLeft,
+    /** The share of `closed` left over from earlier statements. */
+    carriedOver: closedStatement.printed ? 0 : clamp(unpaidBefore, 0, closed),
+    dues: dues.filter((due) => due.amount > 0),
+  };
+}
+
+/** Every card's standing, by name. */
+export const cardStandings = (book: CardBook, today: Day) =>
+  sortBy(book.Card, [(card) => foldText(card.name), 'id']).map((card) =>
+    cardStanding(cardAccount(book, card), today)
+  );
+
+/** The bank's mid-period figure beside the same figure computed for the same day. */
+export function bankComparison(account: CardAccount) {
+  const {
+    bankCurrentDebt: bank,
+    bankDebtAt: day,
+    bankDebtKind: kind = 'currentDebt',
+  } = account.card;
+  if (bank === undefined || !day) return undefined;
+  const spends = account.spends.filter((spend) => spend.firstCut || spend.date <= day);
+  const { closed, open, credit, periodSpending } = cardStanding({ ...account, spends }, day);
+  const computed = kind === 'periodSpending' ? periodSpending : closed + open - credit;
+  return { kind, day, bank, computed, difference: bank - computed };
+}
