@@ -23,6 +23,9 @@ export const holdingSchema = z.object({
 });
 export type Holding = Stored<typeof holdingSchema>;
 
+/** What makes a holding one of its own. */
+export type HoldingKey = Pick<Holding, 'type' | 'instrumentId' | 'bank'>;
+
 export const transactionSchema = z.object({
   holdingId: recordIdSchema,
   side: z.enum(['buy', 'sell', 'split', 'dividend']),
@@ -34,7 +37,9 @@ export const transactionSchema = z.object({
   /** The amount before fees, where that was given rather than a unit price. */
   total: decimalSchema.optional(),
   fee: decimalSchema.optional(),
+  /** A split turns every `divisor` units (one, when absent) into `factor` units. */
   factor: positiveDecimalSchema.optional(),
+  divisor: positiveDecimalSchema.optional(),
   currency: currencySchema,
   /** That day's rates. Absent while they are pending. */
   usdTry: positiveDecimalSchema.optional(),
@@ -42,3 +47,6 @@ export const transactionSchema = z.object({
   ...importMarks,
 });
 export type Transaction = Stored<typeof transactionSchema>;
+
+/** What happened, apart from where it is filed. */
+export type TransactionTerms = Omit<z.infer<typeof transactionSchema>, 'holdingId' | 'entryOrder'>;

@@ -1,0 +1,49 @@
+import type { Currency, Decimal } from '../money';
+import { fromFixed, ONE, toFixed, type Fixed } from './fixed';
+
+export type PerCurrency<Value> = Readonly<Record<Currency, Value>>;
+
+/** `null` is unknown, and whatever is computed from an unknown is unknown too. */
+export type Amount = Fixed | null;
+
+/** One sum of money, in each display currency. */
+export type Amounts = PerCurrency<Amount>;
+
+export const perCurrency = <Value>(valueIn: (currency: Currency) => Value): PerCurrency<Value> => ({
+  TRY: valueIn('TRY'),
+  USD: valueIn('USD'),
+  EUR: valueIn('EUR'),
+});
+
+export const NOTHING: Amounts = perCurrency(() => 0n);
+export const UNKNOWN: Amounts = perCurrency(() => null);
+
+const add = (a: Amount, b: Amount) => (a === null || b === null ? null : a + b);
+const subtract = (a: Amount, b: Amount) => (a === null || b === null ? null : a - b);
+
+export const plus = (a: Amounts, b: Amounts) => perCurrency((c) => add(a[c], b[c]));
+export const minus = (a: Amounts, b: Amounts) => perCurrency((c) => subtract(a[c], b[c]));
+
+export const shown = (amount: Amount) => (amount === null ? null : fromFixed(amount));
+
+export interface LiraRates {
+  usdTry?: Decimal;
+  eurTry?: Decimal;
+}
+
+/** What one unit of each currency is worth in lira. */
+export const ratesOf = ({ usdTry, eurTry }: LiraRates): Amounts => ({
+  TRY: ONE,
+  USD: usdTry ? toFixed(usdTry) : null,
+  EUR: eurTry ? toFixed(eurTry) : null,
+});
+
+export function convert(amount: Fixed, from: Currency, rates: Amounts): Amounts {
+  if (amount === 0n) return NOTHING;
+  const fromRate = rates[from];
+  const lira = fromRate && amount * fromRate;
+  return perCurrency((to) => {
+    const toRate = rates[to];
+    return to === from ? amount : lira && toRate && lira / toRate;
+  });
+}
