@@ -1,24 +1,37 @@
 import { z } from 'zod';
 import { daySchema } from '../calendar';
 import { decimalSchema, kurusSchema } from '../money';
-import { recordIdSchema, type Stored } from '../record/fields';
+import { labelSchema, recordIdSchema, type Stored } from '../record/fields';
+
+export const LOAN_KINDS = ['personal', 'vehicle', 'housing'] as const;
+export type LoanKind = (typeof LOAN_KINDS)[number];
+
+export const MAX_LOAN_MONTHS = 120;
 
 export const loanSchema = z.object({
-  kind: z.enum(['personal', 'vehicle', 'housing']),
+  kind: z.enum(LOAN_KINDS),
+  name: labelSchema.optional(),
   principal: kurusSchema.positive(),
   monthlyRate: decimalSchema,
-  termMonths: z.int().min(1).max(120),
+  termMonths: z.int().min(1).max(MAX_LOAN_MONTHS),
+  /** The day the loan was drawn. */
   startDate: daySchema,
+  /** The day of the month on which instalments fall due. */
   reminderDay: z.int().min(1).max(31),
   kkdf: decimalSchema,
   bsmv: decimalSchema,
 });
+export type LoanTerms = z.infer<typeof loanSchema>;
 export type Loan = Stored<typeof loanSchema>;
 
+/** What the user set on one row of a schedule. The rest of the row follows from the loan. */
 export const instalmentSchema = z.object({
   parentId: recordIdSchema,
   parentType: z.literal('loan'),
   no: z.int().min(1),
   paid: z.boolean(),
+  /** The bank's figure and date, where they differ from the computed ones. */
+  amount: kurusSchema.positive().optional(),
+  dueDate: daySchema.optional(),
 });
 export type Instalment = Stored<typeof instalmentSchema>;

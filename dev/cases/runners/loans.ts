@@ -1,0 +1,22 @@
+import { amortise, toKurus, toLira } from '@kesedar/core';
+import { mapValues } from 'es-toolkit';
+import type { CaseRunner } from '../runner';
+
+interface LoanCase {
+  principal: string;
+  monthlyRatePct: string;
+  termMonths: number;
+  kkdfPct: string;
+  bsmvPct: string;
+}
+
+export const run: CaseRunner<LoanCase> = (given) => {
+  const { instalment, rows } = amortise({
+    principal: toKurus(given.principal),
+    monthlyRate: given.monthlyRatePct,
+    termMonths: given.termMonths,
+    kkdf: given.kkdfPct,
+    bsmv: given.bsmvPct,
+  });
+  return { instalment: toLira(instalment), firstRow: rows[0] && mapValues(rows[0], toLira) };
+};

@@ -1,0 +1,52 @@
+import { addMonths, dayInMonth, monthOf, type Day } from '../calendar';
+import type { Kurus } from '../money';
+import { amortise, instalmentOf, type InstalmentParts } from './annuity';
+import { interestRule } from './interest';
+import type { Instalment, LoanTerms } from './records';
+
+export type LoanDates = Pick<LoanTerms, 'startDate' | 'reminderDay'>;
+
+export interface ScheduleRow extends InstalmentParts {
+  no: number;
+  dueDate: Day;
+  /** Principal left once this row and those before it are paid. */
+  balance: Kurus;
+  paid: boolean;
+  /** What the user set on this row, if anything. */
+  mark?: Instalment;
+}
+
+export const instalmentDate = ({ startDate, reminderDay }: LoanDates, no: number) =>
+  dayInMonth(addMonths(monthOf(startDate), no), reminderDay);
+
+/**
+ * A corrected amount changes that row's interest and taxes. Only where there are none to change
+ * does its principal move, and the last row makes up the difference.
+ */
+export function loanSchedule(terms: LoanTerms, marks: readonly Instalment[] = []) {
+  const rule = interestRule(terms);
+  const markByNo = new Map(marks.map((mark) => [mark.no, mark]));
+  const { instalment, rows: computedRows } = amortise(terms);
+  let balance = terms.principal;
+
+  const rows = computedRows.map((computed, index): ScheduleRow => {
+    const no = index + 1;
+    const mark = markByNo.get(no);
+    const amount = mark?.amount ?? computed.amount;
+    const principal =
+      no === terms.termMonths
+        ? balance
+        : Math.min(balance, amount, rule.isFree ? amount : computed.principal);
+    const charges = mark?.amount ? rule.split(Math.max(0, amount - principal)) : computed;
+    balance -= principal;
+    return {
+      no,
+      dueDate: mark?.dueDate ?? instalmentDate(terms, no),
+      balance,
+      paid: mark?.paid ?? false,
+      mark,
+      ...instalmentOf(principal, charges),
+    };
+  });
+  return { instalment, rows };
+}
