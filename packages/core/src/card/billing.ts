@@ -59,3 +59,10 @@ export function paymentPeriod(date: Day, calendar: CutCalendar): Period {
   const period = calendar.periodOf(date);
   return date === calendar.cutDate(period) && !calendar.printed(period) ? period + 1 : period;
 }
+
+export function periodTotals() {
+  const totals = new Map<Period, Kurus>();
+  const of = (period: Period) => totals.get(period) ?? 0;
+  const add = (period: Period, amount: Kurus) => totals.set(period, of(period) + amount);
+  return { of, add, periods: () => [...totals.keys()] };
+}

@@ -24,7 +24,7 @@ export function cardStanding(account: CardAccount, today: Day) {
   const late = minimumLeft > 0 ? 'overdue' : 'carried';
   const unpaid = today > closedStatement.payBy ? late : 'due';
   const previous = ledger.pastStatements[ledger.pastStatements.length - 2];
-  const unpaidBefore = previous ? previous.amount - previous.paid - closedStatement.paid : 0;
+  const unpaidBefore = previous ? previous.unpaid - closedStatement.paid : 0;
   const dues: CardDue[] = [
     { ...closedStatement, amount: closed, status: unpaid },
     ...comingStatements.map((statement) => ({ ...statement, status: 'coming' as const })),

@@ -2,7 +2,7 @@ import { monthAt, workingDayFrom, type Day, type Month } from '../calendar';
 import { percentOf, type Kurus } from '../money';
 import { MINIMUM_PAYMENT, ruleOn } from '../regulation';
 import type { CardAccount } from './account';
-import { chargesOf, paymentPeriod } from './billing';
+import { chargesOf, paymentPeriod, periodTotals } from './billing';
 import type { CutCalendar, Period } from './cut-calendar';
 import type { CardStatement } from './records';
 
@@ -25,16 +25,11 @@ export interface CutStatement extends StatementSummary {
   minimumIsEstimate: boolean;
   /** Paid between this cut and the next. */
   paid: Kurus;
+  /** What those payments, and spends split after the cut, leave of it. Negative if overpaid. */
+  unpaid: Kurus;
 }
 
-function periodTotals() {
-  const totals = new Map<Period, Kurus>();
-  const of = (period: Period) => totals.get(period) ?? 0;
-  const add = (period: Period, amount: Kurus) => totals.set(period, of(period) + amount);
-  return { of, add, periods: () => [...totals.keys()] };
-}
-
-export function estimatedMinimum(debt: Kurus, limit: Kurus, cutDate: Day): Kurus {
+function estimatedMinimum(debt: Kurus, limit: Kurus, cutDate: Day): Kurus {
   const { lowUpToLimit, low, high } = ruleOn(MINIMUM_PAYMENT, cutDate);
   return percentOf(Math.max(0, debt), limit <= lowUpToLimit ? low : high);
 }
@@ -44,8 +39,12 @@ export function cardLedger(account: CardAccount, calendar: CutCalendar, today: D
   const open = calendar.openOn(today);
   const charged = periodTotals();
   const paid = periodTotals();
+  const reversed = periodTotals();
   for (const spend of account.spends) {
-    for (const { period, amount } of chargesOf(spend, calendar)) charged.add(period, amount);
+    for (const { period, amount, part } of chargesOf(spend, calendar)) {
+      charged.add(period, amount);
+      if (part === 'reversal') reversed.add(period, -amount);
+    }
   }
   for (const { date, amount } of account.payments) {
     if (date <= today) paid.add(paymentPeriod(date, calendar), amount);
@@ -68,6 +67,7 @@ export function cardLedger(account: CardAccount, calendar: CutCalendar, today: D
         printed?.minPayment ?? estimatedMinimum(amount, account.card.limit, statement.cutDate),
       minimumIsEstimate: printed?.minPayment === undefined,
       paid: paid.of(period + 1),
+      unpaid: amount - paid.of(period + 1) - reversed.of(period + 1),
     };
   }
 
@@ -79,10 +79,10 @@ export function cardLedger(account: CardAccount, calendar: CutCalendar, today: D
     last = cut(last.period + 1, last.amount);
   }
 
-  const billed = last.amount - last.paid;
-  const openNet = charged.of(open);
-  const prepaid = Math.min(billed, 0);
-  const current = summary(open, prepaid, Math.max(0, openNet + prepaid));
+  const billed = last.unpaid;
+  const openNet = charged.of(open) + reversed.of(open);
+  const overpaid = Math.min(last.amount - last.paid, 0);
+  const current = summary(open, overpaid, Math.max(0, openNet + Math.min(billed, 0)));
 
   const later: StatementSummary[] = [];
   const end = Math.max(...charged.periods());

@@ -1,0 +1,41 @@
+import { sortBy, sumBy } from 'es-toolkit';
+import type { Kurus } from '../money';
+import type { Payment } from '../record';
+import { chargesOf, paymentPeriod, type Charge } from './billing';
+import type { CardSpend } from './records';
+import type { CardStanding } from './standing';
+import type { StatementSummary } from './statements';
+
+export type StatementLine = { amount: Kurus } & (
+  | { kind: 'charge'; spend: CardSpend; part: Charge['part'] }
+  | { kind: 'payment'; payment: Payment }
+  | { kind: 'broughtForward' | 'notItemised' | 'creditMoved' }
+);
+
+/**
+ * The lines of a statement, which add up to its amount. What the records do not explain of a
+ * printed debt is a line, and so is credit that a coming statement passes to another.
+ */
+export function statementLines(standing: CardStanding, statement: StatementSummary) {
+  const { calendar, spends, payments, openStatement } = standing;
+  const { period, broughtForward, amount } = statement;
+  const isCut = period < openStatement.period;
+  const paid = payments.filter(({ date }) => isCut && paymentPeriod(date, calendar) === period);
+  const charges = spends.flatMap((spend) =>
+    chargesOf(spend, calendar)
+      .filter((charge) => charge.period === period)
+      .map((charge) => ({ ...charge, kind: 'charge' as const, spend }))
+  );
+  const lines: StatementLine[] = [
+    { kind: 'broughtForward', amount: broughtForward },
+    ...sortBy(paid, ['date']).map((payment) => ({
+      kind: 'payment' as const,
+      amount: -payment.amount,
+      payment,
+    })),
+    ...sortBy(charges, [(line) => line.spend.date]),
+  ];
+  const rest = amount - sumBy(lines, (line) => line.amount);
+  lines.push({ kind: isCut ? 'notItemised' : 'creditMoved', amount: rest });
+  return lines.filter((line) => line.amount !== 0);
+}

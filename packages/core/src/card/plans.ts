@@ -1,0 +1,77 @@
+import { clamp, range, sortBy, sumBy } from 'es-toolkit';
+import { monthAt } from '../calendar';
+import { chargesOf, partAmount, partPeriod, periodTotals } from './billing';
+import type { CardSpend } from './records';
+import type { CardStanding } from './standing';
+
+/** Whether a spend in parts still has one on the open statement or a later one. */
+export const isRunningPlan = (spend: CardSpend, { calendar, openStatement }: CardStanding) =>
+  spend.instalments > Math.max(1, spend.settledParts ?? 0) &&
+  partPeriod(spend, spend.instalments, calendar) >= openStatement.period;
+
+/** How far a spend has come once the open statement is counted: part 4 of "4/9". */
+export function planProgress(spend: CardSpend, { calendar, openStatement }: CardStanding) {
+  const { amount, instalments } = spend;
+  const later = chargesOf(spend, calendar).filter(({ period }) => period > openStatement.period);
+  const part = clamp(instalments - later.length, 0, instalments);
+  return {
+    part,
+    partAmount: partAmount(amount, instalments, Math.max(part, 1)),
+    toCome: sumBy(later, (charge) => charge.amount),
+  };
+}
+
+/** Running plans first, then the rest, each newest first. */
+export function spendsInListOrder(standing: CardStanding) {
+  const keyed = standing.spends.map((spend) => ({
+    spend,
+    key: `${Number(isRunningPlan(spend, standing))}${spend.date}${spend.updatedAt}`,
+  }));
+  return keyed.sort((a, b) => (a.key < b.key ? 1 : -1)).map(({ spend }) => spend);
+}
+
+export type RunningPlan = ReturnType<typeof runningPlan>;
+
+function runningPlan(spend: CardSpend, standing: CardStanding) {
+  const { calendar, card, openStatement } = standing;
+  const unbilled = chargesOf(spend, calendar).filter(
+    ({ period, part }) => period >= openStatement.period && part !== 'reversal'
+  );
+  const lastPeriod = partPeriod(spend, spend.instalments, calendar);
+  return {
+    ...planProgress(spend, standing),
+    card,
+    spend,
+    unbilled,
+    left: sumBy(unbilled, (charge) => charge.amount),
+    lastMonth: monthAt(lastPeriod),
+    lastDueDate: calendar.dueDate(lastPeriod),
+  };
+}
+
+/** Every running plan across cards, soonest to end first, and what they put on each month. */
+export function instalmentOutlook(standings: readonly CardStanding[]) {
+  const plans = sortBy(
+    standings.flatMap((standing) =>
+      standing.spends
+        .filter((spend) => isRunningPlan(spend, standing))
+        .map((spend) => runningPlan(spend, standing))
+    ),
+    ['lastMonth', 'lastDueDate']
+  );
+  const load = periodTotals();
+  for (const { period, amount } of plans.flatMap((plan) => plan.unbilled)) load.add(period, amount);
+  const periods = load.periods();
+  const span = periods.length > 0 ? range(Math.min(...periods), Math.max(...periods) + 1) : [];
+  return {
+    plans,
+    left: sumBy(plans, (plan) => plan.left),
+    months: span.map((period) => ({ month: monthAt(period), amount: load.of(period) })),
+    /** The day the last instalment falls due. A refund in parts keeps nobody in debt. */
+    freeOn: plans
+      .filter((plan) => plan.left > 0)
+      .map((plan) => plan.lastDueDate)
+      .sort()
+      .pop(),
+  };
+}
