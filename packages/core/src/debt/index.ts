@@ -1,1 +1,3 @@
-export {};
+export * from './dues';
+export * from './months';
+export * from './overview';

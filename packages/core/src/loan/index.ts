@@ -3,3 +3,4 @@ export * from './payoff';
 export * from './records';
 export * from './schedule';
 export * from './standing';
+export * from './writes';

@@ -1,0 +1,68 @@
+import { describe, expect, it } from 'vitest';
+import { comingMonths, debtOverview, dueGroups, isOverdue, netWorth } from '..';
+import { planLoan } from '../../loan';
+import { planOverdraft } from '../../overdraft';
+import { bookOf, cardPayment, cardWithPlan, personalLoan, salaryAccount } from './books';
+
+const today = '2027-01-07';
+const overdraft = planOverdraft(salaryAccount, [], { id: 'opening', date: today });
+const overview = debtOverview(
+  bookOf(cardWithPlan, planLoan('loan', personalLoan), overdraft),
+  today
+);
+const listed = (dues) => dues.map(({ kind, date, amount }) => [kind, date, amount]);
+
+describe('debt overview', () => {
+  it('owes the whole card, the used overdraft and the principal of the loan', () => {
+    expect(overview.owed).toEqual({ cards: 1_200_00, loans: 100_000_00, overdrafts: 20_000_00 });
+    expect(overview.totalOwed).toBe(121_200_00);
+  });
+
+  it('lists what is overdue first, then each month with its total', () => {
+    const [overdue, january, february] = dueGroups(overview.dues, today);
+    expect(overdue.month).toBeUndefined();
+    expect(listed(overdue.dues)).toEqual([['loan', '2026-12-20', 10_593_48]]);
+    expect(listed(january.dues)).toEqual([
+      ['card', '2027-01-11', 400_00],
+      ['loan', '2027-01-20', 10_593_48],
+      ['overdraft', '2027-01-31', 1_343_33],
+    ]);
+    expect(january).toMatchObject({ month: '2027-01', total: 12_336_81 });
+    expect(listed(february.dues)).toContainEqual(['overdraft', '2027-02-28', 1_213_33]);
+  });
+
+  it('counts what is overdue into this month, and keeps empty months', () => {
+    expect(comingMonths(overview.dues, today, 1)).toEqual([
+      { month: '2027-01', amount: 22_930_29 },
+    ]);
+    const { dues } = debtOverview(bookOf(cardWithPlan), today);
+    const amounts = comingMonths(dues, today, 4).map(({ amount }) => amount);
+    expect(amounts).toEqual([400_00, 400_00, 400_00, 0]);
+  });
+
+  it('moves what is left after a minimum payment to the next due date', () => {
+    const book = bookOf(cardWithPlan, cardPayment(100_00));
+    expect(listed(debtOverview(book, '2027-01-15').dues)).toEqual([
+      ['card', '2027-02-11', 700_00],
+      ['card', '2027-03-11', 400_00],
+    ]);
+  });
+
+  it('calls nothing overdue until the next working day has passed', () => {
+    const saturday = '2027-01-09';
+    expect(isOverdue(saturday, '2027-01-11')).toBe(false);
+    expect(isOverdue(saturday, '2027-01-12')).toBe(true);
+  });
+});
+
+describe('net worth', () => {
+  it('is the portfolio less what is owed, in the display currency', () => {
+    expect(netWorth('742180', 165_322_00, 1)).toBe('576858');
+    expect(netWorth('0', 4_800_00, '48')).toBe('-100');
+  });
+
+  it('is unknown without a value or a rate', () => {
+    expect(netWorth(null, 1, 1)).toBeNull();
+    expect(netWorth('1000', 1, undefined)).toBeNull();
+  });
+});

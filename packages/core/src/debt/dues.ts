@@ -1,0 +1,79 @@
+import { partition, range, sortBy, sumBy } from 'es-toolkit';
+import { workingDayFrom, type Day } from '../calendar';
+import type { Card, CardDue, CardStanding } from '../card';
+import type { Loan, LoanStanding, ScheduleRow } from '../loan';
+import type { Kurus } from '../money';
+import { overdraftEstimate, type Overdraft, type OverdraftStanding } from '../overdraft';
+
+export interface Debts {
+  cards: CardStanding[];
+  loans: LoanStanding[];
+  overdrafts: OverdraftStanding[];
+}
+
+type DueSource =
+  | { kind: 'card'; debt: Card; closed: boolean; minimumLeft: Kurus }
+  | { kind: 'loan'; debt: Loan; row: ScheduleRow }
+  | { kind: 'overdraft'; debt: Overdraft; used: Kurus };
+
+/** One date on which something is to be paid. An overdraft's amount is its estimated interest. */
+export type Due = DueSource & { date: Day; amount: Kurus };
+
+/** An overdraft has no last instalment, so its statement days are listed a year ahead. */
+const OVERDRAFT_PERIODS = 12;
+
+/** Nothing is overdue before the first working day from its date has passed. */
+export const isOverdue = (dueDate: Day, today: Day) =>
+  dueDate < today && workingDayFrom(dueDate) < today;
+
+export const dueKey = (due: Due) =>
+  `${due.kind}/${due.debt.id}/${due.kind === 'loan' ? due.row.no : due.date}`;
+
+/** What is left of the closed statement joins the next one. */
+function carriedForward({ dues, openStatement }: CardStanding): CardDue[] {
+  const [joined, later] = partition(dues, (due) => due.cutDate <= openStatement.cutDate);
+  const amount = sumBy(joined, (due) => due.amount);
+  return [{ ...openStatement, status: 'coming', amount }, ...later];
+}
+
+const cardDues = (standing: CardStanding, carryOverdue: boolean) =>
+  (standing.status === 'carried' || (standing.status === 'overdue' && carryOverdue)
+    ? carriedForward(standing)
+    : standing.dues
+  ).map(({ dueDate, amount, status }): Due => ({
+    kind: 'card',
+    debt: standing.card,
+    date: dueDate,
+    amount,
+    closed: status !== 'coming',
+    minimumLeft: status === 'coming' ? 0 : standing.minimumLeft,
+  }));
+
+const loanDues = ({ loan, unpaid }: LoanStanding) =>
+  unpaid.map((row): Due => ({
+    kind: 'loan',
+    debt: loan,
+    date: row.dueDate,
+    amount: row.amount,
+    row,
+  }));
+
+const overdraftDues = ({ overdraft, used }: OverdraftStanding, today: Day) =>
+  range(used > 0 ? OVERDRAFT_PERIODS : 0).map((periodsAhead): Due => {
+    const { statementDate, monthly } = overdraftEstimate(overdraft, used, today, periodsAhead);
+    return { kind: 'overdraft', debt: overdraft, date: statementDate, amount: monthly, used };
+  });
+
+/**
+ * Everything still to pay, earliest first. With `carryOverdue`, a missed card statement appears
+ * on the date it falls due again.
+ */
+export const duesOf = (debts: Debts, today: Day, { carryOverdue = false } = {}): Due[] =>
+  sortBy(
+    [
+      ...debts.cards.flatMap((standing) => cardDues(standing, carryOverdue)),
+      ...debts.loans.flatMap(loanDues),
+      ...debts.overdrafts.flatMap((standing) => overdraftDues(standing, today)),
+    ],
+    ['date']
+  );

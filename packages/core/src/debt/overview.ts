@@ -1,0 +1,42 @@
+import Big from 'big.js';
+import { sumBy } from 'es-toolkit';
+import type { Day } from '../calendar';
+import { cardStandings } from '../card';
+import { loanStandings } from '../loan';
+import { toDecimal, toLira, type Decimal, type Kurus } from '../money';
+import { overdraftStandings } from '../overdraft';
+import type { Book } from '../record';
+import { duesOf } from './dues';
+
+/** Everything owed on a day, and when it falls due. */
+export function debtOverview(book: Book, today: Day) {
+  const debts = {
+    cards: cardStandings(book, today),
+    loans: loanStandings(book),
+    overdrafts: overdraftStandings(book, today),
+  };
+  const owed = {
+    cards: sumBy(debts.cards, (card) => card.totalOwed),
+    loans: sumBy(debts.loans, (loan) => loan.remainingPrincipal),
+    overdrafts: sumBy(debts.overdrafts, (overdraft) => overdraft.used),
+  };
+  return {
+    ...debts,
+    count: debts.cards.length + debts.loans.length + debts.overdrafts.length,
+    owed,
+    totalOwed: owed.cards + owed.loans + owed.overdrafts,
+    dues: duesOf(debts, today),
+  };
+}
+
+export type DebtOverview = ReturnType<typeof debtOverview>;
+
+/** Portfolio − total owed, in a currency worth `liraPerUnit`. Unknown while either is unknown. */
+export const netWorth = (
+  portfolioValueTry: Decimal | null,
+  totalOwed: Kurus,
+  liraPerUnit: Big.BigSource | null | undefined
+): Decimal | null =>
+  portfolioValueTry === null || !liraPerUnit
+    ? null
+    : toDecimal(new Big(portfolioValueTry).minus(toLira(totalOwed)).div(liraPerUnit));
