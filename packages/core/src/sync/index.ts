@@ -1,1 +1,4 @@
-export {};
+export * from './account';
+export * from './merge';
+export * from './round';
+export * from './wire';

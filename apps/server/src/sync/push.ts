@@ -1,0 +1,64 @@
+import { mergeChanges, recordKey, type ServerCopy, type SyncRequest } from '@kesedar/core';
+import { and, eq, sql } from 'drizzle-orm';
+import { compact } from 'es-toolkit';
+import { unauthorised } from '../accounts/sessions';
+import { users } from '../accounts/tables';
+import type { ServerContext } from '../context';
+import type { Db } from '../db/database';
+import { addCheckpoint, headOf, type Checkpoint } from './checkpoints';
+import { syncRecords as records } from './tables';
+
+export interface Pushed extends Pick<ReturnType<typeof mergeChanges>, 'corrections' | 'refused'> {
+  before: Checkpoint;
+  after: Checkpoint;
+}
+
+/** A whole column as one parameter. Neither a key nor JSON text can hold a line break. */
+const textArray = (lines: string[]) => sql`string_to_array(${lines.join('\n')}, chr(10), '')`;
+
+async function readCopies(db: Db, userId: string, keys: string[]) {
+  const rows = await db
+    .select({ key: records.key, json: records.json, claimedAt: records.claimedAt })
+    .from(records)
+    .where(and(eq(records.userId, userId), sql`${records.key} = any(${textArray(keys)})`));
+  return new Map(rows.map((row) => [row.key, row]));
+}
+
+function writeCopies(db: Db, { userId, revision }: Checkpoint, written: Map<string, ServerCopy>) {
+  const copies = [...written.values()];
+  return db.execute(sql`
+    insert into ${records} (user_id, key, revision, version, claimed_at)
+    select ${userId}, key, ${revision} + place, version, claimed_at
+    from unnest(
+      ${textArray([...written.keys()])},
+      ${textArray(copies.map(({ json }) => json))},
+      ${textArray(copies.map(({ claimedAt }) => claimedAt ?? ''))}
+    ) with ordinality as pushed (key, version, claimed_at, place)
+    on conflict (key, user_id) do update
+    set revision = excluded.revision, version = excluded.version, claimed_at = excluded.claimed_at`);
+}
+
+export async function push(
+  { db, now }: ServerContext,
+  userId: string,
+  changes: SyncRequest['changes']
+): Promise<Pushed> {
+  if (changes.length === 0) {
+    const head = await headOf(db, userId);
+    return { before: head, after: head, corrections: new Map(), refused: [] };
+  }
+  return db.transaction(async (tx) => {
+    // An account's writers take turns, so its revisions become visible in order. With a sequence
+    // a reader could pass one that had not committed yet.
+    const [user] = await tx.select().from(users).where(eq(users.id, userId)).for('update');
+    if (!user) throw unauthorised();
+    const before = await headOf(tx, userId);
+    const copies = await readCopies(tx, userId, compact(changes).map(recordKey));
+    const { written, size, ...verdicts } = mergeChanges(changes, { ...before, copies }, now());
+    if (written.size === 0) return { before, after: before, ...verdicts };
+
+    await writeCopies(tx, before, written);
+    const revision = before.revision + written.size;
+    return { before, after: await addCheckpoint(tx, { userId, revision, size }), ...verdicts };
+  });
+}

@@ -1,0 +1,2 @@
+export { pushVersions, signIn } from './client';
+export { startMailInbox, type MailInbox } from './inbox';
