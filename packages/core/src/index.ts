@@ -3,6 +3,7 @@ export * from './calendar';
 export * from './card';
 export * from './debt';
 export * from './document';
+export * from './form';
 export * from './import';
 export * from './loan';
 export * from './market';

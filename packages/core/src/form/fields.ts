@@ -1,0 +1,64 @@
+// Form fields hold text. A number field's text is plain ("1234.5") whatever the screen shows.
+import Big from 'big.js';
+import { z } from 'zod';
+import { daySchema, type Day } from '../calendar';
+import { MAX_DECIMALS, MAX_KURUS, toDecimal, toKurus, toLira } from '../money';
+import { MAX_LABEL_LENGTH } from '../record/fields';
+import { fieldMessage } from './message';
+import { isPlainNumber } from './typing';
+
+const EARLIEST_DAY = '1990-01-01';
+
+interface NumberRules {
+  allowZero?: boolean;
+  max?: Big.BigSource;
+  decimals?: number;
+}
+
+function numberFault(text: string, { allowZero, max, decimals = MAX_DECIMALS }: NumberRules) {
+  if (text === '') return 'required';
+  if (!isPlainNumber(text) || !/\d/.test(text)) return 'notANumber';
+  const value = new Big(text);
+  if (allowZero ? value.lt(0) : value.lte(0)) return allowZero ? 'negative' : 'notPositive';
+  if (value.gt(max ?? toLira(MAX_KURUS))) return 'tooLarge';
+  if (!value.round(decimals).eq(value)) return fieldMessage('tooPrecise', { decimals });
+  return undefined;
+}
+
+const checkedText = (faultOf: (text: string) => string | undefined) =>
+  z.string('required').superRefine((text, context) => {
+    const message = faultOf(text);
+    if (message) context.addIssue({ code: 'custom', message });
+  });
+
+export const decimalField = (rules: NumberRules = {}) =>
+  checkedText((text) => numberFault(text, rules)).transform((text) => toDecimal(text));
+
+export const kurusField = (rules: NumberRules = {}) =>
+  decimalField({ decimals: 2, ...rules }).transform((lira) => toKurus(lira));
+
+export const wholeNumberField = (min: number, max: number) =>
+  checkedText((text) => {
+    const fits = /^\d+$/.test(text) && Number(text) >= min && Number(text) <= max;
+    return fits ? undefined : fieldMessage('outOfRange', { min, max });
+  }).transform(Number);
+
+export const dayField = ({ notAfter }: { notAfter?: Day } = {}) =>
+  checkedText((day) => {
+    if (!daySchema.safeParse(day).success || day < EARLIEST_DAY) return 'notADate';
+    return notAfter && day > notAfter ? 'tooLate' : undefined;
+  });
+
+export const labelField = z
+  .string('required')
+  .trim()
+  .max(MAX_LABEL_LENGTH, fieldMessage('tooLong', { max: MAX_LABEL_LENGTH }));
+
+export const requiredLabelField = labelField.min(1, 'required');
+
+/** Lets a field be left empty, which gives `undefined`. */
+export const optionalField = <Output>(field: z.ZodType<Output, string>) =>
+  z
+    .string()
+    .transform((text): string | undefined => text || undefined)
+    .pipe(field.optional());
