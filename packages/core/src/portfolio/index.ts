@@ -5,3 +5,6 @@ export { isAccountMetal, LIRA_ID, priceCurrencyOf, quoteOfHolding, type MarketNo
 export * from './records';
 export type { Step } from './replay';
 export { valuePortfolio, type Figures, type Valuation, type ValuedHolding } from './valuation';
+export * from './flows';
+export * from './insights';
+export * from './xirr';
