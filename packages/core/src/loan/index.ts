@@ -1,4 +1,5 @@
 export { amortise } from './annuity';
+export * from './forms';
 export * from './payoff';
 export * from './records';
 export * from './schedule';

@@ -1,3 +1,4 @@
+export * from './forms';
 export * from './records';
 export * from './standing';
 export * from './writes';

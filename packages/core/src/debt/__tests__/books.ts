@@ -58,3 +58,11 @@ export const cardWithPlan = [
 
 export const cardPayment = (amount) =>
   put('Payment', { id: 'paid', targetId: 'card', targetType: 'card', amount, date: '2027-01-05' });
+
+/** The first message under each refused field. */
+export const faultsIn = (schema, values) =>
+  Object.fromEntries(
+    (schema.safeParse(values).error?.issues ?? [])
+      .reverse()
+      .map(({ path, message }) => [path[0], message.split(' ')[0]])
+  );

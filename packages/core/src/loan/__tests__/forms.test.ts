@@ -1,0 +1,63 @@
+import { mapValues } from 'es-toolkit';
+import { describe, expect, it } from 'vitest';
+import {
+  instalmentForm,
+  instalmentsBefore,
+  loanClosingForm,
+  loanForm,
+  loanStandings,
+  planLoan,
+} from '..';
+import { bookOf, faultsIn, personalLoan } from '../../debt/__tests__/books';
+
+const typed = {
+  ...mapValues(personalLoan, String),
+  name: '',
+  principal: '100000',
+  alreadyPaid: '2',
+};
+const [standing] = loanStandings(bookOf(planLoan('loan', personalLoan, 6)));
+
+describe('loan forms', () => {
+  it('reads what was typed into a loan', () => {
+    expect(loanForm().parse(typed)).toEqual({ ...personalLoan, name: '', alreadyPaid: 2 });
+  });
+
+  it.each([
+    ['termMonths', '0', 'outOfRange'],
+    ['termMonths', '121', 'outOfRange'],
+    ['termMonths', '', 'outOfRange'],
+    ['principal', '0', 'notPositive'],
+    ['principal', '-5', 'notPositive'],
+    ['monthlyRate', '45', 'debts:errors.rateTooHigh'],
+    ['reminderDay', '32', 'outOfRange'],
+    ['alreadyPaid', '13', 'loans:errors.paidAboveTerm'],
+  ])('refuses %s "%s" under that field alone', (field, text, fault) => {
+    expect(faultsIn(loanForm(), { ...typed, [field]: text })).toEqual({ [field]: fault });
+  });
+
+  it('refuses a new term that would drop a paid instalment', () => {
+    const withTerm = (termMonths) => faultsIn(loanForm(standing), { ...typed, termMonths });
+    expect(withTerm('5')).toEqual({ termMonths: 'loans:errors.termBelowPaid' });
+    expect(withTerm('6')).toEqual({});
+  });
+
+  it('proposes as paid the instalments before today, up to the term', () => {
+    const days = ['2027-01-20', '2027-01-21', '2030-01-01'];
+    expect(days.map((today) => instalmentsBefore(personalLoan, 12, today))).toEqual([1, 2, 12]);
+  });
+
+  it('stores only what differs from the computed row', () => {
+    const form = instalmentForm(standing.loan, standing.rows[11]);
+    expect(form.parse({ amount: '', dueDate: '2027-11-20' })).toEqual({});
+    expect(faultsIn(form, { amount: '100', dueDate: '2026-01-01' })).toEqual({
+      amount: 'loans:errors.belowPrincipal',
+      dueDate: 'loans:errors.beforeStart',
+    });
+  });
+
+  it('closes a loan no later than today', () => {
+    const form = loanClosingForm(standing.loan, '2027-01-07');
+    expect(faultsIn(form, { amount: '1', date: '2027-01-08' })).toEqual({ date: 'tooLate' });
+  });
+});

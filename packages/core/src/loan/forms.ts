@@ -1,0 +1,85 @@
+import { range } from 'es-toolkit';
+import { z } from 'zod';
+import type { Day } from '../calendar';
+import {
+  dayField,
+  decimalField,
+  fieldMessage,
+  kurusField,
+  labelField,
+  optionalField,
+  wholeNumberField,
+} from '../form';
+import { INTEREST_TAXES, ruleOn } from '../regulation';
+import { LOAN_KINDS, MAX_LOAN_MONTHS, type Loan, type LoanKind } from './records';
+import { instalmentDate, type LoanDates, type ScheduleRow } from './schedule';
+import type { LoanStanding } from './standing';
+
+/** Far above any bank's monthly rate, and below most yearly ones typed by mistake. */
+const MAX_MONTHLY_RATE = 20;
+
+export const monthlyRateField = decimalField({ allowZero: true, decimals: 4 }).refine(
+  (rate) => Number(rate) <= MAX_MONTHLY_RATE,
+  fieldMessage('debts:errors.rateTooHigh', { max: MAX_MONTHLY_RATE })
+);
+
+const taxField = decimalField({ allowZero: true, max: 100, decimals: 2 });
+
+const dayOfLoan = (loan: Loan, notAfter?: Day) =>
+  dayField({ notAfter }).refine((day) => day >= loan.startDate, 'loans:errors.beforeStart');
+
+export function usualLoanTaxes(kind: LoanKind, today: Day) {
+  const { kkdf, bsmv } = ruleOn(INTEREST_TAXES, today);
+  return kind === 'housing' ? { kkdf: '0', bsmv: '0' } : { kkdf, bsmv };
+}
+
+/** How many instalments fell due before `today`. */
+export const instalmentsBefore = (dates: LoanDates, termMonths: number, today: Day) =>
+  range(1, termMonths + 1).filter((no) => instalmentDate(dates, no) < today).length;
+
+export const loanTermsForm = z.object({
+  kind: z.enum(LOAN_KINDS),
+  name: labelField,
+  principal: kurusField(),
+  monthlyRate: monthlyRateField,
+  termMonths: wholeNumberField(1, MAX_LOAN_MONTHS),
+  startDate: dayField(),
+  reminderDay: wholeNumberField(1, 31),
+  kkdf: taxField,
+  bsmv: taxField,
+});
+
+/** The term must reach the last paid instalment, of a new loan and of an edited one alike. */
+export function loanForm(edited?: LoanStanding) {
+  const lastPaid = edited?.rows.filter((row) => row.paid).at(-1)?.no ?? 0;
+  return loanTermsForm
+    .extend({
+      termMonths: loanTermsForm.shape.termMonths.refine(
+        (term) => term >= lastPaid,
+        fieldMessage('loans:errors.termBelowPaid', { no: lastPaid })
+      ),
+      alreadyPaid: wholeNumberField(0, MAX_LOAN_MONTHS),
+    })
+    .refine(({ alreadyPaid, termMonths }) => alreadyPaid <= termMonths, {
+      path: ['alreadyPaid'],
+      error: 'loans:errors.paidAboveTerm',
+      when: ({ issues }) => issues.length === 0,
+    });
+}
+
+/** An empty amount goes back to the computed one. The last row has to close the balance. */
+export const instalmentForm = (loan: Loan, row: ScheduleRow) =>
+  z.object({
+    amount: optionalField(
+      kurusField().refine(
+        (amount) => row.no < loan.termMonths || amount >= row.principal,
+        'loans:errors.belowPrincipal'
+      )
+    ),
+    dueDate: dayOfLoan(loan).transform((day) =>
+      day === instalmentDate(loan, row.no) ? undefined : day
+    ),
+  });
+
+export const loanClosingForm = (loan: Loan, today: Day) =>
+  z.object({ amount: kurusField(), date: dayOfLoan(loan, today) });
