@@ -1,10 +1,13 @@
 export type { LiraRates } from './amounts';
+export * from './draft';
+export * from './flows';
+export * from './form';
+export * from './holding-types';
+export * from './insights';
 export * from './plans';
 export * from './positions';
 export { isAccountMetal, LIRA_ID, priceCurrencyOf, quoteOfHolding, type MarketNow } from './price';
 export * from './records';
-export type { Step } from './replay';
+export * from './steps';
 export { valuePortfolio, type Figures, type Valuation, type ValuedHolding } from './valuation';
-export * from './flows';
-export * from './insights';
 export * from './xirr';

@@ -25,6 +25,7 @@ import {
   type UnitPrice,
 } from './price';
 import { HOLDING_TYPES, type Holding } from './records';
+import { averageOf } from './steps';
 
 /** `null` is unknown. */
 export interface Figures {
@@ -114,9 +115,7 @@ function valueHolding(
       source: price.source,
       quote: price.quote,
     },
-    averageCost: perCurrency((c) =>
-      shown(quantity > 0n ? cost[c] && over(cost[c], quantity) : null)
-    ),
+    averageCost: averageOf(cost, quantity),
     figures: figuresOf(sums),
     sums,
   };

@@ -1,0 +1,103 @@
+import Big from 'big.js';
+import { z } from 'zod';
+import type { Day } from '../calendar';
+import { dayField, decimalField, optionalField } from '../form';
+import { currencySchema, MAX_KURUS, signOf, toDecimal, toLira, type Currency } from '../money';
+import { rehearse, type DraftContext } from './draft';
+import type { TransactionTerms } from './records';
+import { bonusPercentOf, type TransactionKind } from './steps';
+
+const rateField = optionalField(decimalField({ max: 100_000 }));
+const ratioField = decimalField({ max: 100_000, decimals: 7 });
+
+export const manualPriceFormSchema = z.object({ price: decimalField() });
+
+/** Every kind shares one set of values, so that switching kind keeps what was typed. */
+export function transactionFormValues(
+  kind: TransactionKind,
+  given: Partial<TransactionTerms> & { date: Day }
+) {
+  return {
+    kind,
+    date: given.date,
+    quantity: given.quantity ?? '',
+    pricedBy: given.total ? ('total' as const) : ('unitPrice' as const),
+    price: kind === 'gift' ? '' : (given.total ?? given.unitPrice ?? ''),
+    currency: given.currency ?? ('TRY' as Currency),
+    fee: given.fee ?? '',
+    usdTry: given.usdTry ?? '',
+    eurTry: given.eurTry ?? '',
+    bonusPercent: kind === 'bonus' && given.factor ? bonusPercentOf(given) : '',
+    divisor: given.divisor ?? '1',
+    factor: given.factor ?? '',
+    currentPrice: '',
+  };
+}
+export type TransactionFormValues = ReturnType<typeof transactionFormValues>;
+
+function fieldsByKind(today: Day) {
+  const dated = z.object({
+    date: dayField({ notAfter: today }),
+    currentPrice: optionalField(decimalField()),
+  });
+  const rated = dated.extend({ currency: currencySchema, usdTry: rateField, eurTry: rateField });
+  return z.discriminatedUnion('kind', [
+    rated.extend({
+      kind: z.enum(['buy', 'sell']),
+      quantity: decimalField(),
+      pricedBy: z.enum(['unitPrice', 'total']),
+      price: decimalField(),
+      fee: optionalField(decimalField({ allowZero: true })),
+    }),
+    rated.extend({ kind: z.literal('gift'), quantity: decimalField() }),
+    rated.extend({ kind: z.literal('dividend'), price: decimalField() }),
+    dated.extend({ kind: z.literal('bonus'), bonusPercent: ratioField }),
+    dated.extend({ kind: z.literal('split'), divisor: ratioField, factor: ratioField }),
+  ]);
+}
+
+function termsOf(fields: z.output<ReturnType<typeof fieldsByKind>>): TransactionTerms {
+  const split = { side: 'split', date: fields.date, currency: 'TRY' } as const;
+  if (fields.kind === 'split') return { ...split, factor: fields.factor, divisor: fields.divisor };
+  if (fields.kind === 'bonus')
+    return { ...split, factor: toDecimal(new Big(fields.bonusPercent).times('0.01').plus(1)) };
+
+  const { date, currency, usdTry, eurTry } = fields;
+  const rated = { date, currency, usdTry, eurTry };
+  if (fields.kind === 'dividend') return { ...rated, side: 'dividend', total: fields.price };
+  const { quantity } = fields;
+  if (fields.kind === 'gift') return { ...rated, side: 'buy', quantity, unitPrice: '0' };
+  return {
+    ...rated,
+    side: fields.kind,
+    quantity,
+    [fields.pricedBy]: fields.price,
+    fee: fields.fee,
+  };
+}
+
+/** The field at fault and its message, where sound fields make an unsound transaction. */
+function faultOf(kind: TransactionKind, outcome: ReturnType<typeof rehearse>) {
+  if (new Big(outcome.gross).gt(toLira(MAX_KURUS))) return ['price', 'amountTooLarge'] as const;
+  if (signOf(outcome.net) < 0) return ['fee', 'feeOverAmount'] as const;
+  if ((kind === 'bonus' || kind === 'split') && signOf(outcome.heldBefore) <= 0)
+    return ['date', 'nothingHeld'] as const;
+  if (!outcome.oversells) return undefined;
+  const field = kind === 'bonus' ? 'bonusPercent' : kind === 'split' ? 'factor' : 'quantity';
+  return [field, outcome.uncovered ? 'oversell' : 'starvesSale'] as const;
+}
+
+/** Gives the terms to save, what they would do, and any current price that was set by hand. */
+export const transactionFormSchema = (context: DraftContext, today: Day) =>
+  z
+    .preprocess((values: TransactionFormValues) => values, fieldsByKind(today))
+    .transform((fields, check) => {
+      const terms = termsOf(fields);
+      const outcome = rehearse(context, terms);
+      const [field, fault] = faultOf(fields.kind, outcome) ?? [];
+      if (field)
+        check.addIssue({ code: 'custom', path: [field], message: `portfolio:errors.${fault}` });
+      return { terms, outcome, currentPrice: fields.currentPrice };
+    });
+
+export type TransactionDraft = z.output<ReturnType<typeof transactionFormSchema>>;

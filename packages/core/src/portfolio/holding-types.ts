@@ -1,0 +1,31 @@
+// What can be held under each type.
+import type { Instrument } from '../api';
+import { foldText } from '../text';
+import { HOLDING_TYPES, type HoldingType } from './records';
+
+type Listed = Pick<Instrument, 'id' | 'kind'>;
+
+const HOLDS: Record<HoldingType, (instrument: Listed) => boolean> = {
+  'gold-physical': ({ id, kind }) => kind === 'bazaar' || id === 'gram-gold' || id === 'ounce-gold',
+  'gold-digital': ({ id }) => id === 'gram-gold',
+  'silver-physical': ({ id }) => id === 'gram-silver' || id === 'ounce-silver',
+  'silver-digital': ({ id }) => id === 'gram-silver',
+  stock: ({ kind }) => kind === 'stock',
+  fund: ({ kind }) => kind === 'fund',
+  cash: ({ kind }) => kind === 'currency',
+};
+
+export const holdingTypesOf = (instrument: Listed) =>
+  HOLDING_TYPES.filter((type) => HOLDS[type](instrument));
+
+/** The preferred type when it can hold the instrument, else the first that can. */
+export function holdingTypeFor(instrument: Listed, preferred?: string) {
+  const types = holdingTypesOf(instrument);
+  return types.find((type) => type === preferred) ?? types[0];
+}
+
+/** A typed stock or fund code as the exchange writes it, when it can be one. */
+export function securityCodeOf(text: string) {
+  const code = foldText(text.trim()).toUpperCase();
+  return /^[A-Z0-9][A-Z0-9.]{1,11}$/.test(code) ? code : undefined;
+}
