@@ -1,13 +1,19 @@
 import { healthSchema } from '@kesedar/core';
 import type { Api, ServerContext } from './context';
+import { registerMarket } from './market';
+import { serveHistory } from './market/history/route';
 import { createPoller, createSources, repeat } from './outbound';
 
 const TICK_MS = 2000;
 
-export async function registerPrices(app: Api, context: ServerContext) {
+/** The price routes, and the background work behind them for the caller to drive. */
+export async function servePrices(app: Api, context: ServerContext) {
   const sources = createSources(context, app.log);
   const poller = createPoller(context, sources);
+  const market = await registerMarket(app, context, { sources, poller });
+  sources.checkSwitches();
 
+  serveHistory(app, market.historyOf);
   app.get(
     '/health',
     {
@@ -16,12 +22,20 @@ export async function registerPrices(app: Api, context: ServerContext) {
     async () => ({ status: 'ok' as const, sources: await sources.health() })
   );
 
-  sources.checkSwitches();
+  return {
+    tick: () => market.keepUp().then(poller.runDue),
+    abort: sources.stop,
+    resign: poller.resign,
+  };
+}
+
+export async function registerPrices(app: Api, context: ServerContext) {
+  const { tick, abort, resign } = await servePrices(app, context);
   const logFailure = (err: unknown) => app.log.error({ err }, 'Background work failed');
-  const stopPolling = repeat(TICK_MS, poller.runDue, logFailure);
+  const stopTicking = repeat(TICK_MS, tick, logFailure);
   app.addHook('preClose', async () => {
-    sources.stop();
-    await stopPolling();
-    await poller.resign().catch(logFailure);
+    abort();
+    await stopTicking();
+    await resign().catch(logFailure);
   });
 }

@@ -20,6 +20,7 @@ const settingsSchema = z
     AI_API_KEY: z.string().optional(),
     SOURCES_OFF: nameList.default([]),
     SOURCE_GATEWAY: webAddress.optional(),
+    KUVEYT_TURK_ROUTE: z.hex().optional(),
   })
   .refine((settings) => !settings.SMTP_URL || settings.MAIL_FROM, {
     path: ['MAIL_FROM'],

@@ -21,20 +21,40 @@ export const quoteSchema = z.object({
   at: instantSchema.describe('When the server last confirmed that this is the current price'),
   asOf: instantSchema.optional().describe("The price's own time"),
   source: z.string(),
+  delayMinutes: z.number().optional().describe('How late the source publishes its prices'),
 });
 export type Quote = z.infer<typeof quoteSchema>;
 
+export const quotesQuerySchema = z.object({
+  ids: z.string().max(8000).optional().describe('Stock and fund ids, separated by commas'),
+});
+
 export const historyRangeSchema = z.enum(['1D', '1W', '1M', '1Y', '5Y']);
 export type HistoryRange = z.infer<typeof historyRangeSchema>;
+
+export const historyQuerySchema = z.object({
+  instrumentId: z.string().min(1).max(80),
+  range: historyRangeSchema,
+  until: daySchema.optional().describe("End the range with this day's close instead of now"),
+});
 
 export const pricePointSchema = z.object({
   instrumentId: z.string(),
   at: instantSchema,
   price: priceSchema,
+  estimated: z.boolean().optional().describe("Scaled from the market's price, not read as such"),
 });
 export type PricePoint = z.infer<typeof pricePointSchema>;
 
 export const MAX_RATE_DATES = 100;
+
+export const ratesQuerySchema = z.object({
+  dates: z
+    .string()
+    .transform((list) => list.split(','))
+    .pipe(z.array(daySchema).max(MAX_RATE_DATES))
+    .describe('Days, separated by commas'),
+});
 
 export const dayRatesSchema = z.object({
   date: daySchema,

@@ -1,0 +1,47 @@
+import {
+  historyQuerySchema,
+  pricePointSchema,
+  type Day,
+  type HistoryRange,
+  type PricePoint,
+} from '@kesedar/core';
+import type { Api } from '../../context';
+import { HttpError } from '../../http/errors';
+import { prepare, sendPrepared, type Prepared } from '../prepared';
+import { singleFlight } from '../waiting';
+
+/** Resolves to undefined for an id that is not its own. */
+type HistoryOf = (
+  id: string,
+  range: HistoryRange,
+  until?: Day
+) => Promise<PricePoint[] | undefined>;
+
+export function serveHistory(app: Api, ...keepers: HistoryOf[]) {
+  const shared = singleFlight<Prepared>();
+
+  async function find(...query: Parameters<HistoryOf>) {
+    for (const historyOf of keepers) {
+      const points = await historyOf(...query);
+      if (points) return prepare(JSON.stringify(points));
+    }
+    throw new HttpError(404, 'not_found', 'There is no such instrument.');
+  }
+
+  app.get(
+    '/history',
+    {
+      schema: {
+        summary: 'Asking prices as traded, oldest first. For a product, its cheapest offer',
+        querystring: historyQuerySchema,
+        response: { 200: pricePointSchema.array() },
+      },
+    },
+    async (request, reply) => {
+      const { instrumentId, range, until } = request.query;
+      const body = await shared(request.url, () => find(instrumentId, range, until));
+      sendPrepared(request, reply, body);
+      return reply;
+    }
+  );
+}

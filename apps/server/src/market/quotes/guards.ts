@@ -1,0 +1,75 @@
+import { MINUTE_MS } from '@kesedar/core';
+import { SourceError } from '../../outbound';
+import { factorBetween, isPrice } from '../price';
+import { isJump } from './markets';
+import type { QuoteSource, Reading, Sides, Track } from './track';
+import { isRightSize, type PriceLookup } from './units';
+
+/** 14 carat gold and some banks out of hours really do ask a third more than they bid. */
+const WIDEST_SPREAD = 1.5;
+const REPEAT_CONFIRMS_AFTER_MS = 5 * MINUTE_MS;
+const RESCALED = { factor: 3, leastPrices: 5 };
+
+export type SoundReading = Reading & Sides;
+
+const hasSides = (reading: Reading): reading is SoundReading => {
+  const { bid, ask } = reading;
+  return isPrice(bid) && isPrice(ask) && bid <= ask && ask <= bid * WIDEST_SPREAD;
+};
+
+/** The readings that could be prices. A reply that should hold some and has none is an outage. */
+export function soundReadings(source: QuoteSource, readings: Reading[], served?: PriceLookup) {
+  const priced = readings.filter(hasSides).filter(({ asOf }) => asOf === undefined || asOf > 0);
+  const priceOf = (id: string) => served?.(id) ?? priced.find((other) => other.id === id)?.bid;
+  const sound = priced.filter(({ id, bid }) => isRightSize(id, bid, priceOf));
+  const shouldHavePrices = source.expects ?? readings.some((reading) => 'ask' in reading);
+  if (shouldHavePrices && sound.length === 0) throw new SourceError('No usable price');
+  return sound;
+}
+
+/** One stock can fall to a tenth in a bonus issue. Most of a list at once is a change of unit. */
+export function refuseRescaled(readings: SoundReading[], before: ReadonlyMap<string, Track>) {
+  const factors = readings.flatMap(({ id, ask }) => {
+    const good = before.get(id)?.good;
+    return good ? factorBetween(good.ask, ask) : [];
+  });
+  const rescaled = factors.filter((factor) => factor > RESCALED.factor).length;
+  if (rescaled >= RESCALED.leastPrices && rescaled > factors.length / 2) {
+    throw new SourceError('Prices changed scale');
+  }
+}
+
+/** What other providers say of an instrument right now. */
+export interface Witnesses {
+  accepted: Sides[];
+  held: Sides[];
+}
+
+/** A jump needs a second source to agree or, where there is none to ask, a later reading. */
+export function isBelievable(
+  reading: SoundReading,
+  { good, held }: Partial<Track>,
+  witnessesOf: (id: string) => Witnesses,
+  now: number
+) {
+  const jumps = (side: keyof Sides, from: Sides) => isJump(reading.id, from[side], reading[side]);
+  // Sources agree on the bid far better than on the ask, so a newcomer is judged by its bid.
+  const inDoubt = (['bid', 'ask'] as const).filter((side) =>
+    good ? jumps(side, good) : side === 'bid'
+  );
+  if (inDoubt.length === 0) return true;
+
+  const agrees = (other: Sides) => !inDoubt.some((side) => jumps(side, other));
+  const witnesses = witnessesOf(reading.id);
+  if ([...witnesses.accepted, ...witnesses.held].some(agrees)) return true;
+  if (witnesses.accepted.length > 0) return false;
+  if (!good) return true;
+  if (!held || !agrees(held)) return false;
+  return (reading.asOf ?? 0) > (held.asOf ?? 0) || now - held.since >= REPEAT_CONFIRMS_AFTER_MS;
+}
+
+/** Keeps the first sighting of a jump for as long as the source repeats it. */
+export function hold({ id, bid, ask, asOf }: SoundReading, held: Track['held'], now: number) {
+  const isRepeat = held && !isJump(id, held.bid, bid) && !isJump(id, held.ask, ask);
+  return isRepeat ? held : { bid, ask, asOf, since: now };
+}

@@ -1,0 +1,43 @@
+import { DAY_MS, MINUTE_MS } from '@kesedar/core';
+import { desc, gt } from 'drizzle-orm';
+import type { ServerContext } from '../../context';
+import { wantedStocks } from '../tables';
+
+const WANTED_FOR_MS = DAY_MS;
+const NOTE_AGAIN_AFTER_MS = 10 * MINUTE_MS;
+
+/** Which stocks anybody follows, across instances. Who asked is not kept. */
+export function createWantedStocks({ db, now }: ServerContext) {
+  const notedAt = new Map<string, number>();
+  const unsaved = new Set<string>();
+  return {
+    note(id: string) {
+      if (now() - (notedAt.get(id) ?? 0) < NOTE_AGAIN_AFTER_MS) return;
+      notedAt.set(id, now());
+      unsaved.add(id);
+    },
+
+    async save() {
+      const askedAt = now();
+      // In one order, so that two instances cannot deadlock.
+      const rows = [...unsaved].sort().map((id) => ({ id, askedAt }));
+      unsaved.clear();
+      if (rows.length === 0) return;
+      await db
+        .insert(wantedStocks)
+        .values(rows)
+        .onConflictDoUpdate({ target: wantedStocks.id, set: { askedAt } });
+    },
+
+    async list() {
+      const rows = await db
+        .select()
+        .from(wantedStocks)
+        .where(gt(wantedStocks.askedAt, now() - WANTED_FOR_MS))
+        .orderBy(desc(wantedStocks.askedAt));
+      return rows.map(({ id }) => id);
+    },
+  };
+}
+
+export type WantedStocks = ReturnType<typeof createWantedStocks>;

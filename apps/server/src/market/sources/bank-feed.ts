@@ -1,0 +1,30 @@
+import { bankInstrumentId, MINUTE_MS, type Metal } from '@kesedar/core';
+import { mapKeys } from 'es-toolkit';
+import type { QuoteSource, Reading } from '../quotes/track';
+import { readingsBy } from './reading';
+
+interface BankFeed {
+  bank: string;
+  url: string;
+  headers?: Record<string, string>;
+  /** The bank's own code for a gram of each metal it sells. */
+  codes: Partial<Record<Metal, string>>;
+  rowsOf(text: string): (Omit<Reading, 'id'> & { code?: string })[];
+}
+
+/** A bank's own list of rates, the fallback for its row at doviz.com. */
+export function bankFeed({ bank, url, headers, codes, rowsOf }: BankFeed): QuoteSource {
+  const codesById = mapKeys(codes as Record<Metal, string>, (_, metal) =>
+    bankInstrumentId(bank, metal)
+  );
+  return {
+    name: bank,
+    everyMs: 3 * MINUTE_MS,
+    expects: Object.keys(codesById),
+    async read(request) {
+      const referer = new URL('/', url).href;
+      const rows = rowsOf(await request(url, { headers: { referer, ...headers } }));
+      return readingsBy(codesById, (code) => rows.find((row) => row.code === code));
+    },
+  };
+}

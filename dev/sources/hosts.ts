@@ -1,0 +1,28 @@
+import { mapValues } from 'es-toolkit';
+import type { SimulatedHost, SimulatedHosts } from '../gateway';
+import { bankHosts } from './bank-hosts';
+import { centralBankHosts } from './central-bank-hosts';
+import { metalHosts } from './metal-hosts';
+import { simulatedMarket, type SimulatedMarket } from './model';
+import { securityHosts } from './security-hosts';
+
+/** A host that states a large allowance spares the server its pauses between requests. */
+export const unhurried =
+  (answer: SimulatedHost): SimulatedHost =>
+  (request, reply) =>
+    answer(request, reply.header('ratelimit-remaining', 1000));
+
+export const hostsOver = (market: SimulatedMarket): SimulatedHosts =>
+  mapValues(
+    {
+      ...metalHosts(market),
+      ...bankHosts(market),
+      ...centralBankHosts(market),
+      ...securityHosts(market),
+    },
+    unhurried
+  );
+
+/** Every price source, in its real wire format, over one made-up market. */
+export const simulatedSources = ({ moving, now = Date.now }: { moving: boolean; now?(): number }) =>
+  hostsOver(simulatedMarket(moving, now));
