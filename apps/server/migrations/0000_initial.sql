@@ -29,6 +29,38 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "day_rates" (
+	"date" text PRIMARY KEY NOT NULL,
+	"rate_date" text NOT NULL,
+	"usd_try" double precision NOT NULL,
+	"eur_try" double precision NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "feeds" (
+	"source" text PRIMARY KEY NOT NULL,
+	"revision" bigint NOT NULL,
+	"tracks" json NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "price_index" (
+	"month" text PRIMARY KEY NOT NULL,
+	"index" double precision NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "price_series" (
+	"instrument_id" text NOT NULL,
+	"kind" text NOT NULL,
+	"points" json NOT NULL,
+	"premium" double precision,
+	"refresh_at" bigint NOT NULL,
+	CONSTRAINT "price_series_instrument_id_kind_pk" PRIMARY KEY("instrument_id","kind")
+);
+--> statement-breakpoint
+CREATE TABLE "wanted_stocks" (
+	"id" text PRIMARY KEY NOT NULL,
+	"asked_at" bigint NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "leases" (
 	"name" text PRIMARY KEY NOT NULL,
 	"holder" text NOT NULL,
