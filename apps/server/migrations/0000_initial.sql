@@ -61,6 +61,14 @@ CREATE TABLE "wanted_stocks" (
 	"asked_at" bigint NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "seller_pages" (
+	"seller_id" text NOT NULL,
+	"path" text NOT NULL,
+	"at" bigint NOT NULL,
+	"offers" json NOT NULL,
+	CONSTRAINT "seller_pages_seller_id_path_pk" PRIMARY KEY("seller_id","path")
+);
+--> statement-breakpoint
 CREATE TABLE "leases" (
 	"name" text PRIMARY KEY NOT NULL,
 	"holder" text NOT NULL,

@@ -2,6 +2,7 @@ import { healthSchema } from '@kesedar/core';
 import type { Api, ServerContext } from './context';
 import { registerMarket } from './market';
 import { serveHistory } from './market/history/route';
+import { registerOffers } from './offers';
 import { createPoller, createSources, repeat } from './outbound';
 
 const TICK_MS = 2000;
@@ -11,9 +12,10 @@ export async function servePrices(app: Api, context: ServerContext) {
   const sources = createSources(context, app.log);
   const poller = createPoller(context, sources);
   const market = await registerMarket(app, context, { sources, poller });
+  const offers = registerOffers(app, context, { poller, quoteOf: market.quoteOf });
   sources.checkSwitches();
 
-  serveHistory(app, market.historyOf);
+  serveHistory(app, market.historyOf, offers.historyOf);
   app.get(
     '/health',
     {

@@ -1,1 +1,5 @@
-export {};
+export * from './figures';
+export * from './products';
+export * from './ranking';
+export * from './schemas';
+export * from './series';

@@ -1,0 +1,62 @@
+import { OFFER_INTERVAL_MS, type Quote } from '@kesedar/core';
+import type { Api, ServerContext } from '../context';
+import type { Poller, Probe } from '../outbound';
+import { createOfferHistory } from './history';
+import { serveOffers } from './routes';
+import { SELLERS } from './sellers';
+import { sourceNameOf } from './sellers/seller';
+import { savePage } from './store';
+import { visitSeller } from './visit';
+
+const WAIT_FOR_FRESH_GOLD_MS = 10_000;
+
+interface Market {
+  poller: Poller;
+  quoteOf(id: string): Quote | undefined;
+}
+
+export function registerOffers(app: Api, context: ServerContext, { poller, quoteOf }: Market) {
+  const { db, now } = context;
+  const startedAt = now();
+  const noteChange = serveOffers(app, context);
+  const { record, historyOf } = createOfferHistory(context);
+
+  /** Offers are checked against gold, and the price stored before a restart may be days old. */
+  function isGoldPriced() {
+    const gold = quoteOf('gram-gold');
+    if (!gold) return false;
+    return (
+      now() - Date.parse(gold.at) < OFFER_INTERVAL_MS || now() - startedAt > WAIT_FOR_FRESH_GOLD_MS
+    );
+  }
+
+  for (const seller of SELLERS) {
+    poller.add({
+      name: sourceNameOf(seller),
+      everyMs: OFFER_INTERVAL_MS,
+      isNeeded: isGoldPriced,
+      async run(request) {
+        const { problem } = await visitSeller(seller, {
+          request,
+          now,
+          gramPrice: quoteOf('gram-gold')?.bid,
+          onPage: (path, offers) =>
+            savePage(db, { sellerId: seller.id, path, offers, at: now() }).then(noteChange),
+        });
+        await record(seller.id);
+        return problem;
+      },
+    });
+  }
+
+  return { historyOf };
+}
+
+export const sellerProbes: Probe[] = SELLERS.map((seller) => ({
+  name: sourceNameOf(seller),
+  async run(request) {
+    const { offers, problem } = await visitSeller(seller, { request, now: Date.now });
+    const sample = offers[0] && `such as ${offers[0].productKey} at ${offers[0].price}`;
+    return [`${offers.length} offers`, sample, problem].filter(Boolean).join(', ');
+  },
+}));

@@ -1,0 +1,15 @@
+import type { SellerOffer } from '@kesedar/core';
+import { json, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { instant } from '../outbound/tables';
+
+/** What each page last offered. A page that cannot be read keeps its row, which then grows old. */
+export const sellerPages = pgTable(
+  'seller_pages',
+  {
+    sellerId: text('seller_id').notNull(),
+    path: text().notNull(),
+    at: instant('at').notNull(),
+    offers: json().$type<SellerOffer[]>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.sellerId, table.path] })]
+);
