@@ -1,0 +1,24 @@
+// The child process in which documents are read, so that a slow or broken one cannot stop the server.
+import { Worker } from 'node:worker_threads';
+import { DocumentRefused, wipe, type Job, type Outcome } from './documents/job';
+import { readDocument } from './documents/read-document';
+
+// Most memory here is native or WebAssembly, which V8's own cap does not count. The watch runs on
+// a thread of its own because a parser can keep this one busy.
+new Worker(
+  `const { workerData: cap } = process.getBuiltinModule('node:worker_threads');
+   setInterval(() => process.memoryUsage.rss() > cap && process.kill(process.pid, 'SIGKILL'), 50);`,
+  { eval: true, execArgv: [], workerData: Number(process.argv[2]) }
+).unref();
+
+const toOutcome = (error: unknown): Outcome => ({
+  refusal: error instanceof DocumentRefused ? error.refusal : 'unreadable',
+});
+
+process.on('message', async (job: Job) => {
+  const outcome = await readDocument(job).catch(toOutcome);
+  wipe(job);
+  process.send?.(outcome);
+});
+process.on('disconnect', () => process.exit());
+process.send?.('ready');

@@ -1,0 +1,83 @@
+// Which of the numbers on a line is the amount billed.
+import {
+  findFigures,
+  leadingFigure,
+  LIRA,
+  looksLikeMoney,
+  unitIn,
+  type Figure,
+} from '../layout/figures';
+import type { Table } from '../layout/headers';
+import { groupWhile, type Cell } from '../layout/lines';
+import { inColumn, type PlacedLine } from '../layout/rows';
+import { withoutMarks } from './instalments';
+import { POINTS_ONLY, type CardRole } from './words';
+
+interface Amount {
+  figure: Figure;
+  cell: Cell;
+  currency?: string;
+}
+
+/** Of several amount columns, the one in lira bills the card. Without units, the last does. */
+export function withOneAmountColumn(table: Table<CardRole>): Table<CardRole> {
+  const amounts = table.columns.filter(({ role }) => role === 'amount');
+  const billed =
+    amounts.findLast(({ folded }) => unitIn(folded) === LIRA) ??
+    amounts.findLast(({ folded }) => !unitIn(folded));
+  const columns = table.columns.map((column) =>
+    amounts.includes(column) && billed && column !== billed
+      ? { ...column, role: 'foreignAmount' as const }
+      : column
+  );
+  return { ...table, columns };
+}
+
+function byPosition(line: PlacedLine<CardRole>, table: Table<CardRole>, role: CardRole) {
+  const cell = inColumn([line], role);
+  const folded = withoutMarks(cell).folded.trim();
+  const figures = findFigures(folded);
+  const figure = /^[-+]?[\d ]+[.,]\d\d$/.test(folded)
+    ? leadingFigure(folded)
+    : (figures.findLast(looksLikeMoney) ??
+      figures.find(({ start, end }) => end - start === folded.length));
+  if (!figure) return undefined;
+  const heading = table.columns.find((column) => column.role === role)?.folded ?? '';
+  const currency = figure.unit ?? unitIn(heading) ?? unitIn(inColumn([line], 'currency').folded);
+  const sign = figure.sign === 'dash' ? 'minus' : figure.sign;
+  return { figure: { ...figure, sign }, cell, currency } satisfies Amount;
+}
+
+/** The numbers that end a line of plain text stand in the order of the header. */
+function byOrder(line: Cell, { columns }: Table<CardRole>): Amount | undefined {
+  const { folded } = withoutMarks(line);
+  const money = findFigures(folded).filter(looksLikeMoney);
+  const lira = money.filter(({ unit = LIRA }) => unit === LIRA);
+  const closing = groupWhile(
+    lira.length > 0 ? lira : money,
+    (next, { end }) => !/[a-z]/.test(folded.slice(end, next.start))
+  ).at(-1);
+  if (!closing || (closing.length === 1 && POINTS_ONLY.test(folded))) return undefined;
+
+  const position = columns.findIndex(({ role }) => role === 'amount');
+  const numbersAfter = columns
+    .slice(position + 1)
+    .filter(({ role }) => role === 'points' || role === 'foreignAmount' || role === 'instalment');
+  const inOrder = position < 0 ? closing : closing.slice(-1 - numbersAfter.length);
+  const figure = inOrder.find(({ unit }) => unit) ?? inOrder[0];
+  return (
+    figure && {
+      figure,
+      cell: line,
+      currency: figure.unit ?? unitIn(columns[position]?.folded ?? ''),
+    }
+  );
+}
+
+export function amountOn(line: PlacedLine<CardRole>, table: Table<CardRole>): Amount | undefined {
+  if (!table.positioned) return byOrder(line, table);
+  const billed = byPosition(line, table, 'amount');
+  if (billed && /[1-9]/.test(billed.figure.digits)) return billed;
+  const foreign = byPosition(line, table, 'foreignAmount');
+  return foreign?.currency && foreign.currency !== LIRA ? foreign : billed;
+}

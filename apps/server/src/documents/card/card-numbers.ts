@@ -1,0 +1,50 @@
+import { uniq } from 'es-toolkit';
+import { isFromPicture } from '../doubt';
+import { valuesOf, type Labelled } from '../layout/labels';
+import type { Cell, Line } from '../layout/lines';
+import { pattern } from '../layout/phrases';
+import type { SummaryKey } from './words';
+
+const HIDDEN = /[*#•x]/;
+const OPENING = pattern()`(?<![\da-z*])(?:\d{4}[ -]?\d{0,4}[ -]?${HIDDEN}|${HIDDEN}{4})(?:[ -]{0,2}${HIDDEN}){0,15}`;
+const LAST_FOUR = /(\d{4})(?![\d*]|[.,/]\d)/;
+export const MASKED_NUMBER = pattern('g')`${OPENING}[ -]{0,2}${LAST_FOUR}`;
+const IN_WORDS = /son (?:4|dort) hanesi:? (\d{4})|(\d{4}) ile biten/g;
+const UNMASKED = pattern()`^(?:\d{4}[ -]?){3}${LAST_FOUR}|^(\d{4})$`;
+/** Stars come out of a picture as all sorts of things. */
+const MISREAD = pattern()`^\d{4}[^/]{3,18}?${LAST_FOUR}(?: |$)`;
+const CUT_SHORT = pattern()`${OPENING}-?(?![ -]*[*#•x])`;
+const WRAPPED_END = pattern()`(?:^| |${HIDDEN}-?)(?<!(?:no:|\d\d [a-z]{4,7}) )${LAST_FOUR}(?: (?!sok|sk|cad)|$)`;
+
+/** Customer and account numbers are masked in the same way. */
+const NOT_A_CARD =
+  /(?:musteri|hesap|kimlik|tckn|iban|tel|telefon) ?(?:no|numarasi|)[ :]*$|tr\d\d[ \d*]*$/;
+
+const numbersIn = ({ folded }: Cell) =>
+  [...folded.matchAll(MASKED_NUMBER), ...folded.matchAll(IN_WORDS)]
+    .filter(({ index }) => !NOT_A_CARD.test(folded.slice(0, index)))
+    .flatMap((match) => match[1] ?? match[2] ?? []);
+
+function labelledNumber(cell: Cell) {
+  const match =
+    UNMASKED.exec(cell.folded) ?? (isFromPicture(cell) ? MISREAD.exec(cell.folded) : null);
+  return numbersIn(cell)[0] ?? match?.[1] ?? match?.[2];
+}
+
+/** Halkbank breaks the number over two lines, with a part of the address in between. */
+function brokenNumber(lines: readonly Line[]) {
+  const index = lines.findIndex((line) => /\d{4}/.test(CUT_SHORT.exec(line.folded)?.[0] ?? ''));
+  const [first, ...following] = index < 0 ? [] : lines.slice(index, index + 4);
+  if (!first || numbersIn(first).length > 0) return [];
+  return following.flatMap(({ folded }) => WRAPPED_END.exec(folded)?.[1] ?? []).slice(0, 1);
+}
+
+/** The last four digits of every card on the document, the main card first. */
+export function cardNumbers(lines: readonly Line[], labels: readonly Labelled<SummaryKey>[]) {
+  const labelled = valuesOf(labels, 'card', labelledNumber);
+  const [last4, ...otherLast4] = uniq([
+    ...(labelled.length > 0 ? labelled : brokenNumber(lines)),
+    ...lines.flatMap(numbersIn),
+  ]);
+  return { last4, otherLast4 };
+}

@@ -1,0 +1,86 @@
+import type { CardReading, Day, ReadingField, ReadingFields } from '@kesedar/core';
+import { findTables, hasColumn } from '../layout/headers';
+import { findLabelled } from '../layout/labels';
+import type { Line } from '../layout/lines';
+import { withOneAmountColumn } from './amounts';
+import { cardNumbers } from './card-numbers';
+import { readCardRows } from './rows';
+import { foreignBalances, summaryCandidates, type Candidates } from './summary';
+import { CARD_TABLE, CARD_WORD, MID_PERIOD_TITLE, STATEMENT_TITLE, summaryTerms } from './words';
+
+const FIELDS_OF: Record<CardReading['docType'], ReadingField[]> = {
+  cardStatement: [
+    'periodDebt',
+    'minPayment',
+    'dueDate',
+    'cutDate',
+    'nextCutDate',
+    'nextDueDate',
+    'previousBalance',
+    'limit',
+  ],
+  midPeriod: ['currentDebt', 'periodSpending', 'asOf'],
+};
+
+/** Rows that add up prove these, however faintly they were printed. */
+const PROVED_BY_SUM: ReadingField[] = ['periodDebt', 'previousBalance', 'periodSpending'];
+
+/** "Dönem içi işlemler" also heads the rows of a statement, so figures count before titles. */
+function typeOf(found: Candidates, opening: readonly Line[]): CardReading['docType'] {
+  const has = (field: ReadingField) => found[field].length > 0;
+  const title = opening.find(
+    ({ folded }) => MID_PERIOD_TITLE.test(folded) || STATEMENT_TITLE.test(folded)
+  );
+  const saysMidPeriod = title !== undefined && MID_PERIOD_TITLE.test(title.folded);
+  if (has('periodDebt') || has('minPayment')) {
+    const isHeadline = saysMidPeriod && opening.indexOf(title) < 3;
+    return isHeadline && (has('currentDebt') || !has('minPayment')) ? 'midPeriod' : 'cardStatement';
+  }
+  return title && !saysMidPeriod && !has('currentDebt') ? 'cardStatement' : 'midPeriod';
+}
+
+export function readCardDocument(lines: readonly Line[], today: Day): CardReading | undefined {
+  const tables = findTables(lines, CARD_TABLE).map(withOneAmountColumn);
+  const labels = findLabelled(lines, summaryTerms);
+  const found = summaryCandidates(labels);
+  const cards = cardNumbers(lines, labels);
+
+  const isAccountList = tables.some((table) => hasColumn(table, 'balance'));
+  const mentionsCard =
+    cards.last4 !== undefined ||
+    lines.some(({ folded }) => CARD_WORD.test(folded)) ||
+    tables.some((table) => hasColumn(table, 'points') || hasColumn(table, 'cardDetail'));
+  const hasCardFigures =
+    found.minPayment.length > 0 || (found.periodDebt.length > 0 && found.cutDate.length > 0);
+  if (!hasCardFigures && (isAccountList || !mentionsCard)) return undefined;
+
+  const docType = typeOf(found, tables[0]?.lines ?? []);
+  const present = FIELDS_OF[docType].filter((field) => found[field].length > 0);
+  const fields: ReadingFields = Object.fromEntries(
+    present.map((field) => [field, found[field][0]?.value])
+  );
+  const { rows, previousBalance, gap, ...read } = readCardRows(tables, fields, today);
+  const foreign = [...foreignBalances(labels), ...read.foreign];
+  const total =
+    fields.periodDebt ?? fields.minPayment ?? fields.currentDebt ?? fields.periodSpending;
+  if (total === undefined && rows.length + foreign.length === 0) return undefined;
+
+  const doubtful = present
+    .filter((field) => gap !== 0 || !PROVED_BY_SUM.includes(field))
+    .filter(
+      (field) =>
+        found[field].every(({ unclear }) => unclear) ||
+        found[field].some(({ value }) => value !== fields[field])
+    );
+  return {
+    docType,
+    ...cards,
+    fields: docType === 'cardStatement' ? { ...fields, previousBalance } : fields,
+    rows,
+    foreign: foreign.length > 0 ? foreign : undefined,
+    warnings: [
+      ...doubtful.map((field) => ({ code: 'doubtful', field }) as const),
+      ...read.warnings,
+    ],
+  };
+}

@@ -1,0 +1,55 @@
+// Whether a row is a purchase, refund, payment or fee.
+import type { CardRow } from '@kesedar/core';
+import { partition } from 'es-toolkit';
+import type { Sign } from '../layout/figures';
+import type { Entry } from './entries';
+import { CARD_PAYMENT, FEE, TRANSFER } from './words';
+
+/** The signs with which a document marks money coming back to the card. */
+export type CreditSigns = readonly Sign[];
+
+const ANY_SIGN: CreditSigns = ['plus', 'minus'];
+const PURCHASES_NEGATIVE: CreditSigns = ['plus', 'none'];
+
+const REFUND = /\b(?:iade|iadesi|iptal|iptali)\b/;
+/** Bills paid by card and payment companies have "ödeme" in their names. */
+const MERCHANT = /fatura|odeme (?:hiz|kur|sis)/;
+
+const isCardPayment = (wording: string) =>
+  (CARD_PAYMENT.test(wording) || /^(?:otomatik |)odeme(?: donem ici| odeme|)$/.test(wording)) &&
+  !MERCHANT.test(wording);
+
+/** Every convention in use, the likeliest for these rows first. */
+export function signConventions(entries: readonly Entry[]): CreditSigns[] {
+  const [credits, charges] = partition(
+    entries.filter(({ carriedOver }) => !carriedOver),
+    ({ wording }) => isCardPayment(wording) || REFUND.test(wording)
+  );
+  const negative = (list: Entry[]) => list.filter(({ sign }) => sign === 'minus').length;
+  const purchasesAreNegative =
+    negative(credits) === 0 &&
+    negative(charges) > 0 &&
+    2 * negative(charges) + Math.sign(credits.length) > charges.length;
+  return [
+    ...(purchasesAreNegative ? [PURCHASES_NEGATIVE, ANY_SIGN] : [ANY_SIGN, PURCHASES_NEGATIVE]),
+    [...ANY_SIGN, 'dash'],
+    ['minus'],
+  ];
+}
+
+export function kindReader(entries: readonly Entry[], creditSigns: CreditSigns) {
+  const [credits, charges] = partition(entries, ({ sign }) => creditSigns.includes(sign));
+  const merchants = new Set(charges.map(({ wording }) => wording));
+  const paymentsAreSigned = credits.some(({ wording }) => isCardPayment(wording));
+
+  return ({ wording, sign }: Entry): CardRow['kind'] => {
+    if (creditSigns.includes(sign)) {
+      const isTransfer =
+        TRANSFER.test(wording) && !MERCHANT.test(wording) && !merchants.has(wording);
+      return (isCardPayment(wording) || isTransfer) && !REFUND.test(wording) ? 'payment' : 'refund';
+    }
+    if (sign === 'none' && !paymentsAreSigned && REFUND.test(wording)) return 'refund';
+    if (sign !== 'minus' && !paymentsAreSigned && isCardPayment(wording)) return 'payment';
+    return FEE.test(wording) ? 'fee' : 'purchase';
+  };
+}

@@ -1,0 +1,120 @@
+// The labelled figures and dates of a card document.
+import {
+  daysBetween,
+  type ForeignAmount,
+  type ReadingField,
+  type ReadingFields,
+} from '@kesedar/core';
+import { partition, sortBy, uniqBy } from 'es-toolkit';
+import { isUnclear, lostItsComma } from '../doubt';
+import { leadingDate, toDay } from '../layout/dates';
+import {
+  closeThousands,
+  GRAMS,
+  kurusOf,
+  leadingFigure,
+  LIRA,
+  looksLikeMoney,
+  unitIn,
+} from '../layout/figures';
+import { valuesOf, type Labelled } from '../layout/labels';
+import type { Cell } from '../layout/lines';
+import type { SummaryKey } from './words';
+
+interface Found<Value> {
+  value: Value;
+  unclear: boolean;
+}
+
+/** Every value found for each field. The first is used, and one that differs casts doubt on it. */
+export type Candidates = { [Field in ReadingField]-?: Found<NonNullable<ReadingFields[Field]>>[] };
+
+type Labels = readonly Labelled<SummaryKey>[];
+
+function parseDay(cell: Cell) {
+  const value = toDay(leadingDate(cell.folded));
+  return value ? { value, unclear: isUnclear(cell) } : undefined;
+}
+
+function parseMoney(cell: Cell, { label, unit }: Labelled<SummaryKey>) {
+  const figure = leadingDate(cell.folded) ? undefined : leadingFigure(cell.folded);
+  const kurus = figure && kurusOf(figure);
+  if (!figure || kurus === undefined) return undefined;
+  const rest = closeThousands(cell.folded).slice(figure.end);
+  const isProse = rest.startsWith("'") || (rest !== '' && !looksLikeMoney(figure));
+  const currency = figure.unit ?? unit ?? unitIn(label) ?? LIRA;
+  if (isProse || currency === GRAMS) return undefined;
+  const isCredit =
+    figure.sign === 'plus' || figure.sign === 'minus' || /^ ?\(?(a\)|alacak)/.test(rest);
+  return {
+    value: (isCredit ? 0 - kurus : kurus) / 100,
+    currency,
+    unclear: isUnclear(cell) || lostItsComma(cell, figure) || figure.sign === 'dash',
+  };
+}
+
+/** Keys in order of trust: a later one counts only when no earlier one is printed. */
+function liraOf(labels: Labels, ...keys: SummaryKey[]) {
+  const byKey = keys.map((key) =>
+    valuesOf(labels, key, parseMoney).filter(({ currency }) => currency === LIRA)
+  );
+  return byKey.find((found) => found.length > 0) ?? [];
+}
+
+/**
+ * "Bir sonraki" can be printed far from the label it belongs to, so the calendar has the last word
+ * on which date is this period's and which the next's.
+ */
+function thisAndNext(labels: Labels, key: SummaryKey, nextKey: SummaryKey, nextCut?: string) {
+  const [own, next] = [valuesOf(labels, key, parseDay), valuesOf(labels, nextKey, parseDay)];
+  const all = [...own, ...next];
+  const earliest = sortBy(all, ['value'])[0]?.value ?? '';
+  const [later, earlier] = partition(all, ({ value }) =>
+    nextCut ? value > nextCut : daysBetween(earliest, value) > 20
+  );
+  return later.length > 0 ? ([earlier, later] as const) : ([own, next] as const);
+}
+
+export function summaryCandidates(labels: Labels): Candidates {
+  const [cutDate, nextCutDate] = thisAndNext(labels, 'cutDate', 'nextCutDate');
+  const [dueDate, nextDueDate] = thisAndNext(
+    labels,
+    'dueDate',
+    'nextDueDate',
+    nextCutDate[0]?.value
+  );
+  const notNegative = (...keys: SummaryKey[]) =>
+    liraOf(labels, ...keys).filter(({ value }) => value >= 0);
+  const minPayment = notNegative('minPayment');
+  return {
+    periodDebt:
+      minPayment.length > 0
+        ? liraOf(labels, 'periodDebt', 'accountBalance', 'statementDebt', 'totalDebt')
+        : liraOf(labels, 'periodDebt', 'accountBalance', 'statementDebt'),
+    minPayment,
+    dueDate,
+    cutDate,
+    nextCutDate,
+    nextDueDate,
+    previousBalance: liraOf(labels, 'previousBalance'),
+    limit: notNegative('limit', 'totalLimit').slice(0, 1),
+    currentDebt: liraOf(labels, 'currentDebt', 'totalDebt'),
+    periodSpending: liraOf(labels, 'periodSpending', 'total'),
+    asOf: valuesOf(labels, 'asOf', parseDay),
+  };
+}
+
+export function foreignBalances(labels: Labels): ForeignAmount[] {
+  const keys = [
+    'periodDebt',
+    'accountBalance',
+    'statementDebt',
+    'foreignDebt',
+    'currentDebt',
+  ] as const;
+  const balances = keys
+    .flatMap((key) => valuesOf(labels, key, parseMoney))
+    .filter(({ currency, value }) => currency !== LIRA && value !== 0)
+    .map(({ currency, value }) => ({ currency, amount: value }));
+  return uniqBy(balances, ({ currency }) => currency);
+}

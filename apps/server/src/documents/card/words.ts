@@ -1,0 +1,166 @@
+// What banks call things on a card document. Teaching the reader a new bank means adding words here.
+import type { TableKind } from '../layout/headers';
+import { phrases, vocabulary } from '../layout/phrases';
+
+const after = (prefix: string, labels: string[]) => [`${prefix} (${labels.join('|')})`];
+
+const CUT = [
+  'hesap kesim(i)?( tarihi)?',
+  '(ekstre )?kesim tarihi',
+  '(ekstre(nizin)?|hesap özeti) tarihi',
+];
+const DUE = ['son ödeme( tarihi| günü)?'];
+const DEBT = ['(toplam )?dönem (sonu )?(borcu|borç tutarı)', 'hesap özeti (borcu|tutarı)'];
+const STATEMENT_DEBT = ['(toplam )?ekstre (borcu|tutarı)'];
+const MINIMUM = [
+  '(ödenmesi gereken )?(asgari|minimum|min|en az) (ödeme tutarı|ödeme|tutar(ı)?)(/oran(ı)?)?',
+];
+const LIMIT = ['(kredi kartı|kart) limiti', 'limitiniz'];
+const NEXT = '(bir )?(sonraki|gelecek)( ay(ın)?| dönem(in)?)?';
+const OTHER =
+  '(önceki|geçen|kalan|kullanılabilir|ek kart|ek|sanal|ödenen|gecikmiş|müşteri|avans|çekme)( dönem| ay| toplam)?';
+
+export const summaryTerms = vocabulary({
+  cutDate: CUT,
+  dueDate: DUE,
+  nextCutDate: after(NEXT, CUT),
+  nextDueDate: after(NEXT, DUE),
+  asOf: ['(sorgu(lama)?|rapor|döküm|düzenle(n)?me|oluşturulma|yazdırma|belge) tarihi'],
+  periodDebt: DEBT,
+  accountBalance: ['hesap bakiyesi'],
+  statementDebt: STATEMENT_DEBT,
+  foreignDebt: after('(usd|eur|gbp)', [...DEBT, ...STATEMENT_DEBT]),
+  minPayment: MINIMUM,
+  previousBalance: [
+    '(bir )?(önceki|geçen) (dönem |ay )?(hesap özeti |hesap |ekstre )?(borcu|borç|bakiye(si)?)',
+    '(önceki (dönemden|aydan) )?(devir|devreden)( edilen)?( tutar| bakiye(si)?| borç)?',
+    'bir önceki dönem',
+  ],
+  limit: LIMIT,
+  totalLimit: ['toplam (kart |kredi )?limit(i)?'],
+  currentDebt: ['(toplam )?(güncel|anlık) (toplam |dönem |kart )?(borç( tutarı)?|borcu|bakiye)'],
+  totalDebt: ['toplam (kart )?(borç( tutarı)?|borcu)'],
+  periodSpending: [
+    'dönem içi (toplam )?(tl )?harcama(lar(ı)?)?( tutarı| toplamı)?',
+    'dönem içi (borç tutarı|işlemler toplamı|toplam(ı)?)',
+    'toplam (tl )?harcama( tutarı)?',
+  ],
+  total: ['(genel )?toplam( tutar)?'],
+  card: ['(kredi kartı|(asıl )?kart) (numarası|no)'],
+  /** Known so that they are not taken for the labels they contain, and to count along a strip. */
+  other: [
+    ...after(OTHER, [
+      ...CUT,
+      ...DUE,
+      ...DEBT,
+      ...STATEMENT_DEBT,
+      ...MINIMUM,
+      ...LIMIT,
+      'limit(i)?',
+    ]),
+    ...after('(usd|eur|gbp)', MINIMUM),
+    ...after('son', [...DEBT, ...STATEMENT_DEBT]),
+    '(ek|sanal|dijital) kart (numarası|no)',
+    '(kalan|taksitli) toplam (borç|borcu)',
+    'asgari ödeme oranı',
+    'toplam kredi kartı limiti',
+    'ara toplam',
+    'ödemeler',
+    'dönem harcamaları',
+    'harcamalar ve yansıyan taksitler',
+    'nakit avans/artı bakiye transferi',
+    'faiz/vergiler/ücretler ve diğer',
+    '(toplam )?faiz ve ücretler',
+  ],
+});
+export type SummaryKey = ReturnType<typeof summaryTerms>[number]['key'];
+
+const POINTS = '(bonus|(world|maxi|para|altın)?puan|mil|chip/para|paraf para|bankkart lira)';
+
+const columnTerms = vocabulary({
+  date: ['(işlem |harcama )?tarih(i)?(/saat(i)?)?', '(transaction )?date'],
+  description: [
+    '(dönem içi )?işlem(ler)?',
+    '(işlem )?(açıklama(sı|lar)?|detay(ı)?)',
+    '(üye )?işyeri( adı)?',
+    'description',
+  ],
+  amount: ['(tl |işlem |borç |harcama |taksit )?tutar(ı)?', 'miktar', 'amount'],
+  foreignAmount: ['(usd|eur|döviz|orijinal) tutar(ı)?'],
+  instalment: ['(kalan )?taksit( bilgisi| sayısı| no|ler)?', 'kalan( borç| tutar)?(/taksit)?'],
+  points: [`(kazanılan )?${POINTS}( tutarı)?`],
+  balance: ['bakiye'],
+  currency: ['para birimi', 'döviz( cinsi)?'],
+  status: ['(işlem|hareket) (türü|tipi|durumu)', 'durum'],
+  cardDetail: ['etiket', 'sektör', 'kart (numarası|no|tipi)'],
+  other: [
+    'kategori',
+    'saat',
+    '(valör|ekstre|provizyon)( tarihi)?',
+    '(işlem|referans) no',
+    'toplam tutar',
+  ],
+});
+export type CardRole = ReturnType<typeof columnTerms>[number]['key'];
+
+export const CARD_TABLE: TableKind<CardRole> = {
+  termsIn: columnTerms,
+  isHeader: (has) => has('date') && has('amount'),
+};
+
+export const PENDING = phrases([
+  'açık provizyon(lar)?',
+  'bekleyen( provizyon| işlem)(ler|lar)?',
+  'provizyonda(ki)?',
+]);
+export const BILLED_HEADING = phrases([
+  'dönem içi (işlem|hareket|harcama)(ler|lar)',
+  'ekstre (işlemleri|bilgileri)',
+]);
+export const UNBILLED_HEADING = phrases([
+  `(kazanılan )?${POINTS} (özeti|detay(ı|ları)|hareketleri|kazanımları)`,
+  '(gelecek|sonraki) (dönem|ay)(ler|lar)?(e ait|a ait)? (taksit|işlem)ler(i)?',
+  '(bekleyen|kalan) taksitler',
+]);
+export const POINTS_ONLY = phrases([
+  `${POINTS} (bedava|kampanya(sı)?|kazanım(ı)?|ilave(si)?|kullanım(ı)?|yükleme(si)?|geri alım(ı)?)`,
+  `(ekstra|kazanılan|hediye) ${POINTS}`,
+]);
+export const TOTAL = phrases(['toplam(ı)?', 'oran(ı|ları)?', 'faiz ve ücretler', 'ödemeler']);
+
+/** Wording that makes a row a payment even where nothing is signed. */
+export const CARD_PAYMENT = phrases([
+  'ödemeniz için',
+  'teşekkür(ler| ederiz)',
+  'hesaptan (yapılan )?(ödeme|aktarım|virman)',
+  '(kart(ı)?|ekstre) (borç |borcu )?(ödeme(si)?|tahsilatı)',
+  'ödeme/(internet|mobil|şube|atm|enpara|cep|cepteteb)',
+  '(internet|mobil|şube|şubesi|şb|atm|cepteteb)/ödeme(si)?',
+]);
+/** Wording that tells a payment from a refund, once the sign has shown that it is one of them. */
+export const TRANSFER = phrases([
+  'ödeme(si)?',
+  'aktarım',
+  'tahsilat(ı)?',
+  'havale',
+  'eft',
+  'virman',
+  'yatırma',
+  'yatırılan',
+  'ertelenen',
+]);
+export const FEE = phrases([
+  'faiz(i|leri)?',
+  'bsmv',
+  'kkdf',
+  'vade farkı',
+  'kar payı',
+  'gecikme (cezası|bedeli)',
+  'komisyon(u)?',
+  'damga vergisi',
+  '(kart(ı)?|yıllık( üyelik)?|kart üyelik|avans|çekim|çekme|işlem|ekstre|aşım|taksitlendirme|erteleme|sms) (ücret(i)?|aidat(ı)?|bedeli)',
+]);
+
+export const MID_PERIOD_TITLE = phrases(['dönem içi']);
+export const STATEMENT_TITLE = phrases(['ekstre(si)?', 'hesap özeti']);
+export const CARD_WORD = phrases(['kart(ı|ınıza)?', 'toplu ekstre', 'dönem içi', 'taksit']);

@@ -1,0 +1,75 @@
+// Two readings of one document: the better is kept, and wherever they differ is flagged.
+import type { Reading, ReadingField, ReadingWarning } from '@kesedar/core';
+import { isUndefined, omitBy } from 'es-toolkit';
+import { checked, faultScore, rowsAddUp } from './checks';
+
+type AnyRow = Reading['rows'][number];
+
+/** Descriptions are left out: two readers seldom spell a merchant alike. */
+const figuresOf = (row: AnyRow) =>
+  ('kind' in row
+    ? [row.amount, row.kind]
+    : [row.amount, row.side, row.quantity, row.unitPrice]
+  ).join();
+
+const detailsOf = (row: AnyRow) =>
+  [
+    row.date,
+    figuresOf(row),
+    ...('kind' in row ? [row.part, row.parts] : [row.symbol, row.fee || 0, row.currency]),
+  ].join();
+
+/** For each row, whether the other reading has it too; and the other's rows that are left over. */
+function pairRows(rows: readonly AnyRow[], others: readonly AnyRow[]) {
+  const left = others.map((row) => ({ row, details: detailsOf(row) }));
+  const agreed = rows.map(detailsOf).map((wanted) => {
+    const index = left.findIndex(({ details }) => details === wanted);
+    return index >= 0 && left.splice(index, 1).length > 0;
+  });
+  return { agreed, leftOver: left.map(({ row }) => row) };
+}
+
+export function betterOf(
+  first: Reading | undefined,
+  second: Reading | undefined,
+  code: 'doubtful' | 'model_disagrees'
+): Reading | undefined {
+  if (!first || !second) return first ?? second;
+  const cost = (reading: Reading) => faultScore(reading) + (reading.rows.length === 0 ? 1 : 0);
+  const [kept, other] = cost(second) < cost(first) ? [second, first] : [first, second];
+  if (kept.docType !== other.docType) return { ...kept, warnings: [...kept.warnings, { code }] };
+
+  const [own, theirs] = [kept, other].map(({ fields, last4 }) => ({ ...fields, last4 }));
+  const differing = (Object.keys({ ...own }) as (ReadingField | 'last4')[]).filter(
+    (field) => own?.[field] !== undefined && (theirs?.[field] ?? own[field]) !== own[field]
+  );
+  const { agreed, leftOver } = pairRows(kept.rows, other.rows);
+  // A second look that misread an amount says nothing against rows that add up.
+  const isContested = (row: AnyRow) =>
+    code === 'doubtful' && rowsAddUp(kept)
+      ? leftOver.some((rival) => figuresOf(rival) === figuresOf(row))
+      : other.rows.length > 0;
+  const flags: ReadingWarning[] = [
+    ...differing.map((field) => ({ code, field })),
+    ...kept.rows.flatMap((row, index) =>
+      !agreed[index] && isContested(row) ? { code, row: index } : []
+    ),
+    ...(other.rows.length > kept.rows.length ? [{ code }] : []),
+  ];
+
+  // Gaps are filled from the other reading, so the checks that depend on them are made again.
+  const standing = kept.warnings.filter(
+    (warning) => !['missing', 'sum_mismatch'].includes(warning.code)
+  );
+  const borrowed = other.warnings.filter(
+    (warning) => warning.code === 'doubtful' && warning.field && own?.[warning.field] === undefined
+  );
+  return checked({
+    ...kept,
+    bank: first.bank ?? second.bank,
+    last4: kept.last4 ?? other.last4,
+    fields: { ...other.fields, ...omitBy(kept.fields, isUndefined) },
+    foreign: kept.foreign ?? other.foreign,
+    warnings: [...standing, ...borrowed, ...flags],
+  });
+}

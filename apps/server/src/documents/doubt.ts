@@ -1,0 +1,12 @@
+// When text recognised in a picture should not be trusted.
+import type { Figure } from './layout/figures';
+import type { Cell } from './layout/lines';
+
+const SURE_CONFIDENCE = 70;
+
+export const isFromPicture = ({ confidence }: Cell) => confidence !== undefined;
+
+export const isUnclear = ({ confidence = 100 }: Cell) => confidence < SURE_CONFIDENCE;
+
+/** A comma that was not seen makes an amount a hundred times too large. */
+export const lostItsComma = (cell: Cell, figure: Figure) => isFromPicture(cell) && !figure.hasKurus;

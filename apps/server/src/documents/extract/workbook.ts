@@ -1,0 +1,48 @@
+import { read, SSF, type CellObject } from '@e965/xlsx';
+import { toDecimal } from '@kesedar/core';
+import { sumBy } from 'es-toolkit';
+import { unzipSync, type UnzipFileInfo } from 'fflate';
+import { DocumentRefused } from '../job';
+import type { Grid } from './grid';
+
+const MAX_UNPACKED_BYTES = 40 * 1024 * 1024;
+
+function assertSmallWorkbook(zip: Uint8Array) {
+  const entries: UnzipFileInfo[] = [];
+  unzipSync(zip, {
+    filter(entry) {
+      entries.push(entry);
+      return false;
+    },
+  });
+  if (!entries.some(({ name }) => name.startsWith('xl/'))) throw new DocumentRefused('wrong_type');
+  if (sumBy(entries, ({ originalSize }) => originalSize) > MAX_UNPACKED_BYTES) {
+    throw new DocumentRefused('too_large');
+  }
+}
+
+/** True dates and numbers are written out so that they can be read in only one way. */
+function textOf(cell: CellObject | undefined, date1904: boolean | undefined) {
+  if (cell?.t !== 'n' || typeof cell.v !== 'number') return cell?.t === 's' ? String(cell.v) : '';
+  const date = SSF.is_date(cell.z ?? '') && SSF.parse_date_code(cell.v, { date1904 });
+  if (date) return `${date.d}.${date.m}.${date.y}`;
+  const [whole = '', decimals] = toDecimal(cell.v.toPrecision(15)).split('.');
+  return decimals ? `${whole},${decimals.padEnd(decimals.length > 2 ? 4 : 2, '0')}` : whole;
+}
+
+export function gridsOf(bytes: Uint8Array): Grid[] {
+  const isZip = bytes[0] === 'P'.charCodeAt(0);
+  if (isZip) assertSmallWorkbook(bytes);
+  const { Sheets, SheetNames, Workbook } = read(bytes, {
+    dense: true,
+    cellNF: true,
+    cellText: false,
+    cellHTML: false,
+    cellFormula: false,
+  });
+  return SheetNames.filter((_name, index) => !Workbook?.Sheets?.[index]?.Hidden).map((name) =>
+    (Sheets[name]?.['!data'] ?? []).map((row) =>
+      row.map((cell) => textOf(cell, Workbook?.WBProps?.date1904))
+    )
+  );
+}

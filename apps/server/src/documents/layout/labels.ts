@@ -1,0 +1,142 @@
+// Finds known labels and the text that stands beside or under each.
+import { minBy, sortBy } from 'es-toolkit';
+import { findDates } from './dates';
+import { findFigures, looksLikeMoney, UNIT, unitIn } from './figures';
+import { joinCells, overlapOf, sliceCell, WRAP_STEP, type Cell, type Line } from './lines';
+import { pattern, type Term, type Vocabulary } from './phrases';
+
+export interface Labelled<Key> {
+  key: Key;
+  label: string;
+  /** A unit named with the label, as in "Dönem Borcu USD". */
+  unit?: string;
+  /** The value as far as its line goes, then with the lines it may have wrapped onto. */
+  values: Cell[];
+}
+
+/** What may come between a label and its value: marks, a unit, a translation. */
+const FILLER = pattern()`^(?:[ :;=.,|>_]|\*+(?![* ]*\d{4}(?![.,]))|\([^()\d]*\)|\/ ?[a-z][a-z' ]*|${UNIT})*`;
+const OPENS_WITH_VALUE = pattern()`^[-+]? ?(?:${UNIT}\.? ?)?[\d*#•]`;
+const UNDER_STEP = 3.2;
+
+const fillerOf = ({ folded }: Cell) => FILLER.exec(folded)?.[0] ?? '';
+const afterFiller = (cell: Cell) => sliceCell(cell, fillerOf(cell).length);
+const isFiller = (cell: Cell) => fillerOf(cell) === cell.folded;
+const opensWithValue = (cell: Cell) => OPENS_WITH_VALUE.test(afterFiller(cell).folded);
+
+const cellUnder = (cell: Cell, near: Cell[], step: number) =>
+  near.find(
+    (other) =>
+      other.y - cell.y > cell.size / 2 &&
+      other.y - cell.y <= step * Math.max(cell.size, other.size) &&
+      overlapOf(cell, other) > 0
+  );
+
+function withWrapped(cell: Cell, near: Cell[], depth = 3): Cell[] {
+  const next = depth > 0 && cellUnder(cell, near, WRAP_STEP);
+  return next ? [cell, ...withWrapped(next, near, depth - 1)] : [cell];
+}
+
+function cellBeside(first: Cell, last: Cell, near: Cell[]) {
+  const reach = 0.75 * first.size;
+  const level = near.filter(
+    (cell) =>
+      cell.y > first.y - reach &&
+      cell.y < last.y + reach &&
+      cell.left >= Math.max(first.right, last.right) &&
+      !isFiller(cell)
+  );
+  const nearest = minBy(level, ({ left }) => left);
+  return nearest && level.find((cell) => overlapOf(cell, nearest) > 0);
+}
+
+function valuesIn(cell: Cell) {
+  const spans = [...findDates(cell.folded), ...findFigures(cell.folded).filter(looksLikeMoney)];
+  return sortBy(spans, ['start']).map(({ start, end }) => {
+    const operator = /^[-+] /.test(cell.folded.slice(start)) ? 2 : 0;
+    return sliceCell(
+      cell,
+      start + operator,
+      end - (/ [-+]$/.test(cell.text.slice(0, end)) ? 2 : 0)
+    );
+  });
+}
+
+/** In a strip, several labels share a line and their values share the next, in the same order. */
+function valueUnder<Key>(term: Term<Key>, terms: Term<Key>[], cell: Cell, near: Cell[]) {
+  let under = cellUnder(cell, near, UNDER_STEP);
+  if (under && isFiller(under)) under = cellUnder(under, near, UNDER_STEP);
+  if (!under || !opensWithValue(under)) return undefined;
+  const values = valuesIn(under);
+  if (values.length === 0) return under;
+  const isBare = joinCells(values).text.length > 0.7 * under.text.length;
+  const endsCell = isFiller(sliceCell(cell, term.end));
+  if (values.length === 1) return endsCell && (isBare || term.start > 0) ? values[0] : undefined;
+  if (!isBare || /\d/.test(cell.text)) return undefined;
+  if (values.length === terms.length) return values[terms.indexOf(term)];
+  if (endsCell === (term.start === 0)) return undefined;
+  return values.at(endsCell ? -1 : 0);
+}
+
+const isLoneValue = (line: Line | undefined) =>
+  line?.cells.length === 1 && valuesIn(line)[0]?.text === line.text;
+
+/** Text copied from a screen can list every label first and every value after. */
+function valueInList(lines: readonly Line[], index: number) {
+  const ahead = lines.slice(index, index + 20);
+  const labels = ahead.findIndex(({ text }) => /\d/.test(text));
+  if (labels < 1) return undefined;
+  let values = 0;
+  while (isLoneValue(ahead[labels + values])) values += 1;
+  return values > 1 && values >= labels ? ahead[values] : undefined;
+}
+
+export function findLabelled<Key>(lines: readonly Line[], termsIn: Vocabulary<Key>) {
+  const found: Labelled<Key>[] = [];
+  /** How much of a cell is the wrapped tail of a label that began above it. */
+  const taken = new Map<Cell, number>();
+
+  for (const [index, line] of lines.entries()) {
+    const near = lines.slice(Math.max(0, index - 2), index + 9).flatMap(({ cells }) => cells);
+    for (const cell of line.cells.filter(({ folded }) => /[a-z]/.test(folded))) {
+      const stack = withWrapped(cell, near);
+      const { folded } = joinCells(stack);
+      const terms = termsIn(folded).filter(
+        ({ start }) => start >= (taken.get(cell) ?? 0) && start < cell.text.length
+      );
+      for (const [order, term] of terms.entries()) {
+        let [last, end] = [cell, term.end];
+        for (const next of stack.slice(1)) {
+          if (end <= last.text.length) break;
+          [last, end] = [next, end - last.text.length - 1];
+          taken.set(last, end);
+        }
+        const rest = sliceCell(last, end, terms[order + 1]?.start);
+        const endsCell = order === terms.length - 1;
+        const beside = isFiller(rest) ? endsCell && cellBeside(cell, last, near) : rest;
+        const value =
+          beside && opensWithValue(beside)
+            ? beside
+            : (valueInList(lines, index) ?? valueUnder(term, terms, last, near) ?? beside);
+        if (!value) continue;
+        found.push({
+          key: term.key,
+          label: folded.slice(term.start, term.end),
+          unit: unitIn(`${fillerOf(rest)} ${fillerOf(value)}`),
+          values: [value, joinCells(withWrapped(value, near))].map(afterFiller),
+        });
+      }
+    }
+  }
+  return found;
+}
+
+/** Each value of a label that `parse` accepts, in the order of the document. */
+export const valuesOf = <Key, Value>(
+  labelled: readonly Labelled<Key>[],
+  wanted: Key,
+  parse: (cell: Cell, label: Labelled<Key>) => Value | undefined
+) =>
+  labelled
+    .filter(({ key }) => key === wanted)
+    .flatMap((label) => label.values.flatMap((cell) => parse(cell, label) ?? []).slice(0, 1));

@@ -1,0 +1,148 @@
+// Every kind of file becomes lines of positioned cells, and the reader knows nothing else.
+import { foldText } from '@kesedar/core';
+import { sortBy } from 'es-toolkit';
+
+export interface Extent {
+  left: number;
+  right: number;
+}
+
+/** A run of text. `y` is its baseline, growing downwards, and `size` its font size. */
+export interface Run extends Extent {
+  text: string;
+  y: number;
+  size: number;
+  /** From 0 to 100, on text that was recognised in a picture. */
+  confidence?: number;
+}
+
+export interface Cell extends Run {
+  /** As long as `text`, so a match in one is a slice of the other. */
+  folded: string;
+}
+
+export interface Line extends Cell {
+  cells: Cell[];
+}
+
+const MAX_CELL_LENGTH = 400;
+const MAX_CELLS_IN_LINE = 60;
+
+/** In font sizes: the widest space between words, and the widest step to a wrapped line. */
+const WORD_GAP = 0.55;
+export const WRAP_STEP = 1.7;
+
+const tidy = (text: string) =>
+  text
+    .slice(0, MAX_CELL_LENGTH)
+    .normalize('NFKC')
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(/[‘’`]/g, "'")
+    .replace(/×/g, 'x')
+    .replace(/\(cid:\d+\)|[^\t\n -~¡-ɏ₺€•]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+
+export const overlapOf = (one: Extent, other: Extent) =>
+  Math.min(one.right, other.right) - Math.max(one.left, other.left);
+
+export function joinCells(cells: readonly Cell[]): Cell {
+  const confidences = cells.flatMap(({ confidence }) => confidence ?? []);
+  return {
+    text: cells.map(({ text }) => text).join(' '),
+    folded: cells.map(({ folded }) => folded).join(' '),
+    left: Math.min(...cells.map(({ left }) => left)),
+    right: Math.max(...cells.map(({ right }) => right)),
+    y: cells[0]?.y ?? 0,
+    size: Math.max(...cells.map(({ size }) => size)),
+    confidence: confidences.length > 0 ? Math.min(...confidences) : undefined,
+  };
+}
+
+/** A part of a cell, placed as if its letters were equally wide. */
+export function sliceCell(cell: Cell, start: number, end = cell.text.length): Cell {
+  const xAt = (index: number) => cell.left + ((cell.right - cell.left) * index) / cell.text.length;
+  return {
+    ...cell,
+    text: cell.text.slice(start, end),
+    folded: cell.folded.slice(start, end),
+    left: xAt(start),
+    right: xAt(end),
+  };
+}
+
+/** Splits a list wherever an item does not belong with the group before it. */
+export function groupWhile<Item>(
+  items: readonly Item[],
+  belongs: (item: Item, previous: Item, group: Item[]) => boolean
+) {
+  const groups: Item[][] = [];
+  for (const item of items) {
+    const group = groups.at(-1);
+    if (group && belongs(item, group.at(-1) as Item, group)) group.push(item);
+    else groups.push([item]);
+  }
+  return groups;
+}
+
+function continuesPhrase(next: Cell, previous: Cell, phrase: Cell[]) {
+  const gap = next.left - previous.right;
+  const isFixedWidthSpace = [previous, next].every(
+    ({ left, right, text, size }) => Math.abs((right - left) / text.length - gap) < size / 100
+  );
+  return phrase.length < MAX_CELL_LENGTH && (gap < WORD_GAP * next.size || isFixedWidthSpace);
+}
+
+function toPhrase(runs: Cell[]): Cell {
+  const words = groupWhile(
+    runs,
+    (next, { right, confidence }) => confidence === undefined && next.left - right < next.size / 8
+  );
+  const spaced = words.map((word) => word.map(({ text }) => text).join('')).join(' ');
+  const isLetterByLetter = spaced.length > 6 && !/\S\S/.test(spaced);
+  const text = (isLetterByLetter ? spaced.replaceAll(' ', '') : spaced)
+    // İş Bankası can lose the space between an amount and its "2/6 taksidi".
+    .replace(/(,\d\d)(?=\d\d?\/\d\d? ?taks)/i, '$1 ')
+    .slice(0, MAX_CELL_LENGTH);
+  return { ...joinCells(runs), text, folded: foldText(text) };
+}
+
+/** The lines of one page, from the top. */
+function toLines(runs: readonly Run[]): Line[] {
+  const cells = runs
+    // Garanti fills its gaps with this word, in white.
+    .map((run) => ({ ...run, text: tidy(run.text.replace(/bosluk/g, ' ')), folded: '' }))
+    .filter(({ text }) => text);
+  const level = groupWhile(
+    sortBy(cells, ['y']),
+    (cell, _previous, [first = cell]) => cell.y - first.y < 0.35 * Math.max(cell.size, first.size)
+  );
+  return level.map((line) => {
+    const phrases = groupWhile(sortBy(line, ['left']), continuesPhrase)
+      .slice(0, MAX_CELLS_IN_LINE)
+      .map(toPhrase);
+    return { ...joinCells(phrases), cells: phrases };
+  });
+}
+
+const PAGE_STEP = 1e6;
+
+/** The lines of a whole document, each page far below the one before. */
+export const linesOfPages = (pages: readonly Run[][]) =>
+  pages.flatMap((runs, page) =>
+    toLines(runs.map((run) => ({ ...run, y: run.y + page * PAGE_STEP })))
+  );
+
+export const pagesOf = (lines: readonly Line[]) =>
+  groupWhile(lines, (line, above) => line.y - above.y < PAGE_STEP / 2);
+
+/** Joins the cells that stand under one another, which puts wrapped text back together. */
+export function unwrap(lines: readonly Line[]): Cell[] {
+  const stacks: Cell[][] = [];
+  for (const cell of lines.flatMap(({ cells }) => cells)) {
+    const stack = stacks.find((above) => above.some((other) => overlapOf(cell, other) > 0));
+    if (stack) stack.push(cell);
+    else stacks.push([cell]);
+  }
+  return sortBy(stacks.map(joinCells), ['left']);
+}

@@ -1,0 +1,66 @@
+import { foldText } from '@kesedar/core';
+
+/** Composes a regular expression from others. Only the reader's own constants are passed in. */
+export const pattern =
+  (flags = '') =>
+  (text: TemplateStringsArray, ...parts: (RegExp | string)[]) => {
+    const sources = parts.map((part) => `(?:${part instanceof RegExp ? part.source : part})`);
+    // eslint-disable-next-line security/detect-non-literal-regexp
+    return new RegExp(String.raw(text, ...sources), flags);
+  };
+
+const LOOK_ALIKES: Record<string, string> = { i: '[il1]', l: '[li1]', o: '[o0]' };
+
+function tolerantLetter(letter: string) {
+  const plain = foldText(letter);
+  const mayBeLost = plain !== letter || letter === 'i';
+  return `(?:[ .]{0,2}${LOOK_ALIKES[plain] ?? plain})${mayBeLost ? '?' : ''}`;
+}
+
+/**
+ * Matches any of the phrases as whole words of folded text, also where spaces or Turkish letters
+ * were lost or a possessive ending was added. A phrase may hold `(a|b)` and `(a)?`.
+ */
+export function phrases(list: readonly string[], flags = '') {
+  const choices = list
+    .toSorted((one, other) => other.length - one.length)
+    .map((phrase) =>
+      phrase.replace(/[\p{L} /]/gu, (sign) =>
+        sign === ' ' ? '' : sign === '/' ? '(?: ?[/,-])?' : tolerantLetter(sign)
+      )
+    );
+  return pattern(
+    flags
+  )`(?=[a-z])(?:(?<![a-z])|(?<=\dtl))${choices.join('|')}(?:[iu]?n[iu]?z)?(?:(?![a-z])|(?=tl))`;
+}
+
+export interface Term<Key> {
+  key: Key;
+  start: number;
+  end: number;
+}
+
+export type Vocabulary<Key> = (folded: string) => Term<Key>[];
+
+/** Finds known phrases from left to right. Of two that overlap, the earlier and longer is meant. */
+export function vocabulary<Key extends string>(
+  entries: Record<Key, readonly string[]>
+): Vocabulary<Key> {
+  const matchers = Object.entries<readonly string[]>(entries).map(
+    ([key, list]) => [key as Key, phrases(list, 'g')] as const
+  );
+  return (folded) => {
+    const found: Term<Key>[] = [];
+    for (const [key, matcher] of matchers) {
+      matcher.lastIndex = 0;
+      for (let match = matcher.exec(folded); match?.[0]; match = matcher.exec(folded)) {
+        found.push({ key, start: match.index, end: matcher.lastIndex });
+      }
+    }
+    const terms: Term<Key>[] = [];
+    for (const term of found.sort((one, other) => one.start - other.start || other.end - one.end)) {
+      if (term.start >= (terms.at(-1)?.end ?? 0)) terms.push(term);
+    }
+    return terms;
+  };
+}

@@ -1,0 +1,129 @@
+// Cuts the body of a table into rows and columns.
+import { maxBy, median } from 'es-toolkit';
+import { findDates, leadingDate, type PrintedDate } from './dates';
+import { leadingFigure } from './figures';
+import type { Column, Table } from './headers';
+import {
+  groupWhile,
+  joinCells,
+  overlapOf,
+  sliceCell,
+  unwrap,
+  WRAP_STEP,
+  type Cell,
+  type Line,
+} from './lines';
+
+export interface PlacedLine<Role> extends Line {
+  /** Empty when the table has no positions. */
+  placed: Column<Role>[];
+}
+
+export interface Row<Role> extends Cell {
+  lines: PlacedLine<Role>[];
+  date?: PrintedDate;
+}
+
+type WithDate<Role> = Role | 'date' | 'description';
+
+const MAX_ROW_LINES = 8;
+
+export const inColumn = <Role>(lines: readonly PlacedLine<Role>[], wanted: Role) =>
+  joinCells(lines.flatMap(({ placed }) => placed.filter(({ role }) => role === wanted)));
+
+const wordsOf = (cell: Cell) =>
+  [...cell.text.matchAll(/\S+/g)].map(({ index, 0: word }) =>
+    sliceCell(cell, index, index + word.length)
+  );
+
+/** A header is often narrower than its column, so each takes in the cells plainly under it. */
+function widen<Role>(columns: Column<Role>[], lines: Line[]) {
+  const widened = columns.map((column) => ({ ...column }));
+  for (const cell of lines.flatMap(({ cells }) => (cells.length > 2 ? cells : []))) {
+    const [column, second] = widened.filter((other) => overlapOf(cell, other) > 0);
+    if (!column || second) continue;
+    column.left = Math.min(column.left, cell.left);
+    column.right = Math.max(column.right, cell.right);
+  }
+  return widened;
+}
+
+function columnOf<Role>(cell: Cell, columns: Column<WithDate<Role>>[]) {
+  const nearest = maxBy(columns, (column) => overlapOf(cell, column));
+  const before = columns.findLast(({ right }) => right <= cell.left);
+  const after = columns.find(({ left }) => left >= cell.right);
+  if (!nearest || overlapOf(cell, nearest) > 0 || !before || !after) return nearest;
+  // Under no header: numbers are set to the right of their column and words to the left.
+  const followsText = before.role === 'date' || before.role === 'description';
+  if (leadingFigure(cell.folded)) return followsText ? after : before;
+  return before.role === 'description' ? before : after;
+}
+
+function place<Role>({ columns, positioned, lines }: Table<WithDate<Role>>) {
+  const widened = widen(columns, lines);
+  const spansColumns = (cell: Cell) =>
+    widened.filter((column) => overlapOf(cell, column) > 0).length > 1;
+  const piecesOf = (cell: Cell): Column<WithDate<Role>>[] => {
+    if (!spansColumns(cell)) return [{ ...cell, role: columnOf(cell, widened)?.role }];
+    const dateEnd = leadingDate(cell.folded)?.end ?? 0;
+    const words = wordsOf(sliceCell(cell, dateEnd)).map((word) => {
+      const role = columnOf(word, widened)?.role;
+      return { ...word, role: role === 'date' ? ('description' as const) : role };
+    });
+    return dateEnd ? [{ ...sliceCell(cell, 0, dateEnd), role: 'date' }, ...words] : words;
+  };
+  return lines.map((line) => ({ ...line, placed: positioned ? line.cells.flatMap(piecesOf) : [] }));
+}
+
+/** Fold marks, a row number, a card number or the row's status can stand before its date. */
+const BEFORE_DATE = /^[^a-z]*$|^[a-z] $|^(?:bekleyen islem|donem ?ici|bekleyen|donem) $/;
+
+function openingDate(folded: string) {
+  const [date] = findDates(folded);
+  return date && BEFORE_DATE.test(folded.slice(0, date.start)) ? date : undefined;
+}
+
+/** The date that begins on a line, though it may end on a later one. */
+function dateAt<Role>(lines: PlacedLine<WithDate<Role>>[], index: number) {
+  const line = lines[index] as PlacedLine<WithDate<Role>>;
+  const own = inColumn([line], 'date').folded;
+  const following = lines.slice(index + 1, index + 4);
+  const wrapped = openingDate(inColumn([line, ...following], 'date').folded);
+  const date = wrapped && wrapped.start < own.length ? wrapped : openingDate(line.folded);
+  if (!date || date.year) return date;
+  const year = following.slice(0, 2).find(({ text }) => /^20\d\d(?: |$)/.test(text));
+  return { ...date, year: year && Number(year.text.slice(0, 4)) };
+}
+
+/**
+ * Lines are one row when they stand closer than rows do. A row has one date, and one line for which
+ * `bills` holds.
+ */
+export function rowsOf<Role>(
+  table: Table<WithDate<Role>>,
+  bills: (line: PlacedLine<WithDate<Role>>) => boolean = () => false
+): Row<WithDate<Role>>[] {
+  const lines = place(table).map((line, index, all) => ({
+    ...line,
+    date: dateAt(all, index),
+    bills: bills(line),
+    step: line.y - (all[index - 1]?.y ?? -Infinity),
+  }));
+  const stepsBetweenRows = groupWhile(lines, (_line, previous) => !previous.date)
+    .slice(1)
+    .filter((group) => group.at(-1)?.date)
+    .map((group) => group.reduce((widest, { step }) => Math.max(widest, step), 0));
+  const rowStep = median(stepsBetweenRows);
+
+  return groupWhile(
+    lines,
+    (line, _previous, row) =>
+      line.step < Math.min(0.9 * (rowStep || 1.5 * line.size), WRAP_STEP * line.size) &&
+      row.length < MAX_ROW_LINES &&
+      !row.some((other) => (other.date && line.date) || (other.bills && line.bills))
+  ).map((row) => ({
+    ...joinCells(unwrap(row)),
+    lines: row,
+    date: row.find(({ date }) => date)?.date,
+  }));
+}
