@@ -1,4 +1,5 @@
 export * from './api';
+export * from './backup';
 export * from './calendar';
 export * from './card';
 export * from './debt';
