@@ -1,0 +1,62 @@
+import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
+import { version } from './package.json';
+import english from './permissions/en.json';
+
+const APPLICATION_ID = 'app.kesedar';
+
+const config: ExpoConfig = {
+  name: 'Kesedar',
+  slug: 'kesedar',
+  scheme: 'kesedar',
+  version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: { en: './permissions/en.json', tr: './permissions/tr.json' },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#F4F9E8' },
+    // Without it Android 12 and later may deliver a reminder late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    'expo-router',
+    'expo-sqlite',
+    ['expo-localization', { supportedLocales: ['tr', 'en'] }],
+    '@react-native-community/datetimepicker',
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#8FC31D' }],
+    ['expo-local-authentication', { faceIDPermission: english.ios.NSFaceIDUsageDescription }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: english.ios.NSCameraUsageDescription,
+        photosPermission: english.ios.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/mark.png',
+        imageWidth: 150,
+        backgroundColor: '#FFFFFF',
+        dark: { image: './assets/mark.png', backgroundColor: '#141516' },
+      },
+    ],
+  ],
+};
+
+// Reminders are local, so the push entitlement that expo-notifications adds is not needed.
+export default withEntitlementsPlist(config, (entitlements) => {
+  delete entitlements.modResults['aps-environment'];
+  return entitlements;
+});

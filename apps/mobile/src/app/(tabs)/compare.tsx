@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { CompareView as default } from '~/view/compare';

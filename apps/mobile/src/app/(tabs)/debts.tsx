@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { DebtsView as default } from '~/view/debts';

@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { SettingsView as default } from '~/view/settings';

@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { BackupView as default } from '~/view/backup';

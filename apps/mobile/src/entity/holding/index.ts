@@ -1,0 +1,1 @@
+export const PendingRatesRunner = (_props: Record<string, unknown>) => null;

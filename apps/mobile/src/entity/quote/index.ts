@@ -1,0 +1,1 @@
+export const QuoteRunner = (_props: Record<string, unknown>) => null;

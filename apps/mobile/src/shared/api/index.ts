@@ -1,0 +1,16 @@
+import { errorReplySchema } from '@kesedar/core';
+import axios from 'axios';
+import type { z } from 'zod';
+
+/** The app's one way out. With no address, the web build talks to the server that served it. */
+export const api = axios.create({ baseURL: process.env.EXPO_PUBLIC_API_URL, timeout: 20_000 });
+
+export async function getChecked<Reply>(path: string, schema: z.ZodType<Reply>, params?: object) {
+  return schema.parse((await api.get<unknown>(path, { params })).data);
+}
+
+/** The server's code for a refusal, or `undefined` when it gave none. */
+export const errorCodeOf = (error: unknown) =>
+  axios.isAxiosError(error)
+    ? errorReplySchema.safeParse(error.response?.data).data?.error.code
+    : undefined;

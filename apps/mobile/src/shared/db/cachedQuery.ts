@@ -1,0 +1,42 @@
+import { queryOptions } from '@tanstack/react-query';
+import { desc, eq, notInArray } from 'drizzle-orm';
+import { noop } from 'es-toolkit';
+import { inTurn } from './connection';
+import { replies } from './tables';
+
+const MOST_REPLIES_KEPT = 300;
+
+const saveReply = (key: string, body: unknown) =>
+  inTurn(async (db) => {
+    const reply = { body, savedAt: Date.now() };
+    await db
+      .insert(replies)
+      .values({ key, ...reply })
+      .onConflictDoUpdate({ target: replies.key, set: reply });
+    const newest = db.select({ key: replies.key }).from(replies).orderBy(desc(replies.savedAt));
+    await db.delete(replies).where(notInArray(replies.key, newest.limit(MOST_REPLIES_KEPT)));
+  });
+
+/**
+ * Options for a query whose last answer is kept on the device. That answer shows at once, and
+ * stays as `data` beside `isError` when the server cannot be reached.
+ */
+export const cachedQuery = <Data>(
+  queryKey: readonly (string | number)[],
+  load: (previous: Data | undefined) => Promise<Data>
+) =>
+  queryOptions({
+    queryKey,
+    queryFn: async ({ client }) => {
+      const key = JSON.stringify(queryKey);
+      if (client.getQueryData(queryKey) === undefined) {
+        const [saved] = await inTurn((db) => db.select().from(replies).where(eq(replies.key, key)));
+        if (saved) client.setQueryData(queryKey, saved.body, { updatedAt: saved.savedAt });
+      }
+      const previous = client.getQueryData<Data>(queryKey);
+      const fresh = await load(previous);
+      // A full disk must not keep a fresh price off the screen.
+      if (fresh !== previous) await saveReply(key, fresh).catch(noop);
+      return fresh;
+    },
+  });

@@ -1,0 +1,2 @@
+/** On a phone only one copy of the app runs, so there is never a wait. */
+export async function claimDatabase(_onWait: () => void) {}

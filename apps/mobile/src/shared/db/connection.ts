@@ -1,0 +1,69 @@
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import { noop } from 'es-toolkit';
+import { openDatabaseAsync, type SQLiteBindValue, type SQLiteDatabase } from 'expo-sqlite';
+import { MIGRATIONS } from './migrations';
+
+export type DeviceDb = SqliteRemoteDatabase;
+
+export class NewerDatabaseError extends Error {}
+
+async function atomically<Result>(sqlite: SQLiteDatabase, work: () => Promise<Result>) {
+  await sqlite.execAsync('begin');
+  try {
+    const result = await work();
+    await sqlite.execAsync('commit');
+    return result;
+  } catch (error) {
+    // On a full disk SQLite has rolled back already, and refuses to do it again.
+    await sqlite.execAsync('rollback').catch(noop);
+    throw error;
+  }
+}
+
+/** Drizzle's own Expo driver is synchronous, which the web build cannot be. */
+async function runStatement(sqlite: SQLiteDatabase, sql: string, params: SQLiteBindValue[] = []) {
+  const statement = await sqlite.prepareAsync(sql);
+  try {
+    const cursor = await statement.executeForRawResultAsync<Record<string, unknown>>(params);
+    return await cursor.getAllAsync();
+  } finally {
+    // Finalising repeats a failure without its cause.
+    await statement.finalizeAsync().catch(noop);
+  }
+}
+
+async function open() {
+  const sqlite = await openDatabaseAsync('kesedar.db');
+  const version = Number((await runStatement(sqlite, 'pragma user_version'))[0]?.[0]);
+  if (version > MIGRATIONS.length) throw new NewerDatabaseError();
+  for (const [index, step] of MIGRATIONS.entries()) {
+    if (index < version) continue;
+    await atomically(sqlite, () => sqlite.execAsync(`${step} pragma user_version = ${index + 1}`));
+  }
+  const db = drizzle(async (sql, params: SQLiteBindValue[], method) => {
+    const rows = await runStatement(sqlite, sql, params);
+    return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
+  });
+  return { sqlite, db };
+}
+
+let connection: Awaited<ReturnType<typeof open>> | undefined;
+let lastInLine: Promise<unknown> = Promise.resolve();
+
+/**
+ * Runs work as one transaction, after all that was asked for earlier: overlapping transactions
+ * on one connection would not be atomic. Calling it again from inside `work` would wait for ever.
+ */
+export function inTurn<Result>(
+  work: (db: DeviceDb) => Promise<Result>,
+  onCommit: (result: Result) => void = noop
+) {
+  const turn = lastInLine.then(async () => {
+    const { sqlite, db } = (connection ??= await open());
+    const result = await atomically(sqlite, () => work(db));
+    onCommit(result);
+    return result;
+  });
+  lastInLine = turn.catch(noop);
+  return turn;
+}

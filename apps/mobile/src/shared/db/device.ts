@@ -1,0 +1,49 @@
+// Records and settings are read once at launch. Each transaction then updates this copy.
+import type { Book, Entity } from '@kesedar/core';
+import { queryOptions, useSuspenseQuery } from '@tanstack/react-query';
+import { queryClient } from '../lib/queryClient';
+import { inTurn, type DeviceDb } from './connection';
+import { readSettings, type Settings } from './settings';
+import { readBook } from './versions';
+
+interface Device {
+  book: Book;
+  settings: Settings;
+}
+
+const QUERY_KEY = ['device'];
+
+export const readDevice = async (db: DeviceDb): Promise<Device> =>
+  queryClient.getQueryData<Device>(QUERY_KEY) ?? {
+    book: await readBook(db),
+    settings: await readSettings(db),
+  };
+
+export const publishDevice = (device: Device) => void queryClient.setQueryData(QUERY_KEY, device);
+
+// Comparing thousands of records on each write would cost more than the write.
+queryClient.setQueryDefaults(QUERY_KEY, {
+  staleTime: 'static',
+  gcTime: Infinity,
+  structuralSharing: false,
+});
+
+const deviceQuery = queryOptions({ queryKey: QUERY_KEY, queryFn: () => inTurn(readDevice) });
+
+/** The records and settings, for code outside components. */
+export const loadDevice = () => queryClient.ensureQueryData(deviceQuery);
+
+const useDevice = <Part>(select: (device: Device) => Part) =>
+  useSuspenseQuery({ ...deviceQuery, select }).data;
+
+export const useBook = () => useDevice(({ book }) => book);
+
+export const useRecords = <E extends Entity>(entity: E) => useDevice(({ book }) => book[entity]);
+
+export function useRecord<E extends Entity>(entity: E, id: string | undefined) {
+  const all: readonly Book[E][number][] = useRecords(entity);
+  return id === undefined ? undefined : all.find((record) => record.id === id);
+}
+
+export const useSetting = <Name extends keyof Settings>(name: Name) =>
+  useDevice(({ settings }) => settings[name]);

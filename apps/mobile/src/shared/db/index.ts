@@ -1,0 +1,8 @@
+export { cachedQuery } from './cachedQuery';
+export { claimDatabase } from './claim';
+export { NewerDatabaseError } from './connection';
+export { loadDevice, useBook, useRecord, useRecords, useSetting } from './device';
+export { preferencesSchema, type Settings } from './settings';
+export { outbox, records } from './tables';
+export * from './transact';
+export { queueVersions, readVersions } from './versions';

@@ -1,0 +1,48 @@
+import { currencySchema, languageSchema } from '@kesedar/core';
+import { z } from 'zod';
+import type { DeviceDb } from './connection';
+import { settingsRow } from './tables';
+
+/** The settings that a backup carries. */
+export const preferencesSchema = z.object({
+  displayCurrency: currencySchema.default('TRY'),
+  language: z.enum(['system', ...languageSchema.options]).default('system'),
+  theme: z.enum(['system', 'light', 'dark']).default('system'),
+  reminderLeadDays: z.int().min(0).max(7).default(2),
+  favourites: z.array(z.string()).default([]),
+});
+
+const settingsSchema = preferencesSchema.extend({
+  amountsHidden: z.boolean().default(false),
+  appLock: z.boolean().default(false),
+  welcomed: z.boolean().default(false),
+  importConsented: z.boolean().default(false),
+  session: z
+    .object({
+      userId: z.string(),
+      email: z.string(),
+      accessToken: z.string(),
+      refreshToken: z.string(),
+    })
+    .optional(),
+  /** Whose account the records here were last synced with. It outlives signing out. */
+  sync: z
+    .object({
+      userId: z.string(),
+      email: z.string(),
+      cursor: z.string().nullable(),
+      syncedAt: z.string().optional(),
+    })
+    .optional(),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+export async function readSettings(db: DeviceDb) {
+  const [row] = await db.select().from(settingsRow);
+  return settingsSchema.parse(row?.data);
+}
+
+export async function storeSettings(db: DeviceDb, settings: Settings) {
+  await db.update(settingsRow).set({ data: settingsSchema.parse(settings) });
+}

@@ -1,0 +1,9 @@
+import type { DocumentPickerAsset } from 'expo-document-picker';
+
+export const readPickedText = ({ file }: DocumentPickerAsset) => new Response(file).text();
+
+export async function saveText(name: string, text: string, mimeType: string) {
+  const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  URL.revokeObjectURL(href);
+}

@@ -1,0 +1,11 @@
+import type { Day } from '@kesedar/core';
+import type { ReactNode } from 'react';
+
+export interface DayPickerProps {
+  label: string;
+  value: Day;
+  max?: Day;
+  onChange: (day: Day) => void;
+  className: string;
+  children: ReactNode;
+}

@@ -1,0 +1,3 @@
+export * from './failure';
+export { i18n } from './instance';
+export * from './language';

@@ -1,0 +1,15 @@
+export { account } from './account';
+export { backup } from './backup';
+export { cards } from './cards';
+export { common } from './common';
+export { compare } from './compare';
+export { debts } from './debts';
+export { history } from './history';
+export { imports } from './imports';
+export { insights } from './insights';
+export { loans } from './loans';
+export { markets } from './markets';
+export { overdrafts } from './overdrafts';
+export { portfolio } from './portfolio';
+export { reminders } from './reminders';
+export { settings } from './settings';

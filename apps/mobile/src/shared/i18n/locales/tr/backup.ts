@@ -1,0 +1,45 @@
+import type { backup as english } from '../en/backup';
+
+export const backup: typeof english = {
+  title: 'Yedekleme ve dışa aktarma',
+  summary: 'Yedek alın, geri yükleyin, tabloya aktarın',
+  backup: 'Yedek',
+  save: 'Yedek al',
+  saveHint: 'Tüm kayıtlarınız tek dosyada',
+  restore: 'Yedekten geri yükle',
+  restoreHint: 'Önce içeriğini görürsünüz',
+  unencrypted: 'Bu dosyalar şifreli değildir. Yalnızca sizin erişebildiğiniz bir yerde saklayın.',
+  spreadsheets: 'CSV olarak aktar',
+  sheets: {
+    transactions: 'İşlemler',
+    spending: 'Kart harcamaları',
+    schedules: 'Kredi ödeme planları',
+  },
+  nothingToExport: 'Henüz kayıt yok',
+  opensInExcel: 'Excel’de açılır',
+  faults: {
+    notABackup: 'Bu dosya bir Kesedar yedeği değil. Hiçbir şey değişmedi.',
+    damaged: 'Bu yedek bozulmuş. Hiçbir şey değişmedi.',
+    newer:
+      'Bu yedek daha yeni bir Kesedar sürümüne ait. Önce uygulamayı güncelleyin. Hiçbir şey değişmedi.',
+    tooLarge: 'Yedek en fazla {{megabytes}} MB olabilir. Hiçbir şey değişmedi.',
+  },
+  preview: {
+    title: '{{day}} tarihli yedek',
+    holds: {
+      Holding: 'Varlıklar',
+      Transaction: 'İşlemler',
+      Card: 'Kartlar',
+      CardSpend: 'Kart harcamaları',
+      Loan: 'Krediler',
+      Overdraft: 'KMH hesapları',
+    },
+    added: 'Eklenecek kayıt',
+    replaced: 'Yedekteki hâline dönecek kayıt',
+    removeOthers: 'Yeni kayıtları sil',
+    others_one: 'Buradaki {{count}} kayıt yedekte yok',
+    others_other: 'Buradaki {{count}} kayıt yedekte yok',
+    confirm: 'Geri yükle',
+  },
+  restored: 'Yedek geri yüklendi',
+};

@@ -1,0 +1,3 @@
+import type { debts as english } from '../en/debts';
+
+export const debts: typeof english = {};

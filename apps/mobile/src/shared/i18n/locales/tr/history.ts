@@ -1,0 +1,3 @@
+import type { history as english } from '../en/history';
+
+export const history: typeof english = {};

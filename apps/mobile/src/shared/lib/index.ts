@@ -1,0 +1,6 @@
+export { randomUUID as newId } from 'expo-crypto';
+export * from './clock';
+export * from './navigation';
+export * from './presence';
+export * from './queryClient';
+export * from './useBackKey';

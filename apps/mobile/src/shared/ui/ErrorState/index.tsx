@@ -1,0 +1,42 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { describeFailure } from '../../i18n';
+import { goBack } from '../../lib';
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { Header } from '../Header';
+import { Screen } from '../Screen';
+
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="loss"
+      title={t('failure.title')}
+      message={describeFailure(error)}>
+      <Button look="outlined" label={t('retry')} onPress={onRetry} />
+    </EmptyState>
+  );
+}
+
+/** Every route exports this, so a fault in one screen leaves the others working. */
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
+  return (
+    <Screen header={<Header title="Kesedar" />}>
+      <ErrorState error={error} onRetry={retry} />
+    </Screen>
+  );
+}
+
+/** For an address that leads nowhere, or a record that has been deleted. */
+export function MissingScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <EmptyState icon="compass-outline" title={t('missing.title')} message={t('missing.message')}>
+        <Button label={t('missing.action')} onPress={goBack} />
+      </EmptyState>
+    </Screen>
+  );
+}

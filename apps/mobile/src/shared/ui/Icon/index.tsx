@@ -1,0 +1,14 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { usePalette, type Colour } from '../../theme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  tone?: Colour;
+}
+
+export function Icon({ name, size = 22, tone = 'ink' }: IconProps) {
+  return <Ionicons aria-hidden name={name} size={size} color={usePalette()[tone]} />;
+}

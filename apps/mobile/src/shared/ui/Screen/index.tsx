@@ -1,0 +1,56 @@
+import clsx from 'clsx';
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { use, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePullToRefresh } from './usePullToRefresh';
+
+const MIN_TOP_INSET = 12;
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** Buttons pinned to the bottom, side by side. They ride above the keyboard. */
+  footer?: ReactNode;
+  /** Off for a screen that brings its own list, and with it its own gutters. */
+  scroll?: boolean;
+  onRefresh?: () => Promise<unknown>;
+  className?: string;
+  children: ReactNode;
+}
+
+export function Screen({
+  header,
+  footer,
+  scroll = true,
+  onRefresh,
+  className,
+  children,
+}: ScreenProps) {
+  const insets = useSafeAreaInsets();
+  const bottom = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
+  const refreshControl = usePullToRefresh(onRefresh);
+  return (
+    <View
+      className="flex-1 bg-canvas"
+      style={{ paddingTop: Math.max(insets.top, MIN_TOP_INSET), paddingBottom: bottom }}>
+      {header}
+      {scroll ? (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          contentContainerClassName="grow">
+          <View className={clsx('grow px-6 pb-6', className)}>{children}</View>
+        </ScrollView>
+      ) : (
+        <View className={clsx('flex-1', className)}>{children}</View>
+      )}
+      {footer && (
+        <KeyboardStickyView offset={{ opened: bottom }}>
+          <View className="flex-row gap-3 bg-canvas px-6 pb-4 pt-3">{footer}</View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}

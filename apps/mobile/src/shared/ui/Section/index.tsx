@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '../Text';
+
+/** A list's title, with its total, count or link on the right. */
+export function SectionTitle({ title, aside }: { title: string; aside?: ReactNode }) {
+  return (
+    <View className="mt-2 min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
+      <Text role="heading" size="section" className="shrink">
+        {title}
+      </Text>
+      {typeof aside === 'string' || typeof aside === 'number' ? (
+        <Text figure tone="muted">
+          {aside}
+        </Text>
+      ) : (
+        aside
+      )}
+    </View>
+  );
+}
+
+/** The soft stripe between a screen's parts. It runs through the gutters. */
+export function Band() {
+  return <View className="-mx-6 mt-4 h-2 bg-surface" />;
+}
+
+export function Rule() {
+  return <View className="my-2 h-px bg-line" />;
+}

@@ -1,0 +1,71 @@
+import { MAX_BACKUP_MEGABYTES } from '@kesedar/core';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '~/shared/format';
+import { i18n } from '~/shared/i18n';
+import {
+  ask,
+  Header,
+  Notice,
+  Row,
+  Screen,
+  SectionTitle,
+  showFailure,
+  showToast,
+  Tile,
+} from '~/shared/ui';
+import { pickBackup, restoreBackup, saveBackup } from '../../model/backupFile';
+import { RestorePreview } from '../RestorePreview';
+
+export function BackupView() {
+  const { t } = useTranslation('backup');
+  const format = useFormat();
+
+  const restore = useMutation({
+    onError: showFailure,
+    mutationFn: async () => {
+      const backup = await pickBackup();
+      if (typeof backup !== 'object') return backup;
+      const choice = await ask<{ removeOthers: boolean }>(
+        t('preview.title', { day: format.day(backup.savedAt) }),
+        (answer) => <RestorePreview backup={backup} onConfirm={answer} />
+      );
+      if (!choice) return undefined;
+      const undo = await restoreBackup(backup, choice.removeOthers);
+      showToast(t('restored'), {
+        action: { label: i18n.t('undo'), onPress: () => undo().catch(showFailure) },
+      });
+      return undefined;
+    },
+  });
+  const fault = restore.data;
+
+  return (
+    <Screen header={<Header title={t('title')} />}>
+      <SectionTitle title={t('backup')} />
+      <Row
+        chevron
+        leading={<Tile icon="download-outline" tone="gain" />}
+        title={t('save')}
+        subtitle={t('saveHint')}
+        onPress={() => saveBackup().catch(showFailure)}
+      />
+      <Row
+        chevron
+        leading={<Tile icon="refresh-outline" tone="info" />}
+        title={t('restore')}
+        subtitle={t('restoreHint')}
+        onPress={restore.mutate}
+      />
+      {fault && (
+        <Notice
+          icon="alert-circle-outline"
+          tone="loss"
+          title={t(`faults.${fault}`, { megabytes: MAX_BACKUP_MEGABYTES })}
+          className="mt-2"
+        />
+      )}
+      <Notice icon="lock-open-outline" tone="muted" title={t('unencrypted')} className="mt-4" />
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export { DebtsView } from './ui/DebtsView';

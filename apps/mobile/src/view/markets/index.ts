@@ -1,0 +1,1 @@
+export { MarketsView } from './ui/MarketsView';

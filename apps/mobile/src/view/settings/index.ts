@@ -1,0 +1,1 @@
+export { SettingsView } from './ui/SettingsView';

@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Band, Row, Screen, SectionTitle, TabHeader, Tile } from '~/shared/ui';
+import { AccountSettings, DataRemoval } from '~/widget/account';
+import { ReminderSettings } from '~/widget/reminders';
+import { DisplaySettings } from '../DisplaySettings';
+
+export function SettingsView() {
+  const { t } = useTranslation(['settings', 'common', 'backup']);
+  return (
+    <Screen header={<TabHeader title={t('common:tabs.settings')} />}>
+      <AccountSettings />
+      <Band />
+      <DisplaySettings />
+      <Band />
+      <ReminderSettings />
+      <Band />
+      <SectionTitle title={t('data')} />
+      <Row
+        chevron
+        leading={<Tile icon="archive-outline" />}
+        title={t('backup:title')}
+        subtitle={t('backup:summary')}
+        onPress={() => router.push('/backup')}
+      />
+      <DataRemoval />
+    </Screen>
+  );
+}

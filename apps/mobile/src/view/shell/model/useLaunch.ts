@@ -1,0 +1,30 @@
+import { useQuery } from '@tanstack/react-query';
+import { once } from 'es-toolkit';
+import { useFonts } from 'expo-font';
+import { useState } from 'react';
+import { claimDatabase, loadDevice } from '~/shared/db';
+import { FONTS } from '~/shared/theme';
+
+const claimOnce = once(claimDatabase);
+
+/** Loads the fonts and the device's records side by side. */
+export function useLaunch() {
+  const [fontsLoaded, fontError] = useFonts(FONTS);
+  const [openElsewhere, setOpenElsewhere] = useState(false);
+  const { isSuccess, error, refetch } = useQuery({
+    queryKey: ['launch'],
+    staleTime: 'static',
+    queryFn: async () => {
+      await claimOnce(() => setOpenElsewhere(true));
+      setOpenElsewhere(false);
+      await loadDevice();
+      return true;
+    },
+  });
+  return {
+    ready: isSuccess && (fontsLoaded || fontError !== null),
+    openElsewhere,
+    error,
+    retry: () => refetch(),
+  };
+}

@@ -1,0 +1,40 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NewerDatabaseError } from '~/shared/db';
+import { Button, EmptyState, Screen } from '~/shared/ui';
+import { useLaunch } from '../../model/useLaunch';
+
+void SplashScreen.preventAutoHideAsync();
+
+/** Holds the splash until the records are open, or says why they cannot be. */
+export function Launch({ children }: { children: ReactNode }) {
+  const { t } = useTranslation();
+  const { ready, openElsewhere, error, retry } = useLaunch();
+
+  useEffect(() => {
+    if (ready || error) SplashScreen.hide();
+  }, [ready, error]);
+
+  if (ready) return children;
+  return (
+    <Screen>
+      {openElsewhere && (
+        <EmptyState
+          icon="browsers-outline"
+          title={t('launch.otherTabTitle')}
+          message={t('launch.otherTab')}
+        />
+      )}
+      {error && (
+        <EmptyState
+          icon="alert-circle-outline"
+          tone="loss"
+          title={t('launch.failedTitle')}
+          message={t(error instanceof NewerDatabaseError ? 'launch.newer' : 'launch.failed')}>
+          <Button label={t('retry')} onPress={retry} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import { Tabs, type BottomTabBarProps, type BottomTabNavigationOptions } from 'expo-router/js-tabs';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, Text, Touchable } from '~/shared/ui';
+
+const TABS = [
+  { name: 'index', icon: 'pie-chart-outline' },
+  { name: 'markets', icon: 'trending-up-outline' },
+  { name: 'debts', icon: 'card-outline' },
+  { name: 'compare', icon: 'pricetags-outline' },
+  { name: 'settings', icon: 'settings-outline' },
+] as const;
+
+const SCREEN_OPTIONS: BottomTabNavigationOptions = {
+  headerShown: false,
+  transitionSpec: { animation: 'timing', config: { duration: 100 } },
+  sceneStyleInterpolator: ({ current: { progress } }) => {
+    const across = (...outputRange: number[]) =>
+      progress.interpolate({ inputRange: [-1, 0, 1], outputRange });
+    return {
+      sceneStyle: { opacity: across(0, 1, 0), transform: [{ translateX: across(-32, 0, 32) }] },
+    };
+  },
+};
+
+function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  return (
+    <View
+      role="tablist"
+      className="flex-row border-t border-line bg-canvas"
+      style={{ paddingBottom: Math.max(insets.bottom, 6) }}>
+      {TABS.map(({ name, icon }) => {
+        const current = state.routes[state.index]?.name === name;
+        const tone = current ? 'gain' : 'muted';
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            aria-selected={current}
+            onPress={() => navigation.navigate(name)}
+            className="min-h-[54px] min-w-[17%] grow items-center gap-0.5 pt-2">
+            <Icon name={icon} size={24} tone={tone} />
+            <Text size="caption" weight={current ? 'semibold' : 'regular'} tone={tone} confined>
+              {t(`tabs.${name}`)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+export function TabLayout() {
+  return (
+    <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={SCREEN_OPTIONS}>
+      {TABS.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,1 @@
+export const NetWorthCard = (_props: Record<string, unknown>) => null;

@@ -1,0 +1,1 @@
+export const PortfolioHistory = (_props: Record<string, unknown>) => null;
