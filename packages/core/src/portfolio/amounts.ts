@@ -18,7 +18,7 @@ export const perCurrency = <Value>(valueIn: (currency: Currency) => Value): PerC
 export const NOTHING: Amounts = perCurrency(() => 0n);
 export const UNKNOWN: Amounts = perCurrency(() => null);
 
-const add = (a: Amount, b: Amount) => (a === null || b === null ? null : a + b);
+export const add = (a: Amount, b: Amount) => (a === null || b === null ? null : a + b);
 const subtract = (a: Amount, b: Amount) => (a === null || b === null ? null : a - b);
 
 export const plus = (a: Amounts, b: Amounts) => perCurrency((c) => add(a[c], b[c]));
