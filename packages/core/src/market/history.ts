@@ -1,0 +1,39 @@
+import type { HistoryRange, PricePoint, Quote } from '../api';
+import { addDays, daysBetween, istanbulDay, type Day } from '../calendar';
+import { toDecimal } from '../money';
+
+/** A feast joined to two weekends shuts the markets for nine days. */
+const LONGEST_CLOSURE_DAYS = 10;
+
+/** The histories that hold a close for the day, oldest first. Only the last year has every day. */
+export const rangesReaching = (day: Day, today: Day): HistoryRange[] =>
+  daysBetween(day, today) + LONGEST_CLOSURE_DAYS <= 365 ? ['1Y'] : ['5Y', '1Y'];
+
+/** Each history takes over from the one before it where it starts. */
+export const joinHistories = (histories: readonly (readonly PricePoint[])[]) =>
+  histories.reduce(
+    (older, newer) => [...older.filter(({ at }) => !newer[0] || at < newer[0].at), ...newer],
+    []
+  );
+
+/** Looks up a day's close, or the last one before it when the market was shut. */
+export function closesOf(points: readonly PricePoint[]) {
+  const closes = new Map(points.map(({ at, price }) => [istanbulDay(at), price]));
+  return (day: Day) => {
+    for (let back = 0; back < LONGEST_CLOSURE_DAYS; back += 1) {
+      const close = closes.get(addDays(day, -back));
+      if (close) return toDecimal(close);
+    }
+    return undefined;
+  };
+}
+
+/** Ends a history at the price on screen. */
+export function withLivePoint(points: readonly PricePoint[], quote: Quote | undefined) {
+  const newest = points.at(-1);
+  if (!quote || !newest) return points;
+  const at = quote.asOf ?? quote.at;
+  return Date.parse(at) > Date.parse(newest.at)
+    ? [...points, { instrumentId: quote.instrumentId, at, price: quote.last }]
+    : points;
+}

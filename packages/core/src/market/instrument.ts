@@ -1,0 +1,60 @@
+// What an id alone says about an instrument, with or without the server's catalogue.
+import type { Instrument } from '../api';
+import type { HoldingKey } from '../portfolio/records';
+import { BANK_NAMES, type Metal } from './banks';
+import { BUILT_IN_INSTRUMENTS, type BuiltInInstrument } from './catalogue';
+
+export const LIRA: BuiltInInstrument = {
+  id: 'try',
+  kind: 'currency',
+  symbol: 'TRY',
+  name: 'Türk lirası',
+  englishName: 'Turkish lira',
+  currency: 'TRY',
+};
+
+const BUILT_INS = new Map([LIRA, ...BUILT_IN_INSTRUMENTS].map((entry) => [entry.id, entry]));
+
+/** A stock or a fund: it has a single price, which the server sends only when asked. */
+export const isSecurity = (id: string) => /^(stock|fund):/.test(id);
+
+export const metalOf = (id: string): Metal => (id.endsWith('silver') ? 'silver' : 'gold');
+
+export const bankOf = (id: string) => /^bank:(.+):(?:gold|silver)$/.exec(id)?.[1];
+
+export function instrumentOf(id: string): Instrument & { englishName?: string } {
+  const bank = bankOf(id);
+  if (bank) return { ...instrumentOf(`gram-${metalOf(id)}`), id, ...bankNames(bank) };
+  const code = id.slice(id.indexOf(':') + 1);
+  const kind = id.startsWith('fund:') ? 'fund' : 'stock';
+  return BUILT_INS.get(id) ?? { id, kind, symbol: code, name: code, currency: 'TRY' };
+}
+
+function bankNames(bank: string) {
+  const name = BANK_NAMES.get(bank) ?? bank;
+  return { name, englishName: name };
+}
+
+const UNITS = {
+  currency: 'money',
+  metal: 'gram',
+  bazaar: 'piece',
+  stock: 'share',
+  fund: 'unit',
+} as const;
+
+/** What a price is the price of. Jewellery of a stated carat goes by the gram. */
+export function unitOf(id: string) {
+  if (id.startsWith('ounce-')) return 'ounce';
+  return /-\d\dk$/.test(id) ? 'gram' : UNITS[instrumentOf(id).kind];
+}
+
+/** The holding that buying an instrument makes. A bank's metal is an account at that bank. */
+export function holdingKeyOf(id: string): HoldingKey {
+  const bank = bankOf(id);
+  const metal = metalOf(id);
+  if (bank) return { type: `${metal}-digital`, instrumentId: `gram-${metal}`, bank };
+  const { kind } = instrumentOf(id);
+  if (kind === 'metal' || kind === 'bazaar') return { type: `${metal}-physical`, instrumentId: id };
+  return { type: kind === 'currency' ? 'cash' : kind, instrumentId: id };
+}

@@ -1,0 +1,34 @@
+import Big from 'big.js';
+import type { Quote } from '../api';
+import { MINUTE_MS } from '../calendar';
+import { toDecimal } from '../money';
+import { instrumentOf } from './instrument';
+
+const STALE_AFTER_MS = 15 * MINUTE_MS;
+
+/** Longer than the exchange's delay and a quiet spell together. */
+const CLOSED_AFTER_MS = 45 * MINUTE_MS;
+
+export const trendOf = ({ last, prevClose }: Quote) => Math.sign(last - prevClose) as -1 | 0 | 1;
+
+export function changeOf({ last, prevClose }: Quote) {
+  const amount = new Big(last).minus(prevClose);
+  return { amount: toDecimal(amount), percent: toDecimal(amount.times(100).div(prevClose)) };
+}
+
+/** Whether the server last confirmed a price too long ago for it to pass as current. */
+export const isStale = (confirmedAt: string, now: number) =>
+  now - Date.parse(confirmedAt) > STALE_AFTER_MS;
+
+/** What a price was when the server confirmed it. None of these is a reason to grey it. */
+export function priceNatureOf({ instrumentId, at, asOf = at }: Quote) {
+  const { kind } = instrumentOf(instrumentId);
+  if (kind === 'fund') return 'daily';
+  if (Date.parse(at) - Date.parse(asOf) > CLOSED_AFTER_MS) return 'close';
+  return kind === 'stock' ? 'delayed' : 'live';
+}
+
+/** A quote that a reply leaves out keeps its last value and its true age. */
+export const mergeQuotes = (known: readonly Quote[], reply: readonly Quote[]) => [
+  ...new Map([...known, ...reply].map((quote) => [quote.instrumentId, quote])).values(),
+];
