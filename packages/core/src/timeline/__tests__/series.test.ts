@@ -1,0 +1,195 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { seededHistory } from '../../../../../dev/portfolio/seeded-history';
+import { marketOfBids } from '../../../../../dev/portfolio/trades';
+import {
+  addDays,
+  instrumentsCharted,
+  planSnapshot,
+  portfolioTimeline,
+  positionsOf,
+  timelineDays,
+  valuePortfolio,
+} from '../..';
+import {
+  bookOf,
+  buy,
+  entry,
+  kurus,
+  marketOf,
+  PENDING,
+  sell,
+  THY,
+  TODAY,
+} from '../../portfolio/__tests__/story';
+
+const ago = (days) => addDays(TODAY, -days);
+const on = (days, rest) => ({ date: ago(days), ...rest });
+
+/** Each list is the closes of four, three, two and one day ago; `null` is a day without one. */
+const closesOf = (prices) =>
+  new Map(
+    Object.entries(prices).map(([instrumentId, list]) => [
+      instrumentId,
+      list.flatMap((price, index) =>
+        price ? { instrumentId, at: `${ago(4 - index)}T15:00:00.000Z`, price } : []
+      ),
+    ])
+  );
+
+function chart(book, quotes, closes, options = {}) {
+  const market = { ...marketOf(quotes), closes: closesOf(closes) };
+  const days = [4, 3, 2, 1, 0].map(ago);
+  const points = portfolioTimeline(positionsOf(book), market, {
+    days,
+    currency: 'TRY',
+    ...options,
+  });
+  return {
+    points,
+    values: points.map(({ value }) => kurus(value)),
+    costs: points.map(({ cost }) => kurus(cost)),
+    estimated: points.map(({ estimated }) => estimated),
+  };
+}
+
+describe('the daily series', () => {
+  test('follows trades and closes, over a shut market, and ends at the live total', () => {
+    const book = bookOf(buy('10', '100', on(4)), sell('4', '120', on(1)));
+    const { values, costs } = chart(
+      book,
+      { 'gram-gold': 130 },
+      { 'gram-gold': [100, 110, null, 120] }
+    );
+    expect(values).toEqual(['1000', '1100', '1100', '720', '780']);
+    expect(costs).toEqual(['1000', '1000', '1000', '600', '600']);
+  });
+
+  test('a close at Istanbul midnight belongs to the day it starts', () => {
+    const closes = [`${ago(3)}T20:59:59Z`, `${ago(3)}T21:00:00.000Z`].map((at, index) => ({
+      at,
+      price: index + 1,
+    }));
+    const market = { ...marketOf({ 'gram-gold': 5 }), closes: new Map([['gram-gold', closes]]) };
+    const options = { days: [ago(3), ago(2)], currency: 'TRY' };
+    const points = portfolioTimeline(positionsOf(bookOf(buy('1', '1'))), market, options);
+    expect(points.map(({ value }) => value)).toEqual(['1', '2']);
+  });
+
+  test("value converts at each day's rate and cost at the trade's", () => {
+    const closes = { 'gram-gold': [400, 400, 400, 400], usd: [40, 50, 50, 80] };
+    const quotes = { 'gram-gold': 400, usd: 100 };
+    const { values, costs } = chart(bookOf(buy('1', '400')), quotes, closes, { currency: 'USD' });
+    expect(values).toEqual(['10', '8', '8', '5', '4']);
+    expect(new Set(costs)).toEqual(new Set(['10']));
+  });
+
+  test('an ounce is priced in dollars', () => {
+    const holding = { type: 'gold-physical', instrumentId: 'ounce-gold' };
+    const closes = { 'ounce-gold': [10, 10, 20, 20], usd: [30, 40, 40, 50] };
+    const { values } = chart(bookOf(buy('2', '1', { holding })), { 'ounce-gold': 20 }, closes);
+    expect(values).toEqual(['600', '800', '1600', '2000', '1600']);
+  });
+
+  test("an unmoved market draws a flat line at the holder's own bid", () => {
+    const holding = { type: 'gold-digital', instrumentId: 'gram-gold', bank: 'akbank' };
+    const quotes = { 'gram-gold': { bid: 99, last: 100 }, 'bank:akbank:gold': 96 };
+    const closes = { 'gram-gold': [100, 100, 100, 100] };
+    const { values } = chart(bookOf(buy('1', '90'), buy('1', '90', { holding })), quotes, closes);
+    expect(new Set(values)).toEqual(new Set(['195']));
+  });
+
+  test('a split makes no jump, even before the first close after it', () => {
+    const book = bookOf(
+      buy('10', '90', { holding: THY }),
+      entry('split', on(2, { holding: THY, factor: '3' }))
+    );
+    const { values } = chart(book, { 'stock:THYAO': 30 }, { 'stock:THYAO': [90, 90, null, 30] });
+    expect(new Set(values)).toEqual(new Set(['900']));
+  });
+
+  test('a missing rate stays unknown', () => {
+    const closes = { 'gram-gold': [80, 80, 80, 80], usd: [null, null, 40, 40] };
+    const book = bookOf(buy('1', '80', PENDING));
+    const { values, costs } = chart(book, { 'gram-gold': 80 }, closes, { currency: 'USD' });
+    expect(values).toEqual([null, null, '2', '2', '2']);
+    expect(new Set(costs)).toEqual(new Set([null]));
+  });
+
+  test("days before the first close take the user's own price and say so", () => {
+    const closes = { 'gram-gold': [null, null, 70, 70] };
+    const bought = chart(bookOf(buy('1', '50')), { 'gram-gold': 70 }, closes);
+    expect(bought.values).toEqual(['50', '50', '70', '70', '70']);
+    expect(bought.estimated).toEqual([true, true, false, false, false]);
+    const given = chart(bookOf(buy('1', '0')), { 'gram-gold': 70 }, closes);
+    expect(given.values).toEqual([null, null, '70', '70', '70']);
+  });
+
+  test('what the live total leaves out is left out of every day, with its cost', () => {
+    const book = bookOf(buy('1', '50'), buy('9', '9', { holding: THY }));
+    const { values, costs } = chart(book, { 'gram-gold': 70 }, { 'gram-gold': [70] });
+    expect(new Set([...values, ...costs])).toEqual(new Set(['70', '50']));
+  });
+
+  test('any past day equals a valuation of the trades up to it at its closes', () => {
+    const cases = [fc.integer({ min: 1, max: 999 }), fc.integer({ min: 1, max: 1500 })];
+    const currencies = fc.constantFrom('TRY', 'USD', 'EUR');
+    const agrees = (seed, back, currency) => {
+      const { trades, bids } = seededHistory(120, { seed });
+      const day = ago(back);
+      const past = seededHistory(120, { seed: seed + 1 }).bids;
+      const closes = Object.entries(past).map(([id, bid]) => [id, [{ at: day, price: +bid }]]);
+      const market = { ...marketOfBids(bids), closes: new Map(closes) };
+      const [point] = portfolioTimeline(positionsOf(bookOf(...trades)), market, {
+        days: [day],
+        currency,
+      });
+      const then = positionsOf(bookOf(...trades.filter(({ terms }) => terms.date <= day)));
+      const { value, cost } = valuePortfolio(then, marketOfBids(past, day)).figures[currency];
+      expect([point.value, point.cost].map(kurus)).toEqual([value, cost].map(kurus));
+    };
+    fc.assert(fc.property(...cases, currencies, agrees), { numRuns: 20 });
+  });
+});
+
+describe('what is charted', () => {
+  const since = (days) => positionsOf(bookOf(buy('1', '1', on(days))));
+
+  test('a range has every day, and none before the first transaction', () => {
+    expect(timelineDays(since(900), '1Y', TODAY)).toHaveLength(366);
+    expect(timelineDays(since(2), '1M', TODAY)).toEqual([ago(2), ago(1), TODAY]);
+    expect(timelineDays([], 'all', TODAY)).toEqual([TODAY]);
+  });
+
+  test('a long history is spaced out between its first day and today', () => {
+    const days = timelineDays(since(4000), 'all', TODAY);
+    expect([days[0], new Set(days).size, days.at(-1)]).toEqual([ago(4000), 366, TODAY]);
+  });
+
+  test('a holding closed before the range needs no history', () => {
+    const book = bookOf(buy('1', '1'), sell('1', '1', on(40)), buy('1', '1', { holding: THY }));
+    expect(instrumentsCharted(positionsOf(book), ago(30))).toEqual(['usd', 'eur', 'stock:THYAO']);
+    expect(instrumentsCharted(positionsOf(book), ago(41))).toContain('gram-gold');
+  });
+});
+
+describe('snapshots', () => {
+  const book = bookOf(buy('1', '50'));
+  const quotes = { 'gram-gold': 70 };
+  const { points } = chart(book, quotes, { 'gram-gold': [60, 61, 62, 63] });
+  const [write] = planSnapshot([], points[2]);
+  const snapshots = [write.data];
+
+  test('a day is written once, and again under the same id only if its cost changes', () => {
+    expect(write.data).toMatchObject({ date: ago(2), valueTry: '62', costTry: '50' });
+    expect(planSnapshot(snapshots, { ...points[2], value: '62.04' })).toEqual([]);
+    expect(planSnapshot(snapshots, { ...points[2], cost: '55' })).toMatchObject([{ id: write.id }]);
+    expect(planSnapshot([], { ...points[2], estimated: true })).toEqual([]);
+  });
+
+  test('one stands in for lost prices until a back-dated trade outdates it', () => {
+    expect(chart(book, quotes, {}, { snapshots }).values).toEqual(['50', '50', '62', '62', '70']);
+    const edited = bookOf(buy('1', '50'), buy('1', '50'));
+    expect(chart(edited, quotes, {}, { snapshots }).values[2]).toBe('100');
+  });
+});

@@ -1,0 +1,94 @@
+// What one unit of a holding was worth at the end of each past day.
+import { once, sortBy } from 'es-toolkit';
+import type { PricePoint, Quote } from '../api';
+import { DAY_MS, ISTANBUL_OFFSET_MS, istanbulDay, type Day } from '../calendar';
+import { convert, ratesOf, type Amounts } from '../portfolio/amounts';
+import { ONE, over, toFixed, type Fixed } from '../portfolio/fixed';
+import type { Position } from '../portfolio/positions';
+import {
+  LIRA_ID,
+  priceCurrencyOf,
+  quoteOfHolding,
+  splitFactor,
+  type MarketNow,
+} from '../portfolio/price';
+import { grossOf } from '../portfolio/replay';
+
+export interface MarketPast extends MarketNow {
+  /** Closes as traded, oldest first, by instrument. */
+  closes: ReadonlyMap<string, readonly PricePoint[]>;
+}
+
+interface KnownPrice {
+  at: string;
+  price: Fixed;
+}
+
+/** Istanbul's midnight on the UTC clock. Days and instants compare as text, so none is parsed. */
+const DAY_END = new Date(DAY_MS - ISTANBUL_OFFSET_MS).toISOString().slice(10, 16);
+export const endOf = (day: Day) => day + DAY_END;
+
+/** Walks a sorted list: each call gives the last item before a moment that only moves forward. */
+export function walker<Item>(items: readonly Item[], timeOf: (item: Item) => string) {
+  let passed = 0;
+  return (moment: string) => {
+    while (passed < items.length && timeOf(items[passed] as Item) < moment) passed += 1;
+    return passed > 0 ? items[passed - 1] : undefined;
+  };
+}
+
+/**
+ * Closes follow the ask, but a holder gets the bid. Each is scaled by today's ratio of the two, or
+ * the line would fall by the spread on its last day.
+ */
+function bidWalker(id: string, { closes, quotes }: MarketPast, valuedAt?: Quote) {
+  const charted = quotes.get(id);
+  const share = charted ? over(toFixed((valuedAt ?? charted).bid), toFixed(charted.last)) : ONE;
+  // A price has at most nine decimals, so a whole number of billionths holds it exactly.
+  const perBillionth = share / 1_000_000_000n;
+  const closeBefore = walker(closes.get(id) ?? [], ({ at }) => at);
+  return (moment: string): KnownPrice | undefined => {
+    const close = closeBefore(moment);
+    return close && { at: close.at, price: BigInt(Math.round(close.price * 1e9)) * perBillionth };
+  };
+}
+
+export function rateWalker(market: MarketPast) {
+  const [usd, eur] = [bidWalker('usd', market), bidWalker('eur', market)];
+  return (moment: string): Amounts => ({
+    TRY: ONE,
+    USD: usd(moment)?.price ?? null,
+    EUR: eur(moment)?.price ?? null,
+  });
+}
+
+/** What the user traded at or set by hand, oldest first. A gift names no price. */
+function ownPrices({ holding, steps }: Position): KnownPrice[] {
+  const currency = priceCurrencyOf(holding.instrumentId);
+  const traded = steps.flatMap(({ transaction }) => {
+    const units = transaction.side === 'dividend' ? 0n : toFixed(transaction.quantity ?? '0');
+    const paid = convert(grossOf(transaction), transaction.currency, ratesOf(transaction))[
+      currency
+    ];
+    return paid && units ? { at: transaction.date, price: over(paid, units) } : [];
+  });
+  const manual = holding.manualPrice;
+  return manual ? sortBy([...traded, { ...manual, price: toFixed(manual.price) }], ['at']) : traded;
+}
+
+/** The market's price where one is known, and else the user's own. */
+export function priceWalker(position: Position, market: MarketPast) {
+  const { holding, splits } = position;
+  if (holding.instrumentId === LIRA_ID) return () => ({ price: ONE, fromMarket: true });
+  const bidBefore = bidWalker(holding.instrumentId, market, quoteOfHolding(holding, market.quotes));
+  const ownWalker = once(() => walker(ownPrices(position), ({ at }) => at));
+  return (moment: string) => {
+    const bid = bidBefore(moment);
+    const known = bid ?? ownWalker()(moment);
+    if (!known) return undefined;
+    const splitSince = (date: Day) => date > istanbulDay(known.at) && date < moment;
+    const price =
+      splits.length > 0 ? over(known.price, splitFactor(position, splitSince)) : known.price;
+    return { price, fromMarket: known === bid };
+  };
+}

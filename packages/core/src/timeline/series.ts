@@ -1,0 +1,98 @@
+// Rebuilds what the portfolio was worth, and had cost, at the end of each day.
+import { sortBy, uniq } from 'es-toolkit';
+import type { Day } from '../calendar';
+import type { Currency } from '../money';
+import { add, convert, plus, shown, type Amount } from '../portfolio/amounts';
+import { ONE, toFixed } from '../portfolio/fixed';
+import type { Position } from '../portfolio/positions';
+import { LIRA_ID, priceCurrencyOf } from '../portfolio/price';
+import { valuePortfolio } from '../portfolio/valuation';
+import { endOf, priceWalker, rateWalker, walker, type MarketPast } from './prices';
+import type { PortfolioSnapshot, TimelinePoint } from './records';
+import { stillHolds } from './snapshots';
+
+/** The instruments whose closes a timeline from that day on reads. */
+export function instrumentsCharted(positions: readonly Position[], from: Day) {
+  const ids = positions
+    .filter(({ quantity, steps }) => quantity > 0n || steps.some((s) => s.transaction.date > from))
+    .map(({ holding }) => holding.instrumentId);
+  return uniq(['usd', 'eur', ...ids]).filter((id) => id !== LIRA_ID);
+}
+
+/** A holding with no price at all is left out of that day, and so is its cost. */
+function sumHoldings(
+  positions: readonly Position[],
+  market: MarketPast,
+  days: readonly Day[],
+  currency: Currency
+) {
+  const sums = days.map((day) => ({
+    day,
+    end: endOf(day),
+    /** Quantity times price, by the price's currency. Scaled twice, so a day divides only once. */
+    products: { TRY: 0n, USD: 0n, EUR: 0n },
+    cost: 0n as Amount,
+    liraCost: 0n as Amount,
+    estimated: false,
+  }));
+  for (const position of positions) {
+    const stepBefore = walker(position.steps, ({ transaction }) => transaction.date);
+    const priceBefore = priceWalker(position, market);
+    const pricedIn = priceCurrencyOf(position.holding.instrumentId);
+    for (const sum of sums) {
+      const step = stepBefore(sum.end);
+      if (!step || step.quantity <= 0n) continue;
+      const unit = priceBefore(sum.end);
+      if (!unit?.fromMarket) sum.estimated = true;
+      if (!unit) continue;
+      sum.products[pricedIn] += step.quantity * unit.price;
+      sum.cost = add(sum.cost, step.cost[currency]);
+      sum.liraCost = add(sum.liraCost, step.cost.TRY);
+    }
+  }
+  return sums;
+}
+
+interface TimelineOptions {
+  /** Oldest first. */
+  days: readonly Day[];
+  currency: Currency;
+  snapshots?: readonly PortfolioSnapshot[];
+}
+
+/** Today's point is the live total, and what that leaves out is left out of every day. */
+export function portfolioTimeline(
+  positions: readonly Position[],
+  market: MarketPast,
+  { days, currency, snapshots = [] }: TimelineOptions
+): TimelinePoint[] {
+  const live = valuePortfolio(positions, market);
+  const unpriced = new Set(live.unpriced.map(({ position }) => position));
+  const counted = positions.filter((position) => !unpriced.has(position));
+  const ratesBefore = rateWalker(market);
+  const snapshotBefore = walker(sortBy(snapshots, ['date']), ({ date }) => date);
+
+  return sumHoldings(counted, market, days, currency).map((sum) => {
+    const { day, end, products, estimated } = sum;
+    if (day === market.today) {
+      const { value, cost } = live.figures[currency];
+      return { day, value, cost, estimated: false };
+    }
+    const rates = ratesBefore(end);
+    const snapshot = estimated ? snapshotBefore(end) : undefined;
+    const value =
+      snapshot && stillHolds(snapshot, shown(sum.liraCost))
+        ? convert(toFixed(snapshot.valueTry), 'TRY', rates)
+        : plus(
+            convert(products.TRY / ONE, 'TRY', rates),
+            convert(products.USD / ONE, 'USD', rates)
+          );
+    const nothingPriced = estimated && value.TRY === 0n;
+    return {
+      day,
+      value: nothingPriced ? null : shown(value[currency]),
+      cost: shown(sum.cost),
+      estimated,
+    };
+  });
+}
