@@ -37,6 +37,9 @@ export const MATCHING_TITLES = {
     5 gr x 1 Adet Külçe Altın
     Külçe Altın 995.0 5 gr
     24 Ayar Gram Altın 5gr.
+    5 Gram Altın - Ücretsiz Kargo
+    5 Gram Altın + Hediye Kutusu
+    Osmanlı Darphanesi 5 gr Külçe Altın
     Altın 5 Gram`),
   'bar-10g': lines(`
     On Gram Has Altın
@@ -60,6 +63,7 @@ export const MATCHING_TITLES = {
   'half-coin': ['Yeni Yarım', 'Yarım Altın 3,50 gr', 'Bir Adet Yarımlık Altın'],
   'full-coin': lines(`
     Eski Teklik
+    Tam (Birlik) Altın 7.000 gr
     Ziynet Tam Eski Kulplu
     Yeni Tarihli Tam
     Tam Altın 7 gr 22 Ayar
@@ -104,6 +108,7 @@ export const REJECTED_TITLES = {
     Çeyrek Altın (3 Ad.)
     Çeyrek Altın Adet: 4
     3 Çeyrek Altın
+    İki Çeyrek Altın
     Üçlü Çeyrek Altın
     1 gr + 1 gr Külçe Altın
     Çeyrek Altın + 1 gr Külçe
@@ -131,6 +136,8 @@ export const REJECTED_TITLES = {
     1 gr 999.5 Platin Külçe
     100 gr 999 Bakır Külçe
     Kurutulmuş Altın Çilek 100 gr
+    Altın Susam 50 gr
+    Has Tarçın 100 gr
     Gold Kahve 100 gr
     24K Altın Maske 50 gr
     Yarım Kol Tişört Yeni Sezon

@@ -116,7 +116,7 @@ export const MARKETPLACES: Omit<Seller, 'kind' | 'covers'>[] = [
       searches('/s?k='),
       productCards({
         card: '[data-component-type=s-search-result][data-asin]',
-        title: 'h2:last',
+        title: 'h2[aria-label], h2:last',
         price: '[data-cy=price-recipe] .a-price:not(.a-text-price) .a-offscreen',
         link: (card) => `/dp/${card['data-asin']}`,
       })

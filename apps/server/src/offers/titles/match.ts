@@ -9,15 +9,20 @@ type TitleFacts = ReturnType<typeof factsOf>;
 const LONGEST_TITLE = 300;
 
 /** A shop's name, a free extra, a payment offer and a mint year say nothing of what is sold. */
-const ASIDES =
-  /^[a-z]+ (?=kuyum|mucevher)|\b(?:kutusu|kesesi) (?:ile|hediyeli|dahil|icinde)\b|\bhavale (?:ile|eft|fiyat|indirim)[a-z]*|\b(?:19|20)\d\d\b(?! gr$)|\b\d+ yil\b/g;
+const ASIDES = [
+  /^[a-z]+ (?=kuyum|mucevher)/g,
+  /\b(?:kutusu|kesesi|sertifikasi) (?:ile|hediyeli|dahil|icinde)\b|\+ hediye.*/g,
+  /\bhavale (?:ile|eft|fiyat|indirim)[a-z]*/g,
+  /\b(?:19|20)\d\d\b(?<!2000)|\b\d+ yil\b/g,
+];
 const FINENESS = /\b(?:0\.|)(9999|99\.\d+|99[59]|91[67]|875|750|585|333)[\d./]*(?: lik| luk|)\b/g;
 const WEIGHT = /([\d./]+) gr\b/g;
 const CARAT = /(\d+) ayar\b/g;
 const COUNT =
-  /([\d.]+) (?:adet|paket|parca|x|l[iu]k?|ceyrek|yarim|tam altin)\b|\b(?:x|adet) (\d+)(?![\d.]| gr\b| ayar\b)/g;
-const NOT_FOR_SALE_ALONE =
-  /\b(?:ikinci|2) el\b|\baltin (?:havale|transfer|suyu|renk)|\+ (?:[\d.]+ gr|ceyrek|yarim|tam)\b|\d \+ \d/;
+  /(?<![\d.])(\d+|2\.5) (?:adet|paket|parca|x|l[iu]k?|ceyrek|yarim|tam altin)\b|\b(?:x|adet) (\d+)(?![\d.]| gr\b| ayar\b)/g;
+const RULED_OUT_PHRASES =
+  /\b(?:ikinci|2) el\b|\baltin (?:havale|transfer|suyu|renk)|\+ (?:[\d.]+ gr|ceyrek|yarim|tam)\b|\d \+ \d|\b(?:iki|uc|dort|bes|on) (?:ceyrek|yarim|tam)\b/;
+const GOLD_BY_NAME = /\b(?:gr|has|ceyrek|yarim|tam) altin\b|\bgold bar\b/;
 
 // "Tam" also means "exactly" and "fully", so it names the coin only among a coin's words.
 const COIN_NAMES: [ProductKey, RegExp][] = [
@@ -25,7 +30,7 @@ const COIN_NAMES: [ProductKey, RegExp][] = [
   ['half-coin', /\byarim\b/],
   [
     'full-coin',
-    /\bteklik\b|\bziynet (?:lira|birlik)\b|\btam(?:$| (?:altin|ziynet|lira|eski|yeni|kulp|sarrafiye|darphane|cumhuriyet|22 ayar|7|1 adet))/,
+    /\bteklik\b|\bziynet (?:tam|lira|birlik)\b|\btam(?:$| (?:altin|ziynet|lira|birlik|eski|yeni|kulp|sarrafiye|darphane|cumhuriyet|22 ayar|7|1 adet))/,
   ],
 ];
 
@@ -34,8 +39,7 @@ const figures = (text: string, pattern: RegExp) =>
 
 function factsOf(title: string) {
   const marks: number[] = [];
-  const words = tidyTitle(title)
-    .replace(ASIDES, '')
+  const words = ASIDES.reduce((text, aside) => text.replace(aside, ''), tidyTitle(title))
     .replace(FINENESS, (_, digits: string) => {
       marks.push(Number(`0.${digits.replace('.', '')}`));
       return 'milyem';
@@ -47,14 +51,12 @@ function factsOf(title: string) {
   return { words, text, carats, fineness: marks[0], weights: figures(text, WEIGHT) };
 }
 
-/** Turkish puts the noun last: "100 gr altın" is gold, and "100 gr altın çilek" is fruit. */
+/** Turkish puts the noun last: "altın 5 gr" is gold, and "altın susam 50 gr" is sesame. */
 function isAboutGold({ words, text }: TitleFacts) {
-  if (words.some((word) => TRADE_WORDS.has(word)) || text.includes('gold bar')) return true;
-  const afterGold = words.slice(words.lastIndexOf('altin') + 1);
+  if (words.some((word) => TRADE_WORDS.has(word)) || GOLD_BY_NAME.test(text)) return true;
+  const noun = words.findLastIndex((word) => /^(?:altin|ceyrek|yarim|tam|teklik)$/.test(word));
   return (
-    /\b(?:ceyrek|yarim|tam|1 gr) altin\b/.test(text) ||
-    (/altin|ceyrek|yarim|tam|teklik/.test(text) &&
-      afterGold.every((word) => QUALIFIERS.has(word) || /^\d/.test(word)))
+    noun >= 0 && words.slice(noun + 1).every((word) => QUALIFIERS.has(word) || /^\d/.test(word))
   );
 }
 
@@ -69,7 +71,8 @@ function matchCoin(productKey: ProductKey, facts: TitleFacts): TitleMatch | unde
     weights.length === 0;
   // A title may give the fine weight, 8% less. An Ata coin weighs 3% more.
   const weighsRight = weights.every((weight) => weight > grams * 0.9 && weight < grams * 1.015);
-  if (isAtaByName || !weighsRight || carats.some((carat) => carat !== 22)) return undefined;
+  const isOtherSeries = isAtaByName || words.some((word) => OTHER_COINS.has(word));
+  if (isOtherSeries || !weighsRight || carats.some((carat) => carat !== 22)) return undefined;
   const [old, recent] = [words.includes('eski'), words.includes('yeni')];
   return old === recent ? { productKey } : { productKey, variant: old ? 'old' : 'new' };
 }
@@ -92,8 +95,8 @@ export function matchTitle(title: string): TitleMatch | undefined {
   const facts = factsOf(title);
   const { words, text } = facts;
   const isSomethingElse =
-    words.some((word) => RULED_OUT.has(word) || OTHER_COINS.has(word)) ||
-    NOT_FOR_SALE_ALONE.test(text) ||
+    words.some((word) => RULED_OUT.has(word)) ||
+    RULED_OUT_PHRASES.test(text) ||
     figures(text, COUNT).some((count) => count !== 1) ||
     !isAboutGold(facts);
   if (isSomethingElse) return undefined;

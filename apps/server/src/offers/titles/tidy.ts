@@ -26,7 +26,7 @@ export function tidyTitle(title: string) {
     .replace(/\u2044/g, '/')
     .replace(/\b(\d) bucuk/g, '$1.5')
     .replace(/(?<![\d.,])([02])[ ,.-]{1,3}(?=50?[ -]?g)/g, '$1.')
-    .replace(/\b([1-9])\.(?=\d00\b)/g, '$1')
+    .replace(/\b(?:[15]\.000|2\.500)\b/g, (thousands) => thousands.replace('.', ''))
     .match(TOKEN);
   const words: string[] = [];
   for (const token of tokens ?? []) {
