@@ -22,7 +22,8 @@ const COUNT =
   /(?<![\d.])(\d+|2\.5) (?:adet|paket|parca|x|l[iu]k?|ceyrek|yarim|tam altin)\b|\b(?:x|adet) (\d+)(?![\d.]| gr\b| ayar\b)/g;
 const RULED_OUT_PHRASES =
   /\b(?:ikinci|2) el\b|\baltin (?:havale|transfer|suyu|renk)|\+ (?:[\d.]+ gr|ceyrek|yarim|tam)\b|\d \+ \d|\b(?:iki|uc|dort|bes|on) (?:ceyrek|yarim|tam)\b/;
-const GOLD_BY_NAME = /\b(?:gr|has|ceyrek|yarim|tam) altin\b|\bgold bar\b/;
+const GOLD_BY_NAME =
+  /\b(?:gr|has|ceyrek|yarim|tam) altin\b|\btarihli (?:ceyrek|yarim|tam)\b|\bgold bar\b/;
 
 // "Tam" also means "exactly" and "fully", so it names the coin only among a coin's words.
 const COIN_NAMES: [ProductKey, RegExp][] = [
