@@ -1,12 +1,18 @@
 import { startGateway } from './gateway';
 import { startMailInbox } from './mail';
+import { openScratchDatabase } from './scratch-database';
+import { simulatedSellers } from './sellers';
+import { pricesReady, simulatedSources, storePreviousCloses } from './sources';
 import { startStandIn } from './stand-in';
 
 /** The real server with everything outside it simulated on loopback. */
-export async function startStack({ port = 0 } = {}) {
-  const gateway = await startGateway();
+export async function startStack({ port = 0, moving = false } = {}) {
+  const gateway = await startGateway(simulatedSources({ moving }), simulatedSellers({ moving }));
   const inbox = await startMailInbox();
+  const database = await openScratchDatabase();
+  await storePreviousCloses(database.db, moving);
   const server = await startStandIn({
+    db: database.db,
     environment: {
       PORT: String(port),
       SOURCE_GATEWAY: gateway.url,
@@ -16,12 +22,14 @@ export async function startStack({ port = 0 } = {}) {
       REQUESTS_PER_MINUTE: '100000',
     },
   });
+  await pricesReady(server.url);
   return {
     ...server,
+    db: database.db,
     inbox,
     async close() {
       await server.close();
-      await Promise.all([gateway.close(), inbox.close()]);
+      await Promise.all([gateway.close(), inbox.close(), database.close()]);
     },
   };
 }

@@ -45,7 +45,7 @@ export async function openApp({
 }
 
 export const tap = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+  void fireEvent.press(await screen.findByRole(role, { name }));
 
 export const enter = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
