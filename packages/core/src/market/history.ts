@@ -9,12 +9,11 @@ const LONGEST_CLOSURE_DAYS = 10;
 export const rangesReaching = (day: Day, today: Day): HistoryRange[] =>
   daysBetween(day, today) + LONGEST_CLOSURE_DAYS <= 365 ? ['1Y'] : ['5Y', '1Y'];
 
-/** Each history takes over from the one before it where it starts. */
-export const joinHistories = (histories: readonly (readonly PricePoint[])[]) =>
-  histories.reduce(
-    (older, newer) => [...older.filter(({ at }) => !newer[0] || at < newer[0].at), ...newer],
-    []
-  );
+/** The finer history takes over from the coarser where it starts. */
+export const joinHistories = (coarse: readonly PricePoint[], fine: readonly PricePoint[]) => [
+  ...coarse.filter(({ at }) => !fine[0] || at < fine[0].at),
+  ...fine,
+];
 
 /** Looks up a day's close, or the last one before it when the market was shut. */
 export function closesOf(points: readonly PricePoint[]) {

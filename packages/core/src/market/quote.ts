@@ -21,11 +21,10 @@ export const isStale = (confirmedAt: string, now: number) =>
   now - Date.parse(confirmedAt) > STALE_AFTER_MS;
 
 /** What a price was when the server confirmed it. None of these is a reason to grey it. */
-export function priceNatureOf({ instrumentId, at, asOf = at }: Quote) {
-  const { kind } = instrumentOf(instrumentId);
-  if (kind === 'fund') return 'daily';
+export function priceNatureOf({ instrumentId, at, asOf = at, delayMinutes }: Quote) {
+  if (instrumentOf(instrumentId).kind === 'fund') return 'daily';
   if (Date.parse(at) - Date.parse(asOf) > CLOSED_AFTER_MS) return 'close';
-  return kind === 'stock' ? 'delayed' : 'live';
+  return delayMinutes ? 'delayed' : 'live';
 }
 
 /** A quote that a reply leaves out keeps its last value and its true age. */

@@ -1,1 +1,12 @@
-export const QuoteRunner = (_props: Record<string, unknown>) => null;
+export { fetchDayRates } from './api/past';
+export { refreshPrices } from './api/quotes';
+export { useCatalogue, useInstrumentNames } from './model/useCatalogue';
+export * from './model/usePast';
+export * from './model/useQuotes';
+export { InstrumentSearch } from './ui/InstrumentSearch';
+export { InstrumentTile } from './ui/InstrumentTile';
+export { PriceChart } from './ui/PriceChart';
+export { PriceStatus } from './ui/PriceStatus';
+export { QuoteChange } from './ui/QuoteChange';
+export { QuoteRunner } from './ui/QuoteRunner';
+export { arrowOf, TrendArrow } from './ui/TrendArrow';

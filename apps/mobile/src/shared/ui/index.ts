@@ -1,6 +1,7 @@
 export * from './Badge';
 export * from './BigAmount';
 export * from './Button';
+export * from './ChartNote';
 export * from './Chips';
 export * from './CurrencySwitch';
 export * from './Drawing';
@@ -29,4 +30,5 @@ export * from './Tile';
 export * from './Toast';
 export * from './Toggle';
 export * from './Touchable';
+export * from './TrendChart';
 export * from './Wordmark';

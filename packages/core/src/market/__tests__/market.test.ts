@@ -59,7 +59,8 @@ describe('a quote', () => {
     ['gram-gold', 2 * 24 * 60, 'close'],
     ['fund:AAL', 600, 'daily'],
   ])('of %s made %d minutes before it was confirmed is %s', (id, age, nature) => {
-    expect(priceNatureOf(quote(id, 1, 1, { asOf: minutesAgo(age) }))).toBe(nature);
+    const delayMinutes = id.startsWith('stock:') ? 15 : undefined;
+    expect(priceNatureOf(quote(id, 1, 1, { asOf: minutesAgo(age), delayMinutes }))).toBe(nature);
   });
 
   test('missing from a reply keeps its value and age', () => {
@@ -170,8 +171,8 @@ describe('history', () => {
 
   test('the finer history replaces the coarser where it starts', () => {
     const coarse = [point('2026-11-27', 7), point('2026-12-04', 8)];
-    expect(joinHistories([coarse, points])).toEqual([coarse[0], ...points]);
-    expect(joinHistories([coarse, []])).toEqual(coarse);
+    expect(joinHistories(coarse, points)).toEqual([coarse[0], ...points]);
+    expect(joinHistories(coarse, [])).toEqual(coarse);
     expect(rangesReaching('2026-06-01', '2027-01-07')).toEqual(['1Y']);
     expect(rangesReaching('2026-01-07', '2027-01-07')).toEqual(['5Y', '1Y']);
   });

@@ -1,0 +1,54 @@
+import {
+  dayRatesSchema,
+  HOUR_MS,
+  inflationPointSchema,
+  MAX_RATE_DATES,
+  MINUTE_MS,
+  pricePointSchema,
+  toDecimal,
+  type Day,
+  type HistoryRange,
+} from '@kesedar/core';
+import { queryOptions } from '@tanstack/react-query';
+import { chunk } from 'es-toolkit';
+import { errorCodeOf, getChecked } from '~/shared/api';
+import { cachedQuery } from '~/shared/db';
+
+/** The server says it is busy while it fetches a history for the first time. */
+const MOST_TRIES_WHILE_BUSY = 6;
+
+export function historyQuery(instrumentId: string, range: HistoryRange, until?: Day) {
+  const freshFor = range === '1D' ? 5 * MINUTE_MS : HOUR_MS;
+  const load = () =>
+    getChecked('/history', pricePointSchema.array(), { instrumentId, range, until }).catch(
+      (error: unknown) => (errorCodeOf(error) === 'not_found' ? [] : Promise.reject(error))
+    );
+  return queryOptions({
+    ...cachedQuery(['history', instrumentId, range, until ?? 'now'], load),
+    staleTime: freshFor,
+    refetchInterval: freshFor,
+    retry: (tries, error) => errorCodeOf(error) === 'busy' && tries < MOST_TRIES_WHILE_BUSY,
+  });
+}
+
+/** The central bank's buying rates. A day with no known rate is left out. */
+export async function fetchDayRates(days: readonly Day[]) {
+  const replies = await Promise.all(
+    chunk(days, MAX_RATE_DATES).map((dates) =>
+      getChecked('/rates', dayRatesSchema.array(), { dates: dates.join() })
+    )
+  );
+  return new Map(
+    replies
+      .flat()
+      .map(({ date, rateDate, usdTry, eurTry }) => [
+        date,
+        { rateDate, usdTry: toDecimal(usdTry), eurTry: toDecimal(eurTry) },
+      ])
+  );
+}
+
+export const inflationQuery = queryOptions({
+  ...cachedQuery(['inflation'], () => getChecked('/inflation', inflationPointSchema.array())),
+  staleTime: HOUR_MS,
+});

@@ -1,0 +1,35 @@
+import { mergeQuotes, quoteSchema, type Quote } from '@kesedar/core';
+import { uniq } from 'es-toolkit';
+import { cachedQuery } from '~/shared/db';
+import { queryClient } from '~/shared/lib';
+import { getTagged } from './getTagged';
+
+/** Keeps the address within what the server accepts. */
+const MOST_IDS = 500;
+
+/** The stocks and funds that each mounted screen needs. The rest come with every reply. */
+export const watchLists = new Set<readonly string[]>();
+
+interface KnownQuotes {
+  quotes: Quote[];
+  asked: string[];
+  tag?: string;
+}
+
+export const quotesQuery = cachedQuery<KnownQuotes>(['quotes'], async (previous) => {
+  const { quotes = [], tag } = previous ?? {};
+  const asked = uniq([...watchLists].flat());
+  const ids = asked.slice(0, MOST_IDS).sort().join() || undefined;
+  const reply = await getTagged('/quotes', quoteSchema.array(), tag, { ids });
+  return reply
+    ? { quotes: mergeQuotes(quotes, reply.body), asked, tag: reply.tag }
+    : { quotes, asked, tag };
+});
+
+/** For pull to refresh: the quotes, and the charts on screen. */
+export const refreshPrices = () =>
+  Promise.all(
+    [quotesQuery.queryKey, ['history']].map((queryKey) =>
+      queryClient.refetchQueries({ queryKey, type: 'active' })
+    )
+  );

@@ -1,0 +1,26 @@
+import { bankOf, instrumentOf, metalOf, unitOf } from '@kesedar/core';
+import type { Tint } from '~/shared/theme';
+import type { ChartTone, IconName } from '~/shared/ui';
+
+interface Look {
+  tile: { tone: Tint; icon?: IconName; label?: string };
+  line: ChartTone;
+}
+
+function iconOfMetal(id: string): IconName {
+  if (bankOf(id)) return 'business-outline';
+  if (instrumentOf(id).kind === 'metal') return 'layers-outline';
+  return unitOf(id) === 'piece' ? 'disc-outline' : 'ellipse-outline';
+}
+
+export function lookOf(id: string): Look {
+  const { kind, symbol } = instrumentOf(id);
+  const label = symbol.slice(0, 3);
+  if (kind === 'stock') return { tile: { tone: 'info', label }, line: 'blue' };
+  if (kind === 'fund' || kind === 'currency')
+    return { tile: { tone: 'gain', label }, line: 'green' };
+  const icon = iconOfMetal(id);
+  return metalOf(id) === 'gold'
+    ? { tile: { tone: 'gold', icon }, line: 'amber' }
+    : { tile: { tone: 'muted', icon }, line: 'blue' };
+}

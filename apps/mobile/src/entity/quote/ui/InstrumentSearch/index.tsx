@@ -1,0 +1,65 @@
+import { instrumentSearch, isSecurity, type Instrument } from '@kesedar/core';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { List, Notice, SearchBox, Text } from '~/shared/ui';
+import { useCatalogue } from '../../model/useCatalogue';
+import { InstrumentRow } from './InstrumentRow';
+
+interface InstrumentSearchProps {
+  onPick: (instrument: Instrument) => unknown;
+  filter?: (instrument: Instrument, query: string) => boolean;
+  autoFocus?: boolean;
+  /** Between the field and the list. */
+  header?: ReactNode;
+  footer?: (query: string) => ReactNode;
+}
+
+/** A search field over the priced catalogue. It fills a Screen with `scroll={false}`. */
+export function InstrumentSearch({
+  onPick,
+  filter,
+  autoFocus,
+  header,
+  footer,
+}: InstrumentSearchProps) {
+  const { t } = useTranslation('markets');
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed.trim());
+  const catalogue = useCatalogue();
+  const search = useMemo(() => instrumentSearch(catalogue), [catalogue]);
+  const matches = useMemo(() => (query ? search(query) : catalogue), [catalogue, search, query]);
+  const shown = filter ? matches.filter((instrument) => filter(instrument, query)) : matches;
+
+  return (
+    <View className="flex-1">
+      <View className="gap-2 px-6 pb-2">
+        <SearchBox
+          label={t('search.label')}
+          value={typed}
+          onChange={setTyped}
+          autoFocus={autoFocus}
+        />
+        {header}
+      </View>
+      <List
+        // Other results start at the top.
+        key={shown[0]?.id}
+        data={shown}
+        keyExtractor={({ id }) => id}
+        keyboardDismissMode="on-drag"
+        renderItem={({ item }) => <InstrumentRow id={item.id} onPress={() => onPick(item)} />}
+        ListEmptyComponent={
+          catalogue.some(({ id }) => isSecurity(id)) ? (
+            <Text tone="muted" className="py-8 text-center">
+              {t('search.none', { query })}
+            </Text>
+          ) : (
+            <Notice icon="cloud-offline-outline" title={t('search.noCatalogue')} className="my-2" />
+          )
+        }
+        ListFooterComponent={<>{footer?.(query)}</>}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,131 @@
+import {
+  istanbulDay,
+  priceCurrencyOf,
+  withLivePoint,
+  type Day,
+  type HistoryRange,
+  type PricePoint,
+} from '@kesedar/core';
+import { useQuery } from '@tanstack/react-query';
+import { uniqBy } from 'es-toolkit';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormat } from '~/shared/format';
+import { useToday } from '~/shared/lib';
+import { ChartNote, Chips, Skeleton, Text, TrendChart, type ChartTone } from '~/shared/ui';
+import { historyQuery } from '../../api/past';
+import { lookOf } from '../../model/looks';
+import { useQuote } from '../../model/useQuotes';
+
+const HEIGHT = 116;
+const WHOLE_FROM = 1000;
+
+interface Trade {
+  date: Day;
+  side: string;
+}
+
+interface PriceChartProps {
+  /** Or a product's key, for its cheapest offer. */
+  instrumentId: string;
+  ranges?: readonly HistoryRange[];
+  initialRange?: HistoryRange;
+  tone?: ChartTone;
+  trades?: readonly Trade[];
+  reference?: { value: number; label: string };
+}
+
+/** A trade is marked on its day's last point, or the last one before a day the market was shut. */
+function markersOf(points: readonly PricePoint[], trades: readonly Trade[]) {
+  const newestFirst = points.map(({ at }) => istanbulDay(at)).reverse();
+  const markers = trades.flatMap(({ date, side }) => {
+    const back = newestFirst.findIndex((day) => day <= date);
+    if (back < 0 || (side !== 'buy' && side !== 'sell')) return [];
+    return { index: points.length - 1 - back, tone: side === 'buy' ? 'blue' : 'grey' } as const;
+  });
+  return uniqBy(markers, ({ index }) => index);
+}
+
+export function PriceChart({
+  instrumentId,
+  ranges = ['1D', '1W', '1M'],
+  initialRange = '1M',
+  tone = lookOf(instrumentId).line,
+  trades = [],
+  reference,
+}: PriceChartProps) {
+  const { t } = useTranslation('markets');
+  const format = useFormat();
+  const today = useToday();
+  const [range, setRange] = useState(initialRange);
+  const { data, isPending, refetch } = useQuery(historyQuery(instrumentId, range));
+  const quote = useQuote(instrumentId);
+  const points = useMemo(() => withLivePoint(data ?? [], quote), [data, quote]);
+  const prices = useMemo(() => points.map(({ price }) => price), [points]);
+  const drawable = points.length > 1;
+
+  const currency = priceCurrencyOf(instrumentId);
+  const brief = (price = 0) =>
+    format.price(price, currency, price < WHOLE_FROM ? undefined : { decimals: 0 });
+  const extremes = drawable && {
+    low: brief(Math.min(...prices)),
+    high: brief(Math.max(...prices)),
+  };
+
+  function describe(index: number) {
+    const { at, price } = points[index] as PricePoint;
+    const day = format.nearDay(istanbulDay(at), today);
+    const timed = (range === '1D' || range === '1W') && !instrumentId.startsWith('fund:');
+    return `${timed ? format.moment(at, today) : day} · ${format.price(price, currency)}`;
+  }
+
+  function chart() {
+    if (isPending) return <Skeleton height={HEIGHT} />;
+    if (!data) return <ChartNote height={HEIGHT} message={t('chart.failed')} onRetry={refetch} />;
+    if (!extremes)
+      return (
+        <ChartNote height={HEIGHT} message={t(data.length > 0 ? 'chart.little' : 'chart.none')} />
+      );
+    return (
+      <TrendChart
+        label={t('chart.summary', {
+          first: brief(prices[0]),
+          last: brief(prices.at(-1)),
+          ...extremes,
+        })}
+        values={prices}
+        tooltip={describe}
+        tone={tone}
+        markers={markersOf(points, trades)}
+        reference={reference}
+        height={HEIGHT}
+      />
+    );
+  }
+
+  return (
+    <View className="gap-1 pt-4">
+      {chart()}
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <Chips
+          layout="bare"
+          label={t('chart.range')}
+          options={ranges.map((value) => ({ value, label: t(`ranges.${value}`) }))}
+          value={range}
+          onChange={setRange}
+        />
+        {extremes && (
+          <Text figure size="caption" tone="muted" className="shrink">
+            {t('chart.extremes', extremes)}
+          </Text>
+        )}
+      </View>
+      {drawable && points.some(({ estimated }) => estimated) && (
+        <Text size="caption" tone="muted">
+          {t('chart.estimated')}
+        </Text>
+      )}
+    </View>
+  );
+}

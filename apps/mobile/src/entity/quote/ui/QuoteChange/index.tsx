@@ -1,0 +1,27 @@
+import { changeOf, istanbulDay, trendOf, type Quote } from '@kesedar/core';
+import Big from 'big.js';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '~/shared/format';
+import { useToday } from '~/shared/lib';
+import { toneOfChange } from '~/shared/theme';
+import { Span } from '~/shared/ui';
+import { useIsStale } from '../../model/useQuotes';
+import { arrowOf } from '../TrendArrow';
+
+/** Goes inside a Text: "↑ 0.74%", with the day of an earlier close, or else a stale price's time. */
+export function QuoteChange({ quote }: { quote: Quote }) {
+  const { t } = useTranslation('markets');
+  const format = useFormat();
+  const today = useToday();
+  if (useIsStale(quote.at))
+    return <Span tone="muted">{t('priceFrom', { time: format.moment(quote.at, today) })}</Span>;
+
+  const percent = format.percent(new Big(changeOf(quote).percent).abs(), { decimals: 2 });
+  const day = istanbulDay(quote.asOf ?? quote.at);
+  return (
+    <Span tone={toneOfChange(trendOf(quote))}>
+      {`${arrowOf(quote)} ${percent}`.trim()}
+      {day < istanbulDay(quote.at) && <Span tone="muted"> · {format.shortDay(day)}</Span>}
+    </Span>
+  );
+}
