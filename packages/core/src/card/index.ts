@@ -1,11 +1,17 @@
 export * from './account';
 export * from './adjustments';
 export * from './billing';
+export * from './card-form';
 export * from './cut-calendar';
 export * from './interest';
 export * from './lines';
+export * from './payment-form';
 export * from './plans';
+export * from './previews';
 export * from './records';
+export * from './spend-form';
 export * from './standing';
+export * from './statement-form';
 export * from './statements';
 export * from './writes';
+export { kurusText } from './form-parts';

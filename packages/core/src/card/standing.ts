@@ -45,11 +45,18 @@ export function cardStanding(account: CardAccount, today: Day) {
   };
 }
 
-/** Every card's standing, by name. */
-export const cardStandings = (book: CardBook, today: Day) =>
-  sortBy(book.Card, [(card) => foldText(card.name), 'id']).map((card) =>
-    cardStanding(cardAccount(book, card), today)
-  );
+let latest: { inputs: unknown[]; standings: CardStanding[] } | undefined;
+
+/** Every card's standing, by name. Many screens ask after each change, so the last answer is kept. */
+export function cardStandings(book: CardBook, today: Day) {
+  const inputs = [book.Card, book.CardSpend, book.CardStatement, book.Payment, today];
+  if (!latest?.inputs.every((input, index) => input === inputs[index])) {
+    const cards = sortBy(book.Card, [(card) => foldText(card.name), 'id']);
+    const standings = cards.map((card) => cardStanding(cardAccount(book, card), today));
+    latest = { inputs, standings };
+  }
+  return latest.standings;
+}
 
 /** The bank's mid-period figure beside the same figure computed for the same day. */
 export function bankComparison(account: CardAccount) {

@@ -1,13 +1,14 @@
 import { monthAt, type Day } from '../calendar';
-import { repeatableId } from '../record';
+import { put, remove, repeatableId, type FieldsOf, type Write } from '../record';
 import type { CardAccount } from './account';
-import { cutCalendar } from './cut-calendar';
+import type { CardEntry } from './card-form';
+import { cutCalendar, type CardCycle } from './cut-calendar';
+import type { CardStatement } from './records';
+
+type Statements = { card: CardCycle & { id: string } } & Pick<CardAccount, 'printed'>;
 
 /** One id a cut on every device, also when the bank's cut date drifts by a few days. */
-export function printedStatementId(
-  { card, printed }: Pick<CardAccount, 'card' | 'printed'>,
-  cutDate: Day
-) {
+export function printedStatementId({ card, printed }: Statements, cutDate: Day) {
   const calendar = cutCalendar(card, printed);
   const period = calendar.periodOfCut(cutDate);
   const usual = repeatableId('CardStatement', card.id, monthAt(period));
@@ -15,3 +16,42 @@ export function printedStatementId(
   const taken = printed.some((statement) => statement.id === usual);
   return calendar.printed(period)?.id ?? (taken ? repeatableId(usual, cutDate) : usual);
 }
+
+/** Replaces the statement of the same cut. An edit that moves to another cut leaves none behind. */
+export function savePrintedStatement(
+  account: Statements,
+  entry: Omit<FieldsOf<'CardStatement'>, 'cardId'>,
+  edited?: CardStatement
+): Write[] {
+  const id = printedStatementId(account, entry.cutDate);
+  return [
+    ...(edited && edited.id !== id ? [remove('CardStatement', edited.id)] : []),
+    put('CardStatement', { ...edited, ...entry, id, cardId: account.card.id }),
+  ];
+}
+
+/** The dates of the statement that is closed on a day, for a card with none printed yet. */
+export function closedStatementDates(cycle: CardCycle, today: Day) {
+  const calendar = cutCalendar(cycle);
+  const closed = calendar.openOn(today) - 1;
+  return { cutDate: calendar.cutDate(closed), dueDate: calendar.dueDate(closed) };
+}
+
+/** A new card, and its opening debt as the printed statement of the last cut. */
+export function addCard(
+  id: string,
+  { debt, minPayment, ...fields }: CardEntry,
+  today: Day
+): Write[] {
+  const card = { ...fields, id, addedOn: today };
+  if (debt === undefined) return [put('Card', card)];
+  const opening = { debt, minPayment, ...closedStatementDates(card, today) };
+  return [put('Card', card), ...savePrintedStatement({ card, printed: [] }, opening)];
+}
+
+export const deleteCard = ({ card, spends, payments, printed }: CardAccount): Write[] => [
+  remove('Card', card.id),
+  ...spends.map(({ id }) => remove('CardSpend', id)),
+  ...payments.map(({ id }) => remove('Payment', id)),
+  ...printed.map(({ id }) => remove('CardStatement', id)),
+];

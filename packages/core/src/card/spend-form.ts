@@ -1,0 +1,82 @@
+import { clamp } from 'es-toolkit';
+import { z } from 'zod';
+import type { Day } from '../calendar';
+import { dayField, kurusField, labelField, optionalField, wholeNumberField } from '../form';
+import type { FieldsOf } from '../record';
+import { firstSeenAtPart, partPeriod } from './billing';
+import { MAX_CARD_INSTALMENTS, type CardSpend } from './records';
+import type { CardStanding } from './standing';
+import { kurusText, under } from './form-parts';
+
+export const SPEND_KINDS = ['purchase', 'refund', 'fee', 'interest'] as const;
+export type SpendKind = (typeof SPEND_KINDS)[number];
+
+export const spendKindOf = ({ amount = 0, kind }: Partial<CardSpend>): SpendKind =>
+  amount < 0 ? 'refund' : (kind ?? 'purchase');
+
+export function spendForm({ card, calendar, openStatement }: CardStanding, edited?: CardSpend) {
+  return z
+    .object({
+      kind: z.enum(SPEND_KINDS),
+      amount: kurusField(),
+      description: labelField,
+      date: dayField({ notAfter: openStatement.cutDate }),
+      instalments: wholeNumberField(1, MAX_CARD_INSTALMENTS),
+      settledParts: wholeNumberField(0, MAX_CARD_INSTALMENTS),
+    })
+    .refine(({ amount, instalments }) => amount >= instalments, under('amount', 'tooSmallToSplit'))
+    .refine(
+      (entry) => entry.settledParts <= entry.instalments,
+      under('settledParts', 'pastLastPart')
+    )
+    .transform(({ kind, amount, ...terms }): FieldsOf<'CardSpend'> => {
+      // Cuts pinned by a move, split or closing belong to the date and part they were made for.
+      const keepsCuts =
+        edited?.date === terms.date && (edited.settledParts ?? 0) === terms.settledParts;
+      const spend = {
+        ...edited,
+        ...(!keepsCuts && { firstCut: undefined, lastCut: undefined, wholeCut: undefined }),
+        ...terms,
+        cardId: card.id,
+        amount: kind === 'refund' ? -amount : amount,
+        kind: kind === 'fee' || kind === 'interest' ? kind : undefined,
+      };
+      // "Now on part 4" holds even when the purchase date was left at today.
+      const nowOn = Math.min(spend.settledParts + 1, spend.instalments);
+      return nowOn > 1 && partPeriod(spend, nowOn, calendar) > openStatement.period
+        ? { ...spend, ...firstSeenAtPart(spend.settledParts + 1, openStatement.period, calendar) }
+        : spend;
+    });
+}
+
+export const spendFormValues = (
+  spend: Partial<CardSpend> & { date: Day }
+): z.input<ReturnType<typeof spendForm>> => ({
+  kind: spendKindOf(spend),
+  amount: kurusText(spend.amount),
+  description: spend.description ?? '',
+  date: spend.date,
+  instalments: String(spend.instalments ?? 1),
+  settledParts: String(spend.settledParts ?? 0),
+});
+
+/** The parts older than the statement that was closed when the card was added. */
+export function proposedSettledParts(
+  { card, calendar }: CardStanding,
+  date: Day,
+  instalments: number
+) {
+  const closedWhenAdded = calendar.openOn(card.addedOn) - 1;
+  return clamp(closedWhenAdded - calendar.periodOf(date), 0, instalments);
+}
+
+export const splitForm = (spend: CardSpend) =>
+  z
+    .object({
+      instalments: wholeNumberField(2, MAX_CARD_INSTALMENTS),
+      cost: optionalField(kurusField({ allowZero: true })),
+    })
+    .refine(
+      ({ instalments }) => spend.amount >= instalments,
+      under('instalments', 'tooSmallToSplit')
+    );

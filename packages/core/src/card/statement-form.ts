@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { daysBetween, type Day } from '../calendar';
+import { dayField, kurusField, optionalField } from '../form';
+import { kurusText, minimumWithinDebt, under } from './form-parts';
+import type { CardStanding } from './standing';
+import type { CutStatement } from './statements';
+
+const MOST_DAYS_TO_PAY = 45;
+
+const isDueAfter = (cutDate: Day, dueDate: Day) =>
+  dueDate > cutDate && daysBetween(cutDate, dueDate) <= MOST_DAYS_TO_PAY;
+
+export const printedStatementForm = ({ calendar, today }: CardStanding) =>
+  z
+    .object({
+      side: z.enum(['debt', 'credit']),
+      debt: kurusField({ allowZero: true }),
+      minPayment: optionalField(kurusField({ allowZero: true })),
+      cutDate: dayField({ notAfter: today }),
+      dueDate: dayField(),
+      nextCutDate: optionalField(dayField()),
+      nextDueDate: optionalField(dayField()),
+    })
+    .check(minimumWithinDebt)
+    .refine(({ cutDate, dueDate }) => isDueAfter(cutDate, dueDate), under('dueDate', 'dueDate'))
+    .refine(
+      ({ cutDate, nextCutDate }) =>
+        !nextCutDate || calendar.periodOfCut(nextCutDate) === calendar.periodOfCut(cutDate) + 1,
+      under('nextCutDate', 'nextCut')
+    )
+    .refine(
+      ({ cutDate, nextCutDate, nextDueDate }) =>
+        !nextDueDate ||
+        isDueAfter(nextCutDate ?? calendar.cutDate(calendar.periodOfCut(cutDate) + 1), nextDueDate),
+      under('nextDueDate', 'dueDate')
+    )
+    .transform(({ side, ...entry }) =>
+      side === 'credit' ? { ...entry, debt: 0 - entry.debt, minPayment: 0 } : entry
+    );
+
+export const printedStatementValues = ({
+  printed,
+  cutDate,
+  dueDate,
+}: CutStatement): z.input<ReturnType<typeof printedStatementForm>> => ({
+  side: printed && printed.debt < 0 ? 'credit' : 'debt',
+  debt: kurusText(printed?.debt),
+  minPayment: kurusText(printed?.minPayment),
+  cutDate,
+  dueDate,
+  nextCutDate: printed?.nextCutDate ?? '',
+  nextDueDate: printed?.nextDueDate ?? '',
+});
