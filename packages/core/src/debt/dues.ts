@@ -12,7 +12,7 @@ export interface Debts {
 }
 
 type DueSource =
-  | { kind: 'card'; debt: Card; closed: boolean; minimumLeft: Kurus }
+  | { kind: 'card'; debt: Card; closed: boolean; minimumLeft: Kurus; toSettle: Kurus }
   | { kind: 'loan'; debt: Loan; row: ScheduleRow }
   | { kind: 'overdraft'; debt: Overdraft; used: Kurus };
 
@@ -40,13 +40,15 @@ const cardDues = (standing: CardStanding, carryOverdue: boolean) =>
   (standing.status === 'carried' || (standing.status === 'overdue' && carryOverdue)
     ? carriedForward(standing)
     : standing.dues
-  ).map(({ dueDate, amount, status }): Due => ({
+  ).map(({ dueDate, amount, status }, index, dues): Due => ({
     kind: 'card',
     debt: standing.card,
     date: dueDate,
     amount,
     closed: status !== 'coming',
     minimumLeft: status === 'coming' ? 0 : standing.minimumLeft,
+    // A payment goes to the oldest statement first.
+    toSettle: sumBy(dues.slice(0, index + 1), (due) => due.amount),
   }));
 
 const loanDues = ({ loan, unpaid }: LoanStanding) =>

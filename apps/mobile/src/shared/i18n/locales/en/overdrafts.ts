@@ -1,1 +1,48 @@
-export const overdrafts = {};
+export const overdrafts = {
+  terms: '{{rate}} a month · statement {{day}}',
+  perDay: '{{amount}} a day',
+  used: 'Used balance',
+  available: '{{amount}} available',
+  limitOf: 'Limit {{amount}}',
+  estimate: {
+    title: 'Estimated interest',
+    daily: 'Daily',
+    monthly: 'Monthly ({{days}} days)',
+    statement: 'Next statement',
+    note: 'At {{rate}} a month plus KKDF and BSMV, if the balance stays as it is.',
+  },
+  log: 'Payments and draws',
+  emptyLog: 'Nothing has been drawn yet. Add a draw when you use the account.',
+  kind: 'Kind',
+  movements: {
+    payment: {
+      label: 'Payment',
+      add: 'Add payment',
+      edit: 'Edit payment',
+      removed: 'Payment deleted',
+    },
+    draw: { label: 'Draw', add: 'Add draw', edit: 'Edit draw', removed: 'Draw deleted' },
+  },
+  payAll: 'Pay off all {{amount}}',
+  after: 'After this',
+  dailyInterest: 'Daily interest',
+  remove: {
+    title: 'Delete this overdraft?',
+    message: 'Its payments and draws are deleted with it.',
+    confirm: 'Delete overdraft',
+  },
+  removed: 'Overdraft deleted',
+  form: {
+    add: 'Add overdraft',
+    edit: 'Edit overdraft',
+    bank: 'Bank or account name',
+    limit: 'Limit',
+    usedHint: 'A change is logged as a draw or a payment today.',
+    statementDay: 'Statement day',
+  },
+  errors: {
+    aboveLimit: 'This goes over the limit',
+    aboveUsed: 'This is more than is used on that date or after it',
+    alreadyRepaid: 'Later payments would then be more than was drawn',
+  },
+};

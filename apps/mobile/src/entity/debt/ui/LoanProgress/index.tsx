@@ -1,0 +1,14 @@
+import type { LoanStanding } from '@kesedar/core';
+import { useTranslation } from 'react-i18next';
+import { ProgressBar } from '~/shared/ui';
+
+export function LoanProgress({ standing: { rows, unpaid } }: { standing: LoanStanding }) {
+  const { t } = useTranslation('loans');
+  const paid = rows.length - unpaid.length;
+  return (
+    <ProgressBar
+      label={t('progress', { paid, term: rows.length })}
+      parts={[{ share: paid / rows.length, colour: 'action' }]}
+    />
+  );
+}

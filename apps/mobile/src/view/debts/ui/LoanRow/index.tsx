@@ -1,0 +1,46 @@
+import { isOverdue, type LoanStanding } from '@kesedar/core';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { DebtTile, LoanProgress, useLoanName } from '~/entity/debt';
+import { useFormat } from '~/shared/format';
+import { useToday } from '~/shared/lib';
+import { Row, Span, Tile } from '~/shared/ui';
+
+export function LoanRow({ standing }: { standing: LoanStanding }) {
+  const { t } = useTranslation('loans');
+  const format = useFormat();
+  const today = useToday();
+  const loanName = useLoanName();
+  const { loan, paidCount, remainingPrincipal, instalment } = standing;
+  const [next] = standing.unpaid;
+  const row = { title: loanName(loan), onPress: () => router.navigate(`/loan/${loan.id}`) };
+  if (!next)
+    return (
+      <Row {...row} leading={<Tile icon="checkmark-done" />} subtitle={t('paidOff')} tone="muted" />
+    );
+
+  const late = isOverdue(next.dueDate, today);
+  return (
+    <>
+      <Row
+        {...row}
+        leading={<DebtTile of={{ kind: 'loan', debt: loan }} />}
+        subtitle={
+          <>
+            {t('progress', { paid: paidCount, term: loan.termMonths })}
+            {' · '}
+            <Span tone={late ? 'loss' : 'muted'}>
+              {t(late ? 'late' : 'next', { day: format.shortDay(next.dueDate) })}
+            </Span>
+          </>
+        }
+        value={format.kurus(remainingPrincipal, { decimals: 0 })}
+        note={t('perMonth', { amount: format.kurus(instalment, { decimals: 0 }) })}
+      />
+      <View className="mb-2 ml-14">
+        <LoanProgress standing={standing} />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import type { OverdraftStanding } from '@kesedar/core';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { DebtTile } from '~/entity/debt';
+import { useFormat } from '~/shared/format';
+import { Row } from '~/shared/ui';
+
+export function OverdraftRow({ standing }: { standing: OverdraftStanding }) {
+  const { t } = useTranslation('overdrafts');
+  const format = useFormat();
+  const { overdraft, used, estimate } = standing;
+  return (
+    <Row
+      leading={<DebtTile of={{ kind: 'overdraft' }} />}
+      title={overdraft.bank}
+      subtitle={t('terms', {
+        rate: format.percent(overdraft.monthlyRate, { maxDecimals: 4 }),
+        day: format.shortDay(estimate.statementDate),
+      })}
+      value={format.kurus(used, { decimals: 0 })}
+      note={estimate.daily > 0 && t('perDay', { amount: format.kurus(estimate.daily) })}
+      noteTone="loss"
+      onPress={() => router.navigate(`/overdraft/${overdraft.id}`)}
+    />
+  );
+}
