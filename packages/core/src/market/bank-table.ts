@@ -1,11 +1,10 @@
-import Big from 'big.js';
 import { mapValues, minBy, sortBy } from 'es-toolkit';
 import type { Quote } from '../api';
 import { istanbulDay } from '../calendar';
-import { toDecimal, type Decimal } from '../money';
+import type { Decimal } from '../money';
 import { foldText } from '../text';
 import type { Metal } from './banks';
-import { dealPrice } from './dealing';
+import { dealPrice, spreadOf } from './dealing';
 import { bankOf, instrumentOf, metalOf } from './instrument';
 import { isStale } from './quote';
 
@@ -14,7 +13,6 @@ interface BankRow {
   quote: Quote;
   /** What a gram costs with the tax. */
   cost: Decimal;
-  /** The percentage lost by buying, tax included, and selling straight back. */
   spread: Decimal;
   stale: boolean;
 }
@@ -31,18 +29,16 @@ export const BANK_ORDERS = Object.keys(RANKS) as BankOrder[];
 
 /** An old price may no longer be on offer, so it sorts last and is never the best. */
 export function bankTable(quotes: Iterable<Quote>, metal: Metal, order: BankOrder, now: number) {
+  const today = istanbulDay(now);
   const rows = [...quotes]
     .filter(({ instrumentId }) => bankOf(instrumentId) && metalOf(instrumentId) === metal)
-    .map((quote): BankRow => {
-      const cost = dealPrice(quote, 'buy', istanbulDay(now));
-      return {
-        name: instrumentOf(quote.instrumentId).name,
-        quote,
-        cost,
-        spread: toDecimal(new Big(cost).minus(quote.bid).times(100).div(cost)),
-        stale: isStale(quote.at, now),
-      };
-    });
+    .map((quote): BankRow => ({
+      name: instrumentOf(quote.instrumentId).name,
+      quote,
+      cost: dealPrice(quote, 'buy', today),
+      spread: spreadOf(quote, today),
+      stale: isStale(quote.at, now),
+    }));
   const current = rows.filter(({ stale }) => !stale);
   const bestAt = (rank: (row: BankRow) => number) => {
     const leader = minBy(current, rank);

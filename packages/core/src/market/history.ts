@@ -1,5 +1,5 @@
 import type { HistoryRange, PricePoint, Quote } from '../api';
-import { addDays, daysBetween, istanbulDay, type Day } from '../calendar';
+import { addDays, DAY_MS, daysBetween, istanbulDay, type Day } from '../calendar';
 import { toDecimal } from '../money';
 
 /** A feast joined to two weekends shuts the markets for nine days. */
@@ -25,6 +25,16 @@ export function closesOf(points: readonly PricePoint[]) {
     }
     return undefined;
   };
+}
+
+const ENOUGH_DAYS = { '1D': 0.25, '1W': 3, '1M': 15, '1Y': 180, '5Y': 900 };
+
+/** When a history begins, if it fills too little of its range to pass for the whole of it. */
+export function lateStartOf(points: readonly PricePoint[], range: HistoryRange) {
+  const [first, last] = [points[0], points.at(-1)];
+  if (!first || !last) return undefined;
+  const days = (Date.parse(last.at) - Date.parse(first.at)) / DAY_MS;
+  return days < ENOUGH_DAYS[range] ? first.at : undefined;
 }
 
 /** Ends a history at the price on screen. */

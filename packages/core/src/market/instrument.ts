@@ -22,6 +22,10 @@ export const metalOf = (id: string): Metal => (id.endsWith('silver') ? 'silver' 
 
 export const bankOf = (id: string) => /^bank:(.+):(?:gold|silver)$/.exec(id)?.[1];
 
+/** Whether the server could ever have a quote with this id. */
+export const isQuotable = (id: string) =>
+  isSecurity(id) || bankOf(id) !== undefined || (id !== LIRA.id && BUILT_INS.has(id));
+
 export function instrumentOf(id: string): Instrument & { englishName?: string } {
   const bank = bankOf(id);
   if (bank) return { ...instrumentOf(`gram-${metalOf(id)}`), id, ...bankNames(bank) };

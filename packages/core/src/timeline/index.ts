@@ -1,4 +1,4 @@
 export * from './days';
 export * from './records';
 export * from './series';
-export { planSnapshot } from './snapshots';
+export * from './snapshots';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { daySchema, type Day } from '../calendar';
-import { decimalSchema, type Decimal } from '../money';
+import { daySchema } from '../calendar';
+import { decimalSchema, toDecimal, type Decimal } from '../money';
 
 export const portfolioSnapshotSchema = z.object({
   date: daySchema,
@@ -9,11 +9,6 @@ export const portfolioSnapshotSchema = z.object({
 });
 export type PortfolioSnapshot = z.infer<typeof portfolioSnapshotSchema>;
 
-/** `null` is unknown. */
-export interface TimelinePoint {
-  day: Day;
-  value: Decimal | null;
-  cost: Decimal | null;
-  /** Something held that day had no market price. */
-  estimated: boolean;
-}
+/** A later or back-dated trade changes the cost, which retires a snapshot without a write. */
+export const stillHolds = (snapshot: PortfolioSnapshot, liraCost: Decimal | null) =>
+  liraCost !== null && snapshot.costTry === toDecimal(liraCost, 2);

@@ -1,15 +1,23 @@
 // Rebuilds what the portfolio was worth, and had cost, at the end of each day.
 import { sortBy, uniq } from 'es-toolkit';
 import type { Day } from '../calendar';
-import type { Currency } from '../money';
+import type { Currency, Decimal } from '../money';
 import { add, convert, plus, shown, type Amount } from '../portfolio/amounts';
 import { ONE, toFixed } from '../portfolio/fixed';
 import type { Position } from '../portfolio/positions';
 import { LIRA_ID, priceCurrencyOf } from '../portfolio/price';
 import { valuePortfolio } from '../portfolio/valuation';
 import { endOf, priceWalker, rateWalker, walker, type MarketPast } from './prices';
-import type { PortfolioSnapshot, TimelinePoint } from './records';
-import { stillHolds } from './snapshots';
+import { stillHolds, type PortfolioSnapshot } from './records';
+
+/** `null` is unknown. */
+export interface TimelinePoint {
+  day: Day;
+  value: Decimal | null;
+  cost: Decimal | null;
+  /** Something held that day had no market price. */
+  estimated: boolean;
+}
 
 /** The instruments whose closes a timeline from that day on reads. */
 export function instrumentsCharted(positions: readonly Position[], from: Day) {

@@ -1,24 +1,25 @@
 // A snapshot keeps a finished day's value for when the server no longer has that day's prices.
-import { toDecimal, type Decimal } from '../money';
-import { repeatableId } from '../record/fields';
-import { put, type Write } from '../record/write';
-import { portfolioSnapshotSchema, type PortfolioSnapshot, type TimelinePoint } from './records';
-
-/** A later or back-dated trade changes the cost, which retires the snapshot without a write. */
-export const stillHolds = (snapshot: PortfolioSnapshot, liraCost: Decimal | null) =>
-  liraCost !== null && snapshot.costTry === toDecimal(liraCost, 2);
+import { addDays } from '../calendar';
+import { toDecimal } from '../money';
+import { positionsOf, valuePortfolio } from '../portfolio';
+import { put, repeatableId, type Book, type Write } from '../record';
+import type { MarketPast } from './prices';
+import { stillHolds } from './records';
+import { portfolioTimeline } from './series';
 
 /**
- * Records a fully priced day, in lira, once. Devices may differ by a kuruş on its value but never
- * on its cost, so only the cost decides, and they do not overwrite each other.
+ * Records yesterday once, if all of it was priced by the market. Devices may differ a little on its
+ * value but never on its cost, so only a new cost rewrites it and they do not overwrite each other.
  */
-export function planSnapshot(
-  snapshots: readonly PortfolioSnapshot[],
-  { day, value, cost, estimated }: TimelinePoint
-): Write[] {
-  if (estimated || value === null || cost === null || value === '0') return [];
-  if (snapshots.some((snapshot) => snapshot.date === day && stillHolds(snapshot, cost))) return [];
-  const fields = { date: day, valueTry: toDecimal(value, 2), costTry: toDecimal(cost, 2) };
-  if (!portfolioSnapshotSchema.safeParse(fields).success) return [];
-  return [put('PortfolioSnapshot', { ...fields, id: repeatableId('PortfolioSnapshot', day) })];
+export function planSnapshot(book: Book, market: MarketPast): Write[] {
+  const date = addDays(market.today, -1);
+  const positions = positionsOf(book);
+  if (valuePortfolio(positions, market).unpriced.length > 0) return [];
+  const [point] = portfolioTimeline(positions, market, { days: [date], currency: 'TRY' });
+  if (!point?.value || !point.cost || point.value === '0' || point.estimated) return [];
+  const id = repeatableId('PortfolioSnapshot', date);
+  if (book.PortfolioSnapshot.some((kept) => kept.id === id && stillHolds(kept, point.cost)))
+    return [];
+  const fields = { date, valueTry: toDecimal(point.value, 2), costTry: toDecimal(point.cost, 2) };
+  return [put('PortfolioSnapshot', { ...fields, id })];
 }

@@ -1,5 +1,6 @@
-export { fetchDayRates } from './api/past';
+export { fetchDayRates, historyQuery } from './api/past';
 export { refreshPrices } from './api/quotes';
+export { digitsOf } from './model/looks';
 export { useCatalogue, useInstrumentNames } from './model/useCatalogue';
 export * from './model/usePast';
 export * from './model/useQuotes';

@@ -1,1 +1,2 @@
 export { MarketsView } from './ui/MarketsView';
+export { SearchView } from './ui/SearchView';

@@ -1,1 +1,1 @@
-export const PortfolioHistory = (_props: Record<string, unknown>) => null;
+export { PortfolioHistory } from './ui/PortfolioHistory';

@@ -6,16 +6,16 @@ import {
   BUILT_IN_INSTRUMENTS,
   changeOf,
   closesOf,
+  convertTyped,
   dealPrice,
   holdingKeyOf,
   instrumentOf,
   instrumentSearch,
   isStale,
   joinHistories,
+  lateStartOf,
   mergeQuotes,
-  moneyFor,
   priceNatureOf,
-  quantityFor,
   rangesReaching,
   trendOf,
   unitOf,
@@ -124,14 +124,26 @@ describe('the converter', () => {
       ['buy', 'sell'].map((side) => dealPrice(quote(id, 990, 1000), side, '2027-01-07'))
     );
     expect(prices).toEqual(['1000', '990', '1002', '990']);
-    expect(moneyFor('1.005', '1')).toBe('1.01');
+  });
+
+  test.each([
+    ['1.005', '1.01', undefined],
+    ['12.', '12.00', undefined],
+    ['', '', undefined],
+    ['-1', '', 'negative'],
+    ['abc', '', 'notANumber'],
+  ])('turns the quantity "%s" into the amount "%s"', (text, amount, fault) => {
+    const result = convertTyped({ field: 'quantity', text }, '1');
+    expect(result).toEqual({ values: { quantity: text, amount }, fault });
   });
 
   test('never offers more than the money buys', () => {
     const amount = fc.integer({ min: 1, max: 1e9 }).map((kurus) => (kurus / 100).toFixed(2));
     fc.assert(
       fc.property(amount, amount, (money, price) =>
-        new Big(quantityFor(money, price)).times(price).lte(money)
+        new Big(convertTyped({ field: 'amount', text: money }, price).values.quantity)
+          .times(price)
+          .lte(money)
       )
     );
   });
@@ -175,6 +187,13 @@ describe('history', () => {
     expect(joinHistories(coarse, [])).toEqual(coarse);
     expect(rangesReaching('2026-06-01', '2027-01-07')).toEqual(['1Y']);
     expect(rangesReaching('2026-01-07', '2027-01-07')).toEqual(['5Y', '1Y']);
+  });
+
+  test('a day of prices fills a day but not a month', () => {
+    expect([lateStartOf(points, '1D'), lateStartOf(points, '1M')]).toEqual([
+      undefined,
+      points[0].at,
+    ]);
   });
 
   test('ends at the live price only when that is newer', () => {

@@ -46,7 +46,6 @@ function chart(book, quotes, closes, options = {}) {
     ...options,
   });
   return {
-    points,
     values: points.map(({ value }) => kurus(value)),
     costs: points.map(({ cost }) => kurus(cost)),
     estimated: points.map(({ estimated }) => estimated),
@@ -176,15 +175,25 @@ describe('what is charted', () => {
 describe('snapshots', () => {
   const book = bookOf(buy('1', '50'));
   const quotes = { 'gram-gold': 70 };
-  const { points } = chart(book, quotes, { 'gram-gold': [60, 61, 62, 63] });
-  const [write] = planSnapshot([], points[2]);
+  const plan = (records, close) =>
+    planSnapshot(records, {
+      ...marketOf(quotes),
+      today: ago(1),
+      closes: closesOf({ 'gram-gold': [close] }),
+    });
+  const [write] = plan(book, 62);
   const snapshots = [write.data];
 
-  test('a day is written once, and again under the same id only if its cost changes', () => {
+  test('yesterday is written once, and again under the same id only if its cost changes', () => {
     expect(write.data).toMatchObject({ date: ago(2), valueTry: '62', costTry: '50' });
-    expect(planSnapshot(snapshots, { ...points[2], value: '62.04' })).toEqual([]);
-    expect(planSnapshot(snapshots, { ...points[2], cost: '55' })).toMatchObject([{ id: write.id }]);
-    expect(planSnapshot([], { ...points[2], estimated: true })).toEqual([]);
+    expect(plan({ ...book, PortfolioSnapshot: snapshots }, 62.04)).toEqual([]);
+    const edited = { ...bookOf(buy('1', '55')), PortfolioSnapshot: snapshots };
+    expect(plan(edited, 62)).toMatchObject([{ id: write.id }]);
+  });
+
+  test('a day that is empty, estimated or partly unpriced is not written', () => {
+    const withUnpriced = bookOf(buy('1', '50'), buy('1', '1', { holding: THY }));
+    expect([plan(bookOf(), 62), plan(book, null), plan(withUnpriced, 62)].flat()).toEqual([]);
   });
 
   test('one stands in for lost prices until a back-dated trade outdates it', () => {

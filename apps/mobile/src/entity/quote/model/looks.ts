@@ -24,3 +24,8 @@ export function lookOf(id: string): Look {
     ? { tile: { tone: 'gold', icon }, line: 'amber' }
     : { tile: { tone: 'muted', icon }, line: 'blue' };
 }
+
+const DECIMALS = { money: 4, gram: 2, ounce: 2, piece: 0, share: 2, unit: 6 };
+
+/** As many decimals as that market quotes. */
+export const digitsOf = (id: string) => ({ decimals: DECIMALS[unitOf(id)] });

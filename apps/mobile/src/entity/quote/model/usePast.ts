@@ -21,6 +21,7 @@ function combine(results: UseQueryResult<PricePoint[]>[]) {
   return {
     closes,
     loading: results.some(({ isPending, failureCount }) => isPending && failureCount === 0),
+    current: results.every(({ isSuccess, isStale }) => isSuccess && !isStale),
     failed: results.every(({ isLoadingError }) => isLoadingError),
   };
 }

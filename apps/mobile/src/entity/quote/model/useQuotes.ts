@@ -38,6 +38,12 @@ export function useQuotes(onScreen: readonly string[] = []) {
 
 export const useQuote = (id: string) => useQuotes([id]).get(id);
 
+/** Whether the server has yet to be heard on an instrument. */
+export function useAwaitingQuote(id: string) {
+  const { data, isError } = useKnownQuotes();
+  return !isError && (!data || (isSecurity(id) && !data.asked.includes(id)));
+}
+
 export function useIsStale(confirmedAt: string | undefined) {
   const now = useNow();
   return confirmedAt !== undefined && isStale(confirmedAt, now);

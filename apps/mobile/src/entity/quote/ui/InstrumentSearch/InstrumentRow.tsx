@@ -2,6 +2,7 @@ import { priceCurrencyOf } from '@kesedar/core';
 import { View } from 'react-native';
 import { useFormat } from '~/shared/format';
 import { Text, Touchable } from '~/shared/ui';
+import { digitsOf } from '../../model/looks';
 import { useInstrumentNames } from '../../model/useCatalogue';
 import { useIsStale, useQuote } from '../../model/useQuotes';
 import { InstrumentTile } from '../InstrumentTile';
@@ -30,7 +31,7 @@ export function InstrumentRow({ id, onPress }: { id: string; onPress: () => unkn
       {quote && (
         <View className="items-end gap-0.5">
           <Text figure confined size="row" weight="semibold" tone={stale ? 'muted' : 'ink'}>
-            {format.price(quote.last, priceCurrencyOf(id))}
+            {format.price(quote.last, priceCurrencyOf(id), digitsOf(id))}
           </Text>
           <Text figure confined size="caption">
             <QuoteChange quote={quote} />

@@ -15,7 +15,7 @@ import { useFormat } from '~/shared/format';
 import { useToday } from '~/shared/lib';
 import { ChartNote, Chips, Skeleton, Text, TrendChart, type ChartTone } from '~/shared/ui';
 import { historyQuery } from '../../api/past';
-import { lookOf } from '../../model/looks';
+import { digitsOf, lookOf } from '../../model/looks';
 import { useQuote } from '../../model/useQuotes';
 
 const HEIGHT = 116;
@@ -64,10 +64,14 @@ export function PriceChart({
   const points = useMemo(() => withLivePoint(data ?? [], quote), [data, quote]);
   const prices = useMemo(() => points.map(({ price }) => price), [points]);
   const drawable = points.length > 1;
+  const start = lateStartOf(points, range);
+  const little = start && t('chart.little', { time: format.moment(start, today) });
+  const note = points.some(({ estimated }) => estimated) ? t('chart.estimated') : little;
 
   const currency = priceCurrencyOf(instrumentId);
+  const digits = digitsOf(instrumentId);
   const brief = (price = 0) =>
-    format.price(price, currency, price < WHOLE_FROM ? undefined : { decimals: 0 });
+    format.price(price, currency, price < WHOLE_FROM ? digits : { decimals: 0 });
   const extremes = drawable && {
     low: brief(Math.min(...prices)),
     high: brief(Math.max(...prices)),
@@ -77,16 +81,13 @@ export function PriceChart({
     const { at, price } = points[index] as PricePoint;
     const day = format.nearDay(istanbulDay(at), today);
     const timed = (range === '1D' || range === '1W') && !instrumentId.startsWith('fund:');
-    return `${timed ? format.moment(at, today) : day} · ${format.price(price, currency)}`;
+    return `${timed ? format.moment(at, today) : day} · ${format.price(price, currency, digits)}`;
   }
 
   function chart() {
     if (isPending) return <Skeleton height={HEIGHT} />;
     if (!data) return <ChartNote height={HEIGHT} message={t('chart.failed')} onRetry={refetch} />;
-    if (!extremes)
-      return (
-        <ChartNote height={HEIGHT} message={t(data.length > 0 ? 'chart.little' : 'chart.none')} />
-      );
+    if (!extremes) return <ChartNote height={HEIGHT} message={little ?? t('chart.none')} />;
     return (
       <TrendChart
         label={t('chart.summary', {
@@ -121,9 +122,9 @@ export function PriceChart({
           </Text>
         )}
       </View>
-      {drawable && points.some(({ estimated }) => estimated) && (
+      {drawable && note !== undefined && (
         <Text size="caption" tone="muted">
-          {t('chart.estimated')}
+          {note}
         </Text>
       )}
     </View>

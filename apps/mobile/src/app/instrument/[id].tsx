@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { InstrumentView as default } from '~/view/instrument';

@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { SearchView as default } from '~/view/markets';

@@ -1,0 +1,1 @@
+export { InstrumentView } from './ui/InstrumentView';

@@ -1,0 +1,77 @@
+import {
+  bankOf,
+  convertTyped,
+  dealPrice,
+  instrumentOf,
+  isSecurity,
+  priceCurrencyOf,
+  unitOf,
+  type Conversion,
+  type Quote,
+} from '@kesedar/core';
+import { useMemo, useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { NumberField } from '~/shared/form';
+import { useFormat } from '~/shared/format';
+import { useToday } from '~/shared/lib';
+import { PillSwitch, SectionTitle } from '~/shared/ui';
+
+const SIDES = ['buy', 'sell'] as const;
+
+/** Whichever field was typed in last stays, and the other follows it and the live price. */
+export function Converter({ quote }: { quote: Quote }) {
+  const { t } = useTranslation(['markets', 'common']);
+  const format = useFormat();
+  const [side, setSide] = useState<(typeof SIDES)[number]>('buy');
+  const [typed, setTyped] = useState<Conversion>({ field: 'quantity', text: '1' });
+  const price = dealPrice(quote, side, useToday());
+  const shown = useMemo(() => {
+    const { values, fault } = convertTyped(typed, price);
+    return { values, errors: fault ? { [typed.field]: { type: 'value', message: fault } } : {} };
+  }, [typed, price]);
+  const form = useForm({ ...shown, resetOptions: { keepErrors: true }, shouldFocusError: false });
+
+  const id = quote.instrumentId;
+  const [unit, currency] = [unitOf(id), priceCurrencyOf(id)] as const;
+  return (
+    <FormProvider {...form}>
+      <View className="mb-3 mt-2">
+        <SectionTitle
+          title={t('converter.title')}
+          aside={
+            !isSecurity(id) && (
+              <PillSwitch
+                label={t('converter.side')}
+                options={SIDES.map((value) => ({ value, label: t(`converter.${value}`) }))}
+                value={side}
+                onChange={setSide}
+                className="w-44"
+              />
+            )
+          }
+        />
+      </View>
+      <View className="gap-3">
+        <NumberField
+          name="quantity"
+          label={t('converter.quantity')}
+          unit={unit === 'money' ? instrumentOf(id).symbol : t(`units.${unit}`)}
+          selectTextOnFocus
+          onEdit={(text) => setTyped({ field: 'quantity', text })}
+        />
+        <NumberField
+          name="amount"
+          label={t('common:amount')}
+          unit={currency}
+          selectTextOnFocus
+          hint={t(bankOf(id) && side === 'buy' ? 'converter.atTaxed' : 'converter.at', {
+            price: format.price(price, currency, { maxDecimals: 6 }),
+          })}
+          onEdit={(text) => setTyped({ field: 'amount', text })}
+        />
+      </View>
+    </FormProvider>
+  );
+}

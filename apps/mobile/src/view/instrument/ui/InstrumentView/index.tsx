@@ -1,0 +1,78 @@
+import { holdingKeyOf, isQuotable } from '@kesedar/core';
+import { xor } from 'es-toolkit';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import {
+  PriceChart,
+  refreshPrices,
+  useAwaitingQuote,
+  useInstrumentNames,
+  useQuote,
+} from '~/entity/quote';
+import { changeSettings, useSetting } from '~/shared/db';
+import {
+  Band,
+  Button,
+  Header,
+  IconButton,
+  MissingScreen,
+  Notice,
+  Screen,
+  showFailure,
+  Skeleton,
+} from '~/shared/ui';
+import { Converter } from '../Converter';
+import { QuoteFacts } from '../QuoteFacts';
+import { QuoteSummary } from '../QuoteSummary';
+
+const RANGES = ['1D', '1W', '1M', '1Y'] as const;
+
+/** A fund has one price a day. */
+const FUND_RANGES = ['1W', '1M', '1Y', '5Y'] as const;
+
+export function InstrumentView() {
+  const { t } = useTranslation('markets');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { title, subtitle } = useInstrumentNames()(id);
+  const quote = useQuote(id);
+  const awaiting = useAwaitingQuote(id);
+  const favourites = useSetting('favourites');
+  if (!isQuotable(id)) return <MissingScreen />;
+
+  const holding = holdingKeyOf(id);
+  const favoured = favourites.includes(id);
+  const star = (
+    <IconButton
+      icon={favoured ? 'star' : 'star-outline'}
+      tone={favoured ? 'amber' : 'muted'}
+      label={t(favoured ? 'instrument.unfavour' : 'instrument.favour')}
+      onPress={() => changeSettings({ favourites: xor(favourites, [id]) }).catch(showFailure)}
+    />
+  );
+  const add = () => router.navigate({ pathname: '/holding/new', params: holding });
+
+  return (
+    <Screen
+      header={<Header title={title} action={star} />}
+      footer={<Button label={t('instrument.add')} onPress={add} className="flex-1" />}
+      onRefresh={refreshPrices}>
+      {quote && <QuoteSummary subtitle={subtitle} quote={quote} />}
+      {!quote && awaiting && <Skeleton height={90} />}
+      {!quote && !awaiting && (
+        <Notice
+          icon="pricetag-outline"
+          title={t('instrument.unpriced')}
+          message={t('instrument.unpricedHint')}
+        />
+      )}
+      <PriceChart instrumentId={id} ranges={holding.type === 'fund' ? FUND_RANGES : RANGES} />
+      {quote && (
+        <>
+          <QuoteFacts quote={quote} />
+          <Band />
+          <Converter quote={quote} />
+        </>
+      )}
+    </Screen>
+  );
+}

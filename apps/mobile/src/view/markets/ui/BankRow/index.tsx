@@ -1,0 +1,81 @@
+import type { RankedBank } from '@kesedar/core';
+import clsx from 'clsx';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { QuoteChange } from '~/entity/quote';
+import { useFormat } from '~/shared/format';
+import { Text, Touchable } from '~/shared/ui';
+import { openInstrument } from '../../model/openInstrument';
+import { PriceFlash } from '../PriceFlash';
+
+// On a narrow phone the three figures drop together under the name.
+export const BANK_LAYOUT = {
+  row: 'flex-row flex-wrap justify-end',
+  name: 'min-w-[112px] flex-1',
+  column: 'min-w-[73px] pl-1',
+};
+
+export function BankRow({ name, quote, cost, spread, stale, best }: RankedBank) {
+  const { t } = useTranslation('markets');
+  const format = useFormat();
+  const tone = stale ? 'muted' : 'ink';
+
+  const figure = (price: number | string, mark?: 'bid' | 'cost') => {
+    const leads = mark !== undefined && best[mark];
+    return (
+      <View className={clsx('items-end pt-px', BANK_LAYOUT.column)}>
+        <Text
+          figure
+          confined
+          weight={mark === 'cost' ? 'semibold' : 'regular'}
+          tone={leads ? 'gain' : tone}>
+          {format.number(price)}
+        </Text>
+        {leads && (
+          <View className="-mr-1 rounded-md bg-gain-tint px-1.5">
+            <Text confined size="caption" weight="medium" tone="gain">
+              {t('banks.best')}
+            </Text>
+          </View>
+        )}
+      </View>
+    );
+  };
+
+  return (
+    <Touchable
+      onPress={() => openInstrument(quote.instrumentId)}
+      className={clsx('py-[7px]', BANK_LAYOUT.row)}>
+      <PriceFlash price={quote.last} />
+      <View className={clsx('flex-row flex-wrap items-baseline gap-x-3', BANK_LAYOUT.name)}>
+        <Text
+          confined
+          size="row"
+          weight="semibold"
+          tone={tone}
+          className="min-w-[100px] shrink grow">
+          {name}
+        </Text>
+        <Text
+          figure
+          confined
+          size="caption"
+          tone={best.spread ? 'gain' : 'muted'}
+          className="shrink">
+          {stale ? (
+            <QuoteChange quote={quote} />
+          ) : (
+            t(best.spread ? 'banks.bestSpread' : 'banks.spread', {
+              percent: format.percent(spread, { decimals: 2 }),
+            })
+          )}
+        </Text>
+      </View>
+      <View className="flex-row">
+        {figure(quote.bid, 'bid')}
+        {figure(quote.ask)}
+        {figure(cost, 'cost')}
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,107 @@
+import {
+  BANK_ORDERS,
+  bankTable,
+  EXCHANGE_TAX,
+  ruleOn,
+  type BankOrder,
+  type Metal,
+} from '@kesedar/core';
+import clsx from 'clsx';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useQuotes } from '~/entity/quote';
+import { useFormat } from '~/shared/format';
+import { useNow, useToday } from '~/shared/lib';
+import { Icon, PillSwitch, showMenu, Text, Touchable } from '~/shared/ui';
+import { BANK_LAYOUT, BankRow } from '../BankRow';
+import { ColumnLabel, TableTitle } from '../TableHead';
+
+const METALS = ['gold', 'silver'] as const;
+const COLUMNS = ['bid', 'ask', 'banks.cost'] as const;
+
+interface BanksProps {
+  title: string;
+  metal: Metal;
+  order: BankOrder;
+  limit?: number;
+  onMore?: () => void;
+}
+
+function Banks({ metal, order, limit, ...head }: BanksProps) {
+  const { t } = useTranslation('markets');
+  const rows = bankTable(useQuotes().values(), metal, order, useNow()).slice(0, limit);
+  return (
+    <>
+      <View className={clsx('mt-1 items-center', BANK_LAYOUT.row)}>
+        <TableTitle {...head} className="grow" />
+        <View className="flex-row">
+          {COLUMNS.map((column) => (
+            <ColumnLabel
+              key={column}
+              label={t(column)}
+              className={clsx(column !== 'bid' && BANK_LAYOUT.column)}
+            />
+          ))}
+        </View>
+      </View>
+      {rows.map((row) => (
+        <BankRow key={row.quote.instrumentId} {...row} />
+      ))}
+      {rows.length === 0 && (
+        <Text tone="muted" className="py-6 text-center">
+          {t('banks.none')}
+        </Text>
+      )}
+    </>
+  );
+}
+
+export function CheapestBanks({ onMore }: { onMore: () => void }) {
+  const { t } = useTranslation('markets');
+  return <Banks title={t('sections.banks')} metal="gold" order="cost" limit={3} onMore={onMore} />;
+}
+
+export function BankTable() {
+  const { t } = useTranslation('markets');
+  const format = useFormat();
+  const { rate } = ruleOn(EXCHANGE_TAX, useToday());
+  const [metal, setMetal] = useState<Metal>('gold');
+  const [order, setOrder] = useState<BankOrder>('cost');
+
+  const chooseOrder = () =>
+    showMenu(
+      t('banks.sort'),
+      BANK_ORDERS.map((choice) => ({
+        label: t(`banks.orders.${choice}`),
+        chosen: choice === order,
+        onPress: () => setOrder(choice),
+      }))
+    );
+
+  return (
+    <>
+      <View className="my-3 flex-row flex-wrap items-center justify-between gap-x-3">
+        <PillSwitch
+          label={t('banks.metal')}
+          options={METALS.map((value) => ({ value, label: t(`banks.${value}`) }))}
+          value={metal}
+          onChange={setMetal}
+          className="w-36"
+        />
+        <Touchable
+          onPress={chooseOrder}
+          className="min-h-11 flex-1 flex-row items-center justify-end gap-1">
+          <Text confined weight="medium" tone="gain" className="shrink text-right">
+            {t(`banks.orders.${order}`)}
+          </Text>
+          <Icon name="swap-vertical" size={16} tone="gain" />
+        </Touchable>
+      </View>
+      <Text size="caption" tone="muted">
+        {t('banks.tax', { rate: format.percent(rate) })}
+      </Text>
+      <Banks title={t('banks.bank')} metal={metal} order={order} />
+    </>
+  );
+}

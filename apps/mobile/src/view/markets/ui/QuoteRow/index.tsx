@@ -1,0 +1,48 @@
+import { bankOf, isSecurity, priceCurrencyOf } from '@kesedar/core';
+import clsx from 'clsx';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { digitsOf, QuoteChange, useInstrumentNames, useIsStale, useQuote } from '~/entity/quote';
+import { useFormat } from '~/shared/format';
+import { Text, Touchable } from '~/shared/ui';
+import { openInstrument } from '../../model/openInstrument';
+import { PriceFlash } from '../PriceFlash';
+
+export const QUOTE_COLUMN = 'min-w-[29%]';
+
+export function QuoteRow({ id }: { id: string }) {
+  const { t } = useTranslation('markets');
+  const format = useFormat();
+  const { title, subtitle } = useInstrumentNames()(id);
+  const quote = useQuote(id);
+  const tone = useIsStale(quote?.at) || !quote ? 'muted' : 'ink';
+  const qualifier = bankOf(id) ? subtitle : priceCurrencyOf(id) === 'USD' && 'USD';
+
+  const figure = (price: number, weight?: 'semibold') => (
+    <Text
+      figure
+      confined
+      size="row"
+      weight={weight}
+      tone={tone}
+      className={clsx('pl-1 text-right', QUOTE_COLUMN)}>
+      {format.number(price, digitsOf(id))}
+    </Text>
+  );
+
+  return (
+    <Touchable onPress={() => openInstrument(id)} className="flex-row items-center py-[7px]">
+      {quote && <PriceFlash price={quote.last} />}
+      <View className="flex-1">
+        <Text confined size="row" weight="semibold" tone={tone}>
+          {qualifier ? `${title} (${qualifier})` : title}
+        </Text>
+        <Text figure size="caption" tone="muted">
+          {quote ? <QuoteChange quote={quote} /> : t('noPrice')}
+        </Text>
+      </View>
+      {quote && !isSecurity(id) && figure(quote.bid)}
+      {quote && figure(quote.ask, 'semibold')}
+    </Touchable>
+  );
+}

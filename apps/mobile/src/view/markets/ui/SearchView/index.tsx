@@ -1,0 +1,18 @@
+import { LIRA_ID } from '@kesedar/core';
+import { useTranslation } from 'react-i18next';
+import { InstrumentSearch } from '~/entity/quote';
+import { Header, Screen } from '~/shared/ui';
+import { openInstrument } from '../../model/openInstrument';
+
+export function SearchView() {
+  const { t } = useTranslation('markets');
+  return (
+    <Screen scroll={false} header={<Header title={t('search.title')} />}>
+      <InstrumentSearch
+        autoFocus
+        filter={({ id }) => id !== LIRA_ID}
+        onPick={({ id }) => openInstrument(id)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { control, expect, field, inEveryLook, see, tap } from '../support';
+
+inEveryLook('markets', async ({ page, words: { markets, common }, shoot }) => {
+  async function open(query, name, shot) {
+    await field(page, markets.search.label).fill(query);
+    await tap(page, name);
+    await page.getByRole('img', { name: /₺/ }).hover({ position: { x: 215, y: 60 } });
+    await shoot(shot, { tall: true });
+    await tap(page, markets.instrument.favour);
+    await tap(page, common.back);
+  }
+
+  await page.goto('/markets');
+  await see(page, markets.sections.metal);
+  await shoot('markets');
+  await tap(page, markets.chips.currency, 'radio');
+  await shoot('markets-currencies');
+  await tap(page, markets.chips.banks, 'radio');
+  await shoot('markets-banks');
+  await tap(page, markets.chips.all, 'radio');
+
+  await tap(page, markets.search.title);
+  await field(page, markets.search.label).fill('is');
+  await expect(control(page, /^ISCTR.*₺/)).toBeVisible();
+  await shoot('markets-search');
+  await open('ti2', /^TI2/, 'instrument-fund');
+  await open('gram gold', /^Gram/, 'instrument');
+  await tap(page, common.back);
+
+  await page.context().setOffline(true);
+  await page.clock.setFixedTime(Date.now() + 30 * 60_000);
+  await tap(page, markets.chips.metal, 'radio');
+  await tap(page, markets.chips.all, 'radio');
+  await shoot('markets-offline', { tall: true });
+});
