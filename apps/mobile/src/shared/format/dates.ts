@@ -1,6 +1,13 @@
 import { localDay, type Day, type Language } from '@kesedar/core';
 import dayjs from 'dayjs';
-import 'dayjs/locale/tr';
+import turkish from 'dayjs/locale/tr';
+
+// Calendars and banks write Pzt and Cmt where dayjs has Pts and Cts.
+dayjs.locale(
+  { ...turkish, weekdaysShort: 'Paz Pzt Sal Çar Per Cum Cmt'.split(' ') },
+  undefined,
+  true
+);
 
 type Instant = string | number;
 

@@ -1,0 +1,110 @@
+import { put, remove, reversalOf } from '@kesedar/core';
+
+const NOW = Date.parse('2027-01-07T11:00:00.000Z');
+const draw = (id, amount = 100) =>
+  put('OverdraftDraw', { id, overdraftId: 'a', amount, date: '2027-01-07' });
+const trade = (id, side, quantity) =>
+  put('Transaction', {
+    id,
+    holdingId: 'gold',
+    side,
+    quantity,
+    unitPrice: '1',
+    currency: 'TRY',
+    date: '2027-01-07',
+    entryOrder: id.length,
+  });
+
+/** The app's modules as after a restart, on the given database or else a new one. */
+function launch(disk) {
+  jest.resetModules();
+  const sqlite = disk ?? jest.requireActual('../../../../__mocks__/expo-sqlite');
+  jest.doMock('expo-sqlite', () => sqlite);
+  return {
+    ...jest.requireActual('..'),
+    ...jest.requireActual('../migrations'),
+    ...jest.requireActual('../../i18n/failure'),
+    disk: sqlite,
+    sql: async (statement) => (await sqlite.sqliteUnderTest).exec(statement)[0]?.values ?? [],
+  };
+}
+
+const drawsAfterRestart = async ({ disk }) => (await launch(disk).loadDevice()).book.OverdraftDraw;
+
+beforeEach(() => jest.useFakeTimers({ now: NOW }));
+
+test('what was saved is read back the same after a restart, and waits for sync', async () => {
+  const app = launch();
+  const bank = `İş'; drop table records; -- "\\ 🪙`;
+  await app.commit([
+    put('Overdraft', { id: '007', bank, limit: 1, monthlyRate: '5', statementDay: 1 }),
+  ]);
+
+  const { book } = await launch(app.disk).loadDevice();
+  expect(book).toEqual((await app.loadDevice()).book);
+  expect(book.Overdraft).toMatchObject([{ id: '007', bank }]);
+  expect(await app.sql('select id from outbox')).toEqual([['007']]);
+});
+
+test('a delete is soft, can be undone, and is later than what it replaces on a slow clock', async () => {
+  const app = launch();
+  await app.commit([draw('one')]);
+  jest.setSystemTime(NOW - 60_000);
+  const changes = await app.commit([remove('OverdraftDraw', 'one')]);
+  expect(await app.sql('select deleted, updated_at from records')).toEqual([
+    [1, '2027-01-07T11:00:00.001Z'],
+  ]);
+
+  await app.commit(reversalOf(changes));
+  expect(await drawsAfterRestart(app)).toMatchObject([{ id: 'one', amount: 100 }]);
+});
+
+test('a refused write saves none of its records and leaves overlapping writes whole', async () => {
+  const app = launch();
+  const holding = put('Holding', {
+    id: 'gold',
+    type: 'gold-physical',
+    instrumentId: 'gram-gold',
+    createdAt: new Date().toISOString(),
+  });
+  const outcomes = await Promise.allSettled([
+    app.commit([draw('kept')]),
+    app.commit([draw('lost'), holding, trade('buy', 'buy', '5'), trade('sell', 'sell', '6')]),
+    app.commit([draw('lost too'), draw('fraction', 0.5)]),
+    app.commit([draw('kept too')]),
+  ]);
+
+  expect(outcomes[1].reason.code).toBe('oversell');
+  expect(await app.sql('select id from records')).toEqual([['kept'], ['kept too']]);
+  expect(await app.sql('select id from outbox')).toEqual([['kept'], ['kept too']]);
+});
+
+test('a full disk changes nothing, says so, and the next write works', async () => {
+  const app = launch();
+  await app.commit([draw('before')]);
+  await app.sql('pragma max_page_count = 12');
+  const failure = await app
+    .commit(Array.from({ length: 2000 }, (_, id) => draw(`${id}`)))
+    .catch((error) => error);
+
+  expect(app.describeFailure(failure)).toMatch(/out of space, so nothing was saved/);
+  expect((await app.loadDevice()).book.OverdraftDraw).toHaveLength(1);
+  await app.commit([draw('after')]);
+  expect(await drawsAfterRestart(app)).toHaveLength(2);
+});
+
+test('a migration cut short leaves the earlier version whole', async () => {
+  const app = launch();
+  await app.commit([draw('one')]);
+  const upgraded = launch(app.disk);
+  upgraded.MIGRATIONS.push('delete from records; select cut_short;');
+
+  await expect(upgraded.loadDevice()).rejects.toThrow('cut_short');
+  expect(await drawsAfterRestart(app)).toHaveLength(1);
+});
+
+test("a later release's database is left alone", async () => {
+  const app = launch();
+  await app.sql('pragma user_version = 99');
+  await expect(app.loadDevice()).rejects.toBeInstanceOf(app.NewerDatabaseError);
+});
