@@ -25,7 +25,10 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#F4F9E8' },
     // Without it Android 12 and later may deliver a reminder late.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_MEDIA_IMAGES',
+    ],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [

@@ -6,4 +6,62 @@ export const settings = {
   theme: 'Theme',
   themes: { system: 'Same as the phone', light: 'Light', dark: 'Dark' },
   data: 'Your data',
+  welcome: {
+    title: 'Welcome to Kesedar',
+    message: 'Your records stay on this device. No account needed.',
+    returning: 'Used it before? Get your records',
+    dismiss: 'Dismiss the welcome',
+  },
+  lock: {
+    title: 'App lock',
+    hint: 'Face, fingerprint or the phone’s passcode',
+    unavailable: 'Needs a phone with a screen lock',
+    prompt: 'Confirm that it is you',
+    lockedTitle: 'Kesedar is locked',
+    locked: 'Use your face, fingerprint or passcode to open it.',
+    unlock: 'Unlock',
+  },
+  about: {
+    title: 'About',
+    summary: 'Privacy, price sources and licences',
+    version: 'Version {{version}}',
+    adviceTitle: 'This is not investment advice',
+    advice:
+      'Prices can be late or wrong. Where a figure differs from your bank’s, the bank’s holds.',
+    privacyTitle: 'Privacy',
+    privacy: [
+      {
+        term: 'Your records',
+        text: 'They stay on this device. There are no adverts or trackers, and the app talks only to its own server.',
+      },
+      {
+        term: 'Prices',
+        text: 'The server is asked for the instruments you follow and for the exchange rates of your trade dates, never with a quantity or an amount.',
+      },
+      {
+        term: 'If you sign in',
+        text: 'The server keeps your e-mail address and a copy of your records, which its operator can read. Deleting the account removes both.',
+      },
+      {
+        term: 'Documents',
+        text: 'A document is read on the server, by an AI model too if the operator has set one up, and then discarded. Your records are never sent with it.',
+      },
+    ],
+    sourcesTitle: 'Price sources',
+    sources: [
+      { term: 'Currencies, gold and silver', text: 'Truncgil, Altınkaynak, canlidoviz, gold-api' },
+      { term: 'Banks', text: 'doviz.com and the banks’ own pages' },
+      {
+        term: 'Stocks, 15 minutes late',
+        text: 'TradingView, Yahoo Finance, İş Yatırım, Borsa İstanbul',
+      },
+      { term: 'Funds, once a day', text: 'TEFAS' },
+      {
+        term: 'Past rates and inflation',
+        text: 'Central Bank of the Republic of Türkiye, Frankfurter',
+      },
+      { term: 'Physical gold', text: 'Each seller’s own site. Kesedar earns nothing from a sale.' },
+    ],
+    licences: 'Open-source licences',
+  },
 };

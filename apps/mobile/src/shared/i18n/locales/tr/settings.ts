@@ -8,4 +8,62 @@ export const settings: typeof english = {
   theme: 'Tema',
   themes: { system: 'Telefonla aynı', light: 'Açık', dark: 'Koyu' },
   data: 'Verileriniz',
+  welcome: {
+    title: 'Kesedar’a hoş geldiniz',
+    message: 'Kayıtlarınız bu cihazda kalır. Üyelik gerekmez.',
+    returning: 'Hesabınız varsa kayıtlarınızı getirin',
+    dismiss: 'Karşılama notunu kapat',
+  },
+  lock: {
+    title: 'Uygulama kilidi',
+    hint: 'Yüz, parmak izi veya telefon şifresi',
+    unavailable: 'Ekran kilidi olan bir telefon gerekir',
+    prompt: 'Kimliğinizi doğrulayın',
+    lockedTitle: 'Kesedar kilitli',
+    locked: 'Yüzünüz, parmak iziniz veya şifrenizle açın.',
+    unlock: 'Kilidi aç',
+  },
+  about: {
+    title: 'Hakkında',
+    summary: 'Gizlilik, fiyat kaynakları ve lisanslar',
+    version: 'Sürüm {{version}}',
+    adviceTitle: 'Yatırım tavsiyesi değildir',
+    advice:
+      'Fiyatlar gecikmeli veya hatalı olabilir. Bir tutar bankanızınkinden farklıysa bankanızınki geçerlidir.',
+    privacyTitle: 'Gizlilik',
+    privacy: [
+      {
+        term: 'Kayıtlarınız',
+        text: 'Bu cihazda kalır. Reklam ve izleyici yoktur; uygulama yalnızca kendi sunucusuna bağlanır.',
+      },
+      {
+        term: 'Fiyatlar',
+        text: 'Sunucudan, takip ettiğiniz varlıkların fiyatları ve işlem günlerinizin kurları istenir. Miktar veya tutar gönderilmez.',
+      },
+      {
+        term: 'Giriş yaparsanız',
+        text: 'Sunucu e-posta adresinizi ve kayıtlarınızın bir kopyasını saklar; sunucuyu işleten bunları okuyabilir. Hesabı sildiğinizde ikisi de silinir.',
+      },
+      {
+        term: 'Belgeler',
+        text: 'Belge sunucuda okunur ve ardından silinir. Sunucuda tanımlıysa bir yapay zekâ modeli de okur. Kayıtlarınız belgeyle birlikte gönderilmez.',
+      },
+    ],
+    sourcesTitle: 'Fiyat kaynakları',
+    sources: [
+      { term: 'Döviz, altın ve gümüş', text: 'Truncgil, Altınkaynak, canlidoviz, gold-api' },
+      { term: 'Bankalar', text: 'doviz.com ve bankaların kendi sayfaları' },
+      {
+        term: 'Hisseler, 15 dakika gecikmeli',
+        text: 'TradingView, Yahoo Finance, İş Yatırım, Borsa İstanbul',
+      },
+      { term: 'Fonlar, günde bir kez', text: 'TEFAS' },
+      {
+        term: 'Geçmiş kurlar ve enflasyon',
+        text: 'Türkiye Cumhuriyet Merkez Bankası, Frankfurter',
+      },
+      { term: 'Fiziki altın', text: 'Satıcıların kendi siteleri. Kesedar satışlardan pay almaz.' },
+    ],
+    licences: 'Açık kaynak lisansları',
+  },
 };

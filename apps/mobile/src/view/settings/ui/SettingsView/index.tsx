@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Band, Row, Screen, SectionTitle, TabHeader, Tile } from '~/shared/ui';
 import { AccountSettings, DataRemoval } from '~/widget/account';
+import { AppLockSetting } from '~/widget/app-lock';
 import { ReminderSettings } from '~/widget/reminders';
 import { DisplaySettings } from '../DisplaySettings';
 
@@ -16,6 +17,7 @@ export function SettingsView() {
       <ReminderSettings />
       <Band />
       <SectionTitle title={t('data')} />
+      <AppLockSetting />
       <Row
         chevron
         leading={<Tile icon="archive-outline" />}
@@ -24,6 +26,15 @@ export function SettingsView() {
         onPress={() => router.push('/backup')}
       />
       <DataRemoval />
+      <Band />
+      <SectionTitle title="Kesedar" />
+      <Row
+        chevron
+        leading={<Tile icon="information-circle-outline" />}
+        title={t('about.title')}
+        subtitle={t('about.summary')}
+        onPress={() => router.push('/about')}
+      />
     </Screen>
   );
 }

@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { AboutView as default } from '~/view/about';

@@ -1,0 +1,2 @@
+export { AppLock } from './ui/AppLock';
+export { AppLockSetting } from './ui/AppLockSetting';
