@@ -34,6 +34,8 @@ async function runStatement(sqlite: SQLiteDatabase, sql: string, params: SQLiteB
 
 async function open() {
   const sqlite = await openDatabaseAsync('kesedar.db');
+  // Deleted records must not linger in the file's free pages.
+  await sqlite.execAsync('pragma secure_delete = on');
   const version = Number((await runStatement(sqlite, 'pragma user_version'))[0]?.[0]);
   if (version > MIGRATIONS.length) throw new NewerDatabaseError();
   for (const [index, step] of MIGRATIONS.entries()) {

@@ -1,14 +1,9 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { goBack } from '../lib';
 import { Button, Header, Screen, showFailure, type HeaderProps } from '../ui';
 import { useDiscardGuard } from './useDiscardGuard';
-
-/** Keeps the focused field and its error clear of the button that rides on the keyboard. */
-const ROOM_ABOVE_KEYBOARD = 128;
 
 type Leave = () => void;
 
@@ -52,7 +47,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   return (
     <FormProvider {...form}>
       <Screen
-        scroll={false}
+        className="mb-16 gap-4 pt-2"
         header={<Header {...header} />}
         footer={
           <Button
@@ -62,11 +57,7 @@ export function FormScreen<Input extends FieldValues, Output>({
             className="flex-1"
           />
         }>
-        <KeyboardAwareScrollView
-          bottomOffset={ROOM_ABOVE_KEYBOARD}
-          keyboardShouldPersistTaps="handled">
-          <View className="gap-4 px-6 pb-24 pt-2">{children}</View>
-        </KeyboardAwareScrollView>
+        {children}
       </Screen>
     </FormProvider>
   );

@@ -1,12 +1,15 @@
 import clsx from 'clsx';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { use, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePullToRefresh } from './usePullToRefresh';
 
 const MIN_TOP_INSET = 12;
+/** Keeps the focused field and its error clear of the buttons that ride on the keyboard. */
+const ROOM_ABOVE_KEYBOARD = 128;
+const FILL = { flexGrow: 1 };
 
 interface ScreenProps {
   header?: ReactNode;
@@ -14,6 +17,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Off for a screen that brings its own list, and with it its own gutters. */
   scroll?: boolean;
+  /** Another key starts again from the top. */
+  scrollKey?: string;
   onRefresh?: () => Promise<unknown>;
   className?: string;
   children: ReactNode;
@@ -23,6 +28,7 @@ export function Screen({
   header,
   footer,
   scroll = true,
+  scrollKey,
   onRefresh,
   className,
   children,
@@ -36,13 +42,15 @@ export function Screen({
       style={{ paddingTop: Math.max(insets.top, MIN_TOP_INSET), paddingBottom: bottom }}>
       {header}
       {scroll ? (
-        <ScrollView
+        <KeyboardAwareScrollView
+          key={scrollKey}
+          bottomOffset={ROOM_ABOVE_KEYBOARD}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
-          contentContainerClassName="grow">
+          contentContainerStyle={FILL}>
           <View className={clsx('grow px-6 pb-6', className)}>{children}</View>
-        </ScrollView>
+        </KeyboardAwareScrollView>
       ) : (
         <View className={clsx('flex-1', className)}>{children}</View>
       )}
