@@ -1,4 +1,4 @@
-import { bigint, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { ownerColumn } from '../accounts/tables';
 
 const revision = () => bigint('revision', { mode: 'number' }).notNull();

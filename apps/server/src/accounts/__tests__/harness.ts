@@ -9,7 +9,7 @@ export const mailSettings = ({ smtpUrl }) => ({
 });
 
 /** A server with a real mail inbox and a clock that the tests move, for a whole test file. */
-export function useAccountServer() {
+export function setUpAccountServer() {
   let people = 0;
   const others = [];
   const world = {

@@ -5,9 +5,9 @@ import { expect, test } from 'vitest';
 import { payment } from '../../../../../packages/core/src/sync/__tests__/device';
 import * as syncTables from '../../sync/tables';
 import * as accountTables from '../tables';
-import { useAccountServer } from './harness';
+import { setUpAccountServer } from './harness';
 
-const world = useAccountServer();
+const world = setUpAccountServer();
 const refresh = ({ refreshToken }) => world.call('/auth/refresh', { refreshToken });
 const SIGNED_OUT = { status: 401, error: { code: 'unauthorised' } };
 

@@ -3,9 +3,9 @@ import { range } from 'es-toolkit';
 import fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { startMailInbox } from '../../../../../dev/mail';
-import { mailSettings, useAccountServer } from './harness';
+import { mailSettings, setUpAccountServer } from './harness';
 
-const world = useAccountServer();
+const world = setUpAccountServer();
 const login = (body, options?) => world.call('/auth/login', body, options);
 const statusesOf = async (calls) => (await Promise.all(calls)).map(({ status }) => status).sort();
 
@@ -96,12 +96,10 @@ describe('limits, shared by two instances', () => {
   }
 
   test('an address gets 10 codes an hour and 20 a day', async () => {
-    const byHour = [];
-    for (const _ of range(3)) {
-      byHour.push(await accepted(12, () => ({ email: 'flooded@example.test' })));
+    for (const thisHour of [10, 10, 0]) {
+      expect(await accepted(12, () => ({ email: 'flooded@example.test' }))).toBe(thisHour);
       world.time += HOUR_MS;
     }
-    expect(byHour).toEqual([10, 10, 0]);
   });
 
   test('a client gets 60 codes and 120 tries, and its neighbour is not held back', async () => {

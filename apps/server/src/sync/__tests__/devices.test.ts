@@ -4,10 +4,10 @@ import { range } from 'es-toolkit';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { createDevice } from '../../../../../packages/core/src/sync/__tests__/device';
-import { useAccountServer } from '../../accounts/__tests__/harness';
+import { setUpAccountServer } from '../../accounts/__tests__/harness';
 import { syncCheckpoints, syncRecords } from '../tables';
 
-const world = useAccountServer();
+const world = setUpAccountServer();
 const DROPPED = new Error('The connection dropped');
 const tolerateDrop = (error) => expect(error).toBe(DROPPED);
 

@@ -4,10 +4,10 @@ import { range } from 'es-toolkit';
 import fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { payment } from '../../../../../packages/core/src/sync/__tests__/device';
-import { useAccountServer } from '../../accounts/__tests__/harness';
+import { setUpAccountServer } from '../../accounts/__tests__/harness';
 import { syncCheckpoints } from '../tables';
 
-const world = useAccountServer();
+const world = setUpAccountServer();
 let tokens;
 const sync = (changes?, cursor?) => world.sync(tokens, changes, cursor);
 const stored = async () => (await sync()).changes;
