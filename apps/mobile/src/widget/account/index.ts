@@ -1,3 +1,3 @@
-export const AccountSettings = (_props: Record<string, unknown>) => null;
-export const DataRemoval = (_props: Record<string, unknown>) => null;
-export const SyncRunner = (_props: Record<string, unknown>) => null;
+export { AccountSettings } from './ui/AccountSettings';
+export { DataRemoval } from './ui/DataRemoval';
+export { SyncRunner } from './ui/SyncRunner';

@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { KeptRecordsView as default } from '~/view/sign-in';

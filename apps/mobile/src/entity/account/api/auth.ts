@@ -1,0 +1,17 @@
+import { tokensSchema, type Language, type Tokens } from '@kesedar/core';
+import { api } from '~/shared/api';
+
+const tokensFrom = async (path: string, body: object) =>
+  tokensSchema.parse((await api.post(path, body)).data);
+
+export const requestCode = (email: string, language: Language) =>
+  api.post('/auth/login', { email, language });
+
+export const redeemCode = (email: string, code: string) =>
+  tokensFrom('/auth/login', { email, code });
+
+export const renewTokens = ({ refreshToken }: Tokens) =>
+  tokensFrom('/auth/refresh', { refreshToken });
+
+export const revokeTokens = ({ refreshToken }: Tokens) =>
+  api.post('/auth/logout', { refreshToken });

@@ -1,0 +1,8 @@
+import type { Book, Entity } from '@kesedar/core';
+import { mapValues, sum } from 'es-toolkit';
+
+export type Counts = Partial<Record<Entity, number>>;
+
+export const countRecords = (book: Book): Counts => mapValues(book, (list) => list.length);
+
+export const totalOf = (counts: Counts) => sum(Object.values(counts));

@@ -1,0 +1,53 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { codeFormSchema, SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_MINUTES } from '@kesedar/core';
+import { Redirect, router } from 'expo-router';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { signIn } from '~/entity/account';
+import { Button, showToast } from '~/shared/ui';
+import { useMailedCode } from '../../model/flow';
+import { useAnswer } from '../../model/useAnswer';
+import { CodeField } from '../CodeField';
+import { Question } from '../Question';
+import { ResendCode } from '../ResendCode';
+
+export function CodeView() {
+  const { t } = useTranslation('account', { keyPrefix: 'code' });
+  const { email = '' } = useMailedCode();
+  const form = useForm({
+    resolver: zodResolver(codeFormSchema),
+    defaultValues: { code: '' },
+    // A code that is half typed is not yet wrong.
+    reValidateMode: 'onSubmit',
+  });
+  const submit = useAnswer(form, 'code', async ({ code }) => {
+    const syncs = await signIn(email, code);
+    router.dismissAll();
+    if (syncs) showToast(t('welcome'));
+    else router.push('/sign-in/records');
+  });
+
+  if (!email) return <Redirect href="/sign-in" />;
+  return (
+    <FormProvider {...form}>
+      <Question
+        title={t('title')}
+        explanation={t('explanation', { email, minutes: SIGN_IN_CODE_MINUTES })}
+        footer={
+          <Button
+            label={t('action')}
+            busy={form.formState.isSubmitting}
+            onPress={submit}
+            className="flex-1"
+          />
+        }>
+        <CodeField
+          name="code"
+          label={t('label')}
+          onEdit={(code) => (code.length < SIGN_IN_CODE_LENGTH ? form.clearErrors() : submit())}
+        />
+        <ResendCode email={email} onSent={() => form.reset()} />
+      </Question>
+    </FormProvider>
+  );
+}

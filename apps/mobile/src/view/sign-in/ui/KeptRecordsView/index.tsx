@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  countRecords,
+  discardKeptRecords,
+  RecordCounts,
+  uploadKeptRecords,
+  useAccount,
+  useQueue,
+} from '~/entity/account';
+import { useBook, useSetting } from '~/shared/db';
+import { goBack } from '~/shared/lib';
+import { Button, confirmFirst, MissingScreen, showFailure } from '~/shared/ui';
+import { Question } from '../Question';
+
+export function KeptRecordsView() {
+  const { t } = useTranslation('account');
+  const account = useAccount();
+  const owner = useSetting('sync');
+  const book = useBook();
+  const unsent = useQueue()?.waiting ?? 0;
+  // The answer changes all of these while the screen is still sliding away.
+  const [kept] = useState(
+    () =>
+      account?.syncs === false && {
+        from: owner?.email,
+        to: account.email,
+        counts: countRecords(book),
+      }
+  );
+  if (!kept) return <MissingScreen />;
+
+  async function discard() {
+    const message = unsent > 0 ? t('removal.unsent', { count: unsent }) : t('kept.discardMessage');
+    const question = { title: t('kept.discardTitle'), message, confirm: t('kept.discard') };
+    if (await confirmFirst(question)) await discardKeptRecords().then(goBack, showFailure);
+  }
+
+  return (
+    <Question
+      title={t('kept.title')}
+      explanation={t('kept.explanation', { from: kept.from, to: kept.to })}
+      footer={
+        <View className="flex-1 gap-3">
+          <Button
+            label={t('kept.upload')}
+            onPress={() => uploadKeptRecords().then(goBack, showFailure)}
+          />
+          <Button look="danger" label={t('kept.discard')} onPress={discard} />
+        </View>
+      }>
+      <RecordCounts counts={kept.counts} />
+    </Question>
+  );
+}

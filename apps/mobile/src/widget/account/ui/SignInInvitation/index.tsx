@@ -1,0 +1,23 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useSetting } from '~/shared/db';
+import { Button, Panel, Row, Tile } from '~/shared/ui';
+
+export function SignInInvitation() {
+  const { t } = useTranslation('account');
+  const standing = useSetting('sync') ? 'signedOut' : 'guest';
+  return (
+    <Panel className="mt-1">
+      <Row
+        leading={<Tile icon="cloud-upload-outline" tone="gain" />}
+        title={t(`${standing}.title`)}
+        subtitle={t(`${standing}.message`)}
+      />
+      <Button
+        label={t('signIn')}
+        onPress={() => router.navigate('/sign-in')}
+        className="mb-1 mt-2"
+      />
+    </Panel>
+  );
+}
