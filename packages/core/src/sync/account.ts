@@ -4,16 +4,12 @@ import { languageSchema } from '../text';
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_MINUTES = 10;
 
-export const emailFormSchema = z.object({
-  email: z.string().trim().toLowerCase().max(254).pipe(z.email('account:errors.email')),
-});
+export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
+export const signInCodeSchema = z.string().length(SIGN_IN_CODE_LENGTH).regex(/^\d+$/);
 
-export const codeFormSchema = z.object({
-  code: z.string().length(SIGN_IN_CODE_LENGTH, 'account:errors.code').regex(/^\d*$/),
-});
-
-export const loginRequestSchema = emailFormSchema.extend({
-  code: codeFormSchema.shape.code.optional(),
+export const loginRequestSchema = z.object({
+  email: emailSchema,
+  code: signInCodeSchema.optional(),
   language: languageSchema.optional().describe('The language of the mail.'),
 });
 

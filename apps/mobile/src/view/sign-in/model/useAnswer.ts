@@ -1,24 +1,37 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { fieldMessage } from '@kesedar/core';
 import { useRef } from 'react';
-import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
 import { describeRefusal } from './flow';
 
-/** Sends a one-field form, never twice at once, and puts a refusal under the field. */
-export function useAnswer<Values extends FieldValues>(
-  form: UseFormReturn<Values, unknown, Values>,
-  name: Path<Values>,
-  send: (values: Values) => Promise<void>
-) {
+interface Answer {
+  name: 'email' | 'code';
+  schema: z.ZodType<string, string>;
+  initial?: string;
+  send: (answer: string) => Promise<void>;
+}
+
+/** A form of one field, never sent twice at once, with the server's refusal under the field. */
+export function useAnswer({ name, schema, initial = '', send }: Answer) {
+  const form = useForm({
+    resolver: zodResolver(z.object({ answer: schema }), { error: () => `account:errors.${name}` }),
+    defaultValues: { answer: initial },
+    // What is half typed is not yet wrong.
+    reValidateMode: 'onSubmit',
+  });
   const sending = useRef(false);
-  return async () => {
+
+  async function submit() {
     if (sending.current) return;
     sending.current = true;
-    await form
-      .handleSubmit(send)()
-      .catch((error: unknown) => {
-        const text = describeRefusal(error);
-        form.setError(name, { message: fieldMessage('account:errors.worded', { text }) });
-      });
+    try {
+      await form.handleSubmit(({ answer }) => send(answer))();
+    } catch (error) {
+      const text = describeRefusal(error);
+      form.setError('answer', { message: fieldMessage('account:errors.worded', { text }) });
+    }
     sending.current = false;
-  };
+  }
+  return { form, submit, busy: form.formState.isSubmitting };
 }

@@ -1,7 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { codeFormSchema, SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_MINUTES } from '@kesedar/core';
+import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_MINUTES, signInCodeSchema } from '@kesedar/core';
 import { Redirect, router } from 'expo-router';
-import { FormProvider, useForm } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { signIn } from '~/entity/account';
 import { Button, showToast } from '~/shared/ui';
@@ -14,17 +13,15 @@ import { ResendCode } from '../ResendCode';
 export function CodeView() {
   const { t } = useTranslation('account', { keyPrefix: 'code' });
   const { email = '' } = useMailedCode();
-  const form = useForm({
-    resolver: zodResolver(codeFormSchema),
-    defaultValues: { code: '' },
-    // A code that is half typed is not yet wrong.
-    reValidateMode: 'onSubmit',
-  });
-  const submit = useAnswer(form, 'code', async ({ code }) => {
-    const syncs = await signIn(email, code);
-    router.dismissAll();
-    if (syncs) showToast(t('welcome'));
-    else router.push('/sign-in/records');
+  const { form, submit, busy } = useAnswer({
+    name: 'code',
+    schema: signInCodeSchema,
+    async send(code) {
+      const syncs = await signIn(email, code);
+      router.dismissAll();
+      if (syncs) showToast(t('welcome'));
+      else router.push('/sign-in/records');
+    },
   });
 
   if (!email) return <Redirect href="/sign-in" />;
@@ -33,16 +30,9 @@ export function CodeView() {
       <Question
         title={t('title')}
         explanation={t('explanation', { email, minutes: SIGN_IN_CODE_MINUTES })}
-        footer={
-          <Button
-            label={t('action')}
-            busy={form.formState.isSubmitting}
-            onPress={submit}
-            className="flex-1"
-          />
-        }>
+        footer={<Button label={t('action')} busy={busy} onPress={submit} className="flex-1" />}>
         <CodeField
-          name="code"
+          name="answer"
           label={t('label')}
           onEdit={(code) => (code.length < SIGN_IN_CODE_LENGTH ? form.clearErrors() : submit())}
         />

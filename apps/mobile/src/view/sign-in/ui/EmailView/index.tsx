@@ -1,9 +1,9 @@
-import { emailFormSchema } from '@kesedar/core';
+import { emailSchema } from '@kesedar/core';
 import { router } from 'expo-router';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSetting } from '~/shared/db';
-import { TextField, useSchemaForm } from '~/shared/form';
+import { TextField } from '~/shared/form';
 import { useLanguage } from '~/shared/i18n';
 import { Button, Notice } from '~/shared/ui';
 import { mailCode } from '../../model/flow';
@@ -13,10 +13,14 @@ import { Question } from '../Question';
 export function EmailView() {
   const { t } = useTranslation('account', { keyPrefix: 'email' });
   const language = useLanguage();
-  const form = useSchemaForm(emailFormSchema, { email: useSetting('sync')?.email ?? '' });
-  const submit = useAnswer(form, 'email', async ({ email }) => {
-    await mailCode(email, language);
-    router.navigate('/sign-in/code');
+  const { form, submit, busy } = useAnswer({
+    name: 'email',
+    schema: emailSchema,
+    initial: useSetting('sync')?.email,
+    async send(email) {
+      await mailCode(email, language);
+      router.navigate('/sign-in/code');
+    },
   });
 
   return (
@@ -24,16 +28,9 @@ export function EmailView() {
       <Question
         title={t('title')}
         explanation={t('explanation')}
-        footer={
-          <Button
-            label={t('action')}
-            busy={form.formState.isSubmitting}
-            onPress={submit}
-            className="flex-1"
-          />
-        }>
+        footer={<Button label={t('action')} busy={busy} onPress={submit} className="flex-1" />}>
         <TextField
-          name="email"
+          name="answer"
           label={t('label')}
           autoFocus
           inputMode="email"
@@ -41,6 +38,7 @@ export function EmailView() {
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="send"
+          onEdit={() => form.clearErrors()}
           onSubmitEditing={submit}
         />
         <Notice

@@ -15,7 +15,7 @@ import { Button, confirmFirst, MissingScreen, showFailure } from '~/shared/ui';
 import { Question } from '../Question';
 
 export function KeptRecordsView() {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'common']);
   const account = useAccount();
   const owner = useSetting('sync');
   const book = useBook();
@@ -33,7 +33,7 @@ export function KeptRecordsView() {
 
   async function discard() {
     const message = unsent > 0 ? t('removal.unsent', { count: unsent }) : t('kept.discardMessage');
-    const question = { title: t('kept.discardTitle'), message, confirm: t('kept.discard') };
+    const question = { title: t('kept.discardTitle'), message, confirm: t('common:delete') };
     if (await confirmFirst(question)) await discardKeptRecords().then(goBack, showFailure);
   }
 
