@@ -3,16 +3,23 @@ import { startMailInbox } from './mail';
 import { openScratchDatabase } from './scratch-database';
 import { simulatedSellers } from './sellers';
 import { pricesReady, simulatedSources, storePreviousCloses } from './sources';
-import { startStandIn } from './stand-in';
+import { startStandIn, type StandInOptions } from './stand-in';
+
+interface StackOptions extends Pick<StandInOptions, 'addHooks'> {
+  port?: number;
+  /** Prices drift, rather than stand at the figures that tests expect. */
+  moving?: boolean;
+}
 
 /** The real server with everything outside it simulated on loopback. */
-export async function startStack({ port = 0, moving = false } = {}) {
+export async function startStack({ port = 0, moving = false, addHooks }: StackOptions = {}) {
   const gateway = await startGateway(simulatedSources({ moving }), simulatedSellers({ moving }));
   const inbox = await startMailInbox();
   const database = await openScratchDatabase();
   await storePreviousCloses(database.db, moving);
   const server = await startStandIn({
     db: database.db,
+    addHooks,
     environment: {
       PORT: String(port),
       SOURCE_GATEWAY: gateway.url,

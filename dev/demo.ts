@@ -1,0 +1,38 @@
+import { resolve } from 'node:path';
+import { localDay, stampWrites } from '@kesedar/core';
+import { addDemoRibbon } from './demo-ribbon';
+import { writeSampleDocuments } from './documents';
+import { pushVersions, signIn } from './mail';
+import { SAMPLE_ADDRESS, sampleRecords } from './sample';
+import { offersReady, storeOfferHistory } from './sellers';
+import { startStack } from './stack';
+
+// A browser keeps records per address, so another port keeps the demo's apart from real ones.
+const DEMO_PORT = 4101;
+const DOCUMENTS_DIR = resolve('.cache/sample-documents');
+
+console.log('Starting the simulated sources, shops and mail inbox…');
+const today = localDay(Date.now());
+const stack = await startStack({
+  port: Number(process.env.PORT ?? DEMO_PORT),
+  moving: true,
+  addHooks: addDemoRibbon,
+});
+for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void stack.close());
+
+const tokens = await signIn(stack.url, stack.inbox, SAMPLE_ADDRESS);
+await pushVersions(
+  stack.url,
+  tokens,
+  stampWrites(sampleRecords(today, true), [], Date.now()).versions
+);
+await writeSampleDocuments(DOCUMENTS_DIR, today);
+await offersReady(stack.url);
+await storeOfferHistory(stack.db, true);
+
+console.log(`
+The Kesedar demo is running at ${stack.url}
+  Every price is simulated, and the server forgets everything when it stops.
+  Sample account:    sign in under Settings as ${SAMPLE_ADDRESS}
+  Its code arrives:  ${stack.inbox.url}
+  Files to import:   ${DOCUMENTS_DIR}`);

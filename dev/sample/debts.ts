@@ -1,0 +1,138 @@
+import {
+  addDays,
+  addMonths,
+  cardStandings,
+  dayInMonth,
+  monthOf,
+  planLoan,
+  planOverdraft,
+  put,
+  repeatableId,
+  toKurus,
+  applyVersions,
+  EMPTY_BOOK,
+  stampWrites,
+  type Day,
+  type FieldsOf,
+  type LoanTerms,
+  type Write,
+} from '@kesedar/core';
+
+type Spend = [daysAgo: number, description: string, lira: number, instalments?: number];
+type CardTerms = Pick<FieldsOf<'Card'>, 'name' | 'bank' | 'last4' | 'limit' | 'cutDay'>;
+
+const CARDS: [CardTerms, Spend[]][] = [
+  [
+    { name: 'Günlük kart', bank: 'Garanti BBVA', last4: '4821', limit: 120_000_00, cutDay: 1 },
+    [
+      [85, 'Çamaşır makinesi', 18_900, 9],
+      [58, 'Diş tedavisi', 14_400, 6],
+      [44, 'Market', 3120.4],
+      [33, 'Kışlık lastik', 12_800, 4],
+      [24, 'Akaryakıt', 2350],
+      [17, 'Market', 4268.75],
+      [9, 'Kaban', 6499.9, 3],
+      [2, 'Market', 1284.2],
+      [0, 'Eczane', 484.5],
+    ],
+  ],
+  [
+    { name: 'Seyahat kartı', bank: 'Yapı Kredi', last4: '9034', limit: 80_000_00, cutDay: 15 },
+    [
+      [150, 'Yaz tatili', 42_000, 9],
+      [40, 'Uçak bileti', 9640, 3],
+      [6, 'Restoran', 1870],
+    ],
+  ],
+  [
+    { name: 'Abonelikler', bank: 'Enpara', last4: '1177', limit: 30_000_00, cutDay: 25 },
+    [
+      [120, 'Dizüstü bilgisayar', 27_600, 12],
+      [20, 'İnternet', 649],
+      [4, 'Müzik', 99.99],
+    ],
+  ],
+];
+
+/** A card whose statements were each paid in full on the day they fell due. */
+function sampleCard(terms: CardTerms, spends: Spend[], today: Day) {
+  const cardId = repeatableId('sample', terms.last4);
+  const addedOn = addDays(today, -180);
+  const writes: Write[] = [
+    put('Card', { ...terms, id: cardId, otherLast4: [], dueOffsetDays: 10, addedOn }),
+    ...spends.map(([daysAgo, description, lira, instalments = 1]) =>
+      put('CardSpend', {
+        id: repeatableId(cardId, daysAgo),
+        cardId,
+        date: addDays(today, -daysAgo),
+        description,
+        amount: toKurus(lira),
+        instalments,
+      })
+    ),
+  ];
+  for (let month = monthOf(addedOn); ; month = addMonths(month, 1)) {
+    const date = addDays(dayInMonth(month, terms.cutDay), 10);
+    if (date >= today) return writes;
+    const book = applyVersions(EMPTY_BOOK, stampWrites(writes, [], 0).versions);
+    const amount = cardStandings(book, date)[0]?.closed;
+    if (amount)
+      writes.push(
+        put('Payment', {
+          id: repeatableId(cardId, month),
+          targetId: cardId,
+          targetType: 'card',
+          amount,
+          date,
+        })
+      );
+  }
+}
+
+function sampleLoan(terms: Omit<LoanTerms, 'startDate'>, monthsAgo: number, today: Day) {
+  const startDate = dayInMonth(addMonths(monthOf(today), -monthsAgo), terms.reminderDay);
+  const paid = dayInMonth(monthOf(today), terms.reminderDay) < today ? monthsAgo : monthsAgo - 1;
+  return planLoan(repeatableId('sample', terms.kind), { ...terms, startDate }, paid);
+}
+
+export const sampleDebts = (today: Day) => [
+  ...CARDS.flatMap(([terms, spends]) => sampleCard(terms, spends, today)),
+  ...sampleLoan(
+    {
+      kind: 'housing',
+      principal: 450_000_00,
+      monthlyRate: '2.69',
+      termMonths: 120,
+      reminderDay: 5,
+      kkdf: '0',
+      bsmv: '0',
+    },
+    30,
+    today
+  ),
+  ...sampleLoan(
+    {
+      kind: 'personal',
+      principal: 100_000_00,
+      monthlyRate: '3',
+      termMonths: 12,
+      reminderDay: 20,
+      kkdf: '15',
+      bsmv: '15',
+    },
+    3,
+    today
+  ),
+  ...planOverdraft(
+    {
+      id: repeatableId('sample', 'overdraft'),
+      bank: 'Maaş hesabı',
+      limit: 50_000_00,
+      used: 20_000_00,
+      monthlyRate: '4.08',
+      statementDay: 31,
+    },
+    [],
+    { id: repeatableId('sample', 'draw'), date: addDays(today, -12) }
+  ),
+];

@@ -1,0 +1,11 @@
+import type { Day } from '@kesedar/core';
+import { sampleDebts } from './debts';
+import { samplePortfolio } from './portfolio';
+
+export const SAMPLE_ADDRESS = 'demo@kesedar.test';
+
+/** A made-up household's three years of records. */
+export const sampleRecords = (today: Day, moving: boolean) => [
+  ...samplePortfolio(today, moving),
+  ...sampleDebts(today),
+];

@@ -1,0 +1,58 @@
+import {
+  addDays,
+  EMPTY_BOOK,
+  planTransactions,
+  repeatableId,
+  toDecimal,
+  workingDayFrom,
+  type Day,
+  type HoldingKey,
+  type NewTransaction,
+} from '@kesedar/core';
+import { simulatedPrice } from '../sources';
+
+/** Days ago, and the quantity bought, or sold when negative. */
+type Trades = Record<number, number>;
+
+const HOLDINGS: [HoldingKey['type'], instrumentId: string, Trades, bank?: string][] = [
+  ['gold-physical', 'quarter-gold', { 1080: 8, 760: 6, 410: 8, 126: -2, 23: 4 }],
+  ['gold-physical', 'gram-gold', { 930: 10, 520: 10, 200: 10 }],
+  ['gold-physical', 'bracelet-22k', { 860: 20 }],
+  ['gold-digital', 'gram-gold', { 640: 4.5, 300: 3.25, 45: 2 }, 'kuveyt-turk'],
+  ['silver-digital', 'gram-silver', { 480: 250, 90: 150 }, 'garanti-bbva'],
+  ['silver-physical', 'gram-silver', { 350: 100 }],
+  ['stock', 'stock:THYAO', { 1010: 150, 600: 150, 270: -50, 16: 150 }],
+  ['stock', 'stock:ASELS', { 700: 200, 60: -80 }],
+  ['stock', 'stock:TUPRS', { 560: 120, 150: 60 }],
+  ['stock', 'stock:SISE', { 38: 500 }],
+  ['stock', 'stock:EREGL', { 820: 600, 330: -600 }],
+  ['fund', 'fund:AAL', { 380: 20_000, 110: 12_000, 30: -5000 }],
+  ['fund', 'fund:AFT', { 890: 40_000, 240: 15_000 }],
+  ['fund', 'fund:TI2', { 450: 300_000 }],
+  ['cash', 'usd', { 730: 600, 180: 400 }],
+];
+
+/** Fifteen holdings bought over three years, at the simulated prices of those days. */
+export function samplePortfolio(today: Day, moving: boolean) {
+  const entries = HOLDINGS.flatMap(([type, instrumentId, trades, bank]) =>
+    Object.entries(trades).map(([daysAgo, quantity]): NewTransaction => {
+      const date = workingDayFrom(addDays(today, -Number(daysAgo)));
+      const priceOf = (id: string, decimals: number) =>
+        toDecimal(simulatedPrice(id, Date.parse(`${date}T12:00Z`), moving), decimals);
+      return {
+        id: repeatableId('sample', type, instrumentId, daysAgo),
+        holding: { type, instrumentId, bank },
+        terms: {
+          side: quantity > 0 ? 'buy' : 'sell',
+          date,
+          quantity: String(Math.abs(quantity)),
+          unitPrice: priceOf(instrumentId, type === 'fund' ? 6 : 2),
+          currency: 'TRY',
+          usdTry: priceOf('usd', 4),
+          eurTry: priceOf('eur', 4),
+        },
+      };
+    })
+  );
+  return planTransactions(EMPTY_BOOK, entries, Date.parse(today));
+}
