@@ -1,4 +1,3 @@
-import { range } from 'es-toolkit';
 import { z } from 'zod';
 import type { Day } from '../calendar';
 import {
@@ -10,9 +9,8 @@ import {
   optionalField,
   wholeNumberField,
 } from '../form';
-import { INTEREST_TAXES, ruleOn } from '../regulation';
-import { LOAN_KINDS, MAX_LOAN_MONTHS, type Loan, type LoanKind } from './records';
-import { instalmentDate, type LoanDates, type ScheduleRow } from './schedule';
+import { LOAN_KINDS, MAX_LOAN_MONTHS, type Loan } from './records';
+import { instalmentDate, type ScheduleRow } from './schedule';
 import type { LoanStanding } from './standing';
 
 /** Far above any bank's monthly rate, and below most yearly ones typed by mistake. */
@@ -27,15 +25,6 @@ const taxField = decimalField({ allowZero: true, max: 100, decimals: 2 });
 
 const dayOfLoan = (loan: Loan, notAfter?: Day) =>
   dayField({ notAfter }).refine((day) => day >= loan.startDate, 'loans:errors.beforeStart');
-
-export function usualLoanTaxes(kind: LoanKind, today: Day) {
-  const { kkdf, bsmv } = ruleOn(INTEREST_TAXES, today);
-  return kind === 'housing' ? { kkdf: '0', bsmv: '0' } : { kkdf, bsmv };
-}
-
-/** How many instalments fell due before `today`. */
-export const instalmentsBefore = (dates: LoanDates, termMonths: number, today: Day) =>
-  range(1, termMonths + 1).filter((no) => instalmentDate(dates, no) < today).length;
 
 export const loanTermsForm = z.object({
   kind: z.enum(LOAN_KINDS),
@@ -82,4 +71,4 @@ export const instalmentForm = (loan: Loan, row: ScheduleRow) =>
   });
 
 export const loanClosingForm = (loan: Loan, today: Day) =>
-  z.object({ amount: kurusField(), date: dayOfLoan(loan, today) });
+  z.object({ amount: optionalField(kurusField()), date: dayOfLoan(loan, today) });

@@ -1,5 +1,6 @@
 // Rates are kept as exact fractions: (1 + r)^120 has hundreds of digits, and all of them count.
-import type { Decimal, Kurus } from '../money';
+import Big from 'big.js';
+import { toDecimal, type Decimal, type Kurus } from '../money';
 import type { LoanTerms } from './records';
 
 export type InterestRates = Pick<LoanTerms, 'monthlyRate' | 'kkdf' | 'bsmv'>;
@@ -62,3 +63,9 @@ export function interestRule(rates: InterestRates) {
 }
 
 export type InterestRule = ReturnType<typeof interestRule>;
+
+/** The r of the annuity formula, as a percentage. */
+export function rateWithTaxes(rates: InterestRates): Decimal {
+  const [numerator, denominator] = interestRule(rates).effectiveRate;
+  return toDecimal(new Big(String(100n * numerator)).div(String(denominator)));
+}

@@ -4,7 +4,9 @@ import { amortise, instalmentOf, type InstalmentParts } from './annuity';
 import { interestRule } from './interest';
 import type { Instalment, LoanTerms } from './records';
 
-export type LoanDates = Pick<LoanTerms, 'startDate' | 'reminderDay'>;
+type LoanDates = Pick<LoanTerms, 'startDate' | 'reminderDay'>;
+
+type Mark = Pick<Instalment, 'no' | 'paid' | 'amount' | 'dueDate'>;
 
 export interface ScheduleRow extends InstalmentParts {
   no: number;
@@ -13,7 +15,7 @@ export interface ScheduleRow extends InstalmentParts {
   balance: Kurus;
   paid: boolean;
   /** What the user set on this row, if anything. */
-  mark?: Instalment;
+  mark?: Mark;
 }
 
 export const instalmentDate = ({ startDate, reminderDay }: LoanDates, no: number) =>
@@ -23,7 +25,7 @@ export const instalmentDate = ({ startDate, reminderDay }: LoanDates, no: number
  * A corrected amount changes that row's interest and taxes. Only where there are none to change
  * does its principal move, and the last row makes up the difference.
  */
-export function loanSchedule(terms: LoanTerms, marks: readonly Instalment[] = []) {
+export function loanSchedule(terms: LoanTerms, marks: readonly Mark[] = []) {
   const rule = interestRule(terms);
   const markByNo = new Map(marks.map((mark) => [mark.no, mark]));
   const { instalment, rows: computedRows } = amortise(terms);

@@ -55,3 +55,9 @@ export function loanStandings(book: Pick<Book, 'Loan' | 'Instalment' | 'Payment'
     [({ unpaid }) => unpaid.length === 0, ({ loan }) => loan.startDate, ({ loan }) => loan.id]
   );
 }
+
+/** A row as it would stand with the bank's figure, or with none. */
+export function correctedRow({ loan, rows }: LoanStanding, row: ScheduleRow, amount?: Kurus) {
+  const marks = [...rows.flatMap(({ mark }) => mark ?? []), { ...row, amount }];
+  return loanSchedule(loan, marks).rows[row.no - 1] ?? row;
+}

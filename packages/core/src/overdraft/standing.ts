@@ -45,15 +45,21 @@ export function overdraftEstimate(
 
 export type OverdraftEstimate = ReturnType<typeof overdraftEstimate>;
 
-export interface OverdraftStanding {
-  overdraft: Overdraft;
-  /** Newest first. */
-  movements: Movement[];
-  used: Kurus;
-  available: Kurus;
-  estimate: OverdraftEstimate;
+export function overdraftStanding(overdraft: Overdraft, movements: Movement[], today: Day) {
+  // Two devices can each record the same repayment before they sync.
+  const used = Math.max(0, netDrawn(movements));
+  return {
+    overdraft,
+    movements,
+    used,
+    available: Math.max(0, overdraft.limit - used),
+    estimate: overdraftEstimate(overdraft, used, today),
+  };
 }
 
+export type OverdraftStanding = ReturnType<typeof overdraftStanding>;
+
+/** Every overdraft by name, each with its newest movement first. */
 export function overdraftStandings(
   book: Pick<Book, 'Overdraft' | 'OverdraftDraw' | 'Payment'>,
   today: Day
@@ -69,14 +75,6 @@ export function overdraftStandings(
       ['date', 'updatedAt'],
       ['desc']
     );
-    // Two devices can each record the same repayment before they sync.
-    const used = Math.max(0, netDrawn(movements));
-    return {
-      overdraft,
-      movements,
-      used,
-      available: Math.max(0, overdraft.limit - used),
-      estimate: overdraftEstimate(overdraft, used, today),
-    };
+    return overdraftStanding(overdraft, movements, today);
   });
 }

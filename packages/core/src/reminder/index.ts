@@ -3,6 +3,7 @@ import { addDays, localDay, type Day } from '../calendar';
 import { duesOf, type Debts, type Due } from '../debt';
 
 export const REMINDER_TIME = '10:00';
+export const MAX_LEAD_DAYS = 7;
 
 /** iOS keeps 64 pending notifications for an app and silently drops the rest. */
 export const MAX_REMINDERS = 60;

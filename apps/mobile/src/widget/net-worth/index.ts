@@ -1,1 +1,1 @@
-export const NetWorthCard = (_props: Record<string, unknown>) => null;
+export { NetWorthCard } from './ui/NetWorthCard';

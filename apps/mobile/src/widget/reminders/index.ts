@@ -1,2 +1,2 @@
-export const ReminderSettings = (_props: Record<string, unknown>) => null;
-export const ReminderRunner = (_props: Record<string, unknown>) => null;
+export { ReminderRunner } from './ui/ReminderRunner';
+export { ReminderSettings } from './ui/ReminderSettings';

@@ -2,9 +2,9 @@ import { mapValues } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 import {
   instalmentForm,
-  instalmentsBefore,
   loanClosingForm,
   loanForm,
+  loanProposals,
   loanStandings,
   planLoan,
 } from '..';
@@ -44,7 +44,17 @@ describe('loan forms', () => {
 
   it('proposes as paid the instalments before today, up to the term', () => {
     const days = ['2027-01-20', '2027-01-21', '2030-01-01'];
-    expect(days.map((today) => instalmentsBefore(personalLoan, 12, today))).toEqual([1, 2, 12]);
+    expect(days.map((today) => loanProposals(typed, today).alreadyPaid)).toEqual(['1', '2', '12']);
+  });
+
+  it('proposes the start’s day of the month, and no taxes on a home', () => {
+    const housing = { kind: 'housing', startDate: '2027-01-05', termMonths: '' };
+    expect(loanProposals(housing, '2027-01-07')).toEqual({
+      kkdf: '0',
+      bsmv: '0',
+      reminderDay: '5',
+      alreadyPaid: '0',
+    });
   });
 
   it('stores only what differs from the computed row', () => {

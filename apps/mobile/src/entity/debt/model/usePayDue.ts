@@ -1,24 +1,26 @@
-import { planInstalment, put, type Due, type Kurus, type ScheduleRow } from '@kesedar/core';
+import { planInstalment, put, type Due, type Kurus } from '@kesedar/core';
 import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
-import { i18n } from '~/shared/i18n';
 import { currentDay, newId } from '~/shared/lib';
 import { commitWithUndo, showMenu, type MenuItem } from '~/shared/ui';
 import { debtPath } from './kinds';
 import { useDueWords } from './useDueWords';
 
-export const markInstalmentPaid = (loanId: string, row: ScheduleRow) =>
-  commitWithUndo([planInstalment(loanId, row, { paid: true })], i18n.t('debts:pay.done'));
-
-function recordPayment({ kind, debt }: Due, amount: Kurus) {
-  const payment = { id: newId(), targetType: kind, targetId: debt.id, amount, date: currentDay() };
-  return commitWithUndo([put('Payment', payment)], i18n.t('debts:pay.done'));
-}
+const planPayment = (due: Due, amount: Kurus) =>
+  due.kind === 'loan'
+    ? planInstalment(due.debt.id, due.row, { paid: true })
+    : put('Payment', {
+        id: newId(),
+        targetType: due.kind,
+        targetId: due.debt.id,
+        amount,
+        date: currentDay(),
+      });
 
 /** Opens the ways to record a due payment without leaving the screen. */
-export function usePayDue() {
+export function usePayDue({ offerDetails = true } = {}) {
   const { t } = useTranslation('debts');
   const format = useFormat();
   const words = useDueWords();
@@ -26,17 +28,15 @@ export function usePayDue() {
   function waysToPay(due: Due): MenuItem[] {
     const way = (
       name: 'instalment' | 'statement' | 'statements' | 'minimum' | 'balance',
-      amount: Kurus,
-      onPress = () => recordPayment(due, amount)
+      amount: Kurus
     ): MenuItem => ({
       label: t(`pay.${name}`),
       hint: format.kurus(amount),
       icon: name === 'minimum' ? 'checkmark' : 'checkmark-done',
       tone: name === 'minimum' ? 'gold' : 'gain',
-      onPress,
+      onPress: () => commitWithUndo([planPayment(due, amount)], t('pay.done')),
     });
-    if (due.kind === 'loan')
-      return [way('instalment', due.amount, () => markInstalmentPaid(due.debt.id, due.row))];
+    if (due.kind === 'loan') return [way('instalment', due.amount)];
 
     const other: MenuItem = {
       label: t('pay.other'),
@@ -54,9 +54,13 @@ export function usePayDue() {
     ]);
   }
 
-  return (due: Due) =>
-    showMenu(`${words.name(due)} · ${format.shortDay(due.date)}`, [
-      ...waysToPay(due),
-      { label: t('pay.open'), icon: 'open-outline', onPress: () => router.navigate(debtPath(due)) },
-    ]);
+  return (due: Due) => {
+    const details: MenuItem = {
+      label: t('pay.open'),
+      icon: 'open-outline',
+      onPress: () => router.navigate(debtPath(due)),
+    };
+    const title = `${words.name(due)} · ${format.shortDay(due.date)}`;
+    return showMenu(title, compact([...waysToPay(due), offerDetails && details]));
+  };
 }

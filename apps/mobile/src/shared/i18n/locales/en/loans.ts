@@ -30,7 +30,7 @@ export const loans = {
     madeOf: 'What it is made of',
     balance: 'Principal left afterwards',
   },
-  payNext: 'Mark no. {{no}} paid',
+  total: 'Total',
   reopen: 'Reopen',
   reopened: 'Loan reopened',
   remove: {
@@ -54,12 +54,14 @@ export const loans = {
       'Taxes on the interest. They differ on older loans and second homes: see your bank’s plan.',
     name: 'Name (optional)',
     preview: 'What you will pay',
+    previewHint: 'Enter the principal, rate and term to see the instalment.',
     firstDue: 'First instalment',
     lastDue: 'Last instalment',
   },
   closing: {
     title: 'If I close it today',
     total: 'To close it, about',
+    summary: 'Pay about {{total}} and save {{saved}} in interest',
     accrued: 'Interest and taxes so far',
     fee: 'Early closing fee, up to {{rate}}',
     saved: 'You save {{amount}}',
@@ -67,7 +69,7 @@ export const loans = {
     savedAfterFee:
       'in interest and taxes, or {{amount}} after the fee. A variable rate has no fee.',
     amount: 'Amount paid',
-    amountHint: 'This is an estimate. Enter what the bank took.',
+    amountHint: 'Enter what the bank took, or leave it empty to use the estimate.',
     confirm: 'Close the loan',
     done: 'Loan closed',
   },

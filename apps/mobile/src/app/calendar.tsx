@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { CalendarView as default } from '~/view/calendar';

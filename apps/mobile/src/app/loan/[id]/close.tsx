@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { LoanClosingView as default } from '~/view/loan';

@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { LoanFormView as default } from '~/view/loan';

@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { OverdraftView as default } from '~/view/overdraft';

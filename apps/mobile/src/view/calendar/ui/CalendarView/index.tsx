@@ -1,0 +1,76 @@
+import { comingMonths, dueGroups, dueKey, monthOf, type Due, type DueGroup } from '@kesedar/core';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { offerNewDebt, useDebts, usePayDue } from '~/entity/debt';
+import { useFormat } from '~/shared/format';
+import { useToday } from '~/shared/lib';
+import {
+  Band,
+  Button,
+  EmptyState,
+  Header,
+  List,
+  MonthBars,
+  Screen,
+  SectionTitle,
+} from '~/shared/ui';
+import { DueRow } from '../DueRow';
+
+const MONTHS_SHOWN = 12;
+
+const isGroup = (line: Due | DueGroup) => 'dues' in line;
+
+export function CalendarView() {
+  const { t } = useTranslation('debts');
+  const format = useFormat();
+  const today = useToday();
+  const pay = usePayDue();
+  const { dues } = useDebts();
+  const { month: from = monthOf(today) } = useLocalSearchParams<{ month?: string }>();
+  const header = <Header title={t('calendar.title')} />;
+
+  if (dues.length === 0) {
+    return (
+      <Screen header={header}>
+        <EmptyState icon="calendar-outline" title={t('due.none')} message={t('calendar.empty')}>
+          <Button look="outlined" label={t('add')} onPress={offerNewDebt} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const bars = comingMonths(dues, today, MONTHS_SHOWN);
+  const lines = dueGroups(dues, today)
+    .filter(({ month }) => !month || month >= from)
+    .flatMap((group) => [group, ...group.dues]);
+  return (
+    <Screen scroll={false} header={header}>
+      <List
+        data={lines}
+        keyExtractor={(line) => (isGroup(line) ? (line.month ?? 'overdue') : dueKey(line))}
+        getItemType={(line) => (isGroup(line) ? 'month' : 'due')}
+        ListHeaderComponent={
+          <>
+            <MonthBars
+              bars={bars}
+              highlighted={bars.findIndex(({ month }) => month === from)}
+              onPress={({ month }) => router.setParams({ month })}
+            />
+            <Band />
+          </>
+        }
+        ListEmptyComponent={<SectionTitle title={format.longMonth(from)} aside={t('due.none')} />}
+        renderItem={({ item }) =>
+          isGroup(item) ? (
+            <SectionTitle
+              title={item.month ? format.longMonth(item.month) : t('calendar.overdue')}
+              aside={format.kurus(item.total)}
+            />
+          ) : (
+            <DueRow due={item} today={today} onPress={() => pay(item)} />
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export const INSTALMENT_PARTS = ['principal', 'interest', 'kkdf', 'bsmv'] as const;

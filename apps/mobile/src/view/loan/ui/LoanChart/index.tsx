@@ -1,0 +1,59 @@
+import type { ScheduleRow } from '@kesedar/core';
+import clsx from 'clsx';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormat } from '~/shared/format';
+import { Text } from '~/shared/ui';
+
+const HEIGHT = 88;
+
+const gapClass = (bars: number) => (bars <= 18 ? 'gap-1.5' : bars <= 48 ? 'gap-0.5' : 'gap-0');
+
+function Key({ dot, label }: { dot: string; label: string }) {
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <View className={clsx('h-2.5 w-2.5 rounded-full', dot)} />
+      <Text size="caption" tone="muted">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** A bar for each instalment: principal below, interest and taxes above. Paid ones are pale. */
+export function LoanChart({ rows }: { rows: readonly ScheduleRow[] }) {
+  const { t } = useTranslation('loans');
+  const format = useFormat();
+  const scale = HEIGHT / Math.max(...rows.map(({ amount }) => amount));
+  const ends = rows.filter(({ no }) => no === 1 || no === rows.length);
+  return (
+    <View accessible role="img" aria-label={t('chart')} className="gap-2">
+      <View className="flex-row flex-wrap gap-x-4">
+        <Key dot="bg-action" label={t('parts.principal')} />
+        <Key dot="bg-amber" label={t('cost')} />
+      </View>
+      <View
+        className={clsx('flex-row items-end overflow-hidden rounded-md', gapClass(rows.length))}>
+        {rows.map(({ no, amount, principal, paid }) => (
+          <View
+            key={no}
+            className={clsx(
+              'flex-1 gap-0.5 overflow-hidden',
+              rows.length <= 48 && 'rounded-md',
+              paid ? 'opacity-35' : 'opacity-100'
+            )}>
+            <View className="bg-amber" style={{ height: (amount - principal) * scale }} />
+            <View className="bg-action" style={{ height: principal * scale }} />
+          </View>
+        ))}
+      </View>
+      <View className="flex-row justify-between">
+        {ends.map(({ no, dueDate }) => (
+          <Text key={no} size="caption" tone="muted">
+            {format.month(dueDate)}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,75 @@
+import {
+  daySchema,
+  loanClosingForm,
+  loanPayoff,
+  planLoanClosing,
+  type LoanStanding,
+} from '@kesedar/core';
+import { useLocalSearchParams } from 'expo-router';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useLoan } from '~/entity/debt';
+import { DateField, FormScreen, NumberField, useSchemaForm } from '~/shared/form';
+import { useFormat } from '~/shared/format';
+import { useToday } from '~/shared/lib';
+import { BigAmount, commitWithUndo, Fact, MissingScreen, Notice, Panel, Text } from '~/shared/ui';
+
+function ClosingForm({ standing }: { standing: LoanStanding }) {
+  const { t } = useTranslation(['loans', 'common']);
+  const format = useFormat();
+  const today = useToday();
+  const { loan, remainingPrincipal } = standing;
+  const form = useSchemaForm(loanClosingForm(loan, today), { amount: '', date: today });
+  const typedDay = useWatch({ control: form.control, name: 'date' });
+  const { total, interest, fee, feeRate, saved } = loanPayoff(
+    standing,
+    daySchema.catch(today).parse(typedDay)
+  );
+  return (
+    <FormScreen
+      title={t('closing.title')}
+      form={form}
+      saveLabel={t('closing.confirm')}
+      onSave={({ amount = total, date }) =>
+        commitWithUndo([planLoanClosing(loan.id, { amount, date })], t('closing.done'))
+      }>
+      <View accessible>
+        <Text tone="muted">{t('closing.total')}</Text>
+        <BigAmount value={format.kurus(total)} />
+      </View>
+      <Panel>
+        <Fact label={t('remaining')} value={format.kurus(remainingPrincipal)} />
+        <Fact label={t('closing.accrued')} value={format.kurus(interest)} />
+        {fee > 0 && (
+          <Fact
+            label={t('closing.fee', { rate: format.percent(feeRate) })}
+            value={format.kurus(fee)}
+          />
+        )}
+      </Panel>
+      {saved > 0 && (
+        <Notice
+          icon="sparkles-outline"
+          tone="gain"
+          title={t('closing.saved', { amount: format.kurus(saved) })}
+          message={t(fee > 0 ? 'closing.savedAfterFee' : 'closing.savedHint', {
+            amount: format.kurus(saved - fee),
+          })}
+        />
+      )}
+      <NumberField
+        name="amount"
+        label={t('closing.amount')}
+        hint={t('closing.amountHint')}
+        unit="TRY"
+      />
+      <DateField name="date" label={t('common:date')} max={today} />
+    </FormScreen>
+  );
+}
+
+export function LoanClosingView() {
+  const standing = useLoan(useLocalSearchParams<{ id: string }>().id);
+  return standing ? <ClosingForm standing={standing} /> : <MissingScreen />;
+}

@@ -1,0 +1,83 @@
+import { LOAN_KINDS, planLoan } from '@kesedar/core';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useLoan } from '~/entity/debt';
+import { commit } from '~/shared/db';
+import { ChoiceField, DateField, FormScreen, NumberField, TextField } from '~/shared/form';
+import { goBack, newId, useToday } from '~/shared/lib';
+import { MissingScreen, Text } from '~/shared/ui';
+import { useLoanForm } from '../../model/useLoanForm';
+import { LoanPreview } from '../LoanPreview';
+
+export function LoanFormView() {
+  const { t } = useTranslation(['loans', 'debts']);
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const edited = useLoan(id);
+  const today = useToday();
+  const { form, linked } = useLoanForm(edited);
+  const [startDate, paid] = useWatch({ control: form.control, name: ['startDate', 'alreadyPaid'] });
+  if (id && !edited) return <MissingScreen />;
+
+  const underWay = !edited && (startDate < today || paid !== '0');
+  return (
+    <FormScreen
+      title={t(edited ? 'form.edit' : 'form.add')}
+      form={form}
+      onSave={async ({ alreadyPaid, ...terms }) => {
+        const loanId = id ?? newId();
+        await commit(planLoan(loanId, terms, alreadyPaid));
+        return edited ? goBack : () => router.replace(`/loan/${loanId}`);
+      }}>
+      <ChoiceField
+        {...linked('kind')}
+        control="pill"
+        label={t('form.kind')}
+        options={LOAN_KINDS.map((value) => ({ value, label: t(`kinds.${value}`) }))}
+      />
+      <NumberField large name="principal" label={t('parts.principal')} unit="TRY" />
+      <View className="flex-row gap-3">
+        <NumberField
+          name="monthlyRate"
+          label={t('debts:fields.monthlyRate')}
+          unit="%"
+          className="flex-1"
+        />
+        <NumberField
+          whole
+          {...linked('termMonths')}
+          label={t('form.term')}
+          unit={t('form.months')}
+          className="flex-1"
+        />
+      </View>
+      <LoanPreview />
+      <DateField {...linked('startDate')} label={t('form.startDate')} hint={t('form.startHint')} />
+      <NumberField
+        whole
+        {...linked('reminderDay')}
+        label={t('form.reminderDay')}
+        hint={t('form.reminderHint')}
+      />
+      {underWay && <NumberField whole {...linked('alreadyPaid')} label={t('form.alreadyPaid')} />}
+      <TextField name="name" label={t('form.name')} />
+      <View className="gap-1.5">
+        <View className="flex-row gap-3">
+          {(['kkdf', 'bsmv'] as const).map((tax) => (
+            <NumberField
+              key={tax}
+              {...linked(tax)}
+              label={t(`parts.${tax}`)}
+              unit="%"
+              className="flex-1"
+            />
+          ))}
+        </View>
+        <Text size="caption" tone="muted">
+          {t('form.taxHint')}
+        </Text>
+      </View>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,80 @@
+import { loanPayoff, scheduleTotals, type LoanStanding } from '@kesedar/core';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { BalanceGauge, DueNotice, LoanProgress, useDebts, usePayDue } from '~/entity/debt';
+import { useFormat } from '~/shared/format';
+import { useToday } from '~/shared/lib';
+import { Band, Fact, Notice, Panel, Rule, SectionTitle } from '~/shared/ui';
+import { LoanChart } from '../LoanChart';
+import { LoanCosts } from '../LoanCosts';
+
+function NextSteps({ standing }: { standing: LoanStanding }) {
+  const { t } = useTranslation('loans');
+  const format = useFormat();
+  const today = useToday();
+  const pay = usePayDue({ offerDetails: false });
+  const { loan, closing } = standing;
+  const next = useDebts().dues.find(({ debt }) => debt.id === loan.id);
+  if (!next) {
+    return (
+      <Notice
+        icon="checkmark-done"
+        tone="gain"
+        title={closing ? t('closedOn', { day: format.day(closing.date) }) : t('paidOff')}
+        message={closing && t('closedWith', { amount: format.kurus(closing.amount) })}
+      />
+    );
+  }
+  const { total, saved } = loanPayoff(standing, today);
+  return (
+    <>
+      <DueNotice due={next} by="what" onPress={() => pay(next)} />
+      <Notice
+        icon="flag-outline"
+        tone="gain"
+        title={t('closing.title')}
+        message={t('closing.summary', {
+          total: format.kurus(total, { decimals: 0 }),
+          saved: format.kurus(saved, { decimals: 0 }),
+        })}
+        onPress={() => router.navigate(`/loan/${loan.id}/close`)}
+      />
+    </>
+  );
+}
+
+export function LoanSummary({ standing }: { standing: LoanStanding }) {
+  const { t } = useTranslation('loans');
+  const format = useFormat();
+  const { loan, instalment, rows, unpaid, paidCount } = standing;
+  const last = unpaid.at(-1);
+  const progress = t('progress', { paid: paidCount, term: loan.termMonths });
+  return (
+    <>
+      <View className="gap-2">
+        <BalanceGauge
+          label={t('remaining')}
+          amount={standing.remainingPrincipal}
+          left={progress}
+          right={last && t('ends', { month: format.month(last.dueDate) })}>
+          <LoanProgress standing={standing} />
+        </BalanceGauge>
+        <NextSteps standing={standing} />
+      </View>
+      <SectionTitle title={t('chart')} />
+      <LoanChart rows={rows} />
+      <Panel className="mt-4">
+        <LoanCosts terms={loan} instalment={instalment} rows={rows} />
+        <Rule />
+        <Fact
+          label={t('borrowed', { day: format.day(loan.startDate) })}
+          value={format.kurus(loan.principal)}
+        />
+        <Fact label={t('leftToPay')} value={format.kurus(scheduleTotals(unpaid).amount)} />
+      </Panel>
+      <Band />
+      <SectionTitle title={t('schedule')} aside={progress} />
+    </>
+  );
+}

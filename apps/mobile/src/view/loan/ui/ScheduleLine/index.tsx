@@ -1,0 +1,112 @@
+import {
+  isOverdue,
+  planInstalment,
+  scheduleTotals,
+  type Kurus,
+  type ScheduleRow,
+} from '@kesedar/core';
+import clsx from 'clsx';
+import { chunk } from 'es-toolkit';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { commit } from '~/shared/db';
+import { useFormat } from '~/shared/format';
+import { useToday } from '~/shared/lib';
+import type { Tone } from '~/shared/theme';
+import { Badge, Icon, Panel, showFailure, Text, Touchable } from '~/shared/ui';
+import { INSTALMENT_PARTS } from '../../model/parts';
+
+interface FiguresProps {
+  title: string;
+  of: Record<(typeof INSTALMENT_PARTS)[number] | 'amount', Kurus>;
+  tone?: Tone;
+  badge?: ReactNode;
+}
+
+function Figures({ title, of, tone, badge }: FiguresProps) {
+  const { t } = useTranslation('loans');
+  const format = useFormat();
+  return (
+    <View className="gap-0.5">
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <Text size="row" weight="semibold" tone={tone}>
+          {title}
+        </Text>
+        {badge}
+        <Text figure size="row" weight="semibold" tone={tone} className="ml-auto">
+          {format.kurus(of.amount)}
+        </Text>
+      </View>
+      <View className="flex-row flex-wrap gap-x-5">
+        {chunk(INSTALMENT_PARTS, 2).map((column) => (
+          <View key={column[0]} className="grow">
+            {column.map((part) => (
+              <View key={part} className="flex-row justify-between gap-1">
+                <Text size="caption" tone="muted">
+                  {t(`parts.${part}`)}
+                </Text>
+                <Text figure size="caption" tone="muted">
+                  {format.kurus(of[part])}
+                </Text>
+              </View>
+            ))}
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+export function ScheduleLine({ loanId, row }: { loanId: string; row: ScheduleRow }) {
+  const { t } = useTranslation('loans');
+  const format = useFormat();
+  const today = useToday();
+  const { no, paid, dueDate, mark } = row;
+  const badge =
+    !paid && isOverdue(dueDate, today) ? (
+      <Badge tone="loss" label={t('row.overdue')} />
+    ) : (
+      mark?.amount !== undefined && <Badge tone="info" label={t('row.corrected')} />
+    );
+  return (
+    <View className="flex-row items-center gap-3">
+      <Touchable
+        role="checkbox"
+        aria-label={t('row.mark', { no })}
+        aria-checked={paid}
+        feedback="shrink"
+        onPress={() => commit([planInstalment(loanId, row, { paid: !paid })]).catch(showFailure)}
+        className="-mx-1 p-1">
+        <View
+          className={clsx(
+            'h-9 w-9 items-center justify-center rounded-full border-2',
+            paid ? 'border-action bg-action' : 'border-outline'
+          )}>
+          {paid ? (
+            <Icon name="checkmark" size={20} tone="on-action" />
+          ) : (
+            <Text confined size="caption" weight="semibold" tone="muted">
+              {no}
+            </Text>
+          )}
+        </View>
+      </Touchable>
+      <Touchable
+        onPress={() => router.navigate(`/loan/${loanId}/instalment?no=${no}`)}
+        className="flex-1 py-3">
+        <Figures title={format.day(dueDate)} of={row} tone={paid ? 'muted' : 'ink'} badge={badge} />
+      </Touchable>
+    </View>
+  );
+}
+
+export function ScheduleTotal({ rows }: { rows: readonly ScheduleRow[] }) {
+  const { t } = useTranslation('loans');
+  return (
+    <Panel className="mt-2">
+      <Figures title={t('total')} of={scheduleTotals(rows)} />
+    </Panel>
+  );
+}

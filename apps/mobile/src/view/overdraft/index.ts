@@ -1,0 +1,3 @@
+export { MovementView } from './ui/MovementView';
+export { OverdraftFormView } from './ui/OverdraftFormView';
+export { OverdraftView } from './ui/OverdraftView';

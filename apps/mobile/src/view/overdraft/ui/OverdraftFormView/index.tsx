@@ -1,0 +1,74 @@
+import {
+  overdraftCostForm,
+  overdraftEstimate,
+  overdraftForm,
+  planOverdraft,
+  toLira,
+  type OverdraftStanding,
+} from '@kesedar/core';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useOverdraft } from '~/entity/debt';
+import { commit } from '~/shared/db';
+import { FormScreen, NumberField, TextField, useSchemaForm } from '~/shared/form';
+import { goBack, newId, useToday } from '~/shared/lib';
+import { MissingScreen } from '~/shared/ui';
+import { InterestEstimate } from '../InterestEstimate';
+
+const BLANK = { bank: '', limit: '', used: '', monthlyRate: '', statementDay: '31' };
+
+const valuesOf = ({ overdraft, used }: OverdraftStanding) => ({
+  ...overdraft,
+  limit: toLira(overdraft.limit),
+  used: toLira(used),
+  statementDay: String(overdraft.statementDay),
+});
+
+export function OverdraftFormView() {
+  const { t } = useTranslation(['overdrafts', 'debts']);
+  const params = useLocalSearchParams<{ id?: string }>();
+  const edited = useOverdraft(params.id);
+  const today = useToday();
+  const form = useSchemaForm(overdraftForm, edited ? valuesOf(edited) : BLANK);
+  const typed = overdraftCostForm.safeParse(useWatch({ control: form.control })).data;
+  if (params.id && !edited) return <MissingScreen />;
+
+  return (
+    <FormScreen
+      title={t(edited ? 'form.edit' : 'form.add')}
+      form={form}
+      onSave={async (values) => {
+        const id = params.id ?? newId();
+        const line = { id: newId(), date: today };
+        await commit(planOverdraft({ ...values, id }, edited?.movements ?? [], line));
+        return edited ? goBack : () => router.replace(`/overdraft/${id}`);
+      }}>
+      <TextField name="bank" label={t('form.bank')} autoCapitalize="words" />
+      <NumberField name="limit" label={t('form.limit')} unit="TRY" />
+      <NumberField
+        large
+        name="used"
+        label={t('used')}
+        hint={edited && t('form.usedHint')}
+        unit="TRY"
+      />
+      <View className="flex-row gap-3">
+        <NumberField
+          name="monthlyRate"
+          label={t('debts:fields.monthlyRate')}
+          unit="%"
+          className="flex-1"
+        />
+        <NumberField whole name="statementDay" label={t('form.statementDay')} className="flex-1" />
+      </View>
+      {typed && (
+        <InterestEstimate
+          estimate={overdraftEstimate(typed, typed.used, today)}
+          rate={typed.monthlyRate}
+        />
+      )}
+    </FormScreen>
+  );
+}

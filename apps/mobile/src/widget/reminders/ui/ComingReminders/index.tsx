@@ -1,0 +1,42 @@
+import { dueKey, planReminders, REMINDER_TIME } from '@kesedar/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DebtTile, useDebts, useDueWords } from '~/entity/debt';
+import { useFormat } from '~/shared/format';
+import { useNow, useToday } from '~/shared/lib';
+import { Row, Sheet, Tile } from '~/shared/ui';
+
+export function ComingReminders({ leadDays }: { leadDays: number }) {
+  const { t } = useTranslation('reminders');
+  const format = useFormat();
+  const words = useDueWords();
+  const today = useToday();
+  const [open, setOpen] = useState(false);
+  const reminders = planReminders(useDebts(), leadDays, useNow());
+  const [next] = reminders;
+  return (
+    <>
+      <Row
+        chevron={Boolean(next)}
+        leading={<Tile icon="calendar-outline" />}
+        title={t('coming')}
+        subtitle={
+          next ? t('next', { day: format.weekday(next.day), time: REMINDER_TIME }) : t('none')
+        }
+        onPress={next && (() => setOpen(true))}
+      />
+      <Sheet title={t('coming')} visible={open} onClose={() => setOpen(false)}>
+        {reminders.map(({ due, day }) => (
+          <Row
+            key={dueKey(due)}
+            leading={<DebtTile of={due} />}
+            title={words.name(due)}
+            subtitle={`${t('dueOn', { day: format.shortDay(due.date) })} · ${format.kurus(due.amount)}`}
+            value={format.nearDay(day, today)}
+            note={REMINDER_TIME}
+          />
+        ))}
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { planLoan, planMovement, planOverdraft, put } from '@kesedar/core';
+
+export const NOW = new Date('2027-01-07T14:00:00+03:00');
+
+/** Twelve instalments of 10,593.48, on the 20th from November 2026. */
+export const loan = (paid, { id = 'loan', ...terms } = {}) =>
+  planLoan(
+    id,
+    {
+      kind: 'personal',
+      principal: 100_000_00,
+      monthlyRate: '3',
+      termMonths: 12,
+      startDate: '2026-10-20',
+      reminderDay: 20,
+      kkdf: '15',
+      bsmv: '15',
+      ...terms,
+    },
+    paid
+  );
+
+/** 20,000 used at 5%. */
+export const overdraft = [
+  ...planOverdraft(
+    {
+      id: 'kmh',
+      bank: 'Salary account',
+      limit: 50_000_00,
+      used: 25_000_00,
+      monthlyRate: '5',
+      statementDay: 31,
+    },
+    [],
+    { id: 'draw', date: '2026-12-12' }
+  ),
+  planMovement('kmh', { id: 'repaid', kind: 'payment', amount: 5_000_00, date: '2027-01-04' }),
+];
+
+/** 18,420 falls due on 11 January, February and March. */
+export const card = [
+  put('Card', {
+    id: 'card',
+    name: 'Everyday card',
+    bank: '',
+    last4: '4821',
+    otherLast4: [],
+    limit: 120_000_00,
+    cutDay: 1,
+    dueOffsetDays: 10,
+    addedOn: '2026-11-01',
+  }),
+  put('CardSpend', {
+    id: 'sofa',
+    cardId: 'card',
+    amount: 55_260_00,
+    date: '2026-12-10',
+    description: 'Sofa',
+    instalments: 3,
+  }),
+];

@@ -1,0 +1,75 @@
+import { card, loan, NOW, overdraft } from '../debts.records';
+import { fill, inEveryLook, openWith, see, tap } from '../support';
+
+const starting = (words) => new RegExp(`^${words}`);
+
+inEveryLook(
+  'debts',
+  async ({ page, words: { common, debts, loans, overdrafts, reminders }, shoot }) => {
+    await page.clock.setSystemTime(NOW);
+    await page.goto('/debts');
+    await see(page, debts.empty.title);
+    await shoot('debts-empty');
+    await tap(page, debts.add);
+    await shoot('debts-add');
+    await tap(page, new RegExp(debts.kinds.loan.hint));
+    await fill(page, {
+      [loans.parts.principal]: '100000',
+      [debts.fields.monthlyRate]: '3',
+      [loans.form.startDate]: '2026-10-20',
+      [loans.form.term]: '12',
+    });
+    await shoot('loan-form', { tall: true });
+
+    await openWith(page, [...card, ...loan(2), ...overdraft], '/debts');
+    await see(page, debts.totalOwed);
+    await shoot('debts');
+    await tap(page, debts.calendar.title);
+    await shoot('calendar');
+    await tap(page, new RegExp(debts.due.statement));
+    await shoot('calendar-pay');
+    await tap(page, common.close);
+    await tap(page, common.back);
+
+    await tap(page, starting(loans.names.personal));
+    await shoot('loan', { tall: true });
+    await tap(page, common.back);
+    await tap(page, /^Salary account/);
+    await shoot('overdraft');
+    await tap(page, overdrafts.movements.payment.add);
+    await fill(page, { [common.amount]: '7500' });
+    await shoot('overdraft-payment');
+    await tap(page, common.save);
+    await tap(page, common.more);
+    await tap(page, common.edit);
+    await shoot('overdraft-form');
+
+    await page.goto('/loan/loan/instalment?no=3');
+    await see(page, loans.row.madeOf);
+    await shoot('loan-instalment');
+    await page.goto('/settings');
+    await tap(page, starting(reminders.coming));
+    await shoot('reminders');
+  }
+);
+
+inEveryLook('debts, long and overdue', async ({ page, words: { debts, loans }, shoot }) => {
+  await page.clock.setSystemTime(NOW);
+  const home = {
+    kind: 'housing',
+    name: 'Büyükçekmece’deki yazlığın konut kredisi',
+    principal: 987_654_321_00,
+    monthlyRate: '2.69',
+    termMonths: 120,
+    kkdf: '0',
+    bsmv: '0',
+  };
+  const car = { id: 'car', kind: 'vehicle', startDate: '2024-03-05' };
+  await openWith(page, [...loan(1, home), ...loan(12, car)], '/debts');
+  await see(page, debts.totalOwed);
+  await shoot('debts-long', { tall: true });
+  await tap(page, /^Büyükçekmece/);
+  await shoot('loan-long', { tall: true });
+  await tap(page, starting(loans.closing.title));
+  await shoot('loan-closing');
+});
