@@ -1,7 +1,6 @@
 export const debts = {
   totalOwed: 'Total owed',
   sections: { cards: 'Cards', loans: 'Loans', overdrafts: 'Overdrafts' },
-  plans: 'Instalment plans',
   add: 'Add a debt',
   kinds: {
     card: { label: 'Credit card', hint: 'Statements, spending and instalments', add: 'Add a card' },

@@ -3,7 +3,6 @@ import type { debts as english } from '../en/debts';
 export const debts: typeof english = {
   totalOwed: 'Toplam borç',
   sections: { cards: 'Kartlar', loans: 'Krediler', overdrafts: 'Ek hesaplar (KMH)' },
-  plans: 'Taksitli alışverişler',
   add: 'Borç ekle',
   kinds: {
     card: { label: 'Kredi kartı', hint: 'Ekstre, harcama ve taksitler', add: 'Kart ekle' },

@@ -2,6 +2,7 @@ import type { DebtOverview } from '@kesedar/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CardRow } from '~/entity/card';
 import { startDebt, type DebtKind } from '~/entity/debt';
 import { useFormat } from '~/shared/format';
 import { Row, SectionTitle, TextLink, Tile } from '~/shared/ui';
@@ -41,23 +42,16 @@ function DebtSection({ debts, kind, children }: DebtSectionProps) {
 }
 
 export function DebtLists({ debts }: { debts: DebtOverview }) {
-  const format = useFormat();
-  const { t } = useTranslation('debts');
+  const { t } = useTranslation('cards');
   return (
     <>
       <DebtSection debts={debts} kind="card">
         {debts.cards.map((standing) => (
-          <Row
-            key={standing.card.id}
-            leading={<Tile icon="card-outline" tone="info" />}
-            title={standing.card.name}
-            value={format.kurus(standing.totalOwed)}
-            onPress={() => router.navigate(`/card/${standing.card.id}`)}
-          />
+          <CardRow key={standing.card.id} standing={standing} />
         ))}
         <TextLink
           chevron
-          label={t('plans')}
+          label={t('plans.title')}
           onPress={() => router.navigate('/plans')}
           className="-my-1 self-start"
         />
