@@ -1,6 +1,6 @@
 import type { Kurus } from '../money';
 import { repeatableId } from '../record';
-import { partPeriod } from './billing';
+import { movedToCut, partPeriod } from './billing';
 import type { CardSpend } from './records';
 import type { CardStanding } from './standing';
 
@@ -16,7 +16,7 @@ export function spendAdjustments(spend: CardSpend, { calendar, openStatement }: 
     allowed.push({ action, spend: { ...spend, ...change } });
 
   if (!spend.settledParts && !spend.wholeCut && !spend.lastCut) {
-    if (first > calendar.periodOf(spend.date)) allow('moveBack', { firstCut: undefined });
+    if (movedToCut(spend, calendar)) allow('moveBack', { firstCut: undefined });
     else allow('moveOn', { firstCut: calendar.cutDate(first + 1) });
   }
   if (spend.lastCut) allow('reopen', { lastCut: undefined });

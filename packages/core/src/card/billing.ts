@@ -31,6 +31,14 @@ export function partPeriod(spend: BillingTerms, part: number, calendar: CutCalen
   return lastCut ? clamp(calendar.periodOfCut(lastCut), first, scheduled) : scheduled;
 }
 
+/** The cut that bills a spend the bank posted after the cut of its own date. */
+export function movedToCut(spend: BillingTerms, calendar: CutCalendar) {
+  const first = partPeriod(spend, 1, calendar);
+  return first > calendar.periodOf(spend.date) && !spend.wholeCut
+    ? calendar.cutDate(first)
+    : undefined;
+}
+
 /** Oldest first. Settled parts are charged nowhere. */
 export function chargesOf(spend: BillingTerms, calendar: CutCalendar): Charge[] {
   const { amount, instalments, settledParts = 0, wholeCut } = spend;

@@ -1,10 +1,22 @@
 import { sortBy, sumBy } from 'es-toolkit';
+import type { Month } from '../calendar';
 import type { Kurus } from '../money';
 import type { Payment } from '../record';
 import { chargesOf, paymentPeriod, type Charge } from './billing';
 import type { CardSpend } from './records';
-import type { CardStanding } from './standing';
-import type { StatementSummary } from './statements';
+import type { CardStanding, ClosedStatus } from './standing';
+import { isCutStatement, type CutStatement, type StatementSummary } from './statements';
+
+export const statementOfMonth = (
+  { pastStatements, comingStatements }: CardStanding,
+  month: Month
+) => [...pastStatements, ...comingStatements].find((statement) => statement.month === month);
+
+/** How the closed statement stands, or how an earlier one ended. */
+export function statementOutcome(statement: CutStatement, standing: CardStanding): ClosedStatus {
+  if (statement === standing.closedStatement) return standing.status;
+  return statement.unpaid > 0 ? 'carried' : 'clear';
+}
 
 export type StatementLine = { amount: Kurus } & (
   | { kind: 'charge'; spend: CardSpend; part: Charge['part'] }
@@ -17,9 +29,9 @@ export type StatementLine = { amount: Kurus } & (
  * printed debt is a line, and so is credit that a coming statement passes to another.
  */
 export function statementLines(standing: CardStanding, statement: StatementSummary) {
-  const { calendar, spends, payments, openStatement } = standing;
+  const { calendar, spends, payments } = standing;
   const { period, broughtForward, amount } = statement;
-  const isCut = period < openStatement.period;
+  const isCut = isCutStatement(statement);
   const paid = payments.filter(({ date }) => isCut && paymentPeriod(date, calendar) === period);
   const charges = spends.flatMap((spend) =>
     chargesOf(spend, calendar)

@@ -1,8 +1,10 @@
-import { clamp, range, sortBy, sumBy } from 'es-toolkit';
+import { range, sortBy, sumBy } from 'es-toolkit';
 import { monthAt } from '../calendar';
-import { chargesOf, partAmount, partPeriod, periodTotals } from './billing';
+import { chargesOf, partPeriod, periodTotals, type Charge } from './billing';
 import type { CardSpend } from './records';
 import type { CardStanding } from './standing';
+
+const total = (charges: Charge[]) => sumBy(charges, (charge) => charge.amount);
 
 /** Whether a spend in parts still has one on the open statement or a later one. */
 export const isRunningPlan = (spend: CardSpend, { calendar, openStatement }: CardStanding) =>
@@ -11,13 +13,17 @@ export const isRunningPlan = (spend: CardSpend, { calendar, openStatement }: Car
 
 /** How far a spend has come once the open statement is counted: part 4 of "4/9". */
 export function planProgress(spend: CardSpend, { calendar, openStatement }: CardStanding) {
-  const { amount, instalments } = spend;
-  const later = chargesOf(spend, calendar).filter(({ period }) => period > openStatement.period);
-  const part = clamp(instalments - later.length, 0, instalments);
+  const unbilled = chargesOf(spend, calendar).filter(
+    ({ period, part }) => period >= openStatement.period && typeof part === 'number'
+  );
+  const later = unbilled.filter(({ period }) => period > openStatement.period);
   return {
-    part,
-    partAmount: partAmount(amount, instalments, Math.max(part, 1)),
-    toCome: sumBy(later, (charge) => charge.amount),
+    unbilled,
+    part: spend.instalments - later.length,
+    /** What its next statement takes, which is all that is left once it is closed early. */
+    partAmount: total(unbilled.filter(({ period }) => period === unbilled[0]?.period)),
+    toCome: total(later),
+    left: total(unbilled),
   };
 }
 
@@ -33,17 +39,12 @@ export function spendsInListOrder(standing: CardStanding) {
 export type RunningPlan = ReturnType<typeof runningPlan>;
 
 function runningPlan(spend: CardSpend, standing: CardStanding) {
-  const { calendar, card, openStatement } = standing;
-  const unbilled = chargesOf(spend, calendar).filter(
-    ({ period, part }) => period >= openStatement.period && part !== 'reversal'
-  );
+  const { calendar } = standing;
   const lastPeriod = partPeriod(spend, spend.instalments, calendar);
   return {
     ...planProgress(spend, standing),
-    card,
+    standing,
     spend,
-    unbilled,
-    left: sumBy(unbilled, (charge) => charge.amount),
     lastMonth: monthAt(lastPeriod),
     lastDueDate: calendar.dueDate(lastPeriod),
   };

@@ -14,6 +14,8 @@ export type SpendKind = (typeof SPEND_KINDS)[number];
 export const spendKindOf = ({ amount = 0, kind }: Partial<CardSpend>): SpendKind =>
   amount < 0 ? 'refund' : (kind ?? 'purchase');
 
+export const instalmentsField = wholeNumberField(1, MAX_CARD_INSTALMENTS);
+
 export function spendForm({ card, calendar, openStatement }: CardStanding, edited?: CardSpend) {
   return z
     .object({
@@ -21,7 +23,7 @@ export function spendForm({ card, calendar, openStatement }: CardStanding, edite
       amount: kurusField(),
       description: labelField,
       date: dayField({ notAfter: openStatement.cutDate }),
-      instalments: wholeNumberField(1, MAX_CARD_INSTALMENTS),
+      instalments: instalmentsField,
       settledParts: wholeNumberField(0, MAX_CARD_INSTALMENTS),
     })
     .refine(({ amount, instalments }) => amount >= instalments, under('amount', 'tooSmallToSplit'))

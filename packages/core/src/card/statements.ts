@@ -29,6 +29,9 @@ export interface CutStatement extends StatementSummary {
   unpaid: Kurus;
 }
 
+export const isCutStatement = (statement: StatementSummary): statement is CutStatement =>
+  'minimum' in statement;
+
 function estimatedMinimum(debt: Kurus, limit: Kurus, cutDate: Day): Kurus {
   const { lowUpToLimit, low, high } = ruleOn(MINIMUM_PAYMENT, cutDate);
   return percentOf(Math.max(0, debt), limit <= lowUpToLimit ? low : high);

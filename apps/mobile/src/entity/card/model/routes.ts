@@ -10,11 +10,11 @@ export function cardRoutes(id: string) {
     edit: () => open('/edit'),
     addSpend: (kind?: SpendKind) => open('/spend', kind && { kind }),
     editSpend: (spendId: string) => open('/spend', { spendId }),
-    refund: (refundOf: string) => open('/spend', { refundOf }),
+    refund: (refundOf: string) => open('/spend', { refundOf, kind: 'refund' }),
     split: (spendId: string) => open('/split', { spendId }),
     addPayment: () => open('/payment'),
     editPayment: (paymentId: string) => open('/payment', { paymentId }),
     statement: (month: Month) => open('/statement/[month]', { month }),
-    typeStatement: (month: Month) => open('/printed', { month }),
+    typeStatement: (month?: Month) => open('/printed', month ? { month } : {}),
   };
 }

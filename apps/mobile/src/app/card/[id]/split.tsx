@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { SplitFormView as default } from '~/view/card-form';

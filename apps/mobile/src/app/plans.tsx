@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { PlansView as default } from '~/view/card';

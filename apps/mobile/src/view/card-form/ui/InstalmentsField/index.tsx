@@ -1,0 +1,54 @@
+import { MAX_CARD_INSTALMENTS } from '@kesedar/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FieldFrame, NumberField, useField } from '~/shared/form';
+import { Chips } from '~/shared/ui';
+
+const USUAL_COUNTS = ['2', '3', '6', '9'];
+const OTHER = 'other';
+
+interface InstalmentsFieldProps {
+  withSingle?: boolean;
+  onEdit?: () => void;
+}
+
+export function InstalmentsField({ withSingle, onEdit }: InstalmentsFieldProps) {
+  const { t } = useTranslation('cards', { keyPrefix: 'spend' });
+  const { value, error, change } = useField('instalments', onEdit);
+  const counts = withSingle ? ['1', ...USUAL_COUNTS] : USUAL_COUNTS;
+  const [askedForOther, setAskedForOther] = useState(false);
+  const typing = askedForOther || !counts.includes(value);
+  const options = [
+    ...counts.map((count) => ({ value: count, label: count === '1' ? t('single') : count })),
+    { value: OTHER, label: t('other') },
+  ];
+
+  function choose(choice: string) {
+    setAskedForOther(choice === OTHER);
+    if (choice !== OTHER) change(choice);
+    else if (!typing) change('');
+  }
+
+  return (
+    <>
+      <FieldFrame label={t('instalments')} error={typing ? undefined : error}>
+        <Chips
+          label={t('instalments')}
+          options={options}
+          value={typing ? OTHER : value}
+          onChange={choose}
+        />
+      </FieldFrame>
+      {typing && (
+        <NumberField
+          whole
+          name="instalments"
+          label={t('count')}
+          placeholder={`2–${MAX_CARD_INSTALMENTS}`}
+          autoFocus={askedForOther}
+          onEdit={onEdit}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export { CardView } from './ui/CardView';
+export { PlansView } from './ui/PlansView';
+export { StatementView } from './ui/StatementView';

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { CardProps } from '~/entity/card';
+import { ProgressBar, Text } from '~/shared/ui';
+import { useCardFormat } from '../../model/useCardFormat';
+import { BALANCES, BALANCE_COLOURS } from '../Balance';
+
+const MOST_CHARACTERS_AT_FULL_SIZE = 11;
+
+export function CardFace({ standing }: CardProps) {
+  const { t } = useTranslation('cards');
+  const format = useCardFormat();
+  const { card, totalOwed, available } = standing;
+  const total = format.kurus(totalOwed);
+  const parts = BALANCES.map((name) => ({
+    share: standing[name] / card.limit,
+    colour: BALANCE_COLOURS[name],
+  }));
+  return (
+    <View className="rounded-2xl bg-navy px-5 py-4">
+      <View className="flex-row gap-2">
+        <Text tone="on-navy-muted">{t('totalDebt')}</Text>
+        <Text tone="on-navy-muted" numberOfLines={1} className="flex-1 text-right">
+          {card.bank}
+        </Text>
+        <Text figure tone="on-navy-muted">
+          •••• {card.last4}
+        </Text>
+      </View>
+      <Text
+        figure
+        confined
+        size={total.length <= MOST_CHARACTERS_AT_FULL_SIZE ? 'hero' : 'title'}
+        tone="on-navy"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className="mb-1.5 tracking-[-0.7px]">
+        {total}
+      </Text>
+      <ProgressBar label={t('limitUsed')} parts={parts} track="navy-line" />
+      <View className="mt-2 flex-row flex-wrap justify-between gap-x-3">
+        <Text figure size="caption" tone="on-navy-muted">
+          {t('available', { amount: format.brief(Math.max(0, available)) })}
+        </Text>
+        <Text figure size="caption" tone="on-navy-muted">
+          {t('limit', { amount: format.brief(card.limit) })}
+        </Text>
+      </View>
+    </View>
+  );
+}

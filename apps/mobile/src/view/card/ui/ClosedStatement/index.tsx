@@ -1,0 +1,71 @@
+import { estimateCardInterest, type ClosedStatus } from '@kesedar/core';
+import { compact } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { cardRoutes, type CardProps } from '~/entity/card';
+import { useFormat } from '~/shared/format';
+import type { Tint } from '~/shared/theme';
+import { Panel, Text } from '~/shared/ui';
+import { Balance } from '../Balance';
+
+export const STATUS_TONES: Record<ClosedStatus, Tint> = {
+  clear: 'gain',
+  due: 'gold',
+  carried: 'gold',
+  overdue: 'loss',
+};
+
+function useWording({ standing }: CardProps) {
+  const { t } = useTranslation('cards', { keyPrefix: 'due' });
+  const format = useFormat();
+  const { status, minimumLeft, carriedOver, closedStatement, openStatement } = standing;
+  const { dueDate, payBy, paid, minimumIsEstimate } = closedStatement;
+  if (status === 'clear') {
+    return {
+      headline: t(closedStatement.amount > 0 && paid > 0 ? 'paid' : 'nothing'),
+      detail: t('nextCut', { day: format.shortDay(openStatement.cutDate) }),
+      notes: [],
+    };
+  }
+  const text = t(paid > 0 ? 'minimumLeft' : 'minimum', { amount: format.kurus(minimumLeft) });
+  const minimum = minimumIsEstimate ? t('estimated', { text }) : text;
+  const interest = status !== 'due' && estimateCardInterest(standing, 0);
+  return {
+    headline: t(status, { day: format.weekday(status === 'due' ? dueDate : payBy) }),
+    detail: minimumLeft === 0 && paid > 0 ? t('minimumPaid') : minimum,
+    notes: compact([
+      status === 'due' && payBy > dueDate && t('payBy', { day: format.weekday(payBy) }),
+      carriedOver > 0 && t('carriedOver', { amount: format.kurus(carriedOver) }),
+      interest && t('interest', { amount: format.kurus(interest.total) }),
+    ]),
+  };
+}
+
+export function ClosedStatement({ standing }: CardProps) {
+  const { headline, detail, notes } = useWording({ standing });
+  const { card, status, closedStatement } = standing;
+  const tone = STATUS_TONES[status];
+  return (
+    <Panel
+      tone={tone}
+      onPress={() => cardRoutes(card.id).statement(closedStatement.month)}
+      className="gap-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+        <Balance standing={standing} name="closed" />
+        <View className="min-w-[50%] flex-1 gap-0.5">
+          <Text weight="semibold" tone={tone} className="text-right">
+            {headline}
+          </Text>
+          <Text figure size="caption" tone={tone} className="text-right">
+            {detail}
+          </Text>
+        </View>
+      </View>
+      {notes.map((note) => (
+        <Text key={note} size="caption" tone={tone}>
+          {note}
+        </Text>
+      ))}
+    </Panel>
+  );
+}

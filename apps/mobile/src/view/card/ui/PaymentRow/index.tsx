@@ -1,0 +1,21 @@
+import type { Payment } from '@kesedar/core';
+import { useTranslation } from 'react-i18next';
+import type { CardProps } from '~/entity/card';
+import { useFormat } from '~/shared/format';
+import { Row, showMenu, Tile } from '~/shared/ui';
+import { paymentMenu } from '../../model/menus';
+
+export function PaymentRow({ payment, standing }: CardProps & { payment: Payment }) {
+  const { t } = useTranslation('cards');
+  const format = useFormat();
+  return (
+    <Row
+      leading={<Tile icon="checkmark-outline" tone="gain" />}
+      title={t('payment.title')}
+      subtitle={format.nearDay(payment.date, standing.today)}
+      value={format.kurus(-payment.amount)}
+      valueTone="gain"
+      onPress={() => showMenu(t('payment.title'), paymentMenu(payment))}
+    />
+  );
+}

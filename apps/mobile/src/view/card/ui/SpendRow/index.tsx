@@ -1,0 +1,48 @@
+import { spendKindOf, type CardSpend } from '@kesedar/core';
+import { compact } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import type { CardProps } from '~/entity/card';
+import { Row, showMenu, Tile } from '~/shared/ui';
+import { spendMenu } from '../../model/menus';
+
+const TILES = {
+  purchase: { icon: 'receipt-outline', tone: 'muted' },
+  refund: { icon: 'return-down-back-outline', tone: 'gain' },
+  fee: { icon: 'pricetag-outline', tone: 'gold' },
+  interest: { icon: 'trending-up-outline', tone: 'gold' },
+} as const;
+
+interface SpendRowProps extends CardProps {
+  spend: CardSpend;
+  /** Shows "4/9" in place of the icon. */
+  part?: number;
+  details: (string | false)[];
+  value: string;
+  note?: string;
+}
+
+/** A spend in any list. A tap offers what can be done with it. */
+export function SpendRow({ spend, standing, part, details, ...figures }: SpendRowProps) {
+  const { t } = useTranslation('cards');
+  const kind = spendKindOf(spend);
+  const kindName = t(`kinds.${kind}`);
+  const title = spend.description || kindName;
+  const tile = part
+    ? {
+        label: `${part}/${spend.instalments}`,
+        tone: kind === 'purchase' ? ('info' as const) : TILES[kind].tone,
+      }
+    : TILES[kind];
+  return (
+    <Row
+      {...figures}
+      leading={<Tile {...tile} />}
+      title={title}
+      subtitle={compact([kind !== 'purchase' && spend.description && kindName, ...details]).join(
+        ' · '
+      )}
+      valueTone={kind === 'refund' ? 'gain' : 'ink'}
+      onPress={() => showMenu(title, spendMenu(spend, standing))}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { addMonths, isCutStatement, statementOfMonth, type StatementSummary } from '@kesedar/core';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { CardProps } from '~/entity/card';
+import { useFormat } from '~/shared/format';
+import { Badge, BigAmount, Fact, IconButton, Panel } from '~/shared/ui';
+
+export function StatementFacts({
+  statement,
+  standing,
+}: CardProps & { statement: StatementSummary }) {
+  const { t } = useTranslation('cards');
+  const format = useFormat();
+  const { month, amount, cutDate, dueDate, payBy } = statement;
+  const cut = isCutStatement(statement) ? statement : undefined;
+  const uncut = statement === standing.openStatement ? 'soFar' : 'expected';
+  const minimum = t('statement.minimum');
+
+  const turning = (by: number) => {
+    const neighbour = statementOfMonth(standing, addMonths(month, by));
+    return { disabled: !neighbour, onPress: () => router.setParams({ month: neighbour?.month }) };
+  };
+
+  return (
+    <>
+      <Text tone="muted">{t(`statement.${cut ? 'debt' : uncut}`)}</Text>
+      <BigAmount value={format.kurus(amount)} />
+      <View className="-mr-3 mb-1 flex-row items-center">
+        <Badge
+          label={t(cut?.printed ? 'statement.printed' : 'statement.computed')}
+          tone={cut?.printed ? 'info' : 'muted'}
+        />
+        <View className="grow" />
+        <IconButton icon="chevron-back" label={t('statement.previous')} {...turning(-1)} />
+        <IconButton icon="chevron-forward" label={t('statement.next')} {...turning(1)} />
+      </View>
+      <Panel>
+        <Fact label={t('statement.cutDate')} value={format.day(cutDate)} />
+        <Fact label={t('statement.dueDate')} value={format.weekday(dueDate)} />
+        {payBy > dueDate && <Fact label={t('statement.payBy')} value={format.weekday(payBy)} />}
+        {cut && amount > 0 && (
+          <>
+            <Fact
+              label={cut.minimumIsEstimate ? t('due.estimated', { text: minimum }) : minimum}
+              value={format.kurus(cut.minimum)}
+            />
+            <Fact label={t('statement.paidAfter')} value={format.kurus(cut.paid)} />
+          </>
+        )}
+      </Panel>
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import { isCutStatement, statementOutcome, type StatementSummary } from '@kesedar/core';
+import { useTranslation } from 'react-i18next';
+import { cardRoutes, type CardProps } from '~/entity/card';
+import { useFormat } from '~/shared/format';
+import { Row, Tile } from '~/shared/ui';
+import { STATUS_TONES } from '../ClosedStatement';
+
+export function StatementRow({ statement, standing }: CardProps & { statement: StatementSummary }) {
+  const { t } = useTranslation('cards', { keyPrefix: 'statement' });
+  const format = useFormat();
+  const { month, cutDate, dueDate, amount } = statement;
+  const outcome = isCutStatement(statement) ? statementOutcome(statement, standing) : undefined;
+  return (
+    <Row
+      leading={
+        outcome ? <Tile icon="document-text-outline" /> : <Tile icon="time-outline" tone="info" />
+      }
+      title={format.longMonth(month)}
+      subtitle={t('dates', { cut: format.shortDay(cutDate), due: format.shortDay(dueDate) })}
+      value={format.kurus(amount)}
+      note={(amount > 0 || !outcome) && t(`outcome.${outcome ?? 'open'}`)}
+      noteTone={outcome ? STATUS_TONES[outcome] : 'info'}
+      onPress={() => cardRoutes(standing.card.id).statement(month)}
+    />
+  );
+}
