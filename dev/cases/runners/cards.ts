@@ -1,34 +1,41 @@
-import { cardStanding, toKurus, toLira, type CardAccount, type Day } from '@kesedar/core';
+import {
+  cardStanding,
+  toKurus,
+  toLira,
+  type CardCycle,
+  type CardSpend,
+  type CardStatement,
+  type Day,
+  type Payment,
+} from '@kesedar/core';
 import { mapValues } from 'es-toolkit';
+import { anAccount, aPayment, aSpend, aStatement } from '../../card-records';
 import type { CaseRunner } from '../runner';
 
-type Row = Record<string, unknown>;
+type InLira<Fields> = {
+  [Name in keyof Fields]: Name extends 'amount' | 'debt' | 'minPayment' ? string : Fields[Name];
+};
 
-interface CardCase {
-  cutDay: number;
-  dueOffsetDays: number;
+interface CardCase extends CardCycle {
   today: Day;
-  spends?: Row[];
-  payments?: Row[];
-  statements?: Row[];
+  spends?: InLira<CardSpend>[];
+  payments?: InLira<Payment>[];
+  statements?: InLira<CardStatement>[];
 }
 
-const IN_LIRA = ['amount', 'debt', 'minPayment'];
-
-const inKurus = (rows: Row[] = []): unknown[] =>
-  rows.map((row) =>
-    mapValues(row, (value, key) => (IN_LIRA.includes(key) ? toKurus(String(value)) : value))
-  );
-
-export const run: CaseRunner<CardCase> = ({ today, spends, payments, statements, ...cycle }) => {
-  const account = {
-    card: { ...cycle, limit: toKurus(100_000) },
-    spends: inKurus(spends),
-    payments: inKurus(payments),
-    printed: inKurus(statements),
-  };
-  const standing = cardStanding(account as unknown as CardAccount, today);
-  const { closed, open, accumulated, credit, closedStatement } = standing;
+export const run: CaseRunner<CardCase> = ({ today, spends, payments, statements, ...card }) => {
+  const account = anAccount({
+    card,
+    spends: spends?.map(({ amount, ...rest }) => aSpend(rest.date, amount, 1, rest)),
+    payments: payments?.map(({ date, amount }) => aPayment(date, amount)),
+    printed: statements?.map(({ debt, minPayment, ...dates }) =>
+      aStatement(dates.cutDate, debt, {
+        ...dates,
+        minPayment: minPayment ? toKurus(minPayment) : undefined,
+      })
+    ),
+  });
+  const { closed, open, accumulated, credit, closedStatement } = cardStanding(account, today);
   return {
     ...mapValues({ closed, open, accumulated, credit }, toLira),
     dueDate: closedStatement.dueDate,

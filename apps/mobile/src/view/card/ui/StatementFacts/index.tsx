@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { CardProps } from '~/entity/card';
 import { useFormat } from '~/shared/format';
-import { Badge, BigAmount, Fact, IconButton, Panel } from '~/shared/ui';
+import { Badge, BigAmount, Fact, IconButton, Panel, Text } from '~/shared/ui';
 
 export function StatementFacts({
   statement,

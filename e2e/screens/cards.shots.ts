@@ -1,0 +1,102 @@
+import { aPayment, aSpend, aStatement, cardWrites } from '../../dev/card-records';
+import { fill, inEveryLook, openWith, see, tap } from '../support';
+
+const named = (description, fields = {}) => ({ description, ...fields });
+
+const EVERYDAY = cardWrites({
+  card: { name: 'Alışveriş kartı', limit: 120_000_00, cutDay: 1, addedOn: '2026-12-05' },
+  spends: [
+    aSpend('2026-10-14', 18_900, 9, named('Çamaşır makinesi', { settledParts: 1 })),
+    aSpend('2026-11-22', 13_200, 6, named('Telefon')),
+    aSpend('2026-12-19', 8400.5, 3, named('Uçak bileti')),
+    aSpend('2026-12-09', 2350, 1, named('Akaryakıt')),
+    aSpend('2026-12-27', -640, 1, named('Kitap')),
+    aSpend('2027-01-02', 750, 1, named('Yıllık aidat', { kind: 'fee' })),
+    aSpend('2027-01-05', 1284, 1, named('Market')),
+  ],
+  payments: [aPayment('2026-12-10', 9800)],
+  printed: [
+    aStatement('2026-12-01', 9800),
+    aStatement('2027-01-01', 18_420, { minPayment: 7368_00 }),
+  ],
+});
+
+const STRAINED = cardWrites({
+  card: {
+    id: 'strained',
+    name: 'Şirket harcamaları için platin ticari kart',
+    bank: 'Türkiye Finans Katılım Bankası',
+    limit: 500_000_000_00,
+    bankCurrentDebt: 412_345_678_90,
+    bankDebtAt: '2027-01-05',
+  },
+  spends: [
+    aSpend('2026-10-03', '987654321.09', 48, named('Ofis mobilyası ve bütün katların tadilatı')),
+  ],
+});
+
+const PAID = cardWrites({
+  card: { id: 'paid', name: 'Yedek kart' },
+  spends: [aSpend('2026-12-03', 1200)],
+  payments: [aPayment('2026-12-20', 1500)],
+});
+
+inEveryLook('card', async ({ page, words: { cards, common }, shoot }) => {
+  await page.clock.install({ time: new Date('2027-01-07T14:00+03:00') });
+  await page.goto('/plans');
+  await see(page, cards.plans.emptyTitle);
+  await shoot('card-plans-empty');
+  await openWith(page, EVERYDAY, '/card/card');
+  await see(page, cards.totalDebt);
+  await shoot('card');
+  await tap(page, /Akaryakıt/);
+  await shoot('card-spend-menu');
+  await tap(page, cards.adjust.split);
+  await fill(page, { [cards.adjust.splitCost]: '210' });
+  await shoot('card-split');
+
+  await page.goto('/card/card');
+  await tap(page, cards.lists.statements, 'radio');
+  await shoot('card-statements', { tall: true });
+  await tap(page, new RegExp(`^${cards.closed}`));
+  await shoot('card-statement', { tall: true });
+  await tap(page, common.more);
+  await tap(page, cards.printed.edit);
+  await shoot('card-printed');
+
+  await page.goto('/card/card/spend');
+  await fill(page, { [common.amount]: '1000', [cards.spend.description]: 'Kışlık mont' });
+  await tap(page, '3', 'radio');
+  await shoot('card-spend');
+  await tap(page, cards.spend.other, 'radio');
+  await fill(page, { [common.date]: '2026-09-20', [cards.spend.count]: '18' });
+  await shoot('card-spend-under-way', { tall: true });
+
+  await page.goto('/card/card/payment');
+  await tap(page, new RegExp(`^${cards.payment.minimum}`), 'radio');
+  await shoot('card-payment');
+
+  await page.goto('/plans');
+  await see(page, cards.plans.load);
+  await shoot('card-plans');
+
+  await page.goto('/card/new');
+  await fill(page, {
+    [cards.form.name]: 'Maaş kartı',
+    [cards.form.limit]: '60000',
+    [cards.form.cutDay]: '17',
+  });
+  await tap(page, common.save);
+  await shoot('card-new');
+  await fill(page, { [cards.form.last4]: '0417' });
+  await tap(page, common.save);
+  await see(page, cards.totalDebt);
+  await shoot('card-empty');
+
+  await openWith(page, [...STRAINED, ...PAID], '/card/strained');
+  await see(page, cards.totalDebt);
+  await shoot('card-overdue', { tall: true });
+  await page.goto('/card/paid');
+  await see(page, cards.totalDebt);
+  await shoot('card-credit');
+});
