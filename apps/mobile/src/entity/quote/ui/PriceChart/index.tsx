@@ -1,5 +1,6 @@
 import {
   istanbulDay,
+  lateStartOf,
   priceCurrencyOf,
   withLivePoint,
   type Day,

@@ -74,7 +74,7 @@ export function BankTable() {
       t('banks.sort'),
       BANK_ORDERS.map((choice) => ({
         label: t(`banks.orders.${choice}`),
-        chosen: choice === order,
+        selected: choice === order,
         onPress: () => setOrder(choice),
       }))
     );

@@ -97,7 +97,7 @@ export function MarketsView() {
     </>
   );
   return (
-    <Screen header={header} onRefresh={refreshPrices}>
+    <Screen header={header} scrollKey={section} onRefresh={refreshPrices}>
       {content()}
     </Screen>
   );
