@@ -1,6 +1,7 @@
 // Constructed documents are written as text. A line that opens with "@" sets the columns of the
 // table under it, as shares of the page's width, with ">" before a right-aligned one. A line that
 // holds "|" is a row of that table, and "---" starts a new page. Any other line is a paragraph.
+import { zip } from 'es-toolkit';
 
 export interface MarkupCell {
   text: string;
@@ -30,3 +31,10 @@ export const toGrid = (markup: string) =>
   parseMarkup(markup)
     .flat()
     .map((cells) => cells.map(({ text }) => text));
+
+/** The same document with its columns gone, as when its text is copied out and printed again. */
+export const toPlainText = (markup: string) =>
+  toGrid(markup)
+    .flatMap((cells) => zip(...cells.map((text) => text.split('\\n'))))
+    .map((words) => words.filter(Boolean).join(' '))
+    .join('\n');

@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 import { isFromPicture } from '../doubt';
 import { valuesOf, type Labelled } from '../layout/labels';
-import type { Cell, Line } from '../layout/lines';
+import { unwrap, type Cell, type Line } from '../layout/lines';
 import { pattern } from '../layout/phrases';
 import type { SummaryKey } from './words';
 
@@ -44,7 +44,10 @@ export function cardNumbers(lines: readonly Line[], labels: readonly Labelled<Su
   const labelled = valuesOf(labels, 'card', labelledNumber);
   const [last4, ...otherLast4] = uniq([
     ...(labelled.length > 0 ? labelled : brokenNumber(lines)),
-    ...lines.flatMap(numbersIn),
+    ...lines.flatMap((line, index) => {
+      const isWrapped = line.cells.some(({ text }) => /[*#]{4}-?$/.test(text));
+      return (isWrapped ? unwrap(lines.slice(index, index + 3)) : [line]).flatMap(numbersIn);
+    }),
   ]);
   return { last4, otherLast4 };
 }

@@ -21,7 +21,7 @@ import { amountOn } from './amounts';
 import { blank, instalmentOf, withoutMarks, type Instalment } from './instalments';
 import {
   BILLED_HEADING,
-  FEE,
+  CARRIED_OVER, FEE,
   PENDING,
   POINTS_ONLY,
   summaryTerms,
@@ -83,7 +83,6 @@ function toEntry(row: CardTableRow, notes: CardTableRow[], table: CardTable, cur
   const description = /[a-z]/.test(own.folded) ? own : withoutMarks(notes[0] ?? own);
   const wording = trimmed(`${description.folded} ${inColumn(row.lines, 'status').folded}`);
   const lines = [row, ...notes].flatMap((part) => part.lines);
-  const [label] = summaryTerms(wording);
   return {
     ...instalmentOf(
       joinCells([row, ...notes]).folded,
@@ -96,7 +95,7 @@ function toEntry(row: CardTableRow, notes: CardTableRow[], table: CardTable, cur
     sign: amount.figure.sign,
     currency: amount.currency ?? currency,
     unclear: isUnclear(amount.cell) || lostItsComma(amount.cell, amount.figure),
-    carriedOver: label?.key === 'previousBalance' && label.end > wording.length / 2,
+    carriedOver: wording === 'devir' || wording.replace(/^[^a-z]+/, '').search(CARRIED_OVER) === 0,
   } satisfies Entry;
 }
 

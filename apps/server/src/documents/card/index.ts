@@ -1,4 +1,5 @@
 import type { CardReading, Day, ReadingField, ReadingFields } from '@kesedar/core';
+import { pick } from 'es-toolkit';
 import { findTables, hasColumn } from '../layout/headers';
 import { findLabelled } from '../layout/labels';
 import type { Line } from '../layout/lines';
@@ -59,7 +60,7 @@ export function readCardDocument(lines: readonly Line[], today: Day): CardReadin
   const fields: ReadingFields = Object.fromEntries(
     present.map((field) => [field, found[field][0]?.value])
   );
-  const { rows, previousBalance, gap, ...read } = readCardRows(tables, fields, today);
+  const { rows, totals, gap, ...read } = readCardRows(tables, fields, today);
   const foreign = [...foreignBalances(labels), ...read.foreign];
   const total =
     fields.periodDebt ?? fields.minPayment ?? fields.currentDebt ?? fields.periodSpending;
@@ -75,7 +76,7 @@ export function readCardDocument(lines: readonly Line[], today: Day): CardReadin
   return {
     docType,
     ...cards,
-    fields: docType === 'cardStatement' ? { ...fields, previousBalance } : fields,
+    fields: pick(totals, FIELDS_OF[docType]),
     rows,
     foreign: foreign.length > 0 ? foreign : undefined,
     warnings: [

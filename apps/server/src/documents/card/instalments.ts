@@ -22,7 +22,7 @@ const LAST = pattern()`\bson ${TAKSIT}`;
 /** 2/6 taksidi, Taksit 2 / 6, (2/6) */
 const WORDED_PAIR = pattern()`${PAIR} ?\.? ?${TAKSIT}|(?:${TAKSIT}:?|${OF_PURCHASE}) ?${PAIR}(?! ?\.? ?taks)|\(${PAIR}\)`;
 /** A pair beside the amount. Shops that never close are called 7/24. */
-const BARE_PAIR = pattern()`(?<=${PRICED} |\d try )${PAIR}(?:,0)?|(?!7\/24)${PAIR}(?:,0)?(?= -? ?(?:${PRICED}|[\d,]+ try))`;
+const BARE_PAIR = pattern()`(?<=${PRICED} |\d try )${PAIR}(?:,0)?|(?!7\/24)${PAIR}(?:,0)?(?= -? ?(?:${PRICED}|[\d,]+ (?:tl|try)))`;
 
 const PURCHASE_TOTAL = pattern()`${PRICED}(?:'? ?l[il]?k(?: ?${OF_PURCHASE})?| ?${OF_PURCHASE})`;
 const NAMED_AMOUNT = pattern()`(?:(?:i?s?lem tutari?|usd kars?i?li?g?i?) ?:?|(?:toplam|fz|vr\/fn|kur|oran) ?:) ?${PRICED}`;

@@ -9,9 +9,9 @@ import { CARD_PAYMENT, FEE, TRANSFER } from './words';
 export type CreditSigns = readonly Sign[];
 
 const ANY_SIGN: CreditSigns = ['plus', 'minus'];
-const PURCHASES_NEGATIVE: CreditSigns = ['plus', 'none'];
+export const PURCHASES_NEGATIVE: CreditSigns = ['plus', 'none'];
 
-const REFUND = /\b(?:iade|iadesi|iptal|iptali)\b/;
+const REFUND = /\b(?:i?ade|iadesi|iptal|iptali)\b/;
 /** Bills paid by card and payment companies have "ödeme" in their names. */
 const MERCHANT = /fatura|odeme (?:hiz|kur|sis)/;
 

@@ -13,7 +13,7 @@ import { areMonthFirst, toDay } from '../layout/dates';
 import { LIRA } from '../layout/figures';
 import type { Table } from '../layout/headers';
 import { readEntries, type Entry } from './entries';
-import { kindReader, signConventions, type CreditSigns } from './kinds';
+import { kindReader, PURCHASES_NEGATIVE, signConventions, type CreditSigns } from './kinds';
 import { mend } from './mend';
 import type { CardRole } from './words';
 
@@ -55,10 +55,11 @@ function settle(entries: Entry[], signs: CreditSigns, fields: ReadingFields, tod
     else if (currency !== LIRA) foreign.push({ currency, amount: signed / 100, date, description });
     else billed.push({ entry, row: { date, description, amount: kurus / 100, kind, part, parts } });
   }
-  const previousBalance = carried ?? fields.previousBalance;
+  const totals = { ...fields };
+  if (carried !== undefined) totals.previousBalance = carried;
+  if (totals.periodSpending && signs === PURCHASES_NEGATIVE) totals.periodSpending = Math.abs(totals.periodSpending);
   const rows = billed.map(({ row }) => row);
-  const gap = gapToPrintedTotal({ ...fields, previousBalance }, rows);
-  return { billed, rows, foreign, previousBalance, undated, gap };
+return { billed, rows, foreign, totals, undated, gap: gapToPrintedTotal(totals, rows) };
 }
 
 function readTables(tables: Table<CardRole>[], fields: ReadingFields, today: Day) {

@@ -15,7 +15,6 @@ import {
   leadingFigure,
   LIRA,
   looksLikeMoney,
-  unitIn,
 } from '../layout/figures';
 import { valuesOf, type Labelled } from '../layout/labels';
 import type { Cell } from '../layout/lines';
@@ -36,13 +35,13 @@ function parseDay(cell: Cell) {
   return value ? { value, unclear: isUnclear(cell) } : undefined;
 }
 
-function parseMoney(cell: Cell, { label, unit }: Labelled<SummaryKey>) {
+function parseMoney(cell: Cell, { unit }: Labelled<SummaryKey>) {
   const figure = leadingDate(cell.folded) ? undefined : leadingFigure(cell.folded);
   const kurus = figure && kurusOf(figure);
   if (!figure || kurus === undefined) return undefined;
   const rest = closeThousands(cell.folded).slice(figure.end);
   const isProse = rest.startsWith("'") || (rest !== '' && !looksLikeMoney(figure));
-  const currency = figure.unit ?? unit ?? unitIn(label) ?? LIRA;
+  const currency = figure.unit ?? unit ?? LIRA;
   if (isProse || currency === GRAMS) return undefined;
   const isCredit =
     figure.sign === 'plus' || figure.sign === 'minus' || /^ ?\(?(a\)|alacak)/.test(rest);
@@ -109,7 +108,6 @@ export function foreignBalances(labels: Labels): ForeignAmount[] {
     'periodDebt',
     'accountBalance',
     'statementDebt',
-    'foreignDebt',
     'currentDebt',
   ] as const;
   const balances = keys

@@ -12,7 +12,7 @@ const CUT = [
 const DUE = ['son ödeme( tarihi| günü)?'];
 const DEBT = ['(toplam )?dönem (sonu )?(borcu|borç tutarı)', 'hesap özeti (borcu|tutarı)'];
 const STATEMENT_DEBT = ['(toplam )?ekstre (borcu|tutarı)'];
-const MINIMUM = [
+const MINIMUM = ['ödenmesi gereken asgari',
   '(ödenmesi gereken )?(asgari|minimum|min|en az) (ödeme tutarı|ödeme|tutar(ı)?)(/oran(ı)?)?',
 ];
 const LIMIT = ['(kredi kartı|kart) limiti', 'limitiniz'];
@@ -29,7 +29,6 @@ export const summaryTerms = vocabulary({
   periodDebt: DEBT,
   accountBalance: ['hesap bakiyesi'],
   statementDebt: STATEMENT_DEBT,
-  foreignDebt: after('(usd|eur|gbp)', [...DEBT, ...STATEMENT_DEBT]),
   minPayment: MINIMUM,
   previousBalance: [
     '(bir )?(önceki|geçen) (dönem |ay )?(hesap özeti |hesap |ekstre )?(borcu|borç|bakiye(si)?)',
@@ -58,7 +57,6 @@ export const summaryTerms = vocabulary({
       ...LIMIT,
       'limit(i)?',
     ]),
-    ...after('(usd|eur|gbp)', MINIMUM),
     ...after('son', [...DEBT, ...STATEMENT_DEBT]),
     '(ek|sanal|dijital) kart (numarası|no)',
     '(kalan|taksitli) toplam (borç|borcu)',
@@ -85,18 +83,18 @@ const columnTerms = vocabulary({
     '(üye )?işyeri( adı)?',
     'description',
   ],
-  amount: ['(tl |işlem |borç |harcama |taksit )?tutar(ı)?', 'miktar', 'amount'],
-  foreignAmount: ['(usd|eur|döviz|orijinal) tutar(ı)?'],
+  amount: ['(tl |işlem |borç |harcama )?tutar(ı)?', 'taksit tutarI', 'miktar', 'amount'],
+  foreignAmount: ['(usd|eur|orijinal) tutar(ı)?', 'döviz tutarI'],
   instalment: ['(kalan )?taksit( bilgisi| sayısı| no|ler)?', 'kalan( borç| tutar)?(/taksit)?'],
-  points: [`(kazanılan )?${POINTS}( tutarı)?`],
+  points: [`(kazanılan )?${POINTS}( tutarI)?`],
   balance: ['bakiye'],
   currency: ['para birimi', 'döviz( cinsi)?'],
   status: ['(işlem|hareket) (türü|tipi|durumu)', 'durum'],
   cardDetail: ['etiket', 'sektör', 'kart (numarası|no|tipi)'],
   other: [
-    'kategori',
+    ...CUT, ...DUE, ...MINIMUM, 'kategori',
     'saat',
-    '(valör|ekstre|provizyon)( tarihi)?',
+    'valör( tarihi)?', 'provizyon tarihi',
     '(işlem|referans) no',
     'toplam tutar',
   ],
@@ -126,6 +124,7 @@ export const POINTS_ONLY = phrases([
   `${POINTS} (bedava|kampanya(sı)?|kazanım(ı)?|ilave(si)?|kullanım(ı)?|yükleme(si)?|geri alım(ı)?)`,
   `(ekstra|kazanılan|hediye) ${POINTS}`,
 ]);
+export const CARRIED_OVER = phrases(['(bir )?(önceki|geçen) (dönem(den)?|ay(dan)?|hesap|ekstre(den)?|bakiye)', 'devreden', 'devir (bakiyesi|tutarı|edilen)']);
 export const TOTAL = phrases(['toplam(ı)?', 'oran(ı|ları)?', 'faiz ve ücretler', 'ödemeler']);
 
 /** Wording that makes a row a payment even where nothing is signed. */
@@ -140,7 +139,7 @@ export const CARD_PAYMENT = phrases([
 /** Wording that tells a payment from a refund, once the sign has shown that it is one of them. */
 export const TRANSFER = phrases([
   'ödeme(si)?',
-  'aktarım',
+  'aktarım', 'hesaptan',
   'tahsilat(ı)?',
   'havale',
   'eft',

@@ -1,5 +1,5 @@
 import { daySchema, type Day } from '@kesedar/core';
-import { pattern } from './phrases';
+import { pattern, spanOf, type Span } from './phrases';
 
 /** Turkish, with or without its own letters, then the short forms and English. */
 const MONTHS = [
@@ -25,9 +25,7 @@ const NAMED = pattern()`(\d\d?)[-./ ]{0,2}(${MONTH})(?:[-./, ]{0,2}(${YEAR})(?![
 const NAME_FIRST = pattern()`(${MONTH})\.? (\d\d?), (${YEAR})`;
 const DATE = pattern('g')`(?<!\d|\d[.,])(?:${YEAR_FIRST}|${DAY_FIRST}|${NAMED}|${NAME_FIRST})`;
 
-export interface PrintedDate {
-  start: number;
-  end: number;
+export interface PrintedDate extends Span {
   date: number;
   month: number;
   year?: number;
@@ -44,8 +42,7 @@ export const findDates = (folded: string): PrintedDate[] =>
         ? [first, second, third]
         : [second, first, third];
     return {
-      start: match.index,
-      end: match.index + match[0].length,
+      ...spanOf(match),
       date: Number(date),
       month: Number(month) || MONTHS.findIndex((names) => names.test(month)) + 1,
       year: year ? Number(year.padStart(4, '20')) : undefined,

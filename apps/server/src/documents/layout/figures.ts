@@ -1,6 +1,6 @@
 import { MAX_KURUS, toKurus, type Decimal, type Kurus } from '@kesedar/core';
 import { uniq } from 'es-toolkit';
-import { pattern } from './phrases';
+import { pattern, spanOf, type Span } from './phrases';
 
 export const FOREIGN_UNIT = /usd|euro?|gbp|chf|jpy|sar|aed|rub|cad|aud|sek|nok|dkk|cny|[$€£]/;
 export const UNIT = pattern()`(?<![a-z])(?:tl|try|₺|${FOREIGN_UNIT}|xau|xag|gram|gr)(?![a-z])`;
@@ -43,9 +43,7 @@ function meaningsOf(digits: string): Decimal[] {
 /** A dash set apart from the number may be a minus, an empty cell or part of the text before. */
 export type Sign = 'none' | 'plus' | 'minus' | 'dash';
 
-export interface Figure {
-  start: number;
-  end: number;
+export interface Figure extends Span {
   digits: string;
   meanings: Decimal[];
   sign: Sign;
@@ -69,10 +67,9 @@ function signOf(before: string, after: string): Sign {
 export const findFigures = (folded: string): Figure[] =>
   [...folded.matchAll(FIGURE)]
     .map((match) => {
-      const [whole, before = '', digits = '', noKurus, after = ''] = match;
+      const [, before = '', digits = '', noKurus, after = ''] = match;
       return {
-        start: match.index,
-        end: match.index + whole.length,
+        ...spanOf(match),
         digits,
         meanings: meaningsOf(noKurus ? `${digits},00` : digits),
         sign: signOf(before, after),

@@ -1,9 +1,9 @@
 // Finds known labels and the text that stands beside or under each.
 import { minBy, sortBy } from 'es-toolkit';
 import { findDates } from './dates';
-import { findFigures, looksLikeMoney, UNIT, unitIn } from './figures';
+import { findFigures, UNIT, unitIn } from './figures';
 import { joinCells, overlapOf, sliceCell, WRAP_STEP, type Cell, type Line } from './lines';
-import { pattern, type Term, type Vocabulary } from './phrases';
+import { pattern, spanOf, type Term, type Vocabulary } from './phrases';
 
 export interface Labelled<Key> {
   key: Key;
@@ -15,9 +15,9 @@ export interface Labelled<Key> {
 }
 
 /** What may come between a label and its value: marks, a unit, a translation. */
-const FILLER = pattern()`^(?:[ :;=.,|>_]|\*+(?![* ]*\d{4}(?![.,]))|\([^()\d]*\)|\/ ?[a-z][a-z' ]*|${UNIT})*`;
+const FILLER = pattern()`^(?:[ :;=.,|>_]|\*+(?![* ]*\d{4}(?![.,]))|\([^()\d]*\)|\/ ?[a-z][a-z' ]*|ise |${UNIT})*`;
 const OPENS_WITH_VALUE = pattern()`^[-+]? ?(?:${UNIT}\.? ?)?[\d*#•]`;
-const UNDER_STEP = 3.2;
+const UNDER_STEP = 5.9;
 
 const fillerOf = ({ folded }: Cell) => FILLER.exec(folded)?.[0] ?? '';
 const afterFiller = (cell: Cell) => sliceCell(cell, fillerOf(cell).length);
@@ -51,7 +51,12 @@ function cellBeside(first: Cell, last: Cell, near: Cell[]) {
 }
 
 function valuesIn(cell: Cell) {
-  const spans = [...findDates(cell.folded), ...findFigures(cell.folded).filter(looksLikeMoney)];
+  const masks = [...cell.folded.matchAll(/[\d -]{0,7}[*#][*# -]+\d{4}/g)].map(spanOf);
+  const others = [...findDates(cell.folded), ...masks];
+  const figures = findFigures(cell.folded).filter(({ start, end }) =>
+    others.every((other) => end <= other.start || start >= other.end)
+  );
+  const spans = [...others, ...figures];
   return sortBy(spans, ['start']).map(({ start, end }) => {
     const operator = /^[-+] /.test(cell.folded.slice(start)) ? 2 : 0;
     return sliceCell(
@@ -68,10 +73,10 @@ function valueUnder<Key>(term: Term<Key>, terms: Term<Key>[], cell: Cell, near: 
   if (under && isFiller(under)) under = cellUnder(under, near, UNDER_STEP);
   if (!under || !opensWithValue(under)) return undefined;
   const values = valuesIn(under);
-  if (values.length === 0) return under;
+  if (values.length === 0 || /[*#]-?$/.test(under.text)) return under;
   const isBare = joinCells(values).text.length > 0.7 * under.text.length;
   const endsCell = isFiller(sliceCell(cell, term.end));
-  if (values.length === 1) return endsCell && (isBare || term.start > 0) ? values[0] : undefined;
+  if (values.length === 1) return endsCell ? sliceCell(under, /^[-+] /.test(under.text) ? 2 : 0) : undefined;
   if (!isBare || /\d/.test(cell.text)) return undefined;
   if (values.length === terms.length) return values[terms.indexOf(term)];
   if (endsCell === (term.start === 0)) return undefined;
@@ -119,10 +124,11 @@ export function findLabelled<Key>(lines: readonly Line[], termsIn: Vocabulary<Ke
             ? beside
             : (valueInList(lines, index) ?? valueUnder(term, terms, last, near) ?? beside);
         if (!value) continue;
+        const before = sliceCell(cell, 0, term.start);
         found.push({
           key: term.key,
           label: folded.slice(term.start, term.end),
-          unit: unitIn(`${fillerOf(rest)} ${fillerOf(value)}`),
+          unit: unitIn(`${fillerOf(rest)} ${fillerOf(value)} ${isFiller(before) ? before.folded : ''}`),
           values: [value, joinCells(withWrapped(value, near))].map(afterFiller),
         });
       }

@@ -9,17 +9,18 @@ export const pattern =
     return new RegExp(String.raw(text, ...sources), flags);
   };
 
-const LOOK_ALIKES: Record<string, string> = { i: '[il1]', l: '[li1]', o: '[o0]' };
+const LOOK_ALIKES: Record<string, string> = { i: '[il]', l: '[li]' };
 
 function tolerantLetter(letter: string) {
   const plain = foldText(letter);
-  const mayBeLost = plain !== letter || letter === 'i';
+  const mayBeLost = 'çğıiöşü'.includes(letter);
   return `(?:[ .]{0,2}${LOOK_ALIKES[plain] ?? plain})${mayBeLost ? '?' : ''}`;
 }
 
 /**
  * Matches any of the phrases as whole words of folded text, also where spaces or Turkish letters
- * were lost or a possessive ending was added. A phrase may hold `(a|b)` and `(a)?`.
+ * were lost or a possessive ending was added. A phrase may hold `(a|b)` and `(a)?`, and a
+ * capital marks a letter that has to be there.
  */
 export function phrases(list: readonly string[], flags = '') {
   const choices = list
@@ -31,13 +32,18 @@ export function phrases(list: readonly string[], flags = '') {
     );
   return pattern(
     flags
-  )`(?=[a-z])(?:(?<![a-z])|(?<=\dtl))${choices.join('|')}(?:[iu]?n[iu]?z)?(?:(?![a-z])|(?=tl))`;
+  )`(?=[a-z])(?:(?<![a-z])|(?<=\dtl))${choices.join('|')}(?:[iu ]?n[iu ]?z)?(?:(?![a-z])|(?=tl))`;
 }
 
-export interface Term<Key> {
-  key: Key;
+export interface Span {
   start: number;
   end: number;
+}
+
+export const spanOf = ({ index, 0: text }: RegExpExecArray): Span => ({ start: index, end: index + text.length });
+
+export interface Term<Key> extends Span {
+  key: Key;
 }
 
 export type Vocabulary<Key> = (folded: string) => Term<Key>[];
@@ -54,7 +60,7 @@ export function vocabulary<Key extends string>(
     for (const [key, matcher] of matchers) {
       matcher.lastIndex = 0;
       for (let match = matcher.exec(folded); match?.[0]; match = matcher.exec(folded)) {
-        found.push({ key, start: match.index, end: matcher.lastIndex });
+        found.push({ key, ...spanOf(match) });
       }
     }
     const terms: Term<Key>[] = [];

@@ -55,7 +55,7 @@ function columnOf<Role>(cell: Cell, columns: Column<WithDate<Role>>[]) {
   if (!nearest || overlapOf(cell, nearest) > 0 || !before || !after) return nearest;
   // Under no header: numbers are set to the right of their column and words to the left.
   const followsText = before.role === 'date' || before.role === 'description';
-  if (leadingFigure(cell.folded)) return followsText ? after : before;
+  if (/^\d/.test(cell.text) || leadingFigure(cell.folded)) return followsText ? after : before;
   return before.role === 'description' ? before : after;
 }
 

@@ -13,7 +13,7 @@ import {
   codeIn,
   isMetal,
   metalIn,
-  NOT_A_TRADE,
+  NOT_A_TRADE, ORDER_RESULT,
   sideIn,
   TRADE_TABLE,
   tradeTerms,
@@ -157,7 +157,7 @@ export function readTradeList(lines: readonly Line[]) {
     /** İş Bankası names the side on the order, and not again on its result. */
     let ordered: string | undefined;
     for (const row of rows) {
-      const isResult = /talimat sonucu/.test(row.folded);
+      const isResult = ORDER_RESULT.test(row.folded);
       if (!isResult && (NOT_A_TRADE.test(row.folded) || /\bstopaj|vergisi/.test(row.folded))) {
         ordered = sideIn(row.folded) ?? ordered;
         continue;

@@ -1,7 +1,7 @@
 // One trade told in labels and values: a gold or silver receipt, or a fund's.
 import { tradeRowSchema, type TradeRow } from '@kesedar/core';
 import { uniq, uniqBy } from 'es-toolkit';
-import { isFromPicture, isUnclear } from '../doubt';
+import { isUnclear } from '../doubt';
 import { findDates, leadingDate, toDay } from '../layout/dates';
 import { findFigures, GRAMS, leadingFigure, LIRA } from '../layout/figures';
 import { findLabelled, valuesOf, type Labelled } from '../layout/labels';
@@ -103,12 +103,10 @@ export function readReceipt(lines: readonly Line[]): FoundTrade | undefined {
 
   const paid = printed.total?.meanings.map((total) => Math.abs(Number(total) - row.amount));
   const feeIsOff = paid?.every((fee) => Math.abs(fee - (row.fee ?? 0)) > 0.015) ?? false;
-  const unclear = settled.isChecked
-    ? dated !== undefined && isUnclear(dated)
-    : lines.some(isFromPicture);
+  
   return {
     row,
     sideUnsure: isMetal(row.symbol) && !isProved,
-    doubtful: settled.isAmbiguous || feeIsOff || unclear,
+    doubtful: !settled.isChecked || feeIsOff || !dated || isUnclear(dated),
   };
 }

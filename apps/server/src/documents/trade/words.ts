@@ -51,8 +51,8 @@ export const tradeTerms = vocabulary({
     '(net|ödenen|tahsil edilen|hesaba geçen|hesaptan çekilen) tutar',
   ],
   fee: [
-    '(işlem )?(ücret(i)?|komisyon(u)?|masraf(ı)?)( tutarı)?',
-    '(bsmv|kmv|stopaj|vergi|kambiyo( muameleleri| gider)? vergisi)( tutarı)?',
+    '(işlem )?(ücret(i)?|komisyon(u)?|masraf(ı)?)( tutarI)?',
+    '(bsmv|kmv|stopaj|vergi|kambiyo( muameleleri| gider)? vergisi)( tutarI)?',
     'fee',
   ],
   otherNumber: [
@@ -87,6 +87,8 @@ export const NOT_A_TRADE = phrases([
   'temettü',
 ]);
 
+export const ORDER_RESULT = phrases(['talimat sonucu']);
+
 const BUY = /\b(?:al[il ]?s[il]?|al[il]?m[il]?|al[il]?|alma|alinan|buy)\b/;
 const SELL = /\b(?:sat[il ]?s[il]?|sat[il]?m[il]?|sat[il]?|satilan|bozdurma|bozum|sell)\b/;
 
@@ -94,8 +96,8 @@ type Side = TradeRow['side'];
 
 /** A bank that sells "to the customer" words the trade from its own side. */
 export function sideFromBankWording(folded: string): Side | undefined {
-  if (/mu?s?teriye\b.{0,40}\bsat|banka(?:mizca|mizin|nin)\b.{0,30}\bsat/.test(folded)) return 'buy';
-  return /mu?s?teriden\b.{0,40}\bali?[sm]|banka(?:mizca|mizin|nin)\b.{0,30}\bali[sm]/.test(folded)
+  if (/m[us ]{0,2}teriye\b.{0,40}\bsat|banka(?:mizca|mizin|nin)\b.{0,30}\bsat/.test(folded)) return 'buy';
+  return /m[us ]{0,2}teriden\b.{0,40}\bali?[sm]|banka(?:mizca|mizin|nin)\b.{0,30}\bali[sm]/.test(folded)
     ? 'sell'
     : undefined;
 }
@@ -109,17 +111,17 @@ export function sideIn(folded: string): Side | undefined {
 
 export function metalIn(folded: string) {
   const named =
-    /\b(?:xau|xag|gms|alt(?= ?\(gr))/.exec(folded) ?? /\b(?:alt[il]?n|gumus)\b/.exec(folded);
+    /\b(?:xau|xag|gms|alt(?= ?\(gr))/.exec(folded) ?? /\b(?:alt[il ]?n|gumus)\b/.exec(folded);
   return named ? (/^(?:xag|g)/.test(named[0]) ? 'XAG' : 'XAU') : undefined;
 }
 
 export const isMetal = (symbol: string) => symbol === 'XAU' || symbol === 'XAG';
 
 const NOT_A_CODE =
-  /^(?:FON|FONU|PAY|ADET|ADEDI|FIYAT|ALIS|ALIM|SATIS|SATIM|SAT|TRY|USD|EUR|HISSE|LOT|EMRI|LIMIT|TEFAS|BIST|SONUCU|PIYASA|ALTIN|GUMUS|GRAM|KUR|KURU|ALT|GMS)$/;
+  /^(?:FON|FONU|PAY|ADET|ADEDI|FIYAT|TRY|USD|EUR|HISSE|LOT|EMRI|LIMIT|TEFAS|BIST|SONUCU|PIYASA|ALTIN|GUMUS|GRAM|KUR|KURU|ALT|GMS)$/;
 
 /** The first word that looks like a fund or stock code. */
 export const codeIn = (text: string) =>
   text
     .split(/[ ()/:,-]+|\.[EF]\b/)
-    .find((word) => /^[A-Z][A-Z\d]{2,5}$/.test(word) && !NOT_A_CODE.test(word));
+    .find((word) => /^[A-Z][A-Z\d]{2,5}$/.test(word) && !NOT_A_CODE.test(word) && !sideIn(word.toLowerCase()));
