@@ -11,9 +11,31 @@ export const describeReading = (reading: Reading) => [
     .sort(),
   ...reading.rows.map((row) =>
     'kind' in row
-      ? words(row.date, row.kind, row.amount, row.part && `${row.part}/${row.parts ?? '?'}`, '|', row.description)
-      : words(row.date, row.side, row.quantity, row.symbol, 'at', row.unitPrice, '=', row.amount, row.currency, row.fee ? `fee ${row.fee}` : undefined)
+      ? words(
+          row.date,
+          row.kind,
+          row.amount,
+          row.part && `${row.part}/${row.parts ?? '?'}`,
+          '|',
+          row.description
+        )
+      : words(
+          row.date,
+          row.side,
+          row.quantity,
+          row.symbol,
+          'at',
+          row.unitPrice,
+          '=',
+          row.amount,
+          row.currency,
+          row.fee ? `fee ${row.fee}` : undefined
+        )
   ),
-  ...(reading.foreign ?? []).map(({ amount, currency, date }) => words('foreign', amount, currency, date)),
-  ...reading.warnings.map(({ code, field, row, gap, count }) => words('warning', code, field, row, gap, count)),
+  ...(reading.foreign ?? []).map(({ amount, currency, date }) =>
+    words('foreign', amount, currency, date)
+  ),
+  ...reading.warnings.map(({ code, field, row, gap, count }) =>
+    words('warning', code, field, row, gap, count)
+  ),
 ];

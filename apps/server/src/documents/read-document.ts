@@ -1,6 +1,6 @@
 // From files to a reading. Each heavy library is loaded only when a document needs it.
 import { readLines } from './built-in';
-import { faultScore, isProvedWhole } from './checks';
+import { isProvedWhole } from './checks';
 import { betterOf } from './compare';
 import { runsOfGrid } from './extract/grid';
 import type { Picture } from './extract/picture';
@@ -29,26 +29,31 @@ async function toResult(pages: Page[], job: Job, reading = readPages(pages, job)
   return { reading, modelPages: [...(text ? [text] : []), ...(await Promise.all(jpegs))] };
 }
 
+async function look(pages: Page[], at: (page: Required<Page>) => Promise<Page>) {
+  const seen: Page[] = [];
+  for (const { runs, picture } of pages) {
+    seen.push(picture ? await at({ runs, picture }) : { runs });
+  }
+  return seen;
+}
+
 /** A second look doubles the time, which a long document cannot spare. */
 const MAX_PICTURES_READ_TWICE = 4;
 
 /** Recognises the pages that are pictures, and again at another size if the result has faults. */
 async function recognise(given: Page[], job: Job) {
-  const { withRecogniser } = await import('./extract/ocr');
-  return withRecogniser(async ({ firstLook, secondLook }) => {
-    const look = async (pages: Page[], at: (page: Required<Page>) => Promise<Page>) => {
-      const seen: Page[] = [];
-      for (const { runs, picture } of pages)
-        seen.push(picture ? await at({ runs, picture }) : { runs });
-      return seen;
-    };
+  const { firstLook, secondLook, forgetLastPicture } = await import('./extract/ocr');
+  try {
     const pages = await look(given, firstLook);
     const first = readPages(pages, job);
     const isLong = pages.filter(({ picture }) => picture).length > MAX_PICTURES_READ_TWICE;
-    if (faultScore(first) === 0 || isLong) return toResult(pages, job, first);
+    if (isLong || first?.warnings.every(({ code }) => code === 'side_unsure'))
+      return toResult(pages, job, first);
     const second = readPages(await look(pages, secondLook), job);
     return toResult(pages, job, betterOf(first, second, 'doubtful'));
-  });
+  } finally {
+    await forgetLastPicture();
+  }
 }
 
 async function readPdf({ bytes }: UploadedFile, job: Job) {

@@ -12,22 +12,32 @@ export const MASKED_NUMBER = pattern('g')`${OPENING}[ -]{0,2}${LAST_FOUR}`;
 const IN_WORDS = /son (?:4|dort) hanesi:? (\d{4})|(\d{4}) ile biten/g;
 const UNMASKED = pattern()`^(?:\d{4}[ -]?){3}${LAST_FOUR}|^(\d{4})$`;
 /** Stars come out of a picture as all sorts of things. */
-const MISREAD = pattern()`^\d{4}[^/]{3,18}?${LAST_FOUR}(?: |$)`;
+const MISREAD = pattern(
+  'g'
+)`(?:\d{4}[ -]?\S{0,4}[*#]|^\S{0,3}\*\S{0,3} \S)\S{0,12}(?: \S{2,6})? ?(\d{4})(?!\S)`;
+const MISREAD_BESIDE_LABEL = /^\d[^/,]{11,20}(\d{4})$/;
 const CUT_SHORT = pattern()`${OPENING}-?(?![ -]*[*#•x])`;
-const WRAPPED_END = pattern()`(?:^| |${HIDDEN}-?)(?<!(?:no:|\d\d [a-z]{4,7}) )${LAST_FOUR}(?: (?!sok|sk|cad)|$)`;
+const WRAPPED_END = pattern()`(?:^| |${HIDDEN}-?)(?<!(?:no:|\d\d [a-z]{4,7}) )${LAST_FOUR}(?: (?!sok|sk|cad|\d{0,2}[*#])|$)`;
 
 /** Customer and account numbers are masked in the same way. */
 const NOT_A_CARD =
   /(?:musteri|hesap|kimlik|tckn|iban|tel|telefon) ?(?:no|numarasi|)[ :]*$|tr\d\d[ \d*]*$/;
 
-const numbersIn = ({ folded }: Cell) =>
-  [...folded.matchAll(MASKED_NUMBER), ...folded.matchAll(IN_WORDS)]
+function numbersIn(cell: Cell) {
+  const { folded } = cell;
+  const misread = isFromPicture(cell) ? [...folded.matchAll(MISREAD)] : [];
+  return [
+    ...(misread.length > 0 ? misread : folded.matchAll(MASKED_NUMBER)),
+    ...folded.matchAll(IN_WORDS),
+  ]
     .filter(({ index }) => !NOT_A_CARD.test(folded.slice(0, index)))
     .flatMap((match) => match[1] ?? match[2] ?? []);
+}
 
 function labelledNumber(cell: Cell) {
   const match =
-    UNMASKED.exec(cell.folded) ?? (isFromPicture(cell) ? MISREAD.exec(cell.folded) : null);
+    UNMASKED.exec(cell.folded) ??
+    (isFromPicture(cell) ? MISREAD_BESIDE_LABEL.exec(cell.folded) : null);
   return numbersIn(cell)[0] ?? match?.[1] ?? match?.[2];
 }
 

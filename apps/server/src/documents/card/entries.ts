@@ -21,7 +21,8 @@ import { amountOn } from './amounts';
 import { blank, instalmentOf, withoutMarks, type Instalment } from './instalments';
 import {
   BILLED_HEADING,
-  CARRIED_OVER, FEE,
+  CARRIED_OVER,
+  FEE,
   PENDING,
   POINTS_ONLY,
   summaryTerms,

@@ -13,6 +13,7 @@ function correctionsOf(entry: Entry): Entry[] {
     ...(entry.sign === 'none' && /^[14]\d{3}/.test(digits)
       ? [asCredit(Number(digits.slice(1)))]
       : []),
+    ...(entry.unclear && /\d[14]00$/.test(digits) ? [asCredit(Number(digits.slice(0, -3)))] : []),
     ...(entry.unclear && digits.endsWith('00') ? [{ ...entry, kurus: entry.kurus / 100 }] : []),
   ];
 }

@@ -57,9 +57,10 @@ function settle(entries: Entry[], signs: CreditSigns, fields: ReadingFields, tod
   }
   const totals = { ...fields };
   if (carried !== undefined) totals.previousBalance = carried;
-  if (totals.periodSpending && signs === PURCHASES_NEGATIVE) totals.periodSpending = Math.abs(totals.periodSpending);
+  if (totals.periodSpending && signs === PURCHASES_NEGATIVE)
+    totals.periodSpending = Math.abs(totals.periodSpending);
   const rows = billed.map(({ row }) => row);
-return { billed, rows, foreign, totals, undated, gap: gapToPrintedTotal(totals, rows) };
+  return { billed, rows, foreign, totals, undated, gap: gapToPrintedTotal(totals, rows) };
 }
 
 function readTables(tables: Table<CardRole>[], fields: ReadingFields, today: Day) {
@@ -87,12 +88,14 @@ export function readCardRows(tables: Table<CardRole>[], fields: ReadingFields, t
       fields,
       today
     );
-    if (inOrder.gap === 0 || read.rows.length + read.foreign.length === 0) read = inOrder;
+    const foundNothing = read.rows.length === 0 && (read.foreign.length === 0 || fields.periodDebt);
+    if (inOrder.gap === 0 || foundNothing) read = inOrder;
   }
 
-  const warnings = read.billed.flatMap(({ entry }, row): ReadingWarning[] => {
+  const warnings = read.billed.flatMap(({ entry, row: { kind } }, row): ReadingWarning[] => {
+    const isProved = read.gap === 0 && (kind !== 'payment' || fields.periodDebt !== undefined);
     const yearWasInferred = entry.date && !entry.date.year;
-    const isDoubtful = entry.mended || yearWasInferred || (entry.unclear && read.gap !== 0);
+    const isDoubtful = entry.mended || yearWasInferred || (entry.unclear && !isProved);
     return [
       ...(isDoubtful ? [{ code: 'doubtful', row } as const] : []),
       ...(entry.incomplete ? [{ code: 'parts_unknown', row } as const] : []),

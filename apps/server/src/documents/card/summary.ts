@@ -104,12 +104,7 @@ export function summaryCandidates(labels: Labels): Candidates {
 }
 
 export function foreignBalances(labels: Labels): ForeignAmount[] {
-  const keys = [
-    'periodDebt',
-    'accountBalance',
-    'statementDebt',
-    'currentDebt',
-  ] as const;
+  const keys = ['periodDebt', 'accountBalance', 'statementDebt', 'currentDebt'] as const;
   const balances = keys
     .flatMap((key) => valuesOf(labels, key, parseMoney))
     .filter(({ currency, value }) => currency !== LIRA && value !== 0)

@@ -12,7 +12,8 @@ const CUT = [
 const DUE = ['son ödeme( tarihi| günü)?'];
 const DEBT = ['(toplam )?dönem (sonu )?(borcu|borç tutarı)', 'hesap özeti (borcu|tutarı)'];
 const STATEMENT_DEBT = ['(toplam )?ekstre (borcu|tutarı)'];
-const MINIMUM = ['ödenmesi gereken asgari',
+const MINIMUM = [
+  'ödenmesi gereken asgari',
   '(ödenmesi gereken )?(asgari|minimum|min|en az) (ödeme tutarı|ödeme|tutar(ı)?)(/oran(ı)?)?',
 ];
 const LIMIT = ['(kredi kartı|kart) limiti', 'limitiniz'];
@@ -92,9 +93,13 @@ const columnTerms = vocabulary({
   status: ['(işlem|hareket) (türü|tipi|durumu)', 'durum'],
   cardDetail: ['etiket', 'sektör', 'kart (numarası|no|tipi)'],
   other: [
-    ...CUT, ...DUE, ...MINIMUM, 'kategori',
+    ...CUT,
+    ...DUE,
+    ...MINIMUM,
+    'kategori',
     'saat',
-    'valör( tarihi)?', 'provizyon tarihi',
+    'valör( tarihi)?',
+    'provizyon tarihi',
     '(işlem|referans) no',
     'toplam tutar',
   ],
@@ -124,7 +129,11 @@ export const POINTS_ONLY = phrases([
   `${POINTS} (bedava|kampanya(sı)?|kazanım(ı)?|ilave(si)?|kullanım(ı)?|yükleme(si)?|geri alım(ı)?)`,
   `(ekstra|kazanılan|hediye) ${POINTS}`,
 ]);
-export const CARRIED_OVER = phrases(['(bir )?(önceki|geçen) (dönem(den)?|ay(dan)?|hesap|ekstre(den)?|bakiye)', 'devreden', 'devir (bakiyesi|tutarı|edilen)']);
+export const CARRIED_OVER = phrases([
+  '(bir )?(önceki|geçen) (dönem(den)?|ay(dan)?|hesap|ekstre(den)?|bakiye)',
+  'devreden',
+  'devir (bakiyesi|tutarı|edilen)',
+]);
 export const TOTAL = phrases(['toplam(ı)?', 'oran(ı|ları)?', 'faiz ve ücretler', 'ödemeler']);
 
 /** Wording that makes a row a payment even where nothing is signed. */
@@ -139,7 +148,8 @@ export const CARD_PAYMENT = phrases([
 /** Wording that tells a payment from a refund, once the sign has shown that it is one of them. */
 export const TRANSFER = phrases([
   'ödeme(si)?',
-  'aktarım', 'hesaptan',
+  'aktarım',
+  'hesaptan',
   'tahsilat(ı)?',
   'havale',
   'eft',

@@ -1,9 +1,6 @@
 // Makes a photo look like a scan: even white paper, level lines, and no table rules.
 import { maxBy, range } from 'es-toolkit';
-import { edit, toPicture, type Picture } from './picture';
-
-const INK = 170;
-const WHITE = 255;
+import { edit, INK, toPicture, WHITE, type Picture } from './picture';
 
 /** Divides by the paper's own brightness, taken from a copy too small to show any print. */
 async function withoutShadow(picture: Picture): Promise<Picture> {

@@ -10,6 +10,10 @@ export interface Picture extends Size {
   pixels: Uint8Array;
 }
 
+export const WHITE = 255;
+/** On a cleaned picture, anything darker is print. */
+export const INK = 170;
+
 export const edit = ({ pixels, width, height }: Picture) =>
   sharp(pixels, { raw: { width, height, channels: 1 } });
 

@@ -33,7 +33,10 @@ function canBeOneHeader(lines: Line[]) {
       cells.some((cell) => others.filter((other) => overlapOf(cell, other) > 0).length > 1);
     return (
       line.y - above.y <= (isTitle ? 1.3 : WRAP_STEP) * line.size &&
-      !(isTitle && (spansTwo(above.cells, line.cells) || (line.cells.length > 1 && above.text.length > 16))) &&
+      !(
+        isTitle &&
+        (spansTwo(above.cells, line.cells) || (line.cells.length > 1 && above.text.length > 16))
+      ) &&
       !(line.cells.length === 1 && spansTwo(line.cells, above.cells))
     );
   });
@@ -75,7 +78,8 @@ export function findTables<Role>(lines: readonly Line[], kind: TableKind<Role>) 
   for (let index = 0; index < lines.length;) {
     const found = headerAt(lines, index, kind);
     // A title set close above a header is no part of it.
-    const isTitle = found && found.height > 1 && (headerAt(lines, index + 1, kind)?.score ?? 0) >= found.score;
+    const isTitle =
+      found && found.height > 1 && (headerAt(lines, index + 1, kind)?.score ?? 0) >= found.score;
     const header = isTitle ? undefined : found;
     if (header) tables.push((table = { ...header, lines: [] }));
     else table.lines.push(lines[index] as Line);

@@ -50,6 +50,10 @@ function cellBeside(first: Cell, last: Cell, near: Cell[]) {
   return nearest && level.find((cell) => overlapOf(cell, nearest) > 0);
 }
 
+/** Between the values of a strip, plus and minus say what to do with them and are not signs. */
+const withoutOperator = (cell: Cell) =>
+  sliceCell(cell, /^[-+] /.test(cell.text) ? 2 : 0, cell.text.replace(/ [-+]$/, '').length);
+
 function valuesIn(cell: Cell) {
   const masks = [...cell.folded.matchAll(/[\d -]{0,7}[*#][*# -]+\d{4}/g)].map(spanOf);
   const others = [...findDates(cell.folded), ...masks];
@@ -57,14 +61,9 @@ function valuesIn(cell: Cell) {
     others.every((other) => end <= other.start || start >= other.end)
   );
   const spans = [...others, ...figures];
-  return sortBy(spans, ['start']).map(({ start, end }) => {
-    const operator = /^[-+] /.test(cell.folded.slice(start)) ? 2 : 0;
-    return sliceCell(
-      cell,
-      start + operator,
-      end - (/ [-+]$/.test(cell.text.slice(0, end)) ? 2 : 0)
-    );
-  });
+  return sortBy(spans, ['start']).map(({ start, end }) =>
+    withoutOperator(sliceCell(cell, start, end))
+  );
 }
 
 /** In a strip, several labels share a line and their values share the next, in the same order. */
@@ -76,11 +75,19 @@ function valueUnder<Key>(term: Term<Key>, terms: Term<Key>[], cell: Cell, near: 
   if (values.length === 0 || /[*#]-?$/.test(under.text)) return under;
   const isBare = joinCells(values).text.length > 0.7 * under.text.length;
   const endsCell = isFiller(sliceCell(cell, term.end));
-  if (values.length === 1) return endsCell ? sliceCell(under, /^[-+] /.test(under.text) ? 2 : 0) : undefined;
+  if (values.length === 1) return endsCell ? withoutOperator(under) : undefined;
   if (!isBare || /\d/.test(cell.text)) return undefined;
   if (values.length === terms.length) return values[terms.indexOf(term)];
   if (endsCell === (term.start === 0)) return undefined;
   return values.at(endsCell ? -1 : 0);
+}
+
+/** A centred label may not stand over its value, but two rows of as many cells still pair up. */
+function valueInNextRow(cell: Cell, { cells }: Line, next: Line | undefined) {
+  const isPair =
+    cells.length > 1 && next?.cells.length === cells.length && !cells.some(opensWithValue);
+  const value = isPair ? next.cells[cells.indexOf(cell)] : undefined;
+  return value && withoutOperator(value);
 }
 
 const isLoneValue = (line: Line | undefined) =>
@@ -122,13 +129,18 @@ export function findLabelled<Key>(lines: readonly Line[], termsIn: Vocabulary<Ke
         const value =
           beside && opensWithValue(beside)
             ? beside
-            : (valueInList(lines, index) ?? valueUnder(term, terms, last, near) ?? beside);
+            : (valueInList(lines, index) ??
+              valueUnder(term, terms, last, near) ??
+              valueInNextRow(cell, line, lines[index + 1]) ??
+              beside);
         if (!value) continue;
         const before = sliceCell(cell, 0, term.start);
         found.push({
           key: term.key,
           label: folded.slice(term.start, term.end),
-          unit: unitIn(`${fillerOf(rest)} ${fillerOf(value)} ${isFiller(before) ? before.folded : ''}`),
+          unit: unitIn(
+            `${fillerOf(rest)} ${fillerOf(value)} ${isFiller(before) ? before.folded : ''}`
+          ),
           values: [value, joinCells(withWrapped(value, near))].map(afterFiller),
         });
       }

@@ -47,7 +47,11 @@ export const overlapOf = (one: Extent, other: Extent) =>
   Math.min(one.right, other.right) - Math.max(one.left, other.left);
 
 export function joinCells(cells: readonly Cell[]): Cell {
-  const confidences = cells.flatMap(({ confidence }) => confidence ?? []);
+  // Where there are digits, it is those that have to be right.
+  const numbers = cells.filter(({ text }) => /\d/.test(text));
+  const confidences = (numbers.length > 0 ? numbers : cells).flatMap(
+    ({ confidence }) => confidence ?? []
+  );
   return {
     text: cells.map(({ text }) => text).join(' '),
     folded: cells.map(({ folded }) => folded).join(' '),

@@ -40,7 +40,10 @@ export interface Span {
   end: number;
 }
 
-export const spanOf = ({ index, 0: text }: RegExpExecArray): Span => ({ start: index, end: index + text.length });
+export const spanOf = ({ index, 0: text }: RegExpExecArray): Span => ({
+  start: index,
+  end: index + text.length,
+});
 
 export interface Term<Key> extends Span {
   key: Key;

@@ -103,7 +103,7 @@ export function readReceipt(lines: readonly Line[]): FoundTrade | undefined {
 
   const paid = printed.total?.meanings.map((total) => Math.abs(Number(total) - row.amount));
   const feeIsOff = paid?.every((fee) => Math.abs(fee - (row.fee ?? 0)) > 0.015) ?? false;
-  
+
   return {
     row,
     sideUnsure: isMetal(row.symbol) && !isProved,

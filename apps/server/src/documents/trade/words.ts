@@ -96,8 +96,11 @@ type Side = TradeRow['side'];
 
 /** A bank that sells "to the customer" words the trade from its own side. */
 export function sideFromBankWording(folded: string): Side | undefined {
-  if (/m[us ]{0,2}teriye\b.{0,40}\bsat|banka(?:mizca|mizin|nin)\b.{0,30}\bsat/.test(folded)) return 'buy';
-  return /m[us ]{0,2}teriden\b.{0,40}\bali?[sm]|banka(?:mizca|mizin|nin)\b.{0,30}\bali[sm]/.test(folded)
+  if (/m[us ]{0,2}teriye\b.{0,40}\bsat|banka(?:mizca|mizin|nin)\b.{0,30}\bsat/.test(folded))
+    return 'buy';
+  return /m[us ]{0,2}teriden\b.{0,40}\bali?[sm]|banka(?:mizca|mizin|nin)\b.{0,30}\bali[sm]/.test(
+    folded
+  )
     ? 'sell'
     : undefined;
 }
@@ -124,4 +127,7 @@ const NOT_A_CODE =
 export const codeIn = (text: string) =>
   text
     .split(/[ ()/:,-]+|\.[EF]\b/)
-    .find((word) => /^[A-Z][A-Z\d]{2,5}$/.test(word) && !NOT_A_CODE.test(word) && !sideIn(word.toLowerCase()));
+    .find(
+      (word) =>
+        /^[A-Z][A-Z\d]{2,5}$/.test(word) && !NOT_A_CODE.test(word) && !sideIn(word.toLowerCase())
+    );
