@@ -5,21 +5,28 @@ import { toDecimal, type Currency, type Decimal } from '../money';
 import { EXCHANGE_TAX, ruleOn } from '../regulation';
 import { convert, ratesOf, type LiraRates } from './amounts';
 import { fromFixed, toFixed } from './fixed';
+import { holdingIdOf } from './plans';
+import type { Position } from './positions';
 import { isAccountMetal, LIRA_ID } from './price';
 import type { HoldingKey, Transaction, TransactionTerms } from './records';
-import { byReplayOrder, replay, type Replay, type Step } from './replay';
+import { byReplayOrder, replay, type Step } from './replay';
 import { describeStep } from './steps';
 
 export interface DraftContext {
-  /** Absent for a holding's first transaction. */
-  position?: Pick<Replay, 'steps' | 'oversold'>;
+  positions: readonly Position[];
   editing?: Transaction;
 }
 
 /** An edit keeps its place in its day, and a new transaction goes last. */
-export function rehearse({ position, editing }: DraftContext, terms: TransactionTerms) {
+export function rehearse(
+  { positions, editing }: DraftContext,
+  holding: HoldingKey,
+  terms: TransactionTerms
+) {
+  const holdingId = editing?.holdingId ?? holdingIdOf(holding);
+  const position = positions.find((held) => held.holding.id === holdingId);
   const { id = '', entryOrder = Number.MAX_SAFE_INTEGER } = editing ?? {};
-  const draft = { ...terms, id, entryOrder, holdingId: '', updatedAt: '' };
+  const draft = { ...terms, id, entryOrder, holdingId, updatedAt: '' };
   const others = (position?.steps ?? []).map((step) => step.transaction).filter((t) => t.id !== id);
   const { steps, oversold } = replay([...others, draft]);
   const index = others.filter((other) => byReplayOrder(other, draft) < 0).length;
@@ -31,8 +38,8 @@ export function rehearse({ position, editing }: DraftContext, terms: Transaction
 }
 
 /** What "Sell all" sells. */
-export const heldOn = (context: DraftContext, date: Day) =>
-  rehearse(context, { side: 'dividend', date, currency: 'TRY' }).heldBefore;
+export const heldOn = (context: DraftContext, holding: HoldingKey, date: Day) =>
+  rehearse(context, holding, { side: 'dividend', date, currency: 'TRY' }).heldBefore;
 
 /** Banks collect it on account gold and silver and on foreign currency. */
 export const bearsExchangeTax = ({ type, instrumentId }: HoldingKey) =>

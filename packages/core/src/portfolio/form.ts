@@ -1,23 +1,35 @@
 import Big from 'big.js';
 import { z } from 'zod';
 import type { Day } from '../calendar';
-import { dayField, decimalField, optionalField } from '../form';
+import { dayField, decimalField, labelField, optionalField } from '../form';
 import { currencySchema, MAX_KURUS, signOf, toDecimal, toLira, type Currency } from '../money';
 import { rehearse, type DraftContext } from './draft';
-import type { TransactionTerms } from './records';
+import { holdingSchema, type HoldingKey, type TransactionTerms } from './records';
 import { bonusPercentOf, type TransactionKind } from './steps';
 
 const rateField = optionalField(decimalField({ max: 100_000 }));
 const ratioField = decimalField({ max: 100_000, decimals: 7 });
+
+export const holdingFormSchema = holdingSchema
+  .pick({ type: true, instrumentId: true })
+  .extend({ bank: labelField });
+
+export const holdingFormValues = ({ type, instrumentId, bank = '' }: HoldingKey) => ({
+  type,
+  instrumentId,
+  bank,
+});
 
 export const manualPriceFormSchema = z.object({ price: decimalField() });
 
 /** Every kind shares one set of values, so that switching kind keeps what was typed. */
 export function transactionFormValues(
   kind: TransactionKind,
+  holding: HoldingKey,
   given: Partial<TransactionTerms> & { date: Day }
 ) {
   return {
+    ...holdingFormValues(holding),
     kind,
     date: given.date,
     quantity: given.quantity ?? '',
@@ -36,7 +48,7 @@ export function transactionFormValues(
 export type TransactionFormValues = ReturnType<typeof transactionFormValues>;
 
 function fieldsByKind(today: Day) {
-  const dated = z.object({
+  const dated = holdingFormSchema.extend({
     date: dayField({ notAfter: today }),
     currentPrice: optionalField(decimalField()),
   });
@@ -87,17 +99,22 @@ function faultOf(kind: TransactionKind, outcome: ReturnType<typeof rehearse>) {
   return [field, outcome.uncovered ? 'oversell' : 'starvesSale'] as const;
 }
 
-/** Gives the terms to save, what they would do, and any current price that was set by hand. */
+/** Gives what to save, what it would do, and any current price that was set by hand. */
 export const transactionFormSchema = (context: DraftContext, today: Day) =>
   z
     .preprocess((values: TransactionFormValues) => values, fieldsByKind(today))
     .transform((fields, check) => {
       const terms = termsOf(fields);
-      const outcome = rehearse(context, terms);
+      const outcome = rehearse(context, fields, terms);
       const [field, fault] = faultOf(fields.kind, outcome) ?? [];
       if (field)
         check.addIssue({ code: 'custom', path: [field], message: `portfolio:errors.${fault}` });
-      return { terms, outcome, currentPrice: fields.currentPrice };
+      return {
+        holding: holdingFormValues(fields),
+        terms,
+        outcome,
+        currentPrice: fields.currentPrice,
+      };
     });
 
 export type TransactionDraft = z.output<ReturnType<typeof transactionFormSchema>>;

@@ -1,11 +1,10 @@
 // What can be held under each type.
 import type { Instrument } from '../api';
+import { holdingKeyOf, instrumentOf } from '../market/instrument';
 import { foldText } from '../text';
 import { HOLDING_TYPES, type HoldingType } from './records';
 
-type Listed = Pick<Instrument, 'id' | 'kind'>;
-
-const HOLDS: Record<HoldingType, (instrument: Listed) => boolean> = {
+const HOLDS: Record<HoldingType, (instrument: Instrument) => boolean> = {
   'gold-physical': ({ id, kind }) => kind === 'bazaar' || id === 'gram-gold' || id === 'ounce-gold',
   'gold-digital': ({ id }) => id === 'gram-gold',
   'silver-physical': ({ id }) => id === 'gram-silver' || id === 'ounce-silver',
@@ -15,14 +14,13 @@ const HOLDS: Record<HoldingType, (instrument: Listed) => boolean> = {
   cash: ({ kind }) => kind === 'currency',
 };
 
-export const holdingTypesOf = (instrument: Listed) =>
-  HOLDING_TYPES.filter((type) => HOLDS[type](instrument));
+export const holdingTypesOf = (instrumentId: string) =>
+  HOLDING_TYPES.filter((type) => HOLDS[type](instrumentOf(instrumentId)));
 
-/** The preferred type when it can hold the instrument, else the first that can. */
-export function holdingTypeFor(instrument: Listed, preferred?: string) {
-  const types = holdingTypesOf(instrument);
-  return types.find((type) => type === preferred) ?? types[0];
-}
+/** The preferred type when it can hold the instrument, else the instrument's usual one. */
+export const holdingTypeFor = (instrumentId: string, preferred?: string) =>
+  holdingTypesOf(instrumentId).find((type) => type === preferred) ??
+  holdingKeyOf(instrumentId).type;
 
 /** A typed stock or fund code as the exchange writes it, when it can be one. */
 export function securityCodeOf(text: string) {

@@ -1,4 +1,4 @@
-export type { LiraRates } from './amounts';
+export type { LiraRates, PerCurrency } from './amounts';
 export * from './draft';
 export * from './flows';
 export * from './form';
@@ -9,5 +9,11 @@ export * from './positions';
 export { isAccountMetal, LIRA_ID, priceCurrencyOf, quoteOfHolding, type MarketNow } from './price';
 export * from './records';
 export * from './steps';
-export { valuePortfolio, type Figures, type Valuation, type ValuedHolding } from './valuation';
+export {
+  averageRateOf,
+  valuePortfolio,
+  type Figures,
+  type Valuation,
+  type ValuedHolding,
+} from './valuation';
 export * from './xirr';

@@ -2,6 +2,7 @@
 import type { Quote } from '../api';
 import { istanbulDay, type Day } from '../calendar';
 import { bankInstrumentId, type Metal } from '../market/banks';
+import { instrumentOf, LIRA } from '../market/instrument';
 import type { Currency } from '../money';
 import type { Amounts } from './amounts';
 import { ONE, over, times, toFixed, type Fixed } from './fixed';
@@ -10,7 +11,7 @@ import type { HoldingKey, HoldingType } from './records';
 import { afterSplit } from './replay';
 
 /** The instrument of cash in lira, which needs no quote. */
-export const LIRA_ID = 'try';
+export const LIRA_ID = LIRA.id;
 
 export interface MarketNow {
   quotes: ReadonlyMap<string, Quote>;
@@ -26,7 +27,7 @@ export const isAccountMetal = (type: HoldingType) => type in ACCOUNT_METALS;
 
 /** Ounces are quoted in dollars, and everything else in lira. */
 export const priceCurrencyOf = (instrumentId: string): Currency =>
-  instrumentId.startsWith('ounce-') ? 'USD' : 'TRY';
+  instrumentOf(instrumentId).currency === 'USD' ? 'USD' : 'TRY';
 
 /** Metal in a bank account takes that bank's own quote when there is one. */
 export function quoteOfHolding(holding: HoldingKey, quotes: MarketNow['quotes']) {

@@ -14,7 +14,7 @@ import {
   type Amounts,
   type PerCurrency,
 } from './amounts';
-import { fromFixed, over, times, type Fixed } from './fixed';
+import { fromFixed, over, times, toFixed, type Fixed } from './fixed';
 import type { Position } from './positions';
 import {
   liveRates,
@@ -138,6 +138,12 @@ function totalOf(holdings: readonly ValuedHolding[]) {
     realised: sum(holdings, ({ realised }, c) => realised[c]),
     today: sum(holdings, ({ today }, c) => today[c]),
   });
+}
+
+/** The lira rate at which the cost was, on average, converted. */
+export function averageRateOf(figures: PerCurrency<Figures>, currency: Currency) {
+  const [lira, foreign] = [figures.TRY.cost, toFixed(figures[currency].cost ?? '0')];
+  return lira && foreign ? fromFixed(over(toFixed(lira), foreign)) : null;
 }
 
 const largestFirst = (of: keyof Sums) => (a: ValuedHolding, b: ValuedHolding) =>

@@ -10,14 +10,18 @@ import {
   transactionFormSchema,
   transactionFormValues,
 } from '../..';
-import { bookOf, buy, sell, TODAY } from './story';
+import { bookOf, buy, GOLD, sell, TODAY } from './story';
 
-const [position] = positionsOf(bookOf(buy('10', '100'), sell('5', '120', { date: '2026-06-01' })));
-const [purchase, sale] = position.steps.map(({ transaction }) => transaction);
+const positions = positionsOf(bookOf(buy('10', '100'), sell('5', '120', { date: '2026-06-01' })));
+const [purchase, sale] = positions[0].steps.map(({ transaction }) => transaction);
 
 const submit = (kind, typed, editing = undefined) =>
-  transactionFormSchema({ position, editing }, TODAY).safeParse({
-    ...transactionFormValues(kind, editing ?? { date: TODAY, quantity: '1', unitPrice: '150' }),
+  transactionFormSchema({ positions, editing }, TODAY).safeParse({
+    ...transactionFormValues(
+      kind,
+      GOLD,
+      editing ?? { date: TODAY, quantity: '1', unitPrice: '150' }
+    ),
     ...typed,
   });
 
@@ -69,22 +73,24 @@ describe('the transaction form', () => {
   ])('opens a saved %s as it was typed', (kind, typed) => {
     const { terms } = submit(kind, typed).data;
     expect(kindOf(terms)).toBe(kind);
-    expect(submit(kind, transactionFormValues(kind, terms)).data.terms).toEqual(terms);
+    expect(submit(kind, transactionFormValues(kind, GOLD, terms)).data.terms).toEqual(terms);
   });
 });
 
 it('proposes the quantity held on the day, the tax and a converted price', () => {
-  expect([heldOn({ position }, TODAY), heldOn({ position }, '2026-02-01')]).toEqual(['5', '10']);
-  expect(heldOn({ position, editing: sale }, sale.date)).toBe('10');
+  expect([heldOn({ positions }, GOLD, TODAY), heldOn({ positions }, GOLD, '2026-02-01')]).toEqual([
+    '5',
+    '10',
+  ]);
+  expect(heldOn({ positions, editing: sale }, GOLD, sale.date)).toBe('10');
   expect(exchangeTaxOn('65000', TODAY)).toEqual({ rate: '0.2', amount: '130' });
   expect(convertPrice('3312', 'TRY', 'EUR', { eurTry: '45.5' })).toBe('72.79121');
   expect(convertPrice('3312', 'TRY', 'USD', {})).toBeUndefined();
 });
 
 it('finds the type for an instrument and the code in what was typed', () => {
-  const gramGold = { id: 'gram-gold', kind: 'metal' };
-  expect(holdingTypeFor(gramGold, 'gold-digital')).toBe('gold-digital');
-  expect(holdingTypeFor(gramGold, 'stock')).toBe('gold-physical');
+  expect(holdingTypeFor('gram-gold', 'gold-digital')).toBe('gold-digital');
+  expect(holdingTypeFor('gram-gold', 'stock')).toBe('gold-physical');
   expect([' işctr ', 'türk hava', 'x'].map(securityCodeOf)).toEqual([
     'ISCTR',
     undefined,

@@ -1,3 +1,57 @@
 import type { insights as english } from '../en/insights';
 
-export const insights: typeof english = {};
+export const insights: typeof english = {
+  leftOut: 'Fiyatı veya kuru gelene kadar dahil değil: {{names}}',
+  empty: {
+    title: 'Henüz ölçülecek getiri yok',
+    message:
+      'Getiri için bir alış ve güncel fiyat gerekir. Hediyenin maliyeti olmadığından getirisi ölçülmez.',
+  },
+  allocation: {
+    title: 'Varlık dağılımı',
+    largest: 'En büyük pay: {{group}}, {{percent}}.',
+  },
+  best: 'En çok kazandıranlar',
+  worst: 'En zayıf kalanlar',
+  returns: {
+    yearly: 'Yıllık getiri',
+    soFar: 'Dönem getirisi',
+    yearlyWhy:
+      '{{day}} tarihinden beri paranızın yıllık kazancı. Her tutarın giriş ve çıkış günü hesaba katılır (XIRR).',
+    soFarWhy:
+      '{{day}} tarihinden beri yatırdığınız tutarın kazancı. {{days}} günden kısa sürede yıllık oran yanıltıcı olur.',
+    in: '{{currency}} bazında',
+  },
+  inflation: {
+    title: 'Enflasyon sonrası',
+    ahead: 'Enflasyonu yendiniz: paranızın alım gücü, yatırdığınız güne göre {{percent}} arttı.',
+    behind:
+      'Enflasyonun gerisindesiniz: paranızın alım gücü, yatırdığınız güne göre {{percent}} azaldı.',
+    tooSoon: 'İlk alışınızdan sonraki dönemin enflasyonu henüz açıklanmadı.',
+    unknown: 'Bu tarihler için enflasyon verisine ulaşılamıyor.',
+    nominal: 'Nominal kazanç',
+    real: 'Reel kazanç',
+    source: 'Son açıklanan TÜFE: {{month}}.',
+  },
+  attribution: {
+    title: 'Varlıktan mı, kurdan mı?',
+    summary:
+      'TL bazında sonucunuz {{gain}}. Dolar kurunun payı {{dollar}}, varlığın kendi payı {{asset}}.',
+    asset: 'Varlığın getirisi',
+    dollar: 'Kur etkisi',
+    unknown: 'Bunun için her işlem gününün ve bugünün dolar kuru gerekir.',
+  },
+  alternatives: {
+    title: 'Aynı parayla başka ne olurdu?',
+    summary:
+      'Aynı tutarları aynı günlerde bunlardan birine yatırsaydınız bugün elinizde olacak para.',
+    takenOut: 'Bugüne kadar çektiğiniz {{amount}} her tutara dahildir.',
+    actual: 'Sizin yatırımınız',
+    gold: 'Gram altın',
+    USD: 'Dolar',
+    EUR: 'Euro',
+    ahead: '{{amount}} öndesiniz',
+    behind: '{{amount}} geridesiniz',
+    unknown: 'İşlem günlerinden birinin fiyatı bilinmiyor',
+  },
+};
