@@ -2,8 +2,9 @@ import Big from 'big.js';
 import { z } from 'zod';
 import type { Day } from '../calendar';
 import { dayField, decimalField, labelField, optionalField } from '../form';
-import { currencySchema, MAX_KURUS, signOf, toDecimal, toLira, type Currency } from '../money';
+import { currencySchema, MAX_KURUS, signOf, toDecimal, toLira } from '../money';
 import { rehearse, type DraftContext } from './draft';
+import { LIRA_ID, priceCurrencyOf } from './price';
 import { holdingSchema, type HoldingKey, type TransactionTerms } from './records';
 import { bonusPercentOf, type TransactionKind } from './steps';
 
@@ -28,14 +29,15 @@ export function transactionFormValues(
   holding: HoldingKey,
   given: Partial<TransactionTerms> & { date: Day }
 ) {
+  const isLira = holding.instrumentId === LIRA_ID;
   return {
     ...holdingFormValues(holding),
     kind,
     date: given.date,
     quantity: given.quantity ?? '',
     pricedBy: given.total ? ('total' as const) : ('unitPrice' as const),
-    price: kind === 'gift' ? '' : (given.total ?? given.unitPrice ?? ''),
-    currency: given.currency ?? ('TRY' as Currency),
+    price: kind === 'gift' ? '' : (given.total ?? given.unitPrice ?? (isLira ? '1' : '')),
+    currency: given.currency ?? priceCurrencyOf(holding.instrumentId),
     fee: given.fee ?? '',
     usdTry: given.usdTry ?? '',
     eurTry: given.eurTry ?? '',

@@ -11,6 +11,7 @@ export * from './records';
 export * from './steps';
 export {
   averageRateOf,
+  gapsIn,
   valuePortfolio,
   type Figures,
   type Valuation,

@@ -65,7 +65,10 @@ function grownWith(flows: readonly DayFlow[], priceOn: PriceOn, priceNow: Fixed)
 }
 
 /** The gain in the lira of the last month whose index is known. Later flows count as they are. */
-export function afterInflation({ flows, value }: Investment, index: readonly InflationPoint[]) {
+export function afterInflation(
+  { flows, value, gain: nominal }: Investment,
+  index: readonly InflationPoint[]
+) {
   if (index.length === 0 || flows.length === 0 || value.TRY === null) return null;
   const latest = index.reduce((a, b) => (b.month > a.month ? b : a));
   const byMonth = new Map(index.map((point) => [point.month, point.index]));
@@ -78,6 +81,7 @@ export function afterInflation({ flows, value }: Investment, index: readonly Inf
     lastMonth: latest.month,
     /** False until an index is out for a month after the first purchase. */
     measured: flows.some(({ date }) => monthOf(date) < latest.month),
+    nominalGain: shown(nominal.TRY),
     gain: fromFixed(gain),
     percent: percentOver(gain, real.paidIn),
   };

@@ -1,5 +1,5 @@
 // What each change to the portfolio writes.
-import { uniq } from 'es-toolkit';
+import { pick, uniq } from 'es-toolkit';
 import type { Day } from '../calendar';
 import type { Decimal } from '../money';
 import { put, remove, repeatableId, type Write } from '../record';
@@ -12,6 +12,9 @@ export const holdingIdOf = ({ type, instrumentId, bank }: HoldingKey) =>
 
 export const transactionsOf = (book: PortfolioBook, holdingId: string) =>
   book.Transaction.filter((transaction) => transaction.holdingId === holdingId);
+
+const byHand = (price: Decimal | undefined, now: number) =>
+  price ? { price, at: new Date(now).toISOString() } : undefined;
 
 const putHolding = (key: HoldingKey, rest: Pick<Holding, 'createdAt' | 'manualPrice'>) =>
   put('Holding', {
@@ -26,6 +29,8 @@ export interface NewTransaction {
   id: string;
   holding: HoldingKey;
   terms: TransactionTerms;
+  /** A price set by hand, for an instrument with no quote. */
+  currentPrice?: Decimal;
 }
 
 /** Adds transactions in the order given, after all earlier entries, and any holding they need. */
@@ -34,16 +39,24 @@ export function planTransactions(
   entries: readonly NewTransaction[],
   now: number
 ): Write[] {
-  const existing = new Set(book.Holding.map((holding) => holding.id));
+  const createdAts = new Map(book.Holding.map(({ id, createdAt }) => [id, createdAt]));
   const firstOrder = book.Transaction.reduce((next, t) => Math.max(next, t.entryOrder + 1), now);
-  return entries.flatMap(({ id, holding, terms }, index) => {
+  return entries.flatMap(({ id, holding, terms, currentPrice }, index) => {
     const holdingId = holdingIdOf(holding);
     const write = put('Transaction', { ...terms, id, holdingId, entryOrder: firstOrder + index });
-    if (existing.has(holdingId)) return write;
-    existing.add(holdingId);
-    return [putHolding(holding, { createdAt: new Date(now).toISOString() }), write];
+    if (createdAts.has(holdingId) && !currentPrice) return write;
+    const createdAt = createdAts.get(holdingId) ?? new Date(now).toISOString();
+    createdAts.set(holdingId, createdAt);
+    return [putHolding(holding, { createdAt, manualPrice: byHand(currentPrice, now) }), write];
   });
 }
+
+/** It keeps its place in its day, and the marks that stop its document from adding it again. */
+export const planTransactionEdit = (transaction: Transaction, terms: TransactionTerms) =>
+  put('Transaction', {
+    ...terms,
+    ...pick(transaction, ['id', 'holdingId', 'entryOrder', 'importBatchId', 'fingerprint']),
+  });
 
 export const planHoldingRemoval = (book: PortfolioBook, holdingId: string): Write[] => [
   remove('Holding', holdingId),
@@ -67,7 +80,7 @@ export function planHoldingChange(book: PortfolioBook, holding: Holding, key: Ho
 export const planManualPrice = (holding: Holding, price: Decimal | undefined, now: number) =>
   put('Holding', {
     ...holding,
-    manualPrice: price ? { price, at: new Date(now).toISOString() } : undefined,
+    manualPrice: byHand(price, now),
   });
 
 export const hasPendingRates = ({ side, usdTry, eurTry }: TransactionTerms) =>

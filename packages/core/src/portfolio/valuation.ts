@@ -155,7 +155,6 @@ export function valuePortfolio(positions: readonly Position[], market: MarketNow
   const holdings = positions.map((position) => valueHolding(position, market, rates));
   const [closed, open] = partition(holdings, (holding) => holding.closed);
   open.sort(largestFirst('value'));
-  const [unpriced, priced] = partition(holdings, ({ sums }) => sums.value.TRY === null);
   return {
     holdings,
     open,
@@ -167,12 +166,19 @@ export function valuePortfolio(positions: readonly Position[], market: MarketNow
     }),
     figures: totalOf(holdings),
     rates: perCurrency((c) => shown(rates.now[c])),
-    /** Left out of the total value, with their cost. */
+    unpriced: gapsIn(holdings, 'TRY').unpriced,
+  };
+}
+
+/** What the totals of these holdings leave out in a currency, or cannot be trusted for. */
+export function gapsIn(holdings: readonly ValuedHolding[], currency: Currency) {
+  const [unpriced, priced] = partition(holdings, ({ sums }) => sums.value.TRY === null);
+  return {
     unpriced,
-    /** Left out of profit and loss in a currency until a transaction's rates are known. */
-    awaitingRates: perCurrency((c) =>
-      priced.filter(({ sums }) => sums.cost[c] === null || sums.realised[c] === null)
+    awaitingRates: priced.filter(
+      ({ sums }) => sums.cost[currency] === null || sums.realised[currency] === null
     ),
+    oversold: holdings.filter(({ oversold }) => oversold),
   };
 }
 

@@ -1,1 +1,9 @@
-export const PendingRatesRunner = (_props: Record<string, unknown>) => null;
+export * from './model/links';
+export * from './model/useHoldingText';
+export * from './model/useValuation';
+export * from './ui/GapNotices';
+export * from './ui/HoldingRow';
+export * from './ui/PendingRatesRunner';
+export * from './ui/PerCurrencyTiles';
+export * from './ui/ProfitSheet';
+export * from './ui/TransactionRow';

@@ -1,1 +1,2 @@
+export { ClosedPositionsView } from './ui/ClosedPositionsView';
 export { PortfolioView } from './ui/PortfolioView';

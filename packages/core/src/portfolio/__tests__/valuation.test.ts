@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { planManualPrice } from '../..';
+import { CURRENCIES, gapsIn, planManualPrice } from '../..';
 import { bookOf, buy, entry, kurus, NOON, PENDING, saved, sell, THY, TODAY, valued } from './story';
 
 describe('value and profit', () => {
@@ -46,7 +46,8 @@ describe('value and profit', () => {
 
   it('keeps the realised profit of a closed position, with or without a price', () => {
     const portfolio = valued(bookOf(buy('2', '100'), sell('2', '130')), {});
-    expect(portfolio).toMatchObject({ open: [], groups: [], unpriced: [] });
+    expect(portfolio).toMatchObject({ open: [], groups: [] });
+    expect(gapsIn(portfolio.holdings, 'TRY').unpriced).toEqual([]);
     expect(portfolio.closedFigures.TRY).toMatchObject({ value: '0', realised: '60' });
   });
 });
@@ -56,7 +57,9 @@ describe('what is unknown', () => {
     const book = bookOf(buy('10', '3000'), buy('5', '200', { holding: THY }));
     const portfolio = valued(book, { 'gram-gold': 3300 });
     expect(portfolio.figures.TRY).toMatchObject({ value: '33000', cost: '30000', percent: '10' });
-    expect(portfolio.unpriced).toMatchObject([{ holding: THY, figures: { TRY: { value: null } } }]);
+    expect(gapsIn(portfolio.holdings, 'TRY').unpriced).toMatchObject([
+      { holding: THY, figures: { TRY: { value: null } } },
+    ]);
   });
 
   it('has no total when nothing has a price, and none in dollars without the rate', () => {
@@ -71,7 +74,8 @@ describe('what is unknown', () => {
     });
     expect(portfolio.figures.USD.unrealised).toBe('100');
     expect(portfolio.figures.TRY).toMatchObject({ value: '32000', cost: null, unrealised: null });
-    expect(portfolio.awaitingRates).toMatchObject({ TRY: [{}], USD: [], EUR: [{}] });
+    const awaiting = CURRENCIES.filter((c) => gapsIn(portfolio.holdings, c).awaitingRates.length);
+    expect(awaiting).toEqual(['TRY', 'EUR']);
   });
 });
 

@@ -53,12 +53,11 @@ export const portfolio = {
     oversoldWhy:
       'Changes from two devices conflict. Edit or delete the marked sale, or add the missing purchase.',
     noRate: 'Today’s {{currency}} rate is not known yet',
-    review: 'Review',
   },
   holding: {
     priceAt: {
       bazaar: 'Grand Bazaar buy price',
-      bank: '{{bank}} buy price',
+      bank: 'Bank’s buy price',
       market: 'Buy price',
       single: 'Price',
       manual: 'Price set by hand',
@@ -127,6 +126,7 @@ export const portfolio = {
     merges: 'You already have this holding. Saving merges the two.',
     unlisted: { stock: 'Add {{code}} as a stock', fund: 'Add {{code}} as a fund' },
     unlistedHint: 'Not in the list? You can price it by hand.',
+    addTitle: 'Add transaction',
     editTitle: 'Edit transaction',
     quantity: 'Quantity',
     sellAll: 'Sell all',
@@ -145,12 +145,11 @@ export const portfolio = {
     bonusHint: 'As announced: 200% gives two new shares for each one held.',
     divisor: 'Old shares',
     factor: 'New shares',
-    details: 'Details',
     fee: 'Fee and tax (optional)',
     taxProposed: 'The {{rate}} tax that banks collect on a purchase',
     addTax: 'Add the {{rate}} bank tax',
     rate: '{{currency}} rate',
-    ratesLive:
+    ratesKnown:
       'Profit in dollars and euros is measured from these rates. They are filled in for the date: live for today, the central bank’s for a past day.',
     ratesPending:
       'That day’s rates are not known yet. Save now and they will fill in by themselves, or type them.',

@@ -56,12 +56,11 @@ export const portfolio: typeof english = {
     oversoldWhy:
       'İki cihazdaki değişiklikler çakıştı. İşaretli satışı düzeltin, silin ya da eksik alışı ekleyin.',
     noRate: 'Bugünün {{currency}} kuru henüz alınamadı',
-    review: 'İncele',
   },
   holding: {
     priceAt: {
       bazaar: 'Kapalıçarşı alış',
-      bank: '{{bank}} alış',
+      bank: 'Banka alış',
       market: 'Alış fiyatı',
       single: 'Fiyat',
       manual: 'Elle girilen fiyat',
@@ -132,6 +131,7 @@ export const portfolio: typeof english = {
       fund: '{{code}} kodunu fon olarak ekle',
     },
     unlistedHint: 'Listede yoksa fiyatını elle girebilirsiniz.',
+    addTitle: 'İşlem ekle',
     editTitle: 'İşlemi düzenle',
     quantity: 'Miktar',
     sellAll: 'Tümünü sat',
@@ -150,12 +150,11 @@ export const portfolio: typeof english = {
     bonusHint: 'Açıklandığı gibi girin: %200 bedelsiz, her lot için iki yeni lot verir.',
     divisor: 'Eski pay',
     factor: 'Yeni pay',
-    details: 'Ayrıntılar',
     fee: 'Masraf ve vergi (isteğe bağlı)',
     taxProposed: 'Bankaların alışta kestiği {{rate}} kambiyo vergisi',
     addTax: '{{rate}} kambiyo vergisini ekle',
     rate: '{{currency}} kuru',
-    ratesLive:
+    ratesKnown:
       'Dolar ve euro kârı bu kurlarla hesaplanır. Bugün için anlık kur, geçmiş günler için TCMB kuru gelir.',
     ratesPending:
       'O günün kurları henüz alınamadı. Şimdi kaydederseniz sonra kendiliğinden dolar; siz de girebilirsiniz.',

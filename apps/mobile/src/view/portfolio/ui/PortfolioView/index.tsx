@@ -1,11 +1,110 @@
+import { router } from 'expo-router';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, Skeleton, TabHeader } from '~/shared/ui';
+import { View } from 'react-native';
+import { GapNotices, HoldingRow, useHoldingText, useValuation } from '~/entity/holding';
+import { refreshPrices } from '~/entity/quote';
+import { changeSettings, useSetting } from '~/shared/db';
+import {
+  Band,
+  Button,
+  EmptyState,
+  IconButton,
+  List,
+  Screen,
+  SectionTitle,
+  showFailure,
+  TabHeader,
+  TextLink,
+  Wordmark,
+} from '~/shared/ui';
+import { NetWorthCard } from '~/widget/net-worth';
+import { PortfolioHistory } from '~/widget/portfolio-history';
+import { Welcome } from '~/widget/welcome';
+import { RecordLinks } from '../RecordLinks';
+import { Total } from '../Total';
+
+const addHolding = () => router.navigate('/holding/new');
+const importDocument = () => router.navigate('/import');
+
+function PortfolioHeader() {
+  const { t } = useTranslation(['portfolio', 'common']);
+  const hidden = useSetting('amountsHidden');
+  return (
+    <TabHeader title={<Wordmark />}>
+      <IconButton
+        icon={hidden ? 'eye-off-outline' : 'eye-outline'}
+        label={t(hidden ? 'showAmounts' : 'hideAmounts')}
+        onPress={() => changeSettings({ amountsHidden: !hidden }).catch(showFailure)}
+      />
+      <IconButton
+        icon="document-attach-outline"
+        label={t('common:importDocument')}
+        onPress={importDocument}
+      />
+      <IconButton icon="add" label={t('addHolding')} onPress={addHolding} />
+    </TabHeader>
+  );
+}
 
 export function PortfolioView() {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['portfolio', 'common']);
+  const text = useHoldingText();
+  const currency = useSetting('displayCurrency');
+  const valuation = useValuation();
+  const items = useMemo(
+    () => valuation.groups.flatMap((group) => [group, ...group.holdings]),
+    [valuation]
+  );
+
+  if (valuation.holdings.length === 0) {
+    return (
+      <Screen header={<PortfolioHeader />}>
+        <Total valuation={valuation} currency={currency} />
+        <EmptyState title={t('empty.title')} message={t('empty.message')}>
+          <Button label={t('common:add')} onPress={addHolding} />
+          <Button look="outlined" label={t('common:importDocument')} onPress={importDocument} />
+        </EmptyState>
+        <Welcome />
+      </Screen>
+    );
+  }
   return (
-    <Screen header={<TabHeader title={t('tabs.index')} />}>
-      <Skeleton rows={4} />
+    <Screen header={<PortfolioHeader />} scroll={false}>
+      <List
+        data={items}
+        keyExtractor={(item) => ('holding' in item ? item.holding.id : item.type)}
+        getItemType={(item) => ('holding' in item ? 'holding' : 'group')}
+        renderItem={({ item }) =>
+          'holding' in item ? (
+            <HoldingRow valued={item} currency={currency} />
+          ) : (
+            <SectionTitle
+              title={t(`groups.${item.type}`)}
+              aside={text.brief(item.figures[currency].value, currency)}
+            />
+          )
+        }
+        onRefresh={refreshPrices}
+        ListHeaderComponent={
+          <View>
+            <Total valuation={valuation} currency={currency} />
+            <GapNotices holdings={valuation.holdings} currency={currency} />
+            <PortfolioHistory
+              action={
+                <TextLink
+                  chevron
+                  label={t('insights')}
+                  onPress={() => router.navigate('/insights')}
+                />
+              }
+            />
+            <NetWorthCard portfolioValueTry={valuation.figures.TRY.value} />
+            <Band />
+          </View>
+        }
+        ListFooterComponent={<RecordLinks valuation={valuation} currency={currency} />}
+      />
     </Screen>
   );
 }

@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { HoldingView as default } from '~/view/holding';

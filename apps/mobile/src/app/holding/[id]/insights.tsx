@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { HoldingInsightsView as default } from '~/view/insights';

@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { ManualPriceView as default } from '~/view/holding-form';

@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { ClosedPositionsView as default } from '~/view/portfolio';

@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { PortfolioInsightsView as default } from '~/view/insights';

@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { TransactionsView as default } from '~/view/transactions';

@@ -1,0 +1,44 @@
+import { gapsIn, type Currency, type ValuedHolding } from '@kesedar/core';
+import { useTranslation } from 'react-i18next';
+import { usePriceStatus } from '~/entity/quote';
+import { Notice } from '~/shared/ui';
+import { openHolding } from '../../model/links';
+import { useHoldingText } from '../../model/useHoldingText';
+
+const LOOKS = [
+  { gap: 'oversold', icon: 'alert-circle-outline', tone: 'loss' },
+  { gap: 'unpriced', icon: 'pricetag-outline', tone: 'gold' },
+  { gap: 'awaitingRates', icon: 'time-outline', tone: 'gold' },
+] as const;
+
+/** Says what the figures of these holdings leave out or cannot be trusted for. */
+export function GapNotices({
+  holdings,
+  currency,
+}: {
+  holdings: readonly ValuedHolding[];
+  currency: Currency;
+}) {
+  const { t } = useTranslation('portfolio');
+  const text = useHoldingText();
+  const { loading } = usePriceStatus();
+  const gaps = gapsIn(holdings, currency);
+  return LOOKS.map(({ gap, ...look }) => {
+    const [first] = gaps[gap];
+    if (!first || (gap === 'unpriced' && loading)) return null;
+    const setPrice = {
+      label: t('holding.setPrice'),
+      onPress: () => openHolding(first.holding.id, 'price'),
+    };
+    return (
+      <Notice
+        key={gap}
+        {...look}
+        title={t(`gaps.${gap}`, { names: text.names(gaps[gap]) })}
+        message={t(`gaps.${gap}Why`)}
+        action={gap === 'unpriced' ? setPrice : undefined}
+        className="mt-3"
+      />
+    );
+  });
+}

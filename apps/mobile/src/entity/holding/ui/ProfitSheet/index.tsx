@@ -1,0 +1,113 @@
+import { averageRateOf, type Currency, type Valuation, type ValuedHolding } from '@kesedar/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Fact, Panel, Rule, Sheet, Text } from '~/shared/ui';
+import { dotted, toneOfFigure, useHoldingText } from '../../model/useHoldingText';
+
+interface ProfitSheetProps {
+  /** One holding, or the whole portfolio. */
+  of: ValuedHolding | Valuation;
+  currency: Currency;
+  rates: Valuation['rates'];
+  visible: boolean;
+  onClose: () => void;
+}
+
+function Working({ of, currency, rates }: Omit<ProfitSheetProps, 'visible' | 'onClose'>) {
+  const { t } = useTranslation('portfolio');
+  const text = useHoldingText();
+  const { value, cost, unrealised, percent, realised, total } = of.figures[currency];
+  const single = 'holding' in of ? of : undefined;
+  const foreign = currency !== 'TRY';
+  const signed = (figure: string | null) => text.money(figure, currency, { signed: true });
+  return (
+    <View className="gap-2">
+      {!single?.closed && (
+        <>
+          <Panel>
+            {single && (
+              <Fact
+                label={t('profit.quantity')}
+                value={text.quantity(single.quantity, single.holding.instrumentId)}
+              />
+            )}
+            {single?.price && (
+              <Fact
+                label={t('profit.price')}
+                value={`× ${text.ownPrice(single.price.amount, single.price.currency)}`}
+              />
+            )}
+            {single?.price?.currency === 'USD' && (
+              <Fact
+                label={t('profit.rateNow', { currency: 'USD' })}
+                value={`× ${text.rate(rates.USD)}`}
+              />
+            )}
+            {foreign && (
+              <>
+                <Fact
+                  label={t('profit.valueInLira')}
+                  value={text.money(of.figures.TRY.value, 'TRY')}
+                />
+                <Fact
+                  label={t('profit.rateNow', { currency })}
+                  value={`÷ ${text.rate(rates[currency])}`}
+                />
+              </>
+            )}
+            <Fact label={t('profit.value')} value={text.money(value, currency)} />
+          </Panel>
+          <Panel>
+            {single && (
+              <Fact
+                label={t('holding.averageCost')}
+                value={text.ownPrice(single.averageCost.TRY, 'TRY')}
+              />
+            )}
+            {foreign && (
+              <>
+                <Fact
+                  label={t('profit.costInLira')}
+                  value={text.money(of.figures.TRY.cost, 'TRY')}
+                />
+                {cost !== '0' && (
+                  <Fact
+                    label={t('profit.ratePaid', { currency })}
+                    value={`÷ ${text.rate(averageRateOf(of.figures, currency))}`}
+                  />
+                )}
+              </>
+            )}
+            <Fact label={t('profit.cost')} value={text.money(cost, currency)} />
+          </Panel>
+        </>
+      )}
+      <View className="px-4">
+        <Fact
+          label={t('profit.unrealised')}
+          value={dotted(signed(unrealised), percent && text.percent(percent))}
+          tone={toneOfFigure(unrealised)}
+        />
+        <Fact label={t('profit.realised')} value={signed(realised)} tone={toneOfFigure(realised)} />
+        <Rule />
+        <Fact label={t('profit.total')} value={signed(total)} tone={toneOfFigure(total)} />
+        <Text size="caption" tone="muted" className="mt-2">
+          {t(foreign ? 'profit.inForeign' : 'profit.inLira')}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+/** How a profit or loss came about. */
+export function ProfitSheet({ visible, onClose, ...working }: ProfitSheetProps) {
+  const { t } = useTranslation('portfolio');
+  return (
+    <Sheet
+      title={t('holding.profitIn', { currency: working.currency })}
+      visible={visible}
+      onClose={onClose}>
+      <Working {...working} />
+    </Sheet>
+  );
+}

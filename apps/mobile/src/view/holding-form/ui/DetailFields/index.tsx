@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { NumberField } from '~/shared/form';
+import { useFormat } from '~/shared/format';
+import { Text } from '~/shared/ui';
+import type { TransactionFormState } from '../../model/useTransactionForm';
+import { WithShortcut } from '../WithShortcut';
+
+export function FeeField({ state }: { state: TransactionFormState }) {
+  const { t } = useTranslation('portfolio', { keyPrefix: 'form' });
+  const format = useFormat();
+  const { values, outcome, tax, isProposed, proposed, enter } = state;
+  const rate = tax && format.percent(tax.rate);
+  return (
+    <WithShortcut
+      shortcut={
+        values.fee === '' &&
+        outcome &&
+        tax && { label: t('addTax', { rate }), onPress: () => enter('fee', tax.amount) }
+      }>
+      <NumberField
+        {...proposed('fee')}
+        label={t('fee')}
+        unit={values.currency}
+        hint={isProposed('fee') ? t('taxProposed', { rate }) : undefined}
+      />
+    </WithShortcut>
+  );
+}
+
+export function RateFields({ state: { values, proposed } }: { state: TransactionFormState }) {
+  const { t } = useTranslation('portfolio', { keyPrefix: 'form' });
+  return (
+    <View className="gap-1.5">
+      <View className="flex-row gap-3">
+        <NumberField
+          {...proposed('usdTry')}
+          label={t('rate', { currency: 'USD' })}
+          className="flex-1"
+        />
+        <NumberField
+          {...proposed('eurTry')}
+          label={t('rate', { currency: 'EUR' })}
+          className="flex-1"
+        />
+      </View>
+      <Text size="caption" tone="muted">
+        {t(values.usdTry && values.eurTry ? 'ratesKnown' : 'ratesPending')}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import {
+  manualPriceFormSchema,
+  planManualPrice,
+  priceCurrencyOf,
+  toDecimal,
+  type ValuedHolding,
+} from '@kesedar/core';
+import { useTranslation } from 'react-i18next';
+import { useRoutedHolding } from '~/entity/holding';
+import { commit } from '~/shared/db';
+import { FormScreen, NumberField, useSchemaForm } from '~/shared/form';
+import { goBack } from '~/shared/lib';
+import { Button, commitWithUndo, MissingScreen } from '~/shared/ui';
+import { HoldingHeading } from '../HoldingFields';
+
+function ManualPriceForm({ valued: { holding, price } }: { valued: ValuedHolding }) {
+  const { t } = useTranslation('portfolio');
+  const form = useSchemaForm(manualPriceFormSchema, {
+    price: price ? toDecimal(price.amount) : '',
+  });
+
+  async function clear() {
+    form.reset();
+    if (
+      await commitWithUndo(
+        [planManualPrice(holding, undefined, Date.now())],
+        t('form.priceCleared')
+      )
+    )
+      goBack();
+  }
+  return (
+    <FormScreen
+      title={t('holding.setPrice')}
+      form={form}
+      onSave={(values) => commit([planManualPrice(holding, values.price, Date.now())])}>
+      <HoldingHeading holding={holding} />
+      <NumberField
+        large
+        autoFocus
+        selectTextOnFocus
+        name="price"
+        label={t('form.currentPrice')}
+        unit={priceCurrencyOf(holding.instrumentId)}
+        hint={t('form.currentPriceHint')}
+      />
+      {price?.source === 'manual' && (
+        <Button look="quiet" label={t('form.clearPrice')} onPress={clear} />
+      )}
+    </FormScreen>
+  );
+}
+
+export function ManualPriceView() {
+  const { valued } = useRoutedHolding();
+  return valued ? <ManualPriceForm valued={valued} /> : <MissingScreen />;
+}

@@ -1,0 +1,1 @@
+export { HoldingView } from './ui/HoldingView';

@@ -1,0 +1,29 @@
+import { LIRA_ID, priceCurrencyOf, type ValuedHolding } from '@kesedar/core';
+import { useTranslation } from 'react-i18next';
+import { PriceChart } from '~/entity/quote';
+import { useFormat } from '~/shared/format';
+
+const RANGES = ['1D', '1W', '1M', '1Y', '5Y'] as const;
+
+/** The price history, with the user's trades on it and a line at average cost. */
+export function HoldingChart({
+  valued: { holding, position, price, averageCost },
+}: {
+  valued: ValuedHolding;
+}) {
+  const { t } = useTranslation('portfolio');
+  const { hidden } = useFormat();
+  if (holding.instrumentId === LIRA_ID) return null;
+  const average = Number(averageCost[priceCurrencyOf(holding.instrumentId)]);
+  return (
+    <PriceChart
+      instrumentId={price?.quote?.instrumentId ?? holding.instrumentId}
+      ranges={RANGES}
+      initialRange="1M"
+      trades={position.steps.map(({ transaction }) => transaction)}
+      reference={
+        average > 0 && !hidden ? { value: average, label: t('holding.averageCost') } : undefined
+      }
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import type { Currency, Valuation, ValuedHolding } from '@kesedar/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  openHolding,
+  PerCurrencyTiles,
+  ProfitSheet,
+  toneOfFigure,
+  useHoldingText,
+} from '~/entity/holding';
+import { Fact, TextLink } from '~/shared/ui';
+
+interface HoldingProfitProps {
+  valued: ValuedHolding;
+  currency: Currency;
+  rates: Valuation['rates'];
+}
+
+export function HoldingProfit({ valued, currency, rates }: HoldingProfitProps) {
+  const { t } = useTranslation('portfolio');
+  const text = useHoldingText();
+  const [sheet, setSheet] = useState({ currency, visible: false });
+  const { holding, closed, averageCost } = valued;
+  const figures = valued.figures[currency];
+
+  function tile(tileCurrency: Currency) {
+    const { unrealised, realised, percent, cost } = valued.figures[tileCurrency];
+    const profit = closed ? realised : unrealised;
+    return {
+      label: t('holding.profitIn', { currency: tileCurrency }),
+      figure: text.change(profit, tileCurrency),
+      note: cost === null ? t('ratesPending') : percent && text.percent(percent),
+      tone: toneOfFigure(profit),
+    };
+  }
+  const change = (figure: 'today' | 'realised') => (
+    <Fact
+      label={t(figure)}
+      value={text.money(figures[figure], currency, { signed: true })}
+      tone={toneOfFigure(figures[figure])}
+    />
+  );
+  return (
+    <View className="-mb-3 mt-3 gap-2">
+      <PerCurrencyTiles
+        tile={tile}
+        onPress={(tapped) => setSheet({ currency: tapped, visible: true })}
+      />
+      <View>
+        {!closed && (
+          <>
+            <Fact
+              label={t('holding.averageCost')}
+              value={text.ownPrice(averageCost[currency], currency)}
+            />
+            <Fact label={t('holding.totalCost')} value={text.money(figures.cost, currency)} />
+            {change('today')}
+          </>
+        )}
+        {change('realised')}
+        <TextLink
+          chevron
+          label={t('insights')}
+          onPress={() => openHolding(holding.id, 'insights')}
+          className="self-start"
+        />
+      </View>
+      <ProfitSheet
+        of={valued}
+        rates={rates}
+        {...sheet}
+        onClose={() => setSheet({ ...sheet, visible: false })}
+      />
+    </View>
+  );
+}

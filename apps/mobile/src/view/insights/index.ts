@@ -1,0 +1,1 @@
+export { HoldingInsightsView, PortfolioInsightsView } from './ui/InsightsViews';

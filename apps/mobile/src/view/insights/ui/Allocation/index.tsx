@@ -1,0 +1,65 @@
+import { allocationOf, type Currency, type HoldingType, type Valuation } from '@kesedar/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { DonutChart } from 'react-native-chart-kit/v2';
+import { dotted, useHoldingText } from '~/entity/holding';
+import { useFormat } from '~/shared/format';
+import { usePalette, type Colour } from '~/shared/theme';
+import { Band, Fact } from '~/shared/ui';
+import { Topic } from '../Topic';
+
+const SIZE = 184;
+
+const COLOURS: Record<HoldingType, Colour> = {
+  'gold-physical': 'amber',
+  'gold-digital': 'gold',
+  'silver-physical': 'outline',
+  'silver-digital': 'ink',
+  stock: 'azure',
+  fund: 'action',
+  cash: 'azure-soft',
+};
+
+export function Allocation({ valuation, currency }: { valuation: Valuation; currency: Currency }) {
+  const { t } = useTranslation(['insights', 'portfolio']);
+  const format = useFormat();
+  const text = useHoldingText();
+  const palette = usePalette();
+  const slices = allocationOf(valuation).map(({ type, percent, figures }) => ({
+    group: t(`portfolio:groups.${type}`),
+    share: Number(percent),
+    percent: format.percent(percent),
+    value: text.brief(figures[currency].value, currency),
+    colour: palette[COLOURS[type]],
+  }));
+  const [largest] = slices;
+  if (!largest) return null;
+  return (
+    <Topic first title={t('allocation.title')} summary={t('allocation.largest', largest)}>
+      <View className="mb-2 items-center">
+        <DonutChart
+          accessibilityLabel={t('allocation.title')}
+          data={slices}
+          valueKey="share"
+          labelKey="group"
+          colorKey="colour"
+          width={SIZE}
+          height={SIZE}
+          innerRadiusRatio={0.64}
+          legend={false}
+          sliceSeparator={{ visible: true, color: palette.canvas, width: 3, opacity: 1 }}
+          theme={{ background: palette.canvas }}
+        />
+      </View>
+      {slices.map(({ group, percent, value, colour }) => (
+        <View key={group} className="flex-row items-center gap-2.5">
+          <View className="h-3 w-3 rounded-full" style={{ backgroundColor: colour }} />
+          <View className="flex-1">
+            <Fact label={dotted(group, percent)} value={value} />
+          </View>
+        </View>
+      ))}
+      <Band />
+    </Topic>
+  );
+}

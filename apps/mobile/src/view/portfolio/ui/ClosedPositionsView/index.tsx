@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  GapNotices,
+  openHolding,
+  toneOfFigure,
+  useHoldingText,
+  useValuation,
+} from '~/entity/holding';
+import { InstrumentTile } from '~/entity/quote';
+import { useSetting } from '~/shared/db';
+import { useFormat } from '~/shared/format';
+import { goBack } from '~/shared/lib';
+import { Band, BigAmount, Button, EmptyState, Header, List, Row, Screen, Text } from '~/shared/ui';
+
+export function ClosedPositionsView() {
+  const { t } = useTranslation(['portfolio', 'common']);
+  const format = useFormat();
+  const text = useHoldingText();
+  const currency = useSetting('displayCurrency');
+  const { closed, closedFigures } = useValuation();
+  const { realised } = closedFigures[currency];
+  const empty = closed.length === 0;
+  return (
+    <Screen header={<Header title={t('closed.title')} />} scroll={empty}>
+      {empty ? (
+        <EmptyState
+          icon="archive-outline"
+          title={t('closed.emptyTitle')}
+          message={t('closed.empty')}>
+          <Button look="outlined" label={t('common:missing.action')} onPress={goBack} />
+        </EmptyState>
+      ) : (
+        <List
+          data={closed}
+          keyExtractor={({ holding }) => holding.id}
+          ListHeaderComponent={
+            <View className="py-2">
+              <Text tone="muted">{t('closed.total')}</Text>
+              <BigAmount
+                value={text.money(realised, currency, { signed: true })}
+                tone={toneOfFigure(realised)}
+              />
+              <GapNotices holdings={closed} currency={currency} />
+              <Band />
+            </View>
+          }
+          renderItem={({ item: { holding, position, figures } }) => {
+            const lastSale = position.steps.findLast(
+              ({ transaction }) => transaction.side === 'sell'
+            );
+            return (
+              <Row
+                leading={<InstrumentTile id={holding.instrumentId} />}
+                title={text.name(holding)}
+                subtitle={
+                  lastSale && t('closed.on', { day: format.day(lastSale.transaction.date) })
+                }
+                value={text.change(figures[currency].realised, currency)}
+                valueTone={toneOfFigure(figures[currency].realised)}
+                onPress={() => openHolding(holding.id)}
+              />
+            );
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

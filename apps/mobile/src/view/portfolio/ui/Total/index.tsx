@@ -1,0 +1,62 @@
+import type { Currency, Valuation } from '@kesedar/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { dotted, ProfitSheet, toneOfFigure, useHoldingText } from '~/entity/holding';
+import { PriceStatus, usePriceStatus } from '~/entity/quote';
+import { Badge, BigAmount, CurrencySwitch, Span, Text, Touchable } from '~/shared/ui';
+
+const withArrow = (profit: string) => profit.replace(/^\+/, '↑ ').replace(/^−/, '↓ ');
+
+export function Total({ valuation, currency }: { valuation: Valuation; currency: Currency }) {
+  const { t } = useTranslation('portfolio');
+  const text = useHoldingText();
+  const { live, time } = usePriceStatus();
+  const [explaining, setExplaining] = useState(false);
+  const { holdings, rates } = valuation;
+  const figures = valuation.figures[currency];
+  const held = holdings.length > 0;
+
+  const aside = (figure: 'today' | 'realised') => (
+    <Text figure tone="muted">
+      {t(figure)}{' '}
+      <Span tone={toneOfFigure(figures[figure])}>{text.change(figures[figure], currency)}</Span>
+    </Text>
+  );
+  return (
+    <View>
+      <View className="flex-row items-center gap-2">
+        <Text tone="muted" className="flex-1">
+          {dotted(t('totalValue'), held && live && time)}
+        </Text>
+        <CurrencySwitch />
+      </View>
+      <BigAmount value={text.money(figures.value, currency)} />
+      {held && figures.unrealised !== null && (
+        <Touchable
+          accessibilityHint={t('holding.profitIn', { currency })}
+          onPress={() => setExplaining(true)}
+          className="-my-1 min-h-11 flex-row flex-wrap content-center items-center gap-x-2 gap-y-1 py-2">
+          <Badge
+            size="body"
+            tone={toneOfFigure(figures.unrealised)}
+            label={withArrow(text.profit(figures, currency))}
+          />
+          {figures.today !== null && aside('today')}
+          {figures.realised !== '0' && aside('realised')}
+        </Touchable>
+      )}
+      {held && rates[currency] === null && (
+        <Text tone="muted">{t('gaps.noRate', { currency })}</Text>
+      )}
+      {held && !live && <PriceStatus />}
+      <ProfitSheet
+        of={valuation}
+        currency={currency}
+        rates={rates}
+        visible={explaining}
+        onClose={() => setExplaining(false)}
+      />
+    </View>
+  );
+}
