@@ -1,5 +1,5 @@
 export { debtMenu } from './model/debtMenu';
-export { debtPath, offerNewDebt, startDebt, type DebtKind } from './model/kinds';
+export { debtPath, offerNewDebt, RATE_DIGITS, startDebt, type DebtKind } from './model/kinds';
 export { useDebts, useLoan, useOverdraft } from './model/useDebts';
 export { useDueWords, type DueWords } from './model/useDueWords';
 export { useLoanName } from './model/useLoanName';

@@ -11,6 +11,8 @@ export const DEBT_LOOKS = {
   overdraft: { icon: 'wallet-outline', tone: 'gold' },
 } as const;
 
+export const RATE_DIGITS = { maxDecimals: 4 };
+
 export const debtPath = ({ kind, debt }: Due) => `/${kind}/${debt.id}`;
 
 export const startDebt = (kind: DebtKind) => router.navigate(`/${kind}/new`);

@@ -41,6 +41,7 @@ export const debts = {
   },
   calendar: {
     title: 'Payment calendar',
+    hint: 'Tap a payment to record it.',
     overdue: 'Overdue',
     empty: 'Card statements, loan instalments and overdraft statement days appear here.',
   },

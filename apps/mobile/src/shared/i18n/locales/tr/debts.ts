@@ -20,7 +20,7 @@ export const debts: typeof english = {
   },
   when: { today: 'bugün', tomorrow: 'yarın', later: '{{days}} gün sonra' },
   due: {
-    coming: '{{amount}} {{when}} ödenecek',
+    coming: '{{amount}} ödemeniz {{when}}',
     interest: 'Yaklaşık {{amount}} faiz {{when}} yansıyacak',
     overdue: '{{amount}} gecikmede',
     none: 'Bekleyen ödeme yok',
@@ -44,6 +44,7 @@ export const debts: typeof english = {
   },
   calendar: {
     title: 'Ödeme takvimi',
+    hint: 'Ödemeyi kaydetmek için üzerine dokunun.',
     overdue: 'Geciken ödemeler',
     empty: 'Kart ekstreleri, kredi taksitleri ve ek hesap kesim günleri burada görünür.',
   },

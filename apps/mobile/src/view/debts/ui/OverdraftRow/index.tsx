@@ -1,7 +1,7 @@
 import type { OverdraftStanding } from '@kesedar/core';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { DebtTile } from '~/entity/debt';
+import { DebtTile, RATE_DIGITS } from '~/entity/debt';
 import { useFormat } from '~/shared/format';
 import { Row } from '~/shared/ui';
 
@@ -14,7 +14,7 @@ export function OverdraftRow({ standing }: { standing: OverdraftStanding }) {
       leading={<DebtTile of={{ kind: 'overdraft' }} />}
       title={overdraft.bank}
       subtitle={t('terms', {
-        rate: format.percent(overdraft.monthlyRate, { maxDecimals: 4 }),
+        rate: format.percent(overdraft.monthlyRate, RATE_DIGITS),
         day: format.shortDay(estimate.statementDate),
       })}
       value={format.kurus(used, { decimals: 0 })}

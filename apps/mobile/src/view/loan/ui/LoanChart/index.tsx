@@ -6,8 +6,9 @@ import { useFormat } from '~/shared/format';
 import { Text } from '~/shared/ui';
 
 const HEIGHT = 88;
-
-const gapClass = (bars: number) => (bars <= 18 ? 'gap-1.5' : bars <= 48 ? 'gap-0.5' : 'gap-0');
+const MOST_WIDE_BARS = 18;
+/** Beyond this many, the bars join into one area. */
+const MOST_SEPARATE_BARS = 48;
 
 function Key({ dot, label }: { dot: string; label: string }) {
   return (
@@ -25,21 +26,23 @@ export function LoanChart({ rows }: { rows: readonly ScheduleRow[] }) {
   const { t } = useTranslation('loans');
   const format = useFormat();
   const scale = HEIGHT / Math.max(...rows.map(({ amount }) => amount));
+  const separate = rows.length <= MOST_SEPARATE_BARS;
+  const gap = rows.length <= MOST_WIDE_BARS ? 'gap-1.5' : separate && 'gap-0.5';
   const ends = rows.filter(({ no }) => no === 1 || no === rows.length);
   return (
     <View accessible role="img" aria-label={t('chart')} className="gap-2">
       <View className="flex-row flex-wrap gap-x-4">
         <Key dot="bg-action" label={t('parts.principal')} />
         <Key dot="bg-amber" label={t('cost')} />
+        {rows.some(({ paid }) => paid) && <Key dot="bg-action/35" label={t('paid')} />}
       </View>
-      <View
-        className={clsx('flex-row items-end overflow-hidden rounded-md', gapClass(rows.length))}>
+      <View className={clsx('flex-row items-end overflow-hidden rounded-md', gap)}>
         {rows.map(({ no, amount, principal, paid }) => (
           <View
             key={no}
             className={clsx(
               'flex-1 gap-0.5 overflow-hidden',
-              rows.length <= 48 && 'rounded-md',
+              separate && 'rounded-md',
               paid ? 'opacity-35' : 'opacity-100'
             )}>
             <View className="bg-amber" style={{ height: (amount - principal) * scale }} />

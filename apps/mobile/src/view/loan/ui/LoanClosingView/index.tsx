@@ -6,6 +6,7 @@ import {
   type LoanStanding,
 } from '@kesedar/core';
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -62,6 +63,7 @@ function ClosingForm({ standing }: { standing: LoanStanding }) {
         name="amount"
         label={t('closing.amount')}
         hint={t('closing.amountHint')}
+        placeholder={format.kurus(total)}
         unit="TRY"
       />
       <DateField name="date" label={t('common:date')} max={today} />
@@ -70,6 +72,7 @@ function ClosingForm({ standing }: { standing: LoanStanding }) {
 }
 
 export function LoanClosingView() {
-  const standing = useLoan(useLocalSearchParams<{ id: string }>().id);
-  return standing ? <ClosingForm standing={standing} /> : <MissingScreen />;
+  // Held on to, so that the figures do not drop to zero while the screen slides away.
+  const [standing] = useState(useLoan(useLocalSearchParams<{ id: string }>().id));
+  return standing?.unpaid.length ? <ClosingForm standing={standing} /> : <MissingScreen />;
 }

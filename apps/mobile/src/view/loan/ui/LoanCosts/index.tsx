@@ -1,22 +1,25 @@
 import { rateWithTaxes, scheduleTotals, type LoanStanding, type LoanTerms } from '@kesedar/core';
 import { useTranslation } from 'react-i18next';
+import { RATE_DIGITS } from '~/entity/debt';
 import { useFormat } from '~/shared/format';
 import { Fact } from '~/shared/ui';
 
 type LoanCostsProps = Pick<LoanStanding, 'instalment' | 'rows'> & { terms: LoanTerms };
 
 export function LoanCosts({ terms, instalment, rows }: LoanCostsProps) {
-  const { t } = useTranslation('loans');
+  const { t } = useTranslation(['loans', 'debts']);
   const format = useFormat();
   const { amount, cost } = scheduleTotals(rows);
+  const rate = format.percent(terms.monthlyRate, RATE_DIGITS);
+  const taxed = format.percent(rateWithTaxes(terms), RATE_DIGITS);
   return (
     <>
       <Fact label={t('instalment')} value={format.kurus(instalment)} />
       <Fact label={t('totalRepayment')} value={format.kurus(amount)} />
       <Fact label={t('cost')} value={format.kurus(cost)} />
       <Fact
-        label={t('rateWithTaxes')}
-        value={format.percent(rateWithTaxes(terms), { maxDecimals: 4 })}
+        label={t('debts:fields.monthlyRate')}
+        value={rate === taxed ? rate : t('rateWithTaxes', { rate, taxed })}
       />
     </>
   );

@@ -26,7 +26,7 @@ function NextSteps({ standing }: { standing: LoanStanding }) {
       />
     );
   }
-  const { total, saved } = loanPayoff(standing, today);
+  const { total, saved, fee } = loanPayoff(standing, today);
   return (
     <>
       <DueNotice due={next} by="what" onPress={() => pay(next)} />
@@ -36,7 +36,7 @@ function NextSteps({ standing }: { standing: LoanStanding }) {
         title={t('closing.title')}
         message={t('closing.summary', {
           total: format.kurus(total, { decimals: 0 }),
-          saved: format.kurus(saved, { decimals: 0 }),
+          saved: format.kurus(saved - fee, { decimals: 0 }),
         })}
         onPress={() => router.navigate(`/loan/${loan.id}/close`)}
       />
@@ -67,10 +67,8 @@ export function LoanSummary({ standing }: { standing: LoanStanding }) {
       <Panel className="mt-4">
         <LoanCosts terms={loan} instalment={instalment} rows={rows} />
         <Rule />
-        <Fact
-          label={t('borrowed', { day: format.day(loan.startDate) })}
-          value={format.kurus(loan.principal)}
-        />
+        <Fact label={t('borrowed')} value={format.kurus(loan.principal)} />
+        <Fact label={t('form.startDate')} value={format.day(loan.startDate)} />
         <Fact label={t('leftToPay')} value={format.kurus(scheduleTotals(unpaid).amount)} />
       </Panel>
       <Band />

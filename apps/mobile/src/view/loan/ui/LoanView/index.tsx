@@ -27,7 +27,7 @@ export function LoanView() {
         data={rows}
         keyExtractor={({ no }) => String(no)}
         ListHeaderComponent={<LoanSummary standing={standing} />}
-        renderItem={({ item }) => <ScheduleLine loanId={id} row={item} />}
+        renderItem={({ item }) => <ScheduleLine loanId={id} row={item} closed={Boolean(closing)} />}
         ListFooterComponent={<ScheduleTotal rows={rows} />}
       />
     </Screen>

@@ -59,7 +59,13 @@ function Figures({ title, of, tone, badge }: FiguresProps) {
   );
 }
 
-export function ScheduleLine({ loanId, row }: { loanId: string; row: ScheduleRow }) {
+interface ScheduleLineProps {
+  loanId: string;
+  row: ScheduleRow;
+  closed: boolean;
+}
+
+export function ScheduleLine({ loanId, row, closed }: ScheduleLineProps) {
   const { t } = useTranslation('loans');
   const format = useFormat();
   const today = useToday();
@@ -76,6 +82,7 @@ export function ScheduleLine({ loanId, row }: { loanId: string; row: ScheduleRow
         role="checkbox"
         aria-label={t('row.mark', { no })}
         aria-checked={paid}
+        disabled={closed}
         feedback="shrink"
         onPress={() => commit([planInstalment(loanId, row, { paid: !paid })]).catch(showFailure)}
         className="-mx-1 p-1">

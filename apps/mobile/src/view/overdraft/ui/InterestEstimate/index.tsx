@@ -1,5 +1,6 @@
 import type { Decimal, OverdraftEstimate } from '@kesedar/core';
 import { useTranslation } from 'react-i18next';
+import { RATE_DIGITS } from '~/entity/debt';
 import { useFormat } from '~/shared/format';
 import { Fact, Panel, Rule, Text } from '~/shared/ui';
 
@@ -25,7 +26,7 @@ export function InterestEstimate({
       <Fact label={t('estimate.statement')} value={format.weekday(statementDate)} />
       <Rule />
       <Text size="caption" tone="muted">
-        {t('estimate.note', { rate: format.percent(rate, { maxDecimals: 4 }) })}
+        {t('estimate.note', { rate: format.percent(rate, RATE_DIGITS) })}
       </Text>
     </Panel>
   );
