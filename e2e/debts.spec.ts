@@ -23,7 +23,7 @@ test('acceptance 4: 100,000 at 3% over 12 months gives twelve equal instalments 
   await page.setViewportSize({ width: 390, height: 2200 });
   await startDebt(page, /^Loan/);
   await fill(page, { Principal: '100000', 'Monthly rate': '3', Term: '12' });
-  await see(page, '₺10,593.48', '₺127,121.76', '₺27,121.76', '3.9%');
+  await see(page, '₺10,593.48', '₺127,121.76', '₺27,121.76', '3% (3.9% with taxes)');
   await tap(page, 'Save');
 
   await expect(scheduleRows(page)).toHaveCount(12);
@@ -172,6 +172,9 @@ test('the calendar lists what is overdue first, and takes each kind of payment i
 
   await tap(page, 'Back');
   await see(page, '₺134,244.00', '₺11,052 due in 4 days');
+  await tap(page, 'March 2027: ₺29,013.48');
+  await see(page, 'March 2027');
+  await expect(text(page, 'January 2027')).toHaveCount(0);
 });
 
 test('Portfolio shows net worth in the display currency, and the next payment', async ({

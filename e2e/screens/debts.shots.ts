@@ -47,7 +47,10 @@ inEveryLook(
     await page.goto('/loan/loan/instalment?no=3');
     await see(page, loans.row.madeOf);
     await shoot('loan-instalment');
-    await page.goto('/settings');
+    await page.goto('/');
+    await see(page, debts.netWorth);
+    await shoot('net-worth');
+    await tap(page, common.tabs.settings, 'tab');
     await tap(page, starting(reminders.coming));
     await shoot('reminders');
   }

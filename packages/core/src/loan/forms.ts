@@ -21,6 +21,8 @@ export const monthlyRateField = decimalField({ allowZero: true, decimals: 4 }).r
   fieldMessage('debts:errors.rateTooHigh', { max: MAX_MONTHLY_RATE })
 );
 
+export const onceFieldsPass = { when: ({ issues }: z.core.ParsePayload) => issues.length === 0 };
+
 const taxField = decimalField({ allowZero: true, max: 100, decimals: 2 });
 
 const dayOfLoan = (loan: Loan, notAfter?: Day) =>
@@ -52,7 +54,7 @@ export function loanForm(edited?: LoanStanding) {
     .refine(({ alreadyPaid, termMonths }) => alreadyPaid <= termMonths, {
       path: ['alreadyPaid'],
       error: 'loans:errors.paidAboveTerm',
-      when: ({ issues }) => issues.length === 0,
+      ...onceFieldsPass,
     });
 }
 

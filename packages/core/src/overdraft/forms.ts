@@ -1,12 +1,10 @@
 import { z } from 'zod';
 import type { Day } from '../calendar';
 import { dayField, kurusField, requiredLabelField, wholeNumberField } from '../form';
-import { monthlyRateField } from '../loan';
+import { monthlyRateField, onceFieldsPass } from '../loan';
 import { MOVEMENT_KINDS, netDrawn, type Movement, type OverdraftStanding } from './standing';
 
 type Line = Omit<Movement, 'id'>;
-
-const onceFieldsPass = { when: ({ issues }: z.core.ParsePayload) => issues.length === 0 };
 
 /** Zero, or the furthest that the balance stood below zero at the end of any day. */
 const deepestCredit = (log: readonly Line[]) =>

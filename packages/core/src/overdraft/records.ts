@@ -16,4 +16,3 @@ export const overdraftDrawSchema = z.object({
   amount: kurusSchema.positive(),
   date: daySchema,
 });
-export type OverdraftDraw = Stored<typeof overdraftDrawSchema>;

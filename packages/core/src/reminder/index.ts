@@ -6,7 +6,7 @@ export const REMINDER_TIME = '10:00';
 export const MAX_LEAD_DAYS = 7;
 
 /** iOS keeps 64 pending notifications for an app and silently drops the rest. */
-export const MAX_REMINDERS = 60;
+const MAX_REMINDERS = 60;
 
 export interface Reminder {
   due: Due;

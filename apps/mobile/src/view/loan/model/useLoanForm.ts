@@ -1,7 +1,7 @@
 import {
   loanForm,
   loanProposals,
-  toLira,
+  kurusText,
   type Day,
   type Loan,
   type LoanStanding,
@@ -26,7 +26,7 @@ function blankValues(today: Day) {
 const valuesOf = (loan: Loan) => ({
   ...loan,
   name: loan.name ?? '',
-  principal: toLira(loan.principal),
+  principal: kurusText(loan.principal),
   termMonths: String(loan.termMonths),
   reminderDay: String(loan.reminderDay),
   alreadyPaid: '0',

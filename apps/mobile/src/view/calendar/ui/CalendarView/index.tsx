@@ -13,6 +13,7 @@ import {
   MonthBars,
   Screen,
   SectionTitle,
+  Text,
 } from '~/shared/ui';
 import { DueRow } from '../DueRow';
 
@@ -26,7 +27,7 @@ export function CalendarView() {
   const today = useToday();
   const pay = usePayDue();
   const { dues } = useDebts();
-  const { month: from = monthOf(today) } = useLocalSearchParams<{ month?: string }>();
+  const chosen = useLocalSearchParams<{ month?: string }>().month;
   const header = <Header title={t('calendar.title')} />;
 
   if (dues.length === 0) {
@@ -40,6 +41,7 @@ export function CalendarView() {
   }
 
   const bars = comingMonths(dues, today, MONTHS_SHOWN);
+  const from = bars.find(({ month }) => month === chosen)?.month ?? monthOf(today);
   const lines = dueGroups(dues, today)
     .filter(({ month }) => !month || month >= from)
     .flatMap((group) => [group, ...group.dues]);
@@ -57,6 +59,9 @@ export function CalendarView() {
               onPress={({ month }) => router.setParams({ month })}
             />
             <Band />
+            <Text size="caption" tone="muted" className="-mb-1 mt-3">
+              {t('calendar.hint')}
+            </Text>
           </>
         }
         ListEmptyComponent={<SectionTitle title={format.longMonth(from)} aside={t('due.none')} />}

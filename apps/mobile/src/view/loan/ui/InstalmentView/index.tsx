@@ -2,7 +2,7 @@ import {
   correctedRow,
   instalmentForm,
   planInstalment,
-  toLira,
+  kurusText,
   type LoanStanding,
   type ScheduleRow,
 } from '@kesedar/core';
@@ -21,7 +21,7 @@ function InstalmentForm({ standing, row }: { standing: LoanStanding; row: Schedu
   const format = useFormat();
   const schema = instalmentForm(standing.loan, row);
   const form = useSchemaForm(schema, {
-    amount: row.mark?.amount ? toLira(row.mark.amount) : '',
+    amount: row.mark?.amount ? kurusText(row.mark.amount) : '',
     dueDate: row.dueDate,
   });
   const typed = schema.safeParse(useWatch({ control: form.control })).data;

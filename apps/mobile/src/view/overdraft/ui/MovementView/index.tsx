@@ -4,7 +4,7 @@ import {
   overpays,
   planMovement,
   planMovementRemoval,
-  toLira,
+  kurusText,
   type Movement,
   type OverdraftStanding,
 } from '@kesedar/core';
@@ -34,7 +34,7 @@ function MovementForm({ standing, kind, edited }: MovementFormProps) {
   const schema = movementForm(standing, today, id);
   const form = useSchemaForm(schema, {
     kind,
-    amount: edited ? toLira(edited.amount) : '',
+    amount: edited ? kurusText(edited.amount) : '',
     date: edited?.date ?? today,
   });
   const typed = schema.safeParse(useWatch({ control: form.control })).data;
@@ -69,7 +69,7 @@ function MovementForm({ standing, kind, edited }: MovementFormProps) {
         <TextLink
           label={t('payAll', { amount: format.kurus(used) })}
           onPress={() =>
-            form.setValue('amount', toLira(used), { shouldValidate: true, shouldDirty: true })
+            form.setValue('amount', kurusText(used), { shouldValidate: true, shouldDirty: true })
           }
           className="-my-3 self-start"
         />

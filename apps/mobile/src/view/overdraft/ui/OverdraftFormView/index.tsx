@@ -3,7 +3,7 @@ import {
   overdraftEstimate,
   overdraftForm,
   planOverdraft,
-  toLira,
+  kurusText,
   type OverdraftStanding,
 } from '@kesedar/core';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -21,8 +21,8 @@ const BLANK = { bank: '', limit: '', used: '', monthlyRate: '', statementDay: '3
 
 const valuesOf = ({ overdraft, used }: OverdraftStanding) => ({
   ...overdraft,
-  limit: toLira(overdraft.limit),
-  used: toLira(used),
+  limit: kurusText(overdraft.limit),
+  used: kurusText(used),
   statementDay: String(overdraft.statementDay),
 });
 
