@@ -4,7 +4,7 @@ import type { Kurus } from '../money';
 import type { Payment } from '../record';
 import { chargesOf, paymentPeriod, type Charge } from './billing';
 import type { CardSpend } from './records';
-import type { CardStanding, ClosedStatus } from './standing';
+import type { CardStanding } from './standing';
 import { isCutStatement, type CutStatement, type StatementSummary } from './statements';
 
 export const statementOfMonth = (
@@ -13,9 +13,10 @@ export const statementOfMonth = (
 ) => [...pastStatements, ...comingStatements].find((statement) => statement.month === month);
 
 /** How the closed statement stands, or how an earlier one ended. */
-export function statementOutcome(statement: CutStatement, standing: CardStanding): ClosedStatus {
+export function statementOutcome(statement: CutStatement, standing: CardStanding) {
   if (statement === standing.closedStatement) return standing.status;
-  return statement.unpaid > 0 ? 'carried' : 'clear';
+  if (statement.unpaid <= 0) return 'clear';
+  return statement.paid < statement.minimum ? 'missed' : 'carried';
 }
 
 export type StatementLine = { amount: Kurus } & (

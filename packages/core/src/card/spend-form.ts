@@ -32,12 +32,12 @@ export function spendForm({ card, calendar, openStatement }: CardStanding, edite
       under('settledParts', 'pastLastPart')
     )
     .transform(({ kind, amount, ...terms }): FieldsOf<'CardSpend'> => {
-      // Cuts pinned by a move, split or closing belong to the date and part they were made for.
-      const keepsCuts =
-        edited?.date === terms.date && (edited.settledParts ?? 0) === terms.settledParts;
+      // A pinned first cut belongs to the date and part it was set for, unless a split set it.
+      const redated =
+        edited?.date !== terms.date || (edited.settledParts ?? 0) !== terms.settledParts;
       const spend = {
         ...edited,
-        ...(!keepsCuts && { firstCut: undefined, lastCut: undefined, wholeCut: undefined }),
+        ...(redated && !edited?.wholeCut && { firstCut: undefined }),
         ...terms,
         cardId: card.id,
         amount: kind === 'refund' ? -amount : amount,

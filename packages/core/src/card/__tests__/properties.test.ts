@@ -8,6 +8,8 @@ import {
   cutCalendar,
   instalmentOutlook,
   MAX_KURUS,
+  previewBilling,
+  previewPayment,
   spendAdjustments,
   splitSpend,
   statementLines,
@@ -108,6 +110,23 @@ test('the monthly load of running plans sums to what is left of them', () => {
     fc.property(fc.array(account, { maxLength: 3 }), (accounts) => {
       const outlook = instalmentOutlook(accounts.map((records) => standingOn(TODAY, records)));
       expect(total(outlook.months)).toBe(outlook.left);
+    })
+  );
+});
+
+test('a preview shows what saving then gives', () => {
+  fc.assert(
+    fc.property(account, spend, payment, (records, draft, paid) => {
+      const before = standingOn(TODAY, records);
+      const [replaced, ...others] = records.spends;
+      const spent = standingOn(TODAY, { ...records, spends: [...others, draft] });
+      expect(previewBilling(before, [draft], replaced).availableAfter).toBe(spent.available);
+
+      const { closed, open, credit } = standingOn(TODAY, {
+        ...records,
+        payments: [...records.payments, paid],
+      });
+      expect(previewPayment(before, paid)).toMatchObject({ closed, open, credit });
     })
   );
 });

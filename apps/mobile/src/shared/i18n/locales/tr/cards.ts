@@ -173,6 +173,7 @@ export const cards: typeof english = {
       due: 'Ödenecek',
       clear: 'Ödendi',
       carried: 'Devretti',
+      missed: 'Asgari ödenmedi',
       overdue: 'Gecikmede',
     },
     lines: 'İşlemler',

@@ -22,13 +22,13 @@ export const PrintedFormView = withRoutedCard(function PrintedForm({ standing })
   const { t } = useTranslation('cards');
   const format = useFormat();
   const { month } = useLocalSearchParams<{ month?: string }>();
-  const { card, calendar, pastStatements, closedStatement, today } = standing;
-  const [statement] = useState(
-    pastStatements.find((past) => past.month === month) ?? {
-      ...closedStatement,
-      printed: undefined,
-    }
-  );
+  const { card, today } = standing;
+  // As on opening, or the statement just saved would be announced as replacing itself.
+  const [{ calendar, pastStatements, closedStatement }] = useState(standing);
+  const statement = pastStatements.find((past) => past.month === month) ?? {
+    ...closedStatement,
+    printed: undefined,
+  };
   const edited = statement.printed;
   const form = useSchemaForm(printedStatementForm(standing), printedStatementValues(statement));
   const { side, cutDate } = useWatch({ control: form.control });
@@ -77,7 +77,7 @@ export const PrintedFormView = withRoutedCard(function PrintedForm({ standing })
         max={today}
         onEdit={proposeDue('dueDate')}
       />
-      {replaced && replaced.id !== edited?.id && !form.formState.isSubmitSuccessful && (
+      {replaced && replaced.id !== edited?.id && (
         <Notice
           icon="swap-horizontal-outline"
           title={t('printed.replaces', {

@@ -1,21 +1,14 @@
-import { estimateCardInterest, type ClosedStatus } from '@kesedar/core';
+import { estimateCardInterest, type CardStanding } from '@kesedar/core';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { cardRoutes, type CardProps } from '~/entity/card';
 import { useFormat } from '~/shared/format';
-import type { Tint } from '~/shared/theme';
 import { Panel, Text } from '~/shared/ui';
+import { STATUS_TONES } from '../../model/tones';
 import { Balance } from '../Balance';
 
-export const STATUS_TONES: Record<ClosedStatus, Tint> = {
-  clear: 'gain',
-  due: 'gold',
-  carried: 'gold',
-  overdue: 'loss',
-};
-
-function useWording({ standing }: CardProps) {
+function useWording(standing: CardStanding) {
   const { t } = useTranslation('cards', { keyPrefix: 'due' });
   const format = useFormat();
   const { status, minimumLeft, carriedOver, closedStatement, openStatement } = standing;
@@ -42,7 +35,7 @@ function useWording({ standing }: CardProps) {
 }
 
 export function ClosedStatement({ standing }: CardProps) {
-  const { headline, detail, notes } = useWording({ standing });
+  const { headline, detail, notes } = useWording(standing);
   const { card, status, closedStatement } = standing;
   const tone = STATUS_TONES[status];
   return (
@@ -62,7 +55,7 @@ export function ClosedStatement({ standing }: CardProps) {
         </View>
       </View>
       {notes.map((note) => (
-        <Text key={note} size="caption" tone={tone}>
+        <Text key={note} size="caption" className="mt-1">
           {note}
         </Text>
       ))}

@@ -1,8 +1,16 @@
-import { isRunningPlan, movedToCut, planProgress, type CardSpend } from '@kesedar/core';
+import {
+  daysBetween,
+  isRunningPlan,
+  movedToCut,
+  planProgress,
+  type CardSpend,
+} from '@kesedar/core';
 import { useTranslation } from 'react-i18next';
 import type { CardProps } from '~/entity/card';
 import { useCardFormat } from '../../model/useCardFormat';
 import { SpendRow } from '../SpendRow';
+
+const DAYS_SHOWN_WITHOUT_YEAR = 300;
 
 /** A spend in the card's own list. A running plan shows its part on the open statement. */
 export function SpendingRow(props: CardProps & { spend: CardSpend }) {
@@ -10,7 +18,8 @@ export function SpendingRow(props: CardProps & { spend: CardSpend }) {
   const format = useCardFormat();
   const { spend, standing } = props;
   const { amount, instalments, settledParts = 0, lastCut } = spend;
-  const day = format.nearDay(spend.date, standing.today);
+  const recent = daysBetween(spend.date, standing.today) < DAYS_SHOWN_WITHOUT_YEAR;
+  const day = (recent ? format.shortDay : format.day)(spend.date);
 
   if (isRunningPlan(spend, standing)) {
     const { part, partAmount, toCome } = planProgress(spend, standing);

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { cardRoutes, type CardProps } from '~/entity/card';
 import { useFormat } from '~/shared/format';
 import { Row, Tile } from '~/shared/ui';
-import { STATUS_TONES } from '../ClosedStatement';
+import { STATUS_TONES } from '../../model/tones';
 
 export function StatementRow({ statement, standing }: CardProps & { statement: StatementSummary }) {
   const { t } = useTranslation('cards', { keyPrefix: 'statement' });
