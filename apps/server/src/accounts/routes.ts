@@ -19,8 +19,8 @@ import {
   authenticate,
   closeSession,
   openSession,
+  readRefreshToken,
   rotateSession,
-  sessionKeyIn,
   unauthorised,
 } from './sessions';
 import { users } from './tables';
@@ -85,7 +85,9 @@ export function registerAccountRoutes(app: Api, context: AccountContext, mailer?
     },
     async (request, reply) => {
       const token = request.body?.refreshToken;
-      const key = token ? sessionKeyIn(token) : (await authenticate(context, request)).key;
+      const { key } = token
+        ? readRefreshToken(context, token)
+        : await authenticate(context, request);
       await closeSession(context, key);
       return reply.status(204).send();
     }

@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS, type Tokens } from '@kesedar/core';
-import { and, eq, gt, inArray } from 'drizzle-orm';
+import { and, eq, gt, lte } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { jwtVerify, SignJWT } from 'jose';
 import { HttpError } from '../http/errors';
@@ -9,46 +9,55 @@ import { sessions, users } from './tables';
 // Both tokens carry their session's random key, of which only a hash is stored. So a copy of the
 // database, signing secret included, is not enough to make a token.
 
+type Session = typeof sessions.$inferSelect;
+
 const ACCESS_LIFE_MS = 15 * MINUTE_MS;
 const IDLE_LIFE_MS = 90 * DAY_MS;
 
 export const unauthorised = (message = 'Sign in again.') =>
   new HttpError(401, 'unauthorised', message);
 
-export const sessionKeyIn = (refreshToken: string) => refreshToken.replace(/\..*/s, '');
+const refreshTokenFor = ({ hash }: AccountContext, key: string, rotation: number) =>
+  [key, rotation, hash('refresh', key, String(rotation))].join('.');
 
-async function tokensFor({ secret, now }: AccountContext, userId: string, refreshToken: string) {
-  const accessToken = await new SignJWT({ sid: sessionKeyIn(refreshToken), jti: randomToken() })
-    .setProtectedHeader({ alg: 'HS256' })
-    .setExpirationTime(new Date(now() + ACCESS_LIFE_MS))
-    .sign(secret);
-  return { userId, accessToken, refreshToken } satisfies Tokens;
+export function readRefreshToken(context: AccountContext, token: string) {
+  const [key = '', count] = token.split('.');
+  const rotation = Number(count);
+  const expected = refreshTokenFor(context, key, rotation);
+  // Hashed again, so that the time the comparison takes says nothing about the token.
+  if (context.hash('compare', token) !== context.hash('compare', expected)) throw unauthorised();
+  return { key, rotation };
 }
 
-const renewal = ({ hash, now }: AccountContext, refreshToken: string) => ({
-  refreshHash: hash('refresh', refreshToken),
-  expiresAt: new Date(now() + IDLE_LIFE_MS),
-});
+async function tokensFor(context: AccountContext, key: string, session: Session): Promise<Tokens> {
+  const accessToken = await new SignJWT({ sid: key, jti: randomToken() })
+    .setProtectedHeader({ alg: 'HS256' })
+    .setExpirationTime(new Date(context.now() + ACCESS_LIFE_MS))
+    .sign(context.secret);
+  const refreshToken = refreshTokenFor(context, key, session.rotation);
+  return { userId: session.userId, accessToken, refreshToken };
+}
 
 const hasKey = ({ hash }: AccountContext, key: string) =>
   eq(sessions.keyHash, hash('session', key));
 
 /** The first sign-in of an address makes its account. */
 export async function openSession(context: AccountContext, email: string) {
-  const { db, hash } = context;
+  const { db, hash, now } = context;
   const key = randomToken();
-  const refreshToken = `${key}.${randomToken()}`;
-  const userId = await db.transaction(async (tx) => {
+  const [session] = await db.transaction(async (tx) => {
     const [user] = await tx
       .insert(users)
       .values({ email })
       .onConflictDoUpdate({ target: users.email, set: { email } })
       .returning();
-    const session = { keyHash: hash('session', key), userId: user!.id };
-    await tx.insert(sessions).values({ ...session, ...renewal(context, refreshToken) });
-    return session.userId;
+    const expiresAt = new Date(now() + IDLE_LIFE_MS);
+    return tx
+      .insert(sessions)
+      .values({ keyHash: hash('session', key), userId: user!.id, rotation: 0, expiresAt })
+      .returning();
   });
-  return tokensFor(context, userId, refreshToken);
+  return tokensFor(context, key, session!);
 }
 
 export async function closeSession(context: AccountContext, key: string) {
@@ -56,26 +65,24 @@ export async function closeSession(context: AccountContext, key: string) {
 }
 
 /**
- * A token's successor follows from it, so a device that lost the reply gets the same one again.
- * An older token than that has been copied, and ends the session.
+ * The token before the current one still works, for a device that lost the reply, and so does a
+ * later one, for a server restored from a backup. An older one was copied, and ends the session.
  */
 export async function rotateSession(context: AccountContext, refreshToken: string) {
-  const { db, hash, now } = context;
-  const key = sessionKeyIn(refreshToken);
-  const successor = `${key}.${hash('successor', refreshToken)}`;
-  const renewed = renewal(context, successor);
+  const { db, now } = context;
+  const { key, rotation } = readRefreshToken(context, refreshToken);
   const [session] = await db
     .update(sessions)
-    .set(renewed)
+    .set({ rotation: rotation + 1, expiresAt: new Date(now() + IDLE_LIFE_MS) })
     .where(
       and(
         hasKey(context, key),
-        inArray(sessions.refreshHash, [hash('refresh', refreshToken), renewed.refreshHash]),
+        lte(sessions.rotation, rotation + 1),
         gt(sessions.expiresAt, new Date(now()))
       )
     )
     .returning();
-  if (session) return tokensFor(context, session.userId, successor);
+  if (session) return tokensFor(context, key, session);
   await closeSession(context, key);
   throw unauthorised();
 }

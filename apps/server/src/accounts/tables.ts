@@ -23,7 +23,7 @@ export const sessions = pgTable(
   {
     keyHash: text('key_hash').primaryKey(),
     userId: ownerColumn(),
-    refreshHash: text('refresh_hash').notNull(),
+    rotation: integer('rotation').notNull(),
     expiresAt: expiresAt(),
   },
   (table) => [index('sessions_by_user').on(table.userId)]

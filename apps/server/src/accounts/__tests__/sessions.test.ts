@@ -51,6 +51,12 @@ test('a refresh token that comes back after its successor was used ends the sess
   await expectEnded(third);
 });
 
+test('a refresh token outlives a restore of the database to before it was issued', async () => {
+  const third = await refresh(await refresh(await world.signIn()));
+  await world.server.context.db.update(accountTables.sessions).set({ rotation: 0 });
+  expect((await refresh(third)).status).toBe(200);
+});
+
 test('a session ends after 90 days without use', async () => {
   const first = await world.signIn();
   world.time += 89 * DAY_MS;
@@ -71,7 +77,7 @@ test.each([
   expect((await world.sync(tablet)).status).toBe(200);
 });
 
-test('a missing, unsigned or wrong kind of token opens nothing', async () => {
+test('a missing, unsigned, altered or wrong kind of token opens nothing', async () => {
   const { accessToken, refreshToken } = await world.signIn();
   const unsigned = new UnsecuredJWT(decodeJwt(accessToken)).encode();
   for (const tokens of [undefined, { accessToken: unsigned }, { accessToken: refreshToken }]) {
@@ -79,7 +85,10 @@ test('a missing, unsigned or wrong kind of token opens nothing', async () => {
     const deletion = await world.call('/account', undefined, { method: 'DELETE', tokens });
     expect(deletion).toMatchObject(SIGNED_OUT);
   }
-  expect(await refresh({ refreshToken: accessToken })).toMatchObject(SIGNED_OUT);
+  for (const forged of [accessToken, refreshToken.replace('.0.', '.1.')]) {
+    expect(await refresh({ refreshToken: forged })).toMatchObject(SIGNED_OUT);
+  }
+  expect((await refresh({ refreshToken })).status).toBe(200);
 });
 
 test('no code, token or unconfirmed address is stored in the clear', async () => {
@@ -87,7 +96,7 @@ test('no code, token or unconfirmed address is stored in the clear', async () =>
   const email = world.newEmail();
   await world.call('/auth/login', { email });
   const stored = await everythingStored();
-  for (const secret of [...refreshToken.split('.'), await world.inbox.latestCode(email), email]) {
+  for (const secret of [...refreshToken.split('.0.'), await world.inbox.latestCode(email), email]) {
     expect(stored).not.toContain(secret);
   }
 });

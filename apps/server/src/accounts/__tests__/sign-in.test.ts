@@ -131,7 +131,7 @@ test('no body makes a sign-in route fail', async () => {
   const body = fc.record({ email: value, code: value, refreshToken: value }, { requiredKeys: [] });
   await fc.assert(
     fc.asyncProperty(fc.constantFrom('login', 'refresh', 'logout'), body, async (route, sent) => {
-      expect([204, 400, 401]).toContain((await world.call(`/auth/${route}`, sent)).status);
+      expect([400, 401]).toContain((await world.call(`/auth/${route}`, sent)).status);
     })
   );
 });
