@@ -1,4 +1,5 @@
 export * from './account';
+export * from './holdings';
 export * from './merge';
 export * from './round';
 export * from './wire';

@@ -1,4 +1,9 @@
-import type { RecordVersion, SyncRefusal, SyncStore } from '@kesedar/core';
+import {
+  holdingsToKeep,
+  type RecordVersion,
+  type SyncRefusal,
+  type SyncStore,
+} from '@kesedar/core';
 import { and, count, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
 import { groupBy, mapValues, sumBy } from 'es-toolkit';
 import { outbox, readVersions, records, transact, type DeviceTransaction } from '~/shared/db';
@@ -50,13 +55,14 @@ export function syncStoreOf(userId: string): SyncStore {
           .from(outbox)
           .innerJoin(records, and(eq(records.entity, outbox.entity), eq(records.id, outbox.id)))
           .where(isNull(outbox.refusal))
-          .orderBy(sql`${outbox}.rowid`)
+          // A holding's deletion follows its transactions', or other devices would keep it.
+          .orderBy(sql`${records.entity} = 'Holding' and ${records.deleted}`, sql`${outbox}.rowid`)
           .limit(limit),
       })),
 
     settle: (touched, decide) =>
       transact(async (device) => {
-        const { db } = device;
+        const { db, book } = device;
         const state = stateOf(device);
         const settlement = decide(await readVersions(db, touched));
         if (settlement.queueEverything) await queueEverything(device);
@@ -68,6 +74,7 @@ export function syncStoreOf(userId: string): SyncStore {
             .set({ refusal: code })
             .where(isAmong([version]));
         }
+        await device.restore(holdingsToKeep(book, device.book));
         const syncedAt = new Date().toISOString();
         await device.changeSettings({ sync: { ...state, cursor: settlement.cursor, syncedAt } });
       }),

@@ -10,6 +10,25 @@ const tokens = { userId: 'deniz', accessToken: 'access', refreshToken: 'refresh'
 const SIGNED_IN = { session: { ...tokens, email }, sync: { userId: 'deniz', email, cursor: '1' } };
 const FIELDS = { bank: 'Akbank', limit: 5e6, monthlyRate: '4.25', statementDay: 15 };
 
+const GOLD = [
+  put('Holding', {
+    id: 'gold',
+    type: 'gold-physical',
+    instrumentId: 'gram-gold',
+    createdAt: '2027-01-05T10:00:00Z',
+  }),
+  put('Transaction', {
+    id: 'purchase',
+    holdingId: 'gold',
+    side: 'buy',
+    date: '2027-01-05',
+    entryOrder: 1,
+    quantity: '10',
+    unitPrice: '3000',
+    currency: 'TRY',
+  }),
+];
+
 const overdraft = (id) => put('Overdraft', { id, ...FIELDS });
 const remote = (id) => ({
   entity: 'Overdraft',
@@ -99,7 +118,7 @@ describe('signing in', () => {
   ])("holds back another account's records until %s", async (choice, kept) => {
     await openSettings({ sync: { userId: 'other', email: 'other@example.test', cursor: '9' } });
     await signIn();
-    await see(/kept from an earlier account, other@example.test/);
+    await see('other@example.test');
     await pass(61_000);
     expect(sync).not.toHaveBeenCalled();
 
@@ -160,6 +179,22 @@ describe('sync', () => {
     await waitFor(() => expect(sentIds()).toEqual(['mine', 'mine']));
   });
 
+  test('keeps a holding that another device deleted without knowing of a purchase here', async () => {
+    await openSettings(SIGNED_IN);
+    await act(() => commit(GOLD));
+    await waitFor(() => expect(sentIds()).toContain('purchase'));
+    await see('Up to date');
+    const deletion = { entity: 'Holding', id: 'gold', deleted: true, data: {} };
+    const changes = [{ ...deletion, updatedAt: '2027-01-08T10:00:00.000Z' }];
+    sync.mockClear().mockReturnValueOnce(reply({ changes }));
+    await tap('Sync now');
+    await waitFor(() => expect(sent()).toMatchObject([{ id: 'gold', deleted: false }]));
+
+    sync.mockClear();
+    await act(() => commit(GOLD.map(({ entity, id }) => remove(entity, id))));
+    await waitFor(() => expect(sentIds()).toEqual(['purchase', 'gold']));
+  });
+
   test('refreshes once after a 401 and keeps the new tokens', async () => {
     const renewed = { ...tokens, accessToken: 'access 2', refreshToken: 'refresh 2' };
     sync.mockImplementationOnce(unauthorised);
@@ -205,6 +240,7 @@ describe('leaving', () => {
 
   test('deleting from this phone only sends no deletion', async () => {
     await openSettings(SIGNED_IN);
+    await see('Up to date');
     await tap(/Delete all data/);
     await tap(/From this phone only/);
     await tap('Delete from this phone');

@@ -6,7 +6,7 @@ export const account = {
   expired: 'You were signed out. Your records are still on this phone.',
   guest: {
     title: 'Your records on every device',
-    message: 'Sign in to sync them and to see your portfolio’s history.',
+    message: 'Sign in to keep them in sync and to chart your portfolio’s history.',
   },
   signedOut: {
     title: 'Sync is off',
@@ -23,7 +23,7 @@ export const account = {
   },
   code: {
     title: 'Enter your code',
-    explanation: 'We sent it to {{email}}. It works for {{minutes}} minutes.',
+    explanation: 'We sent it to {{email}} and it works for {{minutes}} minutes.',
     label: 'Six-digit code',
     action: 'Continue',
     resend: 'Send a new code',
@@ -42,7 +42,9 @@ export const account = {
   kept: {
     title: 'Add these records to your account?',
     explanation:
-      'They were kept from an earlier account, {{from}}. Nothing goes to {{to}} until you choose.',
+      'This phone kept them from an earlier account. Nothing is uploaded until you choose.',
+    from: 'Earlier account',
+    to: 'Your account',
     upload: 'Add to my account',
     discard: 'Remove from this phone',
     discardTitle: 'Remove these records?',
@@ -103,28 +105,28 @@ export const account = {
     guest: {
       title: 'Delete all data?',
       message:
-        'Every holding, card, loan and overdraft goes from this phone, with its history, imports and reminders. The server has no copy, so this cannot be undone. Your settings and backup files stay.',
+        'Every holding, card, loan and overdraft goes from this phone, with its history, imports and reminders. The server has no copy, so this cannot be undone.\n\nYour settings and backup files stay.',
       confirm: 'Delete everything',
       done: 'All data deleted',
     },
     phone: {
       title: 'Delete from this phone?',
       message:
-        'Every holding, card, loan and overdraft goes from this phone, with its history, imports and reminders. Nothing is deleted from the server or your other devices. Your settings and backup files stay.',
+        'Every holding, card, loan and overdraft goes from this phone, with its history, imports and reminders. Nothing is deleted from the server or your other devices.\n\nYour settings and backup files stay.',
       confirm: 'Delete from this phone',
       done: 'Data deleted from this phone',
     },
     everywhere: {
       title: 'Delete from everywhere?',
       message:
-        'Every holding, card, loan and overdraft goes from this phone, the server and your other devices, with its history, imports and reminders. This cannot be undone. Your account, settings and backup files stay.',
+        'Every holding, card, loan and overdraft goes from this phone, the server and your other devices, with its history, imports and reminders. This cannot be undone.\n\nYour account, settings and backup files stay.',
       confirm: 'Delete everywhere',
       done: 'Deleted. Other devices follow as they sync.',
     },
     account: {
       title: 'Delete your account?',
       message:
-        'Your e-mail address and every record are removed from the server, and all your devices are signed out. This cannot be undone. Records already on your devices stay there.',
+        'Your e-mail address and every record are removed from the server, and all your devices are signed out. This cannot be undone.\n\nRecords already on your devices stay there.',
       confirm: 'Delete account',
       done: 'Account deleted',
     },

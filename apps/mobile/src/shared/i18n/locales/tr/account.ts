@@ -42,9 +42,10 @@ export const account: typeof english = {
     worded: '{{text}}',
   },
   kept: {
-    title: 'Bu kayıtlar hesabınıza eklensin mi?',
-    explanation:
-      'Kayıtlar önceki {{from}} hesabından kaldı. Siz onaylamadan {{to}} hesabına gönderilmez.',
+    title: 'Kayıtlar hesabınıza eklensin mi?',
+    explanation: 'Telefonda önceki hesaptan kalan kayıtlar var. Siz onaylamadan gönderilmez.',
+    from: 'Önceki hesap',
+    to: 'Hesabınız',
     upload: 'Hesabıma ekle',
     discard: 'Bu telefondan sil',
     discardTitle: 'Bu kayıtlar silinsin mi?',
@@ -100,28 +101,28 @@ export const account: typeof english = {
     guest: {
       title: 'Tüm veriler silinsin mi?',
       message:
-        'Tüm varlık, kart, kredi ve KMH kayıtları; hareketleri, belge geçmişi ve hatırlatmalarıyla birlikte bu telefondan silinir. Sunucuda kopyası olmadığı için geri alınamaz. Ayarlarınız ve yedek dosyalarınız kalır.',
+        'Tüm varlık, kart, kredi ve KMH kayıtları; hareketleri, belge geçmişi ve hatırlatmalarıyla birlikte bu telefondan silinir. Sunucuda kopyası olmadığı için geri alınamaz.\n\nAyarlarınız ve yedek dosyalarınız kalır.',
       confirm: 'Hepsini sil',
       done: 'Tüm veriler silindi',
     },
     phone: {
       title: 'Bu telefondan silinsin mi?',
       message:
-        'Tüm varlık, kart, kredi ve KMH kayıtları; hareketleri, belge geçmişi ve hatırlatmalarıyla birlikte bu telefondan silinir. Sunucudan ve diğer cihazlarınızdan hiçbir şey silinmez. Ayarlarınız ve yedek dosyalarınız kalır.',
+        'Tüm varlık, kart, kredi ve KMH kayıtları; hareketleri, belge geçmişi ve hatırlatmalarıyla birlikte bu telefondan silinir. Sunucudan ve diğer cihazlarınızdan hiçbir şey silinmez.\n\nAyarlarınız ve yedek dosyalarınız kalır.',
       confirm: 'Bu telefondan sil',
       done: 'Veriler bu telefondan silindi',
     },
     everywhere: {
       title: 'Her yerden silinsin mi?',
       message:
-        'Tüm varlık, kart, kredi ve KMH kayıtları; hareketleri, belge geçmişi ve hatırlatmalarıyla birlikte bu telefondan, sunucudan ve diğer cihazlarınızdan silinir. Bu işlem geri alınamaz. Hesabınız, ayarlarınız ve yedek dosyalarınız kalır.',
+        'Tüm varlık, kart, kredi ve KMH kayıtları; hareketleri, belge geçmişi ve hatırlatmalarıyla birlikte bu telefondan, sunucudan ve diğer cihazlarınızdan silinir. Bu işlem geri alınamaz.\n\nHesabınız, ayarlarınız ve yedek dosyalarınız kalır.',
       confirm: 'Her yerden sil',
       done: 'Silindi. Diğer cihazlardan da eşitlendikçe silinecek.',
     },
     account: {
       title: 'Hesabınız silinsin mi?',
       message:
-        'E-posta adresiniz ve tüm kayıtlarınız sunucudan silinir, tüm cihazlarınızda oturum kapanır. Bu işlem geri alınamaz. Cihazlarınızdaki kayıtlar yerinde kalır.',
+        'E-posta adresiniz ve tüm kayıtlarınız sunucudan silinir, tüm cihazlarınızda oturum kapanır. Bu işlem geri alınamaz.\n\nCihazlarınızdaki kayıtlar yerinde kalır.',
       confirm: 'Hesabı sil',
       done: 'Hesap silindi',
     },

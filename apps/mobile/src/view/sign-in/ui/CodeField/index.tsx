@@ -47,7 +47,7 @@ export function CodeField({ name, label, onEdit }: CodeFieldProps) {
           inputMode="numeric"
           autoComplete="one-time-code"
           // iOS passes no touch to a view that is wholly see-through.
-          className="absolute h-full w-full text-[16px] text-transparent opacity-[0.02]"
+          className="absolute h-full w-full text-[16px] text-transparent opacity-[0.02] web:outline-none"
         />
       </View>
     </FieldFrame>

@@ -11,7 +11,7 @@ import {
 } from '~/entity/account';
 import { useBook, useSetting } from '~/shared/db';
 import { goBack } from '~/shared/lib';
-import { Button, confirmFirst, MissingScreen, showFailure } from '~/shared/ui';
+import { Button, confirmFirst, MissingScreen, Row, showFailure, Tile } from '~/shared/ui';
 import { Question } from '../Question';
 
 export function KeptRecordsView() {
@@ -40,7 +40,7 @@ export function KeptRecordsView() {
   return (
     <Question
       title={t('kept.title')}
-      explanation={t('kept.explanation', { from: kept.from, to: kept.to })}
+      explanation={t('kept.explanation')}
       footer={
         <View className="flex-1 gap-3">
           <Button
@@ -50,7 +50,13 @@ export function KeptRecordsView() {
           <Button look="danger" label={t('kept.discard')} onPress={discard} />
         </View>
       }>
-      <RecordCounts counts={kept.counts} />
+      <Row leading={<Tile icon="time-outline" />} title={t('kept.from')} subtitle={kept.from} />
+      <Row
+        leading={<Tile icon="person-outline" tone="gain" />}
+        title={t('kept.to')}
+        subtitle={kept.to}
+      />
+      <RecordCounts counts={kept.counts} className="mt-3" />
     </Question>
   );
 }

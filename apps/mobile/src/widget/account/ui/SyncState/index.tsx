@@ -1,6 +1,7 @@
 import { SYNC_LIMITS } from '@kesedar/core';
 import { isAxiosError } from 'axios';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { RecordCounts, retrySync, useQueue, useSyncRound, type Account } from '~/entity/account';
 import { useFormat } from '~/shared/format';
 import { describeFailure } from '~/shared/i18n';
@@ -54,13 +55,15 @@ export function SyncState({ account: { userId, syncedAt } }: { account: Account 
         title={t(`states.${state}`)}
         subtitle={facts.filter(Boolean).join(' · ')}
         trailing={
-          <IconButton
-            icon="sync-outline"
-            label={t('syncNow')}
-            tone="muted"
-            disabled={isFetching || !online}
-            onPress={retry.onPress}
-          />
+          <View className="-mr-2.5">
+            <IconButton
+              icon="sync-outline"
+              label={t('syncNow')}
+              tone="muted"
+              disabled={isFetching || !online}
+              onPress={retry.onPress}
+            />
+          </View>
         }
       />
       {problem && (
