@@ -6,7 +6,7 @@ CREATE TABLE "secrets" (
 CREATE TABLE "sessions" (
 	"key_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
-	"refresh_hash" text NOT NULL,
+	"rotation" integer NOT NULL,
 	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
