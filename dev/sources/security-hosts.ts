@@ -76,14 +76,14 @@ interface FundQuery {
   periyod?: number;
 }
 
-function tefas({ askAt, now }: SimulatedMarket, query: FundQuery) {
+function tefas({ quote, now }: SimulatedMarket, query: FundQuery) {
   const rowsSince = (from: Day, funds: typeof SIMULATED_STOCKS) =>
     workingDays(from, istanbulDay(lastTraded('fund:', now()))).flatMap((tarih) =>
       funds.map(({ id, symbol, name }) => ({
         fonKodu: symbol,
         fonUnvan: name,
         tarih,
-        fiyat: askAt(id, closingTime(tarih)),
+        fiyat: quote(id, closingTime(tarih)).ask,
       }))
     );
   const refusal = (errorMessage: string) => ({ errorCode: null, errorMessage, resultList: null });

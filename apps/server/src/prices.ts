@@ -15,7 +15,7 @@ export async function servePrices(app: Api, context: ServerContext) {
   const offers = registerOffers(app, context, { poller, quoteOf: market.quoteOf });
   sources.checkSwitches();
 
-  serveHistory(app, market.historyOf, offers.historyOf);
+  serveHistory(app, context.now, market.historyOf, offers.historyOf);
   app.get(
     '/health',
     {

@@ -31,7 +31,7 @@ export async function registerMarket(
   const recordWhenDue = createRecorder(context, board);
 
   serveQuotes(app, board, wanted, now);
-  serveRates(app, context, sources);
+  serveRates(app, context, sources, board.bidOf);
   serveInflation(app, context, poller);
 
   return {

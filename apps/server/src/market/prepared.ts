@@ -1,7 +1,12 @@
 import { hash } from 'node:crypto';
-import { gzipSync } from 'node:zlib';
+import { constants, crc32, deflateRawSync, gzipSync } from 'node:zlib';
 import { once } from 'es-toolkit';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+
+/** Setting up zlib's usual buffers takes longer than compressing a few kilobytes. */
+const SMALL_INPUT = { windowBits: 11, memLevel: 4, chunkSize: 2048 };
+
+const tagOf = (content: Buffer | string) => `"${hash('sha1', content, 'base64url')}"`;
 
 /** A JSON reply that is hashed and compressed once, however often it is sent. */
 export function prepare(json: string) {
@@ -9,14 +14,40 @@ export function prepare(json: string) {
   return {
     plain,
     gzipped: once(() => gzipSync(plain)),
-    tag: `"${hash('sha1', plain, 'base64url')}"`,
+    tag: tagOf(plain),
   };
 }
 
 export type Prepared = ReturnType<typeof prepare>;
 
+/** For replies that all begin alike: the beginning is compressed once, and each adds its ending. */
+export function prepareStartingWith(json: string) {
+  const start = Buffer.from(json);
+  const unfinishedGzip = gzipSync(start, { finishFlush: constants.Z_SYNC_FLUSH });
+  const [checksum, startHash] = [crc32(start), hash('sha1', start)];
+
+  return (ending: string): Prepared => {
+    const plain = Buffer.concat([start, Buffer.from(ending)]);
+    const gzipped = once(() => {
+      const trailer = Buffer.alloc(8);
+      trailer.writeUInt32LE(crc32(ending, checksum));
+      trailer.writeUInt32LE(plain.length, 4);
+      return Buffer.concat([unfinishedGzip, deflateRawSync(ending, SMALL_INPUT), trailer]);
+    });
+    return { plain, gzipped, tag: tagOf(startHash + ending) };
+  };
+}
+
+/** Route options. Helmet's headers are for pages, and cost more than sending a prepared reply. */
+export const DATA_ONLY = { helmet: false } as const;
+
 export function sendPrepared({ headers }: FastifyRequest, reply: FastifyReply, body: Prepared) {
-  reply.headers({ etag: `W/${body.tag}`, 'cache-control': 'no-cache', vary: 'accept-encoding' });
+  reply.headers({
+    etag: `W/${body.tag}`,
+    'cache-control': 'no-cache',
+    vary: 'accept-encoding',
+    'x-content-type-options': 'nosniff',
+  });
   if (headers['if-none-match']?.includes(body.tag)) return void reply.status(304).send();
   const takesGzip = /gzip(?!;\s*q=0(?![.\d]*[1-9]))/.test(String(headers['accept-encoding']));
   if (takesGzip) reply.header('content-encoding', 'gzip');

@@ -1,6 +1,7 @@
 import {
   addDays,
   dayRatesSchema,
+  daysBetween,
   istanbulDay,
   MINUTE_MS,
   ratesQuerySchema,
@@ -9,54 +10,78 @@ import {
 } from '@kesedar/core';
 import { inArray } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
-import { LRUCache } from 'lru-cache';
 import type { Api, ServerContext } from '../context';
 import type { Sources } from '../outbound';
+import { factorBetween } from './price';
+import { isJump } from './quotes/markets';
+import type { PriceLookup } from './quotes/units';
 import { frankfurter } from './sources/frankfurter';
 import { LONGEST_HOLIDAY_DAYS, tcmbArchive } from './sources/tcmb';
 import { dayRates } from './tables';
 import { isWeekend } from './time';
-import { ifInTime } from './waiting';
+import { ifInTime, sharedFor } from './waiting';
 
 const FIRST_EURO_BULLETIN = '1999-01-04';
 const REMEMBER_MS = 5 * MINUTE_MS;
+const FAILURES_BEFORE_REST = 3;
+/** The factor by which a past dollar may differ from today's without a second opinion. */
+const USUAL_DRIFT = { atOnce: 1.1, perYear: 1.6 };
 
-export function serveRates(app: Api, { db, now }: ServerContext, sources: Sources) {
+export function serveRates(
+  app: Api,
+  { db, now }: ServerContext,
+  sources: Sources,
+  liveBidOf: PriceLookup
+) {
   sources.declare(tcmbArchive.name);
   sources.declare(frankfurter.name);
 
-  /** Everyone who asks within a few minutes shares one answer, a failure included. */
-  function remembered<Value>(load: (key: string) => Promise<Value>) {
-    const options = { max: 1000, ttl: REMEMBER_MS, ttlResolution: 0, perf: { now } };
-    const cache = new LRUCache<string, Promise<Value>>({ ...options, memoMethod: load });
-    return (key: string) => cache.memo(key);
-  }
-
+  const bulletins = sharedFor<Omit<DayRates, 'date'> | null | undefined>(REMEMBER_MS, now);
+  const fallbackYears = sharedFor<DayRates[] | undefined>(REMEMBER_MS, now);
   let archiveRestsUntil = 0;
-  const bulletinOf = remembered(async (day) => {
-    if (now() < archiveRestsUntil) return undefined;
-    const bulletin = await sources.onDemand(tcmbArchive.name, (request) =>
-      tcmbArchive.read(request, day)
-    );
-    if (bulletin === undefined) archiveRestsUntil = now() + MINUTE_MS;
-    return bulletin;
-  });
-  const fallbackYear = remembered((year) =>
-    sources.onDemand(frankfurter.name, (request) => frankfurter.read(request, Number(year), now()))
-  );
+  let failuresInARow = 0;
 
   /** Steps back only over days known to have no bulletin: an outage is not a holiday. */
   async function fromArchive(date: Day) {
+    if (now() < archiveRestsUntil) return undefined;
     for (let back = 0; back <= LONGEST_HOLIDAY_DAYS; back += 1) {
       const day = addDays(date, -back);
-      const bulletin = isWeekend(day) ? null : await bulletinOf(day);
-      if (bulletin !== null) return bulletin && { date, ...bulletin };
+      if (isWeekend(day)) continue;
+      const bulletin = await bulletins(day, () =>
+        sources.onDemand(tcmbArchive.name, (request) => tcmbArchive.read(request, day))
+      );
+      if (bulletin === undefined) break;
+      if (bulletin === null) continue;
+      failuresInARow = 0;
+      return { date, ...bulletin };
     }
+    failuresInARow += 1;
+    if (failuresInARow >= FAILURES_BEFORE_REST) archiveRestsUntil = now() + REMEMBER_MS;
+  }
+
+  async function fromFallback(date: Day) {
+    const year = date.slice(0, 4);
+    const days = await fallbackYears(year, () =>
+      sources.onDemand(frankfurter.name, (request) =>
+        frankfurter.read(request, Number(year), now())
+      )
+    );
+    return days?.find((day) => day.date === date);
+  }
+
+  function isSurprising({ date, usdTry }: DayRates) {
+    const years = daysBetween(date, istanbulDay(now())) / 365;
+    const drift = factorBetween(usdTry, liveBidOf('usd') ?? usdTry);
+    return drift > USUAL_DRIFT.atOnce * USUAL_DRIFT.perYear ** years;
   }
 
   async function lookUp(date: Day) {
     const rates = await fromArchive(date);
-    if (!rates) return (await fallbackYear(date.slice(0, 4)))?.find((day) => day.date === date);
+    if (!rates) return fromFallback(date);
+    if (isSurprising(rates)) {
+      const second = await fromFallback(date);
+      if (!second || isJump('usd', second.usdTry, rates.usdTry)) return second ?? rates;
+    }
     // Today's bulletin may be still to come.
     if (date < istanbulDay(now() - REMEMBER_MS)) {
       await db.insert(dayRates).values(rates).onConflictDoNothing();

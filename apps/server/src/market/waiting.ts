@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { LRUCache } from 'lru-cache';
 
 const PATIENCE_MS = 8000;
 
@@ -13,5 +14,23 @@ export function singleFlight<Result>() {
     const work = underWay.get(key) ?? start().finally(() => underWay.delete(key));
     underWay.set(key, work);
     return work;
+  };
+}
+
+/** Callers that ask for the same key within a while share one answer. */
+export function sharedFor<Result>(ttl: number, now: () => number) {
+  const answers = new LRUCache<string, Promise<Result>>({
+    max: 500,
+    ttl,
+    ttlResolution: 0,
+    perf: { now },
+  });
+  return (key: string, start: () => Promise<Result>) => {
+    const known = answers.get(key);
+    if (known) return known;
+    const answer = start();
+    answers.set(key, answer);
+    answer.catch(() => answers.delete(key));
+    return answer;
   };
 }

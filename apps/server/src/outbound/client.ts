@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { memoize } from 'es-toolkit';
 import { createHostGate, type Turn } from './host-gate';
 import { SourceError } from './source-error';
@@ -8,7 +9,7 @@ const USER_AGENT = `${ROBOT_NAME}/1.0 (self-hosted price tracker)`;
 
 const MAX_REDIRECTS = 3;
 const BLOCK_PAGE =
-  /<title[^>]*>\s*(just a moment|attention required|access denied|request rejected|robot check)|\/errors\/validateCaptcha|id="px-captcha"/i;
+  /<title[^>]{0,200}>\s*(just a moment|attention required|access denied|request rejected|robot check)|\/errors\/validateCaptcha|id="px-captcha"/i;
 
 export interface RequestOptions extends Turn {
   headers?: Record<string, string>;
@@ -26,6 +27,13 @@ interface ClientOptions {
   now?: () => number;
   /** Ends every request, waiting or under way. */
   signal?: AbortSignal;
+}
+
+function headersFor(options: RequestOptions) {
+  const headers = new Headers(options.headers);
+  if (options.json) headers.set('content-type', 'application/json');
+  headers.set('user-agent', USER_AGENT);
+  return headers;
 }
 
 async function readCapped({ body }: Response, maxBytes: number) {
@@ -53,8 +61,8 @@ export function createClient({
   signal = new AbortController().signal,
 }: ClientOptions): SourceRequest {
   const gateOf = memoize((_site: string) => createHostGate(now, signal));
-  const underWay = new Set<AbortController>();
-  signal.addEventListener('abort', () => underWay.forEach((attempt) => attempt.abort()));
+  // Every host listens for the end while it waits or reads.
+  setMaxListeners(0, signal);
 
   const addressOf = ({ origin, host, pathname, search }: URL) =>
     `${gateway ? `${gateway.replace(/\/$/, '')}/${host}` : origin}${pathname}${search}`;
@@ -63,17 +71,14 @@ export function createClient({
     const { json, timeoutMs = 15_000, maxBytes = 4_000_000 } = options;
     signal.throwIfAborted();
     const attempt = new AbortController();
-    const timer = setTimeout(() => attempt.abort(), timeoutMs);
-    underWay.add(attempt);
+    const abort = () => attempt.abort();
+    const timer = setTimeout(abort, timeoutMs);
+    signal.addEventListener('abort', abort);
     try {
       const response = await fetch(addressOf(url), {
         method: json ? 'POST' : 'GET',
         body: json ? JSON.stringify(json) : undefined,
-        headers: {
-          ...(json ? { 'content-type': 'application/json' } : {}),
-          ...options.headers,
-          'user-agent': USER_AGENT,
-        },
+        headers: headersFor(options),
         redirect: 'manual',
         signal: attempt.signal,
       });
@@ -84,7 +89,7 @@ export function createClient({
       throw new SourceError(attempt.signal.aborted ? 'Timed out' : 'Connection failed');
     } finally {
       clearTimeout(timer);
-      underWay.delete(attempt);
+      signal.removeEventListener('abort', abort);
     }
   }
 
@@ -94,7 +99,7 @@ export function createClient({
       const pass = gateOf(siteOf(url));
       const { ok, status, headers, text } = await pass(options, () => send(url, options));
       if (headers.has('cf-mitigated') || BLOCK_PAGE.test(text)) {
-        throw new SourceError('Blocked by a bot challenge');
+        throw new SourceError('Blocked by a bot challenge', 403);
       }
       if (ok) return text;
       const location = status < 400 && headers.get('location');

@@ -13,8 +13,10 @@ export interface Probe {
   run(request: SourceRequest): Promise<string>;
 }
 
-export const isSwitchedOn = (off: string[], name: string) =>
-  !['all', name, providerOf(name)].some((entry) => off.includes(entry));
+export const isNamedIn = (list: string[], name: string) =>
+  ['all', name, providerOf(name)].some((entry) => list.includes(entry));
+
+export const isSwitchedOn = (off: string[], name: string) => !isNamedIn(off, name);
 
 /** The one way out to other hosts: it obeys SOURCES_OFF and keeps each source's health. */
 export function createSources({ settings, db, now }: ServerContext, log: FastifyBaseLogger) {

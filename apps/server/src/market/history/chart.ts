@@ -12,10 +12,10 @@ const INTRADAY_STEP_MS: Partial<Record<HistoryRange, number>> = {
   '1D': FINEST_STEP_MS,
   '1W': HOUR_MS / 2,
 };
-const LONG_GAP_MS = { intraday: HOUR_MS, daily: 1.5 * DAY_MS };
+const LONG_GAP_MS = { intraday: HOUR_MS, daily: DAY_MS + HOUR_MS };
 const ESTIMATE_DIGITS = 6;
 
-/** Counted back from the newest point, so that Sunday's 1D is Friday's trading. Never one point of two. */
+/** Counted back from the newest point, so that Sunday's 1D is Friday's trading. */
 function within(range: HistoryRange, points: Point[]) {
   const start = (points.at(-1)?.at ?? 0) - RANGE_MS[range];
   const inRange = points.filter(({ at }) => at >= start);

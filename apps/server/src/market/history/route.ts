@@ -7,8 +7,8 @@ import {
 } from '@kesedar/core';
 import type { Api } from '../../context';
 import { HttpError } from '../../http/errors';
-import { prepare, sendPrepared, type Prepared } from '../prepared';
-import { singleFlight } from '../waiting';
+import { DATA_ONLY, prepare, sendPrepared, type Prepared } from '../prepared';
+import { sharedFor } from '../waiting';
 
 /** Resolves to undefined for an id that is not its own. */
 type HistoryOf = (
@@ -17,8 +17,10 @@ type HistoryOf = (
   until?: Day
 ) => Promise<PricePoint[] | undefined>;
 
-export function serveHistory(app: Api, ...keepers: HistoryOf[]) {
-  const shared = singleFlight<Prepared>();
+const SAME_REPLY_FOR_MS = 5000;
+
+export function serveHistory(app: Api, now: () => number, ...keepers: HistoryOf[]) {
+  const shared = sharedFor<Prepared>(SAME_REPLY_FOR_MS, now);
 
   async function find(...query: Parameters<HistoryOf>) {
     for (const historyOf of keepers) {
@@ -31,6 +33,7 @@ export function serveHistory(app: Api, ...keepers: HistoryOf[]) {
   app.get(
     '/history',
     {
+      ...DATA_ONLY,
       schema: {
         summary: 'Asking prices as traded, oldest first. For a product, its cheapest offer',
         querystring: historyQuerySchema,

@@ -7,12 +7,11 @@ import { isoTime } from '../time';
 import type { FeedStore } from './feed-store';
 import type { Witnesses } from './guards';
 import { isJump, outlastsLull } from './markets';
-import type { GoodPrice, QuoteSource } from './track';
+import { isRecent, type GoodPrice, type QuoteSource } from './track';
 import { isRightSize } from './units';
 
 /** A close further than this from the price belongs to another unit or to the shares before a split. */
 const FARTHEST_CLOSE = 1.9;
-const SLOW_REPLY_MS = 15_000;
 
 type Candidate = GoodPrice & { source: QuoteSource };
 
@@ -36,11 +35,8 @@ function toQuote(instrumentId: string, price: Candidate): Quote {
 
 /** Chooses, for each instrument by itself, which source's price is served. */
 export function createBoard(sources: QuoteSource[], store: FeedStore, now: () => number) {
-  /** One missed poll is forgiven, since changing source moves a price by itself. */
-  const isRecent = ({ everyMs }: QuoteSource, at: number) =>
-    now() - at <= 2 * everyMs + SLOW_REPLY_MS;
   const isCurrent = ({ source, confirmedAt }: Candidate) =>
-    !source.isFixing && isRecent(source, confirmedAt);
+    !source.isFixing && isRecent(source, confirmedAt, now());
 
   /** Best source first. */
   function tracksOf(id: string) {
@@ -78,7 +74,8 @@ export function createBoard(sources: QuoteSource[], store: FeedStore, now: () =>
   return {
     bidOf,
     version: store.version,
-    knows: (id: string) => STANDING_IDS.includes(id) || tracksOf(id).length > 0,
+    knows: (id: string) =>
+      sources.some(({ name }) => store.tracksOf(name).has(id)) || STANDING_IDS.includes(id),
 
     quoteOf(id: string) {
       const chosen = choose(id);
@@ -99,7 +96,9 @@ export function createBoard(sources: QuoteSource[], store: FeedStore, now: () =>
           .filter((other) => isCurrent(other) && !outlastsLull(id, other.movedAt, now())),
         held: tracksOf(id)
           .filter(isIndependent)
-          .flatMap(({ source, readAt, held }) => (held && isRecent(source, readAt) ? held : [])),
+          .flatMap(({ source, readAt, held }) =>
+            held && isRecent(source, readAt, now()) ? held : []
+          ),
       };
     },
 

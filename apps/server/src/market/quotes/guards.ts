@@ -1,5 +1,6 @@
-import { MINUTE_MS } from '@kesedar/core';
+import { DAY_MS, HOUR_MS } from '@kesedar/core';
 import { SourceError } from '../../outbound';
+import { isListedId } from '../instruments';
 import { factorBetween, isPrice } from '../price';
 import { isJump } from './markets';
 import type { QuoteSource, Reading, Sides, Track } from './track';
@@ -7,7 +8,10 @@ import { isRightSize, type PriceLookup } from './units';
 
 /** 14 carat gold and some banks out of hours really do ask a third more than they bid. */
 const WIDEST_SPREAD = 1.5;
-const REPEAT_CONFIRMS_AFTER_MS = 5 * MINUTE_MS;
+/** The same stamp again is no later reading, until it has stood this long. A fund has one a day. */
+const REPEAT_CONFIRMS_AFTER_MS = HOUR_MS;
+/** Any move is ordinary from a price this old. */
+const COMPARABLE_FOR_MS = 3 * DAY_MS;
 const RESCALED = { factor: 3, leastPrices: 5 };
 
 export type SoundReading = Reading & Sides;
@@ -19,7 +23,7 @@ const hasSides = (reading: Reading): reading is SoundReading => {
 
 /** The readings that could be prices. A reply that should hold some and has none is an outage. */
 export function soundReadings(source: QuoteSource, readings: Reading[], served?: PriceLookup) {
-  const priced = readings.filter(hasSides).filter(({ asOf }) => asOf === undefined || asOf > 0);
+  const priced = readings.filter(hasSides).filter(({ asOf }) => !asOf || asOf > 0);
   const priceOf = (id: string) => served?.(id) ?? priced.find((other) => other.id === id)?.bid;
   const sound = priced.filter(({ id, bid }) => isRightSize(id, bid, priceOf));
   const shouldHavePrices = source.expects ?? readings.some((reading) => 'ask' in reading);
@@ -28,8 +32,8 @@ export function soundReadings(source: QuoteSource, readings: Reading[], served?:
 }
 
 /** One stock can fall to a tenth in a bonus issue. Most of a list at once is a change of unit. */
-export function refuseRescaled(readings: SoundReading[], before: ReadonlyMap<string, Track>) {
-  const factors = readings.flatMap(({ id, ask }) => {
+export function refuseRescaled(readings: Reading[], before: ReadonlyMap<string, Track>) {
+  const factors = readings.filter(hasSides).flatMap(({ id, ask }) => {
     const good = before.get(id)?.good;
     return good ? factorBetween(good.ask, ask) : [];
   });
@@ -45,6 +49,14 @@ export interface Witnesses {
   held: Sides[];
 }
 
+/** Sources agree on the bid far better than on the ask, which is judged only if the spread jumps. */
+function sidesInDoubt({ id, bid, ask }: SoundReading, last?: Sides) {
+  const sides: (keyof Sides)[] = [];
+  if (!last || isJump(id, last.bid, bid)) sides.push('bid');
+  if (last && isJump(id, last.ask / last.bid, ask / bid)) sides.push('ask');
+  return sides;
+}
+
 /** A jump needs a second source to agree or, where there is none to ask, a later reading. */
 export function isBelievable(
   reading: SoundReading,
@@ -52,20 +64,19 @@ export function isBelievable(
   witnessesOf: (id: string) => Witnesses,
   now: number
 ) {
-  const jumps = (side: keyof Sides, from: Sides) => isJump(reading.id, from[side], reading[side]);
-  // Sources agree on the bid far better than on the ask, so a newcomer is judged by its bid.
-  const inDoubt = (['bid', 'ask'] as const).filter((side) =>
-    good ? jumps(side, good) : side === 'bid'
-  );
+  const { id, asOf } = reading;
+  const last = good && now - good.confirmedAt < COMPARABLE_FOR_MS ? good : undefined;
+  const inDoubt = sidesInDoubt(reading, last);
   if (inDoubt.length === 0) return true;
 
-  const agrees = (other: Sides) => !inDoubt.some((side) => jumps(side, other));
-  const witnesses = witnessesOf(reading.id);
+  const agrees = (other: Sides) => !inDoubt.some((side) => isJump(id, other[side], reading[side]));
+  const witnesses = witnessesOf(id);
   if ([...witnesses.accepted, ...witnesses.held].some(agrees)) return true;
   if (witnesses.accepted.length > 0) return false;
-  if (!good) return true;
-  if (!held || !agrees(held)) return false;
-  return (reading.asOf ?? 0) > (held.asOf ?? 0) || now - held.since >= REPEAT_CONFIRMS_AFTER_MS;
+  if (!last) return true;
+  const isNewUnit = !isListedId(id) && factorBetween(last.bid, reading.bid) > RESCALED.factor;
+  if (isNewUnit || !held || !agrees(held)) return false;
+  return !asOf || asOf > (held.asOf || 0) || now - held.since >= REPEAT_CONFIRMS_AFTER_MS;
 }
 
 /** Keeps the first sighting of a jump for as long as the source repeats it. */

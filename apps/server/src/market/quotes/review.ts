@@ -11,7 +11,7 @@ import {
   type Witnesses,
 } from './guards';
 import { outlastsLull } from './markets';
-import type { GoodPrice, QuoteSource, Reading, Track } from './track';
+import { isRecent, type GoodPrice, type QuoteSource, type Reading, type Track } from './track';
 import type { PriceLookup } from './units';
 
 const FORGET_UNLISTED_AFTER_MS = 90 * DAY_MS;
@@ -38,7 +38,7 @@ function spareCloseFor(asOf: number, last?: GoodPrice) {
 function date(readings: SoundReading[], before: ReadonlyMap<string, Track>, now: number) {
   const timed = readings.map((reading) => {
     const last = before.get(reading.id)?.good;
-    const stamp = Math.min(reading.asOf ?? now, now);
+    const stamp = Math.min(reading.asOf || now, now);
     const isSame = last?.bid === reading.bid && last.ask === reading.ask;
     return { reading, last, stamp, changedAt: isSame ? Math.min(last.changedAt, stamp) : stamp };
   });
@@ -75,11 +75,17 @@ export function review(
   { bidOf, witnessesOf }: OtherSources,
   now: number
 ) {
+  refuseRescaled(readings, before);
   const sound = soundReadings(source, readings, bidOf);
-  refuseRescaled(sound, before);
-  const [believed, doubted] = partition(sound, (reading) =>
-    isBelievable(reading, before.get(reading.id) ?? {}, witnessesOf, now)
-  );
+  // After a pause in polling, a jump starts its wait again, so that the others can be heard.
+  function heldFor(id: string) {
+    const track = before.get(id);
+    return track && isRecent(source, track.readAt, now) ? track.held : undefined;
+  }
+  const [believed, doubted] = partition(sound, (reading) => {
+    const past = { good: before.get(reading.id)?.good, held: heldFor(reading.id) };
+    return isBelievable(reading, past, witnessesOf, now);
+  });
   const dated = Object.values(groupBy(believed, pulseOf)).flatMap((group) =>
     date(group, before, now)
   );
@@ -94,11 +100,12 @@ export function review(
     update(id, { good: source.isFixing ? { ...good, confirmedAt: good.asOf } : good });
   }
   for (const reading of doubted) {
-    update(reading.id, { held: hold(reading, before.get(reading.id)?.held, now) });
+    update(reading.id, { held: hold(reading, heldFor(reading.id), now) });
   }
 
   const idsOf = (items: { id: string }[]) => items.map(({ id }) => id);
   const problems = [
+    readings.length === 0 && tracks.size > 0 ? 'Lists nothing' : [],
     describe('Missing', source.expects?.filter((id) => !idsOf(sound).includes(id)) ?? []),
     describe('Unconfirmed', idsOf(doubted)),
     describe('Frozen', source.isFixing ? [] : idsOf(dated.filter(({ isFrozen }) => isFrozen))),

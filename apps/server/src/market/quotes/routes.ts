@@ -9,7 +9,7 @@ import { LRUCache } from 'lru-cache';
 import type { Api } from '../../context';
 import { isListedId, marketOf, STANDING_IDS } from '../instruments';
 import type { Board } from './board';
-import { prepare, sendPrepared, type Prepared } from '../prepared';
+import { DATA_ONLY, prepare, prepareStartingWith, sendPrepared, type Prepared } from '../prepared';
 import type { WantedStocks } from './wanted';
 
 /** Time alone can hand an instrument to its fallback, so replies are rebuilt at least this often. */
@@ -25,19 +25,21 @@ function cachedWhile<Value>(keyOf: () => unknown, build: () => Value) {
 }
 
 export function serveQuotes(app: Api, board: Board, wanted: WantedStocks, now: () => number) {
-  const jsonOf = (ids: string[]) =>
-    ids.flatMap((id) => board.quoteOf(id) ?? []).map((quote) => JSON.stringify(quote));
+  const quotesOf = (ids: string[]) => ids.flatMap((id) => board.quoteOf(id) ?? []);
 
   const replies = cachedWhile(
     () => `${board.version()} ${Math.floor(now() / REBUILD_EVERY_MS)}`,
     () => {
-      const standing = jsonOf(STANDING_IDS);
+      const standing = quotesOf(STANDING_IDS);
+      const withEnding = prepareStartingWith(JSON.stringify(standing).slice(0, -1));
       return new LRUCache<string, Prepared>({
         max: 200,
         memoMethod(idList) {
           const ids = uniq(idList.split(',')).filter((id) => isListedId(id) && board.knows(id));
           ids.filter((id) => marketOf(id) === 'stock').forEach(wanted.note);
-          return prepare(`[${[...standing, ...jsonOf(ids)].join()}]`);
+          const asked = quotesOf(ids);
+          const comma = standing.length > 0 && asked.length > 0 ? ',' : '';
+          return withEnding(comma + JSON.stringify(asked).slice(1));
         },
       });
     }
@@ -46,6 +48,7 @@ export function serveQuotes(app: Api, board: Board, wanted: WantedStocks, now: (
   app.get(
     '/quotes',
     {
+      ...DATA_ONLY,
       schema: {
         summary: 'Currencies, metals, bazaar pieces and banks, with the stocks and funds asked for',
         querystring: quotesQuerySchema,

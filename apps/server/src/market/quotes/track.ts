@@ -26,6 +26,12 @@ export interface QuoteSource {
   read(request: SourceRequest, now: number, stockIds: string[]): Promise<Reading[]>;
 }
 
+const SLOW_REPLY_MS = 15_000;
+
+/** One missed poll is forgiven, since changing source moves a price by itself. */
+export const isRecent = ({ everyMs }: QuoteSource, at: number, now: number) =>
+  now - at <= 2 * everyMs + SLOW_REPLY_MS;
+
 export interface Sides {
   bid: number;
   ask: number;

@@ -1,0 +1,113 @@
+import { expect, test } from 'vitest';
+import { startStandIn } from '../../../../../dev/stand-in';
+import { failing, HOSTS, startRig } from './rig';
+
+test('a failing source is asked less and less often, then as before once it answers', async () => {
+  const rig = await startRig(['truncgil/v4']);
+  rig.rewrite(HOSTS.truncgil, failing(502));
+  const askedAt = [];
+  for (let minute = 0; minute <= 17; minute += 1) {
+    if (minute === 10) rig.mend(HOSTS.truncgil);
+    await rig.tick();
+    if (rig.requestsTo(HOSTS.truncgil).length > askedAt.length) askedAt.push(minute);
+    rig.skip(1);
+  }
+  expect(askedAt).toEqual([0, 1, 3, 7, 15, 16, 17]);
+});
+
+test('overlapping ticks ask a source once', async () => {
+  const rig = await startRig(['truncgil/v4']);
+  await Promise.all([rig.tick(), rig.tick(), rig.tick()]);
+  expect(rig.requestsTo(HOSTS.truncgil)).toHaveLength(1);
+});
+
+test('a restart serves the last good prices with their true age, and asks nobody early', async () => {
+  const rig = await startRig(['truncgil/v4', 'tradingview']);
+  await rig.tick();
+  const before = await rig.get('/quotes?ids=stock:THYAO');
+  await rig.resign();
+  await (await rig.anotherInstance()).tick();
+  expect(rig.requestsTo(HOSTS.truncgil)).toHaveLength(1);
+
+  rig.skip(600);
+  const cutOff = await rig.anotherInstance([]);
+  expect(await cutOff.get('/quotes?ids=stock:THYAO')).toEqual(before);
+});
+
+test('of several instances one polls, another takes over, and all serve the same', async () => {
+  const rig = await startRig(['truncgil/v4']);
+  const others = [await rig.anotherInstance(), await rig.anotherInstance()];
+  const tickAll = (instances) => Promise.all(instances.map((instance) => instance.tick()));
+  async function expectAllCurrent(instances) {
+    await tickAll(instances);
+    await tickAll(instances);
+    const replies = await Promise.all(instances.map(({ app }) => app.inject('/quotes')));
+    expect(new Set(replies.map(({ headers }) => headers.etag)).size).toBe(1);
+    expect(Date.parse(replies[0].json()[0].at)).toBe(rig.now());
+    expect((await instances.at(-1).health('truncgil/v4')).state).toBe('ok');
+  }
+
+  await rig.tick();
+  await expectAllCurrent([rig, ...others]);
+  expect(rig.requestsTo(HOSTS.truncgil)).toHaveLength(1);
+
+  await rig.after(0.9);
+  rig.skip(0.2);
+  await tickAll(others);
+  expect(rig.requestsTo(HOSTS.truncgil)).toHaveLength(1);
+
+  rig.skip(0.5);
+  await expectAllCurrent(others);
+  expect(rig.requestsTo(HOSTS.truncgil)).toHaveLength(2);
+});
+
+test('with TradingView down from day one, only the stocks that anybody follows are fetched', async () => {
+  const rig = await startRig(['tradingview', 'borsaistanbul', 'yahoo/quotes']);
+  rig.rewrite(HOSTS.tradingview, failing(403));
+  await rig.tick();
+  const follower = await rig.anotherInstance();
+  await follower.get('/quotes?ids=stock:ASELS,stock:MADEUP');
+  await follower.tick();
+  await rig.tick();
+  expect(await rig.quote('stock:ASELS')).toMatchObject({ source: 'yahoo', delayMinutes: 15 });
+  expect(rig.requestsTo(HOSTS.yahoo)).toHaveLength(1);
+});
+
+test('the per-stock fallbacks rest while TradingView works, and İş Yatırım follows Yahoo', async () => {
+  const rig = await startRig(['tradingview', 'yahoo/quotes', 'isyatirim/quotes']);
+  await rig.tick();
+  await rig.quote('stock:ASELS');
+  await rig.after(1);
+  expect([...rig.requestsTo(HOSTS.yahoo), ...rig.requestsTo(HOSTS.isyatirim)]).toEqual([]);
+
+  for (const host of [HOSTS.tradingview, HOSTS.yahoo]) rig.rewrite(host, failing(429));
+  await rig.after(3);
+  const { ask, close } = rig.truth.quote('stock:ASELS');
+  expect(await rig.quote('stock:ASELS')).toMatchObject({
+    source: 'isyatirim',
+    bid: ask,
+    prevClose: close,
+  });
+});
+
+test('funds are confirmed with a one-row request, and read in full when a new day appears', async () => {
+  const rig = await startRig(['tefas/funds'], '2027-01-07 08:41');
+  await rig.tick();
+  await rig.after(10);
+  const yesterdays = await rig.quote('fund:AAL');
+  expect(Date.parse(yesterdays.at)).toBe(rig.now());
+  await rig.after(10);
+  expect((await rig.quote('fund:AAL')).prevClose).toBe(yesterdays.last);
+  expect(rig.requestsTo(HOSTS.tefas).map(({ body }) => body.bitSira)).toEqual([1e5, 1, 1, 1e5]);
+});
+
+test('a source that is switched off is never asked, and a misspelt name stops the server', async () => {
+  const rig = await startRig(['truncgil/v4']);
+  await rig.tick();
+  await rig.history('usd', '1M');
+  expect(await rig.health('canlidoviz/history')).toMatchObject({ state: 'off' });
+  expect(rig.requestsTo(HOSTS.charts)).toEqual([]);
+  await expect(
+    startStandIn({ db: rig.db, environment: { SOURCES_OFF: 'all,trungcil' } })
+  ).rejects.toThrow('SOURCES_OFF: No source is named trungcil');
+});
