@@ -4,7 +4,7 @@ import {
   quoteSchema,
   quotesQuerySchema,
 } from '@kesedar/core';
-import { uniq } from 'es-toolkit';
+import { memoize, uniq } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import type { Api } from '../../context';
 import { isListedId, marketOf, STANDING_IDS } from '../instruments';
@@ -24,25 +24,30 @@ function cachedWhile<Value>(keyOf: () => unknown, build: () => Value) {
   };
 }
 
-export function serveQuotes(app: Api, board: Board, wanted: WantedStocks, now: () => number) {
-  const quotesOf = (ids: string[]) => ids.flatMap((id) => board.quoteOf(id) ?? []);
+/** Replies by list of ids. Every phone has its own list, so their parts are shared too. */
+function prepareReplies(board: Board, wanted: WantedStocks) {
+  const jsonOf = memoize((id: string) => {
+    if (marketOf(id) === 'stock') wanted.note(id);
+    const quote = board.quoteOf(id);
+    return quote ? [JSON.stringify(quote)] : [];
+  });
+  const standing = STANDING_IDS.flatMap(jsonOf).join();
+  const withEnding = prepareStartingWith(`[${standing}`);
 
+  return new LRUCache<string, Prepared>({
+    max: 200,
+    memoMethod(idList) {
+      const ids = uniq(idList.split(',')).filter((id) => isListedId(id) && board.knows(id));
+      const asked = ids.flatMap(jsonOf).join();
+      return withEnding(`${standing && asked ? ',' : ''}${asked}]`);
+    },
+  });
+}
+
+export function serveQuotes(app: Api, board: Board, wanted: WantedStocks, now: () => number) {
   const replies = cachedWhile(
     () => `${board.version()} ${Math.floor(now() / REBUILD_EVERY_MS)}`,
-    () => {
-      const standing = quotesOf(STANDING_IDS);
-      const withEnding = prepareStartingWith(JSON.stringify(standing).slice(0, -1));
-      return new LRUCache<string, Prepared>({
-        max: 200,
-        memoMethod(idList) {
-          const ids = uniq(idList.split(',')).filter((id) => isListedId(id) && board.knows(id));
-          ids.filter((id) => marketOf(id) === 'stock').forEach(wanted.note);
-          const asked = quotesOf(ids);
-          const comma = standing.length > 0 && asked.length > 0 ? ',' : '';
-          return withEnding(comma + JSON.stringify(asked).slice(1));
-        },
-      });
-    }
+    () => prepareReplies(board, wanted)
   );
 
   app.get(
