@@ -7,7 +7,7 @@ const BUILT_IN_KINDS = new Map(BUILT_IN_INSTRUMENTS.map(({ id, kind }) => [id, k
 export const idsOfKind = (wanted: Instrument['kind']) =>
   BUILT_IN_INSTRUMENTS.filter(({ kind }) => kind === wanted).map(({ id }) => id);
 
-export const METALS = ['gold', 'silver'] as const;
+const METALS = ['gold', 'silver'] as const;
 
 /** What /quotes always carries: everything but stocks and funds. */
 export const STANDING_IDS = [

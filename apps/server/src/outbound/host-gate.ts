@@ -11,7 +11,7 @@ const AMPLE_ALLOWANCE = 3;
 export interface Turn {
   /** The least time between this reply and the next request to the same host. */
   spacingMs?: number;
-  /** Asked for by a user: it yields to polling, and is refused when too many are waiting. */
+  /** Asked for by a user: refused when too many are waiting. */
   onDemand?: boolean;
 }
 
@@ -25,6 +25,8 @@ export function createHostGate(now: () => number, signal: AbortSignal) {
   const queue = new PQueue({ concurrency: 1 });
   let opensAt = 0;
   let refused = false;
+  // Each round has one poll and one user's request, so that neither kind can starve the other.
+  const rounds = { current: 0, polls: 0, users: 0 };
 
   async function waitUntilOpen() {
     const waitMs = opensAt - now();
@@ -38,7 +40,10 @@ export function createHostGate(now: () => number, signal: AbortSignal) {
     send: () => Promise<Reply>
   ) {
     if (onDemand && queue.size >= MAX_WAITING_ON_DEMAND) throw new SourceError('Too many waiting');
+    const line = onDemand ? 'users' : 'polls';
+    const round = (rounds[line] = Math.max(rounds[line] + 1, rounds.current));
     const takeTurn = async () => {
+      rounds.current = round;
       await waitUntilOpen();
       refused = false;
       const reply = await send().finally(() => (opensAt = now() + spacingMs));
@@ -48,6 +53,6 @@ export function createHostGate(now: () => number, signal: AbortSignal) {
       else if (Number(allowance) > AMPLE_ALLOWANCE) opensAt = 0;
       return reply;
     };
-    return queue.add(takeTurn, { priority: onDemand ? 0 : 1 });
+    return queue.add(takeTurn, { priority: -round });
   };
 }

@@ -50,7 +50,7 @@ export function createSources({ settings, db, now }: ServerContext, log: Fastify
     attempt,
     /** Lists a source in /health and lets SOURCES_OFF name it. */
     declare: (name: string) => void names.add(name),
-    /** An attempt on a user's behalf, whose requests yield to polling. */
+    /** An attempt on a user's behalf, whose requests take turns with polling. */
     onDemand: <Result>(name: string, task: (request: SourceRequest) => Promise<Result>) =>
       attempt(name, () => task((url, options) => request(url, { ...options, onDemand: true }))),
     /** A misspelt name would leave on a source that the operator meant to leave alone. */

@@ -8,14 +8,10 @@ import {
 } from '@kesedar/core';
 import { range as upTo, uniq } from 'es-toolkit';
 import fc from 'fast-check';
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { RANGE_MS, thin, thinByAge } from '../history/ranges';
 import { closingTime } from '../time';
-import { ifInTime } from '../waiting';
-import { failing, HOSTS, startRig } from './rig';
-
-// A user's patience is the test's to decide, not the machine's speed.
-vi.mock('../waiting', async (real) => ({ ...(await real()), ifInTime: vi.fn((work) => work) }));
+import { HOSTS, losePatienceOnce, startRig } from './rig';
 
 const SOURCES = ['truncgil/v4', 'canlidoviz', 'tradingview', 'yahoo/history', 'tefas'];
 const spanOf = (points) => Date.parse(points.at(-1).at) - Date.parse(points[0].at);
@@ -124,7 +120,7 @@ test("`until` gives a past day's own close, or the one before a closed day", asy
 
 test('a slow fill answers busy rather than hang, and is there for the retry', async () => {
   const rig = await startPolled();
-  ifInTime.mockResolvedValueOnce(undefined);
+  losePatienceOnce();
   expect((await rig.history('fund:AAL', '1Y')).error.code).toBe('busy');
   expect((await rig.history('fund:AAL', '1Y')).length).toBeGreaterThan(200);
   expect(rig.requestsTo(HOSTS.tefas).filter(({ body }) => body.periyod)).toHaveLength(1);

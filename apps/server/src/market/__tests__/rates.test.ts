@@ -1,12 +1,9 @@
 // Every reply here is constructed.
 import { addDays, MAX_RATE_DATES } from '@kesedar/core';
 import { range } from 'es-toolkit';
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { istanbulTime } from '../time';
 import { failing, HOSTS, startRig } from './rig';
-
-// A slow machine must not cut a reply short.
-vi.mock('../waiting', async (real) => ({ ...(await real()), ifInTime: (work) => work }));
 
 const SOURCES = ['tcmb/archive', 'frankfurter'];
 const rateDateOf = async (rig, date) => (await rig.get(`/rates?dates=${date}`))[0]?.rateDate;

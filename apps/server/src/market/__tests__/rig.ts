@@ -1,6 +1,6 @@
 // The real price routes over simulated sources, on a clock that the test moves.
 import { MINUTE_MS } from '@kesedar/core';
-import { afterAll, beforeAll, beforeEach, onTestFinished } from 'vitest';
+import { afterAll, beforeAll, beforeEach, onTestFinished, vi } from 'vitest';
 import { startGateway } from '../../../../../dev/gateway';
 import { openScratchDatabase } from '../../../../../dev/scratch-database';
 import { hostsOver } from '../../../../../dev/sources/hosts';
@@ -14,6 +14,11 @@ import { readSettings } from '../../settings';
 import { marketProbes } from '../probes';
 import * as tables from '../tables';
 import { istanbulTime } from '../time';
+import { ifInTime } from '../waiting';
+
+// When a user has waited long enough is the test's to decide, not the machine's speed.
+vi.mock('../waiting', async (real) => ({ ...(await real()), ifInTime: vi.fn((work) => work) }));
+export const losePatienceOnce = () => ifInTime.mockResolvedValueOnce(undefined);
 
 export const HOSTS = {
   truncgil: 'finans.truncgil.com',
@@ -30,7 +35,7 @@ export const HOSTS = {
 };
 
 const NAMES = [...marketProbes(readSettings({}), Date.now()), ...sellerProbes].map((p) => p.name);
-export const THURSDAY = '2027-01-07 11:01';
+const THURSDAY = '2027-01-07 11:01';
 
 let database;
 beforeAll(async () => (database = await openScratchDatabase()));

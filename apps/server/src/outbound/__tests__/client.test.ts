@@ -105,6 +105,12 @@ test("a poll goes ahead of users' waiting requests, of which only so many may wa
   expect(seen).toHaveLength(62);
 });
 
+test("a user's request does not wait for a whole line of polls", async () => {
+  const polls = Array.from({ length: 4 }, () => request('https://source.test/poll'));
+  await Promise.all([...polls, request('https://source.test/user', { onDemand: true })]);
+  expect(paths().indexOf('/user')).toBe(1);
+});
+
 test.each([
   [turkishNumber, '6.411', 6411],
   [turkishNumber, '3.202.130', 3_202_130],
