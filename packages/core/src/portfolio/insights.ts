@@ -94,10 +94,12 @@ const inLira = (amount: Amount, rate: Decimal | null) =>
 export function attributionOf({ gain }: Investment, rates: Valuation['rates']) {
   const asset = inLira(gain.USD, rates.USD);
   if (asset === null || gain.TRY === null) return null;
+  const dollar = gain.TRY - asset;
   return {
-    gain: fromFixed(gain.TRY),
     asset: fromFixed(asset),
-    dollar: fromFixed(gain.TRY - asset),
+    dollar: fromFixed(dollar),
+    /** Only a gain on both counts has shares. */
+    dollarPercent: asset >= 0n && dollar >= 0n ? percentOver(dollar, gain.TRY) : null,
   };
 }
 

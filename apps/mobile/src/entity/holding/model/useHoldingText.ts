@@ -71,7 +71,7 @@ export function useHoldingText() {
         format.price(value, currency, reaches(value, 1000) ? { decimals: 0 } : undefined),
       /** A price of the user's own, such as an average cost. */
       ownPrice: (value: Figure, currency: Currency) =>
-        value === null || format.hidden ? money(value, currency) : format.price(value, currency),
+        money(value, currency, { maxDecimals: value && reaches(value, 10) ? 2 : 6 }),
       rate: (value: Figure) =>
         value === null ? UNKNOWN : format.number(value, { maxDecimals: 4 }),
       quantity: (value: Decimal, instrumentId: string) =>

@@ -1,10 +1,9 @@
 import {
   bearsExchangeTax,
   convertPrice,
+  convertTyped,
   exchangeTaxOn,
   LIRA_ID,
-  moneyFor,
-  positiveDecimalSchema,
   priceCurrencyOf,
   quoteOfHolding,
   toDecimal,
@@ -36,7 +35,7 @@ function useMarketPrice(values: TransactionFormValues, isToday: boolean) {
   const unitPrice =
     quoted && convertPrice(quoted, priceCurrencyOf(instrumentId), currency, rates ?? {});
   const total =
-    unitPrice && positiveDecimalSchema.safeParse(quantity).success && moneyFor(quantity, unitPrice);
+    unitPrice && convertTyped({ field: 'quantity', text: quantity }, unitPrice).values.amount;
   return { quote, rates, price: pricedBy === 'total' ? total : unitPrice };
 }
 

@@ -30,7 +30,7 @@ export function HoldingRow({ valued, currency }: { valued: ValuedHolding; curren
       subtitle={
         price?.source !== 'lira' && (
           <>
-            {dotted(pricing, price?.source === 'manual' && t('byHand'))}{' '}
+            {dotted(pricing, price?.source === 'manual' && t('byHand'))}&nbsp;
             <TrendArrow quote={price?.quote} />
           </>
         )

@@ -12,27 +12,28 @@ interface PerCurrencyTilesProps {
 export function PerCurrencyTiles({ tile, onPress }: PerCurrencyTilesProps) {
   const Box = onPress ? Touchable : View;
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="-m-1 flex-row flex-wrap">
       {CURRENCIES.map((currency) => {
         const { label, figure, note, tone } = tile(currency);
         return (
-          <Box
-            key={currency}
-            accessible
-            className="min-w-[30%] grow rounded-2xl bg-surface p-3"
-            {...(onPress && { onPress: () => onPress(currency) })}>
-            <Text confined size="caption" tone="muted">
-              {label}
-            </Text>
-            <Text confined figure size="row" weight="semibold" tone={tone}>
-              {figure}
-            </Text>
-            {note !== null && (
-              <Text confined figure size="caption" tone={tone}>
-                {note}
+          <View key={currency} className="min-w-[33%] grow p-1">
+            <Box
+              accessible
+              className="grow rounded-2xl bg-surface p-3"
+              {...(onPress && { onPress: () => onPress(currency) })}>
+              <Text confined size="caption" tone="muted">
+                {label}
               </Text>
-            )}
-          </Box>
+              <Text confined figure size="row" weight="semibold" tone={tone}>
+                {figure}
+              </Text>
+              {note !== null && (
+                <Text confined figure size="caption" tone={tone}>
+                  {note}
+                </Text>
+              )}
+            </Box>
+          </View>
         );
       })}
     </View>

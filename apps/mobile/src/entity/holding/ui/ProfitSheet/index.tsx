@@ -1,6 +1,7 @@
 import { averageRateOf, type Currency, type Valuation, type ValuedHolding } from '@kesedar/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useFormat } from '~/shared/format';
 import { Fact, Panel, Rule, Sheet, Text } from '~/shared/ui';
 import { dotted, toneOfFigure, useHoldingText } from '../../model/useHoldingText';
 
@@ -15,6 +16,7 @@ interface ProfitSheetProps {
 
 function Working({ of, currency, rates }: Omit<ProfitSheetProps, 'visible' | 'onClose'>) {
   const { t } = useTranslation('portfolio');
+  const format = useFormat();
   const text = useHoldingText();
   const { value, cost, unrealised, percent, realised, total } = of.figures[currency];
   const single = 'holding' in of ? of : undefined;
@@ -34,7 +36,7 @@ function Working({ of, currency, rates }: Omit<ProfitSheetProps, 'visible' | 'on
             {single?.price && (
               <Fact
                 label={t('profit.price')}
-                value={`× ${text.ownPrice(single.price.amount, single.price.currency)}`}
+                value={`× ${format.price(single.price.amount, single.price.currency, { maxDecimals: 6 })}`}
               />
             )}
             {single?.price?.currency === 'USD' && (

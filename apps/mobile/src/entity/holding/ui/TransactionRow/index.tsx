@@ -50,8 +50,9 @@ export function TransactionRow({ holding, step, currency, named }: TransactionRo
     return amount ? t('activity.headline', { kind: label, amount }) : label;
   }
 
-  function remark(): { note: string; noteTone?: Tone } {
+  function remark(): { note?: string; noteTone?: Tone } {
     if (uncovered) return { note: t('activity.uncovered'), noteTone: 'loss' };
+    if (kind === 'gift') return {};
     if (side === 'split') return { note: t('activity.heldAfter') };
     if (hasPendingRates(transaction)) return { note: t('ratesPending'), noteTone: 'gold' };
     if (side === 'sell' && !isLira) {
@@ -77,7 +78,7 @@ export function TransactionRow({ holding, step, currency, named }: TransactionRo
       value={
         side === 'split'
           ? text.quantity(heldAfter, instrumentId)
-          : text.brief(net, transaction.currency)
+          : kind !== 'gift' && text.brief(net, transaction.currency)
       }
       {...remark()}
       onPress={() =>

@@ -6,7 +6,7 @@ export const insights = {
   },
   allocation: {
     title: 'What you hold',
-    largest: 'The largest part is {{percent}}, in {{group}}.',
+    largest: 'Largest share: {{group}}, {{percent}}.',
   },
   best: 'Best holdings',
   worst: 'Weakest holdings',
@@ -31,8 +31,10 @@ export const insights = {
   },
   attribution: {
     title: 'The asset or the dollar?',
-    summary:
-      'Your result in lira is {{gain}}. The dollar’s move accounts for {{dollar}}, and what you hold for {{asset}}.',
+    shared:
+      '{{percent}} of your lira gain comes from the dollar’s rise. The rest is the asset’s own.',
+    onlyLift: 'In dollars you are down. Only the dollar’s rise holds up the lira figure.',
+    noLift: 'The dollar has added nothing to your result in lira.',
     asset: 'The asset itself',
     dollar: 'The dollar’s move',
     unknown: 'This needs the dollar rate of every transaction, and today’s.',

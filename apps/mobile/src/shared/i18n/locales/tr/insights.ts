@@ -35,8 +35,10 @@ export const insights: typeof english = {
   },
   attribution: {
     title: 'Varlıktan mı, kurdan mı?',
-    summary:
-      'TL bazında sonucunuz {{gain}}. Dolar kurunun payı {{dollar}}, varlığın kendi payı {{asset}}.',
+    shared:
+      'TL kazancınızda dolardaki yükselişin payı {{percent}}. Kalanı varlığın kendi getirisi.',
+    onlyLift: 'Dolar bazında zarardasınız. TL sonucunu yalnızca kurdaki yükseliş destekliyor.',
+    noLift: 'Dolar kurunun TL sonucunuza bir katkısı olmadı.',
     asset: 'Varlığın getirisi',
     dollar: 'Kur etkisi',
     unknown: 'Bunun için her işlem gününün ve bugünün dolar kuru gerekir.',

@@ -5,10 +5,14 @@ import {
   securityCodeOf,
   type HoldingType,
 } from '@kesedar/core';
+import { union } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InstrumentSearch, useCatalogue } from '~/entity/quote';
 import { Chips, Header, Row, Screen, Tile, type HeaderProps } from '~/shared/ui';
+
+// The chips in sight should show that there is more here than gold.
+const TYPES = union(['gold-physical', 'stock', 'fund'] as const, HOLDING_TYPES);
 
 interface InstrumentPickerProps extends HeaderProps {
   initialType?: HoldingType;
@@ -47,7 +51,7 @@ export function InstrumentPicker({
           <Chips
             layout="scroll"
             label={t('form.type')}
-            options={HOLDING_TYPES.map((value) => ({ value, label: t(`groups.${value}`) }))}
+            options={TYPES.map((value) => ({ value, label: t(`groups.${value}`) }))}
             value={type}
             onChange={setType}
           />

@@ -25,7 +25,7 @@ export function HoldingValue({ valued, currency }: { valued: ValuedHolding; curr
   return (
     <View>
       <Text tone="muted">
-        {dotted(text.quantity(quantity, holding.instrumentId), pricing)}{' '}
+        {dotted(text.quantity(quantity, holding.instrumentId), pricing)}&nbsp;
         <TrendArrow quote={price?.quote} />
       </Text>
       <BigAmount

@@ -5,10 +5,10 @@ import { DonutChart } from 'react-native-chart-kit/v2';
 import { dotted, useHoldingText } from '~/entity/holding';
 import { useFormat } from '~/shared/format';
 import { usePalette, type Colour } from '~/shared/theme';
-import { Band, Fact } from '~/shared/ui';
+import { Band, Fact, Text } from '~/shared/ui';
 import { Topic } from '../Topic';
 
-const SIZE = 184;
+const SIZE = 196;
 
 const COLOURS: Record<HoldingType, Colour> = {
   'gold-physical': 'amber',
@@ -45,8 +45,13 @@ export function Allocation({ valuation, currency }: { valuation: Valuation; curr
           colorKey="colour"
           width={SIZE}
           height={SIZE}
-          innerRadiusRatio={0.64}
+          innerRadiusRatio={0.7}
           legend={false}
+          centerLabel={
+            <Text confined figure weight="semibold" numberOfLines={1}>
+              {text.brief(valuation.figures[currency].value, currency)}
+            </Text>
+          }
           sliceSeparator={{ visible: true, color: palette.canvas, width: 3, opacity: 1 }}
           theme={{ background: palette.canvas }}
         />

@@ -9,7 +9,6 @@ import {
   type Investment,
   type Valuation,
 } from '@kesedar/core';
-import { mapValues } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { PerCurrencyTiles, toneOfFigure, useHoldingText } from '~/entity/holding';
 import { useInflation, usePastPrices, useQuote } from '~/entity/quote';
@@ -76,16 +75,14 @@ export function Inflation({ investment }: Pick<Props, 'investment'>) {
 
 export function Attribution({ investment, rates }: Props) {
   const { t } = useTranslation('insights', { keyPrefix: 'attribution' });
-  const text = useHoldingText();
+  const format = useFormat();
   const parts = attributionOf(investment, rates);
   if (!parts) return <Topic title={t('title')} summary={t('unknown')} />;
+  const story =
+    Number(parts.dollar) < 1 ? 'noLift' : Number(parts.asset) <= -1 ? 'onlyLift' : 'shared';
+  const percent = format.percent(parts.dollarPercent ?? 100);
   return (
-    <Topic
-      title={t('title')}
-      summary={t(
-        'summary',
-        mapValues(parts, (part) => text.change(part, 'TRY'))
-      )}>
+    <Topic title={t('title')} summary={t(story, { percent })}>
       <LiraBars
         gains
         bars={[

@@ -61,6 +61,7 @@ export function PortfolioView() {
     return (
       <Screen header={<PortfolioHeader />}>
         <Total valuation={valuation} currency={currency} />
+        <NetWorthCard portfolioValueTry="0" />
         <EmptyState title={t('empty.title')} message={t('empty.message')}>
           <Button label={t('common:add')} onPress={addHolding} />
           <Button look="outlined" label={t('common:importDocument')} onPress={importDocument} />
