@@ -1,4 +1,4 @@
-import { currencySchema, languageSchema } from '@kesedar/core';
+import { currencySchema, languageSchema, MAX_LEAD_DAYS } from '@kesedar/core';
 import { z } from 'zod';
 import type { DeviceDb } from './connection';
 import { settingsRow } from './tables';
@@ -8,7 +8,7 @@ export const preferencesSchema = z.object({
   displayCurrency: currencySchema.default('TRY'),
   language: z.enum(['system', ...languageSchema.options]).default('system'),
   theme: z.enum(['system', 'light', 'dark']).default('system'),
-  reminderLeadDays: z.int().min(0).max(7).default(2),
+  reminderLeadDays: z.int().min(0).max(MAX_LEAD_DAYS).default(2),
   favourites: z.array(z.string()).default([]),
 });
 

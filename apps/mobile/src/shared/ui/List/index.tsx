@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { usePullToRefresh } from '../Screen/usePullToRefresh';
+import { Cell } from './Cell';
 
 const GUTTERS = { paddingHorizontal: 24, paddingBottom: 24 };
 // Left on, a row added at the top would land above the visible part.
@@ -13,6 +14,7 @@ type ListProps<Item> = Omit<FlashListProps<Item>, 'onRefresh'> & {
 export function List<Item>({ onRefresh, ...props }: ListProps<Item>) {
   return (
     <FlashList
+      CellRendererComponent={Cell}
       contentContainerStyle={GUTTERS}
       maintainVisibleContentPosition={NO_ANCHORING}
       keyboardShouldPersistTaps="handled"
