@@ -9,6 +9,11 @@ const COIN_FINENESS = 916;
 const BAR_FINENESS = 995;
 const FEWEST_DAYS_FOR_AVERAGE = 5;
 
+interface PricedOffer {
+  offer: SellerOffer;
+  price: number;
+}
+
 const percentOver = (price: number, base: Big.BigSource): Decimal =>
   toDecimal(new Big(price).minus(base).times(100).div(base));
 
@@ -28,7 +33,7 @@ export function offerAsHolding({ productKey, variant }: SellerOffer) {
 
 /** Percent over the market's selling price of the same gold. Negative when under it. */
 export function marketPremium(
-  { offer, price }: { offer: SellerOffer; price: number },
+  { offer, price }: PricedOffer,
   askOf: (instrumentId: string) => number | undefined
 ) {
   const { instrumentId, quantity } = offerAsHolding(offer);
@@ -37,10 +42,11 @@ export function marketPremium(
 }
 
 /** What buying and selling straight back comes to. A loss is negative. */
-export const sellBackResult = (price: number, buyBackPrice: number) => ({
-  amount: toDecimal(new Big(buyBackPrice).minus(price)),
-  percent: percentOver(buyBackPrice, price),
-});
+export function sellBackResult({ offer: { buyBackPrice: proceeds }, price }: PricedOffer) {
+  if (!proceeds) return undefined;
+  const amount = toDecimal(new Big(proceeds).minus(price));
+  return { proceeds, amount, percent: percentOver(proceeds, price) };
+}
 
 /** A price against the average close of the earlier days in a history, given oldest first. */
 export function againstRecentDays(price: number, history: readonly PricePoint[], now: number) {

@@ -32,7 +32,11 @@ beforeAll(async () => {
   app = createApi(context);
   sources = createSources(context, app.log);
   poller = createPoller(context, sources);
-  serveHistory(app, registerOffers(app, context, { poller, quoteOf: () => gold }).historyOf);
+  serveHistory(
+    app,
+    context.now,
+    registerOffers(app, context, { poller, quoteOf: () => gold }).historyOf
+  );
 });
 afterAll(() => Promise.all([gateway.close(), database.close()]));
 

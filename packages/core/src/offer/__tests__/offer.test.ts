@@ -128,7 +128,11 @@ test('a bar is held in grams and a coin by the piece', () => {
 });
 
 test('selling straight back loses the spread', () => {
-  expect(sellBackResult(8000, 7799.9)).toEqual({ amount: '-200.1', percent: '-2.50125' });
+  expect(sellBackResult({ price: 8000, offer: { buyBackPrice: 7799.9 } })).toEqual({
+    proceeds: 7799.9,
+    amount: '-200.1',
+    percent: '-2.50125',
+  });
 });
 
 test("today's price is judged against earlier days' closes, once there are five", () => {

@@ -1,3 +1,66 @@
 import type { compare as english } from '../en/compare';
 
-export const compare: typeof english = {};
+export const compare: typeof english = {
+  product: 'Gramaj veya ziynet',
+  grams: '{{grams}} g',
+  bar: '{{grams}} g 24 ayar',
+  coinChip: { quarter: 'Çeyrek', half: 'Yarım', full: 'Tam' },
+  coin: { quarter: 'çeyrek altın', half: 'yarım altın', full: 'tam altın' },
+  payment: 'Ödeme yöntemi',
+  method: { transfer: 'Havale', card: 'Kart' },
+  cheapestOf: 'En ucuz {{product}}',
+  lastSeen: 'Son görülen fiyat: {{product}}',
+  sellerCount_one: '{{count}} satıcı',
+  sellerCount_other: '{{count}} satıcı',
+  perGram: 'Gramı {{price}}',
+  premium: {
+    over: 'piyasanın {{percent}} üzerinde',
+    level: 'piyasayla aynı',
+    under: 'piyasanın {{percent}} altında',
+  },
+  pricesFrom: '{{time}} itibarıyla fiyatlar',
+  pricesFromHint: 'Sunucuya ulaşıldığında güncellenecek.',
+  timing: {
+    title: 'Bugün uygun mu?',
+    over: '{{percent}} pahalı',
+    level: 'Fark yok',
+    under: '{{percent}} ucuz',
+    against: '{{days}} günlük ortalamaya göre',
+    unknown: 'Yeterli geçmiş yok',
+  },
+  weights: {
+    title: 'Gramı en ucuz',
+    note: 'Ziynet altınlarının gram fiyatı, içerdikleri altının 24 ayar karşılığına göre hesaplanır.',
+  },
+  sellers: 'Satıcılar',
+  buyBack: 'Geri alım',
+  price: 'Fiyat',
+  cheapest: 'En ucuz',
+  noCard: 'Kart fiyatı yok',
+  oldPrice: 'güncel değil',
+  variant: { '995': '995 külçe', '999.9': '999,9 külçe', old: 'Eski tarihli', new: 'Yeni tarihli' },
+  basis: { transfer: 'havale', card: 'kart', listed: 'liste fiyatı' },
+  kind: { shop: 'Kendi mağazası', marketplace: 'Pazaryeri', counter: 'Şubeden' },
+  footnote:
+    'Tek fiyat gösteren satıcı iki ödeme yönteminde de o fiyatla sıralanır. Kargo dahil değildir.',
+  unreachable_one: '{{count}} satıcıya ulaşılamadı: {{names}}.',
+  unreachable_other: '{{count}} satıcıya ulaşılamadı: {{names}}.',
+  empty: {
+    title: 'Henüz fiyat yok',
+    message:
+      'Satıcılara 15 dakikada bir bakılır. Başka bir gramaj seçin veya birazdan yeniden deneyin.',
+    action: 'Yenile',
+  },
+  sheet: {
+    transfer: 'Havale/EFT ile',
+    card: 'Kartla',
+    listed: 'Liste fiyatı',
+    sellBack: 'Hemen geri satarsanız',
+    checked: 'Son kontrol',
+    justNow: 'Az önce',
+    minutesAgo: '{{minutes}} dk önce',
+    old: 'Bu fiyat güncel değil, değişmiş olabilir.',
+    visit: 'Satıcıya git',
+    bought: 'Bunu aldım',
+  },
+};

@@ -1,11 +1,63 @@
-import { useTranslation } from 'react-i18next';
-import { Screen, Skeleton, TabHeader } from '~/shared/ui';
+import {
+  GOLD_PRODUCTS,
+  PAYMENT_METHODS,
+  PRODUCT_KEYS,
+  type PaymentMethod,
+  type ProductKey,
+} from '@kesedar/core';
+import { partition } from 'es-toolkit';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useIsOnline } from '~/shared/lib';
+import { Chips, ErrorState, PillSwitch, Screen, Skeleton, TabHeader } from '~/shared/ui';
+import { useOfferBoard } from '../../api/useOfferBoard';
+import { useOfferWords } from '../../model/useOfferWords';
+import { Ranking } from '../Ranking';
+
+/** Coins are bought far more often than large bars, so they come before them. */
+const CHIP_ORDER = partition(PRODUCT_KEYS, (key) => Number(GOLD_PRODUCTS[key].grams) <= 10).flat();
 
 export function CompareView() {
-  const { t } = useTranslation();
+  const { t, namesOf } = useOfferWords();
+  const [productKey, setProductKey] = useState<ProductKey>('bar-1g');
+  const [method, setMethod] = useState<PaymentMethod>('transfer');
+  const { data: board, error, refetch } = useOfferBoard();
+  const isLive = useIsOnline() && !error;
+
   return (
-    <Screen header={<TabHeader title={t('tabs.compare')} />}>
-      <Skeleton rows={4} />
+    <Screen
+      onRefresh={refetch}
+      header={
+        <TabHeader title={t('tabs.compare', { ns: 'common' })}>
+          <PillSwitch
+            label={t('payment')}
+            options={PAYMENT_METHODS.map((value) => ({ value, label: t(`method.${value}`) }))}
+            value={method}
+            onChange={setMethod}
+            className="mr-2.5 w-[45%] max-w-[164px]"
+          />
+        </TabHeader>
+      }>
+      <View className="mb-3">
+        <Chips
+          layout="scroll"
+          label={t('product')}
+          options={CHIP_ORDER.map((value) => ({ value, label: namesOf(value).short }))}
+          value={productKey}
+          onChange={setProductKey}
+        />
+      </View>
+      {board ? (
+        <Ranking
+          {...{ board, productKey, method, isLive }}
+          onPick={setProductKey}
+          onRetry={refetch}
+        />
+      ) : error ? (
+        <ErrorState error={error} onRetry={refetch} />
+      ) : (
+        <Skeleton height={240} rows={4} />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,31 @@
+import { MINUTE_MS, offerBoardSchema, parseOfferSeriesId, type OfferBoard } from '@kesedar/core';
+import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { getChecked } from '~/shared/api';
+import { cachedQuery } from '~/shared/db';
+import { queryClient } from '~/shared/lib';
+import { newestTime } from '../model/offerTimes';
+
+const WHILE_ARRIVING_MS = 5000;
+
+/** While the server is part-way through a round, more offers are seconds away. */
+const isArriving = (board?: OfferBoard) =>
+  board &&
+  (board.offers.length === 0 ||
+    Math.abs(Date.now() - newestTime(board.offers)) < 2 * WHILE_ARRIVING_MS);
+
+/** The charts are refreshed with the list, so that their lines end at the prices shown. */
+async function loadBoard() {
+  const board = await getChecked('/offers/board', offerBoardSchema);
+  void queryClient.invalidateQueries({
+    predicate: ({ queryKey }) => queryKey.some((part) => parseOfferSeriesId(String(part))),
+  });
+  return board;
+}
+
+export const useOfferBoard = () =>
+  useQuery({
+    ...cachedQuery(['offers'], loadBoard),
+    enabled: useIsFocused(),
+    refetchInterval: ({ state }) => (isArriving(state.data) ? WHILE_ARRIVING_MS : MINUTE_MS),
+  });

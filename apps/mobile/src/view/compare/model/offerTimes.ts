@@ -1,0 +1,4 @@
+import type { SellerOffer } from '@kesedar/core';
+
+export const newestTime = (offers: readonly SellerOffer[]) =>
+  Math.max(...offers.map(({ at }) => Date.parse(at)));

@@ -1,0 +1,32 @@
+import { GOLD_PRODUCTS, signOf, toDecimal, type Decimal, type ProductKey } from '@kesedar/core';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '~/shared/format';
+
+export const dotted = (...parts: (string | false | undefined)[]) =>
+  parts.filter(Boolean).join(' · ');
+
+export function useOfferWords() {
+  const { t } = useTranslation('compare');
+  const format = useFormat();
+  const wholeLira = (amount: Decimal | number) => format.price(amount, 'TRY', { decimals: 0 });
+  return {
+    t,
+    format,
+    wholeLira,
+    aGram: (price: Decimal) => t('perGram', { price: wholeLira(price) }),
+
+    namesOf(productKey: ProductKey) {
+      const { coin, grams } = GOLD_PRODUCTS[productKey];
+      if (coin) return { short: t(`coinChip.${coin}`), long: t(`coin.${coin}`) };
+      const weight = { grams: format.number(grams, { decimals: 0, maxDecimals: 1 }) };
+      return { short: t('grams', weight), long: t('bar', weight) };
+    },
+
+    /** Its side goes by the figure as shown, so that nothing reads "0% over". */
+    difference(percent: Decimal) {
+      const sign = signOf(toDecimal(percent, 1));
+      const side = sign === 0 ? 'level' : sign > 0 ? 'over' : 'under';
+      return { side, percent: format.percent(percent.replace('-', '')) } as const;
+    },
+  };
+}

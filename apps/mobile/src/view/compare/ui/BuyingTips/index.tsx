@@ -1,0 +1,96 @@
+import {
+  againstRecentDays,
+  cheapestPerGram,
+  offerSeriesId,
+  type PaymentMethod,
+  type ProductKey,
+  type RankedOffer,
+  type SellerOffer,
+} from '@kesedar/core';
+import { useQuery } from '@tanstack/react-query';
+import { View } from 'react-native';
+import { historyQuery } from '~/entity/quote';
+import { useNow } from '~/shared/lib';
+import type { Tone } from '~/shared/theme';
+import { ask, Icon, Panel, Text } from '~/shared/ui';
+import { useOfferWords } from '../../model/useOfferWords';
+import { WeightList } from '../WeightList';
+
+const BUYERS_TONE = { under: 'gain', level: 'ink', over: 'loss' } as const;
+
+interface TipProps {
+  question: string;
+  answer: string;
+  detail: string;
+  tone?: Tone;
+  onPress?: () => unknown;
+}
+
+function Tip({ question, answer, detail, tone, onPress }: TipProps) {
+  return (
+    <Panel onPress={onPress} className="min-w-[150px] flex-1 gap-0.5">
+      <Text size="caption" tone="muted">
+        {question}
+      </Text>
+      <View className="flex-row items-center">
+        <Text size="row" weight="semibold" tone={tone} className="flex-1">
+          {answer}
+        </Text>
+        {onPress && <Icon name="chevron-forward" size={16} tone="muted" />}
+      </View>
+      <Text size="caption" tone="muted">
+        {detail}
+      </Text>
+    </Panel>
+  );
+}
+
+interface BuyingTipsProps {
+  offers: SellerOffer[];
+  cheapest: RankedOffer;
+  method: PaymentMethod;
+  onPick: (productKey: ProductKey) => void;
+}
+
+/** When to buy, and which weight. */
+export function BuyingTips({ offers, cheapest, method, onPick }: BuyingTipsProps) {
+  const { t, aGram, namesOf, difference } = useOfferWords();
+  const now = useNow();
+  const month = useQuery(historyQuery(offerSeriesId(cheapest.offer.productKey, method), '1M'));
+  const recent = againstRecentDays(cheapest.price, month.data ?? [], now);
+  const timing = recent && { ...recent, ...difference(recent.percent) };
+  const weights = cheapestPerGram(offers, method, now);
+  const [best] = weights;
+
+  async function chooseWeight() {
+    const chosen = await ask<ProductKey>(t('weights.title'), (answer) => (
+      <WeightList weights={weights} onPick={answer} />
+    ));
+    if (chosen) onPick(chosen);
+  }
+
+  return (
+    <View className="mt-2 flex-row flex-wrap gap-2">
+      <Tip
+        question={t('timing.title')}
+        answer={timing ? t(`timing.${timing.side}`, timing) : '–'}
+        detail={
+          timing
+            ? t('timing.against', timing)
+            : month.isPending
+              ? t('loading', { ns: 'common' })
+              : t('timing.unknown')
+        }
+        tone={timing ? BUYERS_TONE[timing.side] : 'muted'}
+      />
+      {best && (
+        <Tip
+          question={t('weights.title')}
+          answer={namesOf(best.offer.productKey).short}
+          detail={aGram(best.perGram)}
+          onPress={chooseWeight}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,82 @@
+import {
+  offerSeriesId,
+  rankOffers,
+  type OfferBoard,
+  type PaymentMethod,
+  type ProductKey,
+} from '@kesedar/core';
+import { PriceChart } from '~/entity/quote';
+import { useNow, useToday } from '~/shared/lib';
+import { Band, Button, EmptyState, Notice, Text } from '~/shared/ui';
+import { newestTime } from '../../model/offerTimes';
+import { dotted, useOfferWords } from '../../model/useOfferWords';
+import { BuyingTips } from '../BuyingTips';
+import { OfferPrice } from '../OfferPrice';
+import { SellerList } from '../SellerList';
+
+interface RankingProps {
+  board: OfferBoard;
+  productKey: ProductKey;
+  method: PaymentMethod;
+  isLive: boolean;
+  onPick: (productKey: ProductKey) => void;
+  onRetry: () => unknown;
+}
+
+export function Ranking({ board, productKey, method, isLive, onPick, onRetry }: RankingProps) {
+  const { t, format, namesOf } = useOfferWords();
+  const today = useToday();
+  const rows = rankOffers(board.offers, productKey, method, useNow());
+  const [first] = rows;
+
+  const unreachable = board.unreachable
+    .filter(({ products }) => products.includes(productKey))
+    .map(({ sellerName }) => sellerName);
+  const unreachableNote = unreachable.length > 0 && (
+    <Text size="caption" tone="muted" className="mt-2">
+      {t('unreachable', { count: unreachable.length, names: unreachable.join(', ') })}
+    </Text>
+  );
+
+  if (!first) {
+    return (
+      <EmptyState
+        icon="pricetags-outline"
+        tone="gold"
+        title={t('empty.title')}
+        message={t('empty.message')}>
+        <Button look="outlined" label={t('empty.action')} onPress={onRetry} />
+        {unreachableNote}
+      </EmptyState>
+    );
+  }
+
+  const time = format.moment(newestTime(rows.map(({ offer }) => offer)), today);
+  const product = namesOf(productKey).long;
+  const caption = first.standing
+    ? dotted(
+        t('cheapestOf', { product }),
+        t('sellerCount', { count: rows.filter((row) => row.standing).length })
+      )
+    : t(first.old ? 'lastSeen' : 'noCard', { product });
+  return (
+    <>
+      {!isLive && (
+        <Notice
+          icon="cloud-offline-outline"
+          title={t('pricesFrom', { time })}
+          message={t('pricesFromHint')}
+          className="mb-3"
+        />
+      )}
+      <OfferPrice row={first} caption={dotted(caption, format.moment(first.offer.at, today))} />
+      <PriceChart instrumentId={offerSeriesId(productKey, method)} initialRange="1W" tone="amber" />
+      {first.standing && (
+        <BuyingTips offers={board.offers} cheapest={first} method={method} onPick={onPick} />
+      )}
+      <Band />
+      <SellerList rows={rows} />
+      {unreachableNote}
+    </>
+  );
+}

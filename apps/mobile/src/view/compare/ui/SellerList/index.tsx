@@ -1,0 +1,49 @@
+import type { RankedOffer } from '@kesedar/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SectionTitle, Sheet, Text } from '~/shared/ui';
+import { SellerDetails } from '../SellerDetails';
+import { SellerRow } from '../SellerRow';
+
+export function SellerList({ rows }: { rows: RankedOffer[] }) {
+  const { t } = useTranslation('compare');
+  // The seller stays chosen while its sheet slides away.
+  const [sheet, setSheet] = useState({ sellerId: '', visible: false });
+  const chosen = rows.find(({ offer }) => offer.sellerId === sheet.sellerId);
+  const close = () => setSheet((last) => ({ ...last, visible: false }));
+  if (sheet.visible && !chosen) close();
+
+  return (
+    <>
+      <SectionTitle
+        title={t('sellers')}
+        aside={
+          <View aria-hidden className="flex-row gap-2">
+            <Text size="caption" tone="muted">
+              {t('buyBack')}
+            </Text>
+            <Text size="caption" tone="muted" className="min-w-20 text-right">
+              {t('price')}
+            </Text>
+          </View>
+        }
+      />
+      {rows.map((row) => (
+        <SellerRow
+          key={row.offer.sellerId}
+          row={row}
+          onPress={() => setSheet({ sellerId: row.offer.sellerId, visible: true })}
+        />
+      ))}
+      <Text size="caption" tone="muted" className="mt-3">
+        {t('footnote')}
+      </Text>
+      {chosen && (
+        <Sheet title={chosen.offer.sellerName} visible={sheet.visible} onClose={close}>
+          <SellerDetails row={chosen} onLeave={close} />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import type { RankedOffer } from '@kesedar/core';
+import clsx from 'clsx';
+import { View } from 'react-native';
+import { useToday } from '~/shared/lib';
+import { TINT_CLASS } from '~/shared/theme';
+import { Text, Touchable } from '~/shared/ui';
+import { dotted, useOfferWords } from '../../model/useOfferWords';
+
+export function SellerRow({ row, onPress }: { row: RankedOffer; onPress: () => void }) {
+  const { t, format, wholeLira } = useOfferWords();
+  const today = useToday();
+  const { offer, standing } = row;
+  const tone = standing ? 'ink' : 'muted';
+  const accent = standing?.place === 1 ? 'gain' : 'muted';
+
+  function describeStanding() {
+    if (!standing) return row.old ? format.moment(offer.at, today) : t('noCard');
+    if (standing.place === 1) return t('cheapest');
+    return format.price(standing.gap, 'TRY', {
+      signed: true,
+      decimals: Number(standing.gap) < 1 ? 2 : 0,
+    });
+  }
+
+  const detail = dotted(
+    t(offer.variant ? `variant.${offer.variant}` : `kind.${offer.sellerKind}`),
+    row.old ? t('oldPrice') : t(`basis.${row.basis}`)
+  );
+  const price = wholeLira(row.price);
+  const note = describeStanding();
+  const buyBack = offer.buyBackPrice !== undefined && wholeLira(offer.buyBackPrice);
+  return (
+    <Touchable
+      aria-label={dotted(
+        offer.sellerName,
+        price,
+        note,
+        detail,
+        buyBack && `${t('buyBack')} ${buyBack}`
+      )}
+      onPress={onPress}
+      className="min-h-[60px] flex-row items-center gap-2 py-2">
+      <View
+        className={clsx(
+          'mr-0.5 h-7 w-7 items-center justify-center rounded-lg',
+          TINT_CLASS[accent]
+        )}>
+        <Text figure confined size="caption" weight="semibold" tone={accent}>
+          {standing?.place ?? '–'}
+        </Text>
+      </View>
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+        <View className="min-w-[112px] flex-1 gap-0.5">
+          <Text size="row" weight="semibold" tone={tone}>
+            {offer.sellerName}
+          </Text>
+          <Text size="caption" tone="muted">
+            {detail}
+          </Text>
+        </View>
+        <Text figure tone="muted" className="ml-auto">
+          {buyBack || '–'}
+        </Text>
+      </View>
+      <View className="min-w-20 items-end gap-0.5">
+        <Text figure size="row" weight="semibold" tone={tone}>
+          {price}
+        </Text>
+        <Text figure size="caption" tone={accent}>
+          {note}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
