@@ -43,9 +43,9 @@ export const cards: typeof english = {
   },
   lists: {
     label: 'Göster',
-    spending: 'Harcama',
-    payments: 'Ödeme',
-    statements: 'Ekstre',
+    spending: 'İşlemler',
+    payments: 'Ödemeler',
+    statements: 'Ekstreler',
     empty: {
       spending: 'Henüz harcama yok. Bir harcama ekleyin, hangi ekstrelere yansıyacağını görün.',
       payments: 'Henüz ödeme yok. Ödemeler önce ekstre borcundan düşülür.',
@@ -101,13 +101,13 @@ export const cards: typeof english = {
     underWay: 'Taksitleri ödemeye başladınız mı?',
     nowOn: 'Sıradaki taksit',
     nowOnHint: 'Henüz ödemediğiniz ilk taksit. Tutara alışverişin toplamını yazın.',
-    part: '{{part}}. taksit ({{part}}/{{parts}})',
+    part: '{{part}}. taksit / {{parts}}',
     notPaid: 'Henüz ödenmedi',
     allPaid: 'Tamamı ödendi',
     billing: 'Ekstrelere nasıl yansır?',
     between: 'Aradaki {{statements}} ekstrenin her biri',
     inPrinted: '{{day}} ve öncesine düşen tutar bankanın ekstre borcuna zaten dahil.',
-    availableAfter: 'Kalan kullanılabilir limit',
+    availableAfter: 'Kalacak limit',
     deleted: 'İşlem silindi',
   },
   adjust: {
@@ -184,7 +184,7 @@ export const cards: typeof english = {
     whole: 'sonradan taksitlendirildi',
     reversal: 'taksite çevrildi',
     broughtForward: { title: 'Devreden bakiye', hint: 'Önceki dönemden' },
-    notItemised: { title: 'Kayıtlı olmayan', hint: 'Ekstre borcu ile kayıtlarınızın farkı' },
+    notItemised: { title: 'Diğer işlemler', hint: 'Ekstre borcu ile kayıtlarınızın farkı' },
     creditMoved: { title: 'Aktarılan alacak', hint: 'Diğer ekstrelerinizden düşüldü' },
   },
   printed: {

@@ -18,11 +18,14 @@ export function CardFace({ standing }: CardProps) {
   }));
   return (
     <View className="rounded-2xl bg-navy px-5 py-4">
-      <View className="flex-row gap-2">
-        <Text tone="on-navy-muted">{t('totalDebt')}</Text>
-        <Text tone="on-navy-muted" numberOfLines={1} className="flex-1 text-right">
+      {card.bank !== '' && (
+        <Text weight="semibold" tone="on-navy" numberOfLines={1} className="mb-1">
           {card.bank}
         </Text>
+      )}
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Text tone="on-navy-muted">{t('totalDebt')}</Text>
+
         <Text figure tone="on-navy-muted">
           •••• {card.last4}
         </Text>

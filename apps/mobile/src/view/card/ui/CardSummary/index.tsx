@@ -17,7 +17,7 @@ export function CardSummary({ standing }: CardProps) {
   const last = comingStatements.slice(1).pop();
   return (
     <>
-      <View className="gap-2">
+      <View className="gap-2 py-1">
         <CardFace standing={standing} />
         {available < 0 && (
           <Notice
