@@ -10,7 +10,10 @@ const MOST_DAYS_TO_PAY = 45;
 const isDueAfter = (cutDate: Day, dueDate: Day) =>
   dueDate > cutDate && daysBetween(cutDate, dueDate) <= MOST_DAYS_TO_PAY;
 
-export const printedStatementForm = ({ calendar, today }: CardStanding) =>
+export const printedStatementForm = ({
+  calendar,
+  today,
+}: Pick<CardStanding, 'calendar' | 'today'>) =>
   z
     .object({
       side: z.enum(['debt', 'credit']),
