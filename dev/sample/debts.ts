@@ -9,9 +9,8 @@ import {
   put,
   repeatableId,
   toKurus,
-  applyVersions,
+  bookAfter,
   EMPTY_BOOK,
-  stampWrites,
   type Day,
   type FieldsOf,
   type LoanTerms,
@@ -74,7 +73,7 @@ function sampleCard(terms: CardTerms, spends: Spend[], today: Day) {
   for (let month = monthOf(addedOn); ; month = addMonths(month, 1)) {
     const date = addDays(dayInMonth(month, terms.cutDay), 10);
     if (date >= today) return writes;
-    const book = applyVersions(EMPTY_BOOK, stampWrites(writes, [], 0).versions);
+    const book = bookAfter(EMPTY_BOOK, writes);
     const amount = cardStandings(book, date)[0]?.closed;
     if (amount)
       writes.push(

@@ -11,14 +11,18 @@ const EARLIEST_DAY = '1990-01-01';
 
 interface NumberRules {
   allowZero?: boolean;
+  allowNegative?: boolean;
   max?: Big.BigSource;
   decimals?: number;
 }
 
-function numberFault(text: string, { allowZero, max, decimals = MAX_DECIMALS }: NumberRules) {
+function numberFault(
+  text: string,
+  { allowZero, allowNegative, max, decimals = MAX_DECIMALS }: NumberRules
+) {
   if (text === '') return 'required';
   if (!isPlainNumber(text) || !/\d/.test(text)) return 'notANumber';
-  const value = new Big(text);
+  const value = allowNegative ? new Big(text).abs() : new Big(text);
   if (allowZero ? value.lt(0) : value.lte(0)) return allowZero ? 'negative' : 'notPositive';
   if (value.gt(max ?? toLira(MAX_KURUS))) return 'tooLarge';
   if (!value.round(decimals).eq(value)) return fieldMessage('tooPrecise', { decimals });

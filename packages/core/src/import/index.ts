@@ -1,1 +1,10 @@
+export * from './batch';
+export * from './card-match';
+export * from './card-plan';
+export * from './figure-forms';
+export { fingerprintTexts, type DocumentRow } from './fingerprint';
+export type { JudgedLine, Line } from './lines';
 export * from './records';
+export * from './row-forms';
+export * from './trade-plan';
+export * from './upload';

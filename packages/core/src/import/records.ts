@@ -1,13 +1,17 @@
 import { z } from 'zod';
 import { instantSchema } from '../calendar';
 import { docTypeSchema } from '../document';
-import type { Stored } from '../record/fields';
+import { labelSchema, recordIdSchema, type Stored } from '../record/fields';
 import { recordChangeSchema } from '../record/version';
 
 export const importBatchSchema = z.object({
   docType: docTypeSchema,
   createdAt: instantSchema,
   status: z.enum(['applied', 'undone']),
+  /** The card's name or the traded codes, for the history list. */
+  subject: labelSchema,
+  /** The card or holdings it went into. */
+  targets: z.array(recordIdSchema),
   changes: z.array(recordChangeSchema),
 });
 export type ImportBatch = Stored<typeof importBatchSchema>;

@@ -1,5 +1,5 @@
 import { omit } from 'es-toolkit';
-import { RECORD_SCHEMAS, type FieldsOf } from './book';
+import { applyVersions, RECORD_SCHEMAS, type Book, type FieldsOf } from './book';
 import {
   nextUpdatedAt,
   recordKey,
@@ -55,3 +55,16 @@ export function stampWrites(
   }
   return { versions, changes };
 }
+
+/** The records as they would be after these writes, for a preview. */
+export const bookAfter = (book: Book, writes: readonly Write[]) =>
+  applyVersions(
+    book,
+    writes.map(({ entity, id, data }) => ({
+      entity,
+      id,
+      updatedAt: '',
+      deleted: !data,
+      data: data ?? {},
+    }))
+  );

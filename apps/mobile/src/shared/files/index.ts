@@ -1,2 +1,2 @@
 export * from './pick';
-export * from './text';
+export * from './storage';

@@ -1,18 +1,12 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { planRestore, readBackup, recordsOf, writeBackup } from '..';
-import { applyVersions, EMPTY_BOOK } from '../../record';
-
-const apply = (book, writes) =>
-  applyVersions(
-    book,
-    writes.map((write) => ({ ...write, deleted: !write.data, updatedAt: '' }))
-  );
+import { bookAfter, EMPTY_BOOK } from '../../record';
 
 const anyBook = fc
   .dictionary(fc.constantFrom(...'abcdef'), fc.integer({ min: 1, max: 3 }))
   .map((amounts) =>
-    apply(
+    bookAfter(
       EMPTY_BOOK,
       Object.entries(amounts).map(([id, amount]) => ({
         entity: 'OverdraftDraw',
@@ -28,7 +22,7 @@ test('restoring any backup over any records gives exactly the backup', () => {
   fc.assert(
     fc.property(anyBook, anyBook, (saved, here) => {
       const writes = Object.values(planRestore(here, readBackup(fileOf(saved)))).flat();
-      expect(new Set(apply(here, writes).OverdraftDraw)).toEqual(new Set(saved.OverdraftDraw));
+      expect(new Set(bookAfter(here, writes).OverdraftDraw)).toEqual(new Set(saved.OverdraftDraw));
     })
   );
 });

@@ -2,11 +2,14 @@ import type { DocumentPickerAsset } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-/** Reads the picker's copy of a file, then removes that copy. */
-export async function readPickedText({ uri }: DocumentPickerAsset) {
+/** Removes the copy that a picker left in the app's cache. */
+export function discardPicked({ uri }: { uri: string }) {
   const copy = new File(uri);
-  return copy.text().finally(() => copy.delete());
+  if (copy.exists) copy.delete();
 }
+
+export const readPickedText = (picked: DocumentPickerAsset) =>
+  new File(picked.uri).text().finally(() => discardPicked(picked));
 
 /** Hands a text file to the share sheet, from where it can be saved or sent. */
 export async function saveText(name: string, text: string, mimeType: string) {

@@ -1,5 +1,7 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
 
+export const discardPicked = ({ uri }: { uri: string }) => URL.revokeObjectURL(uri);
+
 export const readPickedText = ({ file }: DocumentPickerAsset) => new Response(file).text();
 
 export async function saveText(name: string, text: string, mimeType: string) {

@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { NewCardView as default } from '~/view/import';

@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../lib';
+import { Button } from '../Button';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+
+/** The way into document import, which needs the server. `wide` is for an empty state. */
+export function ImportButton({ wide }: { wide?: boolean }) {
+  const { t } = useTranslation(['common', 'imports']);
+  const disabled = !useIsOnline();
+  const button = {
+    label: t('importDocument'),
+    disabled,
+    onPress: () => router.navigate('/import'),
+  };
+  if (!wide) return <IconButton icon="document-attach-outline" {...button} />;
+  return (
+    <>
+      <Button look="outlined" {...button} />
+      {disabled && (
+        <Text size="caption" tone="muted" className="-mt-1 text-center">
+          {t('imports:offline')}
+        </Text>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import { put } from '@kesedar/core';
+import { screen } from '@testing-library/react-native';
+import { openApp, tap } from '#test/app';
+import { loadDevice } from '~/shared/db';
+
+const mockDeleted = [];
+jest.mock('expo-file-system', () => ({
+  File: jest.fn((uri) => ({ exists: true, delete: () => mockDeleted.push(uri) })),
+}));
+jest.mock('expo-image-picker', () => {
+  let page = 0;
+  return {
+    requestCameraPermissionsAsync: async () => ({ granted: true }),
+    launchCameraAsync: async () => ({
+      assets: [
+        {
+          uri: `file:///page-${(page += 1)}.jpg`,
+          fileName: null,
+          mimeType: 'image/jpeg',
+          fileSize: 9,
+        },
+      ],
+    }),
+  };
+});
+
+const CARD = put('Card', {
+  id: 'card',
+  name: 'Everyday',
+  bank: '',
+  last4: '4821',
+  otherLast4: [],
+  limit: 50_000_00,
+  cutDay: 1,
+  dueOffsetDays: 10,
+  addedOn: '2027-01-02',
+});
+const READING = {
+  docType: 'cardStatement',
+  last4: '4821',
+  otherLast4: [],
+  fields: { periodDebt: 484.5, minPayment: 97, dueDate: '2027-01-11' },
+  rows: [{ date: '2026-12-04', description: 'Pharmacy', amount: 484.5, kind: 'purchase' }],
+  warnings: [],
+};
+
+test('photographed pages are all that is uploaded, and their reading is applied on Confirm', async () => {
+  global.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
+  const read = jest.fn(() => READING);
+  const session = {
+    userId: 'user',
+    email: 'a@kesedar.test',
+    accessToken: 'secret',
+    refreshToken: 'secret',
+  };
+  await openApp({
+    url: '/import',
+    writes: [CARD],
+    settings: { session },
+    replies: { '/documents': read },
+  });
+  for (const button of ['Camera', 'Add a page']) await tap(button);
+  await screen.findByText('2 pages');
+  for (const button of ['Read document', 'Send']) await tap(button);
+  await screen.findByText('1 new');
+
+  const [{ data, headers, params }] = read.mock.lastCall;
+  expect(data.getParts().map(({ fieldName, uri, type }) => [fieldName, uri, type])).toEqual([
+    ['file', 'file:///page-1.jpg', 'image/jpeg'],
+    ['file', 'file:///page-2.jpg', 'image/jpeg'],
+  ]);
+  expect([params, headers.get('authorization')]).toEqual([undefined, undefined]);
+  expect(mockDeleted).toHaveLength(2);
+
+  await tap('Confirm');
+  await screen.findByText('Document imported');
+  expect((await loadDevice()).book).toMatchObject({
+    CardStatement: [{ debt: 484_50, minPayment: 97_00, cutDate: '2027-01-01' }],
+    CardSpend: [{ fingerprint: expect.stringMatching(/^[0-9a-f]{64}$/) }],
+    ImportBatch: [{ status: 'applied' }],
+  });
+});

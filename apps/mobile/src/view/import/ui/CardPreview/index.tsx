@@ -1,0 +1,127 @@
+import {
+  numbersOf,
+  planCardImport,
+  type Book,
+  type Card,
+  type CardRow,
+  type StatementFigures,
+  type SummaryFigures,
+} from '@kesedar/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useWatch, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { useBook } from '~/shared/db';
+import { FormScreen } from '~/shared/form';
+import { useFormat } from '~/shared/format';
+import { useToday } from '~/shared/lib';
+import { showMenu, TextLink } from '~/shared/ui';
+import { applyImport } from '../../model/applyImport';
+import { chooseCard, type Draft } from '../../model/draft';
+import { useLines } from '../../model/useLines';
+import { DocumentHead } from '../DocumentHead';
+import { LineList } from '../LineList';
+import { SumCheck } from '../SumCheck';
+
+export interface CardPreviewProps {
+  draft: Draft;
+  card?: Card;
+}
+
+type Figures = StatementFigures | SummaryFigures;
+
+interface FormProps<Input extends FieldValues, Output> {
+  form: UseFormReturn<Input, unknown, Output>;
+  schema: z.ZodType<Output>;
+  children: ReactNode;
+}
+
+/** What a statement and a mid-period summary share: the card, the rows and Confirm. */
+export function CardPreview<Input extends FieldValues, Output extends Figures>({
+  draft,
+  card,
+  form,
+  schema,
+  children,
+}: CardPreviewProps & FormProps<Input, Output>) {
+  const { t } = useTranslation('imports');
+  const format = useFormat();
+  const today = useToday();
+  const book = useBook();
+  const lines = useLines<CardRow>(draft, card?.id);
+  const typed = schema.safeParse(useWatch({ control: form.control })).data;
+  const { reading, batchId } = draft;
+
+  const plan =
+    card &&
+    lines &&
+    ((records: Book, figures: Figures) =>
+      planCardImport(records, { card, numbers: numbersOf(reading), figures, lines }, batchId));
+  // While a field is half typed, the rows are still checked against the open period.
+  const judged =
+    plan?.(book, typed ?? { kind: 'currentDebt', asOf: today }).lines ??
+    lines?.map((line) => ({ ...line, included: line.chosen ?? true }));
+
+  const askForCard = () =>
+    showMenu(t('card.which'), [
+      ...book.Card.map((option) => ({
+        icon: 'card-outline' as const,
+        label: option.name,
+        hint: `•••• ${option.last4}`,
+        selected: option.id === card?.id,
+        onPress: () => chooseCard(option),
+      })),
+      {
+        icon: 'add',
+        tone: 'gain',
+        label: t('card.create'),
+        onPress: () => router.navigate('/import/card'),
+      },
+    ]);
+
+  async function confirm(figures: Figures) {
+    if (!card) void askForCard();
+    if (!plan) return false;
+    await applyImport(draft, (records) => plan(records, figures));
+    return () => router.dismissTo('/debts');
+  }
+
+  const describe = ({
+    row: { date, description, amount, kind, part, parts },
+  }: {
+    row: CardRow;
+  }) => ({
+    title: description || t(`kinds.${kind}`),
+    details: [
+      format.nearDay(date, today),
+      kind !== 'purchase' && t(`kinds.${kind}`),
+      part !== undefined && t(parts ? 'partOf' : 'part', { part, parts }),
+    ],
+    value: format.money(kind === 'payment' || kind === 'refund' ? -amount : amount),
+  });
+
+  return (
+    <FormScreen title={t('check')} form={form} saveLabel={t('confirm')} onSave={confirm}>
+      <DocumentHead
+        reading={reading}
+        subject={
+          card
+            ? `${card.name} · •••• ${card.last4}`
+            : t('card.unknown', { last4: reading.last4 ?? '????' })
+        }
+        action={<TextLink label={t(card ? 'card.change' : 'card.choose')} onPress={askForCard} />}
+      />
+      {children}
+      {typed && judged && (
+        <SumCheck fields={reading.fields} figures={typed} rows={judged.map(({ row }) => row)} />
+      )}
+      <LineList<{ row: CardRow }>
+        title={t('spending')}
+        draft={draft}
+        lines={judged}
+        describe={describe}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,47 @@
+import { cardRowForm, cardRowValues, type CardRow } from '@kesedar/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  ChoiceField,
+  DateField,
+  FormScreen,
+  NumberField,
+  TextField,
+  useSchemaForm,
+} from '~/shared/form';
+
+interface CardRowFormProps {
+  title: string;
+  row: Partial<CardRow>;
+  onSave: (row: CardRow) => Promise<void>;
+}
+
+export function CardRowForm({ row, ...screen }: CardRowFormProps) {
+  const { t } = useTranslation(['imports', 'common']);
+  const form = useSchemaForm(cardRowForm, cardRowValues(row));
+  return (
+    <FormScreen {...screen} form={form} saveLabel={t('common:done')}>
+      <NumberField
+        large
+        name="amount"
+        label={t('common:amount')}
+        unit="TRY"
+        hint={t('row.billedHint')}
+      />
+      <TextField name="description" label={t('row.description')} />
+      <DateField name="date" label={t('common:date')} />
+      <ChoiceField
+        name="kind"
+        label={t('row.kind')}
+        options={cardRowForm.shape.kind.options.map((value) => ({
+          value,
+          label: t(`kinds.${value}`),
+        }))}
+      />
+      <View className="flex-row gap-3">
+        <NumberField whole name="part" label={t('row.part')} className="flex-1" />
+        <NumberField whole name="parts" label={t('row.parts')} className="flex-1" />
+      </View>
+    </FormScreen>
+  );
+}

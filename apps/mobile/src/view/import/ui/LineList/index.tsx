@@ -1,0 +1,72 @@
+import type { JudgedLine } from '@kesedar/core';
+import { compact } from 'es-toolkit';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Checkbox, Row, SectionTitle, Skeleton, Span, TextLink, Band } from '~/shared/ui';
+import { changeLine, type Draft } from '../../model/draft';
+
+interface LineListProps<Line> {
+  title: string;
+  draft: Draft;
+  lines?: readonly (Line & JudgedLine<unknown>)[];
+  describe: (line: Line) => {
+    title: string;
+    details: (string | false)[];
+    value: string;
+    note?: ReactNode;
+  };
+}
+
+export function LineList<Line>({ title, draft, lines, describe }: LineListProps<Line>) {
+  const { t } = useTranslation('imports');
+  const fresh = lines?.filter(({ included }) => included).length ?? 0;
+  const known = lines?.filter(({ included, duplicate }) => duplicate && !included).length ?? 0;
+  const tally = compact([
+    t('tally.fresh', { fresh }),
+    known > 0 && t('tally.known', { known }),
+  ]).join(' · ');
+
+  /** A row the user has been through needs no more warning. */
+  const doubtAbout = (index: number) =>
+    draft.lines[index]?.row === draft.lines[index]?.asRead &&
+    draft.reading.warnings.find(({ row }) => row === index);
+
+  return (
+    <View className="-mt-4">
+      <Band />
+      <SectionTitle title={title} aside={lines && tally} />
+      {!lines && <Skeleton rows={draft.lines.length} />}
+      {lines?.map((line, index) => {
+        const { details, note, ...texts } = describe(line);
+        const doubt = doubtAbout(index);
+        return (
+          <View key={index} className="-ml-2.5 flex-row items-center gap-1">
+            <Checkbox
+              label={t('include', texts)}
+              checked={line.included}
+              onChange={(chosen) => changeLine(index, { chosen })}
+            />
+            <View className="flex-1">
+              <Row
+                {...texts}
+                tone={line.included ? 'ink' : 'muted'}
+                subtitle={
+                  <>
+                    {compact(details).join(' · ')}
+                    {doubt && <Span tone="gold">{`\n${t(`warnings.${doubt.code}`)}`}</Span>}
+                  </>
+                }
+                note={line.duplicate ? t(`duplicate.${line.duplicate}`) : note}
+                noteTone={line.duplicate === 'probable' ? 'gold' : 'muted'}
+                onPress={() => router.navigate({ pathname: '/import/row', params: { index } })}
+              />
+            </View>
+          </View>
+        );
+      })}
+      <TextLink label={t('row.add')} onPress={() => router.navigate('/import/row')} />
+    </View>
+  );
+}

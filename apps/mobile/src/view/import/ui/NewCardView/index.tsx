@@ -1,0 +1,25 @@
+import { cardDescribedBy, cardForm, cardFormValues, type CardEntry } from '@kesedar/core';
+import { useTranslation } from 'react-i18next';
+import { CardFields } from '~/entity/card';
+import { FormScreen, useSchemaForm } from '~/shared/form';
+import { currentDay, newId } from '~/shared/lib';
+import { chooseCard, useDraft } from '../../model/draft';
+
+/** The card is only stored with the import, so undoing that removes it too. */
+const holdInDraft = async (entry: CardEntry) =>
+  chooseCard({ ...entry, id: newId(), addedOn: currentDay(), updatedAt: new Date().toISOString() });
+
+export function NewCardView() {
+  const { t } = useTranslation(['imports', 'common']);
+  const draft = useDraft();
+  const form = useSchemaForm(cardForm, cardFormValues(draft && cardDescribedBy(draft.reading)));
+  return (
+    <FormScreen
+      title={t('card.create')}
+      form={form}
+      saveLabel={t('common:done')}
+      onSave={holdInDraft}>
+      <CardFields />
+    </FormScreen>
+  );
+}

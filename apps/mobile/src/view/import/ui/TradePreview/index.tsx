@@ -1,0 +1,103 @@
+import {
+  BANK_NAMES,
+  currencySchema,
+  holdingOfSymbol,
+  planTradeImport,
+  type Book,
+  type TradeRow,
+} from '@kesedar/core';
+import { uniq } from 'es-toolkit';
+import { router } from 'expo-router';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useInstrumentNames } from '~/entity/quote';
+import { useBook } from '~/shared/db';
+import { ChoiceField, FormScreen, useSchemaForm } from '~/shared/form';
+import { useFormat } from '~/shared/format';
+import { useToday } from '~/shared/lib';
+import { toneOfChange } from '~/shared/theme';
+import { Notice, Span } from '~/shared/ui';
+import { applyImport } from '../../model/applyImport';
+import type { Draft } from '../../model/draft';
+import { useLines } from '../../model/useLines';
+import { DocumentHead } from '../DocumentHead';
+import { LineList } from '../LineList';
+
+const bankForm = z.object({ bank: z.string() });
+const BANKS = [...BANK_NAMES].map(([value, label]) => ({ value, label }));
+
+const askForOpening = (opening: Partial<TradeRow>) =>
+  router.navigate({ pathname: '/import/row', params: opening });
+
+export function TradePreview({ draft }: { draft: Draft }) {
+  const { t } = useTranslation('imports');
+  const format = useFormat();
+  const today = useToday();
+  const book = useBook();
+  const namesOf = useInstrumentNames();
+  const nameOf = (symbol = '') => namesOf(holdingOfSymbol(symbol).instrumentId).title;
+  const { reading, batchId, readAt } = draft;
+
+  // Only account metal is priced by its bank.
+  const atBank = reading.docType === 'metalReceipt';
+  const form = useSchemaForm(bankForm, {
+    bank: BANKS.find(({ label }) => atBank && label === reading.bank)?.value ?? '',
+  });
+  const bank = useWatch({ control: form.control, name: 'bank' }) || undefined;
+  const lines = useLines<TradeRow>(draft);
+  const planOn = (records: Book) =>
+    planTradeImport(records, { bank, lines: lines ?? [] }, batchId, readAt);
+  const plan = planOn(book);
+
+  async function confirm() {
+    const [opening] = plan.missingOpenings;
+    if (opening) askForOpening(opening);
+    if (opening || !lines) return false;
+    await applyImport(draft, planOn);
+    return () => router.dismissTo('/');
+  }
+
+  function describe({ row, realisedTry }: (typeof plan.lines)[number]) {
+    const currency = currencySchema.safeParse(row.currency).data;
+    const price = format.number(row.unitPrice, { maxDecimals: 6 });
+    const profit = realisedTry && (
+      <Span tone={toneOfChange(realisedTry)}>
+        {t('realised', { amount: format.money(realisedTry, 'TRY', { signed: true }) })}
+      </Span>
+    );
+    return {
+      title: `${nameOf(row.symbol)} · ${t(`sides.${row.side}`)}`,
+      details: [format.nearDay(row.date, today), `${format.quantity(row.quantity)} × ${price}`],
+      value: currency ? format.money(row.amount, currency) : row.currency,
+      note: currency ? profit : t('otherCurrency'),
+    };
+  }
+
+  return (
+    <FormScreen title={t('check')} form={form} saveLabel={t('confirm')} onSave={confirm}>
+      <DocumentHead
+        reading={reading}
+        subject={uniq(plan.lines.map(({ row }) => nameOf(row.symbol))).join(', ')}
+      />
+      {atBank && (
+        <ChoiceField
+          control="sheet"
+          name="bank"
+          label={t('bank')}
+          options={[{ value: '', label: t('noBank') }, ...BANKS]}
+        />
+      )}
+      {plan.missingOpenings.map((opening) => (
+        <Notice
+          key={opening.symbol}
+          icon="help-circle-outline"
+          title={t('opening.needed', { name: nameOf(opening.symbol) })}
+          message={t('opening.why', { quantity: format.quantity(opening.quantity ?? 0) })}
+          action={{ label: t('opening.add'), onPress: () => askForOpening(opening) }}
+        />
+      ))}
+      <LineList title={t('trades')} draft={draft} lines={lines && plan.lines} describe={describe} />
+    </FormScreen>
+  );
+}

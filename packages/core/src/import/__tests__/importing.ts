@@ -1,0 +1,74 @@
+import { effectiveWrites, fingerprintTexts, planCardImport, planTradeImport } from '..';
+import { recordsOf } from '../../backup';
+import { applyVersions, bookAfter, EMPTY_BOOK, put, stampWrites } from '../../record';
+
+export const CARD = {
+  id: 'card',
+  name: 'Everyday',
+  bank: '',
+  last4: '4821',
+  otherLast4: [],
+  limit: 100_000_00,
+  cutDay: 15,
+  dueOffsetDays: 10,
+  addedOn: '2026-10-01',
+};
+
+/** Writes as the device does. */
+export function write(book, writes) {
+  const stored = recordsOf(book).map((record) => ({ ...record, deleted: false }));
+  const { versions, changes } = stampWrites(writes, stored, 0);
+  return { book: applyVersions(book, versions), changes };
+}
+
+export const bookOf = (...writes) => write(EMPTY_BOOK, [put('Card', CARD), ...writes]).book;
+
+function apply(before, rows, cardId, planOf) {
+  const id = `batch ${before.ImportBatch.length}`;
+  const texts = fingerprintTexts(rows, cardId);
+  const plan = planOf(
+    rows.map(({ chosen, ...row }, at) => ({ row, chosen, fingerprint: texts[at] })),
+    id
+  );
+  const { book, changes } = write(before, effectiveWrites(before, plan.writes));
+  const batch = { id, createdAt: id, status: 'applied', targets: plan.targets, changes };
+  return {
+    ...plan,
+    batch,
+    book: changes.length > 0 ? bookAfter(book, [put('ImportBatch', batch)]) : book,
+  };
+}
+
+export const importCard = (book, figures, rows, numbers = []) =>
+  apply(book, rows, CARD.id, (lines, id) =>
+    planCardImport(book, { card: book.Card[0] ?? CARD, numbers, figures, lines }, id)
+  );
+
+export const importTrades = (book, rows, bank) =>
+  apply(book, rows, undefined, (lines, id) => planTradeImport(book, { bank, lines }, id, 0));
+
+export const statement = (month, lira) => ({
+  cutDate: `${month}-15`,
+  dueDate: `${month}-25`,
+  debt: Math.round(lira * 100),
+});
+
+export const row = (date, description, amount, more) => ({
+  date,
+  description,
+  amount,
+  kind: 'purchase',
+  ...more,
+});
+
+export const trade = (date, side, quantity, unitPrice, symbol = 'AAL') => ({
+  date,
+  side,
+  symbol,
+  quantity,
+  unitPrice,
+  amount: quantity * unitPrice,
+  currency: 'TRY',
+});
+
+export const flags = ({ lines }) => lines.map(({ duplicate }) => duplicate);

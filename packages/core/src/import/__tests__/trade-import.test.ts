@@ -1,0 +1,56 @@
+import { expect, test } from 'vitest';
+import { planTransactions } from '../../portfolio';
+import { EMPTY_BOOK } from '../../record';
+import { bookOf, flags, importTrades, trade } from './importing';
+
+test('a list printed newest first is replayed in order, with its profit', () => {
+  const rows = [
+    trade('2026-12-02', 'sell', 150, 3),
+    trade('2026-12-02', 'buy', 100, 2),
+    trade('2026-12-01', 'buy', 100, 1),
+  ];
+  const first = importTrades(EMPTY_BOOK, rows);
+  expect(first.missingOpenings).toEqual([]);
+  expect(first.lines[0].realisedTry).toBe('225');
+  expect(importTrades(first.book, rows).batch.changes).toEqual([]);
+});
+
+test('a sale with no earlier buy asks for what is missing', () => {
+  const { missingOpenings } = importTrades(EMPTY_BOOK, [
+    trade('2026-12-01', 'buy', 40, 1),
+    trade('2026-12-05', 'sell', 100, 2),
+  ]);
+  expect(missingOpenings).toEqual([
+    { side: 'buy', symbol: 'AAL', quantity: 60, date: '2026-11-30' },
+  ]);
+});
+
+test('a receipt joins the holding the user keeps, and a typed trade absorbs its row', () => {
+  const holding = { type: 'gold-digital', instrumentId: 'gram-gold' };
+  const terms = {
+    side: 'buy',
+    date: '2026-12-02',
+    quantity: '2.5',
+    unitPrice: '6500',
+    currency: 'TRY',
+  };
+  const book = bookOf(...planTransactions(EMPTY_BOOK, [{ id: 'typed', holding, terms }], 0));
+  const imported = importTrades(
+    book,
+    [trade('2026-12-01', 'buy', 2.5, 6510, 'XAU'), trade('2026-12-20', 'buy', 2.5, 6600, 'XAU')],
+    'enpara'
+  );
+
+  expect(flags(imported)).toEqual(['probable', undefined]);
+  expect(imported.book.Holding).toHaveLength(1);
+});
+
+test('the printed amount is the cost, and a currency with no known rate is left out', () => {
+  const rows = [
+    { ...trade('2026-12-01', 'buy', 3, 33.33, 'THYAO'), amount: 100 },
+    { ...trade('2026-12-01', 'buy', 1, 1), currency: 'GBP' },
+  ];
+  const { book } = importTrades(EMPTY_BOOK, rows);
+  expect(book.Transaction).toMatchObject([{ total: '100' }]);
+  expect(book.Holding).toMatchObject([{ instrumentId: 'stock:THYAO' }]);
+});
