@@ -9,6 +9,13 @@ export const backup = {
   unencrypted: 'These files are not encrypted. Keep them somewhere only you can open.',
   spreadsheets: 'Export as CSV',
   sheets: { transactions: 'Transactions', spending: 'Card spending', schedules: 'Loan schedules' },
+  headings: {
+    transactions:
+      'Date;Holding;Kind;Quantity;Unit price;Fees;Net amount;Currency;USD rate;EUR rate;Held afterwards;Realised (TRY)',
+    spending: 'Date;Card;Description;Kind;Amount;Instalments',
+    schedules: 'Loan;No;Due date;Instalment;Principal;Interest;KKDF;BSMV;Principal left;State',
+  },
+  states: { paid: 'Paid', unpaid: 'Unpaid', closed: 'Closed early' },
   nothingToExport: 'Nothing recorded yet',
   opensInExcel: 'Opens in Excel',
   faults: {

@@ -15,6 +15,13 @@ export const backup: typeof english = {
     spending: 'Kart harcamaları',
     schedules: 'Kredi ödeme planları',
   },
+  headings: {
+    transactions:
+      'Tarih;Varlık;İşlem;Miktar;Birim fiyat;Masraf;Net tutar;Para birimi;USD kuru;EUR kuru;Kalan miktar;Gerçekleşen K/Z (TL)',
+    spending: 'Tarih;Kart;Açıklama;Tür;Tutar;Taksit sayısı',
+    schedules: 'Kredi;No;Vade;Taksit;Anapara;Faiz;KKDF;BSMV;Kalan anapara;Durum',
+  },
+  states: { paid: 'Ödendi', unpaid: 'Ödenmedi', closed: 'Erken kapatıldı' },
   nothingToExport: 'Henüz kayıt yok',
   opensInExcel: 'Excel’de açılır',
   faults: {

@@ -5,6 +5,7 @@ import { useFormat } from '~/shared/format';
 import { i18n } from '~/shared/i18n';
 import {
   ask,
+  Band,
   Header,
   Notice,
   Row,
@@ -16,6 +17,7 @@ import {
 } from '~/shared/ui';
 import { pickBackup, restoreBackup, saveBackup } from '../../model/backupFile';
 import { RestorePreview } from '../RestorePreview';
+import { SheetExports } from '../SheetExports';
 
 export function BackupView() {
   const { t } = useTranslation('backup');
@@ -65,6 +67,9 @@ export function BackupView() {
           className="mt-2"
         />
       )}
+      <Band />
+      <SectionTitle title={t('spreadsheets')} />
+      <SheetExports />
       <Notice icon="lock-open-outline" tone="muted" title={t('unencrypted')} className="mt-4" />
     </Screen>
   );
