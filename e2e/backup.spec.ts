@@ -22,7 +22,7 @@ test('a backup holds every record and no token, and brings them all back', async
   page,
   stack,
 }) => {
-  await openWith(page, RECORDS);
+  await openWith(page, RECORDS, '/settings');
   await signInAs(page, stack, 'backup@kesedar.test');
   await page.goto('/backup');
   const backup = await download(page, /^Save a backup/);

@@ -45,6 +45,7 @@ test('acceptance 7: a statement is matched by its last four, previewed and appli
   await tap(page, 'Confirm');
 
   await tap(page, /^Everyday card/);
+  await page.waitForURL('/card/card');
   await page.reload();
   await see(page, '₺4,745.50', 'Minimum ₺1,000.00', '₺2,100.00', '₺10,500.00', '4/9');
 });
@@ -77,6 +78,7 @@ test('acceptance 9: Undo returns the card and the holdings, and the batch shows 
   await upload(page, fundsFile(5000), { first: false });
   await tap(page, 'Confirm');
   await see(page, '₺10,000.00');
+  await page.waitForURL('/');
   await page.reload();
   await openHistory(page);
   await tap(page, 'Undo');

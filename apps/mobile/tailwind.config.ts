@@ -28,6 +28,8 @@ export default {
   theme: {
     colors: {
       transparent: 'transparent',
+      // Tailwind's reset colours a browser's placeholders with this.
+      gray: { 400: 'rgb(var(--muted))' },
       ...Object.fromEntries(
         Object.keys(LIGHT).map((name) => [name, `rgb(var(--${name}) / <alpha-value>)`])
       ),
