@@ -19,4 +19,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// The phone's own, which takes a file by its address.
+globalThis.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
+
 configure({ asyncUtilTimeout: 5000 });

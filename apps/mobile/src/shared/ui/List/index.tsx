@@ -1,4 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
+import { Activity } from 'react';
 import { usePullToRefresh } from '../Screen/usePullToRefresh';
 import { Cell } from './Cell';
 
@@ -12,14 +14,18 @@ type ListProps<Item> = Omit<FlashListProps<Item>, 'onRefresh'> & {
 
 /** A long list with the screen's gutters, for a Screen with `scroll={false}`. */
 export function List<Item>({ onRefresh, ...props }: ListProps<Item>) {
+  // In a browser a screen left behind has no size, so its list would draw every row to fill it.
+  const asleep = !useIsFocused() && process.env.EXPO_OS === 'web';
   return (
-    <FlashList
-      CellRendererComponent={Cell}
-      contentContainerStyle={GUTTERS}
-      maintainVisibleContentPosition={NO_ANCHORING}
-      keyboardShouldPersistTaps="handled"
-      refreshControl={usePullToRefresh(onRefresh)}
-      {...props}
-    />
+    <Activity mode={asleep ? 'hidden' : 'visible'}>
+      <FlashList
+        CellRendererComponent={Cell}
+        contentContainerStyle={GUTTERS}
+        maintainVisibleContentPosition={NO_ANCHORING}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={usePullToRefresh(onRefresh)}
+        {...props}
+      />
+    </Activity>
   );
 }

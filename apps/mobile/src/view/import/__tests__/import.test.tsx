@@ -45,7 +45,6 @@ const READING = {
 };
 
 test('photographed pages are all that is uploaded, and their reading is applied on Confirm', async () => {
-  global.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
   const read = jest.fn(() => READING);
   const session = {
     userId: 'user',
