@@ -253,7 +253,7 @@ describe('leaving', () => {
     await see('Up to date');
     sync.mockClear().mockReturnValueOnce(reply({ changes: [remote('unseen')] }));
     await tap(/Delete all data/);
-    await tap(/^From everywhere/);
+    await act(() => tap(/^From everywhere/));
     await tap('Delete everywhere');
     await waitFor(() => expect(sentIds()).toEqual(['mine', 'unseen']));
     expect(sent().map(({ deleted, data }) => [deleted, data])).toEqual(Array(2).fill([true, {}]));
