@@ -1,0 +1,78 @@
+import { EMPTY_BOOK, holdingIdOf, planTransactions } from '@kesedar/core';
+import { screen } from '@testing-library/react-native';
+import { enter, openApp, pickDay, tap } from '#test/app';
+import { loadDevice } from '~/shared/db';
+
+const GOLD = { type: 'gold-physical', instrumentId: 'gram-gold' };
+const at = new Date('2027-01-07T14:00').toISOString();
+const replies = {
+  '/quotes': Object.entries({ 'gram-gold': 3300, usd: 40, eur: 45 }).map(([instrumentId, bid]) => ({
+    instrumentId,
+    bid,
+    ask: bid,
+    last: bid,
+    prevClose: bid,
+    at,
+    source: 'constructed',
+  })),
+  '/rates': [{ date: '2026-01-07', rateDate: '2026-01-07', usdTry: 30, eurTry: 40 }],
+};
+
+const purchase = {
+  side: 'buy',
+  date: '2026-01-07',
+  quantity: '5',
+  unitPrice: '2200',
+  currency: 'TRY',
+};
+const writes = planTransactions(EMPTY_BOOK, [{ id: 'first', holding: GOLD, terms: purchase }], 0);
+
+const see = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
+const stored = async () => (await loadDevice()).book.Transaction;
+
+test("a first holding takes its day's rates and shows its profit in each currency", async () => {
+  await openApp({ replies });
+  await see('Add your first holding');
+  await tap('Add');
+  await tap(/^Gram gold/);
+  await enter('Quantity', '10');
+  await enter('Unit price', '3000');
+  await pickDay('Date', '2026-01-07');
+  await screen.findByDisplayValue('30');
+  await tap('Save');
+
+  await see('↑ ₺3,000 · +10%');
+  await tap('USD', 'radio');
+  await see('↓ $175 · −17.5%');
+});
+
+test('selling more than is held saves nothing, and selling all closes the position', async () => {
+  await openApp({ replies, writes });
+  await tap(/Gram gold/);
+  await tap('Sell');
+  await enter('Quantity', '6');
+  await tap('Save');
+  await see('This is more than you held on that date');
+  expect(await stored()).toHaveLength(1);
+
+  await tap('Sell all');
+  await tap('Save');
+  await see('+₺5,500 realised');
+});
+
+test('pending rates fill in, and then the profit can be explained and measured', async () => {
+  await openApp({ replies, writes, url: `/holding/${holdingIdOf(GOLD)}` });
+  await see('USD rate 30.00');
+  expect(await stored()).toMatchObject([{ usdTry: '30', eurTry: '40' }]);
+  await tap(/P\/L in USD/);
+  await see('+$45.83 · +12.5%');
+  await tap('Close');
+  await tap('Insights');
+  await see('+33.3%');
+});
+
+test('insights draw what is held, and say what they cannot know offline', async () => {
+  await openApp({ replies, writes, url: '/insights' });
+  await see('Physical gold · 100%');
+  await see('Inflation figures for these dates are not available.');
+});
