@@ -28,7 +28,7 @@ export function stockItem(host: string, productKey: ProductKey, { at, gramPrice 
     ? `${isFiner ? 'Yeni' : 'Eski'} Tarihli Ziynet ${coinName} Altın`
     : `${grams.replace('.', ',')} gr 24 Ayar ${isFiner ? '999.9' : '995'} Sertifikalı Külçe Altın`;
   const drift = 0.002 * Math.sin(at / (20 * HOUR_MS) + random() * 7);
-  const margin = 0.014 + 0.02 / Number(grams) + random() * 0.02 + (isFiner ? 0.008 : 0) + drift;
+  const margin = 0.002 + 0.016 / Number(grams) + random() * 0.02 + (isFiner ? 0.008 : 0) + drift;
   const transfer = (gramPrice / Number(pricePerGram(productKey, 1))) * (1 + margin);
   return {
     title,

@@ -20,6 +20,7 @@ inEveryLook('compare', async ({ page, stack, words, shoot }) => {
   await tap(page, /^100 g/);
   await shoot('compare-long', { tall: true });
   await tap(page, /^Altınkaynak/);
+  await page.mouse.move(0, 0);
   await shoot('compare-seller');
   await tap(page, common.close);
 

@@ -1,6 +1,6 @@
 import { OFFER_INTERVAL_MS, type Quote } from '@kesedar/core';
 import type { Api, ServerContext } from '../context';
-import type { Poller, Probe } from '../outbound';
+import { SourceError, type Poller, type Probe } from '../outbound';
 import { createOfferHistory } from './history';
 import { serveOffers } from './routes';
 import { SELLERS } from './sellers';
@@ -56,7 +56,8 @@ export const sellerProbes: Probe[] = SELLERS.map((seller) => ({
   name: sourceNameOf(seller),
   async run(request) {
     const { offers, problem } = await visitSeller(seller, { request, now: Date.now });
-    const sample = offers[0] && `such as ${offers[0].productKey} at ${offers[0].price}`;
-    return [`${offers.length} offers`, sample, problem].filter(Boolean).join(', ');
+    const [first] = offers;
+    if (!first) throw new SourceError(problem);
+    return `${offers.length} offers, such as ${first.productKey} at ${first.price}. ${problem}`.trim();
   },
 }));

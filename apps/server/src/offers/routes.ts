@@ -8,7 +8,8 @@ import {
 } from '@kesedar/core';
 import { memoize } from 'es-toolkit';
 import type { Api, ServerContext } from '../context';
-import { prepare, sendPrepared } from '../market/prepared';
+import { DATA_ONLY, prepare, sendPrepared } from '../market/prepared';
+import { sharedFor } from '../market/waiting';
 import { isSwitchedOn } from '../outbound';
 import { loadSourceStates } from '../outbound/health';
 import { SELLERS } from './sellers';
@@ -37,17 +38,14 @@ async function loadReplies({ db, now, settings }: ServerContext) {
 
 /** Returns what to call when the stored offers have changed. */
 export function serveOffers(app: Api, context: ServerContext) {
-  let held: { at: number; replies: ReturnType<typeof loadReplies> } | undefined;
-  function currentReplies() {
-    const at = context.now();
-    if (!held || Math.abs(at - held.at) > RELOAD_EVERY_MS)
-      held = { at, replies: loadReplies(context) };
-    return held.replies;
-  }
+  const shared = sharedFor<Awaited<ReturnType<typeof loadReplies>>>(RELOAD_EVERY_MS, context.now);
+  let changes = 0;
+  const currentReplies = () => shared(String(changes), () => loadReplies(context));
 
   app.get(
     '/offers',
     {
+      ...DATA_ONLY,
       schema: {
         summary: "One product's offers, one a seller and cheapest first. Old offers come last",
         querystring: offersQuerySchema,
@@ -63,6 +61,7 @@ export function serveOffers(app: Api, context: ServerContext) {
   app.get(
     '/offers/board',
     {
+      ...DATA_ONLY,
       schema: {
         summary: "Every product's offers, and the sellers that could not be reached",
         response: { 200: offerBoardSchema },
@@ -74,5 +73,5 @@ export function serveOffers(app: Api, context: ServerContext) {
     }
   );
 
-  return () => void (held = undefined);
+  return () => void (changes += 1);
 }

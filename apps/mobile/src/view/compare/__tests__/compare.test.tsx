@@ -78,7 +78,7 @@ test('the weight that is cheapest a gram can be picked and recorded as bought', 
   const app = await openApp({ url: '/compare', replies });
   await see('₺7,070 a gram');
   await tap(/Cheapest per gram/);
-  await tap(/^5 g/);
+  await tap(/₺35,351 · Alpha/);
   await tap(/^Alpha · ₺35,351/);
   await tap('I bought this');
   expect(app.getPathname()).toBe('/holding/new');

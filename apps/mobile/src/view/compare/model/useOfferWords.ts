@@ -1,4 +1,5 @@
 import { GOLD_PRODUCTS, signOf, toDecimal, type Decimal, type ProductKey } from '@kesedar/core';
+import { upperFirst } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
 
@@ -17,9 +18,16 @@ export function useOfferWords() {
 
     namesOf(productKey: ProductKey) {
       const { coin, grams } = GOLD_PRODUCTS[productKey];
-      if (coin) return { short: t(`coinChip.${coin}`), long: t(`coin.${coin}`) };
+      if (coin) {
+        const inSentence = t(`coin.${coin}`);
+        return { chip: t(`coinChip.${coin}`), title: upperFirst(inSentence), inSentence };
+      }
       const weight = { grams: format.number(grams, { decimals: 0, maxDecimals: 1 }) };
-      return { short: t('grams', weight), long: t('bar', weight) };
+      return {
+        chip: t('grams', weight),
+        title: t('barTitle', weight),
+        inSentence: t('bar', weight),
+      };
     },
 
     /** Its side goes by the figure as shown, so that nothing reads "0% over". */

@@ -2,6 +2,7 @@ export const compare = {
   product: 'Weight or coin',
   grams: '{{grams}} g',
   bar: '{{grams}} g, 24 carat',
+  barTitle: '{{grams}} g bar',
   coinChip: { quarter: 'Quarter', half: 'Half', full: 'Full' },
   coin: { quarter: 'quarter coin', half: 'half coin', full: 'full coin' },
   payment: 'Way of paying',

@@ -3,7 +3,8 @@ import type { compare as english } from '../en/compare';
 export const compare: typeof english = {
   product: 'Gramaj veya ziynet',
   grams: '{{grams}} g',
-  bar: '{{grams}} g 24 ayar',
+  bar: '{{grams}} g külçe altın',
+  barTitle: '{{grams}} g külçe',
   coinChip: { quarter: 'Çeyrek', half: 'Yarım', full: 'Tam' },
   coin: { quarter: 'çeyrek altın', half: 'yarım altın', full: 'tam altın' },
   payment: 'Ödeme yöntemi',
@@ -25,7 +26,7 @@ export const compare: typeof english = {
     over: '{{percent}} pahalı',
     level: 'Fark yok',
     under: '{{percent}} ucuz',
-    against: '{{days}} günlük ortalamaya göre',
+    against: '{{days}} günlük ortalamadan',
     unknown: 'Yeterli geçmiş yok',
   },
   weights: {
@@ -48,7 +49,7 @@ export const compare: typeof english = {
   empty: {
     title: 'Henüz fiyat yok',
     message:
-      'Satıcılara 15 dakikada bir bakılır. Başka bir gramaj seçin veya birazdan yeniden deneyin.',
+      'Fiyatlar 15 dakikada bir güncellenir. Başka bir gramaj seçin veya birazdan yeniden deneyin.',
     action: 'Yenile',
   },
   sheet: {

@@ -8,11 +8,12 @@ import {
   type SellerOffer,
 } from '@kesedar/core';
 import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { historyQuery } from '~/entity/quote';
 import { useNow } from '~/shared/lib';
 import type { Tone } from '~/shared/theme';
-import { ask, Icon, Panel, Text } from '~/shared/ui';
+import { Icon, Panel, Sheet, Text } from '~/shared/ui';
 import { useOfferWords } from '../../model/useOfferWords';
 import { WeightList } from '../WeightList';
 
@@ -61,12 +62,11 @@ export function BuyingTips({ offers, cheapest, method, onPick }: BuyingTipsProps
   const timing = recent && { ...recent, ...difference(recent.percent) };
   const weights = cheapestPerGram(offers, method, now);
   const [best] = weights;
+  const [choosing, setChoosing] = useState(false);
 
-  async function chooseWeight() {
-    const chosen = await ask<ProductKey>(t('weights.title'), (answer) => (
-      <WeightList weights={weights} onPick={answer} />
-    ));
-    if (chosen) onPick(chosen);
+  function pick(productKey: ProductKey) {
+    setChoosing(false);
+    onPick(productKey);
   }
 
   return (
@@ -86,11 +86,14 @@ export function BuyingTips({ offers, cheapest, method, onPick }: BuyingTipsProps
       {best && (
         <Tip
           question={t('weights.title')}
-          answer={namesOf(best.offer.productKey).short}
+          answer={namesOf(best.offer.productKey).title}
           detail={aGram(best.perGram)}
-          onPress={chooseWeight}
+          onPress={() => setChoosing(true)}
         />
       )}
+      <Sheet title={t('weights.title')} visible={choosing} onClose={() => setChoosing(false)}>
+        <WeightList weights={weights} onPick={pick} />
+      </Sheet>
     </View>
   );
 }

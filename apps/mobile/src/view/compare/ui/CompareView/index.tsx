@@ -11,6 +11,7 @@ import { View } from 'react-native';
 import { useIsOnline } from '~/shared/lib';
 import { Chips, ErrorState, PillSwitch, Screen, Skeleton, TabHeader } from '~/shared/ui';
 import { useOfferBoard } from '../../api/useOfferBoard';
+import { useIsNarrow } from '../../model/useIsNarrow';
 import { useOfferWords } from '../../model/useOfferWords';
 import { Ranking } from '../Ranking';
 
@@ -23,26 +24,31 @@ export function CompareView() {
   const [method, setMethod] = useState<PaymentMethod>('transfer');
   const { data: board, error, refetch } = useOfferBoard();
   const isLive = useIsOnline() && !error;
+  const isNarrow = useIsNarrow();
 
+  const methodSwitch = (
+    <PillSwitch
+      label={t('payment')}
+      options={PAYMENT_METHODS.map((value) => ({ value, label: t(`method.${value}`) }))}
+      value={method}
+      onChange={setMethod}
+      className={isNarrow ? 'mb-2' : 'mr-2.5 w-[164px]'}
+    />
+  );
   return (
     <Screen
       onRefresh={refetch}
       header={
         <TabHeader title={t('tabs.compare', { ns: 'common' })}>
-          <PillSwitch
-            label={t('payment')}
-            options={PAYMENT_METHODS.map((value) => ({ value, label: t(`method.${value}`) }))}
-            value={method}
-            onChange={setMethod}
-            className="mr-2.5 w-[45%] max-w-[164px]"
-          />
+          {!isNarrow && methodSwitch}
         </TabHeader>
       }>
       <View className="mb-3">
+        {isNarrow && methodSwitch}
         <Chips
           layout="scroll"
           label={t('product')}
-          options={CHIP_ORDER.map((value) => ({ value, label: namesOf(value).short }))}
+          options={CHIP_ORDER.map((value) => ({ value, label: namesOf(value).chip }))}
           value={productKey}
           onChange={setProductKey}
         />

@@ -33,7 +33,7 @@ export function Ranking({ board, productKey, method, isLive, onPick, onRetry }: 
     .filter(({ products }) => products.includes(productKey))
     .map(({ sellerName }) => sellerName);
   const unreachableNote = unreachable.length > 0 && (
-    <Text size="caption" tone="muted" className="mt-2">
+    <Text size="caption" tone="muted" className={first ? 'mt-2' : 'mt-2 text-center'}>
       {t('unreachable', { count: unreachable.length, names: unreachable.join(', ') })}
     </Text>
   );
@@ -52,7 +52,7 @@ export function Ranking({ board, productKey, method, isLive, onPick, onRetry }: 
   }
 
   const time = format.moment(newestTime(rows.map(({ offer }) => offer)), today);
-  const product = namesOf(productKey).long;
+  const product = namesOf(productKey).inSentence;
   const caption = first.standing
     ? dotted(
         t('cheapestOf', { product }),

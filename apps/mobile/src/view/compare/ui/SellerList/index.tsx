@@ -3,11 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SectionTitle, Sheet, Text } from '~/shared/ui';
+import { useIsNarrow } from '../../model/useIsNarrow';
 import { SellerDetails } from '../SellerDetails';
 import { SellerRow } from '../SellerRow';
 
 export function SellerList({ rows }: { rows: RankedOffer[] }) {
   const { t } = useTranslation('compare');
+  const isNarrow = useIsNarrow();
   // The seller stays chosen while its sheet slides away.
   const [sheet, setSheet] = useState({ sellerId: '', visible: false });
   const chosen = rows.find(({ offer }) => offer.sellerId === sheet.sellerId);
@@ -19,14 +21,16 @@ export function SellerList({ rows }: { rows: RankedOffer[] }) {
       <SectionTitle
         title={t('sellers')}
         aside={
-          <View aria-hidden className="flex-row gap-2">
-            <Text size="caption" tone="muted">
-              {t('buyBack')}
-            </Text>
-            <Text size="caption" tone="muted" className="min-w-20 text-right">
-              {t('price')}
-            </Text>
-          </View>
+          !isNarrow && (
+            <View aria-hidden className="flex-row gap-2">
+              <Text size="caption" tone="muted">
+                {t('buyBack')}
+              </Text>
+              <Text size="caption" tone="muted" className="min-w-20 text-right">
+                {t('price')}
+              </Text>
+            </View>
+          )
         }
       />
       {rows.map((row) => (

@@ -4,10 +4,12 @@ import { View } from 'react-native';
 import { useToday } from '~/shared/lib';
 import { TINT_CLASS } from '~/shared/theme';
 import { Text, Touchable } from '~/shared/ui';
+import { useIsNarrow } from '../../model/useIsNarrow';
 import { dotted, useOfferWords } from '../../model/useOfferWords';
 
 export function SellerRow({ row, onPress }: { row: RankedOffer; onPress: () => void }) {
   const { t, format, wholeLira } = useOfferWords();
+  const isNarrow = useIsNarrow();
   const today = useToday();
   const { offer, standing } = row;
   const tone = standing ? 'ink' : 'muted';
@@ -29,15 +31,10 @@ export function SellerRow({ row, onPress }: { row: RankedOffer; onPress: () => v
   const price = wholeLira(row.price);
   const note = describeStanding();
   const buyBack = offer.buyBackPrice !== undefined && wholeLira(offer.buyBackPrice);
+  const namedBuyBack = buyBack && `${t('buyBack')} ${buyBack}`;
   return (
     <Touchable
-      aria-label={dotted(
-        offer.sellerName,
-        price,
-        note,
-        detail,
-        buyBack && `${t('buyBack')} ${buyBack}`
-      )}
+      aria-label={dotted(offer.sellerName, price, note, detail, namedBuyBack)}
       onPress={onPress}
       className="min-h-[60px] flex-row items-center gap-2 py-2">
       <View
@@ -49,19 +46,20 @@ export function SellerRow({ row, onPress }: { row: RankedOffer; onPress: () => v
           {standing?.place ?? '–'}
         </Text>
       </View>
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
-        <View className="min-w-[112px] flex-1 gap-0.5">
-          <Text size="row" weight="semibold" tone={tone}>
-            {offer.sellerName}
-          </Text>
-          <Text size="caption" tone="muted">
-            {detail}
-          </Text>
-        </View>
-        <Text figure tone="muted" className="ml-auto">
-          {buyBack || '–'}
+      <View className="flex-1 gap-0.5">
+        <Text size="row" weight="semibold" tone={tone}>
+          {offer.sellerName}
+        </Text>
+        <Text size="caption" tone="muted">
+          {detail}
+          {isNarrow && namedBuyBack && `\n${namedBuyBack}`}
         </Text>
       </View>
+      {!isNarrow && (
+        <Text figure tone="muted">
+          {buyBack || '–'}
+        </Text>
+      )}
       <View className="min-w-20 items-end gap-0.5">
         <Text figure size="row" weight="semibold" tone={tone}>
           {price}

@@ -17,7 +17,7 @@ export function WeightList({ weights, onPick }: WeightListProps) {
       {weights.map(({ offer: { productKey, sellerName }, price, perGram }, index) => (
         <Row
           key={productKey}
-          title={namesOf(productKey).short}
+          title={namesOf(productKey).title}
           subtitle={dotted(wholeLira(price), sellerName)}
           value={wholeLira(perGram)}
           note={index === 0 && t('cheapest')}
