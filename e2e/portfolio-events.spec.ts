@@ -146,7 +146,7 @@ test('a P/L figure explains itself, and insights measure the return', async ({ p
   );
   await see(
     page,
-    /is \+₺11,000\. The dollar’s move accounts for \+₺5,500/,
+    /^50% of your lira gain comes from the dollar’s rise/,
     '₺27,500',
     'You are ₺5,500 ahead'
   );

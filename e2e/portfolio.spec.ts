@@ -125,9 +125,8 @@ test('transactions and holdings can be edited, deleted and brought back', async 
 test('with no server a holding is priced by hand, and its rates fill in on reconnect', async ({
   page,
   context,
-  stack,
 }) => {
-  stack.switches.offline = true;
+  await page.route(/\/(quotes|instruments)/, (route) => route.abort());
   await page.goto('/');
   await tap(page, 'Add');
   await context.setOffline(true);
@@ -143,7 +142,7 @@ test('with no server a holding is priced by hand, and its rates fill in on recon
   await tap(page, /Gram gold/);
   await see(page, 'Rates pending');
 
-  stack.switches.offline = false;
+  await page.unrouteAll();
   await context.setOffline(false);
   await see(page, /^USD rate \d\d\.\d\d$/);
   await expect(text(page, 'Rates pending')).toHaveCount(0);

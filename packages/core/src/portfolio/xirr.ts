@@ -17,7 +17,10 @@ const HALVINGS = 48;
 export function xirr(flows: readonly DatedAmount[]): number | null {
   const [first] = flows;
   if (!first || !flows.some((f) => f.amount > 0) || !flows.some((f) => f.amount < 0)) return null;
-  const timed = flows.map((f) => ({ ...f, years: daysBetween(first.date, f.date) / 365 }));
+  const timed = flows.map((f) => ({
+    amount: f.amount,
+    years: daysBetween(first.date, f.date) / 365,
+  }));
   const signAt = (growth: number) =>
     Math.sign(timed.reduce((sum, f) => sum + f.amount * Math.exp(-growth * f.years), 0));
 

@@ -68,6 +68,8 @@ export function TransactionForm({ initial, editing, newHolding, onSaved }: Trans
     const isLast = context.positions.some(
       ({ holding, steps }) => holding.id === holdingId && steps.length === 1
     );
+    // Deleting gives up what was typed, so leaving need not ask.
+    form.reset(form.getValues());
     if (!(await commitWithUndo([remove('Transaction', id)], t('form.deleted')))) return;
     if (isLast) router.dismissTo('/');
     else goBack();

@@ -10,6 +10,7 @@ import {
   Button,
   EmptyState,
   IconButton,
+  ImportButton,
   List,
   Screen,
   SectionTitle,
@@ -25,10 +26,9 @@ import { RecordLinks } from '../RecordLinks';
 import { Total } from '../Total';
 
 const addHolding = () => router.navigate('/holding/new');
-const importDocument = () => router.navigate('/import');
 
 function PortfolioHeader() {
-  const { t } = useTranslation(['portfolio', 'common']);
+  const { t } = useTranslation('portfolio');
   const hidden = useSetting('amountsHidden');
   return (
     <TabHeader title={<Wordmark />}>
@@ -37,11 +37,7 @@ function PortfolioHeader() {
         label={t(hidden ? 'showAmounts' : 'hideAmounts')}
         onPress={() => changeSettings({ amountsHidden: !hidden }).catch(showFailure)}
       />
-      <IconButton
-        icon="document-attach-outline"
-        label={t('common:importDocument')}
-        onPress={importDocument}
-      />
+      <ImportButton />
       <IconButton icon="add" label={t('addHolding')} onPress={addHolding} />
     </TabHeader>
   );
@@ -64,7 +60,7 @@ export function PortfolioView() {
         <NetWorthCard portfolioValueTry="0" />
         <EmptyState title={t('empty.title')} message={t('empty.message')}>
           <Button label={t('common:add')} onPress={addHolding} />
-          <Button look="outlined" label={t('common:importDocument')} onPress={importDocument} />
+          <ImportButton wide />
         </EmptyState>
         <Welcome />
       </Screen>

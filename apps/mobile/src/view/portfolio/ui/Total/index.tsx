@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { dotted, ProfitSheet, toneOfFigure, useHoldingText } from '~/entity/holding';
 import { PriceStatus, usePriceStatus } from '~/entity/quote';
-import { Badge, BigAmount, CurrencySwitch, Span, Text, Touchable } from '~/shared/ui';
+import { Badge, BigAmount, CurrencySwitch, Skeleton, Span, Text, Touchable } from '~/shared/ui';
 
 const withArrow = (profit: string) => profit.replace(/^\+/, '↑ ').replace(/^−/, '↓ ');
 
 export function Total({ valuation, currency }: { valuation: Valuation; currency: Currency }) {
   const { t } = useTranslation('portfolio');
   const text = useHoldingText();
-  const { live, time } = usePriceStatus();
+  const { loading, live, time } = usePriceStatus();
   const [explaining, setExplaining] = useState(false);
   const { holdings, rates } = valuation;
   const figures = valuation.figures[currency];
@@ -31,7 +31,11 @@ export function Total({ valuation, currency }: { valuation: Valuation; currency:
         </Text>
         <CurrencySwitch />
       </View>
-      <BigAmount value={text.money(figures.value, currency)} />
+      {loading && figures.value === null ? (
+        <Skeleton height={78} />
+      ) : (
+        <BigAmount value={text.money(figures.value, currency)} />
+      )}
       {held && figures.unrealised !== null && (
         <Touchable
           accessibilityHint={t('holding.profitIn', { currency })}
@@ -46,7 +50,7 @@ export function Total({ valuation, currency }: { valuation: Valuation; currency:
           {figures.realised !== '0' && aside('realised')}
         </Touchable>
       )}
-      {held && rates[currency] === null && (
+      {held && !loading && rates[currency] === null && (
         <Text tone="muted">{t('gaps.noRate', { currency })}</Text>
       )}
       {held && !live && <PriceStatus />}
