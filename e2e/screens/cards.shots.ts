@@ -36,7 +36,7 @@ const STRAINED = cardWrites({
 });
 
 const PAID = cardWrites({
-  card: { id: 'paid', name: 'Yedek kart' },
+  card: { id: 'paid', name: 'Yedek kart', bank: 'Akbank' },
   spends: [aSpend('2026-12-03', 1200)],
   payments: [aPayment('2026-12-20', 1500)],
 });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { onceFieldsPass } from '../loan';
 import { toLira, type Kurus } from '../money';
 
 /** An amount as a form field holds it: without its sign, and without kuruş when there are none. */
@@ -9,7 +10,7 @@ export const kurusText = (amount: Kurus | undefined) =>
 export const under = (field: string, reason: string) => ({
   path: [field],
   error: `cards:errors.${reason}`,
-  when: ({ issues }: z.core.ParsePayload) => issues.length === 0,
+  ...onceFieldsPass,
 });
 
 export const minimumWithinDebt = z.refine<{ debt?: Kurus; minPayment?: Kurus }>(
