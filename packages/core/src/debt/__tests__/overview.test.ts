@@ -48,6 +48,12 @@ describe('debt overview', () => {
     ]);
   });
 
+  it('settles a coming statement only together with those before it', () => {
+    const { dues } = debtOverview(bookOf(cardWithPlan), today);
+    const after = debtOverview(bookOf(cardWithPlan, cardPayment(dues[1].toSettle)), today);
+    expect(listed(after.dues)).toEqual([['card', '2027-03-11', 400_00]]);
+  });
+
   it('calls nothing overdue until the next working day has passed', () => {
     const saturday = '2027-01-09';
     expect(isOverdue(saturday, '2027-01-11')).toBe(false);

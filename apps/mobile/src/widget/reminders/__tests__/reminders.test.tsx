@@ -70,12 +70,21 @@ test('acceptance 11: a loan due in 2 days, with notifications allowed, rings at 
 test('paying cancels the reminder, and Undo brings it back', async () => {
   await openAllowed({ url: '/debts' });
   await untilScheduled(3);
-  await tap(/due in 13 days/);
+  await tap('Payment calendar');
+  await tap(/Instalment 1 of 3/);
   await tap(/^Mark as paid/);
   await untilScheduled(2);
   expect(phone.scheduled.has('loan/loan/1')).toBe(false);
   await tap('Undo');
   await untilScheduled(3);
+});
+
+test('closing a loan early cancels all of its reminders', async () => {
+  await openAllowed({ url: '/loan/loan' });
+  await untilScheduled(3);
+  await tap(/If I close it today/);
+  await tap('Close the loan');
+  await untilScheduled(0);
 });
 
 test('reminders follow records that arrive by sync, stay under 64, and go with all data', async () => {

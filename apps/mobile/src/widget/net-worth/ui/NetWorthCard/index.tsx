@@ -34,8 +34,8 @@ export function NetWorthCard({ portfolioValueTry }: { portfolioValueTry: Decimal
           </Text>
         </View>
         {next && (
-          <View className="ml-auto items-end">
-            <Text size="caption" tone={overdue ? 'loss' : 'muted'}>
+          <View className="min-w-[45%] flex-1 items-end">
+            <Text size="caption" tone={overdue ? 'loss' : 'muted'} className="text-right">
               {t(overdue ? 'overduePayment' : 'nextPayment', { day: format.shortDay(next.date) })}
             </Text>
             <Text figure size="row" weight="semibold" tone={overdue ? 'loss' : 'ink'}>
