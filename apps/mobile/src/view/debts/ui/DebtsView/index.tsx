@@ -1,11 +1,9 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { offerNewDebt, useDebts } from '~/entity/debt';
-import { Band, Button, EmptyState, IconButton, Screen, TabHeader } from '~/shared/ui';
+import { Band, Button, EmptyState, IconButton, ImportButton, Screen, TabHeader } from '~/shared/ui';
 import { DebtLists } from '../DebtLists';
 import { DebtSummary } from '../DebtSummary';
-
-const openImport = () => router.navigate('/import');
 
 export function DebtsView() {
   const { t } = useTranslation(['debts', 'common']);
@@ -19,11 +17,7 @@ export function DebtsView() {
             label={t('calendar.title')}
             onPress={() => router.navigate('/calendar')}
           />
-          <IconButton
-            icon="document-attach-outline"
-            label={t('common:importDocument')}
-            onPress={openImport}
-          />
+          <ImportButton />
           <IconButton icon="add" label={t('add')} onPress={offerNewDebt} />
         </TabHeader>
       }>
@@ -34,7 +28,7 @@ export function DebtsView() {
           title={t('empty.title')}
           message={t('empty.message')}>
           <Button label={t('add')} onPress={offerNewDebt} />
-          <Button look="outlined" label={t('common:importDocument')} onPress={openImport} />
+          <ImportButton wide />
         </EmptyState>
       ) : (
         <>

@@ -38,7 +38,6 @@ function InstalmentForm({ standing, row }: { standing: LoanStanding; row: Schedu
         name="amount"
         label={t('row.amount')}
         hint={t('row.amountHint')}
-        placeholder={format.kurus(shown.amount)}
         unit="TRY"
       />
       <DateField name="dueDate" label={t('row.dueDate')} />

@@ -63,7 +63,6 @@ function ClosingForm({ standing }: { standing: LoanStanding }) {
         name="amount"
         label={t('closing.amount')}
         hint={t('closing.amountHint')}
-        placeholder={format.kurus(total)}
         unit="TRY"
       />
       <DateField name="date" label={t('common:date')} max={today} />
