@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { constants, crc32, deflateRawSync, gzipSync } from 'node:zlib';
 import { once } from 'es-toolkit';
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyBaseLogger, FastifyReply, FastifyRequest } from 'fastify';
 
 /** Setting up zlib's usual buffers takes longer than compressing a few kilobytes. */
 const SMALL_INPUT = { windowBits: 11, memLevel: 4, chunkSize: 2048 };
@@ -38,8 +38,11 @@ export function prepareStartingWith(json: string) {
   };
 }
 
-/** Route options. Helmet's headers are for pages, and cost more than sending a prepared reply. */
-export const DATA_ONLY = { helmet: false } as const;
+/** Route options for hot JSON routes: no page headers from Helmet, and no logger per request. */
+export const DATA_ONLY = {
+  helmet: false,
+  childLoggerFactory: (logger: FastifyBaseLogger) => logger,
+} as const;
 
 export function sendPrepared({ headers }: FastifyRequest, reply: FastifyReply, body: Prepared) {
   reply.headers({
