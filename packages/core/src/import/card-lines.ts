@@ -1,3 +1,4 @@
+import { addDays } from '../calendar';
 import {
   MAX_CARD_INSTALMENTS,
   partAmount,
@@ -11,7 +12,13 @@ import type { CardRow } from '../document';
 import { toKurus, type Kurus } from '../money';
 import type { Payment } from '../record';
 import { merchantOf } from './fingerprint';
-import { aboutSameDay, judgeLines, type Line, type MatchRule } from './lines';
+import {
+  aboutSameDay,
+  HAND_TYPED_LEEWAY_DAYS,
+  judgeLines,
+  type Line,
+  type MatchRule,
+} from './lines';
 
 /** A row in the card's terms. One whose count is unknown or impossible is billed once. */
 export interface BilledRow extends CardRow {
@@ -84,5 +91,13 @@ export function judgeCardLines(
     ],
   ];
   const billedLines = lines.map((line) => ({ ...line, row: billedRow(line.row) }));
-  return judgeLines(billedLines, [...account.spends, ...account.payments], rules);
+  const records = [...account.spends, ...account.payments];
+  const [firstDay = calendar.cutDate(period)] = lines.map(({ row }) => row.date).sort();
+  const from = addDays(firstDay, -HAND_TYPED_LEEWAY_DAYS);
+  const recent = records.filter(
+    (record) =>
+      record.date >= from ||
+      ('cardId' in record && partPeriod(record, record.instalments, calendar) >= period)
+  );
+  return judgeLines(billedLines, records, rules, recent);
 }

@@ -1,7 +1,7 @@
 import { daysBetween, type Day } from '../calendar';
 import { repeatableId } from '../record';
 
-const HAND_TYPED_LEEWAY_DAYS = 3;
+export const HAND_TYPED_LEEWAY_DAYS = 3;
 
 export type Duplicate = 'recorded' | 'probable';
 
@@ -35,7 +35,9 @@ export const aboutSameDay = (row: { date: Day }, { date, fingerprint }: KnownRec
 export function judgeLines<Row, Known extends KnownRecord>(
   lines: readonly Line<Row>[],
   records: readonly Known[],
-  rules: readonly MatchRule<Row, Known>[]
+  rules: readonly MatchRule<Row, Known>[],
+  /** The records that a rule could fit, where that is far fewer. */
+  candidates = records
 ): JudgedLine<Row, Known>[] {
   const byFingerprint = new Map(records.map((record) => [record.fingerprint, record]));
   const free = new Set(records);
@@ -48,7 +50,7 @@ export function judgeLines<Row, Known extends KnownRecord>(
       ({ row }, index) =>
         found[index] ??
         absorb(
-          records.find((record) => fits(row, record) && free.has(record)),
+          candidates.find((record) => fits(row, record) && free.has(record)),
           duplicate
         )
     );
