@@ -23,7 +23,7 @@ export const cards: typeof english = {
     carried: 'Son ödeme {{day}} (geçti)',
     overdue: 'Gecikmede · {{day}}',
     paid: 'Ödendi',
-    nothing: 'Borcunuz yok',
+    nothing: 'Ekstre borcu yok',
     nextCut: 'Sonraki kesim {{day}}',
     minimum: 'Asgari {{amount}}',
     minimumLeft: 'Kalan asgari {{amount}}',
