@@ -1,6 +1,7 @@
 // Constructed documents are written as text. A line that opens with "@" sets the columns of the
 // table under it, as shares of the page's width, with ">" before a right-aligned one. A line that
-// holds "|" is a row of that table, and "---" starts a new page. Any other line is a paragraph.
+// holds "|" is a row of that table, in whose cells \n breaks a line. "---" starts a new page. Any
+// other line is a paragraph.
 import { zip } from 'es-toolkit';
 
 export interface MarkupCell {
@@ -18,7 +19,7 @@ export function parseMarkup(markup: string): MarkupCell[][][] {
       if (!line.includes('|')) return [[{ text: line.trim(), share: 1, align: 'left' }]];
       return [
         line.split('|').map((text, index) => ({
-          text: text.trim(),
+          text: text.trim().replaceAll('\\n', '\n'),
           share: Number(columns[index]?.replace('>', '')) / 100,
           align: columns[index]?.startsWith('>') ? 'right' : 'left',
         })),
@@ -35,6 +36,6 @@ export const toGrid = (markup: string) =>
 /** The same document with its columns gone, as when its text is copied out and printed again. */
 export const toPlainText = (markup: string) =>
   toGrid(markup)
-    .flatMap((cells) => zip(...cells.map((text) => text.split('\\n'))))
+    .flatMap((cells) => zip(...cells.map((text) => text.split('\n'))))
     .map((words) => words.filter(Boolean).join(' '))
     .join('\n');

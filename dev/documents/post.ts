@@ -2,7 +2,7 @@
 export async function postDocument(serverUrl: string, files: Uint8Array[], password?: string) {
   const form = new FormData();
   for (const file of files) form.append('file', new Blob([new Uint8Array(file)]), 'document');
-  if (password !== undefined) form.append('password', password);
+  if (password) form.append('password', password);
   const response = await fetch(`${serverUrl}/documents`, { method: 'POST', body: form });
   return { status: response.status, body: (await response.json()) as unknown };
 }

@@ -44,8 +44,7 @@ export function renderPdf(
           align,
           features: { calt: false, tnum: true } as never,
         };
-        const lines = text.replaceAll('\\n', '\n');
-        return { lines, options, height: pdf.heightOfString(lines, options) };
+        return { text, options, height: pdf.heightOfString(text, options) };
       });
       const rowHeight = Math.max(...cells.map(({ height }) => height));
       if (y + rowHeight > pdf.page.height - MARGIN) {
@@ -53,8 +52,8 @@ export function renderPdf(
         y = MARGIN;
       }
       let x = MARGIN + CELL_PADDING;
-      for (const { lines, options, height } of cells) {
-        pdf.text(lines, x, y + (rowHeight - height) * verticalAlign, options);
+      for (const { text, options, height } of cells) {
+        pdf.text(text, x, y + (rowHeight - height) * verticalAlign, options);
         x += options.width + 2 * CELL_PADDING;
       }
       y += rowHeight + rowGap;

@@ -20,5 +20,7 @@ process.on('message', async (job: Job) => {
   wipe(job);
   process.send?.(outcome);
 });
+// A damaged PDF can leave a rejection behind, which must not end the next document's reading.
+process.on('unhandledRejection', () => {});
 process.on('disconnect', () => process.exit());
 process.send?.('ready');

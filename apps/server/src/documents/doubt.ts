@@ -6,7 +6,8 @@ const SURE_CONFIDENCE = 70;
 
 export const isFromPicture = ({ confidence }: Run) => confidence !== undefined;
 
-export const isUnclear = ({ confidence = 100 }: Run) => confidence < SURE_CONFIDENCE;
+export const isUnclear = ({ confidence = 100 }: Pick<Run, 'confidence'>) =>
+  confidence < SURE_CONFIDENCE;
 
 /** A comma that was not seen makes an amount a hundred times too large. */
 export const lostItsComma = (cell: Run, figure: Figure) => isFromPicture(cell) && !figure.hasKurus;

@@ -1,6 +1,7 @@
 // Which of the numbers on a line is the amount billed.
 import {
   findFigures,
+  kurusOf,
   leadingFigure,
   LIRA,
   looksLikeMoney,
@@ -48,6 +49,12 @@ function byPosition(line: PlacedLine<CardRole>, table: Table<CardRole>, role: Ca
   return { figure: { ...figure, sign }, cell, currency } satisfies Amount;
 }
 
+/** With no header to say so, points printed before an amount show by being a sliver of it. */
+function withoutLeadingPoints(figures: Figure[]) {
+  const [first = 0, second = 0] = figures.map(kurusOf);
+  return 25 * first < second ? figures.slice(1) : figures;
+}
+
 /** The numbers that end a line of plain text stand in the order of the header. */
 function byOrder(line: Cell, { columns }: Table<CardRole>): Amount | undefined {
   const { folded } = withoutMarks(line);
@@ -63,7 +70,8 @@ function byOrder(line: Cell, { columns }: Table<CardRole>): Amount | undefined {
   const numbersAfter = columns
     .slice(position + 1)
     .filter(({ role }) => role === 'points' || role === 'foreignAmount' || role === 'instalment');
-  const inOrder = position < 0 ? closing : closing.slice(-1 - numbersAfter.length);
+  const inOrder =
+    position < 0 ? withoutLeadingPoints(closing) : closing.slice(-1 - numbersAfter.length);
   const figure = inOrder.find(({ unit }) => unit) ?? inOrder[0];
   return (
     figure && {

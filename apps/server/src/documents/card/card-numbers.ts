@@ -1,5 +1,5 @@
 import { uniq } from 'es-toolkit';
-import { isFromPicture } from '../doubt';
+import { isFromPicture, isUnclear } from '../doubt';
 import { valuesOf, type Labelled } from '../layout/labels';
 import { unwrap, type Cell, type Line } from '../layout/lines';
 import { pattern } from '../layout/phrases';
@@ -14,7 +14,7 @@ const UNMASKED = pattern()`^(?:\d{4}[ -]?){3}${LAST_FOUR}|^(\d{4})$`;
 /** Stars come out of a picture as all sorts of things. */
 const MISREAD = pattern(
   'g'
-)`(?:\d{4}[ -]?\S{0,4}[*#]|^\S{0,3}\*\S{0,3} \S)\S{0,12}(?: \S{2,6})? ?(\d{4})(?!\S)`;
+)`(?:\d{4}[ -]?\S{0,4}[*#]|^\S{0,3}[*#]\S{0,3} \S)\S{0,12}(?: \S{2,6})? ?(\d{4})(?!\S)`;
 const MISREAD_BESIDE_LABEL = /^\d[^/,]{11,20}(\d{4})$/;
 const CUT_SHORT = pattern()`${OPENING}-?(?![ -]*[*#•x])`;
 const WRAPPED_END = pattern()`(?:^| |${HIDDEN}-?)(?<!(?:no:|\d\d [a-z]{4,7}) )${LAST_FOUR}(?: (?!sok|sk|cad|\d{0,2}[*#])|$)`;
@@ -35,9 +35,7 @@ function numbersIn(cell: Cell) {
 }
 
 function labelledNumber(cell: Cell) {
-  const match =
-    UNMASKED.exec(cell.folded) ??
-    (isFromPicture(cell) ? MISREAD_BESIDE_LABEL.exec(cell.folded) : null);
+  const match = (isFromPicture(cell) ? MISREAD_BESIDE_LABEL : UNMASKED).exec(cell.folded);
   return numbersIn(cell)[0] ?? match?.[1] ?? match?.[2];
 }
 
@@ -59,5 +57,8 @@ export function cardNumbers(lines: readonly Line[], labels: readonly Labelled<Su
       return (isWrapped ? unwrap(lines.slice(index, index + 3)) : [line]).flatMap(numbersIn);
     }),
   ]);
-  return { last4, otherLast4 };
+  const cells = lines
+    .flatMap((line) => line.cells)
+    .filter(({ text }) => last4 && text.includes(last4));
+  return { last4, otherLast4, isFaint: cells.length > 0 && cells.every(isUnclear) };
 }

@@ -26,12 +26,12 @@ const FIELDS_OF: Record<CardReading['docType'], ReadingField[]> = {
 /** Rows that add up prove these, however faintly they were printed. */
 const PROVED_BY_SUM: ReadingField[] = ['periodDebt', 'previousBalance', 'periodSpending'];
 
+const isTitle = ({ folded }: Line) => MID_PERIOD_TITLE.test(folded) || STATEMENT_TITLE.test(folded);
+
 /** "Dönem içi işlemler" also heads the rows of a statement, so figures count before titles. */
 function typeOf(found: Candidates, opening: readonly Line[]): CardReading['docType'] {
   const has = (field: ReadingField) => found[field].length > 0;
-  const title = opening.find(
-    ({ folded }) => MID_PERIOD_TITLE.test(folded) || STATEMENT_TITLE.test(folded)
-  );
+  const title = opening.find(isTitle);
   const saysMidPeriod = title !== undefined && MID_PERIOD_TITLE.test(title.folded);
   if (has('periodDebt') || has('minPayment')) {
     const isHeadline = saysMidPeriod && opening.indexOf(title) < 3;
@@ -44,7 +44,7 @@ export function readCardDocument(lines: readonly Line[], today: Day): CardReadin
   const tables = findTables(lines, CARD_TABLE).map(withOneAmountColumn);
   const labels = findLabelled(lines, summaryTerms);
   const found = summaryCandidates(labels);
-  const cards = cardNumbers(lines, labels);
+  const { isFaint, ...cards } = cardNumbers(lines, labels);
 
   const isAccountList = tables.some((table) => hasColumn(table, 'balance'));
   const mentionsCard =
@@ -52,7 +52,8 @@ export function readCardDocument(lines: readonly Line[], today: Day): CardReadin
     lines.some(({ folded }) => CARD_WORD.test(folded)) ||
     tables.some((table) => hasColumn(table, 'points') || hasColumn(table, 'cardDetail'));
   const hasCardFigures =
-    found.minPayment.length > 0 || (found.periodDebt.length > 0 && found.cutDate.length > 0);
+    found.minPayment.length > 0 ||
+    (found.periodDebt.length > 0 && found.cutDate.length + found.dueDate.length > 0);
   if (!hasCardFigures && (isAccountList || !mentionsCard)) return undefined;
 
   const docType = typeOf(found, tables[0]?.lines ?? []);
@@ -62,9 +63,12 @@ export function readCardDocument(lines: readonly Line[], today: Day): CardReadin
   );
   const { rows, totals, gap, ...read } = readCardRows(tables, fields, today);
   const foreign = [...foreignBalances(labels), ...read.foreign];
-  const total =
-    fields.periodDebt ?? fields.minPayment ?? fields.currentDebt ?? fields.periodSpending;
-  if (total === undefined && rows.length + foreign.length === 0) return undefined;
+
+  // A shop's slip also has a card, a date and a total.
+  const isList = tables.length > 1 || lines.some(isTitle) || rows.length > 2;
+  const hasSpending = rows.length + foreign.length > 0 || fields.periodSpending !== undefined;
+  const hasDebt = (fields.periodDebt ?? fields.minPayment ?? fields.currentDebt) !== undefined;
+  if (!hasDebt && !(isList && hasSpending)) return undefined;
 
   const doubtful = present
     .filter((field) => gap !== 0 || !PROVED_BY_SUM.includes(field))
@@ -80,7 +84,9 @@ export function readCardDocument(lines: readonly Line[], today: Day): CardReadin
     rows,
     foreign: foreign.length > 0 ? foreign : undefined,
     warnings: [
-      ...doubtful.map((field) => ({ code: 'doubtful', field }) as const),
+      ...[...doubtful, ...(isFaint ? ['last4' as const] : [])].map(
+        (field) => ({ code: 'doubtful', field }) as const
+      ),
       ...read.warnings,
     ],
   };

@@ -2,7 +2,7 @@
 import type { CardRow } from '@kesedar/core';
 import { partition } from 'es-toolkit';
 import type { Sign } from '../layout/figures';
-import type { Entry } from './entries';
+import type { Entry } from './entry';
 import { CARD_PAYMENT, FEE, TRANSFER } from './words';
 
 /** The signs with which a document marks money coming back to the card. */

@@ -1,6 +1,6 @@
 // Recognition slips in a few known ways. The printed total tells which slip happened.
 import type { Kurus } from '@kesedar/core';
-import type { Entry } from './entries';
+import type { Entry } from './entry';
 
 const MAX_TRIES = 400;
 

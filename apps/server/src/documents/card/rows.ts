@@ -12,7 +12,8 @@ import { isFromPicture } from '../doubt';
 import { areMonthFirst, toDay } from '../layout/dates';
 import { LIRA } from '../layout/figures';
 import type { Table } from '../layout/headers';
-import { readEntries, type Entry } from './entries';
+import { readEntries } from './entries';
+import type { Entry } from './entry';
 import { kindReader, PURCHASES_NEGATIVE, signConventions, type CreditSigns } from './kinds';
 import { mend } from './mend';
 import type { CardRole } from './words';
@@ -94,8 +95,8 @@ export function readCardRows(tables: Table<CardRole>[], fields: ReadingFields, t
 
   const warnings = read.billed.flatMap(({ entry, row: { kind } }, row): ReadingWarning[] => {
     const isProved = read.gap === 0 && (kind !== 'payment' || fields.periodDebt !== undefined);
-    const yearWasInferred = entry.date && !entry.date.year;
-    const isDoubtful = entry.mended || yearWasInferred || (entry.unclear && !isProved);
+    const dateWasInferred = entry.date ? !entry.date.year : kind !== 'fee';
+    const isDoubtful = entry.mended || dateWasInferred || (entry.unclear && !isProved);
     return [
       ...(isDoubtful ? [{ code: 'doubtful', row } as const] : []),
       ...(entry.incomplete ? [{ code: 'parts_unknown', row } as const] : []),

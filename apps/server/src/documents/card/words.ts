@@ -14,7 +14,7 @@ const DEBT = ['(toplam )?dönem (sonu )?(borcu|borç tutarı)', 'hesap özeti (b
 const STATEMENT_DEBT = ['(toplam )?ekstre (borcu|tutarı)'];
 const MINIMUM = [
   'ödenmesi gereken asgari',
-  '(ödenmesi gereken )?(asgari|minimum|min|en az) (ödeme tutarı|ödeme|tutar(ı)?)(/oran(ı)?)?',
+  '(ödenmesi gereken )?(asgari|minimum|min|en az) ((ödeme )?tutarı(/oranı)?|ödeme)',
 ];
 const LIMIT = ['(kredi kartı|kart) limiti', 'limitiniz'];
 const NEXT = '(bir )?(sonraki|gelecek)( ay(ın)?| dönem(in)?)?';
@@ -134,6 +134,7 @@ export const CARRIED_OVER = phrases([
   'devreden',
   'devir (bakiyesi|tutarı|edilen)',
 ]);
+export const END_OF_ROWS = phrases(['genel toplam', 'oran(ı|ları)']);
 export const TOTAL = phrases(['toplam(ı)?', 'oran(ı|ları)?', 'faiz ve ücretler', 'ödemeler']);
 
 /** Wording that makes a row a payment even where nothing is signed. */
@@ -146,18 +147,8 @@ export const CARD_PAYMENT = phrases([
   '(internet|mobil|şube|şubesi|şb|atm|cepteteb)/ödeme(si)?',
 ]);
 /** Wording that tells a payment from a refund, once the sign has shown that it is one of them. */
-export const TRANSFER = phrases([
-  'ödeme(si)?',
-  'aktarım',
-  'hesaptan',
-  'tahsilat(ı)?',
-  'havale',
-  'eft',
-  'virman',
-  'yatırma',
-  'yatırılan',
-  'ertelenen',
-]);
+export const TRANSFER =
+  /odeme|\bdeme|aktari?m|hesaptan|tahsilat|havale|\beft\b|virman|yatir(?:ma|ilan)|ertelenen/;
 export const FEE = phrases([
   'faiz(i|leri)?',
   'bsmv',
@@ -170,6 +161,6 @@ export const FEE = phrases([
   '(kart(ı)?|yıllık( üyelik)?|kart üyelik|avans|çekim|çekme|işlem|ekstre|aşım|taksitlendirme|erteleme|sms) (ücret(i)?|aidat(ı)?|bedeli)',
 ]);
 
-export const MID_PERIOD_TITLE = phrases(['dönem içi']);
+export const MID_PERIOD_TITLE = phrases(['dönem içI']);
 export const STATEMENT_TITLE = phrases(['ekstre(si)?', 'hesap özeti']);
-export const CARD_WORD = phrases(['kart(ı|ınıza)?', 'toplu ekstre', 'dönem içi', 'taksit']);
+export const CARD_WORD = phrases(['kart(ı|ınıza)?', 'toplu ekstre', 'dönem içI', 'taksit']);

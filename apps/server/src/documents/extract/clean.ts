@@ -1,23 +1,41 @@
 // Makes a photo look like a scan: even white paper, level lines, and no table rules.
 import { maxBy, range } from 'es-toolkit';
 import { edit, INK, toPicture, WHITE, type Picture } from './picture';
+import { withoutRules } from './rules';
+
+const BAND_REACH = 11;
+
+/** Fills in dark bands no taller than a table's header, and leaves the edges of shadows alone. */
+function withoutBands(picture: Picture): Picture {
+  const spread = (pixels: Uint8Array, pick: (one: number, other: number) => number) =>
+    pixels.map((own, index) => {
+      let picked = own;
+      for (let rows = -BAND_REACH; rows <= BAND_REACH; rows += 1) {
+        picked = pick(picked, pixels[index + rows * picture.width] ?? own);
+      }
+      return picked;
+    });
+  return { ...picture, pixels: spread(spread(picture.pixels, Math.max), Math.min) };
+}
+
+const brightnessOf = ({ pixels }: Picture) =>
+  pixels.reduce((sum, grey) => sum + grey, 0) / pixels.length;
 
 /** Divides by the paper's own brightness, taken from a copy too small to show any print. */
 async function withoutShadow(picture: Picture): Promise<Picture> {
   const { width, height, pixels } = picture;
   const small = await toPicture(edit(picture).resize(260, 260, { fit: 'inside' }));
   const blank = await toPicture(edit(small).median(Math.min(9, small.width, small.height)));
+  const isDarkScreen = brightnessOf(small) > brightnessOf(blank) && brightnessOf(small) < WHITE / 3;
+  if (isDarkScreen) return withoutShadow(await toPicture(edit(picture).negate()));
+
   const { pixels: paper } = await toPicture(
-    edit(blank).resize(width, height, { fit: 'fill', kernel: 'linear' })
+    edit(withoutBands(blank)).resize(width, height, { fit: 'fill', kernel: 'linear' })
   );
   for (let index = 0; index < paper.length; index += 1) {
     const seen = pixels[index] as number;
     const ground = paper[index] as number;
-    // Light print on a dark ground, as in a dark screenshot or a coloured band, becomes dark too.
-    const isLightPrint = ground < 128 && seen > ground + 30;
-    paper[index] = isLightPrint
-      ? (WHITE * (WHITE - seen)) / (WHITE - ground)
-      : Math.min(WHITE, WHITE - (WHITE * (ground - seen)) / Math.max(ground, 60));
+    paper[index] = Math.min(WHITE, WHITE - (WHITE * (ground - seen)) / Math.max(ground, 60));
   }
   return { width, height, pixels: paper };
 }
@@ -51,31 +69,6 @@ function tiltOf({ pixels, width, height }: Picture) {
   return sharpest(sharpest(0, MAX_TILT_DEGREES, 0.5), 0.5, 0.0625);
 }
 
-/** Whitens every stroke longer than a letter can be, along `lines` lines of `length` pixels. */
-function eraseRules(
-  source: Uint8Array,
-  target: Uint8Array,
-  [lines, lineStep]: [number, number],
-  [length, step]: [number, number]
-) {
-  const longest = Math.max(80, length / 25);
-  for (let line = 0; line < lines; line += 1) {
-    let run = 0;
-    for (let position = 0; position <= length; position += 1) {
-      const index = line * lineStep + position * step;
-      if (position < length && (source[index] as number) < 215) {
-        run += 1;
-        continue;
-      }
-      for (let back = run > longest ? run : 0; back > 0; back -= 1) {
-        const at = index - back * step;
-        target[at] = target[at - lineStep] = target[at + lineStep] = WHITE;
-      }
-      run = 0;
-    }
-  }
-}
-
 export async function clean(photo: Picture): Promise<Picture> {
   const even = await withoutShadow(photo);
   const tilt = tiltOf(even);
@@ -83,9 +76,5 @@ export async function clean(photo: Picture): Promise<Picture> {
     Math.abs(tilt) < 0.1
       ? even
       : await toPicture(edit(even).rotate(-tilt, { background: 'white' }));
-  const { width, height } = level;
-  const pixels = new Uint8Array(level.pixels);
-  eraseRules(level.pixels, pixels, [height, width], [width, 1]);
-  eraseRules(level.pixels, pixels, [width, 1], [height, width]);
-  return { width, height, pixels };
+  return withoutRules(level);
 }

@@ -37,5 +37,14 @@ const CHARACTERS = new Map([
 /** Digits show as ð to ù, and the marks of an amount or a date as K, k and a. */
 export const isEbcdic = (text: string) => /[ð-ù][Kka][ð-ù]{2}/.test(text);
 
-export const fromEbcdic = (text: string) =>
-  [...text].map((shown) => CHARACTERS.get(shown) ?? '').join('');
+export function fromEbcdic(text: string) {
+  let decoded = '';
+  let previous: string | undefined = ' ';
+  for (const shown of text) {
+    // The Windows encoding shows a bullet for "a" as well as "n", which mostly follows a vowel.
+    const isA: boolean = shown === '•' && /[^aeiou]/i.test(previous ?? '');
+    previous = isA ? 'a' : CHARACTERS.get(shown);
+    decoded += previous ?? '';
+  }
+  return decoded;
+}

@@ -20,7 +20,6 @@ export async function startEngine() {
     errorHandler: () => {},
   });
   await engine.setParameters({
-    tessedit_pageseg_mode: Tesseract.PSM.SINGLE_BLOCK,
     user_defined_dpi: '300',
     tessedit_do_invert: '0',
   });
@@ -40,12 +39,14 @@ function isPrinted({ text, bbox: { x0, x1, y0, y1 } }: Tesseract.Word, { pixels,
   return x1 - x0 > 1.5 * (y1 - y0) && range(y0, y1).some((y) => inkInRow(y) > 3);
 }
 
-export async function recognise(picture: Picture) {
+/** `scattered` finds each cell by itself, where the usual way follows lines across the page. */
+export async function recognise(picture: Picture, scattered = false) {
   const { width, height, pixels } = picture;
   const greymap = Buffer.concat([Buffer.from(`P5 ${width} ${height} ${WHITE}\n`), pixels]);
-  const { data } = await (
-    await sharedEngine()
-  ).recognize(greymap, {}, { text: false, blocks: true });
+  const engine = await sharedEngine();
+  const { SPARSE_TEXT, SINGLE_BLOCK } = Tesseract.PSM;
+  await engine.setParameters({ tessedit_pageseg_mode: scattered ? SPARSE_TEXT : SINGLE_BLOCK });
+  const { data } = await engine.recognize(greymap, {}, { text: false, blocks: true });
   const lines = (data.blocks ?? []).flatMap(({ paragraphs }) =>
     paragraphs.flatMap((part) => part.lines)
   );

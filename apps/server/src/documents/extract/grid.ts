@@ -1,3 +1,4 @@
+import { addDays, foldText, toDecimal } from '@kesedar/core';
 import { DocumentRefused } from '../job';
 import { closeThousands } from '../layout/figures';
 import type { Run } from '../layout/lines';
@@ -5,26 +6,38 @@ import type { Run } from '../layout/lines';
 /** Rows of cells, as text. Either may have holes. */
 export type Grid = string[][];
 
-export const MAX_SHEET_ROWS = 10_000;
+const MAX_SHEET_ROWS = 10_000;
 
-/** Accountants' formats put a negative amount in brackets. */
+/** Never with three decimals, which could be taken for a group of thousands. */
+export function numberAsText(value: number) {
+  const [whole = '', decimals] = toDecimal(value.toPrecision(15)).split('.');
+  return decimals ? `${whole},${decimals.padEnd(decimals.length > 2 ? 4 : 2, '0')}` : whole;
+}
+
 const asPrinted = (text: string) =>
-  closeThousands(text.replace(/\s/g, ' ').trim().replace(/^'/, '')).replace(
-    /^\(([\d.,]+)( TL|)\)$/,
-    '-$1$2'
-  );
+  closeThousands(text.replace(/\s/g, ' ').trim().replace(/^'/, ''))
+    // Accountants' formats put a negative amount in brackets.
+    .replace(/^\(([\d.,]+)( TL|)\)$/, '-$1$2')
+    .replace(/^-?\d[.,]?\d{0,20}e[-+]\d\d?$/i, (power) =>
+      numberAsText(Number(power.replace(',', '.')))
+    );
+
+/** A date that has lost its format shows as the count of days since this one. */
+const SHEET_EPOCH = '1899-12-30';
+const DAY_COUNT = /^[45]\d{4}$|^[45]\d{4}[.,]\d+$/;
 
 /** Lays cells out so far apart that none is taken for the wrapped text of another. */
 export function runsOfGrid(grid: Grid): Run[] {
   const rows = grid.filter((row) => row.some((text) => text.trim()));
   if (rows.length > MAX_SHEET_ROWS) throw new DocumentRefused('too_large');
+  /** The last words seen in each column. */
+  const headings: string[] = [];
   return rows.flatMap((cells, row) =>
-    cells.flatMap((text, column) => ({
-      text: asPrinted(text),
-      left: 10 * column,
-      right: 10 * column + 9,
-      y: 2 * row,
-      size: 1,
-    }))
+    cells.map(asPrinted).flatMap((cell, column) => {
+      if (/^\D+$/.test(cell)) headings[column] = cell;
+      const isDate = DAY_COUNT.test(cell) && foldText(headings[column] ?? '').includes('tarih');
+      const text = isDate ? addDays(SHEET_EPOCH, parseInt(cell)) : cell;
+      return { text, left: 10 * column, right: 10 * column + 9, y: 2 * row, size: 1 };
+    })
   );
 }

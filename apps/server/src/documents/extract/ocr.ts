@@ -19,8 +19,10 @@ const otherScale = (size: number) => Math.min(2, (size < 42 ? 48 : 32) / size);
 
 const MAX_WORDS_CHECKED = 12;
 
-/** A faint word is trusted when it reads the same cut out, alone and at another size. */
-async function readsAlikeAlone({ text, left, right, y, size }: Run, picture: Picture) {
+const essenceOf = (text: string) => text.replace(/[^\p{L}\d]/gu, '');
+
+/** Reads a word again: cut out, alone and at another size. */
+async function readAlone({ left, right, y, size }: Run, picture: Picture) {
   const within = (from: number, to: number, length: number) => {
     const start = clamp(Math.round(from), 0, length - 1);
     return [start, clamp(Math.round(to), start + 1, length) - start] as const;
@@ -30,20 +32,47 @@ async function readsAlikeAlone({ text, left, right, y, size }: Run, picture: Pic
   const word = edit(picture)
     .extract({ left: x, top, width, height })
     .resize(Math.ceil(width * otherScale(size)));
-  const { runs } = await recognise(await toPicture(word));
-  const essence = (read: string) => read.replace(/[^\p{L}\d]/gu, '');
-  return essence(runs.map((run) => run.text).join('')) === essence(text);
+  const { runs, confidence } = await recognise(await toPicture(word));
+  return { text: essenceOf(runs.map(({ text }) => text).join('')), confidence };
 }
 
-async function look(picture: Picture) {
-  const lifted = liftPlusSigns(picture);
-  const { runs, confidence } = await recognise(lifted.picture);
-  const faint = runs.filter(
-    (run) => isUnclear(run) && /\d[.,/]\d|^\d{1,4}$|^[A-Z][A-Z\d]{2}$/.test(run.text)
+/** A faint number or code is trusted when it reads the same alone. */
+async function confirmFaintWords(words: Run[], picture: Picture) {
+  const faint = words.filter(
+    (word) => isUnclear(word) && /\d[.,/]\d|^\d{1,4}$|^[A-Z][A-Z\d]{2}$/.test(word.text)
   );
   for (const word of faint.slice(0, MAX_WORDS_CHECKED)) {
-    if (await readsAlikeAlone(word, lifted.picture)) word.confidence = 100;
+    if ((await readAlone(word, picture)).text === essenceOf(word.text)) word.confidence = 100;
   }
+}
+
+/** The stars of a card number read badly and spoil the digits beside them, so those are read alone. */
+async function rereadCardEndings(words: Run[], picture: Picture) {
+  const hasStars = (word?: Run) => /[*#]\S{0,2}[*#]/.test(word?.text ?? '');
+  const endings = words.filter(
+    (word, index) =>
+      /(?<![.,/])\d{4}$/.test(word.text) &&
+      [0, 1, 2].some((back) => hasStars(words[index - back]) && words[index - back]?.y === word.y)
+  );
+  for (const stars of words.filter((word) => hasStars(word) && !endings.includes(word)))
+    stars.confidence = 100;
+  for (const word of endings.slice(0, MAX_WORDS_CHECKED)) {
+    const alone = await readAlone(
+      { ...word, left: Math.max(word.left, word.right - 2.2 * word.size) },
+      picture
+    );
+    const lastFour = /\d{4}$/.exec(alone.text)?.[0];
+    if (!lastFour) continue;
+    word.confidence = word.text.endsWith(lastFour) ? 100 : 0;
+    if (!isUnclear(alone)) word.text = word.text.slice(0, -4) + lastFour;
+  }
+}
+
+async function look(picture: Picture, scattered = false) {
+  const lifted = liftPlusSigns(picture);
+  const { runs, confidence } = await recognise(lifted.picture, scattered);
+  await confirmFaintWords(runs, lifted.picture);
+  await rereadCardEndings(runs, lifted.picture);
   restorePlusSigns(runs, lifted.signs);
   return { picture, runs, confidence };
 }
@@ -70,6 +99,9 @@ export async function firstLook({ picture }: Seen): Promise<Seen> {
 /** Takes what the first look gave. */
 export async function secondLook({ picture, runs }: Seen): Promise<Seen> {
   if (runs.length === 0) return { picture, runs };
-  const width = Math.ceil(picture.width * otherScale(median(runs.map(({ size }) => size))));
-  return look(await toPicture(edit(picture).resize(width).sharpen({ sigma: 1.5 })));
+  const usual = median(runs.map(({ size }) => size));
+  // A wrapped cell centred beside a single line is taken for one tall line of nonsense.
+  const isStaggered = runs.some((run) => run.size > usual && isUnclear(run));
+  const resized = edit(picture).resize(Math.ceil(picture.width * otherScale(usual)));
+  return look(await toPicture(resized.sharpen({ sigma: 1.5 })), isStaggered);
 }

@@ -72,7 +72,7 @@ export function restorePlusSigns(words: Run[], signs: Point[]) {
   for (const { x, y } of signs) {
     const distance = ({ left, right }: Run) => Math.max(left - x, x - right);
     const beside = words.filter(
-      (word) => distance(word) < word.size && y < word.y && y > word.y - word.size / 2
+      (word) => distance(word) < word.size && y < word.y && y > word.y - 0.45 * word.size
     );
     const word = minBy(beside, distance);
     if (word) word.text = x < (word.left + word.right) / 2 ? `+${word.text}` : `${word.text}+`;

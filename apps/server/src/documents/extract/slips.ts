@@ -27,5 +27,6 @@ export const withoutSlips = (word: string) =>
     .replace(/^(.*[.,]\d\d|)[1I7]L$/, '$1TL')
     .replace(/(?<=^|\d[.,/]?)[Oo](?=[.,/]?\d)|(?<=\d[.,]\d)[Oo]$/g, '0')
     .replace(/^([0-3]\d)[.,]?([01]\d)[.,]?(20[23]\d)[.,]?$/, '$1.$2.$3')
+    .replace(/(?<=\d);(?=\d\d)/g, ',')
     .replace(/^ONB$/, 'QNB')
     .replace(/^:?['‘“"|[\]_]+|[|[\]_]+$/g, '');

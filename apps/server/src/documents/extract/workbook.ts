@@ -1,9 +1,8 @@
 import { read, SSF, type CellObject } from '@e965/xlsx';
-import { toDecimal } from '@kesedar/core';
 import { sumBy } from 'es-toolkit';
 import { unzipSync, type UnzipFileInfo } from 'fflate';
 import { DocumentRefused } from '../job';
-import type { Grid } from './grid';
+import { numberAsText, type Grid } from './grid';
 
 const MAX_UNPACKED_BYTES = 40 * 1024 * 1024;
 
@@ -23,11 +22,10 @@ function assertSmallWorkbook(zip: Uint8Array) {
 
 /** True dates and numbers are written out so that they can be read in only one way. */
 function textOf(cell: CellObject | undefined, date1904: boolean | undefined) {
-  if (cell?.t !== 'n' || typeof cell.v !== 'number') return cell?.t === 's' ? String(cell.v) : '';
+  if (cell?.t !== 'n' || typeof cell.v !== 'number' || !Number.isFinite(cell.v))
+    return cell?.t === 's' ? String(cell.v) : '';
   const date = SSF.is_date(cell.z ?? '') && SSF.parse_date_code(cell.v, { date1904 });
-  if (date) return `${date.d}.${date.m}.${date.y}`;
-  const [whole = '', decimals] = toDecimal(cell.v.toPrecision(15)).split('.');
-  return decimals ? `${whole},${decimals.padEnd(decimals.length > 2 ? 4 : 2, '0')}` : whole;
+  return date ? `${date.d}.${date.m}.${date.y}` : numberAsText(cell.v);
 }
 
 export function gridsOf(bytes: Uint8Array): Grid[] {

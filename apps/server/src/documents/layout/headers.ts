@@ -1,5 +1,5 @@
 // Finds the header of a table by its words, on one line or wrapped over several.
-import { maxBy, range, sumBy } from 'es-toolkit';
+import { maxBy, range, sumBy, takeWhile } from 'es-toolkit';
 import { overlapOf, sliceCell, unwrap, WRAP_STEP, type Cell, type Line } from './lines';
 import type { Vocabulary } from './phrases';
 
@@ -22,6 +22,7 @@ export interface TableKind<Role> {
 }
 
 const MAX_HEADER_LINES = 5;
+const MAX_LISTED_COLUMNS = 14;
 
 const lettersIn = (folded: string) => folded.replace(/\btl\b|[^a-z]/g, '').length;
 
@@ -64,9 +65,19 @@ function asHeader<Role>(lines: Line[], { termsIn, isHeader }: TableKind<Role>) {
 function headerAt<Role>(lines: readonly Line[], index: number, kind: TableKind<Role>) {
   const candidates = range(MAX_HEADER_LINES, 0, -1)
     .map((height) => lines.slice(index, index + height))
-    .filter((window) => window.every(({ text }) => !/\d\d/.test(text)) && canBeOneHeader(window))
-    .flatMap((window) => asHeader(window, kind));
-  return maxBy(candidates, ({ score }) => score);
+    .filter((window) => window.every(({ text }) => !/\d\d/.test(text)) && canBeOneHeader(window));
+  // Some extractors give one cell a line.
+  const listed = takeWhile(
+    lines.slice(index, index + MAX_LISTED_COLUMNS),
+    ({ cells, folded }) =>
+      cells.length === 1 &&
+      !/\d/.test(folded) &&
+      lettersIn(folded.slice(kind.termsIn(folded)[0]?.end)) === 0
+  );
+  const headers = [...candidates, ...(listed.length > 2 ? [listed] : [])].flatMap((window) =>
+    asHeader(window, kind)
+  );
+  return maxBy(headers, ({ score }) => score);
 }
 
 export const hasColumn = <Role>({ columns }: Pick<Table<Role>, 'columns'>, wanted: Role) =>

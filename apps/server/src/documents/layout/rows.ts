@@ -22,7 +22,15 @@ export interface PlacedLine<Role> extends Line {
 export interface Row<Role> extends Cell {
   lines: PlacedLine<Role>[];
   date?: PrintedDate;
+  bills: boolean;
 }
+
+export const joinRows = <Role>(rows: Row<Role>[]): Row<Role> => ({
+  ...joinCells(rows),
+  lines: rows.flatMap(({ lines }) => lines),
+  date: rows[0]?.date,
+  bills: rows.some(({ bills }) => bills),
+});
 
 type WithDate<Role> = Role | 'date' | 'description';
 
@@ -125,5 +133,6 @@ export function rowsOf<Role>(
     ...joinCells(unwrap(row)),
     lines: row,
     date: row.find(({ date }) => date)?.date,
+    bills: row.some((line) => line.bills),
   }));
 }

@@ -4,7 +4,7 @@ import { findFigures, looksLikeMoney } from '../layout/figures';
 import { overlapOf, type Cell, type Line } from '../layout/lines';
 import { MASKED_NUMBER } from '../card/card-numbers';
 import { CARD_TABLE, summaryTerms } from '../card/words';
-import { pattern, phrases } from '../layout/phrases';
+import { pattern, phrases, spanOf, type Span } from '../layout/phrases';
 import { tradeTerms } from '../trade/words';
 
 const NAME_LABEL = phrases([
@@ -18,27 +18,28 @@ const NAME_LABEL = phrases([
 ]);
 const ADDRESS_LABEL = phrases(['((ev|iş|müşteri|yazışma|ekstre) )?adres(i)?']);
 const ADDRESS =
-  /\b(?:mah|mh|mahallesi|cad|cd|caddesi|sok|sk|sokak|sokagi|bulvari?|blv|bulv|apt|apartmani|sitesi|blok|daire|koyu)\b|\b(?:kat|d) ?: ?\d|^\d{5} [a-z]|^[a-z]+ ?\/ ?[a-z]+ \d{5}$/;
+  /\b(?:mah|mh|mahallesi|cad|cd|caddesi|sok|sk|sokak|sokagi|bulvari?|blv|bulv|apt|apartmani|sitesi|blok|daire|koyu)\b|\b(?:kat|d) ?: ?\d|(?:^| )\d{5} (?!try|usd|eur|adet|pay|lot)[a-z]{3}|^[a-z]+ ?\/ ?[a-z]+ \d{5}$/;
 /** A national id, whole or masked; an IBAN; a mail address; a mobile number. */
 const IDENTIFIER = pattern(
   'g'
-)`(?<![\d*.,])\d[\d*]{9}\d(?![\d*]|[.,]\d)|\btr\d\d[\d *]{20,30}|[\w.+-]{1,64}@[\w.-]+|\b0? ?\(?5\d\d\)? \d{3} \d\d ?\d\d\b`;
+)`(?<![\d*.,])\d[\d*]{9}\d(?![\d*]|[.,]\d)|\b\d{3} \d{3} \d{3} \d\d(?![\d.,])|\btr\d\d[\d *]{20,30}|[\w.+-]{1,64}@[\w.-]+|\b0? ?\(?5\d\d\)? \d{3} \d\d ?\d\d\b`;
 const AFTER_CARD_NUMBER = pattern()`${MASKED_NUMBER}`;
-const NAME = /^(?: ?\/ ?(?:name|customer|card ?holder|surname| )+|)[ :./-]*([a-z][a-z*. ]*)/;
+const NAME = /^(?: ?\/(?:name|customer|card|holder|surname| )+|)[ :./-]*([a-z][a-z*. ]*)/;
 const NOT_A_NAME =
   /\b(?:ile|nolu|numarali|kart\w*|harcama\w*|islem\w*|toplam|onceki|musteri\w*|hesap|ekstre\w*|bank\w*|dekont|ozeti|donem|tckn|t\.?c|sube\w*|adres\w*|asil|ek|sanal)\b/;
 
 const HIDDEN = '█';
 
-/** Where in the text the first known label, date or amount begins. */
-function firstFact(folded: string) {
-  const facts = [
-    ...summaryTerms(folded),
-    ...findDates(folded),
-    ...findFigures(folded).filter(looksLikeMoney),
-  ];
-  return Math.min(folded.length, ...facts.map(({ start }) => start));
-}
+/** Labels, dates, amounts and the parts of a card number, which can share a line with an address. */
+const factsIn = (folded: string): Span[] => [
+  ...summaryTerms(folded),
+  ...findDates(folded),
+  ...findFigures(folded).filter(looksLikeMoney),
+  ...[...folded.matchAll(/[\d -]{0,7}[*#]{2}[*# -]*\d{0,4}|^\d{4}\b/g)].map(spanOf),
+];
+
+const firstFact = (folded: string) =>
+  Math.min(folded.length, ...factsIn(folded).map(({ start }) => start));
 
 function nameAt(folded: string) {
   const name = NAME.exec(folded.slice(0, firstFact(folded)))?.[1] ?? '';
@@ -58,7 +59,6 @@ const after = (mark: RegExp, { folded }: Cell) => {
 const isPlainText = ({ folded }: Cell) =>
   firstFact(folded) === folded.length &&
   !NOT_A_NAME.test(folded) &&
-  !/^\d{4}$|[*#]{2}[ -]?\d/.test(folded) &&
   ![CARD_TABLE.termsIn, tradeTerms].some((termsIn) => termsIn(folded)[0]?.start === 0);
 
 function findPersonal(lines: readonly Line[]) {
@@ -108,27 +108,13 @@ function findPersonal(lines: readonly Line[]) {
   return { names, addresses };
 }
 
-/** The spans of an address line that are labels, dates, amounts or a card number set beside it. */
-function keptIn(folded: string) {
-  const cards = [...folded.matchAll(MASKED_NUMBER)].map(({ index, 0: number }) => ({
-    start: index,
-    end: index + number.length,
-  }));
-  return [
-    ...summaryTerms(folded),
-    ...findDates(folded),
-    ...findFigures(folded).filter(looksLikeMoney),
-    ...cards,
-  ];
-}
-
 export function redactedText(lines: readonly Line[]) {
   const { names, addresses } = findPersonal(lines);
   const redact = (cell: Cell) => {
     const letters = [...cell.text];
     const hide = ({ index, 0: match }: RegExpExecArray) =>
       letters.fill(HIDDEN, index, index + match.length);
-    const kept = addresses.has(cell) ? keptIn(cell.folded) : undefined;
+    const kept = addresses.has(cell) ? factsIn(cell.folded) : undefined;
     for (const word of cell.folded.matchAll(/[a-z][a-z*]*|\d+/g)) {
       const isAddress = kept?.every(({ start, end }) => word.index < start || word.index >= end);
       if (isAddress || names.has(word[0])) hide(word);

@@ -43,15 +43,14 @@ export function settleNumbers(printed: PrintedTrade, isBuy: boolean, decimalPoin
     const meanings = figure?.meanings.filter((meaning) => Number(meaning) > 0) ?? [];
     return decimalPoint ? meanings.toReversed() : meanings;
   };
+  // Money has no third decimal, so of two meanings the larger comes first.
+  const moneyOf = (figure?: Figure) => meaningsOf(figure).toSorted((one, other) => +other - +one);
   const orUnknown = (meanings: Decimal[]) => (meanings.length > 0 ? meanings : [undefined]);
 
-  const fee = printed.fees.reduce(
-    (sum, figure) => sum.plus(meaningsOf(figure)[0] ?? 0),
-    new Big(0)
-  );
+  const fee = printed.fees.reduce((sum, figure) => sum.plus(moneyOf(figure)[0] ?? 0), new Big(0));
   const beforeFee = (total: Decimal) => toDecimal(fee.times(isBuy ? -1 : 1).plus(total));
   const [quantities, prices] = [meaningsOf(printed.quantity), meaningsOf(printed.unitPrice)];
-  const [gross, net] = [meaningsOf(printed.amount), meaningsOf(printed.total)];
+  const [gross, net] = [moneyOf(printed.amount), moneyOf(printed.total)];
   const amounts = [...gross, ...[...net, ...gross].map(beforeFee), ...net];
 
   const readings = orUnknown(amounts).flatMap((amount) =>

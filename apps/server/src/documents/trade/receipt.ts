@@ -1,5 +1,5 @@
 // One trade told in labels and values: a gold or silver receipt, or a fund's.
-import { tradeRowSchema, type TradeRow } from '@kesedar/core';
+import { tradeRowSchema } from '@kesedar/core';
 import { uniq, uniqBy } from 'es-toolkit';
 import { isUnclear } from '../doubt';
 import { findDates, leadingDate, toDay } from '../layout/dates';
@@ -7,6 +7,7 @@ import { findFigures, GRAMS, leadingFigure, LIRA } from '../layout/figures';
 import { findLabelled, valuesOf, type Labelled } from '../layout/labels';
 import type { Line } from '../layout/lines';
 import { settleNumbers, usesDecimalPoint, type PrintedTrade } from './numbers';
+import type { FoundTrade } from './row';
 import {
   codeIn,
   isMetal,
@@ -16,12 +17,6 @@ import {
   tradeTerms,
   type TradeKey,
 } from './words';
-
-export interface FoundTrade {
-  row: TradeRow;
-  sideUnsure?: boolean;
-  doubtful: boolean;
-}
 
 type Labels = Labelled<TradeKey>[];
 
@@ -94,7 +89,7 @@ export function readReceipt(lines: readonly Line[]): FoundTrade | undefined {
   );
   const { data: row } = tradeRowSchema.safeParse({
     date: toDay(findDates(dated?.folded ?? text)[0]),
-    side,
+    side: side ?? (settled?.addsUp ? 'buy' : undefined),
     symbol,
     ...settled?.numbers,
     currency: (printed.amount ?? printed.total)?.unit ?? LIRA,
@@ -106,7 +101,7 @@ export function readReceipt(lines: readonly Line[]): FoundTrade | undefined {
 
   return {
     row,
-    sideUnsure: isMetal(row.symbol) && !isProved,
+    sideUnsure: isMetal(row.symbol) ? !isProved : !side,
     doubtful: !settled.isChecked || feeIsOff || !dated || isUnclear(dated),
   };
 }

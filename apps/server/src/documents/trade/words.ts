@@ -8,7 +8,7 @@ export const tradeTerms = vocabulary({
   date: ['(işlem |gerçekleşme )?tarih(i)?(/saat(i)?)?', 'işlem zamanı', 'date'],
   otherDate: ['valör( tarihi)?', '(düzenle(n)?me|emir|talimat|takas|dekont|belge) tarihi'],
   symbol: [
-    '(fon|hisse|menkul( kıymet)?|kıymet|varlık|enstrüman|ürün) kod(u)?',
+    '(fon|hisse|menkul( kıymet)?|kıymet|varlık|enstrüman) kod(u)?',
     'sembol',
     'kod(u)?',
     'symbol',
@@ -85,6 +85,8 @@ export const NOT_A_TRADE = phrases([
   '(alış|alım|satış|satım) talimatı',
   'döviz (alış|alım|satış|satım)(ı)?',
   'temettü',
+  'stopaj',
+  'vergisi',
 ]);
 
 export const ORDER_RESULT = phrases(['talimat sonucu']);

@@ -1,0 +1,195 @@
+import { describe, expect, test } from 'vitest';
+import { readText } from './support';
+
+const HEAD = [
+  'Kart No 5400 00** **** 1234',
+  'Hesap Kesim Tarihi 07.12.2026',
+  'Son Ödeme Tarihi 17.12.2026',
+];
+const HEADER = 'İşlem Tarihi Açıklama Tutar Puan';
+
+const statement = (debt, minimum, ...rows) =>
+  readText(...HEAD, `Dönem Borcu ${debt}`, `Asgari Ödeme Tutarı ${minimum}`, HEADER, ...rows);
+
+test.each([
+  ['0,00 TL', 0],
+  ['1.250 TL', 1250],
+  ['1,250 TL', 1250],
+  ['₺1.234.567,89', 1234567.89],
+  ['12 345,67 TL', 12345.67],
+  ['(TL) : 1.200,00', 1200],
+  ['****1.200,00 TL', 1200],
+  ['-350,00 TL', -350],
+  ['350,00+ TL', -350],
+  ['350.00(-)', -350],
+])('a debt printed as %s is %d', (printed, debt) => {
+  expect(statement(printed, '0,00').fields.periodDebt).toBe(debt);
+});
+
+test.each([
+  'Önceki Dönem Borcu 9,00',
+  'Bir Önceki Ekstre Borcu 9,00',
+  'Dönem İçi Borç Tutarı 9,00',
+  'Kalan Dönem Borcu 9,00',
+  'Ek Kart Dönem Borcu 9,00',
+  'USD Dönem Borcu 9,00',
+  'Asgari Ödeme Oranı 40,00',
+  'Asgari Ödeme Tutarı %40',
+  'Min. Ödeme Tutarından Kalan Borç 9,00 TL',
+  'Önceki Dönem Son Ödeme Tarihi 17.11.2026',
+  "Kart limiti 100.000 TL'ye kadar olan kartlarda oran yüzde yirmidir.",
+])('"%s" is no field of this statement', (decoy) => {
+  const { fields, warnings } = readText(decoy, ...HEAD, 'Dönem Borcu 100,00', 'Asgari Tutar 20,00');
+  expect(fields).toMatchObject({ periodDebt: 100, minPayment: 20, dueDate: '2026-12-17' });
+  expect([fields.limit, warnings]).toEqual([undefined, []]);
+});
+
+test('a credit carried over lowers the debt', () => {
+  const { fields, warnings } = statement(
+    '70,00',
+    '14,00',
+    'ÖNCEKİ DÖNEMDEN DEVİR 30,00+',
+    '20.11.2026 ADA GİYİM 100,00'
+  );
+  expect([fields.previousBalance, warnings]).toEqual([-30, []]);
+});
+
+test('a lone negative row is a refund when the debt says so', () => {
+  expect(statement('-40,00', '0,00', '20.11.2026 ADA GİYİM -40,00').rows[0].kind).toBe('refund');
+});
+
+test('merchants named like payments, fees or points stay purchases', () => {
+  const merchants = [
+    'OTOMATİK FATURA ÖDEME',
+    'KÖPRÜ GEÇİŞ ÜCRETİ',
+    'BÜFE 7/24',
+    'TOPLAM GIDA',
+    'ALTIN KUYUMCULUK SATIŞ',
+  ];
+  const { rows, warnings } = statement(
+    '500,00',
+    '100,00',
+    ...merchants.map((name) => `20.11.2026 ${name} 100,00`)
+  );
+  expect(rows.map(({ description, kind, part }) => [description, kind, part])).toEqual(
+    merchants.map((name) => [name, 'purchase', undefined])
+  );
+  expect(warnings).toEqual([]);
+});
+
+test('a row billed in dollars is kept out of the lira rows', () => {
+  const reading = statement(
+    '100,00',
+    '20,00',
+    '20.11.2026 ADA GİYİM 100,00',
+    '21.11.2026 NORTH BOOKS 12,00 USD'
+  );
+  expect(reading).toMatchObject({
+    rows: [{ amount: 100 }],
+    foreign: [{ currency: 'USD', amount: 12 }],
+    warnings: [],
+  });
+});
+
+test('rates and notes under the rows are not fees', () => {
+  const notes = [
+    'Faiz Oranları',
+    'Alışveriş Faizi 3,75',
+    'Gecikme Faizi 4,05',
+    'Yıllık kart ücreti 850,00 TL',
+  ];
+  expect(statement('100,00', '20,00', '20.11.2026 ADA GİYİM 100,00', ...notes)).toMatchObject({
+    rows: [{ amount: 100 }],
+    warnings: [],
+  });
+});
+
+test('labels listed before all their values pair up in order', () => {
+  const { fields } = readText(
+    'Kredi Kartım',
+    'Kart Limiti',
+    'Güncel Borç',
+    'Kullanılabilir Limit',
+    '50.000,00 TL',
+    '8.000,00 TL',
+    '42.000,00 TL'
+  );
+  expect(fields).toEqual({ currentDebt: 8000 });
+});
+
+test('a date without its year takes the latest possible one, flagged', () => {
+  expect(readText('Dönem içi harcama 90,00 TL', '28 Aralık LİMAN KAHVE 90,00 TL')).toMatchObject({
+    rows: [{ date: '2026-12-28' }],
+    warnings: [
+      { code: 'doubtful', row: 0 },
+      { code: 'missing', field: 'last4' },
+    ],
+  });
+});
+
+describe('a reading checks itself', () => {
+  test('rows that miss the debt by a kuruş', () => {
+    expect(statement('100,00', '20,00', '20.11.2026 ADA GİYİM 99,99').warnings).toEqual([
+      { code: 'sum_mismatch', field: 'periodDebt', gap: 0.01 },
+    ]);
+  });
+
+  test('a row with no such date', () => {
+    const { warnings } = statement(
+      '100,00',
+      '20,00',
+      '20.11.2026 ADA GİYİM 60,00',
+      '31.11.2026 ADA GİYİM 40,00'
+    );
+    expect(warnings).toContainEqual({ code: 'rows_skipped', count: 1 });
+  });
+
+  test('a minimum above the debt', () => {
+    expect(statement('100,00', '2.000,00').warnings).toEqual([
+      { code: 'minimum_above_debt', field: 'minPayment' },
+    ]);
+  });
+
+  test('a due date before the cut', () => {
+    const { warnings } = readText(HEAD[1], 'Son Ödeme Tarihi 01.12.2026', 'Dönem Borcu 1,00');
+    expect(warnings).toContainEqual({ code: 'due_before_cut', field: 'dueDate' });
+  });
+
+  test('a debt printed twice, differently', () => {
+    expect(statement('100,00', '20,00', 'Dönem Borcu 700,00').warnings).toEqual([
+      { code: 'doubtful', field: 'periodDebt' },
+    ]);
+  });
+});
+
+test.each([
+  [
+    'an account list',
+    [
+      'Hesap Hareketleri',
+      'Tarih Açıklama Tutar Bakiye',
+      '07.12.2026 Kredi kartı ödemesi -500,00 1.500,00',
+    ],
+  ],
+  [
+    'an electricity bill',
+    ['Elektrik Faturası', 'Son Ödeme Tarihi 17.12.2026', 'Toplam Tutar 640,00 TL'],
+  ],
+  [
+    'a currency receipt',
+    [
+      'DEKONT',
+      'İşlem Tarihi 14.12.2026',
+      'Döviz Alış',
+      'Miktar 100,00 USD',
+      'Kur 48,00',
+      'Tutar 4.800,00 TL',
+    ],
+  ],
+  [
+    "a shop's receipt",
+    ['ÇINAR MARKET', '14.12.2026 18:02', 'EKMEK 15,00', 'TOPLAM 15,00', 'KREDİ KARTI 15,00'],
+  ],
+])('%s is not recognised', (_name, lines) => {
+  expect(readText(...lines)).toBeUndefined();
+});

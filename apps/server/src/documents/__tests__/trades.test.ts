@@ -1,0 +1,89 @@
+import { describe, expect, test } from 'vitest';
+import { readText } from './support';
+
+describe('a fund list', () => {
+  const list = (...rows) =>
+    readText('Tarih Fon Kodu İşlem Tipi Adet Birim Fiyat Komisyon Tutar', ...rows);
+
+  test.each([
+    ['1.250 2,00 0,00 2.500,00', { quantity: 1250, unitPrice: 2, amount: 2500 }],
+    ['1.250 2.00 0.00 2.50', { quantity: 1.25, unitPrice: 2, amount: 2.5 }],
+    ['100 1.250 0,00 125,00', { quantity: 100, unitPrice: 1.25, amount: 125 }],
+    ['20,000 0.125 0,00 2,500', { quantity: 20000, unitPrice: 0.125, amount: 2500 }],
+    ['100 2,50 1,75 251,75', { amount: 250, fee: 1.75 }],
+  ])('%s is read so that it multiplies out', (numbers, trade) => {
+    expect(list(`01.12.2026 AAL Alış ${numbers}`)).toMatchObject({ rows: [trade], warnings: [] });
+  });
+
+  test('a row that does not multiply out is flagged', () => {
+    expect(list('01.12.2026 AAL Alış 100 2,50 0,00 260,00').warnings).toEqual([
+      { code: 'amount_mismatch', row: 0 },
+    ]);
+  });
+
+  test('a row that cannot be read is counted', () => {
+    expect(list('01.12.2026 AAL Virman 100 2,50 0,00 250,00')).toMatchObject({
+      rows: [],
+      warnings: [{ code: 'rows_skipped', count: 1 }],
+    });
+  });
+
+  test('an empty month is an empty list', () => {
+    expect(list('Kayıt bulunmamaktadır.')).toMatchObject({
+      docType: 'fundTx',
+      rows: [],
+      warnings: [],
+    });
+  });
+
+  test('one cell a line reads like a table', () => {
+    const cells =
+      'Tarih|İşlem Türü|Sembol|İşlem Tipi|İşlem Durumu|Para Birimi|Emir Adedi|Emir Tutarı|Gerçekleşen Adet|Ortalama İşlem Fiyatı|İşlem Ücreti|İşlem Tutarı|07/12/26 10:30:00|Piyasa Emri|THYAO|Satış|Gerçekleşti|TRY|12|-|10|300,50|1,20|3005,00';
+    expect(readText(...cells.split('|'))).toMatchObject({
+      rows: [{ side: 'sell', symbol: 'THYAO', quantity: 10, unitPrice: 300.5, fee: 1.2 }],
+      warnings: [],
+    });
+  });
+});
+
+describe('a gold receipt', () => {
+  const receipt = (...lines) =>
+    readText(
+      'DEKONT',
+      'İşlem Tarihi: 14.12.2026',
+      'Miktar: 2,00 XAU',
+      'Kur: 6.500,00',
+      'TL Karşılığı: 13.000,00',
+      ...lines
+    );
+
+  test.each([
+    [['Altın Alış', 'BSMV (%0,2): 26,00 TL'], 'buy', []],
+    [['Müşteriden TL karşılığı Altın alışı'], 'sell', []],
+    [['Altın Satış', 'Borçlu Hesap: Vadesiz Altın'], 'sell', []],
+    [['Altın Satış'], 'sell', ['side_unsure']],
+    [['Altın Satış', 'KMV: 26,00 TL'], 'buy', ['side_unsure']],
+    [[], 'buy', ['side_unsure']],
+  ])('saying %j is a %s', (lines, side, codes) => {
+    const { rows, warnings } = receipt(...lines);
+    expect([rows[0].side, warnings.map(({ code }) => code)]).toEqual([side, codes]);
+  });
+
+  test('a total that the fees do not explain is flagged', () => {
+    expect(receipt('Altın Alış', 'Toplam Tutar: 13.026,00').warnings).toEqual([
+      { code: 'doubtful', row: 0 },
+    ]);
+  });
+});
+
+test("a gold account's list counts its amounts in grams", () => {
+  const reading = readText(
+    'Hesap: Altın GR',
+    'Tarih Açıklama Tutar Bakiye',
+    '14/12/2026 Müşteriye TL karşılığı Altın satışı Kur: 6.500,00 2,50 12,50'
+  );
+  expect(reading).toMatchObject({
+    docType: 'metalReceipt',
+    rows: [{ side: 'buy', quantity: 2.5, unitPrice: 6500, amount: 16250 }],
+  });
+});
