@@ -1,4 +1,5 @@
-import { load, type CheerioAPI } from 'cheerio/slim';
+import type { CheerioAPI } from 'cheerio/slim';
+import { parseHtml } from './html';
 import { parseJson, priceAt, textsAt, valuesAt } from './json';
 import type { Listing, Reader } from './listing';
 
@@ -32,4 +33,4 @@ export function declaredProducts($: CheerioAPI, places = OWN_PRODUCT) {
 }
 
 export const jsonLd: Reader = (page) =>
-  declaredProducts(load(page), [...OWN_PRODUCT, ...LISTED_PRODUCTS]);
+  declaredProducts(parseHtml(page), [...OWN_PRODUCT, ...LISTED_PRODUCTS]);

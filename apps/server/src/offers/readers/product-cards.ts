@@ -1,6 +1,8 @@
-import { load } from 'cheerio/slim';
+import { parseHtml } from './html';
 import type { Reader } from './listing';
 import { payablePrice, saysSoldOut } from './shop-text';
+
+const MOST_CARDS_SOUGHT = 500;
 
 interface CardSelectors {
   /** Without it, a card is the nearest element round a title that also holds a price. */
@@ -14,10 +16,11 @@ interface CardSelectors {
 /** Reads a category or search page, one listing a card. */
 export function productCards({ link = 'a[href]', ...selectors }: CardSelectors): Reader {
   return (page) => {
-    const $ = load(page);
+    const $ = parseHtml(page);
     const cards = selectors.card
       ? $(selectors.card)
       : $(selectors.title)
+          .slice(0, MOST_CARDS_SOUGHT)
           .closest(`:has(${selectors.price})`)
           .filter((_, element) => $(element).find(selectors.title).length === 1);
     return cards.toArray().map((element) => {

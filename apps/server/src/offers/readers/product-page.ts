@@ -1,5 +1,6 @@
-import { load, type CheerioAPI } from 'cheerio/slim';
+import type { CheerioAPI } from 'cheerio/slim';
 import { matchTitle } from '../titles/match';
+import { parseHtml } from './html';
 import { declaredProducts } from './json-ld';
 import type { Reader } from './listing';
 import { payablePrice, saysSoldOut } from './shop-text';
@@ -21,7 +22,7 @@ function looksSoldOut($: CheerioAPI) {
 /** Reads one product's page. Its JSON-LD stands in where no card price is found. */
 export function productPage(finders: { card?: PriceFinder; transfer?: PriceFinder } = {}): Reader {
   return (page) => {
-    const $ = load(page);
+    const $ = parseHtml(page);
     const [declared] = declaredProducts($);
     const textOf = (selector: string) => $(selector).first().text().trim();
     const find = (finder?: PriceFinder) =>
