@@ -23,6 +23,7 @@ const subtract = (a: Amount, b: Amount) => (a === null || b === null ? null : a 
 
 export const plus = (a: Amounts, b: Amounts) => perCurrency((c) => add(a[c], b[c]));
 export const minus = (a: Amounts, b: Amounts) => perCurrency((c) => subtract(a[c], b[c]));
+export const sumOf = (amounts: readonly Amounts[]) => amounts.reduce(plus, NOTHING);
 
 export const shown = (amount: Amount) => (amount === null ? null : fromFixed(amount));
 

@@ -1,4 +1,4 @@
-export type { LiraRates, PerCurrency } from './amounts';
+export type { LiraRates } from './amounts';
 export * from './draft';
 export * from './flows';
 export * from './form';
@@ -10,7 +10,7 @@ export { isAccountMetal, LIRA_ID, priceCurrencyOf, quoteOfHolding, type MarketNo
 export * from './records';
 export * from './steps';
 export {
-  averageRateOf,
+  explainProfit,
   gapsIn,
   valuePortfolio,
   type Figures,

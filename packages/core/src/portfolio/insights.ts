@@ -1,15 +1,13 @@
 import type { InflationPoint } from '../api';
 import { daysBetween, monthOf, type Day } from '../calendar';
 import { toDecimal, type Currency, type Decimal } from '../money';
-import { minus, NOTHING, perCurrency, plus, shown, type Amount, type Amounts } from './amounts';
+import { minus, perCurrency, plus, shown, sumOf, type Amount, type Amounts } from './amounts';
 import { fromFixed, over, times, toFixed, type Fixed } from './fixed';
 import type { DayFlow } from './flows';
 import { percentOver, type Valuation, type ValuedHolding } from './valuation';
 import { xirr } from './xirr';
 
 export const MIN_DAYS_TO_ANNUALISE = 90;
-
-const sumOf = (amounts: readonly Amounts[]) => amounts.reduce(plus, NOTHING);
 
 /** Only a holding whose lira profit is known can be part of an investment. */
 export const hasKnownProfit = ({ figures }: ValuedHolding) => figures.TRY.total !== null;

@@ -9,12 +9,13 @@ import {
   perCurrency,
   plus,
   shown,
+  sumOf,
   UNKNOWN,
   type Amount,
   type Amounts,
   type PerCurrency,
 } from './amounts';
-import { fromFixed, over, times, toFixed, type Fixed } from './fixed';
+import { fromFixed, over, times, type Fixed } from './fixed';
 import type { Position } from './positions';
 import {
   liveRates,
@@ -140,10 +141,23 @@ function totalOf(holdings: readonly ValuedHolding[]) {
   });
 }
 
-/** The lira rate at which the cost was, on average, converted. */
-export function averageRateOf(figures: PerCurrency<Figures>, currency: Currency) {
-  const [lira, foreign] = [figures.TRY.cost, toFixed(figures[currency].cost ?? '0')];
-  return lira && foreign ? fromFixed(over(toFixed(lira), foreign)) : null;
+/** The working behind a profit. Its value and cost are those of the holdings that count in it. */
+export function explainProfit(holdings: readonly ValuedHolding[], currency: Currency) {
+  const known = holdings.filter(
+    ({ closed, sums }) => !closed && sums.unrealised[currency] !== null
+  );
+  const counted = known.length > 0 ? known : holdings;
+  const value = sumOf(counted.map(({ sums }) => sums.value));
+  const cost = sumOf(counted.map(({ sums }) => sums.cost));
+  const foreignCost = cost[currency];
+  return {
+    ...totalOf(holdings)[currency],
+    value: shown(value[currency]),
+    valueInLira: shown(value.TRY),
+    cost: shown(foreignCost),
+    costInLira: shown(cost.TRY),
+    averageRate: shown(foreignCost ? cost.TRY && over(cost.TRY, foreignCost) : null),
+  };
 }
 
 const largestFirst = (of: keyof Sums) => (a: ValuedHolding, b: ValuedHolding) =>

@@ -5,6 +5,7 @@ import {
   planHoldingChange,
   planHoldingRemoval,
   planRateFill,
+  planTransactionEdit,
   planTransactions,
   positionsOf,
   put,
@@ -32,6 +33,13 @@ describe('holdings', () => {
     const after = saved(book, planHoldingChange(book, book.Holding[1], GOLD));
     expect(after.Holding).toHaveLength(1);
     expect(valued(after, {}).open).toMatchObject([{ quantity: '4', averageCost: { TRY: '175' } }]);
+  });
+
+  it('keeps the import marks of an edited transaction, and none of its old terms', () => {
+    const book = bookOf(buy('2', undefined, { total: '500', fee: '1', fingerprint: 'row' }));
+    const after = saved(book, [planTransactionEdit(book.Transaction[0], buy('2', '100').terms)]);
+    expect(after.Transaction).toMatchObject([{ fingerprint: 'row' }]);
+    expect(valued(after, {}).open[0].averageCost.TRY).toBe('100');
   });
 
   it('deletes a holding with its transactions and no others', () => {

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { CURRENCIES, gapsIn, planManualPrice } from '../..';
+import { CURRENCIES, explainProfit, gapsIn, planManualPrice } from '../..';
 import { bookOf, buy, entry, kurus, NOON, PENDING, saved, sell, THY, TODAY, valued } from './story';
 
 describe('value and profit', () => {
@@ -76,6 +76,20 @@ describe('what is unknown', () => {
     expect(portfolio.figures.TRY).toMatchObject({ value: '32000', cost: null, unrealised: null });
     const awaiting = CURRENCIES.filter((c) => gapsIn(portfolio.holdings, c).awaitingRates.length);
     expect(awaiting).toEqual(['TRY', 'EUR']);
+  });
+
+  it('explains a profit by only the holdings that count in it', () => {
+    const book = bookOf(
+      buy('10', '3000', { usdTry: '30' }),
+      buy('5', '200', { holding: THY, ...PENDING })
+    );
+    const { holdings } = valued(book, { 'gram-gold': 3300, 'stock:THYAO': 300 });
+    expect(explainProfit(holdings, 'USD')).toMatchObject({
+      value: '825',
+      cost: '1000',
+      unrealised: '-175',
+      averageRate: '30',
+    });
   });
 });
 

@@ -93,7 +93,8 @@ export function useTransactionForm(initial: TransactionFormValues, editing?: Tra
     }),
     enter(name: keyof TransactionFormValues, value: string) {
       setTyped((were) => ({ ...were, [name]: true }));
-      form.setValue(name, value, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
+      form.setValue(name, value, { shouldDirty: true });
+      form.clearErrors();
     },
   };
 }

@@ -19,7 +19,7 @@ export function PerCurrencyTiles({ tile, onPress }: PerCurrencyTilesProps) {
           <View key={currency} className="min-w-[33%] grow p-1">
             <Box
               accessible
-              className="grow rounded-2xl bg-surface p-3"
+              className="grow rounded-2xl bg-surface py-3 pl-3 pr-1.5"
               {...(onPress && { onPress: () => onPress(currency) })}>
               <Text confined size="caption" tone="muted">
                 {label}

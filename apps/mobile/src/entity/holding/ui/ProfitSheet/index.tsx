@@ -1,4 +1,4 @@
-import { averageRateOf, type Currency, type Valuation, type ValuedHolding } from '@kesedar/core';
+import { explainProfit, type Currency, type Valuation, type ValuedHolding } from '@kesedar/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '~/shared/format';
@@ -6,25 +6,35 @@ import { Fact, Panel, Rule, Sheet, Text } from '~/shared/ui';
 import { dotted, toneOfFigure, useHoldingText } from '../../model/useHoldingText';
 
 interface ProfitSheetProps {
-  /** One holding, or the whole portfolio. */
-  of: ValuedHolding | Valuation;
+  holdings: readonly ValuedHolding[];
   currency: Currency;
   rates: Valuation['rates'];
   visible: boolean;
   onClose: () => void;
 }
 
-function Working({ of, currency, rates }: Omit<ProfitSheetProps, 'visible' | 'onClose'>) {
+function Working({ holdings, currency, rates }: Omit<ProfitSheetProps, 'visible' | 'onClose'>) {
   const { t } = useTranslation('portfolio');
   const format = useFormat();
   const text = useHoldingText();
-  const { value, cost, unrealised, percent, realised, total } = of.figures[currency];
-  const single = 'holding' in of ? of : undefined;
+  const {
+    value,
+    valueInLira,
+    cost,
+    costInLira,
+    averageRate,
+    unrealised,
+    percent,
+    realised,
+    total,
+  } = explainProfit(holdings, currency);
+  const open = holdings.filter(({ closed }) => !closed);
+  const single = open.length === 1 ? open[0] : undefined;
   const foreign = currency !== 'TRY';
   const signed = (figure: string | null) => text.money(figure, currency, { signed: true });
   return (
     <View className="gap-2">
-      {!single?.closed && (
+      {open.length > 0 && (
         <>
           <Panel>
             {single && (
@@ -47,10 +57,7 @@ function Working({ of, currency, rates }: Omit<ProfitSheetProps, 'visible' | 'on
             )}
             {foreign && (
               <>
-                <Fact
-                  label={t('profit.valueInLira')}
-                  value={text.money(of.figures.TRY.value, 'TRY')}
-                />
+                <Fact label={t('profit.valueInLira')} value={text.money(valueInLira, 'TRY')} />
                 <Fact
                   label={t('profit.rateNow', { currency })}
                   value={`÷ ${text.rate(rates[currency])}`}
@@ -68,14 +75,11 @@ function Working({ of, currency, rates }: Omit<ProfitSheetProps, 'visible' | 'on
             )}
             {foreign && (
               <>
-                <Fact
-                  label={t('profit.costInLira')}
-                  value={text.money(of.figures.TRY.cost, 'TRY')}
-                />
+                <Fact label={t('profit.costInLira')} value={text.money(costInLira, 'TRY')} />
                 {cost !== '0' && (
                   <Fact
                     label={t('profit.ratePaid', { currency })}
-                    value={`÷ ${text.rate(averageRateOf(of.figures, currency))}`}
+                    value={`÷ ${text.rate(averageRate)}`}
                   />
                 )}
               </>

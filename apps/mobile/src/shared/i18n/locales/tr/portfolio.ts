@@ -14,8 +14,7 @@ export const portfolio: typeof english = {
   checkSales: 'Satışları kontrol edin',
   empty: {
     title: 'İlk varlığınızı ekleyin',
-    message:
-      'Altın, gümüş, hisse ve fonlarınızın kâr ve zararını lira, dolar ve euro olarak görün.',
+    message: 'Altın, gümüş, hisse ve fon: kârınızı lira, dolar ve euro olarak görün.',
   },
   groups: {
     'gold-physical': 'Fiziki altın',
@@ -87,7 +86,7 @@ export const portfolio: typeof english = {
     valueInLira: 'TL değeri',
     costInLira: 'TL maliyeti',
     rateNow: 'Bugünkü {{currency}} kuru',
-    ratePaid: 'Alışlardaki ortalama {{currency}} kuru',
+    ratePaid: 'Ortalama {{currency}} alış kuru',
     value: 'Değer',
     cost: 'Maliyet',
     unrealised: 'Değer − maliyet',
@@ -136,7 +135,7 @@ export const portfolio: typeof english = {
     quantity: 'Miktar',
     sellAll: 'Tümünü sat',
     withdrawAll: 'Tümünü çek',
-    held: 'Bu tarihte elinizde {{quantity}} var',
+    held: 'Eldeki: {{quantity}}',
     unitPrice: 'Birim fiyat',
     totalPaid: 'Alış tutarı',
     totalReceived: 'Satış tutarı',

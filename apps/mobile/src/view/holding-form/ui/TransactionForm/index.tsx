@@ -96,7 +96,7 @@ export function TransactionForm({ initial, editing, newHolding, onSaved }: Trans
           label={t('form.kind')}
           options={kinds.map((value) => ({ value, label: text.kind(value, instrumentId) }))}
           value={kind}
-          onChange={(value) => form.setValue('kind', value)}
+          onChange={(value) => state.enter('kind', value)}
         />
       )}
       {newHolding && <TypeField instrumentId={instrumentId} />}

@@ -15,7 +15,7 @@ export function WithShortcut({ hint, shortcut, children }: WithShortcutProps) {
       {children}
       {shortcut && (
         <View className="flex-row items-center gap-3">
-          <Text size="caption" tone="muted" className="flex-1">
+          <Text size="caption" tone="muted" className="flex-1 py-2">
             {hint}
           </Text>
           <TextLink {...shortcut} className="shrink" />

@@ -67,7 +67,7 @@ export function HoldingProfit({ valued, currency, rates }: HoldingProfitProps) {
         />
       </View>
       <ProfitSheet
-        of={valued}
+        holdings={[valued]}
         rates={rates}
         {...sheet}
         onClose={() => setSheet({ ...sheet, visible: false })}

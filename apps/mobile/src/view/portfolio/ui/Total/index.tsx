@@ -26,7 +26,7 @@ export function Total({ valuation, currency }: { valuation: Valuation; currency:
   return (
     <View>
       <View className="flex-row items-center gap-2">
-        <Text tone="muted" className="flex-1">
+        <Text confined tone="muted" className="flex-1">
           {dotted(t('totalValue'), held && live && time)}
         </Text>
         <CurrencySwitch />
@@ -55,7 +55,7 @@ export function Total({ valuation, currency }: { valuation: Valuation; currency:
       )}
       {held && !live && <PriceStatus />}
       <ProfitSheet
-        of={valuation}
+        holdings={holdings}
         currency={currency}
         rates={rates}
         visible={explaining}
