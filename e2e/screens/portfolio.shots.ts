@@ -12,6 +12,8 @@ inEveryLook('portfolio', async ({ page, words: { portfolio, insights, common }, 
   await tap(page, portfolio.insights);
   await see(page, insights.inflation.real);
   await shoot('insights', { tall: true });
+  await page.getByRole('button').last().scrollIntoViewIfNeeded();
+  await shoot('insights-ranking');
   await tap(page, common.back);
 
   await tap(page, /Quarter coin|Çeyrek altın/);
