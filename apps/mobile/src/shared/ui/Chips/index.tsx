@@ -1,7 +1,11 @@
 import clsx from 'clsx';
+import { useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+
+/** Leaves part of the chip before the chosen one in view. */
+const LEAD_IN = 120;
 
 export interface ChoiceProps<Value> {
   /** What is being chosen, for screen readers. */
@@ -23,6 +27,12 @@ export function Chips<Value extends string | number>({
   onChange,
   layout = 'wrap',
 }: ChipsProps<Value>) {
+  const scroller = useRef<ScrollView>(null);
+  const starts = useRef(new Map<Value | undefined, number>());
+  useEffect(() => {
+    scroller.current?.scrollTo({ x: Math.max(0, (starts.current.get(value) ?? 0) - LEAD_IN) });
+  }, [value]);
+
   const bare = layout === 'bare';
   const group = (
     <View
@@ -42,6 +52,7 @@ export function Chips<Value extends string | number>({
             aria-checked={chosen}
             feedback="shrink"
             onPress={() => onChange(option.value)}
+ onLayout={({ nativeEvent }) => starts.current.set(option.value, nativeEvent.layout.x)}
             className={bare ? 'py-1' : 'p-1'}>
             <View
               className={clsx(
@@ -62,6 +73,7 @@ export function Chips<Value extends string | number>({
   return (
     <View className="-mx-6">
       <ScrollView
+ ref={scroller}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled">

@@ -18,7 +18,7 @@ export const markets = {
     currency: 'Currencies',
     metal: 'Gold and silver',
     bazaar: 'Grand Bazaar',
-    banks: 'Gold at banks',
+    banks: 'Bank gold',
   },
   empty: {
     title: 'No prices yet',

@@ -10,9 +10,10 @@ import { PriceFlash } from '../PriceFlash';
 
 // On a narrow phone the three figures drop together under the name.
 export const BANK_LAYOUT = {
-  row: 'flex-row flex-wrap justify-end',
-  name: 'min-w-[112px] flex-1',
-  column: 'min-w-[73px] pl-1',
+  row: 'flex-row flex-wrap',
+  name: 'min-w-[104px] flex-[99]',
+  figures: 'grow basis-[219px] flex-row',
+  column: 'min-w-[33%] grow pl-1',
 };
 
 export function BankRow({ name, quote, cost, spread, stale, best }: RankedBank) {
@@ -71,7 +72,7 @@ export function BankRow({ name, quote, cost, spread, stale, best }: RankedBank) 
           )}
         </Text>
       </View>
-      <View className="flex-row">
+      <View className={BANK_LAYOUT.figures}>
         {figure(quote.bid, 'bid')}
         {figure(quote.ask)}
         {figure(cost, 'cost')}

@@ -34,13 +34,13 @@ function Banks({ metal, order, limit, ...head }: BanksProps) {
   return (
     <>
       <View className={clsx('mt-1 items-center', BANK_LAYOUT.row)}>
-        <TableTitle {...head} className="grow" />
-        <View className="flex-row">
+        <TableTitle {...head} className={BANK_LAYOUT.name} />
+        <View className={BANK_LAYOUT.figures}>
           {COLUMNS.map((column) => (
             <ColumnLabel
               key={column}
               label={t(column)}
-              className={clsx(column !== 'bid' && BANK_LAYOUT.column)}
+              className={BANK_LAYOUT.column}
             />
           ))}
         </View>

@@ -8,7 +8,7 @@ import { Text, Touchable } from '~/shared/ui';
 import { openInstrument } from '../../model/openInstrument';
 import { PriceFlash } from '../PriceFlash';
 
-export const QUOTE_COLUMN = 'min-w-[29%]';
+export const QUOTE_COLUMN = 'w-[29%] min-w-[90px]';
 
 export function QuoteRow({ id }: { id: string }) {
   const { t } = useTranslation('markets');
@@ -25,7 +25,7 @@ export function QuoteRow({ id }: { id: string }) {
       size="row"
       weight={weight}
       tone={tone}
-      className={clsx('pl-1 text-right', QUOTE_COLUMN)}>
+      className={clsx('pl-2 text-right', weight && !isSecurity(id) && QUOTE_COLUMN)}>
       {format.number(price, digitsOf(id))}
     </Text>
   );
