@@ -52,7 +52,7 @@ export function Chips<Value extends string | number>({
             aria-checked={chosen}
             feedback="shrink"
             onPress={() => onChange(option.value)}
- onLayout={({ nativeEvent }) => starts.current.set(option.value, nativeEvent.layout.x)}
+            onLayout={({ nativeEvent }) => starts.current.set(option.value, nativeEvent.layout.x)}
             className={bare ? 'py-1' : 'p-1'}>
             <View
               className={clsx(
@@ -73,7 +73,7 @@ export function Chips<Value extends string | number>({
   return (
     <View className="-mx-6">
       <ScrollView
- ref={scroller}
+        ref={scroller}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled">

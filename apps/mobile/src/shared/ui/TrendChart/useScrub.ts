@@ -19,14 +19,14 @@ export function useScrub() {
 
   const gesture = useMemo(() => {
     const move = ({ x }: { x: number }) => setPointer({ x });
-    const lift = () => setPointer((last) => last && { ...last, lifted: true });
+    const lift = ({ x }: { x: number }) => setPointer({ x, lifted: true });
     const drag = () => Gesture.Pan().runOnJS(true).onStart(move).onUpdate(move).onEnd(lift);
     return Gesture.Simultaneous(
-      Gesture.Hover().runOnJS(true).onUpdate(move).onEnd(lift),
+      Gesture.Hover().runOnJS(true).onStart(move).onUpdate(move).onEnd(lift),
       Gesture.Race(
         drag().activeOffsetX([-SLOP, SLOP]).failOffsetY([-SLOP, SLOP]),
         drag().activateAfterLongPress(HOLD_MS),
-        Gesture.Tap().runOnJS(true).maxDistance(SLOP).onStart(move).onEnd(lift)
+        Gesture.Tap().runOnJS(true).maxDistance(SLOP).onEnd(lift)
       )
     );
   }, []);

@@ -16,6 +16,7 @@ import { useFormat } from '~/shared/format';
 import { useToday } from '~/shared/lib';
 import { ChartNote, Chips, Skeleton, Text, TrendChart, type ChartTone } from '~/shared/ui';
 import { historyQuery } from '../../api/past';
+import { refreshPrices } from '../../api/quotes';
 import { digitsOf, lookOf } from '../../model/looks';
 import { useQuote } from '../../model/useQuotes';
 
@@ -60,7 +61,7 @@ export function PriceChart({
   const format = useFormat();
   const today = useToday();
   const [range, setRange] = useState(initialRange);
-  const { data, isPending, refetch } = useQuery(historyQuery(instrumentId, range));
+  const { data, isPending } = useQuery(historyQuery(instrumentId, range));
   const quote = useQuote(instrumentId);
   const points = useMemo(() => withLivePoint(data ?? [], quote), [data, quote]);
   const prices = useMemo(() => points.map(({ price }) => price), [points]);
@@ -87,7 +88,8 @@ export function PriceChart({
 
   function chart() {
     if (isPending) return <Skeleton height={HEIGHT} />;
-    if (!data) return <ChartNote height={HEIGHT} message={t('chart.failed')} onRetry={refetch} />;
+    if (!data)
+      return <ChartNote height={HEIGHT} message={t('chart.failed')} onRetry={refreshPrices} />;
     if (!extremes) return <ChartNote height={HEIGHT} message={little ?? t('chart.none')} />;
     return (
       <TrendChart
@@ -107,7 +109,7 @@ export function PriceChart({
   }
 
   return (
-    <View className="gap-1 pt-4">
+    <View className="gap-1 pt-7">
       {chart()}
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <Chips

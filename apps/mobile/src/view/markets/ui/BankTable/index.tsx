@@ -37,11 +37,7 @@ function Banks({ metal, order, limit, ...head }: BanksProps) {
         <TableTitle {...head} className={BANK_LAYOUT.name} />
         <View className={BANK_LAYOUT.figures}>
           {COLUMNS.map((column) => (
-            <ColumnLabel
-              key={column}
-              label={t(column)}
-              className={BANK_LAYOUT.column}
-            />
+            <ColumnLabel key={column} label={t(column)} className={BANK_LAYOUT.column} />
           ))}
         </View>
       </View>

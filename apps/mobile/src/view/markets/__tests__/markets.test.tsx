@@ -1,0 +1,72 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { enter, openApp, serve, tap } from '#test/app';
+import { loadDevice } from '~/shared/db';
+
+const AT = new Date('2027-01-07T13:58').toISOString();
+
+const quote = (instrumentId, bid, ask, prevClose = ask) => ({
+  instrumentId,
+  bid,
+  ask,
+  last: ask,
+  prevClose,
+  at: AT,
+  source: 'constructed',
+});
+
+const replies = {
+  '/quotes': ({ params }) => [
+    quote('gram-gold', 3300, 3312, 3290),
+    quote('bank:akbank:gold', 3250, 3400),
+    quote('bank:isbankasi:gold', 3200, 3350),
+    ...(params.ids?.includes('stock:THYAO') ? [quote('stock:THYAO', 300, 300)] : []),
+  ],
+  '/instruments': [
+    {
+      id: 'stock:THYAO',
+      kind: 'stock',
+      symbol: 'THYAO',
+      name: 'Türk Hava Yolları',
+      currency: 'TRY',
+    },
+  ],
+  '/history': ({ params: { instrumentId } }) => [
+    { instrumentId, at: '2026-12-08T15:00:00Z', price: 280 },
+    { instrumentId, at: '2027-01-06T15:00:00Z', price: 310 },
+  ],
+};
+
+test('prices show their trend, and turn into old prices when the server stops answering', async () => {
+  await openApp({ url: '/markets', replies });
+  expect(await screen.findByText('Updated 13:58')).toBeOnTheScreen();
+  expect(screen.getByText('↑ 0.67%')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /İş Bankası/ })).toHaveTextContent(/3,356\.70Best$/);
+
+  serve({});
+  await act(() => jest.advanceTimersByTimeAsync(15 * 60_000));
+  expect(await screen.findByText('Prices from 13:58')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Gram gold/ })).toHaveTextContent(
+    /Price from 13:583,300\.00/
+  );
+  expect(screen.queryByText('Best')).toBeNull();
+});
+
+test('a searched stock is priced, charted, converted and kept as a favourite', async () => {
+  await openApp({ url: '/search', replies });
+  await enter('Search by name or code', 'turk hava');
+  expect(await screen.findByText('₺300.00')).toBeOnTheScreen();
+  await tap(/THYAO/);
+
+  const chart = await screen.findByLabelText(
+    'Price chart from ₺280.00 to ₺300.00. Low ₺280.00, high ₺310.00.'
+  );
+  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 342 } } });
+  expect(screen.UNSAFE_getAllByType('RNSVGPath')).not.toHaveLength(0);
+
+  await enter('Quantity', '12');
+  expect(await screen.findByDisplayValue('3,600.00')).toBeOnTheScreen();
+
+  await tap('Add to favourites');
+  await screen.findByRole('button', { name: 'Remove from favourites' });
+  expect((await loadDevice()).settings.favourites).toEqual(['stock:THYAO']);
+});
