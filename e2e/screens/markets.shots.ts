@@ -1,4 +1,7 @@
-import { control, expect, field, inEveryLook, see, tap } from '../support';
+import { istanbulDay } from '@kesedar/core';
+import { sampleRecords } from '../../dev/sample';
+import { control, expect, field, inEveryLook, openWith, see, tap } from '../support';
+import { newEmail, signInAs } from '../support/account';
 
 inEveryLook('markets', async ({ page, words: { markets, common }, shoot }) => {
   async function open(query, name, shot) {
@@ -33,3 +36,23 @@ inEveryLook('markets', async ({ page, words: { markets, common }, shoot }) => {
   await tap(page, markets.chips.all, 'radio');
   await shoot('markets-offline', { tall: true });
 });
+
+inEveryLook(
+  'history chart',
+  async ({ page, stack, words: { markets, common, history }, shoot }) => {
+    const chart = page.getByRole('img', { name: /₺/ });
+    await openWith(page, sampleRecords(istanbulDay(Date.now()), false));
+    await see(page, history.invite);
+    await shoot('history-guest');
+    await tap(page, common.tabs.settings, 'tab');
+    await signInAs(page, stack, newEmail());
+    await page.goto('/');
+    await expect(chart).toBeVisible();
+    await shoot('history');
+    await tap(page, markets.ranges.all, 'radio');
+    await chart.hover();
+    await shoot('history-all');
+    await tap(page, markets.ranges['1M'], 'radio');
+    await shoot('history-month');
+  }
+);

@@ -1,3 +1,4 @@
+import { EMPTY_BOOK, planTransactions } from '@kesedar/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { enter, openApp, serve, tap } from '#test/app';
 import { loadDevice } from '~/shared/db';
@@ -69,4 +70,26 @@ test('a searched stock is priced, charted, converted and kept as a favourite', a
   await tap('Add to favourites');
   await screen.findByRole('button', { name: 'Remove from favourites' });
   expect((await loadDevice()).settings.favourites).toEqual(['stock:THYAO']);
+});
+
+test('a signed-in portfolio is charted from its first trade', async () => {
+  const holding = { type: 'stock', instrumentId: 'stock:THYAO' };
+  const terms = {
+    side: 'buy',
+    date: '2026-12-10',
+    quantity: '10',
+    unitPrice: '250',
+    currency: 'TRY',
+  };
+  const session = {
+    userId: 'user',
+    email: 'deniz@example.test',
+    accessToken: 'a',
+    refreshToken: 'r',
+  };
+  const writes = planTransactions(EMPTY_BOOK, [{ id: 'buy', holding, terms }], 0);
+  await openApp({ replies, writes, settings: { session } });
+
+  const summary = /₺2,800 on 10 Dec 2026 and ₺3,000 now, against a cost of ₺2,500/;
+  expect(await screen.findByLabelText(summary)).toBeOnTheScreen();
 });

@@ -1,0 +1,51 @@
+import { addDays, EMPTY_BOOK, istanbulDay, planTransactions } from '@kesedar/core';
+import { expect, openWith, see, tap, test } from './support';
+import { newEmail, signInAs } from './support/account';
+
+const terms = {
+  side: 'buy',
+  date: addDays(istanbulDay(Date.now()), -500),
+  quantity: '10',
+  unitPrice: '2000',
+  currency: 'TRY',
+  usdTry: '25',
+  eurTry: '30',
+};
+const holding = { type: 'gold-physical', instrumentId: 'gram-gold' };
+const records = planTransactions(EMPTY_BOOK, [{ id: 'gold', holding, terms }], Date.now());
+
+const chartOn = (page) => page.getByRole('img', { name: /^Portfolio history/ });
+
+test('a guest is invited to sign in for the history chart', async ({ page }) => {
+  await openWith(page, records);
+  await see(page, 'Sign in to see your history');
+  await expect(chartOn(page)).toHaveCount(0);
+  await tap(page, 'Sign in to see your history');
+  await expect(page).toHaveURL('/sign-in');
+});
+
+test('the history chart is full at once and ends at the live total', async ({ page, stack }) => {
+  const chart = chartOn(page);
+  await openWith(page, records, '/settings');
+  const snapshotSent = page.waitForRequest(
+    (sent) => sent.postData()?.includes('PortfolioSnapshot'),
+    { timeout: 60_000 }
+  );
+  await signInAs(page, stack, newEmail());
+  await tap(page, 'Portfolio', 'tab');
+  await expect(chart).toHaveAccessibleName(/and ₺33,000 now, against a cost of ₺20,000\.$/);
+  await snapshotSent;
+
+  await tap(page, 'All', 'radio');
+  await tap(page, 'USD', 'radio');
+  await expect(chart).toHaveAccessibleName(/and \$825 now, against a cost of \$800\.$/);
+  await chart.hover();
+  await see(page, /^\d.* · \$\d{3} · Cost \$800$/);
+
+  await tap(page, /^Hide amounts/);
+  await expect(chart).not.toHaveAccessibleName(/\$\d/);
+
+  await page.route(/\/(quotes|history)\b/, (route) => route.abort());
+  await page.reload();
+  await expect(chart).toBeVisible();
+});
