@@ -40,7 +40,7 @@ test('the history chart is full at once and ends at the live total', async ({ pa
   await tap(page, 'USD', 'radio');
   await expect(chart).toHaveAccessibleName(/and \$825 now, against a cost of \$800\.$/);
   await chart.hover();
-  await see(page, /^\d.* · \$\d{3} · Cost \$800$/);
+  await see(page, /^\d.* · \$\d{3} · Cost\s\$800$/);
 
   await tap(page, /^Hide amounts/);
   await expect(chart).not.toHaveAccessibleName(/\$\d/);

@@ -70,7 +70,7 @@ test('a first launch without the server explains itself and recovers on Retry', 
   await see(page, 'No prices yet');
   await tap(page, 'Search');
   await fill(page, { 'Search by name or code': 'ceyrek' });
-  await tap(page, 'Quarter coin');
+  await tap(page, /^Quarter coin/);
   await see(page, 'No price is known for this right now', 'The chart could not be loaded.');
 
   await page.unrouteAll();
@@ -144,9 +144,10 @@ test('a chart scrubs by touch and mouse, and lets the page scroll', async ({ pag
   await page.setViewportSize({ width: 390, height: 600 });
   await page.goto('/instrument/gram-gold');
   const chart = page.getByRole('img', { name: /^Price chart/ });
+  await expect(chart.locator('svg').first()).toBeVisible();
   const { x, y } = await chart.boundingBox();
 
-  await swipe(page, { x: x + 100, y: y + 80 }, { x: 250 });
+  await swipe(page, { x: x + 100, y: y + 80 }, { x: 240 });
   await see(page, / · ₺3,312\.00$/);
   await expect(text(page, TOOLTIP)).toHaveCount(0);
 

@@ -1,8 +1,9 @@
 import Big from 'big.js';
+import { uniqBy } from 'es-toolkit';
 import type { Quote } from '../api';
 import { MINUTE_MS } from '../calendar';
 import { toDecimal } from '../money';
-import { instrumentOf } from './instrument';
+import { instrumentOf, isSecurity } from './instrument';
 
 const STALE_AFTER_MS = 15 * MINUTE_MS;
 
@@ -27,7 +28,18 @@ export function priceNatureOf({ instrumentId, at, asOf = at, delayMinutes }: Quo
   return delayMinutes ? 'delayed' : 'live';
 }
 
-/** A quote that a reply leaves out keeps its last value and its true age. */
-export const mergeQuotes = (known: readonly Quote[], reply: readonly Quote[]) => [
-  ...new Map([...known, ...reply].map((quote) => [quote.instrumentId, quote])).values(),
-];
+/**
+ * A quote that a reply leaves out keeps its last value and its true age. Only stale stocks and
+ * funds that are no longer asked for are dropped, or every search would grow the list for good.
+ */
+export function mergeQuotes(
+  known: readonly Quote[],
+  reply: readonly Quote[],
+  asked: readonly string[],
+  now: number
+) {
+  const kept = known.filter(
+    ({ instrumentId: id, at }) => !isSecurity(id) || asked.includes(id) || !isStale(at, now)
+  );
+  return uniqBy([...reply, ...kept], ({ instrumentId }) => instrumentId);
+}

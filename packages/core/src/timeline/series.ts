@@ -95,7 +95,7 @@ export function portfolioTimeline(
             convert(products.TRY / ONE, 'TRY', rates),
             convert(products.USD / ONE, 'USD', rates)
           );
-    const nothingPriced = estimated && value.TRY === 0n;
+    const nothingPriced = (estimated || unpriced.size > 0) && value.TRY === 0n;
     return {
       day,
       value: nothingPriced ? null : shown(value[currency]),

@@ -65,7 +65,15 @@ describe('a quote', () => {
 
   test('missing from a reply keeps its value and age', () => {
     const [old, fresh] = [quote('eur', 2, 2, { at: minutesAgo(40) }), quote('usd', 3, 3)];
-    expect(mergeQuotes([quote('usd', 1, 1), old], [fresh])).toEqual([fresh, old]);
+    expect(mergeQuotes([quote('usd', 1, 1), old], [fresh], [], NOW)).toEqual([fresh, old]);
+  });
+
+  test('of a stock nobody asks for any more is dropped once it is stale', () => {
+    const [held, searched] = ['stock:A', 'stock:B'].map((id) =>
+      quote(id, 1, 1, { at: minutesAgo(40) })
+    );
+    const justSeen = quote('fund:C', 1, 1);
+    expect(mergeQuotes([held, searched, justSeen], [], ['stock:A'], NOW)).toEqual([held, justSeen]);
   });
 });
 

@@ -130,6 +130,10 @@ describe('the daily series', () => {
     expect(new Set([...values, ...costs])).toEqual(new Set(['70', '50']));
   });
 
+  test('a portfolio with nothing priced is unknown rather than zero', () => {
+    expect(new Set(chart(bookOf(buy('1', '50')), {}, {}).values)).toEqual(new Set([null]));
+  });
+
   test('any past day equals a valuation of the trades up to it at its closes', () => {
     const cases = [fc.integer({ min: 1, max: 999 }), fc.integer({ min: 1, max: 1500 })];
     const currencies = fc.constantFrom('TRY', 'USD', 'EUR');

@@ -22,7 +22,7 @@ export const quotesQuery = cachedQuery<KnownQuotes>(['quotes'], async (previous)
   const ids = asked.slice(0, MOST_IDS).sort().join() || undefined;
   const reply = await getTagged('/quotes', quoteSchema.array(), tag, { ids });
   return reply
-    ? { quotes: mergeQuotes(quotes, reply.body), asked, tag: reply.tag }
+    ? { quotes: mergeQuotes(quotes, reply.body, asked, Date.now()), asked, tag: reply.tag }
     : { quotes, asked, tag };
 });
 

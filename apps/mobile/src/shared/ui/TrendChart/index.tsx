@@ -15,7 +15,7 @@ export type ChartTone = keyof typeof COLOURS;
 
 /** Room round the plot for a dot on its edge. */
 const HALO = 8;
-const LABEL_HEIGHT = 19;
+const LEGEND_HEIGHT = 20;
 
 interface TrendChartProps {
   /** What the line shows, in a sentence, for screen readers. */
@@ -42,13 +42,13 @@ export function TrendChart({
   const palette = usePalette();
   const [width, setWidth] = useState(0);
   const scrub = useScrub();
+  const plotHeight = height - HALO;
   const level = reference?.value ?? null;
   const { levels, domain, referenceFits } = useMemo(() => {
     const series = typeof level === 'number' ? values.map(() => level) : (level ?? []);
-    return { levels: series, ...fitScale(values, series) };
-  }, [values, level]);
+    return { levels: series, ...fitScale(values, series, LEGEND_HEIGHT / plotHeight) };
+  }, [values, level, plotHeight]);
 
-  const plotHeight = height - HALO;
   const last = values.length - 1;
   const xOf = (index: number) => (width * index) / Math.max(1, last);
   const yOf = (value: number) => (plotHeight * (domain[1] - value)) / (domain[1] - domain[0]);
@@ -62,21 +62,13 @@ export function TrendChart({
     return <Circle key={dotTone + index} cx={xOf(index)} cy={yOf(value)} r={radius} {...look} />;
   }
 
-  function referenceLabel() {
+  function legend() {
     const end = levels.at(-1) ?? null;
     if (end === null) return null;
-    const under = end <= (values.at(-1) ?? end);
-    const top = clamp(yOf(end) + (under ? 2 : -LABEL_HEIGHT), -LABEL_HEIGHT, plotHeight - 14);
+    const direction = end <= (values.at(-1) ?? end) ? '↓' : '↑';
     return (
-      <Text
-        figure
-        confined
-        size="caption"
-        tone="muted"
-        className="absolute right-0"
-        style={{ top }}>
-        {!referenceFits && (under ? '↓ ' : '↑ ')}
-        {reference?.label}
+      <Text figure confined size="caption" tone="muted" className="absolute bottom-0 right-0">
+        {referenceFits ? '···' : direction} {reference?.label}
       </Text>
     );
   }
@@ -99,7 +91,7 @@ export function TrendChart({
               width={width}
               height={plotHeight}
             />
-            {referenceLabel()}
+            {legend()}
             <View className="absolute" style={{ top: -HALO, left: -HALO }}>
               <Svg width={width + 2 * HALO} height={height}>
                 <G transform={`translate(${HALO} ${HALO})`}>

@@ -1,4 +1,5 @@
-import { priceCurrencyOf } from '@kesedar/core';
+import { instrumentOf, priceCurrencyOf } from '@kesedar/core';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '~/shared/format';
 import { Row } from '~/shared/ui';
@@ -10,12 +11,14 @@ import { QuoteChange } from '../QuoteChange';
 
 export function InstrumentRow({ id, onPress }: { id: string; onPress: () => unknown }) {
   const format = useFormat();
-  const namesOf = useInstrumentNames();
+  const { t } = useTranslation('markets');
+  const { title, subtitle } = useInstrumentNames()(id);
   const quote = useQuote(id);
   const stale = useIsStale(quote?.at);
   return (
     <Row
-      {...namesOf(id)}
+      title={title}
+      subtitle={subtitle ?? t(`kinds.${instrumentOf(id).kind}`)}
       leading={
         <View aria-hidden>
           <InstrumentTile id={id} />

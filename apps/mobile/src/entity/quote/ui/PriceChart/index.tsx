@@ -61,14 +61,15 @@ export function PriceChart({
   const format = useFormat();
   const today = useToday();
   const [range, setRange] = useState(initialRange);
-  const { data, isPending } = useQuery(historyQuery(instrumentId, range));
+  const { data, dataUpdatedAt, isPending, isError } = useQuery(historyQuery(instrumentId, range));
   const quote = useQuote(instrumentId);
   const points = useMemo(() => withLivePoint(data ?? [], quote), [data, quote]);
   const prices = useMemo(() => points.map(({ price }) => price), [points]);
   const drawable = points.length > 1;
   const start = lateStartOf(points, range);
   const little = start && t('chart.little', { time: format.moment(start, today) });
-  const note = points.some(({ estimated }) => estimated) ? t('chart.estimated') : little;
+  const caveat = points.some(({ estimated }) => estimated) ? t('chart.estimated') : little;
+  const note = isError ? t('chart.from', { time: format.moment(dataUpdatedAt, today) }) : caveat;
 
   const currency = priceCurrencyOf(instrumentId);
   const digits = digitsOf(instrumentId);

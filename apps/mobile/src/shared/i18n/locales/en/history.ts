@@ -1,7 +1,7 @@
 export const history = {
   invite: 'Sign in to see your history',
   summary: 'Portfolio history: {{first}} on {{day}} and {{last}} now, against a cost of {{cost}}.',
-  cost: 'Cost {{amount}}',
+  cost: 'Cost\u00a0{{amount}}',
   estimated: 'Days without a market price use your own prices.',
   startsTomorrow: 'Your history starts today. Its line appears tomorrow.',
   failed: 'Past prices could not be loaded.',

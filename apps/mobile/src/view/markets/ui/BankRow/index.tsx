@@ -8,6 +8,8 @@ import { Text, Touchable } from '~/shared/ui';
 import { openInstrument } from '../../model/openInstrument';
 import { PriceFlash } from '../PriceFlash';
 
+export const BANK_COLUMNS = ['bid', 'ask', 'cost'] as const;
+
 // On a narrow phone the three figures drop together under the name.
 export const BANK_LAYOUT = {
   row: 'flex-row flex-wrap',
@@ -21,16 +23,18 @@ export function BankRow({ name, quote, cost, spread, stale, best }: RankedBank) 
   const format = useFormat();
   const tone = stale ? 'muted' : 'ink';
 
-  const figure = (price: number | string, mark?: 'bid' | 'cost') => {
-    const leads = mark !== undefined && best[mark];
+  const figure = (column: (typeof BANK_COLUMNS)[number]) => {
+    const leads = column !== 'ask' && best[column];
+    const price = format.number(column === 'cost' ? cost : quote[column]);
     return (
-      <View className={clsx('items-end pt-px', BANK_LAYOUT.column)}>
+      <View key={column} className={clsx('items-end pt-px', BANK_LAYOUT.column)}>
         <Text
           figure
           confined
-          weight={mark === 'cost' ? 'semibold' : 'regular'}
+          aria-label={`${t(column)} ${price}`}
+          weight={column === 'cost' ? 'semibold' : 'regular'}
           tone={leads ? 'gain' : tone}>
-          {format.number(price)}
+          {price}
         </Text>
         {leads && (
           <View className="-mr-1 rounded-md bg-gain-tint px-1.5">
@@ -72,11 +76,7 @@ export function BankRow({ name, quote, cost, spread, stale, best }: RankedBank) 
           )}
         </Text>
       </View>
-      <View className={BANK_LAYOUT.figures}>
-        {figure(quote.bid, 'bid')}
-        {figure(quote.ask)}
-        {figure(cost, 'cost')}
-      </View>
+      <View className={BANK_LAYOUT.figures}>{BANK_COLUMNS.map(figure)}</View>
     </Touchable>
   );
 }

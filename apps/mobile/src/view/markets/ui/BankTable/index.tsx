@@ -14,11 +14,10 @@ import { useQuotes } from '~/entity/quote';
 import { useFormat } from '~/shared/format';
 import { useNow, useToday } from '~/shared/lib';
 import { Icon, PillSwitch, showMenu, Text, Touchable } from '~/shared/ui';
-import { BANK_LAYOUT, BankRow } from '../BankRow';
+import { BANK_COLUMNS, BANK_LAYOUT, BankRow } from '../BankRow';
 import { ColumnLabel, TableTitle } from '../TableHead';
 
 const METALS = ['gold', 'silver'] as const;
-const COLUMNS = ['bid', 'ask', 'banks.cost'] as const;
 
 interface BanksProps {
   title: string;
@@ -36,7 +35,7 @@ function Banks({ metal, order, limit, ...head }: BanksProps) {
       <View className={clsx('mt-1 items-center', BANK_LAYOUT.row)}>
         <TableTitle {...head} className={BANK_LAYOUT.name} />
         <View className={BANK_LAYOUT.figures}>
-          {COLUMNS.map((column) => (
+          {BANK_COLUMNS.map((column) => (
             <ColumnLabel key={column} label={t(column)} className={BANK_LAYOUT.column} />
           ))}
         </View>

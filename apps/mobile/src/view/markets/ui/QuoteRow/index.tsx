@@ -16,19 +16,25 @@ export function QuoteRow({ id }: { id: string }) {
   const { title, subtitle } = useInstrumentNames()(id);
   const quote = useQuote(id);
   const tone = useIsStale(quote?.at) || !quote ? 'muted' : 'ink';
+  const twoSided = !isSecurity(id);
   const qualifier = bankOf(id) ? subtitle : priceCurrencyOf(id) === 'USD' && 'USD';
 
-  const figure = (price: number, weight?: 'semibold') => (
-    <Text
-      figure
-      confined
-      size="row"
-      weight={weight}
-      tone={tone}
-      className={clsx('pl-2 text-right', weight && !isSecurity(id) && QUOTE_COLUMN)}>
-      {format.number(price, digitsOf(id))}
-    </Text>
-  );
+  function figure(side: 'bid' | 'ask') {
+    if (!quote) return null;
+    const price = format.number(quote[side], digitsOf(id));
+    return (
+      <Text
+        figure
+        confined
+        size="row"
+        weight={side === 'ask' ? 'semibold' : 'regular'}
+        tone={tone}
+        aria-label={twoSided ? `${t(side)} ${price}` : undefined}
+        className={clsx('pl-2 text-right', twoSided && side === 'ask' && QUOTE_COLUMN)}>
+        {price}
+      </Text>
+    );
+  }
 
   return (
     <Touchable onPress={() => openInstrument(id)} className="flex-row items-center py-[7px]">
@@ -41,8 +47,8 @@ export function QuoteRow({ id }: { id: string }) {
           {quote ? <QuoteChange quote={quote} /> : t('noPrice')}
         </Text>
       </View>
-      {quote && !isSecurity(id) && figure(quote.bid)}
-      {quote && figure(quote.ask, 'semibold')}
+      {twoSided && figure('bid')}
+      {figure('ask')}
     </Touchable>
   );
 }

@@ -2,14 +2,14 @@ import clsx from 'clsx';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '~/shared/ui';
 
-interface TableHeadProps {
+interface TableTitleProps {
   title: string;
   /** Makes the title a way to the whole section. */
   onMore?: () => void;
   className?: string;
 }
 
-export function TableTitle({ title, onMore, className }: TableHeadProps) {
+export function TableTitle({ title, onMore, className }: TableTitleProps) {
   const Box = onMore ? Touchable : View;
   return (
     <Box

@@ -7,7 +7,7 @@ import { useToday } from '~/shared/lib';
 import { ChartNote, Skeleton, Text, TrendChart } from '~/shared/ui';
 import { useTimeline } from '../../model/useTimeline';
 
-const HEIGHT = 92;
+const HEIGHT = 104;
 
 const plotted = (figure: Decimal | null) => (figure === null ? null : Number(toDecimal(figure, 2)));
 
