@@ -112,7 +112,7 @@ export const account = {
     phone: {
       title: 'Delete from this phone?',
       message:
-        'Every holding, card, loan and overdraft goes from this phone, with its history, imports and reminders. Nothing is deleted from the server or your other devices.\n\nYour settings and backup files stay.',
+        'Every holding, card, loan and overdraft goes from this phone, with its history, imports and reminders. Nothing is deleted from the server or your other devices, and only what an account still holds can come back.\n\nYour settings and backup files stay.',
       confirm: 'Delete from this phone',
       done: 'Data deleted from this phone',
     },

@@ -108,7 +108,7 @@ export const account: typeof english = {
     phone: {
       title: 'Bu telefondan silinsin mi?',
       message:
-        'Tüm varlık, kart, kredi ve KMH kayıtları; hareketleri, belge geçmişi ve hatırlatmalarıyla birlikte bu telefondan silinir. Sunucudan ve diğer cihazlarınızdan hiçbir şey silinmez.\n\nAyarlarınız ve yedek dosyalarınız kalır.',
+        'Tüm varlık, kart, kredi ve KMH kayıtları; hareketleri, belge geçmişi ve hatırlatmalarıyla birlikte bu telefondan silinir. Sunucudan ve diğer cihazlarınızdan hiçbir şey silinmez; yalnızca hesapta duran kayıtlar geri getirilebilir.\n\nAyarlarınız ve yedek dosyalarınız kalır.',
       confirm: 'Bu telefondan sil',
       done: 'Veriler bu telefondan silindi',
     },

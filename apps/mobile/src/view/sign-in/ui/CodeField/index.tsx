@@ -44,6 +44,7 @@ export function CodeField({ name, label, onEdit }: CodeFieldProps) {
           onChangeText={edit}
           autoFocus
           caretHidden
+          selection={{ start: value.length, end: value.length }}
           inputMode="numeric"
           autoComplete="one-time-code"
           // iOS passes no touch to a view that is wholly see-through.

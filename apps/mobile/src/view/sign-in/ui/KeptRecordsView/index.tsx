@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -29,12 +29,16 @@ export function KeptRecordsView() {
         counts: countRecords(book),
       }
   );
+  const answered = kept && account?.syncs;
+  useEffect(() => {
+    if (answered) goBack();
+  }, [answered]);
   if (!kept) return <MissingScreen />;
 
   async function discard() {
     const message = unsent > 0 ? t('removal.unsent', { count: unsent }) : t('kept.discardMessage');
     const question = { title: t('kept.discardTitle'), message, confirm: t('common:delete') };
-    if (await confirmFirst(question)) await discardKeptRecords().then(goBack, showFailure);
+    if (await confirmFirst(question)) await discardKeptRecords().catch(showFailure);
   }
 
   return (
@@ -43,10 +47,7 @@ export function KeptRecordsView() {
       explanation={t('kept.explanation')}
       footer={
         <View className="flex-1 gap-3">
-          <Button
-            label={t('kept.upload')}
-            onPress={() => uploadKeptRecords().then(goBack, showFailure)}
-          />
+          <Button label={t('kept.upload')} onPress={() => uploadKeptRecords().catch(showFailure)} />
           <Button look="danger" label={t('kept.discard')} onPress={discard} />
         </View>
       }>
