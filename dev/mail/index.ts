@@ -1,2 +1,2 @@
 export { pushVersions, signIn } from './client';
-export { startMailInbox, type MailInbox } from './inbox';
+export { startMailInbox } from './inbox';

@@ -1,6 +1,6 @@
 export { requestCode } from './api/auth';
 export * from './model/account';
-export { countRecords, totalOf } from './model/counts';
+export { countRecords } from './model/counts';
 export { readQueue } from './model/queue';
 export { retrySync, syncNow, useQueue, useSyncRound } from './model/sync';
 export { RecordCounts } from './ui/RecordCounts';
