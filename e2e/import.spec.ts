@@ -13,7 +13,6 @@ import {
 } from './support';
 import {
   CARD,
-  dueDate,
   fileOf,
   fundsFile,
   STATEMENT,
@@ -41,7 +40,7 @@ test('acceptance 7: a statement is matched by its last four, previewed and appli
   );
   await expect(field(page, 'Period debt')).toHaveValue('4,745.50');
   await expect(field(page, 'Minimum payment')).toHaveValue('1,000');
-  await expect(field(page, 'Due date')).toHaveValue(dueDate);
+  await expect(field(page, 'Due date')).toHaveValue(STATEMENT.dueDate);
   await tap(page, 'Confirm');
 
   await tap(page, /^Everyday card/);

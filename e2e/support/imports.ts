@@ -6,7 +6,7 @@ export const TODAY = istanbulDay(Date.now());
 
 // Cut a day or more ago, so that on any date the statement is closed and not yet due.
 const cycle = { cutDay: Math.min(28, Number(addDays(TODAY, -2).slice(8))), dueOffsetDays: 10 };
-export const { cutDate, dueDate } = closedStatementDates(cycle, TODAY);
+const { cutDate, dueDate } = closedStatementDates(cycle, TODAY);
 
 export const CARD = put('Card', {
   ...cycle,

@@ -5,4 +5,4 @@ export { loadDevice, useBook, useRecord, useRecords, useSetting } from './device
 export { preferencesSchema, type Settings } from './settings';
 export { outbox, records } from './tables';
 export * from './transact';
-export { queueVersions, readVersions } from './versions';
+export { readVersions } from './versions';

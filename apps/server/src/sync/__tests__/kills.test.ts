@@ -1,37 +1,25 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { createInterface } from 'node:readline';
-import { fileURLToPath } from 'node:url';
 import { range } from 'es-toolkit';
 import { expect, onTestFinished, test } from 'vitest';
 import { signIn, startMailInbox } from '../../../../../dev/mail';
 import { postJson } from '../../../../../dev/mail/client';
 import { createScratchPostgres } from '../../../../../dev/scratch-database';
+import { startServerProcess } from '../../../../../dev/server-process';
 import { createDevice, payment } from '../../../../../packages/core/src/sync/__tests__/device';
 import { mailSettings } from '../../accounts/__tests__/harness';
 
-const MAIN = fileURLToPath(new URL('../../main.ts', import.meta.url));
 const POSTGRES = process.env.TEST_DATABASE_URL;
 // The embedded engine takes seconds to recover each time.
 const KILLS = Number(process.env.SYNC_KILLS ?? (POSTGRES ? 20 : 2));
 const PAGE = 25;
 
 async function startProcess(env) {
-  const child = spawn(process.execPath, ['--import', 'tsx', MAIN], {
-    env,
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  const exited = once(child, 'exit');
+  const { url, child, exited } = await startServerProcess(env);
   const kill = () => child.kill('SIGKILL');
   onTestFinished(() => kill() && exited);
-  for await (const line of createInterface(child.stdout)) {
-    const url = /http:\S+/.exec(line)?.[0];
-    if (url) return { url, kill, exited };
-  }
-  throw new Error('The server did not start');
+  return { url, kill, exited };
 }
 
 test(`${KILLS} kills during sync lose no acknowledged change`, { timeout: 600_000 }, async () => {
