@@ -2,13 +2,14 @@ import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 import {
   kurusField,
+  kurusText,
   labelField,
   optionalField,
   requiredLabelField,
   wholeNumberField,
 } from '../form';
-import { kurusText, minimumWithinDebt } from './form-parts';
 import { cardSchema, last4Schema, type Card } from './records';
+import { minimumWithinDebt } from './statement-form';
 
 const USUAL_DAYS_TO_PAY = 10;
 

@@ -14,4 +14,3 @@ export * from './standing';
 export * from './statement-form';
 export * from './statements';
 export * from './writes';
-export { kurusText } from './form-parts';

@@ -1,12 +1,19 @@
 import { clamp } from 'es-toolkit';
 import { z } from 'zod';
 import type { Day } from '../calendar';
-import { dayField, kurusField, labelField, optionalField, wholeNumberField } from '../form';
+import {
+  dayField,
+  kurusField,
+  kurusText,
+  labelField,
+  optionalField,
+  underField,
+  wholeNumberField,
+} from '../form';
 import type { FieldsOf } from '../record';
 import { firstSeenAtPart, partPeriod } from './billing';
 import { MAX_CARD_INSTALMENTS, type CardSpend } from './records';
 import type { CardStanding } from './standing';
-import { kurusText, under } from './form-parts';
 
 export const SPEND_KINDS = ['purchase', 'refund', 'fee', 'interest'] as const;
 export type SpendKind = (typeof SPEND_KINDS)[number];
@@ -26,10 +33,13 @@ export function spendForm({ card, calendar, openStatement }: CardStanding, edite
       instalments: instalmentsField,
       settledParts: wholeNumberField(0, MAX_CARD_INSTALMENTS),
     })
-    .refine(({ amount, instalments }) => amount >= instalments, under('amount', 'tooSmallToSplit'))
+    .refine(
+      ({ amount, instalments }) => amount >= instalments,
+      underField('amount', 'cards:errors.tooSmallToSplit')
+    )
     .refine(
       (entry) => entry.settledParts <= entry.instalments,
-      under('settledParts', 'pastLastPart')
+      underField('settledParts', 'cards:errors.pastLastPart')
     )
     .transform(({ kind, amount, ...terms }): FieldsOf<'CardSpend'> => {
       // A pinned first cut belongs to the date and part it was set for, unless a split set it.
@@ -80,5 +90,5 @@ export const splitForm = (spend: CardSpend) =>
     })
     .refine(
       ({ instalments }) => spend.amount >= instalments,
-      under('instalments', 'tooSmallToSplit')
+      underField('instalments', 'cards:errors.tooSmallToSplit')
     );

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { daysBetween, type Day } from '../calendar';
-import { dayField, kurusField, optionalField } from '../form';
-import { kurusText, minimumWithinDebt, under } from './form-parts';
+import { dayField, kurusField, kurusText, optionalField, underField } from '../form';
+import type { Kurus } from '../money';
 import type { CardStanding } from './standing';
 import type { CutStatement } from './statements';
 
@@ -9,6 +9,11 @@ const MOST_DAYS_TO_PAY = 45;
 
 const isDueAfter = (cutDate: Day, dueDate: Day) =>
   dueDate > cutDate && daysBetween(cutDate, dueDate) <= MOST_DAYS_TO_PAY;
+
+export const minimumWithinDebt = z.refine<{ debt?: Kurus; minPayment?: Kurus }>(
+  ({ debt = 0, minPayment = 0 }) => minPayment <= debt,
+  underField('minPayment', 'cards:errors.aboveDebt')
+);
 
 export const printedStatementForm = ({
   calendar,
@@ -25,17 +30,20 @@ export const printedStatementForm = ({
       nextDueDate: optionalField(dayField()),
     })
     .check(minimumWithinDebt)
-    .refine(({ cutDate, dueDate }) => isDueAfter(cutDate, dueDate), under('dueDate', 'dueDate'))
+    .refine(
+      ({ cutDate, dueDate }) => isDueAfter(cutDate, dueDate),
+      underField('dueDate', 'cards:errors.dueDate')
+    )
     .refine(
       ({ cutDate, nextCutDate }) =>
         !nextCutDate || calendar.periodOfCut(nextCutDate) === calendar.periodOfCut(cutDate) + 1,
-      under('nextCutDate', 'nextCut')
+      underField('nextCutDate', 'cards:errors.nextCut')
     )
     .refine(
       ({ cutDate, nextCutDate, nextDueDate }) =>
         !nextDueDate ||
         isDueAfter(nextCutDate ?? calendar.cutDate(calendar.periodOfCut(cutDate) + 1), nextDueDate),
-      under('nextDueDate', 'dueDate')
+      underField('nextDueDate', 'cards:errors.dueDate')
     )
     .transform(({ side, ...entry }) =>
       side === 'credit' ? { ...entry, debt: 0 - entry.debt, minPayment: 0 } : entry

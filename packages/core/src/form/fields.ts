@@ -2,12 +2,13 @@
 import Big from 'big.js';
 import { z } from 'zod';
 import { daySchema, type Day } from '../calendar';
-import { MAX_DECIMALS, MAX_KURUS, toDecimal, toKurus, toLira } from '../money';
+import { MAX_DECIMALS, MAX_KURUS, toDecimal, toKurus, toLira, type Kurus } from '../money';
 import { MAX_LABEL_LENGTH } from '../record/fields';
 import { fieldMessage } from './message';
 import { isPlainNumber } from './typing';
 
 const EARLIEST_DAY = '1990-01-01';
+const LATEST_DAY = '2099-12-31';
 
 interface NumberRules {
   allowZero?: boolean;
@@ -41,6 +42,10 @@ export const decimalField = (rules: NumberRules = {}) =>
 export const kurusField = (rules: NumberRules = {}) =>
   decimalField({ decimals: 2, ...rules }).transform((lira) => toKurus(lira));
 
+/** An amount as a form field holds it: without its sign, and without kuruş when there are none. */
+export const kurusText = (amount: Kurus | undefined) =>
+  amount === undefined ? '' : toLira(Math.abs(amount)).replace('.00', '');
+
 export const wholeNumberField = (min: number, max: number) =>
   checkedText((text) => {
     const fits = /^\d+$/.test(text) && Number(text) >= min && Number(text) <= max;
@@ -49,7 +54,8 @@ export const wholeNumberField = (min: number, max: number) =>
 
 export const dayField = ({ notAfter }: { notAfter?: Day } = {}) =>
   checkedText((day) => {
-    if (!daySchema.safeParse(day).success || day < EARLIEST_DAY) return 'notADate';
+    if (!daySchema.safeParse(day).success || day < EARLIEST_DAY || day > LATEST_DAY)
+      return 'notADate';
     return notAfter && day > notAfter ? 'tooLate' : undefined;
   });
 
@@ -66,3 +72,13 @@ export const optionalField = <Output>(field: z.ZodType<Output, string>) =>
     .string()
     .transform((text): string | undefined => text || undefined)
     .pipe(field.optional());
+
+/** For a rule across fields, which has to wait until each field passes. */
+export const onceFieldsPass = { when: ({ issues }: z.core.ParsePayload) => issues.length === 0 };
+
+/** Puts the message of a rule across fields under one of them. */
+export const underField = (field: string, error: string) => ({
+  path: [field],
+  error,
+  ...onceFieldsPass,
+});

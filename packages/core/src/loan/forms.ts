@@ -7,6 +7,7 @@ import {
   kurusField,
   labelField,
   optionalField,
+  underField,
   wholeNumberField,
 } from '../form';
 import { LOAN_KINDS, MAX_LOAN_MONTHS, type Loan } from './records';
@@ -20,8 +21,6 @@ export const monthlyRateField = decimalField({ allowZero: true, decimals: 4 }).r
   (rate) => Number(rate) <= MAX_MONTHLY_RATE,
   fieldMessage('debts:errors.rateTooHigh', { max: MAX_MONTHLY_RATE })
 );
-
-export const onceFieldsPass = { when: ({ issues }: z.core.ParsePayload) => issues.length === 0 };
 
 const taxField = decimalField({ allowZero: true, max: 100, decimals: 2 });
 
@@ -51,11 +50,10 @@ export function loanForm(edited?: LoanStanding) {
       ),
       alreadyPaid: wholeNumberField(0, MAX_LOAN_MONTHS),
     })
-    .refine(({ alreadyPaid, termMonths }) => alreadyPaid <= termMonths, {
-      path: ['alreadyPaid'],
-      error: 'loans:errors.paidAboveTerm',
-      ...onceFieldsPass,
-    });
+    .refine(
+      ({ alreadyPaid, termMonths }) => alreadyPaid <= termMonths,
+      underField('alreadyPaid', 'loans:errors.paidAboveTerm')
+    );
 }
 
 /** An empty amount goes back to the computed one. The last row has to close the balance. */

@@ -1,7 +1,14 @@
 import { z } from 'zod';
 import type { Day } from '../calendar';
-import { dayField, kurusField, requiredLabelField, wholeNumberField } from '../form';
-import { monthlyRateField, onceFieldsPass } from '../loan';
+import {
+  dayField,
+  kurusField,
+  onceFieldsPass,
+  requiredLabelField,
+  underField,
+  wholeNumberField,
+} from '../form';
+import { monthlyRateField } from '../loan';
 import { MOVEMENT_KINDS, netDrawn, type Movement, type OverdraftStanding } from './standing';
 
 type Line = Omit<Movement, 'id'>;
@@ -22,11 +29,7 @@ export const overdraftCostForm = z.object({
 
 export const overdraftForm = overdraftCostForm
   .extend({ bank: requiredLabelField, limit: kurusField() })
-  .refine(({ used, limit }) => used <= limit, {
-    ...onceFieldsPass,
-    path: ['used'],
-    error: 'overdrafts:errors.aboveLimit',
-  });
+  .refine(({ used, limit }) => used <= limit, underField('used', 'overdrafts:errors.aboveLimit'));
 
 export function movementForm(
   { overdraft, movements, used }: OverdraftStanding,

@@ -79,3 +79,8 @@ test('fields give exact values, and name their bounds', () => {
   expect(faultOf(dayField(), '2027-02-29').key).toBe('notADate');
   expect(faultOf(dayField({ notAfter: '2027-01-07' }), '2027-01-08').key).toBe('tooLate');
 });
+
+test('a date is refused so far ahead that a schedule from it would leave the calendar', () => {
+  expect(dayField().safeParse('2099-12-31').success).toBe(true);
+  expect(dayField().safeParse('9999-12-31').success).toBe(false);
+});
