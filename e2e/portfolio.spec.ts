@@ -162,6 +162,26 @@ test('a fund the catalogue lacks is left out of the total until it is priced', a
   await see(page, '₺35,500.00', '1,000 × ₺2.50 · set by hand');
 });
 
+test('a long portfolio still scrolls to its last holding after a visit to another screen', async ({
+  page,
+}) => {
+  const purchases = Array.from({ length: 60 }, (_, index) => [
+    { type: 'fund', instrumentId: `fund:Z${index}` },
+    { quantity: '1', unitPrice: '1' },
+  ]);
+  const lira = [
+    { type: 'cash', instrumentId: 'try' },
+    { quantity: '1', unitPrice: '1' },
+  ];
+  await openWith(page, trades(TEN_GRAMS, ...purchases, lira));
+  await tap(page, /Gram gold/);
+  await tap(page, 'Back');
+  await expect(async () => {
+    await control(page, 'All transactions').scrollIntoViewIfNeeded();
+    await expect(text(page, 'Turkish lira')).toBeInViewport({ timeout: 1000 });
+  }).toPass({ timeout: 20_000 });
+});
+
 test('the eye button hides amounts and quantities but not prices', async ({ page }) => {
   await openWith(page, trades(TEN_GRAMS));
   await tap(page, 'Hide amounts');

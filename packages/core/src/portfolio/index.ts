@@ -1,4 +1,3 @@
-export type { LiraRates } from './amounts';
 export * from './draft';
 export * from './flows';
 export * from './form';

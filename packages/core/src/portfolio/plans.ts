@@ -10,7 +10,7 @@ import type { Holding, HoldingKey, Transaction, TransactionTerms } from './recor
 export const holdingIdOf = ({ type, instrumentId, bank }: HoldingKey) =>
   repeatableId('Holding', type, instrumentId, bank ?? '');
 
-export const transactionsOf = (book: PortfolioBook, holdingId: string) =>
+const transactionsOf = (book: PortfolioBook, holdingId: string) =>
   book.Transaction.filter((transaction) => transaction.holdingId === holdingId);
 
 const byHand = (price: Decimal | undefined, now: number) =>
