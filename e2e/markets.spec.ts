@@ -8,6 +8,7 @@ async function openMarkets(page) {
   await see(page, /^Updated \d\d:\d\d$/, '3,312.00');
 }
 
+/** Slides a finger and gives the way to lift it. */
 async function swipe(page, from, { x = 0, y = 0 }) {
   const browser = await page.context().newCDPSession(page);
   const touch = (type, touchPoints) =>
@@ -19,7 +20,7 @@ async function swipe(page, from, { x = 0, y = 0 }) {
   }));
   await Promise.all([touch('touchStart', [from]), touch('touchMove', [moves.shift()])]);
   for (const point of moves) await touch('touchMove', [point]);
-  await touch('touchEnd', []);
+  return () => touch('touchEnd', []);
 }
 
 test('acceptance 10: Markets shows cached prices with their time when offline', async ({
@@ -147,11 +148,13 @@ test('a chart scrubs by touch and mouse, and lets the page scroll', async ({ pag
   await expect(chart.locator('svg').first()).toBeVisible();
   const { x, y } = await chart.boundingBox();
 
-  await swipe(page, { x: x + 100, y: y + 80 }, { x: 240 });
+  const liftScrub = await swipe(page, { x: x + 100, y: y + 80 }, { x: 240 });
   await see(page, / · ₺3,312\.00$/);
+  await liftScrub();
   await expect(text(page, TOOLTIP)).toHaveCount(0);
 
-  await swipe(page, { x: x + 100, y: y + 80 }, { y: -100 });
+  const liftScroll = await swipe(page, { x: x + 100, y: y + 80 }, { y: -100 });
+  await liftScroll();
   await expect.poll(async () => (await chart.boundingBox()).y).toBeLessThan(y - 40);
 
   await tap(page, '1Y', 'radio');

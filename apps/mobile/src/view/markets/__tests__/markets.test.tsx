@@ -1,5 +1,7 @@
 import { EMPTY_BOOK, planTransactions } from '@kesedar/core';
+import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { enter, openApp, serve, tap } from '#test/app';
 import { loadDevice } from '~/shared/db';
 
@@ -50,6 +52,23 @@ test('prices show their trend, and turn into old prices when the server stops an
     /Price from 13:583,300\.00/
   );
   expect(screen.queryByText('Best')).toBeNull();
+});
+
+test('prices rest in the background, and refresh on return and on pull', async () => {
+  const quotes = jest.fn(replies['/quotes']);
+  const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+  await openApp({ url: '/markets', replies: { '/quotes': quotes } });
+  await screen.findByText('Updated 13:58');
+
+  focusManager.setFocused(false);
+  await pass(3 * 60_000);
+  expect(quotes).toHaveBeenCalledTimes(1);
+  focusManager.setFocused(true);
+  await pass(100);
+  expect(quotes).toHaveBeenCalledTimes(2);
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+  await pass(100);
+  expect(quotes).toHaveBeenCalledTimes(3);
 });
 
 test('a searched stock is priced, charted, converted and kept as a favourite', async () => {
