@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { addDays, type Day } from '../calendar';
-import { cutCalendar, kurusText, printedStatementForm, type CardCycle } from '../card';
+import { cutCalendar, printedStatementForm, type CardCycle } from '../card';
 import type { ReadingFields } from '../document';
-import { dayField, kurusField, optionalField } from '../form';
+import { dayField, kurusField, kurusText, optionalField } from '../form';
 import { toKurus } from '../money';
 
 const liraText = (lira: number | undefined) =>
