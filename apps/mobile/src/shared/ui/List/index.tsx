@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
-import { Activity } from 'react';
+import { Freeze } from 'react-freeze';
 import { usePullToRefresh } from '../Screen/usePullToRefresh';
 import { Cell } from './Cell';
 
@@ -17,7 +17,7 @@ export function List<Item>({ onRefresh, ...props }: ListProps<Item>) {
   // In a browser a screen left behind has no size, so its list would draw every row to fill it.
   const asleep = !useIsFocused() && process.env.EXPO_OS === 'web';
   return (
-    <Activity mode={asleep ? 'hidden' : 'visible'}>
+    <Freeze freeze={asleep}>
       <FlashList
         CellRendererComponent={Cell}
         contentContainerStyle={GUTTERS}
@@ -26,6 +26,6 @@ export function List<Item>({ onRefresh, ...props }: ListProps<Item>) {
         refreshControl={usePullToRefresh(onRefresh)}
         {...props}
       />
-    </Activity>
+    </Freeze>
   );
 }
