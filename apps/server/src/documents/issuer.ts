@@ -1,6 +1,5 @@
 import { BANK_NAMES } from '@kesedar/core';
-import { findDates } from './layout/dates';
-import { findFigures, looksLikeMoney } from './layout/figures';
+import { isTransaction } from './layout/labels';
 import type { Line } from './layout/lines';
 import { vocabulary } from './layout/phrases';
 
@@ -33,9 +32,6 @@ const namesIn = vocabulary({
     ])
   ),
 });
-
-const isTransaction = ({ folded }: Line) =>
-  findDates(folded).length > 0 && findFigures(folded).some(looksLikeMoney);
 
 export function bankNamedIn(folded: string) {
   const [name] = namesIn(folded);

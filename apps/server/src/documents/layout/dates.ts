@@ -1,5 +1,5 @@
 import { daySchema, type Day } from '@kesedar/core';
-import { pattern, spanOf, type Span } from './phrases';
+import { matchesOf, pattern, spanOf, type Span } from './phrases';
 
 /** Turkish, with or without its own letters, then the short forms and English. */
 const MONTHS = [
@@ -34,7 +34,7 @@ export interface PrintedDate extends Span {
 }
 
 export const findDates = (folded: string): PrintedDate[] =>
-  [...folded.matchAll(DATE)].map((match) => {
+  matchesOf(DATE, folded).map((match) => {
     const [first = '', second = '', third] = match.slice(1).filter(Boolean);
     const [date, month = '', year] = /^\d{4}/.test(first)
       ? [third, second, first]
@@ -42,11 +42,11 @@ export const findDates = (folded: string): PrintedDate[] =>
         ? [first, second, third]
         : [second, first, third];
     return {
-      ...spanOf(match),
       date: Number(date),
       month: Number(month) || MONTHS.findIndex((names) => names.test(month)) + 1,
       year: year ? Number(year.padStart(4, '20')) : undefined,
       swappable: date === first && /^\d/.test(month),
+      ...spanOf(match),
     };
   });
 

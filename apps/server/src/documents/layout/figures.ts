@@ -1,6 +1,6 @@
 import { MAX_KURUS, toKurus, type Decimal, type Kurus } from '@kesedar/core';
 import { uniq } from 'es-toolkit';
-import { pattern, spanOf, type Span } from './phrases';
+import { matchesOf, pattern, spanOf, type Span } from './phrases';
 
 export const FOREIGN_UNIT = /usd|euro?|gbp|chf|jpy|sar|aed|rub|cad|aud|sek|nok|dkk|cny|[$€£]/;
 export const UNIT = pattern()`(?<![a-z])(?:tl|try|₺|${FOREIGN_UNIT}|xau|xag|gram|gr)(?![a-z])`;
@@ -65,16 +65,16 @@ function signOf(before: string, after: string): Sign {
 }
 
 export const findFigures = (folded: string): Figure[] =>
-  [...folded.matchAll(FIGURE)]
+  matchesOf(FIGURE, folded)
     .map((match) => {
       const [, before = '', digits = '', noKurus, after = ''] = match;
       return {
-        ...spanOf(match),
         digits,
         meanings: meaningsOf(noKurus ? `${digits},00` : digits),
         sign: signOf(before, after),
         unit: unitIn(`${before} ${after}`),
         hasKurus: Boolean(noKurus) || /[.,]\d\d$/.test(digits),
+        ...spanOf(match),
       };
     })
     .filter(({ meanings }) => meanings.length > 0);

@@ -1,6 +1,6 @@
 // Finds known labels and the text that stands beside or under each.
 import { minBy, sortBy } from 'es-toolkit';
-import { findDates } from './dates';
+import { findDates, leadingDate } from './dates';
 import { findFigures, UNIT, unitIn } from './figures';
 import { joinCells, overlapOf, sliceCell, WRAP_STEP, type Cell, type Line } from './lines';
 import { pattern, spanOf, type Term, type Vocabulary } from './phrases';
@@ -14,8 +14,9 @@ export interface Labelled<Key> {
   values: Cell[];
 }
 
-/** What may come between a label and its value: marks, a unit, a translation. */
-const FILLER = pattern()`^(?:[ :;=.,|>_]|\*+(?![* ]*\d{4}(?![.,]))|\([^()\d]*\)|\/ ?[a-z][a-z' ]*|ise |${UNIT})*`;
+const RATE = /\(?(?:% ?|binde )\d[\d.,]*\)?/;
+/** What may come between a label and its value: marks, a translation, a rate, a unit. */
+const FILLER = pattern()`^(?:[ :;=.,|>_]|\*+(?![* ]*\d{4}(?![.,]))|\([^()\d]*\)|\/ ?[a-z][a-z' ]*|ise |${RATE}|${UNIT})*`;
 const OPENS_WITH_VALUE = pattern()`^[-+]? ?(?:${UNIT}\.? ?)?[\d*#•]`;
 const UNDER_STEP = 5.9;
 
@@ -90,6 +91,16 @@ function valueInNextRow(cell: Cell, { cells }: Line, next: Line | undefined) {
   return value && withoutOperator(value);
 }
 
+/** It opens with a date and has a number after some words, which are no label. */
+export function isTransaction({ folded }: Line) {
+  const date = leadingDate(folded);
+  return (
+    date !== undefined &&
+    /[a-z].*\d/.test(folded.slice(date.end)) &&
+    !/tarih|borcu|limiti|asgari/.test(folded)
+  );
+}
+
 const isLoneValue = (line: Line | undefined) =>
   line?.cells.length === 1 && valuesIn(line)[0]?.text === line.text;
 
@@ -109,6 +120,7 @@ export function findLabelled<Key>(lines: readonly Line[], termsIn: Vocabulary<Ke
   const taken = new Map<Cell, number>();
 
   for (const [index, line] of lines.entries()) {
+    if (line.cells.length > 2 && isTransaction(line)) continue;
     const near = lines.slice(Math.max(0, index - 2), index + 9).flatMap(({ cells }) => cells);
     for (const cell of line.cells.filter(({ folded }) => /[a-z]/.test(folded))) {
       const stack = withWrapped(cell, near);

@@ -46,21 +46,34 @@ const tidy = (text: string) =>
 export const overlapOf = (one: Extent, other: Extent) =>
   Math.min(one.right, other.right) - Math.max(one.left, other.left);
 
-export function joinCells(cells: readonly Cell[]): Cell {
-  // Where there are digits, it is those that have to be right.
+/** Where there are digits, it is those that have to be right. */
+function confidenceOf(cells: readonly Cell[]) {
+  if (cells[0]?.confidence === undefined) return undefined;
   const numbers = cells.filter(({ text }) => /\d/.test(text));
-  const confidences = (numbers.length > 0 ? numbers : cells).flatMap(
-    ({ confidence }) => confidence ?? []
+  return Math.min(
+    ...(numbers.length > 0 ? numbers : cells).map(({ confidence = 100 }) => confidence)
   );
-  return {
-    text: cells.map(({ text }) => text).join(' '),
-    folded: cells.map(({ folded }) => folded).join(' '),
-    left: Math.min(...cells.map(({ left }) => left)),
-    right: Math.max(...cells.map(({ right }) => right)),
+}
+
+export function joinCells(cells: readonly Cell[]): Cell {
+  const joined = {
+    text: '',
+    folded: '',
+    left: Infinity,
+    right: -Infinity,
     y: cells[0]?.y ?? 0,
-    size: Math.max(...cells.map(({ size }) => size)),
-    confidence: confidences.length > 0 ? Math.min(...confidences) : undefined,
+    size: 0,
+    confidence: confidenceOf(cells),
   };
+  for (const cell of cells) {
+    const space = cell === cells[0] ? '' : ' ';
+    joined.text += space + cell.text;
+    joined.folded += space + cell.folded;
+    joined.left = Math.min(joined.left, cell.left);
+    joined.right = Math.max(joined.right, cell.right);
+    joined.size = Math.max(joined.size, cell.size);
+  }
+  return joined;
 }
 
 /** A part of a cell, placed as if its letters were equally wide. */
@@ -108,14 +121,14 @@ function toPhrase(runs: Cell[]): Cell {
     // İş Bankası can lose the space between an amount and its "2/6 taksidi".
     .replace(/(,\d\d)(?=\d\d?\/\d\d? ?taks)/i, '$1 ')
     .slice(0, MAX_CELL_LENGTH);
-  return { ...joinCells(runs), text, folded: foldText(text) };
+  return Object.assign(joinCells(runs), { text, folded: foldText(text) });
 }
 
 /** The lines of one page, from the top. */
 function toLines(runs: readonly Run[]): Line[] {
   const cells = runs
     // Garanti fills its gaps with this word, in white.
-    .map((run) => ({ ...run, text: tidy(run.text.replace(/bosluk/g, ' ')), folded: '' }))
+    .map((run) => ({ folded: '', ...run, text: tidy(run.text.replace(/bosluk/g, ' ')) }))
     .filter(({ text }) => text);
   const level = groupWhile(
     sortBy(cells, ['y']),
@@ -125,7 +138,7 @@ function toLines(runs: readonly Run[]): Line[] {
     const phrases = groupWhile(sortBy(line, ['left']), continuesPhrase)
       .slice(0, MAX_CELLS_IN_LINE)
       .map(toPhrase);
-    return { ...joinCells(phrases), cells: phrases };
+    return { cells: phrases, ...joinCells(phrases) };
   });
 }
 

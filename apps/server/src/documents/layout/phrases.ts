@@ -45,6 +45,14 @@ export const spanOf = ({ index, 0: text }: RegExpExecArray): Span => ({
   end: index + text.length,
 });
 
+/** Like `matchAll`, which copies the expression each time. With ones this long that is slow. */
+export function matchesOf(global: RegExp, text: string) {
+  const matches: RegExpExecArray[] = [];
+  for (let match = global.exec(text); match?.[0]; match = global.exec(text)) matches.push(match);
+  global.lastIndex = 0;
+  return matches;
+}
+
 export interface Term<Key> extends Span {
   key: Key;
 }
@@ -61,10 +69,7 @@ export function vocabulary<Key extends string>(
   return (folded) => {
     const found: Term<Key>[] = [];
     for (const [key, matcher] of matchers) {
-      matcher.lastIndex = 0;
-      for (let match = matcher.exec(folded); match?.[0]; match = matcher.exec(folded)) {
-        found.push({ key, ...spanOf(match) });
-      }
+      for (const match of matchesOf(matcher, folded)) found.push({ key, ...spanOf(match) });
     }
     const terms: Term<Key>[] = [];
     for (const term of found.sort((one, other) => one.start - other.start || other.end - one.end)) {

@@ -36,8 +36,11 @@ type WithDate<Role> = Role | 'date' | 'description';
 
 const MAX_ROW_LINES = 8;
 
-export const inColumn = <Role>(lines: readonly PlacedLine<Role>[], wanted: Role) =>
-  joinCells(lines.flatMap(({ placed }) => placed.filter(({ role }) => role === wanted)));
+export function inColumn<Role>(lines: readonly PlacedLine<Role>[], wanted: Role) {
+  const cells: Cell[] = [];
+  for (const { placed } of lines) cells.push(...placed.filter(({ role }) => role === wanted));
+  return joinCells(cells);
+}
 
 const wordsOf = (cell: Cell) =>
   [...cell.text.matchAll(/\S+/g)].map(({ index, 0: word }) =>
@@ -72,7 +75,7 @@ function place<Role>({ columns, positioned, lines }: Table<WithDate<Role>>) {
   const spansColumns = (cell: Cell) =>
     widened.filter((column) => overlapOf(cell, column) > 0).length > 1;
   const piecesOf = (cell: Cell): Column<WithDate<Role>>[] => {
-    if (!spansColumns(cell)) return [{ ...cell, role: columnOf(cell, widened)?.role }];
+    if (!spansColumns(cell)) return [{ role: columnOf(cell, widened)?.role, ...cell }];
     const dateEnd = leadingDate(cell.folded)?.end ?? 0;
     const words = wordsOf(sliceCell(cell, dateEnd)).map((word) => {
       const role = columnOf(word, widened)?.role;
@@ -80,7 +83,7 @@ function place<Role>({ columns, positioned, lines }: Table<WithDate<Role>>) {
     });
     return dateEnd ? [{ ...sliceCell(cell, 0, dateEnd), role: 'date' }, ...words] : words;
   };
-  return lines.map((line) => ({ ...line, placed: positioned ? line.cells.flatMap(piecesOf) : [] }));
+  return lines.map((line) => ({ placed: positioned ? line.cells.flatMap(piecesOf) : [], ...line }));
 }
 
 /** Fold marks, a row number, a card number or the row's status can stand before its date. */
@@ -95,6 +98,8 @@ function openingDate(folded: string) {
 function dateAt<Role>(lines: PlacedLine<WithDate<Role>>[], index: number) {
   const line = lines[index] as PlacedLine<WithDate<Role>>;
   const own = inColumn([line], 'date').folded;
+  const whole = openingDate(own);
+  if (whole?.year) return whole;
   const following = lines.slice(index + 1, index + 4);
   const wrapped = openingDate(inColumn([line, ...following], 'date').folded);
   const date = wrapped && wrapped.start < own.length ? wrapped : openingDate(line.folded);
@@ -112,10 +117,10 @@ export function rowsOf<Role>(
   bills: (line: PlacedLine<WithDate<Role>>) => boolean = () => false
 ): Row<WithDate<Role>>[] {
   const lines = place(table).map((line, index, all) => ({
-    ...line,
     date: dateAt(all, index),
     bills: bills(line),
     step: line.y - (all[index - 1]?.y ?? -Infinity),
+    ...line,
   }));
   const stepsBetweenRows = groupWhile(lines, (_line, previous) => !previous.date)
     .slice(1)
@@ -130,9 +135,9 @@ export function rowsOf<Role>(
       row.length < MAX_ROW_LINES &&
       !row.some((other) => (other.date && line.date) || (other.bills && line.bills))
   ).map((row) => ({
-    ...joinCells(unwrap(row)),
     lines: row,
     date: row.find(({ date }) => date)?.date,
     bills: row.some((line) => line.bills),
+    ...joinCells(row.length > 1 ? unwrap(row) : row),
   }));
 }

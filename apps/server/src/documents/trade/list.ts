@@ -75,7 +75,7 @@ export function readTradeList(lines: readonly Line[]) {
   const title = joinCells(tables[0]?.lines.slice(0, 20) ?? []).folded;
   const metal = /\bfon/.test(title) ? undefined : metalIn(title);
   const inGrams = metal !== undefined && /\b(?:gr|gram|xau|xag)\b/.test(title);
-  const decimalPoint = usesDecimalPoint(lines);
+  const decimalPoint = usesDecimalPoint(lines.slice(0, 200));
   const read = tables.map((table) =>
     readTable({ table, metal, countsGrams: inGrams && table !== tables[0], decimalPoint })
   );

@@ -58,7 +58,8 @@ export function settleNumbers(printed: PrintedTrade, isBuy: boolean, decimalPoin
       orUnknown(prices).flatMap((unitPrice) => complete({ quantity, unitPrice, amount }))
     )
   );
-  const chosen = readings.find(tradeAddsUp) ?? readings[0];
+  const exact = readings.find(tradeAddsUp);
+  const chosen = exact ?? readings[0];
   if (!chosen) return undefined;
   const isChecked = [quantities, prices, amounts].every(({ length }) => length > 0);
   return {
@@ -69,7 +70,7 @@ export function settleNumbers(printed: PrintedTrade, isBuy: boolean, decimalPoin
       fee: printed.fees.length > 0 ? fee.toNumber() : undefined,
     },
     isChecked,
-    addsUp: isChecked && tradeAddsUp(chosen),
+    addsUp: isChecked && exact !== undefined,
     isAmbiguous: !isChecked && (quantities.length !== 1 || prices.length > 1),
   };
 }

@@ -24,8 +24,7 @@ const MAX_RECEIPT_LINES = 120;
 
 const figuresOf = (labels: Labels, key: TradeKey) =>
   valuesOf(labels, key, ({ folded }, { label, unit }) => {
-    // A tax is often labelled with its rate: "BSMV (%0,2)".
-    const figure = leadingFigure(folded.replace(/^(?:\([^)]*\)|% ?[\d.,]+|binde \d)[ :]*/, ''));
+    const figure = leadingFigure(folded);
     return figure && !leadingDate(folded)
       ? { ...figure, label, unit: figure.unit ?? unit }
       : undefined;

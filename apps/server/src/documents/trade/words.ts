@@ -91,8 +91,9 @@ export const NOT_A_TRADE = phrases([
 
 export const ORDER_RESULT = phrases(['talimat sonucu']);
 
-const BUY = /\b(?:al[il ]?s[il]?|al[il]?m[il]?|al[il]?|alma|alinan|buy)\b/;
-const SELL = /\b(?:sat[il ]?s[il]?|sat[il]?m[il]?|sat[il]?|satilan|bozdurma|bozum|sell)\b/;
+const BUY = /\b(?:al[il ]?s[il]?|al[il]?m[il]?|al[il]?|alma|alinan|alinmistir|buy)\b/;
+const SELL =
+  /\b(?:sat[il ]?s[il]?|sat[il]?m[il]?|sat[il]?|satilan|satilmistir|bozdurma|bozum|sell)\b/;
 
 type Side = TradeRow['side'];
 
