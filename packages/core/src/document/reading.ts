@@ -58,7 +58,7 @@ export const tradeRowSchema = z.object({
 });
 export type TradeRow = z.infer<typeof tradeRowSchema>;
 
-export const READING_WARNINGS = [
+const READING_WARNINGS = [
   /** `field` was looked for and not found. */
   'missing',
   /** `field` or `row` was hard to read, or is printed twice with different values. */

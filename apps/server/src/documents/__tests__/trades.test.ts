@@ -69,6 +69,13 @@ describe('a gold receipt', () => {
     expect([rows[0].side, warnings.map(({ code }) => code)]).toEqual([side, codes]);
   });
 
+  test.each(['BSMV (%0,2): 26,00 TL', 'KMV %0,2 26,00', 'Kambiyo Vergisi (binde 2) 26,00'])(
+    '%s is the fee',
+    (tax) => {
+      expect(receipt('Altın Alış', tax).rows[0].fee).toBe(26);
+    }
+  );
+
   test('a total that the fees do not explain is flagged', () => {
     expect(receipt('Altın Alış', 'Toplam Tutar: 13.026,00').warnings).toEqual([
       { code: 'doubtful', row: 0 },

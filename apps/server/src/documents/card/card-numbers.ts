@@ -15,7 +15,7 @@ const UNMASKED = pattern()`^(?:\d{4}[ -]?){3}${LAST_FOUR}|^(\d{4})$`;
 const MISREAD = pattern(
   'g'
 )`(?:\d{4}[ -]?\S{0,4}[*#]|^\S{0,3}[*#]\S{0,3} \S)\S{0,12}(?: \S{2,6})? ?(\d{4})(?!\S)`;
-const MISREAD_BESIDE_LABEL = /^\d[^/,]{11,20}(\d{4})$/;
+const MISREAD_BESIDE_LABEL = /^(?=\d|.*[*#])[^/,]{12,21}(\d{4})$/;
 const CUT_SHORT = pattern()`${OPENING}-?(?![ -]*[*#•x])`;
 const WRAPPED_END = pattern()`(?:^| |${HIDDEN}-?)(?<!(?:no:|\d\d [a-z]{4,7}) )${LAST_FOUR}(?: (?!sok|sk|cad|\d{0,2}[*#])|$)`;
 

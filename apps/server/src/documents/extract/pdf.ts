@@ -58,7 +58,8 @@ async function draw(page: PDFPageProxy): Promise<Picture> {
   const canvas = createCanvas(Math.ceil(viewport.width), Math.ceil(viewport.height));
   await page.render({ canvas, viewport }).promise;
   page.cleanup();
-  return fromRgba(canvas.data(), canvas);
+  // A copy, because the canvas can be collected while its pixels are still being read.
+  return fromRgba(Buffer.from(canvas.data()), canvas);
 }
 
 /** More shapes than any ruled table has: the letters themselves are drawn. */
