@@ -1,24 +1,35 @@
 // Rows cross to SQLite as one JSON text, which costs one call however many there are.
-import { EMPTY_BOOK, type Book, type Entity, type RecordVersion } from '@kesedar/core';
+import {
+  EMPTY_BOOK,
+  type Book,
+  type Entity,
+  type RecordData,
+  type RecordVersion,
+} from '@kesedar/core';
 import { eq, sql } from 'drizzle-orm';
+import { mapValues } from 'es-toolkit';
 import type { DeviceDb } from './connection';
 import { outbox, records } from './tables';
 
 const eachOf = (rows: unknown[][]) => sql`json_each(${JSON.stringify(rows)})`;
 
-export async function readBook(db: DeviceDb): Promise<Book> {
-  const lists = await db
-    .select({
-      entity: records.entity,
-      json: sql<string>`json_group_array(json_set(data, '$.id', id, '$.updatedAt', updated_at))`,
-    })
+type LiveRow = [entity: Entity, id: string, updatedAt: string, fields: RecordData];
+
+/** One pass through the table in file order, with the stored JSON passed on unparsed. */
+export async function readBook(db: DeviceDb) {
+  const row = sql`'["' || entity || '",' || json_quote(id) || ',"' || updated_at || '",' || data || ']'`;
+  const [live] = await db
+    .select({ rows: sql<string | null>`group_concat(${row})` })
     .from(records)
-    .where(eq(records.deleted, false))
-    .groupBy(records.entity);
-  return {
-    ...EMPTY_BOOK,
-    ...Object.fromEntries(lists.map(({ entity, json }) => [entity, JSON.parse(json)])),
-  };
+    .where(eq(records.deleted, false));
+
+  const book = mapValues(EMPTY_BOOK, (): RecordData[] => []);
+  for (const [entity, id, updatedAt, fields] of JSON.parse(`[${live?.rows ?? ''}]`) as LiveRow[]) {
+    fields.id = id;
+    fields.updatedAt = updatedAt;
+    book[entity].push(fields);
+  }
+  return book as unknown as Book;
 }
 
 export function readVersions(
