@@ -45,7 +45,10 @@ function* statementFaults({ fields, rows }: CardReading): Generator<ReadingWarni
   }
   for (const [row, { date, part = 1 }] of rows.entries()) {
     const age = cutDate ? daysBetween(date, cutDate) : 0;
-    if (age < 0 || age > 31 * (part - 1) + MAX_DAYS_TO_POST) yield { code: 'doubtful', row };
+    // A part dated before this period bears its purchase's date, which must leave room for the rest.
+    const isTooRecent = age > MAX_DAYS_IN_PERIOD && age < 28 * (part - 2);
+    if (age < 0 || isTooRecent || age > 31 * (part - 1) + MAX_DAYS_TO_POST)
+      yield { code: 'doubtful', row };
   }
 }
 

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { readText } from './support';
+import { readRecognised, readText } from './support';
 
 const HEAD = [
   'Kart No 5400 00** **** 1234',
@@ -124,6 +124,34 @@ test('a date without its year takes the latest possible one, flagged', () => {
       { code: 'doubtful', row: 0 },
       { code: 'missing', field: 'last4' },
     ],
+  });
+});
+
+describe('in a picture', () => {
+  const recognised = (...rows) =>
+    readRecognised(...HEAD, 'Dönem Borcu 400,00', 'Asgari Ödeme 80,00', HEADER, ...rows);
+
+  test.each(['100,00', '4100,00'])(
+    'a refund of +100,00 misread as %s is mended and flagged',
+    (amount) => {
+      expect(
+        recognised('20.11.2026 ADA GİYİM 500,00', `21.11.2026 ADA GİYİM ${amount}`)
+      ).toMatchObject({
+        rows: [{ amount: 500 }, { amount: 100, kind: 'refund' }],
+        warnings: [{ code: 'doubtful', row: 1 }],
+      });
+    }
+  );
+
+  test('an unlikely instalment is flagged though the rows add up', () => {
+    expect(recognised('20.11.2026 ADA GİYİM (21/6) 400,00').warnings).toEqual([
+      { code: 'doubtful', row: 0 },
+    ]);
+  });
+
+  test("an extra card does not silently stand in for the main card's unreadable number", () => {
+    const { warnings } = readRecognised('Kart No 5400mea', 'Dönem Borcu 1,00', '5400***5678');
+    expect(warnings).toContainEqual({ code: 'doubtful', field: 'last4' });
   });
 });
 

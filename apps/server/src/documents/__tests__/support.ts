@@ -5,14 +5,21 @@ import { readDocument } from '../read-document';
 
 const TODAY = '2027-01-07';
 
-export const linesOfText = (text) =>
+export const linesOfText = (text, confidence) =>
   linesOfPages([
-    text
-      .split('\n')
-      .map((line, row) => ({ text: line, left: 0, right: 5 * line.length, y: 15 * row, size: 10 })),
+    text.split('\n').map((line, row) => ({
+      text: line,
+      left: 0,
+      right: 5 * line.length,
+      y: 15 * row,
+      size: 10,
+      confidence,
+    })),
   ]);
 
 export const readText = (...lines) => readLines(linesOfText(lines.join('\n')), TODAY);
+
+export const readRecognised = (...lines) => readLines(linesOfText(lines.join('\n'), 90), TODAY);
 
 export async function readFile(kind, bytes) {
   const files = [{ kind, bytes: await bytes }];

@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 import { isFromPicture, isUnclear } from '../doubt';
 import { valuesOf, type Labelled } from '../layout/labels';
-import { unwrap, type Cell, type Line } from '../layout/lines';
+import { sliceCell, unwrap, type Cell, type Line } from '../layout/lines';
 import { pattern } from '../layout/phrases';
 import type { SummaryKey } from './words';
 
@@ -34,7 +34,9 @@ function numbersIn(cell: Cell) {
     .flatMap((match) => match[1] ?? match[2] ?? []);
 }
 
-function labelledNumber(cell: Cell) {
+function labelledNumber(value: Cell) {
+  // What follows a word belongs to another label or another card.
+  const cell = sliceCell(value, 0, / [a-z]{5}/.exec(value.folded)?.index);
   const match = (isFromPicture(cell) ? MISREAD_BESIDE_LABEL : UNMASKED).exec(cell.folded);
   return numbersIn(cell)[0] ?? match?.[1] ?? match?.[2];
 }
@@ -60,5 +62,8 @@ export function cardNumbers(lines: readonly Line[], labels: readonly Labelled<Su
   const cells = lines
     .flatMap((line) => line.cells)
     .filter(({ text }) => last4 && text.includes(last4));
-  return { last4, otherLast4, isFaint: cells.length > 0 && cells.every(isUnclear) };
+  // When the main card's number could not be made out, the first one found may be another card's.
+  const isStandIn =
+    labelled.length === 0 && cells.some(isFromPicture) && labels.some(({ key }) => key === 'card');
+  return { last4, otherLast4, isFaint: isStandIn || (cells.length > 0 && cells.every(isUnclear)) };
 }

@@ -1,6 +1,6 @@
 // What one row of a card document says, before its sign is understood.
 import { MAX_LABEL_LENGTH, type Kurus } from '@kesedar/core';
-import { isUnclear, lostItsComma } from '../doubt';
+import { isFromPicture, isUnclear, lostItsComma } from '../doubt';
 import { findDates, type PrintedDate } from '../layout/dates';
 import {
   findFigures,
@@ -27,8 +27,8 @@ export interface Entry extends Instalment {
   sign: Sign;
   currency: string;
   unclear: boolean;
-  /** Changed from what was recognised, so that the rows add up. */
-  mended?: boolean;
+  /** In doubt even when the rows add up. */
+  suspect: boolean;
   /** Last period's debt, which is no transaction. */
   carriedOver: boolean;
 }
@@ -72,11 +72,14 @@ export function toEntry(
   const description = /[a-z]/.test(own.folded) ? own : withoutMarks(notes[0] ?? own);
   const wording = trimmed(`${description.folded} ${inColumn(row.lines, 'status').folded}`);
   const lines = [row, ...notes].flatMap((part) => part.lines);
+  const instalment = instalmentOf(
+    joinCells([row, ...notes]).folded,
+    table.positioned ? inColumn(lines, 'instalment').folded : undefined
+  );
   return {
-    ...instalmentOf(
-      joinCells([row, ...notes]).folded,
-      table.positioned ? inColumn(lines, 'instalment').folded : undefined
-    ),
+    ...instalment,
+    // In a picture a slash can add a digit, and few plans run past a year.
+    suspect: isFromPicture(row) && (instalment.parts ?? 0) > 12,
     date: row.date,
     description: trimmed(description.text),
     wording,

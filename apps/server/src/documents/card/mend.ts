@@ -22,7 +22,7 @@ function correctionsOf(entry: Entry): Entry[] {
 export function mend(entries: Entry[], gapOf: (entries: Entry[]) => Kurus | undefined) {
   const gap = gapOf(entries);
   const tries = entries.flatMap((entry, index) =>
-    correctionsOf(entry).map((corrected) => ({ index, entry: { ...corrected, mended: true } }))
+    correctionsOf(entry).map((corrected) => ({ index, entry: { ...corrected, suspect: true } }))
   );
   if (!gap || tries.length > MAX_TRIES) return entries;
 

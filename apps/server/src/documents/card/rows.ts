@@ -96,7 +96,7 @@ export function readCardRows(tables: Table<CardRole>[], fields: ReadingFields, t
   const warnings = read.billed.flatMap(({ entry, row: { kind } }, row): ReadingWarning[] => {
     const isProved = read.gap === 0 && (kind !== 'payment' || fields.periodDebt !== undefined);
     const dateWasInferred = entry.date ? !entry.date.year : kind !== 'fee';
-    const isDoubtful = entry.mended || dateWasInferred || (entry.unclear && !isProved);
+    const isDoubtful = entry.suspect || dateWasInferred || (entry.unclear && !isProved);
     return [
       ...(isDoubtful ? [{ code: 'doubtful', row } as const] : []),
       ...(entry.incomplete ? [{ code: 'parts_unknown', row } as const] : []),

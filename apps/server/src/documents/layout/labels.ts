@@ -88,7 +88,7 @@ function valueInNextRow(cell: Cell, { cells }: Line, next: Line | undefined) {
   const isPair =
     cells.length > 1 && next?.cells.length === cells.length && !cells.some(opensWithValue);
   const value = isPair ? next.cells[cells.indexOf(cell)] : undefined;
-  return value && withoutOperator(value);
+  return value && opensWithValue(value) ? withoutOperator(value) : undefined;
 }
 
 /** It opens with a date and has a number after some words, which are no label. */
