@@ -154,7 +154,7 @@ test('a P/L figure explains itself, and insights measure the return', async ({ p
   await page.goto('/insights');
   await see(page, 'Physical gold · 50%', 'Stocks · 50%', 'Best holdings', '−₺1,100 · −3.2%');
   await tap(page, /THYAO/);
-  await expect(text(page, /^Average cost/)).toHaveCount(2);
+  await expect(text(page, /Average cost$/)).toHaveCount(2);
   await tap(page, 'Insights');
   await see(page, 'Return so far', '−3.2%');
 });
