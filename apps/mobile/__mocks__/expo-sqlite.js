@@ -1,7 +1,7 @@
 // Real SQLite (WebAssembly) behind the few expo-sqlite calls the app makes.
 const initSqlJs = require('sql.js/dist/sql-wasm.js');
 
-const opened = initSqlJs().then(({ Database }) => new Database());
+const opened = initSqlJs().then(({ Database }) => new Database(exports.fileOnDisk));
 
 exports.sqliteUnderTest = opened;
 

@@ -1,4 +1,5 @@
-import { put, remove, reversalOf } from '@kesedar/core';
+import { readdirSync, readFileSync } from 'node:fs';
+import { put, recordsOf, remove, reversalOf } from '@kesedar/core';
 
 const NOW = Date.parse('2027-01-07T11:00:00.000Z');
 const draw = (id, amount = 100) =>
@@ -107,4 +108,19 @@ test("a later release's database is left alone", async () => {
   const app = launch();
   await app.sql('pragma user_version = 99');
   await expect(app.loadDevice()).rejects.toBeInstanceOf(app.NewerDatabaseError);
+});
+
+const RELEASED = '../../dev/released';
+
+test.each(readdirSync(RELEASED))('the device database of %s opens whole', async (release) => {
+  const app = launch();
+  app.disk.fileOnDisk = readFileSync(`${RELEASED}/${release}/device.sqlite`);
+  const { records, preferences } = JSON.parse(
+    readFileSync(`${RELEASED}/${release}/backup.json`, 'utf8')
+  );
+
+  const { book, settings } = await app.loadDevice();
+  expect(new Set(recordsOf(book))).toEqual(new Set(records));
+  expect(settings).toMatchObject(preferences);
+  expect(await app.sql('select count(*) from outbox')).toEqual([[3]]);
 });
