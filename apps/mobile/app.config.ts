@@ -1,5 +1,12 @@
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  withAndroidColors,
+  withAndroidColorsNight,
+  withAndroidStyles,
+  withEntitlementsPlist,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
 import { version } from './package.json';
 import english from './permissions/en.json';
 
@@ -34,6 +41,8 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-sqlite',
+    // Built with Xcode 27, an app without the scene life cycle stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-localization', { supportedLocales: ['tr', 'en'] }],
     '@react-native-community/datetimepicker',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#8FC31D' }],
@@ -59,7 +68,31 @@ const config: ExpoConfig = {
 };
 
 // Reminders are local, so the push entitlement that expo-notifications adds is not needed.
-export default withEntitlementsPlist(config, (entitlements) => {
-  delete entitlements.modResults['aps-environment'];
-  return entitlements;
-});
+const withoutPush: ConfigPlugin = (app) =>
+  withEntitlementsPlist(app, (entitlements) => {
+    delete entitlements.modResults['aps-environment'];
+    return entitlements;
+  });
+
+// Android draws its date dialog and text cursor in the theme's accent, which is teal until set.
+const withAndroidAccent: ConfigPlugin = (app) => {
+  const { Colors, Styles } = AndroidConfig;
+  const name = 'colorAccent';
+  const colour =
+    (value: string): Parameters<typeof withAndroidColors>[1] =>
+    (file) => ({
+      ...file,
+      modResults: Colors.assignColorValue(file.modResults, { name, value }),
+    });
+  const coloured = withAndroidColorsNight(
+    withAndroidColors(app, colour('#4A6B0B')),
+    colour('#A5CF4A')
+  );
+  const accent = { add: true, parent: Styles.getAppThemeGroup(), name, value: `@color/${name}` };
+  return withAndroidStyles(coloured, (file) => ({
+    ...file,
+    modResults: Styles.assignStylesValue(file.modResults, accent),
+  }));
+};
+
+export default withAndroidAccent(withoutPush(config));

@@ -10,7 +10,8 @@ config.cacheVersion = `kesedar:${serverAddress}`;
 
 const { getTransformOptions } = config.transformer;
 config.transformer.getTransformOptions = (entries, options, ...rest) => {
-  if (!options.dev && options.platform !== 'web' && !/^https?:\/\/./.test(serverAddress)) {
+  // A release on either phone refuses plain http.
+  if (!options.dev && options.platform !== 'web' && !/^https:\/\/./.test(serverAddress)) {
     throw new Error(
       'A phone release needs its server: set EXPO_PUBLIC_API_URL to an address starting with https://'
     );
