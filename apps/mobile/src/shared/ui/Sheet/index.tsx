@@ -12,9 +12,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackKey } from '../../lib';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
+import { useCoverScreens } from './SheetHost';
+
+export { SheetHost } from './SheetHost';
 
 const SLIDE = { duration: 220 };
 const GAP_ABOVE = 48;
+/** Only a vertical drag moves the sheet, so a chart inside it can be scrubbed. */
+const DRAG_SLOP: [number, number] = [-10, 10];
 
 const Backdrop = (props: BottomSheetBackdropProps) => (
   <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
@@ -39,13 +44,19 @@ function PresentedSheet({ title, visible, onClose, onGone, children }: SheetProp
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const modal = useRef<BottomSheetModal>(null);
+  const [arrived, setArrived] = useState(false);
   useBackKey(onClose);
+  useCoverScreens(visible);
 
   useEffect(() => {
-    if (!visible) return modal.current?.dismiss();
     Keyboard.dismiss();
     modal.current?.present();
-  }, [visible]);
+  }, []);
+
+  // The library loses a dismissal that comes before the sheet is laid out, and never reports it gone.
+  useEffect(() => {
+    if (arrived && !visible) modal.current?.dismiss();
+  }, [arrived, visible]);
 
   return (
     <BottomSheetModal
@@ -56,9 +67,11 @@ function PresentedSheet({ title, visible, onClose, onGone, children }: SheetProp
       stackBehavior="push"
       topInset={insets.top + GAP_ABOVE}
       animationConfigs={SLIDE}
+      activeOffsetY={DRAG_SLOP}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
+      onChange={() => setArrived(true)}
       onDismiss={onGone}>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View

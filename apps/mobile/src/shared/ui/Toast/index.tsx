@@ -1,6 +1,7 @@
 import { reversalOf } from '@kesedar/core';
 import { once } from 'es-toolkit';
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { commit, type WritePlan } from '../../db';
@@ -34,6 +35,8 @@ function Message({
       {action && (
         <Touchable
           onPress={action.onPress}
+          // The toast's swipe would take over a tap that slips by two points.
+          cancelable={false}
           className="min-h-11 min-w-11 items-center justify-center">
           <Text weight="semibold" tone="canvas" className="underline">
             {action.label}
@@ -47,12 +50,14 @@ function Message({
 const LAYOUTS = { message: Message };
 
 export function ToastHost() {
+  // The library avoids the keyboard only on iOS, and then covers the buttons riding on it.
+  const keyboard = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   return (
     <Toast
       type="message"
       config={LAYOUTS}
       position="bottom"
-      bottomOffset={useSafeAreaInsets().bottom + HEIGHT_ABOVE_EDGE}
+      bottomOffset={Math.max(keyboard, useSafeAreaInsets().bottom) + HEIGHT_ABOVE_EDGE}
     />
   );
 }

@@ -1,25 +1,27 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
 import { PendingRatesRunner } from '~/entity/holding';
 import { QuoteRunner } from '~/entity/quote';
-import { PromptHost, ToastHost } from '~/shared/ui';
+import { PromptHost, SheetHost, ToastHost } from '~/shared/ui';
 import { SyncRunner } from '~/widget/account';
 import { AppLock } from '~/widget/app-lock';
 import { ReminderRunner } from '~/widget/reminders';
 import { Preferences } from '../Preferences';
 
+// From iOS 26 a swipe anywhere goes back, also one across a chart. This keeps it to the edge.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function Navigation() {
   return (
     <Preferences>
       <AppLock>
-        <BottomSheetModalProvider>
-          <Stack screenOptions={{ headerShown: false }} />
+        <SheetHost>
+          <Stack screenOptions={SCREEN_OPTIONS} />
           <PromptHost />
           <QuoteRunner />
           <PendingRatesRunner />
           <ReminderRunner />
           <SyncRunner />
-        </BottomSheetModalProvider>
+        </SheetHost>
         <ToastHost />
       </AppLock>
     </Preferences>

@@ -1,6 +1,6 @@
 import { Tabs, type BottomTabBarProps, type BottomTabNavigationOptions } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { Icon, Text, Touchable } from '~/shared/ui';
 
 const TABS = [
@@ -23,11 +23,15 @@ const SCREEN_OPTIONS: BottomTabNavigationOptions = {
   },
 };
 
+// VoiceOver knows tabs only by a role that Android refuses.
+const BAR_ROLE: ViewProps =
+  process.env.EXPO_OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   return (
     <View
-      role="tablist"
+      {...BAR_ROLE}
       className="flex-row border-t border-line bg-canvas"
       style={{ paddingBottom: Math.max(insets.bottom, 6) }}>
       {TABS.map(({ name, icon }) => {
