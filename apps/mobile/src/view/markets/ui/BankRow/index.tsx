@@ -15,7 +15,8 @@ export const BANK_LAYOUT = {
   row: 'flex-row flex-wrap',
   name: 'min-w-[104px] flex-[99]',
   figures: 'grow basis-[219px] flex-row',
-  column: 'min-w-[33%] grow pl-1',
+  // Not a percentage: a phone would take it of the whole row, not of the figures' box.
+  column: 'min-w-[73px] grow pl-1',
 };
 
 export function BankRow({ name, quote, cost, spread, stale, best }: RankedBank) {
