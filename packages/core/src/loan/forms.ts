@@ -10,6 +10,8 @@ import {
   underField,
   wholeNumberField,
 } from '../form';
+import { MAX_KURUS } from '../money';
+import { loanPayoff } from './payoff';
 import { LOAN_KINDS, MAX_LOAN_MONTHS, type Loan } from './records';
 import { instalmentDate, type ScheduleRow } from './schedule';
 import type { LoanStanding } from './standing';
@@ -70,5 +72,9 @@ export const instalmentForm = (loan: Loan, row: ScheduleRow) =>
     ),
   });
 
-export const loanClosingForm = (loan: Loan, today: Day) =>
-  z.object({ amount: optionalField(kurusField()), date: dayOfLoan(loan, today) });
+/** An empty amount is the computed one, where that can be stored. */
+export const loanClosingForm = (standing: LoanStanding, today: Day) =>
+  z
+    .object({ amount: optionalField(kurusField()), date: dayOfLoan(standing.loan, today) })
+    .transform(({ date, amount = loanPayoff(standing, date).total }) => ({ date, amount }))
+    .refine(({ amount }) => amount > 0 && amount <= MAX_KURUS, underField('amount', 'required'));

@@ -4,7 +4,7 @@ import { toDecimal } from '../money';
 import { positionsOf, valuePortfolio } from '../portfolio';
 import { put, repeatableId, type Book, type Write } from '../record';
 import type { MarketPast } from './prices';
-import { stillHolds } from './records';
+import { portfolioSnapshotSchema, stillHolds } from './records';
 import { portfolioTimeline } from './series';
 
 /**
@@ -21,5 +21,6 @@ export function planSnapshot(book: Book, market: MarketPast): Write[] {
   if (book.PortfolioSnapshot.some((kept) => kept.id === id && stillHolds(kept, point.cost)))
     return [];
   const fields = { date, valueTry: toDecimal(point.value, 2), costTry: toDecimal(point.cost, 2) };
-  return [put('PortfolioSnapshot', { ...fields, id })];
+  const fits = portfolioSnapshotSchema.safeParse(fields).success;
+  return fits ? [put('PortfolioSnapshot', { ...fields, id })] : [];
 }

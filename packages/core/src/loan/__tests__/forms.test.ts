@@ -67,7 +67,18 @@ describe('loan forms', () => {
   });
 
   it('closes a loan no later than today', () => {
-    const form = loanClosingForm(standing.loan, '2027-01-07');
+    const form = loanClosingForm(standing, '2027-01-07');
     expect(faultsIn(form, { amount: '1', date: '2027-01-08' })).toEqual({ date: 'tooLate' });
+  });
+
+  it('asks for the closing amount only when the computed one cannot be stored', () => {
+    const empty = { amount: '', date: '2027-01-07' };
+    const [largest] = loanStandings(
+      bookOf(planLoan('loan', { ...personalLoan, principal: 999_999_999_99 }))
+    );
+    expect(loanClosingForm(standing, empty.date).parse(empty).amount).toBe(
+      standing.remainingPrincipal
+    );
+    expect(faultsIn(loanClosingForm(largest, empty.date), empty)).toEqual({ amount: 'required' });
   });
 });

@@ -195,6 +195,10 @@ describe('snapshots', () => {
     expect(plan(edited, 62)).toMatchObject([{ id: write.id }]);
   });
 
+  test('a value too large to store is not written', () => {
+    expect(plan(bookOf(buy('999999999', '1')), 2e6)).toEqual([]);
+  });
+
   test('a day that is empty, estimated or partly unpriced is not written', () => {
     const withUnpriced = bookOf(buy('1', '50'), buy('1', '1', { holding: THY }));
     expect([plan(bookOf(), 62), plan(book, null), plan(withUnpriced, 62)].flat()).toEqual([]);

@@ -21,7 +21,7 @@ function ClosingForm({ standing }: { standing: LoanStanding }) {
   const format = useFormat();
   const today = useToday();
   const { loan, remainingPrincipal } = standing;
-  const form = useSchemaForm(loanClosingForm(loan, today), { amount: '', date: today });
+  const form = useSchemaForm(loanClosingForm(standing, today), { amount: '', date: today });
   const typedDay = useWatch({ control: form.control, name: 'date' });
   const { total, interest, fee, feeRate, saved } = loanPayoff(
     standing,
@@ -32,9 +32,7 @@ function ClosingForm({ standing }: { standing: LoanStanding }) {
       title={t('closing.title')}
       form={form}
       saveLabel={t('closing.confirm')}
-      onSave={({ amount = total, date }) =>
-        commitWithUndo([planLoanClosing(loan.id, { amount, date })], t('closing.done'))
-      }>
+      onSave={(paid) => commitWithUndo([planLoanClosing(loan.id, paid)], t('closing.done'))}>
       <View accessible>
         <Text tone="muted">{t('closing.total')}</Text>
         <BigAmount value={format.kurus(total)} />
