@@ -4,6 +4,7 @@ import { kurusSchema } from '../money';
 import { importMarks, labelSchema, recordIdSchema, type Stored } from '../record/fields';
 
 export const MAX_CARD_INSTALMENTS = 48;
+export const MAX_OTHER_NUMBERS = 20;
 
 export const last4Schema = z.string().regex(/^\d{4}$/);
 
@@ -12,7 +13,7 @@ export const cardSchema = z.object({
   bank: labelSchema,
   last4: last4Schema,
   /** Virtual and extra cards billed on the same statement. */
-  otherLast4: z.array(last4Schema).max(20),
+  otherLast4: z.array(last4Schema).max(MAX_OTHER_NUMBERS),
   limit: kurusSchema.positive(),
   cutDay: z.int().min(1).max(28),
   dueOffsetDays: z.int().min(1).max(30),

@@ -1,6 +1,7 @@
 // The reply of POST /documents. Amounts are in lira. What was not read is absent, never guessed.
 import { z } from 'zod';
 import { daySchema } from '../calendar';
+import { last4Schema } from '../card/records';
 import { MAX_KURUS } from '../money';
 import { labelSchema } from '../record/fields';
 
@@ -13,7 +14,6 @@ const balance = z.number().min(-MAX_LIRA).max(MAX_LIRA);
 const amount = z.number().min(0).max(MAX_LIRA);
 const partNumber = z.int().min(1).max(99);
 const currencyCode = z.string().regex(/^[A-Z]{3}$/);
-const last4 = z.string().regex(/^\d{4}$/);
 
 /** The last three belong to a mid-period summary, the others to a statement. */
 const fieldsSchema = z
@@ -103,8 +103,8 @@ export type ForeignAmount = z.infer<typeof foreignAmountSchema>;
 const common = {
   /** As in `BANK_NAMES` when it is one of those. */
   bank: labelSchema.optional(),
-  last4: last4.optional(),
-  otherLast4: z.array(last4),
+  last4: last4Schema.optional(),
+  otherLast4: z.array(last4Schema),
   fields: fieldsSchema,
   foreign: z.array(foreignAmountSchema).optional(),
   warnings: z.array(warningSchema),

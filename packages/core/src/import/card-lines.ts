@@ -1,16 +1,14 @@
 import { addDays } from '../calendar';
 import {
-  MAX_CARD_INSTALMENTS,
+  chargesOf,
   partAmount,
   partPeriod,
   type CardAccount,
   type CardSpend,
   type CutCalendar,
-  type Period,
 } from '../card';
-import type { CardRow } from '../document';
-import { toKurus, type Kurus } from '../money';
 import type { Payment } from '../record';
+import { isSamePart, isWholeOf, type BilledRow } from './card-rows';
 import { merchantOf } from './fingerprint';
 import {
   aboutSameDay,
@@ -20,84 +18,79 @@ import {
   type MatchRule,
 } from './lines';
 
-/** A row in the card's terms. One whose count is unknown or impossible is billed once. */
-export interface BilledRow extends CardRow {
-  /** Negative for a refund. */
-  billed: Kurus;
-  plan?: { part: number; parts: number };
-}
-
-function billedRow(row: CardRow): BilledRow {
-  const { part = 1, parts = 1, kind, amount } = row;
-  const isPlan = parts > 1 && part <= parts && parts <= MAX_CARD_INSTALMENTS;
-  return {
-    ...row,
-    billed: toKurus(kind === 'refund' ? -amount : amount),
-    plan: isPlan ? { part, parts } : undefined,
-  };
-}
-
-/** Within a kuruş a part, since banks differ on where the remainder goes. */
-function couldBePartOf({ billed, part, parts }: BilledRow, { amount, instalments }: CardSpend) {
-  if (!part || instalments < Math.max(2, part) || instalments !== (parts ?? instalments))
-    return false;
-  return Math.abs(partAmount(amount, instalments, part) - billed) <= instalments;
-}
-
-function isWholeOf({ billed, plan }: BilledRow, { amount }: CardSpend) {
-  const parts = plan?.parts ?? 1;
-  return Math.abs(amount - billed * parts) <= parts * (parts - 1);
-}
-
 type CardRule = MatchRule<BilledRow, CardSpend | Payment>;
+type Fits = (row: BilledRow, spend: CardSpend) => boolean;
 
-const onSpends =
-  (fits: (row: BilledRow, spend: CardSpend) => boolean): CardRule[1] =>
+const spendRule = (duplicate: CardRule[0], ...conditions: Fits[]): CardRule => [
+  duplicate,
   (row, record) =>
-    row.kind !== 'payment' && 'cardId' in record && fits(row, record);
+    row.kind !== 'payment' && 'cardId' in record && conditions.every((fits) => fits(row, record)),
+];
 
-/** Which rows of a document of this period the card already has. */
-export function judgeCardLines(
-  lines: readonly Line<CardRow>[],
-  account: CardAccount,
-  calendar: CutCalendar,
-  period: Period
-) {
-  const samePlan = (row: BilledRow, spend: CardSpend) =>
-    couldBePartOf(row, spend) && merchantOf(row.description) === merchantOf(spend.description);
+const samePayment: CardRule[1] = (row, paid) =>
+  row.kind === 'payment' &&
+  'targetId' in paid &&
+  paid.amount === row.billed &&
+  aboutSameDay(row, paid);
+
+const sameMerchant: Fits = (row, spend) => row.merchant === merchantOf(spend.description);
+
+const couldBePartOf: Fits = ({ billed, part, parts }, { amount, instalments }) =>
+  part !== undefined &&
+  instalments >= Math.max(2, part) &&
+  instalments === (parts ?? instalments) &&
+  isSamePart(partAmount(amount, instalments, part), billed, instalments);
+
+function cardRules(calendar: CutCalendar): CardRule[] {
+  const startsWith: Fits = ({ part = 1, period }, spend) =>
+    partPeriod(spend, 1, calendar) === period - part + 1;
   // Some banks date a later part by its billing, and a plan typed in midway has no true date.
-  const onSchedule = ({ part = 1 }: BilledRow, spend: CardSpend) =>
-    part > 1 && partPeriod(spend, part, calendar) === period;
+  const onSchedule: Fits = ({ plan, part = 1, period }, spend) =>
+    (part > 1 || !spend.importBatchId || Boolean(spend.settledParts)) &&
+    partPeriod(spend, plan?.from ?? part, calendar) === period;
+  const typedAMonthOff: Fits = ({ part = 1, period }, spend) =>
+    part > 1 && !spend.fingerprint && Math.abs(partPeriod(spend, part, calendar) - period) === 1;
+  // A later part keeps the purchase's date, so the date alone cannot tell it from an earlier one.
+  const notAnotherPart: Fits = (row, spend) =>
+    !row.part || !spend.fingerprint || startsWith(row, spend);
+  const isThisPartAlone: Fits = (row, spend) =>
+    spend.amount === row.billed &&
+    spend.instalments === 1 &&
+    partPeriod(spend, 1, calendar) === row.period;
+  const isUnmarkedPart: Fits = ({ part, billed, period }, spend) =>
+    !part &&
+    spend.instalments > 1 &&
+    isSamePart(spend.amount / spend.instalments, billed, spend.instalments) &&
+    chargesOf(spend, calendar).some((charge) => charge.period === period);
 
-  const rules: CardRule[] = [
-    ['recorded', onSpends((row, spend) => row.date === spend.date && samePlan(row, spend))],
-    ['recorded', onSpends((row, spend) => samePlan(row, spend) && onSchedule(row, spend))],
-    ['probable', onSpends((row, spend) => isWholeOf(row, spend) && row.date === spend.date)],
-    [
-      'probable',
-      onSpends(
-        (row, spend) =>
-          (isWholeOf(row, spend) || couldBePartOf(row, spend)) && aboutSameDay(row, spend)
-      ),
-    ],
-    ['probable', onSpends((row, spend) => couldBePartOf(row, spend) && onSchedule(row, spend))],
-    [
-      'probable',
-      (row, paid) =>
-        row.kind === 'payment' &&
-        'targetId' in paid &&
-        paid.amount === row.billed &&
-        aboutSameDay(row, paid),
-    ],
+  return [
+    spendRule('recorded', couldBePartOf, sameMerchant, (row, spend) => row.date === spend.date),
+    spendRule('recorded', couldBePartOf, sameMerchant, onSchedule),
+    spendRule('probable', couldBePartOf, onSchedule),
+    spendRule('probable', isWholeOf, aboutSameDay, notAnotherPart),
+    spendRule('probable', couldBePartOf, aboutSameDay),
+    spendRule('probable', couldBePartOf, typedAMonthOff),
+    spendRule('probable', isThisPartAlone, aboutSameDay),
+    spendRule('probable', isUnmarkedPart, sameMerchant),
+    ['probable', samePayment],
   ];
-  const billedLines = lines.map((line) => ({ ...line, row: billedRow(line.row) }));
-  const records = [...account.spends, ...account.payments];
-  const [firstDay = calendar.cutDate(period)] = lines.map(({ row }) => row.date).sort();
+}
+
+/** Which of a document's rows the card already has. */
+export function judgeCardLines(
+  lines: readonly Line<BilledRow>[],
+  account: CardAccount,
+  calendar: CutCalendar
+) {
+  const [firstDay] = lines.map(({ row }) => row.date).sort();
+  if (!firstDay) return [];
   const from = addDays(firstDay, -HAND_TYPED_LEEWAY_DAYS);
+  const firstPeriod = Math.min(...lines.map(({ row }) => row.period));
+  const records = [...account.spends, ...account.payments];
   const recent = records.filter(
     (record) =>
       record.date >= from ||
-      ('cardId' in record && partPeriod(record, record.instalments, calendar) >= period)
+      ('cardId' in record && partPeriod(record, record.instalments, calendar) >= firstPeriod - 1)
   );
-  return judgeLines(billedLines, records, rules, recent);
+  return judgeLines(lines, records, cardRules(calendar), recent);
 }

@@ -1,8 +1,9 @@
 import { clamp, compact } from 'es-toolkit';
 import { dayOfMonth, daysBetween } from '../calendar';
-import type { Card } from '../card';
-import type { Reading } from '../document';
+import type { Card, CardCycle } from '../card';
+import type { Reading, ReadingFields } from '../document';
 import { toKurus } from '../money';
+import { repeatableId } from '../record';
 
 export const numbersOf = ({ last4, otherLast4 }: Pick<Reading, 'last4' | 'otherLast4'>) =>
   compact([last4, ...otherLast4]);
@@ -17,18 +18,27 @@ export function cardsMatching(cards: readonly Card[], reading: Reading) {
   );
 }
 
+/** As much of a card's cycle as a statement's dates tell. */
+export const cycleOf = ({
+  cutDate,
+  dueDate,
+}: Pick<ReadingFields, 'cutDate' | 'dueDate'>): Partial<CardCycle> => ({
+  ...(cutDate && { cutDay: Math.min(dayOfMonth(cutDate), 28) }),
+  ...(cutDate && dueDate && { dueOffsetDays: clamp(daysBetween(cutDate, dueDate), 1, 30) }),
+});
+
 /** As much of a new card as the document tells. */
-export function cardDescribedBy({
+export const cardDescribedBy = ({ bank, last4, fields }: Reading): Partial<Card> => ({
+  ...cycleOf(fields),
+  name: bank,
   bank,
   last4,
-  fields: { limit, cutDate, dueDate },
-}: Reading): Partial<Card> {
-  return {
-    name: bank,
-    bank,
-    last4,
-    limit: limit ? toKurus(limit) : undefined,
-    cutDay: cutDate ? Math.min(dayOfMonth(cutDate), 28) : undefined,
-    dueOffsetDays: cutDate && dueDate ? clamp(daysBetween(cutDate, dueDate), 1, 30) : undefined,
-  };
+  limit: fields.limit ? toKurus(fields.limit) : undefined,
+});
+
+/** Two devices that each make a card from its statement must make the same one. */
+export function importedCardId(cards: readonly Card[], last4: string) {
+  let id = repeatableId('Card', last4);
+  while (cards.some((card) => card.id === id)) id = repeatableId(id);
+  return id;
 }

@@ -2,25 +2,28 @@ import { union, without } from 'es-toolkit';
 import { daysBetween, type Day } from '../calendar';
 import {
   cardAccount,
+  cardStanding,
   cutCalendar,
-  firstSeenAtPart,
-  partAmount,
+  MAX_OTHER_NUMBERS,
+  paymentPeriod,
   printedStatementId,
   type Card,
-  type CardSpend,
-  type CutCalendar,
-  type Period,
+  type CardAccount,
 } from '../card';
 import type { CardRow } from '../document';
 import type { Kurus } from '../money';
-import { put, type Book, type FieldsOf, type Write } from '../record';
+import { put, type Book, type FieldsOf } from '../record';
 import type { ImportPlan } from './batch';
-import { judgeCardLines, type BilledRow } from './card-lines';
-import { importedAs, type Line } from './lines';
+import { judgeCardLines } from './card-lines';
+import { cycleOf } from './card-match';
+import { billedLines, type BilledRow } from './card-rows';
+import { rowWrites } from './card-writes';
+import type { Line } from './lines';
 
 /** How long before a cut a purchase may be made and still miss that statement. */
 const POSTING_DAYS = 3;
-const MOST_OTHER_NUMBERS = 20;
+/** A cut moves this far for holidays and short months. Further off, the cut day is another. */
+const MOST_DRIFT_DAYS = 7;
 
 export type StatementFigures = Omit<FieldsOf<'CardStatement'>, 'cardId'> & { limit?: Kurus };
 export interface SummaryFigures {
@@ -38,68 +41,76 @@ interface CardImport {
 }
 
 function statementEffect(
-  book: Book,
-  card: Card,
-  { limit = card.limit, ...figures }: StatementFigures
+  { card, printed }: CardAccount,
+  { limit = card.limit, ...figures }: StatementFigures,
+  lines: CardImport['lines'],
+  batchId: string
 ) {
-  const { printed } = cardAccount(book, card);
-  const id = printedStatementId({ card, printed }, figures.cutDate);
-  const others = printed.filter((other) => other.id !== id);
-  const statement = { ...figures, id, cardId: card.id, updatedAt: card.updatedAt };
-  const calendar = cutCalendar(card, [...others, statement]);
-  const period = calendar.periodOfCut(figures.cutDate);
-  const isNewest = others.every(({ cutDate }) => cutDate < figures.cutDate);
+  const { cutDate } = figures;
+  const usual = cutCalendar(card);
+  const drift = Math.abs(daysBetween(cutDate, usual.cutDate(usual.periodOfCut(cutDate))));
+  // A statement typed in under a wrong cut day is off by as much.
+  const isNewest = printed.every(
+    (other) =>
+      daysBetween(cutDate, other.cutDate) <=
+      Math.max(other.importBatchId ? 0 : drift, MOST_DRIFT_DAYS)
+  );
+  const changed = isNewest
+    ? { ...card, limit, ...(drift > MOST_DRIFT_DAYS && cycleOf(figures)) }
+    : card;
+
+  const id = printedStatementId({ card: changed, printed }, cutDate);
+  const importBatchId = printed.find((other) => other.id === id)?.importBatchId ?? batchId;
+  const statement = { ...figures, id, importBatchId, cardId: card.id, updatedAt: card.updatedAt };
+  const calendar = cutCalendar(changed, [...printed.filter((other) => other.id !== id), statement]);
   return {
-    calendar,
-    period,
-    periodOf: () => period,
-    cardChange: isNewest && { limit },
+    card: changed,
+    lines: billedLines(lines, () => calendar.periodOfCut(cutDate)),
+    document: { calendar, cutDate, overrules: importBatchId === batchId },
     writes: [put('CardStatement', statement)],
   };
 }
 
-function summaryEffect(book: Book, card: Card, { asOf, kind, amount }: SummaryFigures) {
-  const calendar = cutCalendar(card, cardAccount(book, card).printed);
-  const period = calendar.openOn(asOf);
-  // A list may reach back past the last cut, and what was billed there must not be billed again.
-  function periodOf({ date, part = 1 }: BilledRow) {
-    const byDate = calendar.periodOf(date) + part - 1;
-    const postedLate = daysBetween(date, calendar.cutDate(calendar.periodOf(date))) < POSTING_DAYS;
-    return byDate >= period || (byDate === period - 1 && postedLate) ? period : byDate;
+function summaryEffect(
+  account: CardAccount,
+  { asOf, kind, amount }: SummaryFigures,
+  lines: CardImport['lines']
+) {
+  const { card, calendar, pastStatements, closedStatement, openStatement } = cardStanding(
+    account,
+    asOf
+  );
+  const couldPostLate = (date: Day) => daysBetween(date, closedStatement.cutDate) < POSTING_DAYS;
+  // What a list shows from before the last cut was billed there, and must not be billed again.
+  const reachesBack = lines.some(
+    ({ row }) => row.kind === 'purchase' && (row.part ?? 1) === 1 && !couldPostLate(row.date)
+  );
+  const billed = billedLines(lines, ({ date, part = 1 }) =>
+    reachesBack
+      ? Math.min(calendar.periodOf(date) + part - 1, openStatement.period)
+      : openStatement.period
+  );
+
+  // With no record of the statement that it paid, a payment would be taken off the new spending.
+  function paysUntracked({ kind, date }: BilledRow) {
+    if (kind !== 'payment') return false;
+    const period = paymentPeriod(date, calendar) - 1;
+    const paid = pastStatements.find((statement) => statement.period === period);
+    const isKnown = paid && (paid.amount > 0 || (paid.printed && date > card.addedOn));
+    return !isKnown && !billed.some(({ row }) => row.kind !== 'payment' && row.period <= period);
   }
+
   const isNewest = amount !== undefined && asOf >= (card.bankDebtAt ?? asOf);
   return {
-    calendar,
-    period,
-    periodOf,
-    cardChange: isNewest && { bankCurrentDebt: amount, bankDebtAt: asOf, bankDebtKind: kind },
+    card: isNewest
+      ? { ...card, bankCurrentDebt: amount, bankDebtAt: asOf, bankDebtKind: kind }
+      : card,
+    lines: billed.map((line): Line<BilledRow> =>
+      paysUntracked(line.row) ? { heldBack: 'untracked', ...line } : line
+    ),
+    document: { calendar },
     writes: [],
   };
-}
-
-function spendOf(
-  { date, description, billed, kind, plan }: BilledRow,
-  period: Period,
-  calendar: CutCalendar
-) {
-  const { part = 1, parts = 1 } = plan ?? {};
-  return {
-    date,
-    description,
-    amount: billed * parts,
-    instalments: parts,
-    kind: kind === 'fee' ? kind : undefined,
-    ...((part > 1 || calendar.periodOf(date) !== period) &&
-      firstSeenAtPart(part, period, calendar)),
-  };
-}
-
-/** A first part carries the remainder, so only a later one gives an imported plan's true total. */
-function corrected(spend: CardSpend, { billed, part = 1 }: BilledRow): Write[] {
-  const { amount, instalments, fingerprint } = spend;
-  const total = partAmount(amount, instalments, 1) + billed * (instalments - 1);
-  const explainsPart = fingerprint && part > 1 && partAmount(total, instalments, part) === billed;
-  return explainsPart ? [put('CardSpend', { ...spend, amount: total })] : [];
 }
 
 /** What a statement or mid-period summary would change, and which of its rows are known. */
@@ -108,42 +119,19 @@ export function planCardImport(
   { card, numbers, figures, lines }: CardImport,
   batchId: string
 ) {
+  const account = cardAccount(book, card);
   const effect =
     'cutDate' in figures
-      ? statementEffect(book, card, figures)
-      : summaryEffect(book, card, figures);
-  const judged = judgeCardLines(lines, cardAccount(book, card), effect.calendar, effect.period);
+      ? statementEffect(account, figures, lines, batchId)
+      : summaryEffect(account, figures, lines);
+  const document = { ...effect.document, cardId: card.id, batchId };
+  const judged = judgeCardLines(effect.lines, account, document.calendar);
 
-  const rowWrites = judged.flatMap((line) => {
-    const { row, match } = line;
-    if (!line.included)
-      return line.duplicate === 'recorded' && match && 'cardId' in match
-        ? corrected(match, row)
-        : [];
-    const marks = importedAs(line, batchId);
-    return row.kind === 'payment'
-      ? put('Payment', {
-          ...marks,
-          targetId: card.id,
-          targetType: 'card',
-          amount: row.billed,
-          date: row.date,
-        })
-      : put('CardSpend', {
-          ...marks,
-          cardId: card.id,
-          ...spendOf(row, effect.periodOf(row), effect.calendar),
-        });
-  });
-
-  const otherLast4 = without(union(card.otherLast4, numbers), card.last4).slice(
-    0,
-    MOST_OTHER_NUMBERS
-  );
+  const others = without(union(card.otherLast4, numbers), card.last4);
   const writes = [
-    put('Card', { ...card, otherLast4, ...effect.cardChange }),
+    put('Card', { ...effect.card, otherLast4: others.slice(0, MAX_OTHER_NUMBERS) }),
     ...effect.writes,
-    ...rowWrites,
+    ...judged.flatMap((line) => rowWrites(line, document)),
   ];
   const plan: ImportPlan = { subject: card.name, targets: [card.id], writes };
   return { ...plan, lines: judged };

@@ -1,23 +1,25 @@
 import { z } from 'zod';
 import { addDays, type Day } from '../calendar';
-import { cutCalendar, printedStatementForm, type CardCycle } from '../card';
-import type { ReadingFields } from '../document';
+import { closedStatementDates, cutCalendar, printedStatementForm, type CardCycle } from '../card';
+import type { Reading, ReadingFields } from '../document';
 import { dayField, kurusField, kurusText, optionalField } from '../form';
 import { toKurus } from '../money';
+import { cycleOf } from './card-match';
 
 const liraText = (lira: number | undefined) =>
   lira === undefined ? '' : (lira < 0 ? '-' : '') + kurusText(toKurus(lira));
 
-/** Until a card is chosen, dates are checked against this. */
 const ANY_CYCLE: CardCycle = { cutDay: 1, dueOffsetDays: 10 };
 
-export const statementFiguresForm = (today: Day, card = ANY_CYCLE) =>
-  printedStatementForm({ calendar: cutCalendar(card), today }).and(
+/** Dates are checked against the document's own cycle, since the card's may be wrong or unknown. */
+export const statementFiguresForm = (today: Day, fields: ReadingFields, card = ANY_CYCLE) =>
+  printedStatementForm({ calendar: cutCalendar({ ...card, ...cycleOf(fields) }), today }).and(
     z.object({ limit: optionalField(kurusField()) })
   );
 
 /** Where no cut date was read, the card's cut that the due date points to. */
-function likelyCut({ dueDate }: ReadingFields, card?: CardCycle) {
+function likelyCut(fields: ReadingFields, card?: CardCycle) {
+  const dueDate = dayField().safeParse(fields.dueDate).data;
   if (!dueDate || !card) return '';
   const { cutDate, periodOfCut } = cutCalendar(card);
   return cutDate(periodOfCut(addDays(dueDate, -card.dueOffsetDays)));
@@ -50,3 +52,11 @@ export const summaryFiguresValues = (
     amount: liraText(currentDebt ?? periodSpending),
     asOf: asOf ?? today,
   }) as const;
+
+/** What the rows are checked against while a figure is missing or half typed. */
+export function interimFigures({ docType, fields }: Reading, card: CardCycle, today: Day) {
+  if (docType !== 'cardStatement') return { kind: 'currentDebt', asOf: today } as const;
+  const closed = closedStatementDates(card, today);
+  const cutDate = dayField({ notAfter: today }).catch(closed.cutDate).parse(fields.cutDate);
+  return { ...closed, cutDate, debt: 0 };
+}

@@ -6,5 +6,6 @@ export { fingerprintTexts, type DocumentRow } from './fingerprint';
 export type { JudgedLine, Line } from './lines';
 export * from './records';
 export * from './row-forms';
+export { bankMatters, holdingOfSymbol } from './trade-lines';
 export * from './trade-plan';
 export * from './upload';

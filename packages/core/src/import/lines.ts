@@ -3,7 +3,7 @@ import { repeatableId } from '../record';
 
 export const HAND_TYPED_LEEWAY_DAYS = 3;
 
-export type Duplicate = 'recorded' | 'probable';
+type Duplicate = 'recorded' | 'probable';
 
 /** A document's row under review. */
 export interface Line<Row> {
@@ -12,10 +12,12 @@ export interface Line<Row> {
   fingerprint: string;
   /** The user's own word on whether to import it. */
   chosen?: boolean;
+  duplicate?: Duplicate;
+  /** Why else it is left out. A faulty row stays out until it is corrected. */
+  heldBack?: 'faulty' | 'untracked';
 }
 
 export interface JudgedLine<Row, Known = unknown> extends Line<Row> {
-  duplicate?: Duplicate;
   match?: Known;
   included: boolean;
 }
@@ -31,43 +33,50 @@ export type MatchRule<Row, Known> = [Duplicate, (row: Row, record: Known) => boo
 export const aboutSameDay = (row: { date: Day }, { date, fingerprint }: KnownRecord) =>
   fingerprint ? date === row.date : Math.abs(daysBetween(date, row.date)) <= HAND_TYPED_LEEWAY_DAYS;
 
-/** Pairs rows with records by fingerprint, then by each rule in turn. A record absorbs one row. */
-export function judgeLines<Row, Known extends KnownRecord>(
+/**
+ * Pairs rows with records by fingerprint, then by each rule in turn, those of one day first.
+ * A record absorbs one row.
+ */
+export function judgeLines<Row extends { date: Day }, Known extends KnownRecord>(
   lines: readonly Line<Row>[],
   records: readonly Known[],
   rules: readonly MatchRule<Row, Known>[],
   /** The records that a rule could fit, where that is far fewer. */
   candidates = records
 ): JudgedLine<Row, Known>[] {
-  const byFingerprint = new Map(records.map((record) => [record.fingerprint, record]));
   const free = new Set(records);
-  const absorb = (match: Known | undefined, duplicate: Duplicate) =>
-    match && free.delete(match) ? { match, duplicate } : undefined;
-
-  let found = lines.map(({ fingerprint }) => absorb(byFingerprint.get(fingerprint), 'recorded'));
-  for (const [duplicate, fits] of rules) {
-    found = lines.map(
-      ({ row }, index) =>
-        found[index] ??
-        absorb(
-          candidates.find((record) => fits(row, record) && free.has(record)),
-          duplicate
-        )
-    );
+  let judged: readonly Omit<JudgedLine<Row, Known>, 'included'>[] = lines;
+  function pair(duplicate: Duplicate, recordFor: (line: Line<Row>) => Known | undefined) {
+    judged = judged.map((line) => {
+      const match = !line.duplicate && recordFor(line);
+      return match && free.delete(match) ? { ...line, match, duplicate } : line;
+    });
   }
-  return lines.map((line, index) => ({
+
+  const byFingerprint = new Map(records.map((record) => [record.fingerprint, record]));
+  pair('recorded', ({ fingerprint }) => byFingerprint.get(fingerprint));
+  for (const [duplicate, fits] of rules) {
+    for (const anyDay of [false, true]) {
+      pair(duplicate, ({ row }) =>
+        candidates.find(
+          (record) => (anyDay || record.date === row.date) && fits(row, record) && free.has(record)
+        )
+      );
+    }
+  }
+  return judged.map((line) => ({
     ...line,
-    ...found[index],
-    included: line.chosen ?? !found[index],
+    included: line.heldBack !== 'faulty' && (line.chosen ?? !(line.duplicate ?? line.heldBack)),
   }));
 }
 
+/** The record that a sound row, by being left out, is taken to be. */
+export const confirmedBy = <Known>({ match, included, heldBack }: JudgedLine<unknown, Known>) =>
+  included || heldBack === 'faulty' ? undefined : match;
+
 /** A row gets the same id on every device, unless the user insists on recording it again. */
-export const importedAs = (
-  { fingerprint, match }: JudgedLine<unknown, KnownRecord>,
-  importBatchId: string
-) => ({
-  id: repeatableId(fingerprint, match?.fingerprint === fingerprint ? importBatchId : ''),
+export const importedAs = ({ fingerprint, duplicate }: Line<unknown>, importBatchId: string) => ({
+  id: repeatableId(fingerprint, duplicate === 'recorded' ? importBatchId : ''),
   fingerprint,
   importBatchId,
 });

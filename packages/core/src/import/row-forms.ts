@@ -3,13 +3,14 @@ import { z } from 'zod';
 import type { Day } from '../calendar';
 import { instalmentsField } from '../card';
 import { cardRowSchema, tradeRowSchema, type CardRow, type TradeRow } from '../document';
-import { dayField, decimalField, labelField, optionalField } from '../form';
-import { currencySchema, toDecimal } from '../money';
+import { dayField, decimalField, labelField, optionalField, underField } from '../form';
+import { currencySchema, MAX_KURUS, toDecimal, toKurus } from '../money';
 
 const figureField = (rules?: Parameters<typeof decimalField>[0]) =>
   decimalField(rules).transform(Number);
 
-const figureText = (figure: number | undefined) => (figure === undefined ? '' : toDecimal(figure));
+const figureText = (figure: number | undefined, decimals?: number) =>
+  figure === undefined ? '' : toDecimal(figure, decimals);
 
 export const cardRowForm = z
   .object({
@@ -20,14 +21,18 @@ export const cardRowForm = z
     part: optionalField(instalmentsField),
     parts: optionalField(instalmentsField),
   })
-  .refine(({ part = 1, parts = part }) => part <= parts, {
-    path: ['part'],
-    error: 'imports:errors.pastLastPart',
-  });
+  .refine(
+    ({ part = 1, parts = part }) => part <= parts,
+    underField('part', 'imports:errors.pastLastPart')
+  )
+  .refine(
+    ({ amount, parts = 1 }) => toKurus(amount) * parts <= MAX_KURUS,
+    underField('amount', 'tooLarge')
+  );
 
 export const cardRowValues = (row: Partial<CardRow>) => ({
   kind: row.kind ?? 'purchase',
-  amount: figureText(row.amount),
+  amount: figureText(row.amount, 2),
   description: row.description ?? '',
   date: row.date ?? '',
   part: figureText(row.part),
@@ -52,8 +57,8 @@ export const tradeRowValues = (row: Partial<TradeRow>) => ({
   date: row.date ?? '',
   quantity: figureText(row.quantity),
   unitPrice: figureText(row.unitPrice),
-  amount: figureText(row.amount),
-  fee: figureText(row.fee),
+  amount: figureText(row.amount, 2),
+  fee: figureText(row.fee, 2),
   currency: row.currency ?? 'TRY',
 });
 

@@ -1,6 +1,6 @@
 import Big from 'big.js';
-import { uniq } from 'es-toolkit';
-import { addDays } from '../calendar';
+import { groupBy, sortBy, uniq } from 'es-toolkit';
+import { addDays, localDay } from '../calendar';
 import type { TradeRow } from '../document';
 import { currencySchema, toDecimal } from '../money';
 import {
@@ -9,35 +9,14 @@ import {
   holdingIdOf,
   planTransactions,
   positionsOf,
-  type HoldingKey,
   type NewTransaction,
   type Position,
-  type Transaction,
 } from '../portfolio';
 import { fromFixed } from '../portfolio/fixed';
-import { bookAfter, MAX_LABEL_LENGTH, type Book } from '../record';
+import { bookAfter, MAX_LABEL_LENGTH, put, type Book } from '../record';
 import type { ImportPlan } from './batch';
-import { aboutSameDay, importedAs, judgeLines, type Line } from './lines';
-
-const METALS: Record<string, HoldingKey> = {
-  XAU: { type: 'gold-digital', instrumentId: 'gram-gold' },
-  XAG: { type: 'silver-digital', instrumentId: 'gram-silver' },
-};
-
-/** TEFAS codes have three characters and BIST codes more. */
-export function holdingOfSymbol(symbol: string): HoldingKey {
-  const type = symbol.length <= 3 ? 'fund' : 'stock';
-  return METALS[symbol] ?? { type, instrumentId: `${type}:${symbol}` };
-}
-
-/** The user's holding at that bank, or their only one if it or the document names no bank. */
-function holdingFor(book: Book, symbol: string, bank?: string): HoldingKey {
-  const { type, instrumentId } = holdingOfSymbol(symbol);
-  const [only, another] = book.Holding.filter(
-    (held) => held.type === type && held.instrumentId === instrumentId
-  );
-  return { type, instrumentId, bank: only && !another && !(only.bank && bank) ? only.bank : bank };
-}
+import { confirmedBy, importedAs, type Line } from './lines';
+import { judgeTradeLines } from './trade-lines';
 
 function termsOf({ side, date, quantity, unitPrice, amount, fee, currency }: TradeRow) {
   return {
@@ -61,8 +40,17 @@ function openingFor({ steps }: Position) {
     : undefined;
 }
 
-export const isInKnownCurrency = ({ currency }: TradeRow) =>
-  currencySchema.safeParse(currency).success;
+/** Whether later days come first, or `undefined` when all are of one day. */
+function runsBackwards(lines: readonly Line<TradeRow>[]) {
+  const [first, next] = uniq(lines.map(({ row }) => row.date));
+  return first && next ? first > next : undefined;
+}
+
+/** One day's trades replay in order of entry, so a list printed newest first is entered backwards. */
+const oldestFirst = <Trade extends Line<TradeRow>>(lines: readonly Trade[]) =>
+  Object.values(groupBy(lines, ({ row }) => row.symbol)).flatMap((own) =>
+    (runsBackwards(own) ?? runsBackwards(lines)) ? own.reverse() : own
+  );
 
 interface TradeImport {
   bank?: string;
@@ -76,51 +64,48 @@ export function planTradeImport(
   batchId: string,
   now: number
 ) {
-  const instrumentOf = new Map(book.Holding.map(({ id, instrumentId }) => [id, instrumentId]));
-  const sameTrade = (row: TradeRow, known: Transaction) =>
-    Number(known.quantity) === row.quantity &&
-    known.side === row.side &&
-    instrumentOf.get(known.holdingId) === holdingOfSymbol(row.symbol).instrumentId &&
-    !known.fingerprint &&
-    aboutSameDay(row, known);
-
-  const judged = judgeLines(lines, book.Transaction, [['probable', sameTrade]]).map((line) => ({
+  const judged = judgeTradeLines(book, lines, bank, localDay(now)).map((line) => ({
     ...line,
     ...importedAs(line, batchId),
-    included: line.included && isInKnownCurrency(line.row),
-    holding: holdingFor(book, line.row.symbol, bank),
   }));
+  const fresh = oldestFirst(judged).filter(({ included }) => included);
+  const symbolOf = new Map(fresh.map(({ holding, row }) => [holdingIdOf(holding), row.symbol]));
+  // A typed trade takes the fingerprint of its row, so it absorbs none of another document.
+  const confirmed = judged.flatMap((line) => {
+    const known = confirmedBy(line);
+    if (!known || known.fingerprint) return [];
+    return { symbol: line.row.symbol, trade: { ...known, fingerprint: line.fingerprint } };
+  });
 
-  const entries = judged
-    .filter(({ included }) => included)
-    .map(({ id, holding, row, fingerprint, importBatchId }): NewTransaction => ({
-      id,
-      holding,
-      terms: { ...termsOf(row), fingerprint, importBatchId },
-    }));
-  // One day's trades replay in order of entry, so a list printed newest first is entered backwards.
-  const [firstDay = '', nextDay = firstDay] = uniq(lines.map(({ row }) => row.date));
-  const writes = planTransactions(book, firstDay > nextDay ? entries.reverse() : entries, now);
+  function enter(trades: typeof fresh) {
+    const entries = trades.map(
+      ({ id, holding, row, fingerprint, importBatchId }): NewTransaction => ({
+        id,
+        holding,
+        terms: { ...termsOf(row), fingerprint, importBatchId },
+      })
+    );
+    const writes = planTransactions(book, entries, now);
+    const after = positionsOf(bookAfter(book, writes));
+    return { writes, positions: after.filter(({ holding }) => symbolOf.has(holding.id)) };
+  }
+  const asPrinted = enter(fresh);
+  // Where the printed order sells what is not held, the day's purchases must have come first.
+  const { writes, positions } = asPrinted.positions.some(openingFor)
+    ? enter(sortBy(fresh, [({ row }) => row.side === 'sell']))
+    : asPrinted;
 
-  const symbolOf = new Map(
-    judged
-      .filter(({ included }) => included)
-      .map(({ holding, row }) => [holdingIdOf(holding), row.symbol])
-  );
-  const positions = positionsOf(bookAfter(book, writes)).filter(({ holding }) =>
-    symbolOf.has(holding.id)
-  );
   const sales = activityOf(positions).filter(
     ({ step }) => step.transaction.side === 'sell' && step.quantity >= 0n
   );
   const saleById = new Map(sales.map(({ step }) => [step.transaction.id, step]));
 
   const plan: ImportPlan = {
-    subject: uniq([...symbolOf.values()])
+    subject: uniq([...symbolOf.values(), ...confirmed.map(({ symbol }) => symbol)])
       .join(', ')
       .slice(0, MAX_LABEL_LENGTH),
-    targets: [...symbolOf.keys()],
-    writes,
+    targets: uniq([...symbolOf.keys(), ...confirmed.map(({ trade }) => trade.holdingId)]),
+    writes: [...writes, ...confirmed.map(({ trade }) => put('Transaction', trade))],
   };
   return {
     ...plan,

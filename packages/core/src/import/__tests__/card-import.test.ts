@@ -1,20 +1,6 @@
 import { expect, test } from 'vitest';
 import { cardsMatching, refusalBeforeUpload } from '..';
-import { cardStandings } from '../../card';
-import { put } from '../../record';
-import { bookOf, CARD, flags, importCard, row, statement } from './importing';
-
-const standingOn = ({ book }, day) => cardStandings(book, day)[0];
-const typed = (id, date, amount, more) =>
-  put('CardSpend', {
-    id,
-    cardId: 'card',
-    date,
-    amount,
-    description: 'Typed',
-    instalments: 1,
-    ...more,
-  });
+import { bookOf, CARD, flags, importCard, row, standingOn, statement, typed } from './importing';
 
 test('three statements running record each plan once, and the card equals the printed debt', () => {
   const sofa = (part, name = 'YUVA MOBİLYA') => row('2026-09-02', name, 2000, { part, parts: 6 });

@@ -1,6 +1,9 @@
 import { effectiveWrites, fingerprintTexts, planCardImport, planTradeImport } from '..';
 import { recordsOf } from '../../backup';
+import { cardStandings } from '../../card';
 import { applyVersions, bookAfter, EMPTY_BOOK, put, stampWrites } from '../../record';
+
+const NOW = Date.parse('2027-01-07T12:00:00Z');
 
 export const CARD = {
   id: 'card',
@@ -24,8 +27,11 @@ export function write(book, writes) {
 export const bookOf = (...writes) => write(EMPTY_BOOK, [put('Card', CARD), ...writes]).book;
 
 function apply(before, rows, cardId, planOf) {
-  const id = `batch ${before.ImportBatch.length}`;
-  const texts = fingerprintTexts(rows, cardId);
+  const id = `batch ${100 + before.ImportBatch.length}`;
+  const texts = fingerprintTexts(
+    rows.map((row) => ({ ...row, ...row.misreadAs })),
+    cardId
+  );
   const plan = planOf(
     rows.map(({ chosen, ...row }, at) => ({ row, chosen, fingerprint: texts[at] })),
     id
@@ -45,7 +51,7 @@ export const importCard = (book, figures, rows, numbers = []) =>
   );
 
 export const importTrades = (book, rows, bank) =>
-  apply(book, rows, undefined, (lines, id) => planTradeImport(book, { bank, lines }, id, 0));
+  apply(book, rows, undefined, (lines, id) => planTradeImport(book, { bank, lines }, id, NOW));
 
 export const statement = (month, lira) => ({
   cutDate: `${month}-15`,
@@ -71,4 +77,17 @@ export const trade = (date, side, quantity, unitPrice, symbol = 'AAL') => ({
   currency: 'TRY',
 });
 
-export const flags = ({ lines }) => lines.map(({ duplicate }) => duplicate);
+export const flags = ({ lines }) => lines.map(({ duplicate, heldBack }) => duplicate ?? heldBack);
+
+export const standingOn = ({ book }, day) => cardStandings(book, day)[0];
+
+export const typed = (id, date, amount, more) =>
+  put('CardSpend', {
+    id,
+    cardId: 'card',
+    date,
+    amount,
+    description: 'Typed',
+    instalments: 1,
+    ...more,
+  });

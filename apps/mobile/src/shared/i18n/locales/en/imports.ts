@@ -97,7 +97,12 @@ export const imports = {
   spending: 'Spending',
   trades: 'Trades',
   tally: { fresh: '{{fresh}} new', known: '{{known}} already recorded' },
-  duplicate: { recorded: 'Already recorded', probable: 'Probably recorded' },
+  flags: {
+    recorded: 'Already recorded',
+    probable: 'Probably recorded',
+    faulty: 'Tap to correct',
+    untracked: 'For an earlier debt',
+  },
   include: 'Import {{title}}, {{value}}',
   kinds: { purchase: 'Purchase', refund: 'Refund', payment: 'Payment', fee: 'Fee or interest' },
   part: 'instalment {{part}}',

@@ -100,7 +100,12 @@ export const imports: typeof english = {
   spending: 'Harcamalar',
   trades: 'İşlemler',
   tally: { fresh: '{{fresh}} yeni', known: '{{known}} zaten kayıtlı' },
-  duplicate: { recorded: 'Zaten kayıtlı', probable: 'Kayıtlı olabilir' },
+  flags: {
+    recorded: 'Zaten kayıtlı',
+    probable: 'Kayıtlı olabilir',
+    faulty: 'Düzeltme gerekli',
+    untracked: 'Önceki borca ait',
+  },
   include: 'Aktar: {{title}}, {{value}}',
   kinds: { purchase: 'Alışveriş', refund: 'İade', payment: 'Ödeme', fee: 'Ücret veya faiz' },
   part: '{{part}}. taksit',

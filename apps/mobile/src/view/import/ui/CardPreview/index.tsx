@@ -1,4 +1,5 @@
 import {
+  interimFigures,
   numbersOf,
   planCardImport,
   type Book,
@@ -56,12 +57,10 @@ export function CardPreview<Input extends FieldValues, Output extends Figures>({
   const plan =
     card &&
     lines &&
-    ((records: Book, figures: Figures) =>
+    ((records: Book, figures: Figures = interimFigures(reading, card, today)) =>
       planCardImport(records, { card, numbers: numbersOf(reading), figures, lines }, batchId));
-  // While a field is half typed, the rows are still checked against the open period.
   const judged =
-    plan?.(book, typed ?? { kind: 'currentDebt', asOf: today }).lines ??
-    lines?.map((line) => ({ ...line, included: line.chosen ?? true }));
+    plan?.(book, typed).lines ?? lines?.map((line) => ({ ...line, included: line.chosen ?? true }));
 
   const askForCard = () =>
     showMenu(t('card.which'), [

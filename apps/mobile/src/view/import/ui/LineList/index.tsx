@@ -41,6 +41,7 @@ export function LineList<Line>({ title, draft, lines, describe }: LineListProps<
       {lines?.map((line, index) => {
         const { details, note, ...texts } = describe(line);
         const doubt = doubtAbout(index);
+        const flag = line.duplicate ?? (!note && line.heldBack);
         return (
           <View key={index} className="-ml-2.5 flex-row items-center gap-1">
             <Checkbox
@@ -58,8 +59,8 @@ export function LineList<Line>({ title, draft, lines, describe }: LineListProps<
                     {doubt && <Span tone="gold">{`\n${t(`warnings.${doubt.code}`)}`}</Span>}
                   </>
                 }
-                note={line.duplicate ? t(`duplicate.${line.duplicate}`) : note}
-                noteTone={line.duplicate === 'probable' ? 'gold' : 'muted'}
+                note={flag ? t(`flags.${flag}`) : note}
+                noteTone={flag && flag !== 'recorded' ? 'gold' : 'muted'}
                 onPress={() => router.navigate({ pathname: '/import/row', params: { index } })}
               />
             </View>

@@ -1,13 +1,22 @@
-import { cardDescribedBy, cardForm, cardFormValues, type CardEntry } from '@kesedar/core';
+import {
+  cardDescribedBy,
+  cardForm,
+  cardFormValues,
+  importedCardId,
+  type CardEntry,
+} from '@kesedar/core';
 import { useTranslation } from 'react-i18next';
 import { CardFields } from '~/entity/card';
+import { loadDevice } from '~/shared/db';
 import { FormScreen, useSchemaForm } from '~/shared/form';
-import { currentDay, newId } from '~/shared/lib';
+import { currentDay } from '~/shared/lib';
 import { chooseCard, useDraft } from '../../model/draft';
 
 /** The card is only stored with the import, so undoing that removes it too. */
-const holdInDraft = async (entry: CardEntry) =>
-  chooseCard({ ...entry, id: newId(), addedOn: currentDay(), updatedAt: new Date().toISOString() });
+async function holdInDraft(entry: CardEntry) {
+  const id = importedCardId((await loadDevice()).book.Card, entry.last4);
+  chooseCard({ ...entry, id, addedOn: currentDay(), updatedAt: new Date().toISOString() });
+}
 
 export function NewCardView() {
   const { t } = useTranslation(['imports', 'common']);

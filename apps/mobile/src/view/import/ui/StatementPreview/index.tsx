@@ -20,7 +20,7 @@ export function StatementPreview({ draft, card }: CardPreviewProps) {
   const today = useToday();
   const { fields, warnings } = draft.reading;
   const values = statementFiguresValues(fields, card);
-  const schema = statementFiguresForm(today, card);
+  const schema = statementFiguresForm(today, fields, card);
   const form = useSchemaForm(schema, values);
   const { errors } = useFormState({ control: form.control });
   const [opened, setOpened] = useState(values.side === 'credit');

@@ -1,5 +1,6 @@
 import {
   BANK_NAMES,
+  bankMatters,
   currencySchema,
   holdingOfSymbol,
   planTradeImport,
@@ -39,8 +40,7 @@ export function TradePreview({ draft }: { draft: Draft }) {
   const nameOf = (symbol = '') => namesOf(holdingOfSymbol(symbol).instrumentId).title;
   const { reading, batchId, readAt } = draft;
 
-  // Only account metal is priced by its bank.
-  const atBank = reading.docType === 'metalReceipt';
+  const atBank = bankMatters(book, reading.rows as TradeRow[]);
   const form = useSchemaForm(bankForm, {
     bank: BANKS.find(({ label }) => atBank && label === reading.bank)?.value ?? '',
   });
