@@ -1,5 +1,6 @@
 import { EMPTY_BOOK, holdingIdOf, planTransactions } from '@kesedar/core';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { enter, openApp, pickDay, tap } from '#test/app';
 import { loadDevice } from '~/shared/db';
 
@@ -75,4 +76,11 @@ test('insights draw what is held, and say what they cannot know offline', async 
   await openApp({ replies, writes, url: '/insights' });
   await see('Physical gold · 100%');
   await see('Inflation figures for these dates are not available.');
+});
+
+test("going back from choosing a holding's instrument returns to its form", async () => {
+  await openApp({ replies, writes, url: `/holding/${holdingIdOf(GOLD)}/edit` });
+  await tap('Change');
+  act(() => router.back());
+  await see('Save');
 });

@@ -7,6 +7,7 @@ import {
   type HoldingKey,
 } from '@kesedar/core';
 import { router, useLocalSearchParams } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -22,6 +23,8 @@ function HoldingForm({ holding }: { holding: Holding }) {
   const form = useSchemaForm(holdingFormSchema, holdingFormValues(holding));
   const key = { ...holding, ...useWatch({ control: form.control }) };
   const [picking, setPicking] = useState(false);
+  // The phone's back button and swipe return to the form too, with its edits.
+  usePreventRemove(picking, () => setPicking(false));
   const id = holdingIdOf(key);
   const moves = id !== holding.id;
   const taken = usePositions().some((position) => position.holding.id === id);
