@@ -57,6 +57,16 @@ test('undoing any run of imports, newest first, restores every record at each st
   );
 });
 
+test('two devices that import one file write the same records', () => {
+  const otherDevice = importTrades(bookOf(), [trade('2026-01-05', 'buy', 1, 1, 'TTA')]).book;
+  fc.assert(
+    fc.property(anyImport, ([run, ...given]) => {
+      const idsOn = (book) => run(book, ...given).batch.changes.map(({ id }) => id);
+      expect(idsOn(otherDevice)).toEqual(idsOn(bookOf()));
+    })
+  );
+});
+
 describe('after a purchase was imported', () => {
   const { book, batch } = importTrades(EMPTY_BOOK, [trade('2026-12-01', 'buy', 100, 1)]);
   const [bought] = book.Transaction;
