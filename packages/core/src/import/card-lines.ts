@@ -92,5 +92,14 @@ export function judgeCardLines(
       record.date >= from ||
       ('cardId' in record && partPeriod(record, record.instalments, calendar) >= firstPeriod - 1)
   );
-  return judgeLines(lines, records, cardRules(calendar), recent);
+  // A purchase split after its cut is given back by its own record, and by the bank as a refund.
+  const reversals = account.spends
+    .flatMap((spend) => (spend.wholeCut ? chargesOf(spend, calendar) : []))
+    .filter(({ part }) => part === 'reversal');
+  const checked = lines.map((line): Line<BilledRow> =>
+    reversals.some(({ amount, period }) => amount === line.row.billed && period === line.row.period)
+      ? { ...line, duplicate: 'recorded' }
+      : line
+  );
+  return judgeLines(checked, records, cardRules(calendar), recent);
 }

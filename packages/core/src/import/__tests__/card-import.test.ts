@@ -109,6 +109,19 @@ test('a refund lowers the debt, and is not taken for the purchase it returns', (
   expect(book.CardSpend).toMatchObject([{ amount: 100_00 }, { amount: -100_00 }, { kind: 'fee' }]);
 });
 
+test('a purchase split after its cut is given back once', () => {
+  const split = { instalments: 6, wholeCut: '2026-11-15', firstCut: '2026-12-15' };
+  const after = importCard(
+    bookOf(typed('sofa', '2026-11-10', 3000_00, split)),
+    { asOf: '2026-11-22', kind: 'currentDebt' },
+    [
+      row('2026-11-18', 'YUVA', 3000, { kind: 'refund' }),
+      row('2026-11-10', 'YUVA', 500, { part: 1, parts: 6 }),
+    ]
+  );
+  expect(standingOn(after, '2026-11-22')).toMatchObject({ open: 500_00, totalOwed: 3000_00 });
+});
+
 test('a card chosen by hand learns the document’s number', () => {
   const reading = { last4: '7777', otherLast4: [] };
   expect(cardsMatching([CARD], reading)).toEqual([]);
