@@ -69,9 +69,12 @@ export interface UnitPrice {
   quote?: Quote;
 }
 
-/** How many of today's units one unit became through the splits that `counts` picks by date. */
+/** How many of today's units one unit became through the splits that `counts` picks by date. Never 0. */
 export const splitFactor = ({ splits }: Position, counts: (date: Day) => boolean) =>
-  splits.reduce((factor, split) => (counts(split.date) ? afterSplit(factor, split) : factor), ONE);
+  splits.reduce(
+    (factor, split) => (counts(split.date) ? afterSplit(factor, split) : factor),
+    ONE
+  ) || 1n;
 
 /** The price of one of today's units, so a price from before a split is restated. */
 export function unitPriceOf(position: Position, { quotes, today }: MarketNow): UnitPrice | null {

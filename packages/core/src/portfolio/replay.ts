@@ -78,10 +78,12 @@ export function replay(transactions: readonly Transaction[]): Replay {
     } else if (side === 'split') {
       quantity = roundFixed(afterSplit(quantity, transaction), MAX_DECIMALS);
       splits.push(transaction);
+      // A reverse split can round a speck down to nothing, and its cost is then lost.
+      if (quantity === 0n) realised = minus(NOTHING, release(0n));
     } else {
       realised = side === 'sell' ? minus(cash, release(units)) : cash;
-      allRealised = plus(allRealised, realised);
     }
+    if (realised !== NOTHING) allRealised = plus(allRealised, realised);
     return { transaction, quantity, cost, cash, realised };
   });
   return { steps, splits, quantity, cost, realised: allRealised, oversold };

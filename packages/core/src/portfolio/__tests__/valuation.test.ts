@@ -44,6 +44,13 @@ describe('value and profit', () => {
     expect(valued(book, {}).open[0]).toMatchObject({ quantity: '1000', averageCost: { TRY: '3' } });
   });
 
+  it('counts as lost what reverse splits round down to nothing', () => {
+    const reverse = entry('split', { factor: '0.0000001', divisor: '100000', date: TODAY });
+    const book = bookOf(buy('1', '100'), reverse, reverse, reverse);
+    const quotes = { 'gram-gold': { bid: 5, asOf: '2026-01-05T09:00:00.000Z' } };
+    expect(valued(book, quotes).figures.TRY).toMatchObject({ value: '0', total: '-100' });
+  });
+
   it('keeps the realised profit of a closed position, with or without a price', () => {
     const portfolio = valued(bookOf(buy('2', '100'), sell('2', '130')), {});
     expect(portfolio).toMatchObject({ open: [], groups: [] });
