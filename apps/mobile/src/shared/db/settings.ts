@@ -16,6 +16,7 @@ const settingsSchema = preferencesSchema.extend({
   amountsHidden: z.boolean().default(false),
   appLock: z.boolean().default(false),
   welcomed: z.boolean().default(false),
+  unfinished: z.enum(['import', 'restore']).optional(),
   importConsented: z.boolean().default(false),
   session: z
     .object({

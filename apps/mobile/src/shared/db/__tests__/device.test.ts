@@ -94,6 +94,31 @@ test('a full disk changes nothing, says so, and the next write works', async () 
   expect(await drawsAfterRestart(app)).toHaveLength(2);
 });
 
+test('an import cut off midway saves nothing, and the next launch is told once', async () => {
+  const app = launch();
+  await app.transactLong('import', (device) => device.write([draw('whole')]));
+  expect(await app.takeInterruption()).toBeUndefined();
+
+  const never = new Promise(() => {});
+  await new Promise((written) =>
+    app.transactLong('import', (device) =>
+      device
+        .write([draw('half')])
+        .then(written)
+        .then(() => never)
+    )
+  );
+  // Exporting closes the database and opens it again, as killing the app would.
+  (await app.disk.sqliteUnderTest).export();
+
+  const next = launch(app.disk);
+  expect([await next.takeInterruption(), await next.takeInterruption()]).toEqual([
+    'import',
+    undefined,
+  ]);
+  expect((await next.loadDevice()).book.OverdraftDraw).toMatchObject([{ id: 'whole' }]);
+});
+
 test('a migration cut short leaves the earlier version whole', async () => {
   const app = launch();
   await app.commit([draw('one')]);

@@ -7,7 +7,7 @@ import {
   writeBackup,
   type Backup,
 } from '@kesedar/core';
-import { loadDevice, preferencesSchema, transact } from '~/shared/db';
+import { loadDevice, preferencesSchema, transact, transactLong } from '~/shared/db';
 import { pickFile, readPickedText, saveText } from '~/shared/files';
 import { currentDay } from '~/shared/lib';
 
@@ -27,7 +27,7 @@ export async function pickBackup() {
 
 /** All or nothing. Gives the function that undoes it. */
 export const restoreBackup = (backup: Backup, removeOthers: boolean) =>
-  transact(async (device) => {
+  transactLong('restore', async (device) => {
     const earlierPreferences = preferencesSchema.parse(device.settings);
     const { added, replaced, removed } = planRestore(device.book, backup);
     const changes = await device.restore([...added, ...replaced, ...(removeOthers ? removed : [])]);

@@ -6,7 +6,7 @@ import {
   type Book,
   type ImportPlan,
 } from '@kesedar/core';
-import { commit, transact } from '~/shared/db';
+import { commit, transactLong } from '~/shared/db';
 import { i18n } from '~/shared/i18n';
 import { showFailure, showToast } from '~/shared/ui';
 import type { Draft } from './draft';
@@ -22,7 +22,7 @@ export async function applyImport(
   { batchId, reading: { docType } }: Draft,
   planOn: (book: Book) => ImportPlan
 ) {
-  const applied = await transact(async (device) => {
+  const applied = await transactLong('import', async (device) => {
     const { subject, targets, writes } = planOn(device.book);
     const changes = await device.write(effectiveWrites(device.book, writes));
     if (changes.length === 0) return false;

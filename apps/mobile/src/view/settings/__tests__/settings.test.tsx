@@ -12,3 +12,8 @@ test('a chosen currency and language apply at once and are stored', async () => 
   expect(await screen.findByRole('tab', { name: 'Borçlar' })).toBeOnTheScreen();
   expect((await loadDevice()).settings).toMatchObject({ displayCurrency: 'EUR', language: 'tr' });
 });
+
+test('a restore that was cut short is mentioned at the next launch', async () => {
+  await openApp({ settings: { unfinished: 'restore' } });
+  expect(await screen.findByText(/closed during a restore/)).toBeOnTheScreen();
+});

@@ -43,6 +43,10 @@ export const common = {
     failed: 'Nothing was changed. Check that this device has free space, then try again.',
     newer: 'They were saved by a newer Kesedar. Update the app to open them.',
   },
+  interrupted: {
+    import: 'The app closed during an import, so none of it was saved. Import it again.',
+    restore: 'The app closed during a restore, so nothing was changed. Restore it again.',
+  },
   failure: {
     title: 'Something went wrong',
     unknown: 'That did not work, and nothing was changed. Try again.',

@@ -45,6 +45,10 @@ export const common: typeof english = {
     failed: 'Hiçbir şey değişmedi. Cihazda boş yer olduğundan emin olup tekrar deneyin.',
     newer: 'Kayıtlar daha yeni bir Kesedar sürümüne ait. Açmak için uygulamayı güncelleyin.',
   },
+  interrupted: {
+    import: 'Uygulama kapandığı için belge kaydedilmedi. Yeniden yükleyin.',
+    restore: 'Uygulama kapandığı için yedek geri yüklenmedi, hiçbir şey değişmedi. Tekrar deneyin.',
+  },
   failure: {
     title: 'Bir sorun oluştu',
     unknown: 'İşlem tamamlanamadı, hiçbir şey değişmedi. Tekrar deneyin.',

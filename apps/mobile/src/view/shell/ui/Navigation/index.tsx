@@ -5,12 +5,14 @@ import { PromptHost, SheetHost, ToastHost } from '~/shared/ui';
 import { SyncRunner } from '~/widget/account';
 import { AppLock } from '~/widget/app-lock';
 import { ReminderRunner } from '~/widget/reminders';
+import { useInterruptionNotice } from '../../model/useInterruptionNotice';
 import { Preferences } from '../Preferences';
 
 // From iOS 26 a swipe anywhere goes back, also one across a chart. This keeps it to the edge.
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 export function Navigation() {
+  useInterruptionNotice();
   return (
     <Preferences>
       <AppLock>
