@@ -51,3 +51,61 @@ test.each(WAYS)('a spreadsheet saved with %s reads the same', async (_way, save)
     expect(withoutDescriptions(read)).toEqual(withoutDescriptions(expected));
   }
 });
+
+const fundSheet = (...cells) => [
+  ['Tarih', 'İşlem Tipi', 'Fon Kodu', 'Adet', 'Birim Fiyat', 'Tutar'],
+  ['01.12.2026', 'Alış', ...cells],
+];
+
+test.each([
+  ['1.25E+06', '2.5E-02', '3.125E+04'],
+  ['1,25E+06', '2,5e-2', '3,125E+04'],
+  ['1.25E6', '25e-3', '31.25E+3'],
+])('%s × %s = %s is read with its exponents', async (...numbers) => {
+  const grid = fundSheet('AAL', ...numbers);
+  const expected = ['fundTx', '2026-12-01 buy 1250000 AAL at 0.025 = 31250 TRY'];
+  expect(await readFile('sheet', renderSheet(grid))).toEqual(expected);
+  expect(await readFile('html', Buffer.from(renderHtml(grid)))).toEqual(expected);
+});
+
+test('a true number too small to print without an exponent keeps its value', async () => {
+  expect(await readFile('sheet', renderSheet(fundSheet('AAL', 1e9, 5e-7, 500)))).toEqual([
+    'fundTx',
+    '2026-12-01 buy 1000000000 AAL at 5e-7 = 500 TRY',
+  ]);
+});
+
+const withCode = (code) => readFile('sheet', renderSheet(fundSheet(code, 100, 2.5, 250)));
+
+test.each(['', '???', '#N/A', '#REF!', '#YOK', 'AA$L', 'AAL_2', 'ABCDEFGHIJKLM'])(
+  'a row with the invalid fund code "%s" is left out and counted',
+  async (code) => {
+    expect(await withCode(code)).toEqual(['fundTx', 'warning rows_skipped 1']);
+  }
+);
+
+test.each(['801', 'TI 2', 'İş Portföy'])('the unlikely fund code "%s" is flagged', async (code) => {
+  expect(await withCode(code)).toContain('warning doubtful 0');
+});
+
+test.each([
+  ['THYAO.E', 'THYAO'],
+  ['AAL - Ata Portföy', 'AAL'],
+  ['GMSTR', 'GMSTR'],
+  ['ALTIN.S1', 'ALTIN'],
+])('the code %s is the security %s', async (code, symbol) => {
+  expect(await withCode(code)).toEqual(['fundTx', `2026-12-01 buy 100 ${symbol} at 2.5 = 250 TRY`]);
+});
+
+test.each([
+  [0, null],
+  [2, 'n/a'],
+  [2, { t: 'e', v: 0x17 }],
+])('a row with %d points and %j for an amount is counted as skipped', async (points, amount) => {
+  const grid = [
+    ['Tarih', 'İşlem', 'Bonus', 'Tutar'],
+    ['01.12.2026', 'ADA GİYİM', 1, -100],
+    ['02.12.2026', 'ÇINAR MARKET', points, amount],
+  ];
+  expect(await readFile('sheet', renderSheet(grid))).toContain('warning rows_skipped 1');
+});

@@ -54,6 +54,11 @@ test('a credit carried over lowers the debt', () => {
   expect([fields.previousBalance, warnings]).toEqual([-30, []]);
 });
 
+test("last period's interest is a fee, not the balance carried over", () => {
+  const { fields, rows } = statement('12,00', '12,00', '07.12.2026 ÖNCEKİ DÖNEM FAİZİ 12,00');
+  expect([fields.previousBalance, rows]).toMatchObject([undefined, [{ kind: 'fee', amount: 12 }]]);
+});
+
 test('a lone negative row is a refund when the debt says so', () => {
   expect(statement('-40,00', '0,00', '20.11.2026 ADA GİYİM -40,00').rows[0].kind).toBe('refund');
 });

@@ -2,8 +2,8 @@ import { describe, expect, test } from 'vitest';
 import { readText } from './support';
 
 describe('a fund list', () => {
-  const list = (...rows) =>
-    readText('Tarih Fon Kodu İşlem Tipi Adet Birim Fiyat Komisyon Tutar', ...rows);
+  const HEADER = 'Tarih Fon Kodu İşlem Tipi Adet Birim Fiyat Komisyon Tutar';
+  const list = (...rows) => readText(HEADER, ...rows);
 
   test.each([
     ['1.250 2,00 0,00 2.500,00', { quantity: 1250, unitPrice: 2, amount: 2500 }],
@@ -26,6 +26,32 @@ describe('a fund list', () => {
       rows: [],
       warnings: [{ code: 'rows_skipped', count: 1 }],
     });
+  });
+
+  test.each([
+    'Temettü Ödeyen Şirketler Fonu Alış',
+    'Satış (stopaj kesildi)',
+    'Alış Talimatı Gerçekleşti',
+    'Alış Kısmen Gerçekleşti, kalanı iptal',
+  ])('a row saying "%s" is a trade', (words) => {
+    expect(list(`01.12.2026 AAL ${words} 100 2,50 0,00 250,00`).rows).toMatchObject([
+      { symbol: 'AAL', amount: 250 },
+    ]);
+  });
+
+  test.each([
+    'Temettü Gerçekleşti 100 2,50 0,00 250,00',
+    'Satış Stopaj 100 2,50 0,00 4,00',
+    'Alış Talimatı 100 2,50 0,00 250,00',
+    'Alış İptal Gerçekleşti 100 2,50 0,00 250,00',
+  ])('a row saying "%s" is none', (words) => {
+    expect(list(`01.12.2026 AAL ${words}`)).toMatchObject({ rows: [], warnings: [] });
+  });
+
+  test('dates that are month first under one header are so under all', () => {
+    const trade = 'AAL Alış 100 2,50 0,00 250,00';
+    const { rows } = list(`12/01/2026 ${trade}`, HEADER, `12/24/2026 ${trade}`);
+    expect(rows.map(({ date }) => date)).toEqual(['2026-12-01', '2026-12-24']);
   });
 
   test('an empty month is an empty list', () => {
@@ -75,6 +101,21 @@ describe('a gold receipt', () => {
       expect(receipt('Altın Alış', tax).rows[0].fee).toBe(26);
     }
   );
+
+  test.each([
+    ['Altın/Gümüş İşlem Dekontu', 'Gümüş Alış', 'XAG', []],
+    ['Sn. Ada Altın', 'Açıklama: Gümüş Alış', 'XAG', ['doubtful']],
+    ['DEKONT', 'Çeyrek Altın Alış', 'XAU', ['doubtful']],
+    ['DEKONT', '22 Ayar Altın Alış', 'XAU', ['doubtful']],
+  ])('headed "%s" and saying "%s" is %s with warnings %j', (title, words, symbol, codes) => {
+    const { rows, warnings } = readText(
+      title,
+      'İşlem Tarihi: 14.12.2026',
+      words,
+      'Miktar: 2\nKur: 100,00\nTutar: 200,00\nBSMV: 0,40'
+    );
+    expect([rows[0].symbol, warnings.map(({ code }) => code)]).toEqual([symbol, codes]);
+  });
 
   test('a total that the fees do not explain is flagged', () => {
     expect(receipt('Altın Alış', 'Toplam Tutar: 13.026,00').warnings).toEqual([

@@ -34,7 +34,10 @@ function numbersIn(cell: Cell) {
     .flatMap((match) => match[1] ?? match[2] ?? []);
 }
 
-function labelledNumber(value: Cell) {
+function labelledNumber(value: Cell, { values }: Labelled<SummaryKey>) {
+  const isFirstGroup =
+    value.text.length === 4 && values.some(({ folded }) => folded.search(OPENING) === 0);
+  if (isFirstGroup) return undefined;
   // What follows a word belongs to another label or another card.
   const cell = sliceCell(value, 0, / [a-z]{5}/.exec(value.folded)?.index);
   const match = (isFromPicture(cell) ? MISREAD_BESIDE_LABEL : UNMASKED).exec(cell.folded);

@@ -1,6 +1,7 @@
 // Walks the tables of a card document and collects the rows that move money.
 import { takeWhile } from 'es-toolkit';
 import { LIRA, unitIn } from '../layout/figures';
+import { onOnePage } from '../layout/lines';
 import { inColumn, joinRows, rowsOf } from '../layout/rows';
 import { amountOn } from './amounts';
 import { toEntry, type CardTable, type CardTableRow, type Entry } from './entry';
@@ -26,8 +27,19 @@ const standsWithoutDate = (wording: string) =>
 
 const isNote = (row: CardTableRow) => !row.date && !row.bills;
 
+/** In font sizes. What stands further below a row is the page's footer. */
+const NOTE_STEP = 4;
+
+function notesUnder(row: CardTableRow, following: CardTableRow[]) {
+  return takeWhile(following, (note, index) => {
+    const above = (following[index - 1] ?? row).lines.at(-1) ?? row;
+    return isNote(note) && (note.y - above.y < NOTE_STEP * above.size || !onOnePage(note, above));
+  });
+}
+
 const earnsOnlyPoints = ({ folded, lines }: CardTableRow) =>
-  POINTS_ONLY.test(folded) || inColumn(lines, 'points').text !== '';
+  POINTS_ONLY.test(folded) ||
+  (/[1-9]/.test(inColumn(lines, 'points').text) && /^-?$/.test(inColumn(lines, 'amount').text));
 
 /** A long description can push the amount some lines below its date. */
 function wholeRows(table: CardTable) {
@@ -80,7 +92,7 @@ export function readEntries(tables: CardTable[]) {
       }
       if (aside || isPreamble || PENDING.test(row.folded)) continue;
 
-      const notes = takeWhile(rows.slice(index + 1, index + 3), isNote);
+      const notes = notesUnder(row, rows.slice(index + 1, index + 3));
       const entry = toEntry(row, notes, table, currency);
       const hasBrokenDate = /^\d\S{4,10}$/.test(inColumn(row.lines, 'date').text);
       if (

@@ -16,7 +16,7 @@ import { pattern } from '../layout/phrases';
 import { inColumn, type Row } from '../layout/rows';
 import { amountOn } from './amounts';
 import { blank, instalmentOf, withoutMarks, type Instalment } from './instalments';
-import { CARRIED_OVER, type CardRole } from './words';
+import { CARRIED_OVER, FEE, type CardRole } from './words';
 
 export interface Entry extends Instalment {
   date?: PrintedDate;
@@ -87,6 +87,8 @@ export function toEntry(
     sign: amount.figure.sign,
     currency: amount.currency ?? currency,
     unclear: isUnclear(amount.cell) || lostItsComma(amount.cell, amount.figure),
-    carriedOver: wording === 'devir' || wording.replace(/^[^a-z]+/, '').search(CARRIED_OVER) === 0,
+    carriedOver:
+      wording === 'devir' ||
+      (wording.replace(/^[^a-z]+/, '').search(CARRIED_OVER) === 0 && !FEE.test(wording)),
   } satisfies Entry;
 }

@@ -23,6 +23,8 @@ const LAST = pattern()`\bson ${TAKSIT}`;
 const WORDED_PAIR = pattern()`${PAIR} ?\.? ?${TAKSIT}|(?:${TAKSIT}:?|${OF_PURCHASE}) ?${PAIR}(?! ?\.? ?taks)|\(${PAIR}\)`;
 /** A pair beside the amount. Shops that never close are called 7/24. */
 const BARE_PAIR = pattern()`(?<=${PRICED} |\d try )${PAIR}(?:,0)?|(?!7\/24)${PAIR}(?:,0)?(?= -? ?(?:${PRICED}|[\d,]+ (?:tl|try)))`;
+/** 216 taksidi, where the slash was misread */
+const GARBLED = pattern()`(?<![^ (])(?!${MONEY})\S{0,3}\d\S{0,2} ?${TAKSIT}`;
 
 const PURCHASE_TOTAL = pattern()`${PRICED}(?:'? ?l[il]?k(?: ?${OF_PURCHASE})?| ?${OF_PURCHASE})`;
 const NAMED_AMOUNT = pattern()`(?:(?:i?s?lem tutari?|usd kars?i?li?g?i?) ?:?|(?:toplam|fz|vr\/fn|kur|oran) ?:) ?${PRICED}`;
@@ -65,7 +67,11 @@ export function instalmentOf(folded: string, column: string | undefined): Instal
 
   // Some banks print the count first, and the part is never the larger.
   const part = pair ? Math.min(...pair) : (ownPart ?? numbersOf(NTH, folded)?.[0]);
-  if (!part) return (count ?? left) ? { incomplete: true } : {};
+  if (!part) {
+    const isMarked =
+      (count ?? left) || GARBLED.test(folded) || /^(?![01]$)\d[\dil]{0,4}$/.test(column ?? '');
+    return isMarked ? { incomplete: true } : {};
+  }
   const parts = pair ? Math.max(...pair) : (count ?? (left === undefined ? 0 : part + left));
   if (parts === 1) return {};
   return parts >= part && parts < 100 ? { part, parts } : { part, incomplete: true };

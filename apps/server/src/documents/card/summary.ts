@@ -35,12 +35,19 @@ function parseDay(cell: Cell) {
   return value ? { value, unclear: isUnclear(cell) } : undefined;
 }
 
-function parseMoney(cell: Cell, { unit }: Labelled<SummaryKey>) {
+/** Small print sets rates by bands: "dönem borcu 30.000 TL altındaki kartlarda". */
+const THRESHOLD =
+  /^[^a-z]*(?:tl[^a-z]*|)(?:tl |)\b(?:ve |)(?:(?:alti|uzeri|ustu|arasi)(?:nd[ae]|nd[ae]ki|)|ile|olan|kadar)\b/;
+
+function parseMoney(cell: Cell, { unit, values }: Labelled<SummaryKey>) {
   const figure = leadingDate(cell.folded) ? undefined : leadingFigure(cell.folded);
   const kurus = figure && kurusOf(figure);
   if (!figure || kurus === undefined) return undefined;
   const rest = closeThousands(cell.folded).slice(figure.end);
-  const isProse = rest.startsWith("'") || (rest !== '' && !looksLikeMoney(figure));
+  const isProse =
+    rest.startsWith("'") ||
+    (rest !== '' && !looksLikeMoney(figure)) ||
+    values.some(({ folded }) => THRESHOLD.test(folded));
   const currency = figure.unit ?? unit ?? LIRA;
   if (isProse || currency === GRAMS) return undefined;
   const isCredit =

@@ -18,7 +18,7 @@ const asPrinted = (text: string) =>
   closeThousands(text.replace(/\s/g, ' ').trim().replace(/^'/, ''))
     // Accountants' formats put a negative amount in brackets.
     .replace(/^\(([\d.,]+)( TL|)\)$/, '-$1$2')
-    .replace(/^-?\d[.,]?\d{0,20}e[-+]\d\d?$/i, (power) =>
+    .replace(/^-?\d{1,3}(?:[.,]\d{1,20}e[-+]?|e[-+])\d\d?$/i, (power) =>
       numberAsText(Number(power.replace(',', '.')))
     );
 

@@ -22,6 +22,7 @@ function assertSmallWorkbook(zip: Uint8Array) {
 
 /** True dates and numbers are written out so that they can be read in only one way. */
 function textOf(cell: CellObject | undefined, date1904: boolean | undefined) {
+  if (cell?.t === 'e') return '#N/A';
   if (cell?.t !== 'n' || typeof cell.v !== 'number' || !Number.isFinite(cell.v))
     return cell?.t === 's' ? String(cell.v) : '';
   const date = SSF.is_date(cell.z ?? '') && SSF.parse_date_code(cell.v, { date1904 });

@@ -142,16 +142,35 @@ function toLines(runs: readonly Run[]): Line[] {
   });
 }
 
+/** "1 / 3" at the edge of a page looks just like an instalment. */
+function withoutPageNumber(lines: Line[], bareNumber: string) {
+  return lines.flatMap((line, index) => {
+    if (!line.text.includes('/')) return line;
+    const isMargin = [0, lines.length - 1].includes(index) && !/\d[.,]\d/.test(line.text);
+    const cells = line.cells.filter(
+      ({ folded }) =>
+        !/^(?:sayfa|page)[ no:]*\d+ ?\/ ?\d+$/.test(folded) &&
+        !(isMargin && folded.replaceAll(' ', '') === bareNumber)
+    );
+    if (cells.length === line.cells.length) return line;
+    return cells.length > 0 ? { cells, ...joinCells(cells) } : [];
+  });
+}
+
 const PAGE_STEP = 1e6;
 
 /** The lines of a whole document, each page far below the one before. */
 export const linesOfPages = (pages: readonly Run[][]) =>
   pages.flatMap((runs, page) =>
-    toLines(runs.map((run) => ({ ...run, y: run.y + page * PAGE_STEP })))
+    withoutPageNumber(
+      toLines(runs.map((run) => ({ ...run, y: run.y + page * PAGE_STEP }))),
+      `${page + 1}/${pages.length}`
+    )
   );
 
-export const pagesOf = (lines: readonly Line[]) =>
-  groupWhile(lines, (line, above) => line.y - above.y < PAGE_STEP / 2);
+export const onOnePage = (line: Run, above: Run) => line.y - above.y < PAGE_STEP / 2;
+
+export const pagesOf = (lines: readonly Line[]) => groupWhile(lines, onOnePage);
 
 /** Joins the cells that stand under one another, which puts wrapped text back together. */
 export function unwrap(lines: readonly Line[]): Cell[] {

@@ -14,9 +14,14 @@ import {
   type Line,
 } from './lines';
 
+interface Piece<Role> extends Column<Role> {
+  /** Where its column begins, which tells two columns of one role apart. */
+  columnLeft: number;
+}
+
 export interface PlacedLine<Role> extends Line {
   /** Empty when the table has no positions. */
-  placed: Column<Role>[];
+  placed: Piece<Role>[];
 }
 
 export interface Row<Role> extends Cell {
@@ -37,9 +42,9 @@ type WithDate<Role> = Role | 'date' | 'description';
 const MAX_ROW_LINES = 8;
 
 export function inColumn<Role>(lines: readonly PlacedLine<Role>[], wanted: Role) {
-  const cells: Cell[] = [];
+  const cells: Piece<Role>[] = [];
   for (const { placed } of lines) cells.push(...placed.filter(({ role }) => role === wanted));
-  return joinCells(cells);
+  return joinCells(cells.sort((one, other) => one.columnLeft - other.columnLeft));
 }
 
 const wordsOf = (cell: Cell) =>
@@ -74,14 +79,17 @@ function place<Role>({ columns, positioned, lines }: Table<WithDate<Role>>) {
   const widened = widen(columns, lines);
   const spansColumns = (cell: Cell) =>
     widened.filter((column) => overlapOf(cell, column) > 0).length > 1;
-  const piecesOf = (cell: Cell): Column<WithDate<Role>>[] => {
-    if (!spansColumns(cell)) return [{ role: columnOf(cell, widened)?.role, ...cell }];
+  const toPiece = (cell: Cell) => {
+    const column = columnOf(cell, widened);
+    return { role: column?.role, columnLeft: column?.left ?? 0, ...cell };
+  };
+  const piecesOf = (cell: Cell): Piece<WithDate<Role>>[] => {
+    if (!spansColumns(cell)) return [toPiece(cell)];
     const dateEnd = leadingDate(cell.folded)?.end ?? 0;
-    const words = wordsOf(sliceCell(cell, dateEnd)).map((word) => {
-      const role = columnOf(word, widened)?.role;
-      return { ...word, role: role === 'date' ? ('description' as const) : role };
-    });
-    return dateEnd ? [{ ...sliceCell(cell, 0, dateEnd), role: 'date' }, ...words] : words;
+    const words = wordsOf(sliceCell(cell, dateEnd))
+      .map(toPiece)
+      .map((word) => (word.role === 'date' ? { ...word, role: 'description' as const } : word));
+    return dateEnd ? [{ ...toPiece(sliceCell(cell, 0, dateEnd)), role: 'date' }, ...words] : words;
   };
   return lines.map((line) => ({ placed: positioned ? line.cells.flatMap(piecesOf) : [], ...line }));
 }

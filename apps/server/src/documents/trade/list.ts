@@ -9,7 +9,19 @@ import { joinRows, rowsOf, type Row } from '../layout/rows';
 import { findProduct, usesDecimalPoint } from './numbers';
 import { inWords } from './printed';
 import { readTrade, wordedSide, type FoundTrade, type ListContext } from './row';
-import { metalIn, NOT_A_TRADE, ORDER_RESULT, TRADE_TABLE, type TradeKey } from './words';
+import {
+  CARRIED_OUT,
+  DIVIDEND,
+  EXCHANGE,
+  metalIn,
+  NOT_CARRIED_OUT,
+  ORDER,
+  ORDER_RESULT,
+  PARTLY_CARRIED_OUT,
+  TAX,
+  TRADE_TABLE,
+  type TradeKey,
+} from './words';
 
 /** Some extractors give one cell a line, so a row can run this long. */
 const MAX_ROW_PARTS = 14;
@@ -49,23 +61,34 @@ function looksLikeTrade(row: Row<TradeKey>, table: Table<TradeKey>) {
   return isTradeTable || (wordedSide(row) && (metalIn(row.folded) ?? /\bfon/.test(row.folded)));
 }
 
-function readTable(given: Omit<ListContext, 'monthFirst'>) {
-  const rows = wholeRows(given.table);
-  const context = { ...given, monthFirst: areMonthFirst(rows.flatMap(({ date }) => date ?? [])) };
+/** A trade's own row may also mention its order or its tax, or a fund named after dividends. */
+function isNoTrade(row: Row<TradeKey>, table: Table<TradeKey>) {
+  const says = (words: RegExp) => words.test(row.folded);
+  return (
+    says(EXCHANGE) ||
+    (says(NOT_CARRIED_OUT) && !says(PARTLY_CARRIED_OUT)) ||
+    (says(ORDER) && !says(CARRIED_OUT)) ||
+    (says(DIVIDEND) && !wordedSide(row)) ||
+    (says(TAX) &&
+      !(hasColumn(table, 'quantity') && wordedSide(row) && findProduct(findFigures(row.folded))))
+  );
+}
+
+function readTable(rows: Row<TradeKey>[], context: ListContext) {
   const trades: FoundTrade[] = [];
   let skipped = 0;
   /** İş Bankası names the side on the order, and not again on its result. */
   let ordered: TradeRow['side'] | undefined;
   for (const row of rows) {
     const isResult = ORDER_RESULT.test(row.folded);
-    if (!isResult && NOT_A_TRADE.test(row.folded)) {
+    if (!isResult && isNoTrade(row, context.table)) {
       ordered = wordedSide(row) ?? ordered;
       continue;
     }
     const trade =
       row.date && readTrade(row, wordedSide(row) ?? (isResult ? ordered : undefined), context);
     if (trade) trades.push(trade);
-    else if (looksLikeTrade(row, given.table)) skipped += 1;
+    else if (looksLikeTrade(row, context.table)) skipped += 1;
   }
   return { trades, skipped };
 }
@@ -76,8 +99,20 @@ export function readTradeList(lines: readonly Line[]) {
   const metal = /\bfon/.test(title) ? undefined : metalIn(title);
   const inGrams = metal !== undefined && /\b(?:gr|gram|xau|xag)\b/.test(title);
   const decimalPoint = usesDecimalPoint(lines.slice(0, 200));
-  const read = tables.map((table) =>
-    readTable({ table, metal, countsGrams: inGrams && table !== tables[0], decimalPoint })
+  const bodies = tables.map((table) => ({ table, rows: wholeRows(table) }));
+  const monthFirst = areMonthFirst(
+    bodies
+      .slice(tables.length > 1 ? 1 : 0)
+      .flatMap(({ rows }) => rows.flatMap(({ date }) => date ?? []))
+  );
+  const read = bodies.map(({ table, rows }) =>
+    readTable(rows, {
+      table,
+      monthFirst,
+      metal,
+      countsGrams: inGrams && table !== tables[0],
+      decimalPoint,
+    })
   );
   return {
     trades: read.flatMap(({ trades }) => trades),

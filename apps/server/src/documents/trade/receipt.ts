@@ -5,13 +5,15 @@ import { isUnclear } from '../doubt';
 import { findDates, leadingDate, toDay } from '../layout/dates';
 import { findFigures, GRAMS, leadingFigure, LIRA } from '../layout/figures';
 import { findLabelled, valuesOf, type Labelled } from '../layout/labels';
-import type { Line } from '../layout/lines';
+import { unwrap, type Cell, type Line } from '../layout/lines';
 import { settleNumbers, usesDecimalPoint, type PrintedTrade } from './numbers';
 import type { FoundTrade } from './row';
 import {
   codeIn,
   isMetal,
   metalIn,
+  metalsIn,
+  NOT_IN_GRAMS,
   sideFromBankWording,
   sideIn,
   tradeTerms,
@@ -21,6 +23,12 @@ import {
 type Labels = Labelled<TradeKey>[];
 
 const MAX_RECEIPT_LINES = 120;
+
+const textOf = (cells: readonly Cell[]) => cells.map(({ folded }) => folded).join('\n');
+
+/** A heading that names both sides, or the name of a rate, says nothing of this trade. */
+const sideWordsOf = (cells: readonly Cell[]) =>
+  textOf(cells).replace(/ali[sm] ?[/-]? ?sati[sm]|(?:alis|satis) (?:kuru|fiyati)/g, '');
 
 const figuresOf = (labels: Labels, key: TradeKey) =>
   valuesOf(labels, key, ({ folded }, { label, unit }) => {
@@ -45,7 +53,7 @@ function printedOn(labels: Labels, text: string): PrintedTrade {
 }
 
 /** "Alış" may be the bank's word or the customer's, so what happened to the money counts first. */
-function sideOn(labels: Labels, text: string, { amount, total }: PrintedTrade) {
+function sideOn(labels: Labels, lines: readonly Line[], { amount, total }: PrintedTrade) {
   const account = (key: TradeKey, whenMetal: string, whenLira: string) =>
     valuesOf(labels, key, ({ folded }, { unit }) => {
       if (metalIn(folded) || unit === GRAMS) return whenMetal;
@@ -58,13 +66,12 @@ function sideOn(labels: Labels, text: string, { amount, total }: PrintedTrade) {
   const facts = [
     ...account('debited', 'sell', 'buy'),
     ...account('credited', 'buy', 'sell'),
-    sideFromBankWording(text),
+    sideFromBankWording(sideWordsOf(lines)),
     addedByFees ? (addedByFees > 0 ? 'buy' : 'sell') : undefined,
     isTaxed ? 'buy' : undefined,
   ].filter((side) => side !== undefined);
-  const worded = sideIn(
-    text.replace(/ali[sm] ?[/-] ?sati[sm]|(?:alis|satis) (?:kuru|fiyati)/g, '')
-  );
+  // Lines under one another may not be one sentence, so they suggest a side without proving it.
+  const worded = sideIn(sideWordsOf([...lines, ...unwrap(lines)]));
   return {
     side: facts[0] ?? worded,
     isProved: uniq([...facts, worded ?? facts[0]]).length === 1 && facts.length > 0,
@@ -74,14 +81,16 @@ function sideOn(labels: Labels, text: string, { amount, total }: PrintedTrade) {
 export function readReceipt(lines: readonly Line[]): FoundTrade | undefined {
   if (lines.length > MAX_RECEIPT_LINES) return undefined;
   const labels = findLabelled(lines, tradeTerms);
-  const text = lines.map(({ folded }) => folded).join('\n');
+  const text = textOf(lines);
+  const metals = metalsIn(text);
+  const [described] = valuesOf(labels, 'description', ({ folded }) => metalIn(folded));
   const codeAfter = (key: TradeKey) => valuesOf(labels, key, (cell) => codeIn(cell.text))[0];
   const symbol = /\bfon/.test(text)
     ? (codeAfter('symbol') ?? codeAfter('description'))
-    : (metalIn(text) ?? codeAfter('symbol'));
+    : (metals.find((metal) => metal === described) ?? metals[0] ?? codeAfter('symbol'));
 
   const printed = printedOn(labels, text);
-  const { side, isProved } = sideOn(labels, text, printed);
+  const { side, isProved } = sideOn(labels, lines, printed);
   const settled = settleNumbers(printed, side === 'buy', usesDecimalPoint(lines));
   const [dated] = (['date', 'otherDate'] as const).flatMap((key) =>
     valuesOf(labels, key, (cell) => (toDay(leadingDate(cell.folded)) ? cell : undefined))
@@ -97,10 +106,11 @@ export function readReceipt(lines: readonly Line[]): FoundTrade | undefined {
 
   const paid = printed.total?.meanings.map((total) => Math.abs(Number(total) - row.amount));
   const feeIsOff = paid?.every((fee) => Math.abs(fee - (row.fee ?? 0)) > 0.015) ?? false;
+  const metalIsUnsure = isMetal(row.symbol) && (metals.length > 1 || NOT_IN_GRAMS.test(text));
 
   return {
     row,
     sideUnsure: isMetal(row.symbol) ? !isProved : !side,
-    doubtful: !settled.isChecked || feeIsOff || !dated || isUnclear(dated),
+    doubtful: !settled.isChecked || feeIsOff || metalIsUnsure || !dated || isUnclear(dated),
   };
 }

@@ -8,7 +8,7 @@ import { sliceCell } from '../layout/lines';
 import { inColumn, type Row } from '../layout/rows';
 import { settleNumbers, type PrintedTrade } from './numbers';
 import { printedIn } from './printed';
-import { codeIn, metalIn, sideIn, type TradeKey } from './words';
+import { codeIn, isMetal, metalIn, sideIn, type TradeKey } from './words';
 
 export interface FoundTrade {
   row: TradeRow;
@@ -26,9 +26,13 @@ export interface ListContext {
   monthFirst: boolean;
 }
 
+const LEADING_CODE = /(?<=^["'(*]*)[a-z\d]{2,6}(?![^-"')(*.,:/ ])/;
+/** A cell that goes on after its first word may hold a name instead of a code. */
+const MAY_BE_NAME = /^(?![A-Z\d]{3,6}(?:\.[EF]|) )(?!\S+ [-(])\S+ /;
+
 function symbolOf(row: Row<TradeKey>, { metal }: ListContext) {
   const own = inColumn(row.lines, 'symbol').folded;
-  const code = /(?<=^\W*)[a-z\d]{2,6}(?![a-z\d])/.exec(own)?.[0].toUpperCase();
+  const code = LEADING_CODE.exec(own)?.[0].toUpperCase();
   if (own) return metalIn(own.slice(0, 8)) ?? code;
   const { text, folded } = sliceCell(row, findDates(row.folded)[0]?.end ?? 0);
   if (!/\bfon|talimat/.test(folded)) return metalIn(folded) ?? codeIn(text) ?? metal;
@@ -90,10 +94,11 @@ export function readTrade(
       (data.symbol.length < 5 && /[I1O0]/.test(data.symbol)) ||
       [inColumn(row.lines, 'date'), inColumn(row.lines, 'symbol')].some(isUnclear));
   const isBanksOwnCode = /^\d+$/.test(data.symbol);
+  const mayBeName = !isMetal(data.symbol) && MAY_BE_NAME.test(inColumn(row.lines, 'symbol').text);
   const isByProductAlone = best !== plain && !hasColumn(table, 'quantity');
   return {
     row: data,
     sideUnsure: !worded,
-    doubtful: mayBeMisread || best.isAmbiguous || isBanksOwnCode || isByProductAlone,
+    doubtful: mayBeMisread || best.isAmbiguous || isBanksOwnCode || mayBeName || isByProductAlone,
   };
 }

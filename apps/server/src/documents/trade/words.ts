@@ -1,5 +1,6 @@
 // What banks and brokers call things on a list of trades or a receipt.
 import type { TradeRow } from '@kesedar/core';
+import { uniq } from 'es-toolkit';
 import type { TableKind } from '../layout/headers';
 import { phrases, vocabulary } from '../layout/phrases';
 
@@ -74,21 +75,20 @@ export const TRADE_TABLE: TableKind<TradeKey> = {
     (has('date') || has('otherDate')) && (has('amount') || has('total') || has('quantity')),
 };
 
-/** Orders that were not carried out, and the order and tax rows that accompany a trade. */
-export const NOT_A_TRADE = phrases([
+export const NOT_CARRIED_OUT = phrases([
   'iptal( edildi)?',
   'reddedildi',
   'gerçekleşmedi',
   'bekliyor',
   'beklemede',
   'süresi doldu',
-  '(alış|alım|satış|satım) talimatı',
-  'döviz (alış|alım|satış|satım)(ı)?',
-  'temettü',
-  'stopaj',
-  'vergisi',
 ]);
-
+export const PARTLY_CARRIED_OUT = phrases(['(kısmen|kısmi) gerçekleş(ti|me)']);
+export const CARRIED_OUT = phrases(['gerçekleşti', 'tamamlandı']);
+export const EXCHANGE = phrases(['döviz (alış|alım|satış|satım)(ı)?']);
+export const DIVIDEND = phrases(['temettü']);
+export const TAX = phrases(['stopaj', 'vergisi']);
+export const ORDER = phrases(['(alış|alım|satış|satım) talimatı']);
 export const ORDER_RESULT = phrases(['talimat sonucu']);
 
 const BUY = /\b(?:al[il ]?s[il]?|al[il]?m[il]?|al[il]?|alma|alinan|alinmistir|buy)\b/;
@@ -115,11 +115,23 @@ export function sideIn(folded: string): Side | undefined {
   return sideFromBankWording(folded) ?? (sell < 0 || (buy >= 0 && buy < sell) ? 'buy' : 'sell');
 }
 
-export function metalIn(folded: string) {
+/** Codes count before names. GMSTR and ALTIN.S1 are securities, and "Altın/Gümüş" is a heading. */
+export function metalsIn(folded: string) {
   const named =
-    /\b(?:xau|xag|gms|alt(?= ?\(gr))/.exec(folded) ?? /\b(?:alt[il ]?n|gumus)\b/.exec(folded);
-  return named ? (/^(?:xag|g)/.test(named[0]) ? 'XAG' : 'XAU') : undefined;
+    folded.match(/\b(?:xau|xag|gms(?!tr\b)|alt(?= ?\(gr))/g) ??
+    folded.replace(/altin ?(?:[/-]|ve) ?gumus/g, '').match(/\b(?:alt[il ]?n|gumus)\b(?!\.s1)/g);
+  return uniq(named?.map((name) => (/^(?:xag|g)/.test(name) ? 'XAG' : 'XAU')) ?? []);
 }
+
+export const metalIn = (folded: string) => metalsIn(folded)[0];
+
+/** Metal that is not counted in pure grams. */
+export const NOT_IN_GRAMS = phrases([
+  '(çeyrek|yarım|tam|ata|cumhuriyet|reşat|ziynet) altın(ı)?',
+  'bilezik',
+  'ons',
+  '(?<=(14|18|22).?)ayar',
+]);
 
 export const isMetal = (symbol: string) => symbol === 'XAU' || symbol === 'XAG';
 
