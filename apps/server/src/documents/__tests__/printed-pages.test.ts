@@ -75,3 +75,12 @@ test("a receipt worded from the bank's side is understood when it wraps", async 
   );
   expect(trade).toBe('2026-12-14 sell 2 XAU at 6500 = 13000 TRY');
 });
+
+test('a value level with the wrapped translation of its label is found', async () => {
+  const read = await printed(
+    'Dönem Borcunuz 100,00 TL',
+    '@ 40 30',
+    'Son Ödeme Tarihi /Due Date for\\nPayment | \\n17/12/2026'
+  );
+  expect(read).toContain('dueDate 2026-12-17');
+});

@@ -18,6 +18,7 @@ const RATE = /\(?(?:% ?|binde )\d[\d.,]*\)?/;
 /** What may come between a label and its value: marks, a translation, a rate, a unit. */
 const FILLER = pattern()`^(?:[ :;=.,|>_]|\*+(?![* ]*\d{4}(?![.,]))|\([^()\d]*\)|\/ ?[a-z][a-z' ]*|ise |${RATE}|${UNIT})*`;
 const OPENS_WITH_VALUE = pattern()`^[-+]? ?(?:${UNIT}\.? ?)?[\d*#•]`;
+const ENGLISH_WORD = /^(?:date|for|payment|amount|balance|debt|number)$/;
 const UNDER_STEP = 5.9;
 
 const fillerOf = ({ folded }: Cell) => FILLER.exec(folded)?.[0] ?? '';
@@ -49,6 +50,12 @@ function cellBeside(first: Cell, last: Cell, near: Cell[]) {
   );
   const nearest = minBy(level, ({ left }) => left);
   return nearest && level.find((cell) => overlapOf(cell, nearest) > 0);
+}
+
+/** The end of a bilingual label's English half, where it has wrapped. */
+function translationUnder(rest: Cell, next: Cell | undefined) {
+  const isEnglish = next?.folded.split(' ').every((word) => ENGLISH_WORD.test(word));
+  return rest.text.includes('/') && isEnglish ? next : undefined;
 }
 
 /** Between the values of a strip, plus and minus say what to do with them and are not signs. */
@@ -137,7 +144,8 @@ export function findLabelled<Key>(lines: readonly Line[], termsIn: Vocabulary<Ke
         }
         const rest = sliceCell(last, end, terms[order + 1]?.start);
         const endsCell = order === terms.length - 1;
-        const beside = isFiller(rest) ? endsCell && cellBeside(cell, last, near) : rest;
+        const tail = translationUnder(rest, stack[stack.indexOf(last) + 1]) ?? last;
+        const beside = isFiller(rest) ? endsCell && cellBeside(cell, tail, near) : rest;
         const value =
           beside && opensWithValue(beside)
             ? beside
