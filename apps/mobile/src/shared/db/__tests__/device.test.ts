@@ -108,8 +108,8 @@ test('an import cut off midway saves nothing, and the next launch is told once',
         .then(() => never)
     )
   );
-  // Exporting closes the database and opens it again, as killing the app would.
-  (await app.disk.sqliteUnderTest).export();
+  // What SQLite does with a killed app's open transaction.
+  await app.sql('rollback');
 
   const next = launch(app.disk);
   expect([await next.takeInterruption(), await next.takeInterruption()]).toEqual([
