@@ -1,5 +1,6 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
+import type { ImagePickerAsset } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
 
 /** Removes the copy that a picker left in the app's cache. */
@@ -7,6 +8,9 @@ export function discardPicked({ uri }: { uri: string }) {
   const copy = new File(uri);
   if (copy.exists) copy.delete();
 }
+
+/** Of the compressed copy that will be sent. Android's picker reports the original's. */
+export const sizeOfPhoto = ({ uri }: ImagePickerAsset) => new File(uri).size;
 
 export const readPickedText = (picked: DocumentPickerAsset) =>
   new File(picked.uri).text().finally(() => discardPicked(picked));

@@ -1,6 +1,9 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
+import type { ImagePickerAsset } from 'expo-image-picker';
 
 export const discardPicked = ({ uri }: { uri: string }) => URL.revokeObjectURL(uri);
+
+export const sizeOfPhoto = ({ fileSize }: ImagePickerAsset) => fileSize;
 
 export const readPickedText = ({ file }: DocumentPickerAsset) => new Response(file).text();
 

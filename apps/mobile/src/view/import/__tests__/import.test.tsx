@@ -5,12 +5,15 @@ import { loadDevice } from '~/shared/db';
 
 const mockDeleted = [];
 jest.mock('expo-file-system', () => ({
-  File: jest.fn((uri) => ({ exists: true, delete: () => mockDeleted.push(uri) })),
+  File: jest.fn((uri) => ({ exists: true, size: 2 ** 20, delete: () => mockDeleted.push(uri) })),
 }));
 jest.mock('expo-image-picker', () => {
   let page = 0;
   return {
     requestCameraPermissionsAsync: async () => ({ granted: true }),
+    launchImageLibraryAsync: async () => ({
+      assets: [1, 2, 3].map((no) => ({ uri: `file:///photo-${no}.jpeg`, fileSize: 5 * 2 ** 20 })),
+    }),
     launchCameraAsync: async () => ({
       assets: [
         {
@@ -78,4 +81,10 @@ test('photographed pages are all that is uploaded, and their reading is applied 
     CardSpend: [{ fingerprint: expect.stringMatching(/^[0-9a-f]{64}$/) }],
     ImportBatch: [{ status: 'applied' }],
   });
+});
+
+test('photos count towards the size limit as compressed, not as they lie in the gallery', async () => {
+  await openApp({ url: '/import', writes: [CARD], replies: { '/documents': READING } });
+  for (const button of ['Photos', 'Send']) await tap(button);
+  expect(await screen.findByText('1 new')).toBeOnTheScreen();
 });

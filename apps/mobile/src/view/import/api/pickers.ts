@@ -1,7 +1,7 @@
 import { DOCUMENT_MEDIA_TYPES, MAX_DOCUMENT_PAGES } from '@kesedar/core';
 import { compact } from 'es-toolkit';
 import * as ImagePicker from 'expo-image-picker';
-import { pickFile } from '~/shared/files';
+import { pickFile, sizeOfPhoto } from '~/shared/files';
 
 export interface PickedFile {
   uri: string;
@@ -16,12 +16,12 @@ export interface PickedFile {
 const PHOTO_OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: 'images', quality: 0.6 };
 
 const photosOf = ({ assets }: ImagePicker.ImagePickerResult) =>
-  (assets ?? []).map(({ uri, fileName, fileSize, mimeType, file }): PickedFile => ({
-    uri,
-    name: fileName ?? 'photo.jpg',
-    size: fileSize,
-    mimeType,
-    file,
+  (assets ?? []).map((photo): PickedFile => ({
+    uri: photo.uri,
+    name: photo.fileName ?? 'photo.jpg',
+    size: sizeOfPhoto(photo),
+    mimeType: photo.mimeType,
+    file: photo.file,
   }));
 
 export const pickDocument = async (): Promise<PickedFile[]> =>
