@@ -1,9 +1,10 @@
+import { mkdir, writeFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { localDay, stampWrites } from '@kesedar/core';
 import { addDemoRibbon } from './demo-ribbon';
-import { writeSampleDocuments } from './documents';
 import { pushVersions, signIn } from './mail';
 import { SAMPLE_ADDRESS, sampleRecords } from './sample';
+import { sampleDocuments } from './sample/documents';
 import { offersReady, storeOfferHistory } from './sellers';
 import { startStack } from './stack';
 
@@ -26,7 +27,9 @@ await pushVersions(
   tokens,
   stampWrites(sampleRecords(today, true), [], Date.now()).versions
 );
-await writeSampleDocuments(DOCUMENTS_DIR, today);
+await mkdir(DOCUMENTS_DIR, { recursive: true });
+for (const [name, draw] of Object.entries(sampleDocuments(today, true)))
+  await writeFile(resolve(DOCUMENTS_DIR, name), await draw());
 await offersReady(stack.url);
 await storeOfferHistory(stack.db, true);
 

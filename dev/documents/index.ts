@@ -1,2 +1,1 @@
-export * from './sample-files';
 export * from './samples';

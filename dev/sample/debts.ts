@@ -3,6 +3,7 @@ import {
   addMonths,
   cardStandings,
   dayInMonth,
+  dayOfMonth,
   monthOf,
   planLoan,
   planOverdraft,
@@ -20,9 +21,17 @@ import {
 type Spend = [daysAgo: number, description: string, lira: number, instalments?: number];
 type CardTerms = Pick<FieldsOf<'Card'>, 'name' | 'bank' | 'last4' | 'limit' | 'cutDay'>;
 
+export const EVERYDAY_LAST4 = '4821';
+
 const CARDS: [CardTerms, Spend[]][] = [
   [
-    { name: 'Günlük kart', bank: 'Garanti BBVA', last4: '4821', limit: 120_000_00, cutDay: 1 },
+    {
+      name: 'Günlük kart',
+      bank: 'Garanti BBVA',
+      last4: EVERYDAY_LAST4,
+      limit: 120_000_00,
+      cutDay: 1,
+    },
     [
       [85, 'Çamaşır makinesi', 18_900, 9],
       [58, 'Diş tedavisi', 14_400, 6],
@@ -53,6 +62,13 @@ const CARDS: [CardTerms, Spend[]][] = [
   ],
 ];
 
+/** What the everyday card's holder never typed in. The sample documents bring these to light. */
+const unrecordedSpends = (today: Day): Spend[] => [
+  [dayOfMonth(today) + 12, 'Kitap', 645.5],
+  [dayOfMonth(today) + 5, 'Ayakkabı', 3749.7, 3],
+  [0, 'Kahve', 385],
+];
+
 /** A card whose statements were each paid in full on the day they fell due. */
 function sampleCard(terms: CardTerms, spends: Spend[], today: Day) {
   const cardId = repeatableId('sample', terms.last4);
@@ -61,7 +77,7 @@ function sampleCard(terms: CardTerms, spends: Spend[], today: Day) {
     put('Card', { ...terms, id: cardId, otherLast4: [], dueOffsetDays: 10, addedOn }),
     ...spends.map(([daysAgo, description, lira, instalments = 1]) =>
       put('CardSpend', {
-        id: repeatableId(cardId, daysAgo),
+        id: repeatableId(cardId, daysAgo, description),
         cardId,
         date: addDays(today, -daysAgo),
         description,
@@ -88,6 +104,21 @@ function sampleCard(terms: CardTerms, spends: Spend[], today: Day) {
   }
 }
 
+/** The cards as their banks know them. */
+export const cardsAtTheBank = (today: Day) =>
+  CARDS.flatMap(([terms, spends]) =>
+    sampleCard(
+      terms,
+      terms.last4 === EVERYDAY_LAST4 ? [...spends, ...unrecordedSpends(today)] : spends,
+      today
+    )
+  );
+
+const recordedCards = (today: Day) =>
+  cardsAtTheBank(today).filter(({ data }) =>
+    unrecordedSpends(today).every(([, description]) => description !== data?.description)
+  );
+
 function sampleLoan(terms: Omit<LoanTerms, 'startDate'>, monthsAgo: number, today: Day) {
   const startDate = dayInMonth(addMonths(monthOf(today), -monthsAgo), terms.reminderDay);
   const paid = dayInMonth(monthOf(today), terms.reminderDay) < today ? monthsAgo : monthsAgo - 1;
@@ -95,7 +126,7 @@ function sampleLoan(terms: Omit<LoanTerms, 'startDate'>, monthsAgo: number, toda
 }
 
 export const sampleDebts = (today: Day) => [
-  ...CARDS.flatMap(([terms, spends]) => sampleCard(terms, spends, today)),
+  ...recordedCards(today),
   ...sampleLoan(
     {
       kind: 'housing',

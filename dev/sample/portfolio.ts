@@ -32,13 +32,19 @@ const HOLDINGS: [HoldingKey['type'], instrumentId: string, Trades, bank?: string
   ['cash', 'usd', { 730: 600, 180: 400 }],
 ];
 
+/** The first working day from so many days ago, and its simulated prices. */
+export function tradingDay(today: Day, daysAgo: number, moving: boolean) {
+  const date = workingDayFrom(addDays(today, -daysAgo));
+  const priceOf = (id: string, decimals: number) =>
+    toDecimal(simulatedPrice(id, Date.parse(`${date}T12:00Z`), moving), decimals);
+  return { date, priceOf };
+}
+
 /** Fifteen holdings bought over three years, at the simulated prices of those days. */
 export function samplePortfolio(today: Day, moving: boolean) {
   const entries = HOLDINGS.flatMap(([type, instrumentId, trades, bank]) =>
     Object.entries(trades).map(([daysAgo, quantity]): NewTransaction => {
-      const date = workingDayFrom(addDays(today, -Number(daysAgo)));
-      const priceOf = (id: string, decimals: number) =>
-        toDecimal(simulatedPrice(id, Date.parse(`${date}T12:00Z`), moving), decimals);
+      const { date, priceOf } = tradingDay(today, Number(daysAgo), moving);
       return {
         id: repeatableId('sample', type, instrumentId, daysAgo),
         holding: { type, instrumentId, bank },
