@@ -9,7 +9,7 @@ export const settings = {
   welcome: {
     title: 'Welcome to Kesedar',
     message: 'Your records stay on this device. No account needed.',
-    returning: 'Used it before? Get your records',
+    returning: 'Have an account? Sign in',
     dismiss: 'Dismiss the welcome',
   },
   lock: {
@@ -26,8 +26,7 @@ export const settings = {
     summary: 'Privacy, price sources and licences',
     version: 'Version {{version}}',
     adviceTitle: 'This is not investment advice',
-    advice:
-      'Prices can be late or wrong. Where a figure differs from your bank’s, the bank’s holds.',
+    advice: 'Prices can be late or wrong. Where a figure differs from your bank’s, go by the bank.',
     privacyTitle: 'Privacy',
     privacy: [
       {
@@ -52,7 +51,7 @@ export const settings = {
       { term: 'Currencies, gold and silver', text: 'Truncgil, Altınkaynak, canlidoviz, gold-api' },
       { term: 'Banks', text: 'doviz.com and the banks’ own pages' },
       {
-        term: 'Stocks, 15 minutes late',
+        term: 'Stocks, delayed 15 minutes',
         text: 'TradingView, Yahoo Finance, İş Yatırım, Borsa İstanbul',
       },
       { term: 'Funds, once a day', text: 'TEFAS' },

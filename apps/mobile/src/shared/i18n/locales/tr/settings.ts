@@ -11,7 +11,7 @@ export const settings: typeof english = {
   welcome: {
     title: 'Kesedar’a hoş geldiniz',
     message: 'Kayıtlarınız bu cihazda kalır. Üyelik gerekmez.',
-    returning: 'Hesabınız varsa kayıtlarınızı getirin',
+    returning: 'Hesabınız varsa giriş yapın',
     dismiss: 'Karşılama notunu kapat',
   },
   lock: {
@@ -29,7 +29,7 @@ export const settings: typeof english = {
     version: 'Sürüm {{version}}',
     adviceTitle: 'Yatırım tavsiyesi değildir',
     advice:
-      'Fiyatlar gecikmeli veya hatalı olabilir. Bir tutar bankanızınkinden farklıysa bankanızınki geçerlidir.',
+      'Fiyatlar gecikmeli veya hatalı olabilir. Tutarlarda fark varsa bankanızın kayıtları esastır.',
     privacyTitle: 'Gizlilik',
     privacy: [
       {

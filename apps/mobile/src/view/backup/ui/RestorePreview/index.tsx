@@ -1,10 +1,10 @@
 import { planRestore, type Backup } from '@kesedar/core';
-import { countBy } from 'es-toolkit';
+import { countBy, pick } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RecordCounts } from '~/entity/account';
 import { useBook } from '~/shared/db';
-import { useFormat } from '~/shared/format';
-import { Button, Fact, Panel, Row, Rule, Toggle } from '~/shared/ui';
+import { Button, Row, Text, Toggle } from '~/shared/ui';
 
 const LISTED = ['Holding', 'Transaction', 'Card', 'CardSpend', 'Loan', 'Overdraft'] as const;
 
@@ -15,22 +15,19 @@ interface RestorePreviewProps {
 
 export function RestorePreview({ backup, onConfirm }: RestorePreviewProps) {
   const { t } = useTranslation('backup', { keyPrefix: 'preview' });
-  const format = useFormat();
   const book = useBook();
   const [removeOthers, setRemoveOthers] = useState(false);
   const plan = useMemo(() => planRestore(book, backup), [book, backup]);
   const held = countBy(backup.records, ({ entity }) => entity);
-  const count = (value = 0) => format.number(value, { decimals: 0 });
+  const changes = (['added', 'replaced'] as const).flatMap((change) =>
+    plan[change].length > 0 ? t(change, { count: plan[change].length }) : []
+  );
   return (
     <>
-      <Panel>
-        {LISTED.map((entity) => (
-          <Fact key={entity} label={t(`holds.${entity}`)} value={count(held[entity])} />
-        ))}
-        <Rule />
-        <Fact label={t('added')} value={count(plan.added.length)} />
-        <Fact label={t('replaced')} value={count(plan.replaced.length)} />
-      </Panel>
+      <RecordCounts counts={pick(held, LISTED)} />
+      <Text tone="muted" className="mt-3">
+        {changes.join(' ') || t('unchanged')}
+      </Text>
       {plan.removed.length > 0 && (
         <Row
           title={t('removeOthers')}
