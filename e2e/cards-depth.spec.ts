@@ -94,7 +94,7 @@ test('a typed card statement wins, and each statement opens to lines that add up
   await see(page, 'Includes ₺400.00 carried over from earlier statements.');
   await tap(page, 'More');
   await tap(page, 'Type in a statement');
-  await tap(page, 'Does it announce the next dates?');
+  await tap(page, 'Add the next statement’s dates');
   await fill(page, {
     'Statement debt': '1250',
     'Minimum payment': '260',
@@ -127,6 +127,16 @@ test('an overdue card says what is left of the minimum', async ({ page }) => {
     payments: [aPayment('2027-01-14', 400)],
   });
   await see(page, 'Overdue since Fri 15 Jan', '₺600.00 of the minimum left');
+});
+
+test('a partly paid statement says what is left, in the list and on its page', async ({ page }) => {
+  await openCard(page, {
+    printed: [aStatement('2027-01-15', 5000)],
+    payments: [aPayment('2027-01-18', 1500)],
+  });
+  await tap(page, 'Statements', 'radio');
+  await tap(page, /^January 2027.*₺3,500.00 left/);
+  await seeFact(page, 'Left to pay', '₺3,500.00');
 });
 
 test("a card shows the bank's mid-period figure beside its own", async ({ page }) => {

@@ -63,7 +63,7 @@ test('a card starts from its statement, and is paid in two steps', async ({ page
   await see(page, 'Minimum paid');
 
   await tap(page, 'Add payment');
-  await tap(page, /^Full statement/, 'radio');
+  await tap(page, /^Rest of the statement/, 'radio');
   await expect(field(page, 'Amount')).toHaveValue('8,000');
   await tap(page, 'Save');
   await see(page, 'Paid');
@@ -135,8 +135,8 @@ test('a card is edited, and deleted only after a question', async ({ page }) => 
 
   await tap(page, 'More');
   await tap(page, 'Delete card');
-  await see(page, 'Delete Everyday card?');
-  await tap(page, 'Delete');
+  await see(page, 'Delete this card?');
+  await tap(page, 'Delete card');
   await see(page, 'Card deleted');
   await expect(text(page, 'Everyday card')).toHaveCount(0);
   await tap(page, 'Undo');

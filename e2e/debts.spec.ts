@@ -83,13 +83,33 @@ test('a housing loan under way proposes what is paid, and closes early with its 
   await tap(page, 'Save');
   await see(page, '1 of 120 paid', '₺998,839.30');
 
-  // Ten days at 2.69% / 30, and a fee of 2%.
-  await tap(page, /^If I close it today/);
-  await see(page, '₺8,956.26', '₺19,976.79', '₺1,027,772.35');
+  // Ten days at 2.69% / 30, and a fee of 2%. It saves 119 × 28,060.70 less that total.
+  await tap(page, /^If I close it today.*save ₺2,311,451/);
+  await see(page, '₺8,956.26', '₺19,976.79', '₺1,027,772.35', 'You save ₺2,311,450.95');
   await tap(page, 'Close the loan');
   await see(page, 'You paid ₺1,027,772.35 to close it.', '₺0.00');
   await chooseInMenu(page, 'Reopen');
   await see(page, '₺998,839.30');
+});
+
+test('the schedule of a mortgage two years old opens at its last paid instalment', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 390, height: 1400 });
+  await startDebt(page, /^Loan/);
+  await tap(page, 'Housing', 'radio');
+  await fill(page, {
+    Principal: '1500000',
+    'Monthly rate': '2.69',
+    Term: '120',
+    'Start date': '2025-01-20',
+  });
+  await tap(page, 'Save');
+  await expect(control(page, 'Instalment 24 paid', 'checkbox')).toBeInViewport();
+  await tap(page, 'Show the 22 earlier instalments');
+  await expect(
+    control(page, '20 Feb 2025 ₺42,091.05 Principal ₺1,741.05 Interest ₺40,350.00')
+  ).toBeVisible();
 });
 
 test('paid and corrected instalments survive new terms, a delete with Undo and a reload', async ({
@@ -106,14 +126,15 @@ test('paid and corrected instalments survive new terms, a delete with Undo and a
   await tap(page, 'Save');
   await see(page, 'Bank’s figure', '₺128,421.76');
 
-  await chooseInMenu(page, 'Edit');
+  await chooseInMenu(page, 'Edit loan');
   await fill(page, { Term: '1' });
   await tap(page, 'Save');
   await see(page, 'Instalment 2 is paid, so the term cannot be shorter');
   await fill(page, { Term: '24' });
   await tap(page, 'Save');
 
-  await chooseInMenu(page, 'Delete');
+  await chooseInMenu(page, 'Delete loan');
+  await see(page, 'Delete this loan?');
   await tap(page, 'Delete loan');
   await see(page, 'Everything you owe, in one place');
   await tap(page, 'Undo');

@@ -41,7 +41,7 @@ inEveryLook(
     await shoot('overdraft-payment');
     await tap(page, common.save);
     await tap(page, common.more);
-    await tap(page, common.edit);
+    await tap(page, overdrafts.form.edit);
     await shoot('overdraft-form');
 
     await page.goto('/loan/loan/instalment?no=3');

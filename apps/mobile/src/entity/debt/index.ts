@@ -4,6 +4,7 @@ export { useDebts, useLoan, useOverdraft } from './model/useDebts';
 export { useDueWords, type DueWords } from './model/useDueWords';
 export { useLoanName } from './model/useLoanName';
 export { usePayDue } from './model/usePayDue';
+export { AmountOffers } from './ui/AmountOffers';
 export { BalanceGauge } from './ui/BalanceGauge';
 export { DebtTile } from './ui/DebtTile';
 export { DueNotice } from './ui/DueNotice';

@@ -7,7 +7,6 @@ export function cardRoutes(id: string) {
     router.navigate({ pathname: `/card/[id]${path}`, params: { id, ...params } });
   return {
     detail: () => open(''),
-    edit: () => open('/edit'),
     addSpend: (kind?: SpendKind) => open('/spend', kind && { kind }),
     editSpend: (spendId: string) => open('/spend', { spendId }),
     refund: (refundOf: string) => open('/spend', { refundOf, kind: 'refund' }),

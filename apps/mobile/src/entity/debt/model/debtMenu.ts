@@ -3,20 +3,17 @@ import type { WritePlan } from '~/shared/db';
 import { i18n } from '~/shared/i18n';
 import { goBack } from '~/shared/lib';
 import { commitWithUndo, confirmFirst, type MenuItem } from '~/shared/ui';
+import type { DebtKind } from './kinds';
 
-/** Edit and Delete, for the screen of a loan or an overdraft. */
-export const debtMenu = (
-  kind: 'loan' | 'overdraft',
-  id: string,
-  removal: WritePlan
-): MenuItem[] => [
+/** Edit and Delete, for the screen of any debt. */
+export const debtMenu = (kind: DebtKind, id: string, removal: WritePlan): MenuItem[] => [
   {
-    label: i18n.t('edit'),
+    label: i18n.t(`${kind}s:form.edit`),
     icon: 'create-outline',
     onPress: () => router.navigate(`/${kind}/${id}/edit`),
   },
   {
-    label: i18n.t('delete'),
+    label: i18n.t(`${kind}s:remove.confirm`),
     icon: 'trash-outline',
     tone: 'loss',
     async onPress() {

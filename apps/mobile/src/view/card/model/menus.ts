@@ -15,9 +15,9 @@ import {
 import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import { cardRoutes } from '~/entity/card';
+import { debtMenu } from '~/entity/debt';
 import { i18n } from '~/shared/i18n';
-import { goBack } from '~/shared/lib';
-import { commitWithUndo, confirmFirst, type IconName, type MenuItem } from '~/shared/ui';
+import { commitWithUndo, type IconName, type MenuItem } from '~/shared/ui';
 
 const t = i18n.getFixedT(null, ['cards', 'common']);
 
@@ -41,17 +41,6 @@ const deletion = (label: string, onPress: () => unknown): MenuItem => ({
 
 const undoable = (write: Write, done: string) => () => commitWithUndo([write], done);
 
-async function confirmCardDeletion(standing: CardStanding) {
-  const agreed = await confirmFirst({
-    title: t('menu.deleteTitle', { name: standing.card.name }),
-    message: t('menu.deleteMessage'),
-    confirm: t('common:delete'),
-  });
-  if (!agreed) return;
-  goBack();
-  await commitWithUndo(deleteCard(standing), t('menu.deleted'));
-}
-
 export const statementMenu = (cardId: string, { month, printed }: CutStatement) =>
   compact([
     item('document-text-outline', t(printed ? 'printed.edit' : 'printed.type'), () =>
@@ -67,12 +56,11 @@ export const statementMenu = (cardId: string, { month, printed }: CutStatement) 
 export function cardMenu(standing: CardStanding) {
   const routes = cardRoutes(standing.card.id);
   return [
-    item('return-down-back-outline', t('menu.other'), () => routes.addSpend('refund')),
+    item('return-down-back-outline', t('addOther'), () => routes.addSpend('refund')),
     item('document-text-outline', t('printed.type'), () => routes.typeStatement()),
     item('document-attach-outline', t('common:importDocument'), () => router.navigate('/import')),
     item('layers-outline', t('plans.title'), () => router.navigate('/plans')),
-    item('create-outline', t('form.edit'), routes.edit),
-    deletion(t('menu.delete'), () => confirmCardDeletion(standing)),
+    ...debtMenu('card', standing.card.id, deleteCard(standing)),
   ];
 }
 

@@ -1,1 +1,7 @@
-export const INSTALMENT_PARTS = ['principal', 'interest', 'kkdf', 'bsmv'] as const;
+import type { ScheduleRow } from '@kesedar/core';
+
+export type InstalmentParts = Pick<ScheduleRow, 'principal' | 'interest' | 'kkdf' | 'bsmv'>;
+
+/** The parts worth listing: an untaxed instalment, such as a housing loan's, has only two. */
+export const partsOf = ({ kkdf, bsmv }: InstalmentParts): (keyof InstalmentParts)[] =>
+  kkdf + bsmv > 0 ? ['principal', 'interest', 'kkdf', 'bsmv'] : ['principal', 'interest'];

@@ -30,6 +30,7 @@ export const debts = {
     estimate: 'Estimated interest',
   },
   pay: {
+    offers: 'Amount to pay',
     instalment: 'Mark as paid',
     statement: 'Paid in full',
     statements: 'Paid this and the earlier statements',

@@ -20,6 +20,7 @@ export const loans = {
   chart: 'Where each instalment goes',
   paid: 'Paid',
   schedule: 'Schedule',
+  showEarlier: 'Show the {{rows}} earlier instalments',
   row: {
     title: 'Instalment {{no}}',
     mark: 'Instalment {{no}} paid',
@@ -53,7 +54,7 @@ export const loans = {
     alreadyPaid: 'Instalments already paid',
     taxHint:
       'Taxes on the interest. They differ on older loans and second homes: see your bank’s plan.',
-    name: 'Name (optional)',
+    name: 'Loan name',
     preview: 'What you will pay',
     previewHint: 'Enter the principal, rate and term to see the instalment.',
     firstDue: 'First instalment',
@@ -67,8 +68,7 @@ export const loans = {
     fee: 'Early closing fee, up to {{rate}}',
     saved: 'You save {{amount}}',
     savedHint: 'in interest and taxes that have not yet accrued.',
-    savedAfterFee:
-      'in interest and taxes, or {{amount}} after the fee. A variable rate has no fee.',
+    savedAfterFee: '{{amount}} in interest and taxes, less the fee. A variable rate has no fee.',
     amount: 'Amount paid',
     amountHint: 'Enter what the bank took, or leave it empty to use the estimate.',
     confirm: 'Close the loan',

@@ -2,8 +2,6 @@ export const overdrafts = {
   terms: '{{rate}} a month · statement {{day}}',
   perDay: '{{amount}} a day',
   used: 'Used balance',
-  available: '{{amount}} available',
-  limitOf: 'Limit {{amount}}',
   estimate: {
     title: 'Estimated interest',
     daily: 'Daily',
@@ -23,7 +21,7 @@ export const overdrafts = {
     },
     draw: { label: 'Draw', add: 'Add draw', edit: 'Edit draw', removed: 'Draw deleted' },
   },
-  payAll: 'Pay off all {{amount}}',
+  payAll: 'Whole balance',
   after: 'After this',
   dailyInterest: 'Daily interest',
   remove: {

@@ -20,9 +20,9 @@ export const debts: typeof english = {
   },
   when: { today: 'bugün', tomorrow: 'yarın', later: '{{days}} gün sonra' },
   due: {
-    coming: '{{amount}} ödemeniz {{when}}',
+    coming: 'Son ödeme {{when}}: {{amount}}',
     interest: 'Yaklaşık {{amount}} faiz {{when}} yansıyacak',
-    overdue: '{{amount}} gecikmede',
+    overdue: 'Geciken ödeme: {{amount}}',
     none: 'Bekleyen ödeme yok',
     late_one: '{{count}} gün gecikti',
     late_other: '{{count}} gün gecikti',
@@ -33,6 +33,7 @@ export const debts: typeof english = {
     estimate: 'Tahmini faiz',
   },
   pay: {
+    offers: 'Ödenecek tutar',
     instalment: 'Ödendi olarak işaretle',
     statement: 'Tamamını ödedim',
     statements: 'Önceki ekstrelerle birlikte ödedim',
@@ -44,7 +45,7 @@ export const debts: typeof english = {
   },
   calendar: {
     title: 'Ödeme takvimi',
-    hint: 'Ödemeyi kaydetmek için üzerine dokunun.',
+    hint: 'Yaptığınız bir ödemeyi kaydetmek için satırına dokunun.',
     overdue: 'Geciken ödemeler',
     empty: 'Kart ekstreleri, kredi taksitleri ve ek hesap kesim günleri burada görünür.',
   },

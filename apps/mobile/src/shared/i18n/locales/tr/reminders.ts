@@ -31,6 +31,7 @@ export const reminders: typeof english = {
   },
   coming: 'Yaklaşan hatırlatmalar',
   next: 'Sıradaki: {{day}}, {{time}}',
-  dueOn: 'Son gün {{day}}',
+  dueOn: 'Son ödeme {{day}}',
+  statementOn: 'Kesim {{day}}',
   none: 'Yaklaşan ödeme yok',
 };

@@ -1,19 +1,19 @@
-import { cardPaymentForm, cardStanding, kurusSchema, kurusText, put } from '@kesedar/core';
+import { cardPaymentForm, cardStanding, kurusText, put } from '@kesedar/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { withRoutedCard } from '~/entity/card';
+import { AmountOffers } from '~/entity/debt';
 import { commit } from '~/shared/db';
 import { DateField, FormScreen, NumberField, useSchemaForm } from '~/shared/form';
 import { newId } from '~/shared/lib';
 import { MissingScreen } from '~/shared/ui';
-import { PaymentOffers } from '../PaymentOffers';
 import { PaymentPreview } from '../PaymentPreview';
 
 export const PaymentFormView = withRoutedCard(function PaymentForm({ standing }) {
   const { t } = useTranslation(['cards', 'common']);
-  const { paymentId, amount } = useLocalSearchParams<{ paymentId?: string; amount?: string }>();
+  const { paymentId } = useLocalSearchParams<{ paymentId?: string }>();
   const { card, today } = standing;
   const edited = standing.payments.find(({ id }) => id === paymentId);
   const beforePaying = useMemo(() => {
@@ -24,10 +24,20 @@ export const PaymentFormView = withRoutedCard(function PaymentForm({ standing })
 
   const schema = cardPaymentForm(today);
   const form = useSchemaForm(schema, {
-    amount: kurusText(edited?.amount ?? kurusSchema.safeParse(Number(amount)).data),
+    amount: kurusText(edited?.amount),
     date: edited?.date ?? today,
   });
   const draft = schema.safeParse(useWatch({ control: form.control })).data;
+
+  const { closed, open, minimumLeft, closedStatement } = beforePaying;
+  const sums = [
+    {
+      label: t(closedStatement.minimumIsEstimate ? 'payment.minimumEstimate' : 'payment.minimum'),
+      amount: minimumLeft < closed ? minimumLeft : 0,
+    },
+    { label: t(closedStatement.paid > 0 ? 'payment.rest' : 'payment.full'), amount: closed },
+    { label: t('open'), amount: closed > 0 ? 0 : open },
+  ];
 
   if (paymentId && !edited) return <MissingScreen />;
   return (
@@ -46,7 +56,7 @@ export const PaymentFormView = withRoutedCard(function PaymentForm({ standing })
         ])
       }>
       <NumberField large name="amount" label={t('common:amount')} unit="TRY" />
-      <PaymentOffers standing={beforePaying} />
+      <AmountOffers sums={sums} />
       <DateField name="date" label={t('common:date')} max={today} />
       {draft && <PaymentPreview standing={beforePaying} payment={draft} />}
     </FormScreen>

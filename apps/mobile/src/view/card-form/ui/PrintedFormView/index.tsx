@@ -10,13 +10,11 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { withRoutedCard } from '~/entity/card';
+import { BalanceSideField, withRoutedCard } from '~/entity/card';
 import { commit } from '~/shared/db';
-import { ChoiceField, DateField, FormScreen, NumberField, useSchemaForm } from '~/shared/form';
+import { DateField, FormScreen, NumberField, useSchemaForm } from '~/shared/form';
 import { useFormat } from '~/shared/format';
 import { Notice, TextLink } from '~/shared/ui';
-
-const SIDES = ['debt', 'credit'] as const;
 
 export const PrintedFormView = withRoutedCard(function PrintedForm({ standing }) {
   const { t } = useTranslation('cards');
@@ -57,12 +55,7 @@ export const PrintedFormView = withRoutedCard(function PrintedForm({ standing })
         hint={t('printed.debtHint')}
         unit="TRY"
       />
-      <ChoiceField
-        name="side"
-        label={t('printed.side')}
-        options={SIDES.map((value) => ({ value, label: t(`printed.sides.${value}`) }))}
-        onEdit={() => form.setValue('minPayment', '')}
-      />
+      <BalanceSideField onEdit={() => form.setValue('minPayment', '')} />
       {side === 'debt' && (
         <NumberField
           name="minPayment"

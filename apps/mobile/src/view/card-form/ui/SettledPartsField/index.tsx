@@ -10,7 +10,11 @@ export function SettledPartsField({ parts, onEdit }: { parts: number; onEdit: ()
   const { value } = useField('settledParts');
   const [asked, setAsked] = useState(false);
   if (!asked && value === '0')
-    return <TextLink label={t('underWay')} onPress={() => setAsked(true)} className="-mt-2" />;
+    return (
+      parts > 1 && (
+        <TextLink label={t('underWay')} onPress={() => setAsked(true)} className="-my-3" />
+      )
+    );
 
   const unpaid = range(parts).map((settled) =>
     parts > 1 ? t('part', { part: settled + 1, parts }) : t('notPaid')
@@ -23,10 +27,13 @@ export function SettledPartsField({ parts, onEdit }: { parts: number; onEdit: ()
     <ChoiceField
       name="settledParts"
       control="sheet"
-      label={t('nowOn')}
-      hint={t('nowOnHint')}
+      label={t(parts > 1 ? 'nowOn' : 'paidYet')}
+      hint={parts > 1 ? t('nowOnHint') : undefined}
       options={options}
-      onEdit={onEdit}
+      onEdit={() => {
+        setAsked(true);
+        onEdit();
+      }}
     />
   );
 }

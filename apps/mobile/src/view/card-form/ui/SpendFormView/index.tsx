@@ -86,8 +86,8 @@ export const SpendFormView = withRoutedCard(function SpendForm({ standing }) {
         onEdit={proposeSettled}
       />
       <InstalmentsField withSingle onEdit={proposeSettled} />
-      {draft && <BillingPreview standing={standing} spends={[draft]} replaced={edited} />}
       <SettledPartsField parts={parts} onEdit={() => setSettledByHand(true)} />
+      {draft && <BillingPreview standing={standing} spends={[draft]} replaced={edited} />}
     </FormScreen>
   );
 });

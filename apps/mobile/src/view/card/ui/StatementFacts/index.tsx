@@ -46,6 +46,9 @@ export function StatementFacts({
               value={format.kurus(cut.minimum)}
             />
             <Fact label={t('statement.paidAfter')} value={format.kurus(cut.paid)} />
+            {cut === standing.closedStatement && standing.closed !== amount && (
+              <Fact label={t('statement.left')} value={format.kurus(standing.closed)} />
+            )}
           </>
         )}
       </Panel>

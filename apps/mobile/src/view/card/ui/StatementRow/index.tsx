@@ -10,6 +10,10 @@ export function StatementRow({ statement, standing }: CardProps & { statement: S
   const format = useFormat();
   const { month, cutDate, dueDate, amount } = statement;
   const outcome = isCutStatement(statement) ? statementOutcome(statement, standing) : undefined;
+  const state =
+    outcome === 'due' && standing.closed < amount
+      ? t('partlyPaid', { amount: format.kurus(standing.closed) })
+      : t(`outcome.${outcome ?? 'open'}`);
   return (
     <Row
       leading={
@@ -18,7 +22,7 @@ export function StatementRow({ statement, standing }: CardProps & { statement: S
       title={format.longMonth(month)}
       subtitle={t('dates', { cut: format.shortDay(cutDate), due: format.shortDay(dueDate) })}
       value={format.kurus(amount)}
-      note={(amount > 0 || !outcome) && t(`outcome.${outcome ?? 'open'}`)}
+      note={(amount > 0 || !outcome) && state}
       noteTone={outcome ? STATUS_TONES[outcome] : 'info'}
       onPress={() => cardRoutes(standing.card.id).statement(month)}
     />

@@ -14,7 +14,7 @@ import { commit } from '~/shared/db';
 import { DateField, FormScreen, NumberField, useSchemaForm } from '~/shared/form';
 import { useFormat } from '~/shared/format';
 import { Fact, MissingScreen, Panel, Rule } from '~/shared/ui';
-import { INSTALMENT_PARTS } from '../../model/parts';
+import { partsOf } from '../../model/parts';
 
 function InstalmentForm({ standing, row }: { standing: LoanStanding; row: ScheduleRow }) {
   const { t } = useTranslation(['loans', 'common']);
@@ -42,7 +42,7 @@ function InstalmentForm({ standing, row }: { standing: LoanStanding; row: Schedu
       />
       <DateField name="dueDate" label={t('row.dueDate')} />
       <Panel title={t('row.madeOf')}>
-        {INSTALMENT_PARTS.map((part) => (
+        {partsOf(shown).map((part) => (
           <Fact key={part} label={t(`parts.${part}`)} value={format.kurus(shown[part])} />
         ))}
         <Rule />

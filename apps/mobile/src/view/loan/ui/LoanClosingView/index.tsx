@@ -47,13 +47,13 @@ function ClosingForm({ standing }: { standing: LoanStanding }) {
           />
         )}
       </Panel>
-      {saved > 0 && (
+      {saved > fee && (
         <Notice
           icon="sparkles-outline"
           tone="gain"
-          title={t('closing.saved', { amount: format.kurus(saved) })}
+          title={t('closing.saved', { amount: format.kurus(saved - fee) })}
           message={t(fee > 0 ? 'closing.savedAfterFee' : 'closing.savedHint', {
-            amount: format.kurus(saved - fee),
+            amount: format.kurus(saved),
           })}
         />
       )}

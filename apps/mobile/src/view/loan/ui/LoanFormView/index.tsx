@@ -12,7 +12,7 @@ import { useLoanForm } from '../../model/useLoanForm';
 import { LoanPreview } from '../LoanPreview';
 
 export function LoanFormView() {
-  const { t } = useTranslation(['loans', 'debts']);
+  const { t } = useTranslation(['loans', 'debts', 'cards']);
   const { id } = useLocalSearchParams<{ id?: string }>();
   const edited = useLoan(id);
   const today = useToday();
@@ -61,7 +61,7 @@ export function LoanFormView() {
         hint={t('form.reminderHint')}
       />
       {underWay && <NumberField whole {...linked('alreadyPaid')} label={t('form.alreadyPaid')} />}
-      <TextField name="name" label={t('form.name')} />
+      <TextField name="name" label={t('form.name')} placeholder={t('cards:form.optional')} />
       <View className="gap-1.5">
         <View className="flex-row gap-3">
           {(['kkdf', 'bsmv'] as const).map((tax) => (

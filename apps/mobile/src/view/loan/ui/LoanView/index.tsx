@@ -1,16 +1,26 @@
-import { planLoanRemoval, remove } from '@kesedar/core';
+import { planLoanRemoval, remove, type LoanStanding } from '@kesedar/core';
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { debtMenu, useLoan, useLoanName } from '~/entity/debt';
-import { commitWithUndo, Header, List, MissingScreen, Screen } from '~/shared/ui';
+import { commitWithUndo, Header, List, MissingScreen, Screen, TextLink } from '~/shared/ui';
 import { LoanSummary } from '../LoanSummary';
 import { ScheduleLine, ScheduleTotal } from '../ScheduleLine';
+
+const FEWEST_FOLDED = 3;
+
+/** The schedule of a loan long under way opens at its last paid instalment. */
+function rowsToFold(standing?: LoanStanding) {
+  const earlier = (standing?.unpaid[0]?.no ?? 0) - 2;
+  return earlier < FEWEST_FOLDED ? 0 : earlier;
+}
 
 export function LoanView() {
   const { t } = useTranslation('loans');
   const { id } = useLocalSearchParams<{ id: string }>();
   const standing = useLoan(id);
   const loanName = useLoanName();
+  const [folded, setFolded] = useState(rowsToFold(standing));
   if (!standing) return <MissingScreen />;
   const { loan, closing } = standing;
   const rows = standing.rows.filter((row) => row.paid || !closing);
@@ -24,9 +34,16 @@ export function LoanView() {
   return (
     <Screen scroll={false} header={<Header title={loanName(loan)} menu={menu} />}>
       <List
-        data={rows}
+        data={rows.slice(folded)}
         keyExtractor={({ no }) => String(no)}
-        ListHeaderComponent={<LoanSummary standing={standing} />}
+        ListHeaderComponent={
+          <>
+            <LoanSummary standing={standing} />
+            {folded > 0 && (
+              <TextLink label={t('showEarlier', { rows: folded })} onPress={() => setFolded(0)} />
+            )}
+          </>
+        }
         renderItem={({ item }) => <ScheduleLine loanId={id} row={item} closed={Boolean(closing)} />}
         ListFooterComponent={<ScheduleTotal rows={rows} />}
       />

@@ -16,11 +16,11 @@ import { useFormat } from '~/shared/format';
 import { useToday } from '~/shared/lib';
 import type { Tone } from '~/shared/theme';
 import { Badge, Icon, Panel, showFailure, Text, Touchable } from '~/shared/ui';
-import { INSTALMENT_PARTS } from '../../model/parts';
+import { partsOf, type InstalmentParts } from '../../model/parts';
 
 interface FiguresProps {
   title: string;
-  of: Record<(typeof INSTALMENT_PARTS)[number] | 'amount', Kurus>;
+  of: InstalmentParts & { amount: Kurus };
   tone?: Tone;
   badge?: ReactNode;
 }
@@ -28,6 +28,7 @@ interface FiguresProps {
 function Figures({ title, of, tone, badge }: FiguresProps) {
   const { t } = useTranslation('loans');
   const format = useFormat();
+  const parts = partsOf(of);
   return (
     <View className="gap-0.5">
       <View className="flex-row flex-wrap items-center gap-x-2">
@@ -39,9 +40,9 @@ function Figures({ title, of, tone, badge }: FiguresProps) {
           {format.kurus(of.amount)}
         </Text>
       </View>
-      <View className="flex-row flex-wrap gap-x-5">
-        {chunk(INSTALMENT_PARTS, 2).map((column) => (
-          <View key={column[0]} className="grow">
+      <View className="flex-row flex-wrap justify-between gap-x-5">
+        {chunk(parts, parts.length / 2).map((column) => (
+          <View key={column[0]} className={clsx(column.length > 1 && 'grow')}>
             {column.map((part) => (
               <View key={part} className="flex-row justify-between gap-1">
                 <Text size="caption" tone="muted">

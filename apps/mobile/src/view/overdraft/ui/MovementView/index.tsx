@@ -12,12 +12,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useOverdraft } from '~/entity/debt';
+import { AmountOffers, useOverdraft } from '~/entity/debt';
 import { commit } from '~/shared/db';
 import { DateField, FormScreen, NumberField, useSchemaForm } from '~/shared/form';
 import { useFormat } from '~/shared/format';
 import { goBack, newId, useToday } from '~/shared/lib';
-import { commitWithUndo, Fact, IconButton, MissingScreen, Panel, TextLink } from '~/shared/ui';
+import { commitWithUndo, Fact, IconButton, MissingScreen, Panel } from '~/shared/ui';
 
 interface MovementFormProps {
   standing: OverdraftStanding;
@@ -66,13 +66,7 @@ function MovementForm({ standing, kind, edited }: MovementFormProps) {
       onSave={(line) => commit([planMovement(overdraft.id, { ...line, id })])}>
       <NumberField large autoFocus={!edited} name="amount" label={t('common:amount')} unit="TRY" />
       {kind === 'payment' && !edited && (
-        <TextLink
-          label={t('payAll', { amount: format.kurus(used) })}
-          onPress={() =>
-            form.setValue('amount', kurusText(used), { shouldValidate: true, shouldDirty: true })
-          }
-          className="-my-3 self-start"
-        />
+        <AmountOffers sums={[{ label: t('payAll'), amount: used }]} />
       )}
       <DateField name="date" label={t('common:date')} max={today} />
       {after && (

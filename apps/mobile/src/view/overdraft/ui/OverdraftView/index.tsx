@@ -21,17 +21,17 @@ import {
 import { InterestEstimate } from '../InterestEstimate';
 
 function Summary({ standing }: { standing: OverdraftStanding }) {
-  const { t } = useTranslation('overdrafts');
+  const { t } = useTranslation(['overdrafts', 'cards']);
   const format = useFormat();
-  const { overdraft, used, available, estimate, movements } = standing;
+  const { overdraft, used, available, estimate } = standing;
   return (
     <>
       <View className="gap-2">
         <BalanceGauge
           label={t('used')}
           amount={used}
-          left={t('available', { amount: format.kurus(available, { decimals: 0 }) })}
-          right={t('limitOf', { amount: format.kurus(overdraft.limit, { decimals: 0 }) })}>
+          left={t('cards:available', { amount: format.kurus(available, { decimals: 0 }) })}
+          right={t('cards:limit', { amount: format.kurus(overdraft.limit, { decimals: 0 }) })}>
           <ProgressBar
             label={t('used')}
             parts={[{ share: used / overdraft.limit, colour: 'amber' }]}
@@ -40,7 +40,7 @@ function Summary({ standing }: { standing: OverdraftStanding }) {
         <InterestEstimate estimate={estimate} rate={overdraft.monthlyRate} />
       </View>
       <Band />
-      <SectionTitle title={t('log')} aside={movements.length} />
+      <SectionTitle title={t('log')} />
     </>
   );
 }

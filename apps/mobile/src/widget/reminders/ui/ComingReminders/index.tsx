@@ -31,7 +31,7 @@ export function ComingReminders({ leadDays }: { leadDays: number }) {
             key={dueKey(due)}
             leading={<DebtTile of={due} />}
             title={words.name(due)}
-            subtitle={`${t('dueOn', { day: format.shortDay(due.date) })} · ${format.kurus(due.amount)}`}
+            subtitle={`${t(due.kind === 'overdraft' ? 'statementOn' : 'dueOn', { day: format.shortDay(due.date) })} · ${format.kurus(due.amount)}`}
             value={format.nearDay(day, today)}
             note={REMINDER_TIME}
           />
