@@ -1,4 +1,6 @@
 import { cardStatementPhoto, metalReceiptPdf, midPeriodPdf } from '../dev/documents';
+import { sampleRecords } from '../dev/sample';
+import { sampleDocuments } from '../dev/sample/documents';
 import {
   chooseFile,
   control,
@@ -11,6 +13,7 @@ import {
   test,
   text,
 } from './support';
+import { seeFact } from './support/cards';
 import {
   CARD,
   fileOf,
@@ -20,6 +23,14 @@ import {
   TODAY,
   upload,
 } from './support/imports';
+
+/** A card's document leads to that card, which lies over the Debts tab. */
+async function confirmAndLeaveCard(page) {
+  await tap(page, 'Confirm');
+  await see(page, 'Total debt');
+  await tap(page, 'Back');
+  await see(page, 'Total owed');
+}
 
 async function openHistory(page) {
   await tap(page, 'Import document');
@@ -43,7 +54,6 @@ test('acceptance 7: a statement is matched by its last four, previewed and appli
   await expect(field(page, 'Due date')).toHaveValue(STATEMENT.dueDate);
   await tap(page, 'Confirm');
 
-  await tap(page, /^Everyday card/);
   await page.waitForURL('/card/card');
   await page.reload();
   await see(page, '₺4,745.50', 'Minimum ₺1,000.00', '₺2,100.00', '₺10,500.00', '4/9');
@@ -72,7 +82,8 @@ test('acceptance 9: Undo returns the card and the holdings, and the batch shows 
   await tap(page, 'Confirm');
   await see(page, '₺17,345.50');
   await tap(page, 'Undo');
-  await see(page, '₺0.00');
+  await see(page, '₺100,000 available');
+  await tap(page, 'Back');
 
   await upload(page, fundsFile(5000), { first: false });
   await tap(page, 'Confirm');
@@ -110,7 +121,6 @@ test('a locked statement of an unknown card asks for its password and makes the 
   }
   await see(page, 'Not in lira, so not added', '25.00 USD');
   await tap(page, 'Confirm');
-  await tap(page, 'New card');
   await expect(field(page, 'Limit')).toHaveValue('100,000');
   await tap(page, 'Done');
   await see(page, 'Akbank · •••• 4821', '4 new');
@@ -130,16 +140,41 @@ test('a photo is read, a row is corrected, and a later import ends its undo', as
   await fill(page, { Amount: '480' });
   await tap(page, 'Done');
   await see(page, 'The rows come to ₺4.50 less than the total');
-  await tap(page, 'Confirm');
+  await confirmAndLeaveCard(page);
 
   const summary = midPeriodPdf({ last4: '4821', asOf: TODAY, currentDebt: 7000, rows: [] });
   await upload(page, fileOf('ozet.pdf', summary), { first: false });
   await expect(field(page, 'Current debt')).toHaveValue('7,000');
-  await tap(page, 'Confirm');
+  await confirmAndLeaveCard(page);
   await openHistory(page);
   await see(page, 'Edited since import; undo unavailable');
   await page.goto('/card/card');
   await see(page, '₺7,000.00', '₺6,845.50');
+});
+
+test('going back from a preview asks first once a row was changed', async ({ page }) => {
+  await openWith(page, [CARD]);
+  await upload(page, statementFile());
+  await tap(page, /^Import YUVA/, 'checkbox');
+  await tap(page, 'Back');
+  await tap(page, 'Keep editing');
+  await see(page, '3 new');
+  await fill(page, { 'Minimum payment': '900' });
+  await tap(page, 'Back');
+  await tap(page, 'Discard');
+  await see(page, 'Let Kesedar do the typing');
+});
+
+test('the sample documents leave the sample card in agreement with its bank', async ({ page }) => {
+  const files = sampleDocuments(TODAY, false);
+  const sample = (name) => fileOf(name, files[name]());
+  await openWith(page, sampleRecords(TODAY, false), '/debts');
+  await upload(page, sample('card-statement.pdf'));
+  await see(page, 'The rows add up to the period debt', /Your record: Çamaşır makinesi/);
+  await confirmAndLeaveCard(page);
+  await upload(page, sample('mid-period.pdf'), { first: false });
+  await tap(page, 'Confirm');
+  await seeFact(page, 'Difference', 'None');
 });
 
 test('a sale with no earlier buy asks for an opening position', async ({ page }) => {

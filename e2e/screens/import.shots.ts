@@ -11,7 +11,7 @@ const TYPED = put('CardSpend', {
   instalments: 1,
 });
 
-inEveryLook('import', async ({ page, words: { common, imports }, shoot }) => {
+inEveryLook('import', async ({ page, words: { cards, common, imports }, shoot }) => {
   await openWith(page, [CARD, TYPED], '/import');
   await see(page, imports.pick.title);
   await shoot('import');
@@ -28,6 +28,8 @@ inEveryLook('import', async ({ page, words: { common, imports }, shoot }) => {
   await shoot('import-row');
   await tap(page, common.done);
   await tap(page, imports.confirm);
+  await see(page, cards.closed);
+  await tap(page, common.back);
 
   await tap(page, common.importDocument);
   await chooseFile(page, imports.pick.file, await fundsFile(400));

@@ -13,8 +13,8 @@ import type { ReactNode } from 'react';
 import { useWatch, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+import { cardRoutes } from '~/entity/card';
 import { useBook } from '~/shared/db';
-import { FormScreen } from '~/shared/form';
 import { useFormat } from '~/shared/format';
 import { useToday } from '~/shared/lib';
 import { showMenu, TextLink } from '~/shared/ui';
@@ -23,6 +23,7 @@ import { chooseCard, type Draft } from '../../model/draft';
 import { useLines } from '../../model/useLines';
 import { DocumentHead } from '../DocumentHead';
 import { LineList } from '../LineList';
+import { PreviewScreen } from '../PreviewScreen';
 import { SumCheck } from '../SumCheck';
 
 export interface CardPreviewProps {
@@ -37,6 +38,8 @@ interface FormProps<Input extends FieldValues, Output> {
   schema: z.ZodType<Output>;
   children: ReactNode;
 }
+
+const describeNewCard = () => router.navigate('/import/card');
 
 /** What a statement and a mid-period summary share: the card, the rows and Confirm. */
 export function CardPreview<Input extends FieldValues, Output extends Figures>({
@@ -62,7 +65,7 @@ export function CardPreview<Input extends FieldValues, Output extends Figures>({
   const judged =
     plan?.(book, typed).lines ?? lines?.map((line) => ({ ...line, included: line.chosen ?? true }));
 
-  const askForCard = () =>
+  const offerCards = () =>
     showMenu(t('card.which'), [
       ...book.Card.map((option) => ({
         icon: 'card-outline' as const,
@@ -75,15 +78,20 @@ export function CardPreview<Input extends FieldValues, Output extends Figures>({
         icon: 'add',
         tone: 'gain',
         label: t('card.create'),
-        onPress: () => router.navigate('/import/card'),
+        onPress: describeNewCard,
       },
     ]);
+  const askForCard = book.Card.length > 0 ? offerCards : describeNewCard;
+  const asking = book.Card.length > 0 ? 'card.choose' : 'card.create';
 
   async function confirm(figures: Figures) {
     if (!card) void askForCard();
-    if (!plan) return false;
+    if (!card || !plan) return false;
     await applyImport(draft, (records) => plan(records, figures));
-    return () => router.dismissTo('/debts');
+    return () => {
+      router.dismissTo('/debts');
+      cardRoutes(card.id).detail();
+    };
   }
 
   const describe = ({
@@ -101,15 +109,21 @@ export function CardPreview<Input extends FieldValues, Output extends Figures>({
   });
 
   return (
-    <FormScreen title={t('check')} form={form} saveLabel={t('confirm')} onSave={confirm}>
+    <PreviewScreen draft={draft} form={form} onConfirm={confirm}>
       <DocumentHead
         reading={reading}
         subject={
           card
             ? `${card.name} · •••• ${card.last4}`
-            : t('card.unknown', { last4: reading.last4 ?? '????' })
+            : t(reading.last4 ? 'card.unknown' : 'card.which', { last4: reading.last4 })
         }
-        action={<TextLink label={t(card ? 'card.change' : 'card.choose')} onPress={askForCard} />}
+        action={
+          <TextLink
+            label={t(card ? 'card.change' : asking)}
+            onPress={askForCard}
+            className="justify-end"
+          />
+        }
       />
       {children}
       {typed && judged && (
@@ -121,6 +135,6 @@ export function CardPreview<Input extends FieldValues, Output extends Figures>({
         lines={judged}
         describe={describe}
       />
-    </FormScreen>
+    </PreviewScreen>
   );
 }

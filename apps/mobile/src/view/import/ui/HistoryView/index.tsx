@@ -19,15 +19,19 @@ import {
 } from '~/shared/ui';
 import { undoImport } from '../../model/applyImport';
 import { DOCUMENT_TILES } from '../../model/looks';
+import { useSymbolName } from '../../model/useSymbolName';
 
 function BatchRow({ batch }: { batch: ImportBatch }) {
   const { t } = useTranslation(['imports', 'common']);
   const format = useFormat();
   const book = useBook();
+  const nameOf = useSymbolName();
   const undoable = useMemo(() => undoOf(book, batch) !== undefined, [book, batch]);
   const undone = batch.status === 'undone';
   const details = [
-    batch.subject,
+    batch.docType === 'metalReceipt'
+      ? batch.subject.split(', ').map(nameOf).join(', ')
+      : batch.subject,
     format.day(batch.createdAt),
     t('history.changes', { count: batch.changes.length }),
   ];

@@ -1,16 +1,22 @@
-import type { JudgedLine } from '@kesedar/core';
+import type { Day, JudgedLine } from '@kesedar/core';
 import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useFormat } from '~/shared/format';
 import { Checkbox, Row, SectionTitle, Skeleton, Span, TextLink, Band } from '~/shared/ui';
 import { changeLine, type Draft } from '../../model/draft';
+
+interface KnownRecord {
+  date: Day;
+  description?: string;
+}
 
 interface LineListProps<Line> {
   title: string;
   draft: Draft;
-  lines?: readonly (Line & JudgedLine<unknown>)[];
+  lines?: readonly (Line & JudgedLine<unknown, KnownRecord>)[];
   describe: (line: Line) => {
     title: string;
     details: (string | false)[];
@@ -21,6 +27,7 @@ interface LineListProps<Line> {
 
 export function LineList<Line>({ title, draft, lines, describe }: LineListProps<Line>) {
   const { t } = useTranslation('imports');
+  const format = useFormat();
   const fresh = lines?.filter(({ included }) => included).length ?? 0;
   const known = lines?.filter(({ included, duplicate }) => duplicate && !included).length ?? 0;
   const tally = compact([
@@ -33,10 +40,13 @@ export function LineList<Line>({ title, draft, lines, describe }: LineListProps<
     draft.lines[index]?.row === draft.lines[index]?.asRead &&
     draft.reading.warnings.find(({ row }) => row === index);
 
+  const likeness = ({ description, date }: KnownRecord) =>
+    t('resembles', { record: compact([description, format.shortDay(date)]).join(', ') });
+
   return (
     <View className="-mt-4">
       <Band />
-      <SectionTitle title={title} aside={lines && tally} />
+      <SectionTitle title={title} aside={lines && (lines.length > 0 ? tally : t('tally.none'))} />
       {!lines && <Skeleton rows={draft.lines.length} />}
       {lines?.map((line, index) => {
         const { details, note, ...texts } = describe(line);
@@ -56,6 +66,7 @@ export function LineList<Line>({ title, draft, lines, describe }: LineListProps<
                 subtitle={
                   <>
                     {compact(details).join(' · ')}
+                    {flag === 'probable' && line.match && `\n${likeness(line.match)}`}
                     {doubt && <Span tone="gold">{`\n${t(`warnings.${doubt.code}`)}`}</Span>}
                   </>
                 }

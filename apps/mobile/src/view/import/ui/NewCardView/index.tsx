@@ -7,7 +7,7 @@ import {
 } from '@kesedar/core';
 import { useTranslation } from 'react-i18next';
 import { CardFields } from '~/entity/card';
-import { loadDevice } from '~/shared/db';
+import { loadDevice, useRecords } from '~/shared/db';
 import { FormScreen, useSchemaForm } from '~/shared/form';
 import { currentDay } from '~/shared/lib';
 import { chooseCard, useDraft } from '../../model/draft';
@@ -21,7 +21,12 @@ async function holdInDraft(entry: CardEntry) {
 export function NewCardView() {
   const { t } = useTranslation(['imports', 'common']);
   const draft = useDraft();
-  const form = useSchemaForm(cardForm, cardFormValues(draft && cardDescribedBy(draft.reading)));
+  const isStored = useRecords('Card').some(({ id }) => id === draft?.card?.id);
+  const typed = isStored ? undefined : draft?.card;
+  const form = useSchemaForm(
+    cardForm,
+    cardFormValues(typed ?? (draft && cardDescribedBy(draft.reading)))
+  );
   return (
     <FormScreen
       title={t('card.create')}

@@ -1,10 +1,16 @@
-import { statementFiguresForm, statementFiguresValues, type ReadingField } from '@kesedar/core';
+import {
+  statementFiguresForm,
+  statementFiguresValues,
+  toKurus,
+  type Kurus,
+  type ReadingField,
+} from '@kesedar/core';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useCardStandings } from '~/entity/card';
-import { ChoiceField, DateField, NumberField, useSchemaForm } from '~/shared/form';
+import { BalanceSideField, useCardStandings } from '~/entity/card';
+import { DateField, NumberField, useSchemaForm } from '~/shared/form';
 import { useFormat } from '~/shared/format';
 import { useToday } from '~/shared/lib';
 import { TextLink } from '~/shared/ui';
@@ -29,28 +35,32 @@ export function StatementPreview({ draft, card }: CardPreviewProps) {
     FURTHER_FIELDS.some((name) => name in errors || warnings.some(({ field }) => field === name));
   if (showsAll && !opened) setOpened(true);
 
-  const before = useCardStandings().find((standing) => standing.card.id === card?.id);
-  const was = (valueOf: (standing: NonNullable<typeof before>) => string) =>
-    before && t('was', { value: valueOf(before) });
+  const standing = useCardStandings().find((each) => each.card.id === card?.id);
+  const period = values.cutDate && standing?.calendar.periodOfCut(values.cutDate);
+  const replaced = standing?.pastStatements.find((past) => past.period === period);
+  /** What the records hold for the same cut, where the document changes it. */
+  const was = <Value,>(old: Value | undefined, read: Value, show: (value: Value) => string) =>
+    old && old !== read ? t('was', { value: show(old) }) : undefined;
+  const amountWas = (old: Kurus | undefined, lira = 0) => was(old, toKurus(lira), format.kurus);
   return (
     <CardPreview draft={draft} card={card} form={form} schema={schema}>
       <NumberField
         name="debt"
         label={t('fields.periodDebt')}
         unit="TRY"
-        hint={was(({ closedStatement }) => format.kurus(closedStatement.amount))}
+        hint={amountWas(replaced?.amount, fields.periodDebt)}
       />
       <View className={PAIR}>
         <NumberField
           name="minPayment"
           label={t('fields.minPayment')}
-          hint={was(({ closedStatement }) => format.kurus(closedStatement.minimum))}
+          hint={amountWas(replaced?.minimum, fields.minPayment)}
           className={HALF}
         />
         <DateField
           name="dueDate"
           label={t('fields.dueDate')}
-          hint={was(({ closedStatement }) => format.day(closedStatement.dueDate))}
+          hint={was(replaced?.dueDate, values.dueDate, format.day)}
           className={HALF}
         />
       </View>
@@ -61,20 +71,13 @@ export function StatementPreview({ draft, card }: CardPreviewProps) {
             <NumberField
               name="limit"
               label={t('fields.limit')}
-              hint={was((standing) => format.kurus(standing.card.limit))}
+              hint={amountWas(standing?.card.limit, fields.limit)}
               className={HALF}
             />
             <DateField name="nextCutDate" label={t('fields.nextCutDate')} className={HALF} />
             <DateField name="nextDueDate" label={t('fields.nextDueDate')} className={HALF} />
           </View>
-          <ChoiceField
-            name="side"
-            label={t('balance')}
-            options={(['debt', 'credit'] as const).map((value) => ({
-              value,
-              label: t(`balances.${value}`),
-            }))}
-          />
+          <BalanceSideField />
         </>
       ) : (
         <TextLink

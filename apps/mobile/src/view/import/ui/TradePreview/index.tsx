@@ -2,7 +2,6 @@ import {
   BANK_NAMES,
   bankMatters,
   currencySchema,
-  holdingOfSymbol,
   planTradeImport,
   type Book,
   type TradeRow,
@@ -12,9 +11,8 @@ import { router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useInstrumentNames } from '~/entity/quote';
 import { useBook } from '~/shared/db';
-import { ChoiceField, FormScreen, useSchemaForm } from '~/shared/form';
+import { ChoiceField, useSchemaForm } from '~/shared/form';
 import { useFormat } from '~/shared/format';
 import { useToday } from '~/shared/lib';
 import { toneOfChange } from '~/shared/theme';
@@ -22,8 +20,10 @@ import { Notice, Span } from '~/shared/ui';
 import { applyImport } from '../../model/applyImport';
 import type { Draft } from '../../model/draft';
 import { useLines } from '../../model/useLines';
+import { useSymbolName } from '../../model/useSymbolName';
 import { DocumentHead } from '../DocumentHead';
 import { LineList } from '../LineList';
+import { PreviewScreen } from '../PreviewScreen';
 
 const bankForm = z.object({ bank: z.string() });
 const BANKS = [...BANK_NAMES].map(([value, label]) => ({ value, label }));
@@ -36,8 +36,7 @@ export function TradePreview({ draft }: { draft: Draft }) {
   const format = useFormat();
   const today = useToday();
   const book = useBook();
-  const namesOf = useInstrumentNames();
-  const nameOf = (symbol = '') => namesOf(holdingOfSymbol(symbol).instrumentId).title;
+  const nameOf = useSymbolName();
   const { reading, batchId, readAt } = draft;
 
   const atBank = bankMatters(book, reading.rows as TradeRow[]);
@@ -68,14 +67,18 @@ export function TradePreview({ draft }: { draft: Draft }) {
     );
     return {
       title: `${nameOf(row.symbol)} · ${t(`sides.${row.side}`)}`,
-      details: [format.nearDay(row.date, today), `${format.quantity(row.quantity)} × ${price}`],
+      details: [
+        format.nearDay(row.date, today),
+        `${format.quantity(row.quantity)} × ${price}`,
+        Boolean(row.fee && currency) && t('withFee', { fee: format.money(row.fee ?? 0, currency) }),
+      ],
       value: currency ? format.money(row.amount, currency) : row.currency,
       note: currency ? profit : t('otherCurrency'),
     };
   }
 
   return (
-    <FormScreen title={t('check')} form={form} saveLabel={t('confirm')} onSave={confirm}>
+    <PreviewScreen draft={draft} form={form} onConfirm={confirm}>
       <DocumentHead
         reading={reading}
         subject={uniq(plan.lines.map(({ row }) => nameOf(row.symbol))).join(', ')}
@@ -98,6 +101,6 @@ export function TradePreview({ draft }: { draft: Draft }) {
         />
       ))}
       <LineList title={t('trades')} draft={draft} lines={lines && plan.lines} describe={describe} />
-    </FormScreen>
+    </PreviewScreen>
   );
 }

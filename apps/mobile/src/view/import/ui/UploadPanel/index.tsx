@@ -3,7 +3,7 @@ import { sumBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
 import { describeFailure } from '~/shared/i18n';
-import { Button, Notice, Panel, ProgressBar, Row, Tile } from '~/shared/ui';
+import { Button, Notice, Panel, ProgressBar, Row, Skeleton, Tile } from '~/shared/ui';
 import type { UploadState } from '../../model/useUpload';
 import { PasswordForm } from '../PasswordForm';
 
@@ -73,7 +73,10 @@ export function UploadPanel(props: UploadPanelProps) {
         {sending && <ProgressBar label={stage} parts={[{ share: progress, colour: 'action' }]} />}
       </Panel>
       {sending ? (
-        <Button look="quiet" label={t('common:cancel')} onPress={cancel} />
+        <>
+          <Skeleton rows={4} />
+          <Button look="quiet" label={t('common:cancel')} onPress={cancel} />
+        </>
       ) : (
         <NextSteps {...props} />
       )}
