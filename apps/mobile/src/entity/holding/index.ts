@@ -1,3 +1,4 @@
+export * from './model/history';
 export * from './model/links';
 export * from './model/useHoldingText';
 export * from './model/useValuation';

@@ -1,8 +1,9 @@
 export { fetchDayRates, historyQuery } from './api/past';
 export { refreshPrices } from './api/quotes';
-export { digitsOf } from './model/looks';
+export { digitsOf, rangesOf } from './model/looks';
 export { useCatalogue, useInstrumentNames } from './model/useCatalogue';
 export * from './model/usePast';
+export { useQuoteAge } from './model/useQuoteAge';
 export * from './model/useQuotes';
 export { InstrumentSearch } from './ui/InstrumentSearch';
 export { InstrumentTile } from './ui/InstrumentTile';

@@ -8,6 +8,7 @@ import {
   type Decimal,
   type Figures,
   type HoldingKey,
+  type Position,
   type TransactionKind,
 } from '@kesedar/core';
 import { useMemo } from 'react';
@@ -16,7 +17,7 @@ import { useInstrumentNames } from '~/entity/quote';
 import { useFormat } from '~/shared/format';
 import { toneOfChange } from '~/shared/theme';
 
-const UNKNOWN = '—';
+const UNKNOWN = '–';
 const NAMES_LISTED = 3;
 const LIRA_KINDS: Partial<Record<TransactionKind, 'deposit' | 'withdraw'>> = {
   buy: 'deposit',
@@ -68,7 +69,11 @@ export function useHoldingText() {
           figures.percent && percent(figures.percent)
         ),
       price: (value: Decimal, currency: Currency) =>
-        format.price(value, currency, reaches(value, 1000) ? { decimals: 0 } : undefined),
+        format.price(
+          value,
+          currency,
+          reaches(value, 1000) && Number.isInteger(Number(value)) ? { decimals: 0 } : undefined
+        ),
       /** A price of the user's own, such as an average cost. */
       ownPrice: (value: Figure, currency: Currency) =>
         money(value, currency, { maxDecimals: value && reaches(value, 10) ? 2 : 6 }),
@@ -78,6 +83,10 @@ export function useHoldingText() {
         `${format.quantity(value)} ${unit(instrumentId, format.hidden ? 2 : Number(value))}`,
       kind: (kind: TransactionKind, instrumentId: string) =>
         t(`kinds.${(instrumentId === LIRA_ID && LIRA_KINDS[kind]) || kind}`),
+      closedOn: ({ steps }: Position) => {
+        const lastSale = steps.findLast(({ transaction }) => transaction.side === 'sell');
+        return lastSale && t('closed.on', { day: format.day(lastSale.transaction.date) });
+      },
       names: (holdings: readonly { holding: HoldingKey }[]) => {
         const listed = holdings.slice(0, NAMES_LISTED).map(({ holding }) => name(holding));
         const more = holdings.length - listed.length;

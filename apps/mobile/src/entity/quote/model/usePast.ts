@@ -12,6 +12,8 @@ import { useToday } from '~/shared/lib';
 import { fetchDayRates, historyQuery, inflationQuery } from '../api/past';
 import { useIsStale, useQuotes } from './useQuotes';
 
+const isFirstTry = ({ isPending, failureCount }: UseQueryResult) => isPending && failureCount === 0;
+
 function combine(results: UseQueryResult<PricePoint[]>[]) {
   const closes = new Map<string, readonly PricePoint[]>();
   for (const { data = [] } of results) {
@@ -20,7 +22,7 @@ function combine(results: UseQueryResult<PricePoint[]>[]) {
   }
   return {
     closes,
-    loading: results.some(({ isPending, failureCount }) => isPending && failureCount === 0),
+    loading: results.some(isFirstTry),
     current: results.every(({ isSuccess, isStale }) => isSuccess && !isStale),
     failed: results.every(({ isLoadingError }) => isLoadingError),
   };
@@ -35,8 +37,9 @@ export const useCloses = (ids: readonly string[], ranges: readonly HistoryRange[
 
 /** Closes of the last five years. Beyond the first, a day may get one from a few days before. */
 export function usePastPrices(id: string) {
-  const points = useCloses([id], ['5Y', '1Y']).closes.get(id);
-  return useMemo(() => points && closesOf(points), [points]);
+  const { closes, loading } = useCloses([id], ['5Y', '1Y']);
+  const points = closes.get(id);
+  return { loading, priceOn: useMemo(() => closesOf(points ?? []), [points]) };
 }
 
 /** The close of one past day. */
@@ -66,4 +69,7 @@ export function useDayRates(day: Day) {
   return published.data?.get(day);
 }
 
-export const useInflation = () => useQuery(inflationQuery).data;
+export function useInflation() {
+  const result = useQuery(inflationQuery);
+  return { loading: isFirstTry(result), index: result.data ?? [] };
+}

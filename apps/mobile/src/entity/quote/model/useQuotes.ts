@@ -59,6 +59,7 @@ export function usePriceStatus() {
   const stale = useIsStale(at);
   return {
     loading: isPending,
+    stale,
     live: at !== undefined && online && !isError && !stale,
     time: at && format.moment(at, today),
   };

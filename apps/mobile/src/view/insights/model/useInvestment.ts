@@ -1,7 +1,7 @@
 import { dailyFlows, hasKnownProfit, investmentOf, type ValuedHolding } from '@kesedar/core';
 import { partition } from 'es-toolkit';
 import { useMemo } from 'react';
-import { usePositions } from '~/entity/holding';
+import { usePositions, wasBought } from '~/entity/holding';
 
 /** The ids come as one text, so that a price refresh that counts the same holdings walks no history. */
 function useFlows(joinedIds: string) {
@@ -13,7 +13,7 @@ function useFlows(joinedIds: string) {
 }
 
 export function useInvestment(holdings: readonly ValuedHolding[]) {
-  const [counted, leftOut] = partition(holdings, hasKnownProfit);
+  const [counted, leftOut] = partition(holdings.filter(wasBought), hasKnownProfit);
   const flows = useFlows(counted.map(({ holding }) => holding.id).join());
   return { investment: investmentOf(counted, flows), leftOut };
 }

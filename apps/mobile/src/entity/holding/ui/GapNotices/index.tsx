@@ -37,7 +37,7 @@ export function GapNotices({
         title={t(`gaps.${gap}`, { names: text.names(gaps[gap]) })}
         message={t(`gaps.${gap}Why`)}
         action={gap === 'unpriced' ? setPrice : undefined}
-        className="mb-1 mt-2"
+        className="my-2"
       />
     );
   });

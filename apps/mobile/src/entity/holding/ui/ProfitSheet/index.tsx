@@ -110,7 +110,7 @@ export function ProfitSheet({ visible, onClose, ...working }: ProfitSheetProps) 
   const { t } = useTranslation('portfolio');
   return (
     <Sheet
-      title={t('holding.profitIn', { currency: working.currency })}
+      title={t('profit.title', { currency: working.currency })}
       visible={visible}
       onClose={onClose}>
       <Working {...working} />

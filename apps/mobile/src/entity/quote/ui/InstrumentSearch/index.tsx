@@ -12,7 +12,7 @@ interface InstrumentSearchProps {
   autoFocus?: boolean;
   /** Between the field and the list. */
   header?: ReactNode;
-  footer?: (query: string) => ReactNode;
+  footer?: (query: string, found: boolean) => ReactNode;
 }
 
 /** A search field over the priced catalogue. It fills a Screen with `scroll={false}`. */
@@ -58,7 +58,7 @@ export function InstrumentSearch({
             <Notice icon="cloud-offline-outline" title={t('search.noCatalogue')} className="my-2" />
           )
         }
-        ListFooterComponent={<>{footer?.(query)}</>}
+        ListFooterComponent={<>{footer?.(query, shown.length > 0)}</>}
       />
     </View>
   );

@@ -36,6 +36,8 @@ interface PriceChartProps {
   tone?: ChartTone;
   trades?: readonly Trade[];
   reference?: { value: number; label: string };
+  /** Says that the line is the sell price, on a screen that shows the buy price. */
+  namesSide?: boolean;
 }
 
 /** A trade is marked on its day's last point, or the last one before a day the market was shut. */
@@ -56,6 +58,7 @@ export function PriceChart({
   tone = lookOf(instrumentId).line,
   trades = [],
   reference,
+  namesSide,
 }: PriceChartProps) {
   const { t } = useTranslation('markets');
   const format = useFormat();
@@ -122,7 +125,7 @@ export function PriceChart({
         />
         {extremes && (
           <Text figure size="caption" tone="muted" className="shrink">
-            {t('chart.extremes', extremes)}
+            {t(namesSide ? 'chart.askExtremes' : 'chart.extremes', extremes)}
           </Text>
         )}
       </View>

@@ -17,7 +17,6 @@ export const compare = {
     level: 'level with the market',
     under: '{{percent}} under the market',
   },
-  pricesFrom: 'Prices from {{time}}',
   pricesFromHint: 'They will refresh once the server can be reached.',
   timing: {
     title: 'Is today a good day?',

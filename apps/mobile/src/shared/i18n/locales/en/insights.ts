@@ -14,10 +14,11 @@ export const insights = {
     yearly: 'Yearly return',
     soFar: 'Return so far',
     yearlyWhy:
-      'What your money has earned a year since {{day}}, counting when each amount went in and came out (XIRR).',
+      'What your money has earned a year since {{day}} (XIRR), and the profit or loss in all.',
     soFarWhy:
       'The gain on what you have paid since {{day}}. Under {{days}} days, a yearly rate would mislead.',
     in: 'In {{currency}}',
+    gifts: 'A holding that was all a gift is left out of returns. Other gifts count as gain.',
   },
   inflation: {
     title: 'After inflation',

@@ -30,13 +30,13 @@ export const markets = {
   },
   empty: {
     title: 'No prices yet',
-    message: 'They appear once the server can be reached, and are then kept on this device.',
+    message: 'They cannot be fetched right now. You can still add holdings and price them by hand.',
   },
   search: {
     title: 'Search',
     label: 'Search by name or code',
     none: 'Nothing matches “{{query}}”. Try its code or a shorter name.',
-    noCatalogue: 'Stocks and funds can be searched after the first connection.',
+    noCatalogue: 'The list of stocks and funds has not arrived yet.',
   },
   banks: {
     metal: 'Metal',
@@ -60,6 +60,7 @@ export const markets = {
   chart: {
     range: 'Chart range',
     extremes: 'Low {{low}} · High {{high}}',
+    askExtremes: 'Sell price: low {{low}} · high {{high}}',
     summary: 'Price chart from {{first}} to {{last}}. Low {{low}}, high {{high}}.',
     from: 'Chart from {{time}}',
     failed: 'The chart could not be loaded.',
@@ -67,7 +68,6 @@ export const markets = {
     little: 'Little history yet: prices since {{time}}',
     estimated: 'Earlier points are estimated from the market price.',
   },
-  units: { gram: 'g', ounce: 'oz', piece: 'pcs', share: 'shares', unit: 'units' },
   instrument: {
     favour: 'Add to favourites',
     unfavour: 'Remove from favourites',

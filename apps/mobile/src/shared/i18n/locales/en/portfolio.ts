@@ -45,7 +45,7 @@ export const portfolio = {
   },
   gaps: {
     unpriced: 'Not in the total: {{names}}',
-    unpricedWhy: 'There is no price yet, so the cost is left out too. You can set one by hand.',
+    unpricedWhy: 'With no price yet, its cost is left out too.',
     awaitingRates: 'Not in profit and loss: {{names}}',
     awaitingRatesWhy:
       'A day’s exchange rates are pending. They fill in once they can be fetched, or you can type them.',
@@ -58,7 +58,7 @@ export const portfolio = {
     priceAt: {
       bazaar: 'Grand Bazaar buy price',
       bank: 'Bank’s buy price',
-      market: 'Buy price',
+      market: 'Market buy price',
       single: 'Price',
       manual: 'Price set by hand',
     },
@@ -80,6 +80,7 @@ export const portfolio = {
     deleted: 'Holding deleted',
   },
   profit: {
+    title: 'Profit or loss in {{currency}}',
     quantity: 'Quantity',
     price: 'Current price',
     valueInLira: 'Value in lira',
@@ -124,8 +125,13 @@ export const portfolio = {
     noBank: 'No bank',
     change: 'Change',
     merges: 'You already have this holding. Saving merges the two.',
-    unlisted: { stock: 'Add {{code}} as a stock', fund: 'Add {{code}} as a fund' },
-    unlistedHint: 'Not in the list? You can price it by hand.',
+    unlisted: {
+      stock: 'Add {{code}} as a stock',
+      fund: 'Add {{code}} as a fund',
+      hint: 'You can price it by hand.',
+      ask: 'Not in the list?',
+      typeCode: 'To add one anyway, type its code above.',
+    },
     addTitle: 'Add transaction',
     editTitle: 'Edit transaction',
     quantity: 'Quantity',
@@ -154,7 +160,7 @@ export const portfolio = {
     ratesPending:
       'That day’s rates are not known yet. Save now and they will fill in by themselves, or type them.',
     currentPrice: 'Current price',
-    currentPriceHint: 'It is labelled as set by hand, and a newer market price replaces it.',
+    currentPriceHint: 'It is used until a newer market price arrives.',
     clearPrice: 'Remove the price set by hand',
     priceCleared: 'Price removed',
     paid: 'You pay',

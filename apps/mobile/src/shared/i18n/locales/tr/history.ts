@@ -1,7 +1,7 @@
 import type { history as english } from '../en/history';
 
 export const history: typeof english = {
-  invite: 'Grafik için giriş yapın',
+  invite: 'Portföy grafiği için giriş yapın',
   summary: 'Portföy geçmişi: {{day}} tarihinde {{first}}, şimdi {{last}}, maliyet {{cost}}.',
   cost: 'Maliyet\u00a0{{amount}}',
   estimated: 'Piyasa fiyatı olmayan günlerde kendi fiyatlarınız kullanıldı.',

@@ -1,7 +1,7 @@
 import type { insights as english } from '../en/insights';
 
 export const insights: typeof english = {
-  leftOut: 'Fiyatı veya kuru gelene kadar dahil değil: {{names}}',
+  leftOut: 'Fiyatı veya kuru bilinmediği için hesaba katılmadı: {{names}}',
   empty: {
     title: 'Henüz ölçülecek getiri yok',
     message:
@@ -12,15 +12,15 @@ export const insights: typeof english = {
     largest: 'En büyük pay: {{group}}, {{percent}}.',
   },
   best: 'En çok kazandıranlar',
-  worst: 'En zayıf kalanlar',
+  worst: 'En az kazandıranlar',
   returns: {
     yearly: 'Yıllık getiri',
     soFar: 'Dönem getirisi',
-    yearlyWhy:
-      '{{day}} tarihinden beri paranızın yıllık kazancı. Her tutarın giriş ve çıkış günü hesaba katılır (XIRR).',
+    yearlyWhy: '{{day}} tarihinden beri yıllık ortalama getiriniz (XIRR) ve toplam kâr/zararınız.',
     soFarWhy:
       '{{day}} tarihinden beri yatırdığınız tutarın kazancı. {{days}} günden kısa sürede yıllık oran yanıltıcı olur.',
     in: '{{currency}} bazında',
+    gifts: 'Tamamı hediye olan varlıklar getiriye katılmaz; diğer hediyeler kazanç sayılır.',
   },
   inflation: {
     title: 'Enflasyon sonrası',
@@ -37,17 +37,17 @@ export const insights: typeof english = {
     title: 'Varlıktan mı, kurdan mı?',
     shared:
       'TL kazancınızda dolardaki yükselişin payı {{percent}}. Kalanı varlığın kendi getirisi.',
-    onlyLift: 'Dolar bazında zarardasınız. TL sonucunu yalnızca kurdaki yükseliş destekliyor.',
+    onlyLift: 'Dolar bazında zarardasınız. TL’deki sonucunuzu kurdaki yükseliş yukarı çekiyor.',
     noLift: 'Dolar kurunun TL sonucunuza bir katkısı olmadı.',
     asset: 'Varlığın getirisi',
     dollar: 'Kur etkisi',
     unknown: 'Bunun için her işlem gününün ve bugünün dolar kuru gerekir.',
   },
   alternatives: {
-    title: 'Aynı parayla başka ne olurdu?',
+    title: 'Altın veya döviz alsaydınız',
     summary:
       'Aynı tutarları aynı günlerde bunlardan birine yatırsaydınız bugün elinizde olacak para.',
-    takenOut: 'Bugüne kadar çektiğiniz {{amount}} her tutara dahildir.',
+    takenOut: 'Satış ve temettüyle elinize geçen {{amount}} her tutara dahildir.',
     actual: 'Sizin yatırımınız',
     gold: 'Gram altın',
     USD: 'Dolar',

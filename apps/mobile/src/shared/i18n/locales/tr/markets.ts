@@ -32,13 +32,14 @@ export const markets: typeof english = {
   },
   empty: {
     title: 'Henüz fiyat yok',
-    message: 'Fiyatlar sunucuya ulaşıldığında gelir ve bu cihazda saklanır.',
+    message:
+      'Fiyatlar şu an alınamıyor. Varlıklarınızı yine de ekleyip fiyatlarını elle girebilirsiniz.',
   },
   search: {
     title: 'Ara',
     label: 'Ad veya kodla ara',
     none: '“{{query}}” için sonuç yok. Kodunu veya daha kısa bir ad deneyin.',
-    noCatalogue: 'Hisse ve fonlar ilk bağlantıdan sonra aranabilir.',
+    noCatalogue: 'Hisse ve fon listesi henüz alınamadı.',
   },
   banks: {
     metal: 'Maden',
@@ -62,14 +63,14 @@ export const markets: typeof english = {
   chart: {
     range: 'Grafik aralığı',
     extremes: 'Düşük {{low}} · Yüksek {{high}}',
+    askExtremes: 'Satış fiyatı: düşük {{low}} · yüksek {{high}}',
     summary: 'Fiyat grafiği. İlk {{first}}, son {{last}}, en düşük {{low}}, en yüksek {{high}}.',
     from: '{{time}} itibarıyla grafik',
     failed: 'Grafik yüklenemedi.',
     none: 'Henüz fiyat geçmişi yok.',
-    little: 'Geçmiş henüz kısa: ilk fiyat {{time}}',
-    estimated: 'Önceki fiyatlar piyasa fiyatına göre tahminidir.',
+    little: 'Fiyat geçmişi yeni oluşuyor. İlk kayıt: {{time}}',
+    estimated: 'Eski günler piyasa fiyatından tahmin edildi.',
   },
-  units: { gram: 'g', ounce: 'ons', piece: 'adet', share: 'lot', unit: 'pay' },
   instrument: {
     favour: 'Favorilere ekle',
     unfavour: 'Favorilerden çıkar',

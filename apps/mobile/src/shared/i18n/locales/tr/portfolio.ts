@@ -14,7 +14,7 @@ export const portfolio: typeof english = {
   checkSales: 'Satışları kontrol edin',
   empty: {
     title: 'İlk varlığınızı ekleyin',
-    message: 'Altın, gümüş, hisse ve fon: kârınızı lira, dolar ve euro olarak görün.',
+    message: 'Altın, gümüş, hisse ve fon: kâr ve zararınızı TL, dolar ve euro bazında görün.',
   },
   groups: {
     'gold-physical': 'Fiziki altın',
@@ -47,10 +47,10 @@ export const portfolio: typeof english = {
   },
   gaps: {
     unpriced: 'Toplama dahil değil: {{names}}',
-    unpricedWhy: 'Henüz fiyatı olmadığı için maliyeti de sayılmadı. Fiyatı elle girebilirsiniz.',
+    unpricedWhy: 'Fiyatı bilinmediği için maliyeti de sayılmadı.',
     awaitingRates: 'Kâr/zarara dahil değil: {{names}}',
     awaitingRatesWhy:
-      'İşlem gününün kurları bekleniyor. Alındığında kendiliğinden dolar; dilerseniz siz de girebilirsiniz.',
+      'İşlem gününün kurları bekleniyor. Gelince otomatik eklenir; dilerseniz siz de girebilirsiniz.',
     oversold: 'Eldekinden fazla satış var: {{names}}',
     oversoldWhy:
       'İki cihazdaki değişiklikler çakıştı. İşaretli satışı düzeltin, silin ya da eksik alışı ekleyin.',
@@ -60,11 +60,11 @@ export const portfolio: typeof english = {
     priceAt: {
       bazaar: 'Kapalıçarşı alış',
       bank: 'Banka alış',
-      market: 'Alış fiyatı',
+      market: 'Piyasa alış',
       single: 'Fiyat',
       manual: 'Elle girilen fiyat',
     },
-    profitIn: '{{currency}} K/Z',
+    profitIn: 'K/Z ({{currency}})',
     averageCost: 'Ortalama maliyet',
     totalCost: 'Toplam maliyet',
     transactions: 'İşlemler',
@@ -81,6 +81,7 @@ export const portfolio: typeof english = {
     deleted: 'Varlık silindi',
   },
   profit: {
+    title: '{{currency}} bazında kâr/zarar',
     quantity: 'Miktar',
     price: 'Güncel fiyat',
     valueInLira: 'TL değeri',
@@ -100,7 +101,7 @@ export const portfolio: typeof english = {
   closed: {
     title: 'Kapanan pozisyonlar',
     total: 'Gerçekleşen kâr/zarar',
-    on: 'Kapanış {{day}}',
+    on: '{{day}} tarihinde kapandı',
     emptyTitle: 'Kapanan pozisyon yok',
     empty: 'Tamamını sattığınız varlıklar kârıyla birlikte burada görünür.',
   },
@@ -110,7 +111,7 @@ export const portfolio: typeof english = {
     all: 'Tümü',
     headline: '{{kind}} · {{amount}}',
     bonus: '{{percent}} bedelsiz',
-    each: 'fiyat {{price}}',
+    each: 'birim {{price}}',
     rate: '{{currency}} kuru {{rate}}',
     realised: 'K/Z {{amount}}',
     heldAfter: 'işlem sonrası',
@@ -128,8 +129,10 @@ export const portfolio: typeof english = {
     unlisted: {
       stock: '{{code}} kodunu hisse olarak ekle',
       fund: '{{code}} kodunu fon olarak ekle',
+      hint: 'Fiyatını elle girebilirsiniz.',
+      ask: 'Aradığınız listede yok mu?',
+      typeCode: 'Yine de eklemek için kodunu yukarıya yazın.',
     },
-    unlistedHint: 'Listede yoksa fiyatını elle girebilirsiniz.',
     addTitle: 'İşlem ekle',
     editTitle: 'İşlemi düzenle',
     quantity: 'Miktar',
@@ -154,12 +157,10 @@ export const portfolio: typeof english = {
     addTax: '{{rate}} kambiyo vergisini ekle',
     rate: '{{currency}} kuru',
     ratesKnown:
-      'Dolar ve euro kârı bu kurlarla hesaplanır. Bugün için anlık kur, geçmiş günler için TCMB kuru gelir.',
-    ratesPending:
-      'O günün kurları henüz alınamadı. Şimdi kaydederseniz sonra kendiliğinden dolar; siz de girebilirsiniz.',
+      'Dolar ve euro kârı bu kurlarla hesaplanır. Bugün için anlık kur, geçmiş günler için TCMB kuru önerilir.',
+    ratesPending: 'O günün kurları henüz alınamadı. Boş bırakırsanız sonradan otomatik eklenir.',
     currentPrice: 'Güncel fiyat',
-    currentPriceHint:
-      'Elle girildiği belirtilir; daha yeni bir piyasa fiyatı gelince yerini ona bırakır.',
+    currentPriceHint: 'Yeni bir piyasa fiyatı gelene kadar bu fiyat kullanılır.',
     clearPrice: 'Elle girilen fiyatı kaldır',
     priceCleared: 'Fiyat kaldırıldı',
     paid: 'Ödenen',
@@ -172,7 +173,7 @@ export const portfolio: typeof english = {
     deleted: 'İşlem silindi',
   },
   errors: {
-    oversell: 'O tarihte elinizde bu kadar yoktu',
+    oversell: 'İşlem tarihinde elinizde olan miktarı aşıyor',
     starvesSale: 'Sonraki bir satış için yeterli miktar kalmıyor',
     amountTooLarge: 'Miktar ile fiyatın çarpımı çok büyük',
     feeOverAmount: 'Masraf, satış tutarını aşamaz',

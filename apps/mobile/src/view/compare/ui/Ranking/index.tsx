@@ -64,7 +64,7 @@ export function Ranking({ board, productKey, method, isLive, onPick, onRetry }: 
       {!isLive && (
         <Notice
           icon="cloud-offline-outline"
-          title={t('pricesFrom', { time })}
+          title={t('pricesFrom', { time, ns: 'markets' })}
           message={t('pricesFromHint')}
           className="mb-3"
         />

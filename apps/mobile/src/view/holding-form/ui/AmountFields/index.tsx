@@ -41,6 +41,7 @@ function MoneyField({ state, label }: Props & { label: string }) {
       <NumberField
         {...state.proposed('price')}
         selectTextOnFocus
+        autoFocus={state.values.kind === 'dividend' && !state.context.editing}
         label={label}
         className="flex-1"
       />
@@ -86,6 +87,7 @@ export function AmountFields({ state }: Props) {
     return (
       <NumberField
         large
+        autoFocus={!state.context.editing}
         name="bonusPercent"
         label={t('bonusPercent')}
         unit="%"

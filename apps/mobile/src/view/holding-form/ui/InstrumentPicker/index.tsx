@@ -1,15 +1,10 @@
-import {
-  HOLDING_TYPES,
-  holdingTypeFor,
-  holdingTypesOf,
-  securityCodeOf,
-  type HoldingType,
-} from '@kesedar/core';
+import { HOLDING_TYPES, holdingTypeFor, holdingTypesOf, type HoldingType } from '@kesedar/core';
 import { union } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { InstrumentSearch, useCatalogue } from '~/entity/quote';
-import { Chips, Header, Row, Screen, Tile, type HeaderProps } from '~/shared/ui';
+import { InstrumentSearch } from '~/entity/quote';
+import { Chips, Header, Screen, type HeaderProps } from '~/shared/ui';
+import { UnlistedCode } from '../UnlistedCode';
 
 // The chips in sight should show that there is more here than gold.
 const TYPES = union(['gold-physical', 'stock', 'fund'] as const, HOLDING_TYPES);
@@ -26,22 +21,7 @@ export function InstrumentPicker({
   ...header
 }: InstrumentPickerProps) {
   const { t } = useTranslation('portfolio');
-  const catalogue = useCatalogue();
   const [type, setType] = useState(initialType);
-
-  function unlisted(query: string) {
-    const code = securityCodeOf(query);
-    if (!code || catalogue.some(({ symbol }) => symbol === code)) return null;
-    return (['stock', 'fund'] as const).map((kind) => (
-      <Row
-        key={kind}
-        leading={<Tile icon="add" />}
-        title={t(`form.unlisted.${kind}`, { code })}
-        subtitle={t('form.unlistedHint')}
-        onPress={() => onPick(kind, `${kind}:${code}`)}
-      />
-    ));
-  }
   return (
     <Screen header={<Header {...header} />} scroll={false}>
       <InstrumentSearch
@@ -56,7 +36,7 @@ export function InstrumentPicker({
             onChange={setType}
           />
         }
-        footer={unlisted}
+        footer={(query, found) => <UnlistedCode key={query} {...{ query, found, onPick }} />}
       />
     </Screen>
   );

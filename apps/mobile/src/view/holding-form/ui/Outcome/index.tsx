@@ -12,13 +12,16 @@ export function Outcome({ state: { values, outcome } }: { state: TransactionForm
   const { kind, currency, instrumentId, fee } = values;
   const priced = instrumentId !== LIRA_ID;
   const realised = outcome.realised[currency];
+  const paid = priced && outcome.net !== '0';
+  const charged = paid && Number(fee) > 0;
+  // On a first purchase, the quantity and the average would only repeat the fields above.
+  const first = outcome.heldBefore === '0';
+  if (first && !paid) return null;
   return (
     <Panel>
-      {priced && outcome.net !== '0' && (
+      {paid && (
         <>
-          {Number(fee) > 0 && (
-            <Fact label={t('form.feeIncluded')} value={text.money(fee, currency)} />
-          )}
+          {charged && <Fact label={t('form.feeIncluded')} value={text.money(fee, currency)} />}
           <Fact
             label={t(kind === 'buy' ? 'form.paid' : 'form.received')}
             value={text.money(outcome.net, currency)}
@@ -32,10 +35,10 @@ export function Outcome({ state: { values, outcome } }: { state: TransactionForm
           tone={toneOfFigure(realised)}
         />
       )}
-      {kind !== 'dividend' && (
+      {!first && kind !== 'dividend' && (
         <Fact label={t('form.heldAfter')} value={text.quantity(outcome.heldAfter, instrumentId)} />
       )}
-      {priced && kind !== 'sell' && kind !== 'dividend' && (
+      {priced && (charged || !first) && kind !== 'sell' && kind !== 'dividend' && (
         <Fact
           label={t('form.averageAfter')}
           value={text.ownPrice(outcome.averageAfter[currency], currency)}

@@ -50,6 +50,7 @@ export function TransactionForm({ initial, editing, newHolding, onSaved }: Trans
   const kinds = siblingKinds(values, newHolding);
   const bankFirst = isAccountMetal(type) || type === 'cash';
   const asksPrice = newHolding && unquoted;
+  const addTitle = t(kind === 'dividend' ? 'holding.addDividend' : 'form.addTitle');
 
   async function save({ holding, terms, currentPrice }: TransactionDraft) {
     const entry = {
@@ -77,7 +78,7 @@ export function TransactionForm({ initial, editing, newHolding, onSaved }: Trans
 
   return (
     <FormScreen
-      title={editing ? t('form.editTitle') : newHolding ? t('addHolding') : t('form.addTitle')}
+      title={editing ? t('form.editTitle') : newHolding ? t('addHolding') : addTitle}
       action={
         editing && (
           <IconButton
@@ -116,7 +117,7 @@ export function TransactionForm({ initial, editing, newHolding, onSaved }: Trans
       {(kind === 'buy' || kind === 'sell') && instrumentId !== LIRA_ID && (
         <FeeField state={state} />
       )}
-      {!kinds.includes('split') && <RateFields state={state} />}
+      {kind !== 'gift' && !kinds.includes('split') && <RateFields state={state} />}
     </FormScreen>
   );
 }

@@ -1,9 +1,7 @@
-import { LIRA_ID, priceCurrencyOf, type ValuedHolding } from '@kesedar/core';
+import { isSecurity, LIRA_ID, priceCurrencyOf, type ValuedHolding } from '@kesedar/core';
 import { useTranslation } from 'react-i18next';
-import { PriceChart } from '~/entity/quote';
+import { PriceChart, rangesOf } from '~/entity/quote';
 import { useFormat } from '~/shared/format';
-
-const RANGES = ['1D', '1W', '1M', '1Y', '5Y'] as const;
 
 /** The price history, with the user's trades on it and a line at average cost. */
 export function HoldingChart({
@@ -18,8 +16,8 @@ export function HoldingChart({
   return (
     <PriceChart
       instrumentId={price?.quote?.instrumentId ?? holding.instrumentId}
-      ranges={RANGES}
-      initialRange="1M"
+      ranges={rangesOf(holding.instrumentId)}
+      namesSide={!isSecurity(holding.instrumentId)}
       trades={position.steps.map(({ transaction }) => transaction)}
       reference={
         average > 0 && !hidden ? { value: average, label: t('holding.averageCost') } : undefined

@@ -1,4 +1,10 @@
-import type { Currency, Valuation, ValuedHolding } from '@kesedar/core';
+import {
+  hasKnownProfit,
+  LIRA_ID,
+  type Currency,
+  type Valuation,
+  type ValuedHolding,
+} from '@kesedar/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +14,7 @@ import {
   ProfitSheet,
   toneOfFigure,
   useHoldingText,
+  wasBought,
 } from '~/entity/holding';
 import { Fact, TextLink } from '~/shared/ui';
 
@@ -42,13 +49,13 @@ export function HoldingProfit({ valued, currency, rates }: HoldingProfitProps) {
     />
   );
   return (
-    <View className="-mb-3 mt-3 gap-2">
+    <View className="mt-3 gap-2">
       <PerCurrencyTiles
         tile={tile}
         onPress={(tapped) => setSheet({ currency: tapped, visible: true })}
       />
       <View>
-        {!closed && (
+        {!closed && holding.instrumentId !== LIRA_ID && (
           <>
             <Fact
               label={t('holding.averageCost')}
@@ -58,13 +65,15 @@ export function HoldingProfit({ valued, currency, rates }: HoldingProfitProps) {
             {change('today')}
           </>
         )}
-        {change('realised')}
-        <TextLink
-          chevron
-          label={t('insights')}
-          onPress={() => openHolding(holding.id, 'insights')}
-          className="self-start"
-        />
+        {!closed && figures.realised !== '0' && change('realised')}
+        {wasBought(valued) && hasKnownProfit(valued) && (
+          <TextLink
+            chevron
+            label={t('insights')}
+            onPress={() => openHolding(holding.id, 'insights')}
+            className="-mb-3 self-start"
+          />
+        )}
       </View>
       <ProfitSheet
         holdings={[valued]}

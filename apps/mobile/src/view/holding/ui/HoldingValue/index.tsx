@@ -1,8 +1,8 @@
 import { bankOf, instrumentOf, isSecurity, type Currency, type ValuedHolding } from '@kesedar/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { dotted, useHoldingText } from '~/entity/holding';
-import { PriceStatus, TrendArrow, useIsStale, usePriceStatus } from '~/entity/quote';
+import { dotted, toneOfFigure, useHoldingText } from '~/entity/holding';
+import { TrendArrow, useInstrumentNames, useIsStale, useQuoteAge } from '~/entity/quote';
 import { BigAmount, Text } from '~/shared/ui';
 
 function originOf(quotedId: string | undefined) {
@@ -15,24 +15,39 @@ function originOf(quotedId: string | undefined) {
 export function HoldingValue({ valued, currency }: { valued: ValuedHolding; currency: Currency }) {
   const { t } = useTranslation('portfolio');
   const text = useHoldingText();
-  const { holding, quantity, price, figures } = valued;
+  const { holding, position, closed, quantity, price } = valued;
+  const { value, realised } = valued.figures[currency];
+  const { subtitle } = useInstrumentNames()(holding.instrumentId);
   const stale = useIsStale(price?.quote?.at);
-  const { live } = usePriceStatus();
+  const footnote = dotted(subtitle, useQuoteAge(closed ? undefined : price?.quote));
   const pricing =
     price &&
     price.source !== 'lira' &&
     `${t(`holding.priceAt.${originOf(price.quote?.instrumentId)}`)} ${text.price(price.amount, price.currency)}`;
   return (
     <View>
-      <Text tone="muted">
-        {dotted(text.quantity(quantity, holding.instrumentId), pricing)}&nbsp;
-        <TrendArrow quote={price?.quote} />
-      </Text>
-      <BigAmount
-        value={text.money(figures[currency].value, currency)}
-        tone={stale ? 'muted' : 'ink'}
-      />
-      {price?.quote && !live && <PriceStatus />}
+      {closed ? (
+        <>
+          <Text tone="muted">{text.closedOn(position)}</Text>
+          <BigAmount
+            value={text.money(realised, currency, { signed: true })}
+            tone={toneOfFigure(realised)}
+          />
+        </>
+      ) : (
+        <>
+          <Text tone="muted">
+            {dotted(text.quantity(quantity, holding.instrumentId), pricing)}&nbsp;
+            <TrendArrow quote={price?.quote} />
+          </Text>
+          <BigAmount value={text.money(value, currency)} tone={stale ? 'muted' : 'ink'} />
+        </>
+      )}
+      {footnote !== '' && (
+        <Text size="caption" tone="muted">
+          {footnote}
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,7 +1,8 @@
-import { bestAndWorst, type Valuation, type ValuedHolding } from '@kesedar/core';
+import { bestAndWorst, LIRA_ID, type Valuation, type ValuedHolding } from '@kesedar/core';
 import { useTranslation } from 'react-i18next';
 import {
   dotted,
+  hasGift,
   HoldingRow,
   useHoldingText,
   useRoutedHolding,
@@ -37,7 +38,7 @@ function Returns({
           className="mt-4"
         />
       )}
-      <Return investment={investment} />
+      <Return investment={investment} gifts={holdings.some(hasGift)} />
       <Inflation investment={investment} />
       <Attribution investment={investment} rates={rates} />
       <Alternatives investment={investment} rates={rates} />
@@ -49,7 +50,8 @@ export function PortfolioInsightsView() {
   const { t } = useTranslation(['insights', 'portfolio']);
   const currency = useSetting('displayCurrency');
   const valuation = useValuation();
-  const ranked = bestAndWorst(valuation, currency);
+  const open = valuation.open.filter(({ holding }) => holding.instrumentId !== LIRA_ID);
+  const ranked = bestAndWorst({ ...valuation, open }, currency);
   return (
     <Screen header={<Header title={t('portfolio:insights')} />}>
       <Allocation valuation={valuation} currency={currency} />

@@ -25,7 +25,7 @@ interface Props {
 const sideOf = (lead: Decimal) => (signOf(lead) < 0 ? 'behind' : 'ahead');
 const sizeOf = (lead: Decimal) => lead.replace('-', '');
 
-export function Return({ investment }: Pick<Props, 'investment'>) {
+export function Return({ investment, gifts }: Pick<Props, 'investment'> & { gifts: boolean }) {
   const { t } = useTranslation('insights', { keyPrefix: 'returns' });
   const format = useFormat();
   const text = useHoldingText();
@@ -37,7 +37,8 @@ export function Return({ investment }: Pick<Props, 'investment'>) {
     <Topic
       first
       title={t(measure)}
-      summary={t(`${measure}Why`, { day: format.day(since), days: MIN_DAYS_TO_ANNUALISE })}>
+      summary={t(`${measure}Why`, { day: format.day(since), days: MIN_DAYS_TO_ANNUALISE })}
+      footnote={gifts ? t('gifts') : undefined}>
       <PerCurrencyTiles
         tile={(currency) => ({
           label: t('in', { currency }),
@@ -53,7 +54,9 @@ export function Return({ investment }: Pick<Props, 'investment'>) {
 export function Inflation({ investment }: Pick<Props, 'investment'>) {
   const { t } = useTranslation('insights', { keyPrefix: 'inflation' });
   const format = useFormat();
-  const real = afterInflation(investment, useInflation() ?? []);
+  const { index, loading } = useInflation();
+  if (loading) return <Topic loading title={t('title')} />;
+  const real = afterInflation(investment, index);
   if (!real?.percent) return <Topic title={t('title')} summary={t('unknown')} />;
   const footnote = t('source', { month: format.longMonth(real.lastMonth) });
   if (!real.measured) return <Topic title={t('title')} summary={`${t('tooSoon')} ${footnote}`} />;
@@ -103,8 +106,9 @@ const ALTERNATIVES = [
 export function Alternatives({ investment, rates }: Props) {
   const { t } = useTranslation('insights', { keyPrefix: 'alternatives' });
   const text = useHoldingText();
-  const goldOn = usePastPrices('gram-gold');
-  const gold = { priceOn: goldOn ?? (() => undefined), now: useQuote('gram-gold')?.bid };
+  const { priceOn, loading } = usePastPrices('gram-gold');
+  const gold = { priceOn, now: useQuote('gram-gold')?.bid };
+  if (loading) return <Topic loading title={t('title')} />;
   const result = alternativesTo(investment, rates, gold);
   if (!result) return null;
 

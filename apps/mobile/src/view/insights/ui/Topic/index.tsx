@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Band, SectionTitle, Text } from '~/shared/ui';
+import { Band, SectionTitle, Skeleton, Text } from '~/shared/ui';
 
 interface TopicProps {
   title: string;
@@ -8,10 +8,11 @@ interface TopicProps {
   summary?: string;
   footnote?: string;
   first?: boolean;
+  loading?: boolean;
   children?: ReactNode;
 }
 
-export function Topic({ title, summary, footnote, first, children }: TopicProps) {
+export function Topic({ title, summary, footnote, first, loading, children }: TopicProps) {
   return (
     <View>
       {!first && <Band />}
@@ -21,7 +22,7 @@ export function Topic({ title, summary, footnote, first, children }: TopicProps)
           {summary}
         </Text>
       )}
-      {children}
+      {loading ? <Skeleton height={150} /> : children}
       {footnote !== undefined && (
         <Text size="caption" tone="muted" className="mt-2">
           {footnote}

@@ -2,10 +2,8 @@ import {
   bankOf,
   convertTyped,
   dealPrice,
-  instrumentOf,
   isSecurity,
   priceCurrencyOf,
-  unitOf,
   type Conversion,
   type Quote,
 } from '@kesedar/core';
@@ -13,6 +11,7 @@ import { useMemo, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useHoldingText } from '~/entity/holding';
 import { NumberField } from '~/shared/form';
 import { useFormat } from '~/shared/format';
 import { useToday } from '~/shared/lib';
@@ -24,6 +23,7 @@ const SIDES = ['buy', 'sell'] as const;
 export function Converter({ quote }: { quote: Quote }) {
   const { t } = useTranslation(['markets', 'common']);
   const format = useFormat();
+  const { unit } = useHoldingText();
   const [side, setSide] = useState<(typeof SIDES)[number]>('buy');
   const [typed, setTyped] = useState<Conversion>({ field: 'quantity', text: '1' });
   const price = dealPrice(quote, side, useToday());
@@ -34,7 +34,7 @@ export function Converter({ quote }: { quote: Quote }) {
   const form = useForm({ ...shown, resetOptions: { keepErrors: true }, shouldFocusError: false });
 
   const id = quote.instrumentId;
-  const [unit, currency] = [unitOf(id), priceCurrencyOf(id)] as const;
+  const currency = priceCurrencyOf(id);
   return (
     <FormProvider {...form}>
       <View className="mb-3 mt-2">
@@ -57,7 +57,7 @@ export function Converter({ quote }: { quote: Quote }) {
         <NumberField
           name="quantity"
           label={t('converter.quantity')}
-          unit={unit === 'money' ? instrumentOf(id).symbol : t(`units.${unit}`)}
+          unit={unit(id)}
           selectTextOnFocus
           onEdit={(text) => setTyped({ field: 'quantity', text })}
         />

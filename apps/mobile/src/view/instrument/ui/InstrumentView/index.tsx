@@ -4,6 +4,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import {
   PriceChart,
+  rangesOf,
   refreshPrices,
   useAwaitingQuote,
   useInstrumentNames,
@@ -25,11 +26,6 @@ import { Converter } from '../Converter';
 import { QuoteFacts } from '../QuoteFacts';
 import { QuoteSummary } from '../QuoteSummary';
 
-const RANGES = ['1D', '1W', '1M', '1Y'] as const;
-
-/** A fund has one price a day. */
-const FUND_RANGES = ['1W', '1M', '1Y', '5Y'] as const;
-
 export function InstrumentView() {
   const { t } = useTranslation('markets');
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -39,7 +35,6 @@ export function InstrumentView() {
   const favourites = useSetting('favourites');
   if (!isQuotable(id)) return <MissingScreen />;
 
-  const holding = holdingKeyOf(id);
   const favoured = favourites.includes(id);
   const star = (
     <IconButton
@@ -49,7 +44,7 @@ export function InstrumentView() {
       onPress={() => changeSettings({ favourites: xor(favourites, [id]) }).catch(showFailure)}
     />
   );
-  const add = () => router.navigate({ pathname: '/holding/new', params: holding });
+  const add = () => router.navigate({ pathname: '/holding/new', params: holdingKeyOf(id) });
 
   return (
     <Screen
@@ -65,7 +60,7 @@ export function InstrumentView() {
           message={t('instrument.unpricedHint')}
         />
       )}
-      <PriceChart instrumentId={id} ranges={holding.type === 'fund' ? FUND_RANGES : RANGES} />
+      <PriceChart instrumentId={id} ranges={rangesOf(id)} />
       {quote && (
         <>
           <QuoteFacts quote={quote} />

@@ -9,13 +9,11 @@ import {
 } from '~/entity/holding';
 import { InstrumentTile } from '~/entity/quote';
 import { useSetting } from '~/shared/db';
-import { useFormat } from '~/shared/format';
 import { goBack } from '~/shared/lib';
 import { Band, BigAmount, Button, EmptyState, Header, List, Row, Screen, Text } from '~/shared/ui';
 
 export function ClosedPositionsView() {
   const { t } = useTranslation(['portfolio', 'common']);
-  const format = useFormat();
   const text = useHoldingText();
   const currency = useSetting('displayCurrency');
   const { closed, closedFigures } = useValuation();
@@ -45,23 +43,16 @@ export function ClosedPositionsView() {
               <Band />
             </View>
           }
-          renderItem={({ item: { holding, position, figures } }) => {
-            const lastSale = position.steps.findLast(
-              ({ transaction }) => transaction.side === 'sell'
-            );
-            return (
-              <Row
-                leading={<InstrumentTile id={holding.instrumentId} />}
-                title={text.name(holding)}
-                subtitle={
-                  lastSale && t('closed.on', { day: format.day(lastSale.transaction.date) })
-                }
-                value={text.change(figures[currency].realised, currency)}
-                valueTone={toneOfFigure(figures[currency].realised)}
-                onPress={() => openHolding(holding.id)}
-              />
-            );
-          }}
+          renderItem={({ item: { holding, position, figures } }) => (
+            <Row
+              leading={<InstrumentTile id={holding.instrumentId} />}
+              title={text.name(holding)}
+              subtitle={text.closedOn(position)}
+              value={text.change(figures[currency].realised, currency)}
+              valueTone={toneOfFigure(figures[currency].realised)}
+              onPress={() => openHolding(holding.id)}
+            />
+          )}
         />
       )}
     </Screen>

@@ -11,7 +11,7 @@ const withArrow = (profit: string) => profit.replace(/^\+/, 'â†‘ ').replace(/^âˆ
 export function Total({ valuation, currency }: { valuation: Valuation; currency: Currency }) {
   const { t } = useTranslation('portfolio');
   const text = useHoldingText();
-  const { loading, live, time } = usePriceStatus();
+  const { loading, live, stale, time } = usePriceStatus();
   const [explaining, setExplaining] = useState(false);
   const { holdings, rates } = valuation;
   const figures = valuation.figures[currency];
@@ -34,7 +34,10 @@ export function Total({ valuation, currency }: { valuation: Valuation; currency:
       {loading && figures.value === null ? (
         <Skeleton height={78} />
       ) : (
-        <BigAmount value={text.money(figures.value, currency)} />
+        <BigAmount
+          value={text.money(figures.value, currency)}
+          tone={held && stale ? 'muted' : 'ink'}
+        />
       )}
       {held && figures.unrealised !== null && (
         <Touchable

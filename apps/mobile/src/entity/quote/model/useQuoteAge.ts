@@ -1,0 +1,22 @@
+import { istanbulDay, priceNatureOf, type Quote } from '@kesedar/core';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '~/shared/format';
+import { useToday } from '~/shared/lib';
+import { useIsStale, usePriceStatus } from './useQuotes';
+
+/** What kind of price it is and of when: live, delayed, a close, a fund's daily one, or kept. */
+export function useQuoteAge(quote: Quote | undefined) {
+  const { t } = useTranslation('markets');
+  const format = useFormat();
+  const today = useToday();
+  const { live } = usePriceStatus();
+  const stale = useIsStale(quote?.at);
+  if (!quote) return undefined;
+  const { at, asOf = at, delayMinutes: minutes } = quote;
+  if (stale || !live) return t('priceFrom', { time: format.moment(at, today) });
+  return t(`instrument.natures.${priceNatureOf(quote)}`, {
+    time: format.moment(asOf, today),
+    day: format.shortDay(istanbulDay(asOf)),
+    minutes,
+  });
+}

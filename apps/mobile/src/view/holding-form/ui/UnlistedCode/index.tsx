@@ -1,0 +1,38 @@
+import { securityCodeOf, type HoldingType } from '@kesedar/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCatalogue } from '~/entity/quote';
+import { Row, Text, TextLink, Tile } from '~/shared/ui';
+
+interface UnlistedCodeProps {
+  query: string;
+  found: boolean;
+  onPick: (type: HoldingType, instrumentId: string) => unknown;
+}
+
+/** Takes what was typed as a code. Under real matches it asks first, so as not to pass for one. */
+export function UnlistedCode({ query, found, onPick }: UnlistedCodeProps) {
+  const { t } = useTranslation('portfolio', { keyPrefix: 'form.unlisted' });
+  const catalogue = useCatalogue();
+  const [wanted, setWanted] = useState(false);
+  if (!query && !found) {
+    return (
+      <Text tone="muted" className="py-4 text-center">
+        {t('typeCode')}
+      </Text>
+    );
+  }
+  const code = securityCodeOf(query);
+  if (!code || catalogue.some(({ symbol }) => symbol === code)) return null;
+  if (found && !wanted)
+    return <TextLink label={t('ask')} onPress={() => setWanted(true)} className="self-center" />;
+  return (['stock', 'fund'] as const).map((kind) => (
+    <Row
+      key={kind}
+      leading={<Tile icon="add" />}
+      title={t(kind, { code })}
+      subtitle={t('hint')}
+      onPress={() => onPick(kind, `${kind}:${code}`)}
+    />
+  ));
+}
