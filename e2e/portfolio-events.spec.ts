@@ -131,7 +131,7 @@ test('a P/L figure explains itself, and insights measure the return', async ({ p
   );
   await tap(page, /^P\/L in USD/);
   await expect(page.getByRole('dialog')).toContainText(
-    /10 g.*₺3,300\.00.*÷ 40\.00.*\$825\.00.*÷ 32\.00.*\$687\.50.*\+\$137\.50 · \+20%/
+    /10\sg.*₺3,300\.00.*÷ 40\.00.*\$825\.00.*÷ 32\.00.*\$687\.50.*\+\$137\.50 · \+20%/
   );
   await tap(page, 'Close');
 

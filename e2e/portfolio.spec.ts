@@ -188,5 +188,5 @@ test('the eye button hides amounts and quantities but not prices', async ({ page
   await see(page, '₺••••', '•••• g × ₺3,300 ↑');
   await tap(page, /Gram gold/);
   await see(page, 'Buy •••• g');
-  await expect(page.locator('body')).not.toContainText(/33,000|30,000|10 g/);
+  await expect(page.locator('body')).not.toContainText(/33,000|30,000|10\sg/);
 });

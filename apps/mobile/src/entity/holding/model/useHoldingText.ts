@@ -16,6 +16,7 @@ import { useTranslation } from 'react-i18next';
 import { useInstrumentNames } from '~/entity/quote';
 import { useFormat } from '~/shared/format';
 import { toneOfChange } from '~/shared/theme';
+import { dotted } from '~/shared/ui';
 
 const UNKNOWN = '–';
 const NAMES_LISTED = 3;
@@ -27,9 +28,6 @@ const LIRA_KINDS: Partial<Record<TransactionKind, 'deposit' | 'withdraw'>> = {
 type Figure = Decimal | null;
 
 const reaches = (value: Decimal, size: number) => Math.abs(Number(value)) >= size;
-
-export const dotted = (...parts: (string | null | undefined | false)[]) =>
-  parts.filter(Boolean).join(' · ');
 
 /** What rounds to nothing is neither a gain nor a loss. */
 export const toneOfFigure = (figure: Figure) => toneOfChange(toDecimal(figure ?? 0, 2));
@@ -80,7 +78,7 @@ export function useHoldingText() {
       rate: (value: Figure) =>
         value === null ? UNKNOWN : format.number(value, { maxDecimals: 4 }),
       quantity: (value: Decimal, instrumentId: string) =>
-        `${format.quantity(value)} ${unit(instrumentId, format.hidden ? 2 : Number(value))}`,
+        `${format.quantity(value)}\u00a0${unit(instrumentId, format.hidden ? 2 : Number(value))}`,
       kind: (kind: TransactionKind, instrumentId: string) =>
         t(`kinds.${(instrumentId === LIRA_ID && LIRA_KINDS[kind]) || kind}`),
       closedOn: ({ steps }: Position) => {

@@ -46,7 +46,7 @@ export function Row({
             size="row"
             weight="semibold"
             tone={tone}
-            numberOfLines={2}
+            numberOfLines={3}
             className="min-w-[45%] flex-1">
             {title}
           </Text>

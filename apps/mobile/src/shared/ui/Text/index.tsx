@@ -63,3 +63,7 @@ export function Text({
 export function Span({ tone, ...props }: NativeTextProps & { tone: Tone }) {
   return <NativeText className={TEXT_CLASS[tone]} {...props} />;
 }
+
+/** The parts of a caption that are there, with a dot between them. */
+export const dotted = (...parts: (string | null | undefined | false)[]) =>
+  parts.filter(Boolean).join(' · ');

@@ -3,9 +3,6 @@ import { upperFirst } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
 
-export const dotted = (...parts: (string | false | undefined)[]) =>
-  parts.filter(Boolean).join(' · ');
-
 export function useOfferWords() {
   const { t } = useTranslation('compare');
   const format = useFormat();

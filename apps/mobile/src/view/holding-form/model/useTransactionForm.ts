@@ -15,7 +15,7 @@ import {
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { usePositions } from '~/entity/holding';
-import { useDayRates, useIsStale, usePriceOn, useQuotes } from '~/entity/quote';
+import { digitsOf, useDayRates, useIsStale, usePriceOn, useQuotes } from '~/entity/quote';
 import { useSchemaForm } from '~/shared/form';
 import { useToday } from '~/shared/lib';
 
@@ -31,7 +31,7 @@ function useMarketPrice(values: TransactionFormValues, isToday: boolean) {
   const rates = useDayRates(date);
 
   const live = quote && !stale && toDecimal(kind === 'sell' ? quote.bid : quote.ask);
-  const quoted = isToday ? live : close;
+  const quoted = isToday ? live : close && toDecimal(close, digitsOf(instrumentId).decimals);
   const unitPrice =
     quoted && convertPrice(quoted, priceCurrencyOf(instrumentId), currency, rates ?? {});
   const total =

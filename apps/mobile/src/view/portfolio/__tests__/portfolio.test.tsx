@@ -84,3 +84,31 @@ test("going back from choosing a holding's instrument returns to its form", asyn
   act(() => router.back());
   await see('Save');
 });
+
+test('a holding that was all a gift adds to the total but not to the return', async () => {
+  const gift = { ...purchase, quantity: '100', unitPrice: '0' };
+  const entries = [{ id: 'gift', holding: { ...GOLD, type: 'gold-digital' }, terms: gift }];
+  await openApp({ replies, writes: [...writes, ...planTransactions(EMPTY_BOOK, entries, 1)] });
+  await see('₺346,500.00');
+  await tap('Insights');
+  await see('+50%');
+  await see(/^A holding that was all a gift is left out/);
+});
+
+test('a price keeps its kuruş, so that quantity times price gives the amount beside it', async () => {
+  const entries = [{ id: 'first', holding: GOLD, terms: { ...purchase, unitPrice: '2450.4' } }];
+  const url = `/holding/${holdingIdOf(GOLD)}`;
+  await openApp({ replies, writes: planTransactions(EMPTY_BOOK, entries, 0), url });
+  await see('7 Jan 2026 · ₺2,450.40 each');
+  await see('₺12,252');
+});
+
+test('a name that has matches is offered as an unlisted code only on request', async () => {
+  await openApp({ replies, url: '/holding/new?type=stock' });
+  await see('To add one anyway, type its code above.');
+  await enter('Search by name or code', 'ceyrek');
+  await see('Quarter coin');
+  expect(screen.queryByText('Add CEYREK as a stock')).toBeNull();
+  await tap('Not in the list?');
+  await see('Add CEYREK as a stock');
+});

@@ -2,9 +2,9 @@ import { unitOf, type Currency, type ValuedHolding } from '@kesedar/core';
 import { useTranslation } from 'react-i18next';
 import { InstrumentTile, TrendArrow, useIsStale } from '~/entity/quote';
 import { useFormat } from '~/shared/format';
-import { Row } from '~/shared/ui';
+import { dotted, Row } from '~/shared/ui';
 import { openHolding } from '../../model/links';
-import { dotted, toneOfFigure, useHoldingText } from '../../model/useHoldingText';
+import { toneOfFigure, useHoldingText } from '../../model/useHoldingText';
 
 export function HoldingRow({ valued, currency }: { valued: ValuedHolding; currency: Currency }) {
   const { t } = useTranslation('portfolio');

@@ -2,8 +2,8 @@ import { explainProfit, type Currency, type Valuation, type ValuedHolding } from
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '~/shared/format';
-import { Fact, Panel, Rule, Sheet, Text } from '~/shared/ui';
-import { dotted, toneOfFigure, useHoldingText } from '../../model/useHoldingText';
+import { dotted, Fact, Panel, Rule, Sheet, Text } from '~/shared/ui';
+import { toneOfFigure, useHoldingText } from '../../model/useHoldingText';
 
 interface ProfitSheetProps {
   holdings: readonly ValuedHolding[];

@@ -10,8 +10,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
 import type { Tone } from '~/shared/theme';
-import { Row, Tile } from '~/shared/ui';
-import { dotted, toneOfFigure, useHoldingText } from '../../model/useHoldingText';
+import { dotted, Row, Tile } from '~/shared/ui';
+import { toneOfFigure, useHoldingText } from '../../model/useHoldingText';
 
 export const KIND_TILES = {
   buy: { icon: 'add', tone: 'info' },

@@ -10,7 +10,7 @@ interface InstrumentSearchProps {
   onPick: (instrument: Instrument) => unknown;
   filter?: (instrument: Instrument, query: string) => boolean;
   autoFocus?: boolean;
-  /** Between the field and the list. */
+  /** Between the field and the list, until something is typed. */
   header?: ReactNode;
   footer?: (query: string, found: boolean) => ReactNode;
 }
@@ -40,7 +40,7 @@ export function InstrumentSearch({
           onChange={setTyped}
           autoFocus={autoFocus}
         />
-        {header}
+        {query === '' && header}
       </View>
       <List
         // Other results start at the top.

@@ -18,6 +18,7 @@ export const insights = {
     soFarWhy:
       'The gain on what you have paid since {{day}}. Under {{days}} days, a yearly rate would mislead.',
     in: 'In {{currency}}',
+    noRate: 'Rates pending',
     gifts: 'A holding that was all a gift is left out of returns. Other gifts count as gain.',
   },
   inflation: {

@@ -11,8 +11,8 @@ export const compare: typeof english = {
   method: { transfer: 'Havale', card: 'Kart' },
   cheapestOf: 'En ucuz {{product}}',
   lastSeen: 'Son görülen fiyat: {{product}}',
-  sellerCount_one: '{{count}} satıcı',
-  sellerCount_other: '{{count}} satıcı',
+  sellerCount_one: '{{count}}\u00a0satıcı',
+  sellerCount_other: '{{count}}\u00a0satıcı',
   perGram: 'Gramı {{price}}',
   premium: {
     over: 'piyasanın {{percent}} üzerinde',

@@ -20,6 +20,7 @@ export const insights: typeof english = {
     soFarWhy:
       '{{day}} tarihinden beri yatırdığınız tutarın kazancı. {{days}} günden kısa sürede yıllık oran yanıltıcı olur.',
     in: '{{currency}} bazında',
+    noRate: 'Kur bekleniyor',
     gifts: 'Tamamı hediye olan varlıklar getiriye katılmaz; diğer hediyeler kazanç sayılır.',
   },
   inflation: {

@@ -63,13 +63,13 @@ export const markets: typeof english = {
   chart: {
     range: 'Grafik aralığı',
     extremes: 'Düşük {{low}} · Yüksek {{high}}',
-    askExtremes: 'Satış fiyatı: düşük {{low}} · yüksek {{high}}',
+    askExtremes: 'Satış fiyatı: düşük\u00a0{{low}} · yüksek\u00a0{{high}}',
     summary: 'Fiyat grafiği. İlk {{first}}, son {{last}}, en düşük {{low}}, en yüksek {{high}}.',
     from: '{{time}} itibarıyla grafik',
     failed: 'Grafik yüklenemedi.',
     none: 'Henüz fiyat geçmişi yok.',
     little: 'Fiyat geçmişi yeni oluşuyor. İlk kayıt: {{time}}',
-    estimated: 'Eski günler piyasa fiyatından tahmin edildi.',
+    estimated: 'Geçmiş fiyatların bir kısmı tahminidir.',
   },
   instrument: {
     favour: 'Favorilere ekle',

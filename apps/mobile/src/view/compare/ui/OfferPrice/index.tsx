@@ -1,8 +1,8 @@
 import { marketPremium, pricePerGram, type RankedOffer } from '@kesedar/core';
 import { View } from 'react-native';
 import { useQuotes } from '~/entity/quote';
-import { BigAmount, Text } from '~/shared/ui';
-import { dotted, useOfferWords } from '../../model/useOfferWords';
+import { BigAmount, dotted, Text } from '~/shared/ui';
+import { useOfferWords } from '../../model/useOfferWords';
 
 export function OfferPrice({ row, caption }: { row: RankedOffer; caption: string }) {
   const { t, format, aGram, difference } = useOfferWords();

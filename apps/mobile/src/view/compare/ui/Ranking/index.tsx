@@ -7,9 +7,9 @@ import {
 } from '@kesedar/core';
 import { PriceChart } from '~/entity/quote';
 import { useNow, useToday } from '~/shared/lib';
-import { Band, Button, EmptyState, Notice, Text } from '~/shared/ui';
+import { Band, Button, dotted, EmptyState, Notice, Text } from '~/shared/ui';
 import { newestTime } from '../../model/offerTimes';
-import { dotted, useOfferWords } from '../../model/useOfferWords';
+import { useOfferWords } from '../../model/useOfferWords';
 import { BuyingTips } from '../BuyingTips';
 import { OfferPrice } from '../OfferPrice';
 import { SellerList } from '../SellerList';

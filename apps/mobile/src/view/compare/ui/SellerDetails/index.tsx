@@ -11,8 +11,8 @@ import { Linking, View } from 'react-native';
 import { PriceChart } from '~/entity/quote';
 import { useNow, useToday } from '~/shared/lib';
 import { toneOfChange } from '~/shared/theme';
-import { Button, Fact, Notice, Panel, showFailure, Text } from '~/shared/ui';
-import { dotted, useOfferWords } from '../../model/useOfferWords';
+import { Button, dotted, Fact, Notice, Panel, showFailure, Text } from '~/shared/ui';
+import { useOfferWords } from '../../model/useOfferWords';
 import { OfferPrice } from '../OfferPrice';
 
 function useAge(at: string) {

@@ -3,9 +3,9 @@ import clsx from 'clsx';
 import { View } from 'react-native';
 import { useToday } from '~/shared/lib';
 import { TINT_CLASS } from '~/shared/theme';
-import { Text, Touchable } from '~/shared/ui';
+import { dotted, Text, Touchable } from '~/shared/ui';
 import { useIsNarrow } from '../../model/useIsNarrow';
-import { dotted, useOfferWords } from '../../model/useOfferWords';
+import { useOfferWords } from '../../model/useOfferWords';
 
 export function SellerRow({ row, onPress }: { row: RankedOffer; onPress: () => void }) {
   const { t, format, wholeLira } = useOfferWords();

@@ -1,6 +1,6 @@
 import type { cheapestPerGram, ProductKey } from '@kesedar/core';
-import { Row, Text } from '~/shared/ui';
-import { dotted, useOfferWords } from '../../model/useOfferWords';
+import { dotted, Row, Text } from '~/shared/ui';
+import { useOfferWords } from '../../model/useOfferWords';
 
 interface WeightListProps {
   weights: ReturnType<typeof cheapestPerGram>;

@@ -1,9 +1,9 @@
 import { bankOf, instrumentOf, isSecurity, type Currency, type ValuedHolding } from '@kesedar/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { dotted, toneOfFigure, useHoldingText } from '~/entity/holding';
+import { toneOfFigure, useHoldingText } from '~/entity/holding';
 import { TrendArrow, useInstrumentNames, useIsStale, useQuoteAge } from '~/entity/quote';
-import { BigAmount, Text } from '~/shared/ui';
+import { BigAmount, dotted, Text } from '~/shared/ui';
 
 function originOf(quotedId: string | undefined) {
   if (!quotedId) return 'manual';

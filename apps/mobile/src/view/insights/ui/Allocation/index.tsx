@@ -2,10 +2,10 @@ import { allocationOf, type Currency, type HoldingType, type Valuation } from '@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DonutChart } from 'react-native-chart-kit/v2';
-import { dotted, useHoldingText } from '~/entity/holding';
+import { useHoldingText } from '~/entity/holding';
 import { useFormat } from '~/shared/format';
 import { usePalette, type Colour } from '~/shared/theme';
-import { Band, Fact, Text } from '~/shared/ui';
+import { Band, dotted, Fact, Text } from '~/shared/ui';
 import { Topic } from '../Topic';
 
 const SIZE = 196;

@@ -1,7 +1,6 @@
 import { bestAndWorst, LIRA_ID, type Valuation, type ValuedHolding } from '@kesedar/core';
 import { useTranslation } from 'react-i18next';
 import {
-  dotted,
   hasGift,
   HoldingRow,
   useHoldingText,
@@ -9,7 +8,7 @@ import {
   useValuation,
 } from '~/entity/holding';
 import { useSetting } from '~/shared/db';
-import { EmptyState, Header, MissingScreen, Notice, Screen } from '~/shared/ui';
+import { dotted, EmptyState, Header, MissingScreen, Notice, Screen } from '~/shared/ui';
 import { useInvestment } from '../../model/useInvestment';
 import { Allocation } from '../Allocation';
 import { Alternatives, Attribution, Inflation, Return } from '../Measures';

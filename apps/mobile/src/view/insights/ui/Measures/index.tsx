@@ -43,7 +43,7 @@ export function Return({ investment, gifts }: Pick<Props, 'investment'> & { gift
         tile={(currency) => ({
           label: t('in', { currency }),
           figure: text.percent(percent[currency]),
-          note: text.change(gain[currency], currency),
+          note: gain[currency] === null ? t('noRate') : text.change(gain[currency], currency),
           tone: toneOfFigure(gain[currency]),
         })}
       />

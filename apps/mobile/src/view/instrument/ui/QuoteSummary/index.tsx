@@ -2,11 +2,10 @@ import { changeOf, isSecurity, priceCurrencyOf, type Quote } from '@kesedar/core
 import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { dotted } from '~/entity/holding';
 import { arrowOf, digitsOf, useIsStale, useQuoteAge } from '~/entity/quote';
 import { useFormat } from '~/shared/format';
 import { toneOfChange } from '~/shared/theme';
-import { Badge, BigAmount, Text } from '~/shared/ui';
+import { Badge, BigAmount, dotted, Text } from '~/shared/ui';
 
 /** The price, its change, and what kind of price it is. */
 export function QuoteSummary({ subtitle, quote }: { subtitle?: string; quote: Quote }) {

@@ -2,9 +2,18 @@ import type { Currency, Valuation } from '@kesedar/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { dotted, ProfitSheet, toneOfFigure, useHoldingText } from '~/entity/holding';
+import { ProfitSheet, toneOfFigure, useHoldingText } from '~/entity/holding';
 import { PriceStatus, usePriceStatus } from '~/entity/quote';
-import { Badge, BigAmount, CurrencySwitch, Skeleton, Span, Text, Touchable } from '~/shared/ui';
+import {
+  Badge,
+  BigAmount,
+  CurrencySwitch,
+  dotted,
+  Skeleton,
+  Span,
+  Text,
+  Touchable,
+} from '~/shared/ui';
 
 const withArrow = (profit: string) => profit.replace(/^\+/, '↑ ').replace(/^−/, '↓ ');
 

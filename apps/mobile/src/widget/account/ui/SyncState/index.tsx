@@ -6,7 +6,7 @@ import { RecordCounts, retrySync, useQueue, useSyncRound, type Account } from '~
 import { useFormat } from '~/shared/format';
 import { describeFailure } from '~/shared/i18n';
 import { useIsOnline, useToday } from '~/shared/lib';
-import { IconButton, Notice, Row, Tile } from '~/shared/ui';
+import { dotted, IconButton, Notice, Row, Tile } from '~/shared/ui';
 
 const LOOKS = {
   synced: { icon: 'cloud-done-outline', tone: 'gain' },
@@ -53,7 +53,7 @@ export function SyncState({ account: { userId, syncedAt } }: { account: Account 
       <Row
         leading={<Tile {...LOOKS[state]} />}
         title={t(`states.${state}`)}
-        subtitle={facts.filter(Boolean).join(' · ')}
+        subtitle={dotted(...facts)}
         trailing={
           <View className="-mr-2.5">
             <IconButton

@@ -1,10 +1,11 @@
 import { toDecimal, type Decimal, type TimelinePoint, type TimelineRange } from '@kesedar/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useHoldingText } from '~/entity/holding';
 import { refreshPrices } from '~/entity/quote';
 import { useFormat } from '~/shared/format';
 import { useToday } from '~/shared/lib';
-import { ChartNote, Skeleton, Text, TrendChart } from '~/shared/ui';
+import { ChartNote, dotted, Skeleton, Text, TrendChart } from '~/shared/ui';
 import { useTimeline } from '../../model/useTimeline';
 
 const HEIGHT = 104;
@@ -14,6 +15,7 @@ const plotted = (figure: Decimal | null) => (figure === null ? null : Number(toD
 export function HistoryChart({ range }: { range: TimelineRange }) {
   const { t } = useTranslation('history');
   const format = useFormat();
+  const text = useHoldingText();
   const today = useToday();
   const { points, currency, startsToday, loading, failed } = useTimeline(range);
   const values = useMemo(() => points.map(({ value }) => plotted(value)), [points]);
@@ -25,13 +27,12 @@ export function HistoryChart({ range }: { range: TimelineRange }) {
   if (failed || !first || !last || first === last)
     return <ChartNote height={HEIGHT} message={t('failed')} onRetry={refreshPrices} />;
 
-  const money = (figure: Decimal | null) =>
-    figure === null ? '–' : format.money(figure, currency, { decimals: 0 });
+  const money = (figure: Decimal | null) => text.money(figure, currency, { decimals: 0 });
 
   function describe(index: number) {
     const { day, value, cost, estimated } = points[index] as TimelinePoint;
     const worth = (estimated ? '~' : '') + money(value);
-    return [format.nearDay(day, today), worth, t('cost', { amount: money(cost) })].join(' · ');
+    return dotted(format.nearDay(day, today), worth, t('cost', { amount: money(cost) }));
   }
 
   return (
