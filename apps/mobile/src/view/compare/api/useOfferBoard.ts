@@ -7,12 +7,15 @@ import { queryClient } from '~/shared/lib';
 import { newestTime } from '../model/offerTimes';
 
 const WHILE_ARRIVING_MS = 5000;
+/** A server that reads no sellers never has any offers. */
+const MOST_LOOKS_FOR_FIRST_OFFERS = 12;
 
 /** While the server is part-way through a round, more offers are seconds away. */
-const isArriving = (board?: OfferBoard) =>
+const isArriving = (board: OfferBoard | undefined, looks: number) =>
   board &&
-  (board.offers.length === 0 ||
-    Math.abs(Date.now() - newestTime(board.offers)) < 2 * WHILE_ARRIVING_MS);
+  (board.offers.length === 0
+    ? looks < MOST_LOOKS_FOR_FIRST_OFFERS
+    : Math.abs(Date.now() - newestTime(board.offers)) < 2 * WHILE_ARRIVING_MS);
 
 /** The charts are refreshed with the list, so that their lines end at the prices shown. */
 async function loadBoard() {
@@ -27,5 +30,6 @@ export const useOfferBoard = () =>
   useQuery({
     ...cachedQuery(['offers'], loadBoard),
     enabled: useIsFocused(),
-    refetchInterval: ({ state }) => (isArriving(state.data) ? WHILE_ARRIVING_MS : MINUTE_MS),
+    refetchInterval: ({ state }) =>
+      isArriving(state.data, state.dataUpdateCount) ? WHILE_ARRIVING_MS : MINUTE_MS,
   });

@@ -21,7 +21,7 @@ export function useTimeline(range: TimelineRange) {
   const positions = useMemo(() => positionsOf(book), [book]);
   const days = useMemo(() => timelineDays(positions, range, today), [positions, range, today]);
   const from = days[0] ?? today;
-  const { closes, current, ...state } = useCloses(
+  const { closes, current, loading, failed } = useCloses(
     instrumentsCharted(positions, from),
     rangesReaching(from, today)
   );
@@ -34,9 +34,11 @@ export function useTimeline(range: TimelineRange) {
   }, [book, market, current]);
 
   const points = useMemo(() => {
+    // Each instrument's prices arrive on their own, and nothing is drawn before the last.
+    if (loading) return [];
     const options = { days, currency, snapshots: book.PortfolioSnapshot };
     return dropWhile(portfolioTimeline(positions, market, options), ({ value }) => value === null);
-  }, [positions, market, days, currency, book.PortfolioSnapshot]);
+  }, [loading, positions, market, days, currency, book.PortfolioSnapshot]);
 
-  return { ...state, points, currency, startsToday: from === today };
+  return { loading, failed, points, currency, startsToday: from === today };
 }
