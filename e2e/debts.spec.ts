@@ -106,10 +106,14 @@ test('the schedule of a mortgage two years old opens at its last paid instalment
   });
   await tap(page, 'Save');
   await expect(control(page, 'Instalment 24 paid', 'checkbox')).toBeInViewport();
-  await tap(page, 'Show the 22 earlier instalments');
+  await tap(page, 'Show earlier instalments (22)');
   await expect(
     control(page, '20 Feb 2025 ₺42,091.05 Principal ₺1,741.05 Interest ₺40,350.00')
   ).toBeVisible();
+
+  await chooseInMenu(page, 'Edit loan');
+  await fill(page, { 'Start date': '2025-01-12' });
+  await expect(field(page, 'Reminder day')).toHaveValue('12');
 });
 
 test('paid and corrected instalments survive new terms, a delete with Undo and a reload', async ({

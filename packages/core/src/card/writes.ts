@@ -1,9 +1,9 @@
 import { monthAt, type Day } from '../calendar';
-import { put, remove, repeatableId, type FieldsOf, type Write } from '../record';
-import type { CardAccount } from './account';
+import { put, remove, repeatableId, type Book, type FieldsOf, type Write } from '../record';
+import { cardAccount, type CardAccount } from './account';
 import type { CardEntry } from './card-form';
 import { cutCalendar, type CardCycle } from './cut-calendar';
-import type { CardStatement } from './records';
+import type { Card, CardStatement } from './records';
 
 type Statements = { card: CardCycle & { id: string } } & Pick<CardAccount, 'printed'>;
 
@@ -47,6 +47,25 @@ export function addCard(
   if (debt === undefined) return [put('Card', card)];
   const opening = { debt, minPayment, ...closedStatementDates(card, today) };
   return [put('Card', card), ...savePrintedStatement({ card, printed: [] }, opening)];
+}
+
+/**
+ * The opening debt took its dates from the cycle typed with it, so correcting that cycle corrects
+ * them. After the next cut, or once a document has given the bank's dates, they are history.
+ */
+export function editCard(book: Book, card: Card, entry: CardEntry, today: Day): Write[] {
+  const edited = { ...card, ...entry };
+  const { cutDate, dueDate } = closedStatementDates(card, today);
+  const imported = book.ImportBatch.some(
+    ({ status, docType, targets }) =>
+      status === 'applied' && docType === 'cardStatement' && targets.includes(card.id)
+  );
+  const opening = cardAccount(book, card).printed.find(
+    (statement) => statement.cutDate === cutDate && statement.dueDate === dueDate
+  );
+  if (!opening || imported || cutDate > card.addedOn) return [put('Card', edited)];
+  const redated = { ...opening, ...closedStatementDates(edited, card.addedOn) };
+  return [put('Card', edited), put('CardStatement', redated)];
 }
 
 export const deleteCard = ({ card, spends, payments, printed }: CardAccount): Write[] => [

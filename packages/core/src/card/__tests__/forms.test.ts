@@ -1,8 +1,11 @@
 import { describe, expect, test } from 'vitest';
 import {
   addCard,
+  bookAfter,
   cardForm,
   cardFormValues,
+  editCard,
+  EMPTY_BOOK,
   printedStatementForm,
   printedStatementValues,
   proposedSettledParts,
@@ -38,6 +41,24 @@ describe('the card form', () => {
     expect(addCard('card', cardForm.parse(values), TODAY)).toHaveLength(1);
     const [, opening] = addCard('card', cardForm.parse({ ...values, debt: '0' }), TODAY);
     expect(opening.data).toMatchObject({ debt: 0, cutDate: '2027-01-15', dueDate: '2027-01-25' });
+  });
+
+  const IMPORT = { status: 'applied', docType: 'cardStatement', targets: ['card'] };
+  test.each([
+    ['redates the opening debt', TODAY, [], '2027-01-12', '2027-01-22'],
+    ['leaves a statement that is history', '2027-02-15', [], '2027-01-15', '2027-01-25'],
+    ['leaves the dates that the bank printed', TODAY, [IMPORT], '2027-01-15', '2027-01-25'],
+  ])('a corrected cut day %s', (_, today, ImportBatch, cutDate, dueDate) => {
+    const added = bookAfter(
+      EMPTY_BOOK,
+      addCard('card', cardForm.parse({ ...values, debt: '50' }), TODAY)
+    );
+    const entry = cardForm.parse({ ...values, cutDay: '12' });
+    const writes = editCard({ ...added, ImportBatch }, added.Card[0], entry, today);
+    expect(bookAfter(added, writes)).toMatchObject({
+      Card: [{ cutDay: 12 }],
+      CardStatement: [{ debt: 50_00, cutDate, dueDate }],
+    });
   });
 });
 

@@ -1,4 +1,5 @@
 import {
+  dayOfMonth,
   loanForm,
   loanProposals,
   kurusText,
@@ -32,10 +33,14 @@ const valuesOf = (loan: Loan) => ({
   alreadyPaid: '0',
 });
 
+/** An instalment day that was the start's own day still follows a corrected start. */
+const settledFields = ({ reminderDay, startDate }: Loan) =>
+  reminderDay === dayOfMonth(startDate) ? ['alreadyPaid'] : ['alreadyPaid', 'reminderDay'];
+
 export function useLoanForm(edited: LoanStanding | undefined) {
   const today = useToday();
   const form = useSchemaForm(loanForm(edited), edited ? valuesOf(edited.loan) : blankValues(today));
-  const [typedIn] = useState(() => new Set(edited && ['reminderDay', 'alreadyPaid']));
+  const [typedIn] = useState(() => new Set(edited && settledFields(edited.loan)));
 
   /** Props for a field that leads or follows others. What the user typed is never overwritten. */
   const linked = (name: string) => ({

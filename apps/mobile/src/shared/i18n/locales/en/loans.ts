@@ -20,7 +20,7 @@ export const loans = {
   chart: 'Where each instalment goes',
   paid: 'Paid',
   schedule: 'Schedule',
-  showEarlier: 'Show the {{rows}} earlier instalments',
+  showEarlier: 'Show earlier instalments ({{rows}})',
   row: {
     title: 'Instalment {{no}}',
     mark: 'Instalment {{no}} paid',

@@ -1,17 +1,17 @@
-import { cardForm, cardFormValues, put } from '@kesedar/core';
+import { cardForm, cardFormValues, editCard } from '@kesedar/core';
 import { useTranslation } from 'react-i18next';
 import { CardFields, withRoutedCard } from '~/entity/card';
 import { commit } from '~/shared/db';
 import { FormScreen, TextField, useSchemaForm } from '~/shared/form';
 
-export const EditCardView = withRoutedCard(function EditCard({ standing: { card } }) {
+export const EditCardView = withRoutedCard(function EditCard({ standing: { card, today } }) {
   const { t } = useTranslation('cards', { keyPrefix: 'form' });
   const form = useSchemaForm(cardForm, cardFormValues(card));
   return (
     <FormScreen
       title={t('edit')}
       form={form}
-      onSave={(entry) => commit([put('Card', { ...card, ...entry })])}>
+      onSave={(entry) => commit((book) => editCard(book, card, entry, today))}>
       <CardFields />
       <TextField
         name="otherLast4"

@@ -12,7 +12,7 @@ export function SettledPartsField({ parts, onEdit }: { parts: number; onEdit: ()
   if (!asked && value === '0')
     return (
       parts > 1 && (
-        <TextLink label={t('underWay')} onPress={() => setAsked(true)} className="-my-3" />
+        <TextLink label={t('underWay')} onPress={() => setAsked(true)} className="-my-2" />
       )
     );
 

@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { debtMenu, useLoan, useLoanName } from '~/entity/debt';
+import { useToday } from '~/shared/lib';
 import { commitWithUndo, Header, List, MissingScreen, Screen, TextLink } from '~/shared/ui';
 import { LoanSummary } from '../LoanSummary';
 import { ScheduleLine, ScheduleTotal } from '../ScheduleLine';
@@ -20,10 +21,12 @@ export function LoanView() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const standing = useLoan(id);
   const loanName = useLoanName();
-  const [folded, setFolded] = useState(rowsToFold(standing));
+  const today = useToday();
+  const [foldable, setFoldable] = useState(rowsToFold(standing));
   if (!standing) return <MissingScreen />;
   const { loan, closing } = standing;
   const rows = standing.rows.filter((row) => row.paid || !closing);
+  const folded = rows.slice(0, foldable).filter(({ dueDate }) => dueDate < today).length;
 
   const menu = debtMenu('loan', id, (book) => planLoanRemoval(book, id));
   if (closing) {
@@ -40,7 +43,7 @@ export function LoanView() {
           <>
             <LoanSummary standing={standing} />
             {folded > 0 && (
-              <TextLink label={t('showEarlier', { rows: folded })} onPress={() => setFolded(0)} />
+              <TextLink label={t('showEarlier', { rows: folded })} onPress={() => setFoldable(0)} />
             )}
           </>
         }
