@@ -106,6 +106,13 @@ test('acceptance 10: offline, Import is disabled and says why', async ({ page, c
     await expect(button).toBeDisabled();
 });
 
+test('offline, a Debts tab with records also says why Import is off', async ({ page, context }) => {
+  await openWith(page, [CARD], '/debts');
+  await see(page, 'Total owed');
+  await context.setOffline(true);
+  await see(page, 'Import document · Needs connection');
+});
+
 test('a locked statement of an unknown card asks for its password and makes the card', async ({
   page,
 }) => {
@@ -126,6 +133,8 @@ test('a locked statement of an unknown card asks for its password and makes the 
   await see(page, 'Akbank · •••• 4821', '4 new');
   await tap(page, 'Confirm');
   await see(page, '₺17,345.50');
+  await tap(page, 'Undo');
+  await see(page, 'Everything you owe, in one place');
 });
 
 test('a photo is read, a row is corrected, and a later import ends its undo', async ({ page }) => {

@@ -136,7 +136,7 @@ export const account: typeof english = {
     Payment: 'Ödemeler',
     Loan: 'Krediler',
     Instalment: 'Kredi taksitleri',
-    Overdraft: 'KMH hesapları',
+    Overdraft: 'Ek hesaplar (KMH)',
     OverdraftDraw: 'KMH kullanımları',
     ImportBatch: 'Belge yüklemeleri',
     PortfolioSnapshot: 'Portföy geçmişi (gün)',

@@ -20,7 +20,7 @@ export const debts: typeof english = {
   },
   when: { today: 'bugün', tomorrow: 'yarın', later: '{{days}} gün sonra' },
   due: {
-    coming: 'Son ödeme {{when}}: {{amount}}',
+    coming: 'Ödeme {{when}}: {{amount}}',
     interest: 'Yaklaşık {{amount}} faiz {{when}} yansıyacak',
     overdue: 'Geciken ödeme: {{amount}}',
     none: 'Bekleyen ödeme yok',

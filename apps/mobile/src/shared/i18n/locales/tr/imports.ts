@@ -47,7 +47,7 @@ export const imports: typeof english = {
     fundTx: 'Fon işlemleri',
     metalReceipt: 'Altın veya gümüş dekontu',
   },
-  check: 'Kontrol edip onaylayın',
+  check: 'Kontrol ve onay',
   confirm: 'Onayla',
   card: {
     which: 'Bu hangi kart?',

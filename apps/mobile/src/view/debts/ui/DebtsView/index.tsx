@@ -1,13 +1,24 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { offerNewDebt, useDebts } from '~/entity/debt';
-import { Band, Button, EmptyState, IconButton, ImportButton, Screen, TabHeader } from '~/shared/ui';
+import { useIsOnline } from '~/shared/lib';
+import {
+  Band,
+  Button,
+  EmptyState,
+  IconButton,
+  ImportButton,
+  Screen,
+  TabHeader,
+  Text,
+} from '~/shared/ui';
 import { DebtLists } from '../DebtLists';
 import { DebtSummary } from '../DebtSummary';
 
 export function DebtsView() {
-  const { t } = useTranslation(['debts', 'common']);
+  const { t } = useTranslation(['debts', 'common', 'imports']);
   const debts = useDebts();
+  const online = useIsOnline();
   return (
     <Screen
       header={
@@ -32,6 +43,12 @@ export function DebtsView() {
         </EmptyState>
       ) : (
         <>
+          {!online && (
+            <Text
+              size="caption"
+              tone="muted"
+              className="text-right">{`${t('common:importDocument')} · ${t('imports:offline')}`}</Text>
+          )}
           <DebtSummary debts={debts} />
           <Band />
           <DebtLists debts={debts} />

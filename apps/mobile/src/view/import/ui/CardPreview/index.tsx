@@ -90,7 +90,8 @@ export function CardPreview<Input extends FieldValues, Output extends Figures>({
     await applyImport(draft, (records) => plan(records, figures));
     return () => {
       router.dismissTo('/debts');
-      cardRoutes(card.id).detail();
+      // Undo would take a new card away from under its own screen.
+      if (book.Card.some(({ id }) => id === card.id)) cardRoutes(card.id).detail();
     };
   }
 

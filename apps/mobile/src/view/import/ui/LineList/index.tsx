@@ -8,7 +8,7 @@ import { useFormat } from '~/shared/format';
 import { Checkbox, Row, SectionTitle, Skeleton, Span, TextLink, Band } from '~/shared/ui';
 import { changeLine, type Draft } from '../../model/draft';
 
-interface KnownRecord {
+interface Dated {
   date: Day;
   description?: string;
 }
@@ -16,7 +16,7 @@ interface KnownRecord {
 interface LineListProps<Line> {
   title: string;
   draft: Draft;
-  lines?: readonly (Line & JudgedLine<unknown, KnownRecord>)[];
+  lines?: readonly (Line & JudgedLine<Dated, Dated>)[];
   describe: (line: Line) => {
     title: string;
     details: (string | false)[];
@@ -40,8 +40,10 @@ export function LineList<Line>({ title, draft, lines, describe }: LineListProps<
     draft.lines[index]?.row === draft.lines[index]?.asRead &&
     draft.reading.warnings.find(({ row }) => row === index);
 
-  const likeness = ({ description, date }: KnownRecord) =>
-    t('resembles', { record: compact([description, format.shortDay(date)]).join(', ') });
+  /** Names the record a row resembles, unless that would only repeat the row. */
+  const likeness = ({ description, date }: Dated, row: Dated) =>
+    (Boolean(description) || date !== row.date) &&
+    `\n${t('resembles', { record: compact([description, format.shortDay(date)]).join(', ') })}`;
 
   return (
     <View className="-mt-4">
@@ -66,7 +68,7 @@ export function LineList<Line>({ title, draft, lines, describe }: LineListProps<
                 subtitle={
                   <>
                     {compact(details).join(' · ')}
-                    {flag === 'probable' && line.match && `\n${likeness(line.match)}`}
+                    {flag === 'probable' && line.match && likeness(line.match, line.row)}
                     {doubt && <Span tone="gold">{`\n${t(`warnings.${doubt.code}`)}`}</Span>}
                   </>
                 }

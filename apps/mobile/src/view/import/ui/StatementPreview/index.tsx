@@ -84,7 +84,7 @@ export function StatementPreview({ draft, card }: CardPreviewProps) {
           chevron
           label={t('moreFields')}
           onPress={() => setOpened(true)}
-          className="-my-3"
+          className="-my-2"
         />
       )}
     </CardPreview>
