@@ -17,7 +17,7 @@ inEveryLook('portfolio', async ({ page, words: { portfolio, insights, common }, 
   await tap(page, common.back);
 
   await tap(page, /Quarter coin|Çeyrek altın/);
-  await see(page, /^(Low|En düşük|Düşük)/);
+  await see(page, /(low|düşük)\s₺/i);
   await shoot('holding');
   await tap(page, /USD.*\$/);
   await shoot('holding-profit');
@@ -66,7 +66,7 @@ inEveryLook('an awkward portfolio', async ({ page, words: { portfolio, common },
     ]
   );
   await openWith(page, records, urlOf(THYAO));
-  await see(page, /^(Low|En düşük|Düşük)/);
+  await see(page, /(low|düşük)\s₺/i);
   await shoot('holding-stock', { tall: true });
   await tap(page, common.more);
   await tap(page, portfolio.holding.addSplit);

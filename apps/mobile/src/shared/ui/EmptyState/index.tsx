@@ -1,7 +1,11 @@
+import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Drawing, type DrawingProps } from '../Drawing';
 import { Text } from '../Text';
+
+/** On a phone shorter than this, the drawing shrinks so that the actions stay in sight. */
+const ROOMY_HEIGHT = 700;
 
 interface EmptyStateProps extends DrawingProps {
   title: string;
@@ -11,9 +15,12 @@ interface EmptyStateProps extends DrawingProps {
 }
 
 export function EmptyState({ title, message, children, ...drawing }: EmptyStateProps) {
+  const roomy = useWindowDimensions().height >= ROOMY_HEIGHT;
   return (
-    <View className="grow items-center justify-center py-8">
-      <Drawing {...drawing} />
+    <View className={clsx('grow items-center justify-center', roomy ? 'py-8' : 'py-2')}>
+      <View className={roomy ? 'my-0 scale-100' : '-my-4 scale-75'}>
+        <Drawing {...drawing} />
+      </View>
       <Text role="heading" size="heading" className="mt-6 text-center">
         {title}
       </Text>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../lib';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
-import { Text } from '../Text';
+import { dotted, Text } from '../Text';
 
 /** The way into document import, which needs the server. `wide` is for an empty state. */
 export function ImportButton({ wide }: { wide?: boolean }) {
@@ -24,5 +24,16 @@ export function ImportButton({ wide }: { wide?: boolean }) {
         </Text>
       )}
     </>
+  );
+}
+
+/** Says why the header's import icon is greyed. */
+export function ImportOfflineNote() {
+  const { t } = useTranslation(['common', 'imports']);
+  if (useIsOnline()) return null;
+  return (
+    <Text size="caption" tone="muted">
+      {dotted(t('importDocument'), t('imports:offline'))}
+    </Text>
   );
 }

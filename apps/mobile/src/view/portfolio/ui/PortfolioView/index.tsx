@@ -11,6 +11,7 @@ import {
   EmptyState,
   IconButton,
   ImportButton,
+  ImportOfflineNote,
   List,
   Screen,
   SectionTitle,
@@ -86,6 +87,7 @@ export function PortfolioView() {
         ListHeaderComponent={
           <View>
             <Total valuation={valuation} currency={currency} />
+            <ImportOfflineNote />
             <GapNotices holdings={valuation.holdings} currency={currency} />
             <PortfolioHistory
               action={
