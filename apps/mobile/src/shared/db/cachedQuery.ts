@@ -1,13 +1,16 @@
 import { queryOptions } from '@tanstack/react-query';
 import { desc, eq, notInArray } from 'drizzle-orm';
-import { noop } from 'es-toolkit';
+import { limitAsync, noop } from 'es-toolkit';
 import { inTurn } from './connection';
 import { replies } from './tables';
 
 const MOST_REPLIES_KEPT = 300;
 
+/** Replies join the line one at a time, so a user's save never waits behind dozens of charts. */
+const inSpareTurn = limitAsync(inTurn, 1);
+
 const saveReply = (key: string, body: unknown) =>
-  inTurn(async (db) => {
+  inSpareTurn(async (db) => {
     const reply = { body, savedAt: Date.now() };
     await db
       .insert(replies)
@@ -30,7 +33,9 @@ export const cachedQuery = <Data>(
     queryFn: async ({ client }) => {
       const key = JSON.stringify(queryKey);
       if (client.getQueryData(queryKey) === undefined) {
-        const [saved] = await inTurn((db) => db.select().from(replies).where(eq(replies.key, key)));
+        const [saved] = await inSpareTurn((db) =>
+          db.select().from(replies).where(eq(replies.key, key))
+        );
         if (saved) client.setQueryData(queryKey, saved.body, { updatedAt: saved.savedAt });
       }
       const previous = client.getQueryData<Data>(queryKey);
