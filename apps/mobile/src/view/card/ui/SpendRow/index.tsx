@@ -1,8 +1,7 @@
 import { spendKindOf, type CardSpend } from '@kesedar/core';
-import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import type { CardProps } from '~/entity/card';
-import { Row, showMenu, Tile } from '~/shared/ui';
+import { dotted, Row, showMenu, Tile } from '~/shared/ui';
 import { spendMenu } from '../../model/menus';
 
 const TILES = {
@@ -38,9 +37,7 @@ export function SpendRow({ spend, standing, part, details, ...figures }: SpendRo
       {...figures}
       leading={<Tile {...tile} />}
       title={title}
-      subtitle={compact([kind !== 'purchase' && spend.description && kindName, ...details]).join(
-        ' · '
-      )}
+      subtitle={dotted(kind !== 'purchase' && spend.description && kindName, ...details)}
       valueTone={kind === 'refund' ? 'gain' : 'ink'}
       onPress={() => showMenu(title, spendMenu(spend, standing))}
     />

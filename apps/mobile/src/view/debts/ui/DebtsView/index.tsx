@@ -1,24 +1,22 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { offerNewDebt, useDebts } from '~/entity/debt';
-import { useIsOnline } from '~/shared/lib';
 import {
   Band,
   Button,
   EmptyState,
   IconButton,
   ImportButton,
+  ImportOfflineNote,
   Screen,
   TabHeader,
-  Text,
 } from '~/shared/ui';
 import { DebtLists } from '../DebtLists';
 import { DebtSummary } from '../DebtSummary';
 
 export function DebtsView() {
-  const { t } = useTranslation(['debts', 'common', 'imports']);
+  const { t } = useTranslation(['debts', 'common']);
   const debts = useDebts();
-  const online = useIsOnline();
   return (
     <Screen
       header={
@@ -43,12 +41,7 @@ export function DebtsView() {
         </EmptyState>
       ) : (
         <>
-          {!online && (
-            <Text
-              size="caption"
-              tone="muted"
-              className="text-right">{`${t('common:importDocument')} · ${t('imports:offline')}`}</Text>
-          )}
+          <ImportOfflineNote />
           <DebtSummary debts={debts} />
           <Band />
           <DebtLists debts={debts} />

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '~/shared/format';
-import { Checkbox, Row, SectionTitle, Skeleton, Span, TextLink, Band } from '~/shared/ui';
+import { dotted, Checkbox, Row, SectionTitle, Skeleton, Span, TextLink, Band } from '~/shared/ui';
 import { changeLine, type Draft } from '../../model/draft';
 
 interface Dated {
@@ -30,10 +30,7 @@ export function LineList<Line>({ title, draft, lines, describe }: LineListProps<
   const format = useFormat();
   const fresh = lines?.filter(({ included }) => included).length ?? 0;
   const known = lines?.filter(({ included, duplicate }) => duplicate && !included).length ?? 0;
-  const tally = compact([
-    t('tally.fresh', { fresh }),
-    known > 0 && t('tally.known', { known }),
-  ]).join(' · ');
+  const tally = dotted(t('tally.fresh', { fresh }), known > 0 && t('tally.known', { known }));
 
   /** A row the user has been through needs no more warning. */
   const doubtAbout = (index: number) =>
@@ -67,7 +64,7 @@ export function LineList<Line>({ title, draft, lines, describe }: LineListProps<
                 tone={line.included ? 'ink' : 'muted'}
                 subtitle={
                   <>
-                    {compact(details).join(' · ')}
+                    {dotted(...details)}
                     {flag === 'probable' && line.match && likeness(line.match, line.row)}
                     {doubt && <Span tone="gold">{`\n${t(`warnings.${doubt.code}`)}`}</Span>}
                   </>

@@ -1,13 +1,12 @@
 import { dueKey, planReminders, type Reminder } from '@kesedar/core';
 import { useQuery } from '@tanstack/react-query';
-import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { debtPath, useDebts, useDueWords, type DueWords } from '~/entity/debt';
 import { useSetting } from '~/shared/db';
 import { useFormat, type Format } from '~/shared/format';
 import { i18n } from '~/shared/i18n';
-import { showToast } from '~/shared/ui';
+import { dotted, showToast } from '~/shared/ui';
 import { notifier } from '../../api/notifier';
 import type { ReminderRequest } from '../../api/types';
 import { askPermission, permissionQuery } from '../../model/permission';
@@ -24,11 +23,11 @@ const requestFor = (
     name: words.name(due),
     when: words.when(due.date, day),
   }),
-  body: compact([
+  body: dotted(
     words.what(due),
     !format.hidden && format.kurus(due.amount),
-    format.weekday(due.date),
-  ]).join(' · '),
+    format.weekday(due.date)
+  ),
 });
 
 const sayFailed = () => showToast(i18n.t('reminders:failed'), { icon: 'alert-circle' });
