@@ -13,10 +13,13 @@ export function useQuoteAge(quote: Quote | undefined) {
   const stale = useIsStale(quote?.at);
   if (!quote) return undefined;
   const { at, asOf = at, delayMinutes: minutes } = quote;
-  if (stale || !live) return t('priceFrom', { time: format.moment(at, today) });
-  return t(`instrument.natures.${priceNatureOf(quote)}`, {
+  if (stale || !live)
+    return { live: false, text: t('priceFrom', { time: format.moment(at, today) }) };
+  const nature = priceNatureOf(quote);
+  const when = {
     time: format.moment(asOf, today),
     day: format.shortDay(istanbulDay(asOf)),
     minutes,
-  });
+  };
+  return { live: nature === 'live', text: t(`instrument.natures.${nature}`, when) };
 }

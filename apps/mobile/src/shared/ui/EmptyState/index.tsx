@@ -17,17 +17,19 @@ interface EmptyStateProps extends DrawingProps {
 export function EmptyState({ title, message, children, ...drawing }: EmptyStateProps) {
   const roomy = useWindowDimensions().height >= ROOMY_HEIGHT;
   return (
-    <View className={clsx('grow items-center justify-center', roomy ? 'py-8' : 'py-2')}>
-      <View className={roomy ? 'my-0 scale-100' : '-my-4 scale-75'}>
+    <View className={clsx('grow items-center justify-center', roomy ? 'py-8' : 'pb-4 pt-1')}>
+      <View className={roomy ? 'my-0 scale-100' : '-mb-6 -mt-4 scale-75'}>
         <Drawing {...drawing} />
       </View>
       <Text role="heading" size="heading" className="mt-6 text-center">
         {title}
       </Text>
-      <Text size="row" tone="muted" className="mt-2 px-3 text-center">
+      <Text size={roomy ? 'row' : 'body'} tone="muted" className="mt-2 px-3 text-center">
         {message}
       </Text>
-      {children && <View className="mt-7 gap-3 self-stretch">{children}</View>}
+      {children && (
+        <View className={clsx('gap-3 self-stretch', roomy ? 'mt-7' : 'mt-3')}>{children}</View>
+      )}
     </View>
   );
 }

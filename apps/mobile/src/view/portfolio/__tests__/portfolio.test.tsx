@@ -93,6 +93,11 @@ test('a holding that was all a gift adds to the total but not to the return', as
   await tap('Insights');
   await see('+50%');
   await see(/^A holding that was all a gift is left out/);
+
+  await tap('Back');
+  await tap(/₺330,000/);
+  await see('Gift 100 g');
+  expect(screen.queryByRole('button', { name: 'Insights' })).toBeNull();
 });
 
 test('a price keeps its kuruş, so that quantity times price gives the amount beside it', async () => {

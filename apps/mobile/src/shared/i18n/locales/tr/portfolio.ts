@@ -111,7 +111,7 @@ export const portfolio: typeof english = {
     all: 'Tümü',
     headline: '{{kind}} · {{amount}}',
     bonus: '{{percent}} bedelsiz',
-    each: 'birim {{price}}',
+    each: 'birim\u00a0{{price}}',
     rate: '{{currency}} kuru {{rate}}',
     realised: 'K/Z {{amount}}',
     heldAfter: 'yeni bakiye',

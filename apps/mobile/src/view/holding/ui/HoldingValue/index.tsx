@@ -19,7 +19,8 @@ export function HoldingValue({ valued, currency }: { valued: ValuedHolding; curr
   const { value, realised } = valued.figures[currency];
   const { subtitle } = useInstrumentNames()(holding.instrumentId);
   const stale = useIsStale(price?.quote?.at);
-  const footnote = dotted(subtitle, useQuoteAge(closed ? undefined : price?.quote));
+  const age = useQuoteAge(price?.quote);
+  const footnote = dotted(subtitle, !closed && !age?.live && age?.text);
   const pricing =
     price &&
     price.source !== 'lira' &&

@@ -29,7 +29,7 @@ export function QuoteSummary({ subtitle, quote }: { subtitle?: string; quote: Qu
           label={`${arrowOf(quote)} ${change}`.trim()}
         />
         <Text figure tone="muted" className="shrink">
-          {age}
+          {age?.text}
         </Text>
       </View>
     </View>
