@@ -30,7 +30,4 @@ const DECIMALS = { money: 4, gram: 2, ounce: 2, piece: 0, share: 2, unit: 6 };
 /** As many decimals as that market quotes. */
 export const digitsOf = (id: string) => ({ decimals: DECIMALS[unitOf(id)] });
 
-const RANGES = ['1D', '1W', '1M', '1Y', '5Y'] as const;
-
-/** A fund has one price a day. */
-export const rangesOf = (id: string) => RANGES.slice(instrumentOf(id).kind === 'fund' ? 1 : 0);
+export const EVERY_RANGE = ['1D', '1W', '1M', '1Y', '5Y'] as const;

@@ -109,6 +109,7 @@ describe('signing in', () => {
     await see(/That code is wrong/);
 
     await enter('Six-digit code', '1111112');
+    await pass(0);
     expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('2');
   });
 

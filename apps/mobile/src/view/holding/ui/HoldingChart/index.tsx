@@ -1,6 +1,6 @@
 import { isSecurity, LIRA_ID, priceCurrencyOf, type ValuedHolding } from '@kesedar/core';
 import { useTranslation } from 'react-i18next';
-import { PriceChart, rangesOf } from '~/entity/quote';
+import { EVERY_RANGE, PriceChart } from '~/entity/quote';
 import { useFormat } from '~/shared/format';
 
 /** The price history, with the user's trades on it and a line at average cost. */
@@ -16,7 +16,7 @@ export function HoldingChart({
   return (
     <PriceChart
       instrumentId={price?.quote?.instrumentId ?? holding.instrumentId}
-      ranges={rangesOf(holding.instrumentId)}
+      ranges={EVERY_RANGE}
       namesSide={!isSecurity(holding.instrumentId)}
       trades={position.steps.map(({ transaction }) => transaction)}
       reference={

@@ -4,7 +4,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import {
   PriceChart,
-  rangesOf,
+  EVERY_RANGE,
   refreshPrices,
   useAwaitingQuote,
   useInstrumentNames,
@@ -60,7 +60,7 @@ export function InstrumentView() {
           message={t('instrument.unpricedHint')}
         />
       )}
-      <PriceChart instrumentId={id} ranges={rangesOf(id)} />
+      <PriceChart instrumentId={id} ranges={EVERY_RANGE} />
       {quote && (
         <>
           <QuoteFacts quote={quote} />
