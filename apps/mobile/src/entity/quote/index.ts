@@ -1,5 +1,5 @@
 export { fetchDayRates, historyQuery } from './api/past';
-export { refreshPrices } from './api/quotes';
+export { recallQuotes, refreshPrices } from './api/quotes';
 export { digitsOf, EVERY_RANGE } from './model/looks';
 export { useCatalogue, useInstrumentNames } from './model/useCatalogue';
 export * from './model/usePast';

@@ -1,6 +1,7 @@
-import { queryOptions } from '@tanstack/react-query';
+import { queryOptions, type QueryKey } from '@tanstack/react-query';
 import { desc, eq, notInArray } from 'drizzle-orm';
 import { limitAsync, noop } from 'es-toolkit';
+import { queryClient } from '../lib/queryClient';
 import { inTurn } from './connection';
 import { replies } from './tables';
 
@@ -20,6 +21,14 @@ const saveReply = (key: string, body: unknown) =>
     await db.delete(replies).where(notInArray(replies.key, newest.limit(MOST_REPLIES_KEPT)));
   });
 
+/** Gives a query that has no answer yet the one kept on the device. */
+export async function recallReply(queryKey: QueryKey) {
+  if (queryClient.getQueryData(queryKey) !== undefined) return;
+  const key = JSON.stringify(queryKey);
+  const [saved] = await inSpareTurn((db) => db.select().from(replies).where(eq(replies.key, key)));
+  if (saved) queryClient.setQueryData(queryKey, saved.body, { updatedAt: saved.savedAt });
+}
+
 /**
  * Options for a query whose last answer is kept on the device. That answer shows at once, and
  * stays as `data` beside `isError` when the server cannot be reached.
@@ -31,17 +40,11 @@ export const cachedQuery = <Data>(
   queryOptions({
     queryKey,
     queryFn: async ({ client }) => {
-      const key = JSON.stringify(queryKey);
-      if (client.getQueryData(queryKey) === undefined) {
-        const [saved] = await inSpareTurn((db) =>
-          db.select().from(replies).where(eq(replies.key, key))
-        );
-        if (saved) client.setQueryData(queryKey, saved.body, { updatedAt: saved.savedAt });
-      }
+      await recallReply(queryKey);
       const previous = client.getQueryData<Data>(queryKey);
       const fresh = await load(previous);
       // A full disk must not keep a fresh price off the screen.
-      if (fresh !== previous) await saveReply(key, fresh).catch(noop);
+      if (fresh !== previous) await saveReply(JSON.stringify(queryKey), fresh).catch(noop);
       return fresh;
     },
   });

@@ -1,4 +1,4 @@
-export { cachedQuery } from './cachedQuery';
+export { cachedQuery, recallReply } from './cachedQuery';
 export { claimDatabase } from './claim';
 export { NewerDatabaseError } from './connection';
 export { loadDevice, useBook, useRecord, useRecords, useSetting } from './device';

@@ -1,6 +1,6 @@
 import { mergeQuotes, quoteSchema, type Quote } from '@kesedar/core';
 import { uniq } from 'es-toolkit';
-import { cachedQuery } from '~/shared/db';
+import { cachedQuery, recallReply } from '~/shared/db';
 import { queryClient } from '~/shared/lib';
 import { getTagged } from './getTagged';
 
@@ -25,6 +25,9 @@ export const quotesQuery = cachedQuery<KnownQuotes>(['quotes'], async (previous)
     ? { quotes: mergeQuotes(quotes, reply.body, asked, Date.now()), asked, tag: reply.tag }
     : { quotes, asked, tag };
 });
+
+/** For launch, so that the first screen drawn already has its total. */
+export const recallQuotes = () => recallReply(quotesQuery.queryKey);
 
 /** For pull to refresh: the quotes, and the charts on screen. */
 export const refreshPrices = () =>

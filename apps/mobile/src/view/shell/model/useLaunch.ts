@@ -2,12 +2,13 @@ import { useQuery } from '@tanstack/react-query';
 import { once } from 'es-toolkit';
 import { useFonts } from 'expo-font';
 import { useState } from 'react';
+import { recallQuotes } from '~/entity/quote';
 import { claimDatabase, loadDevice } from '~/shared/db';
 import { FONTS } from '~/shared/theme';
 
 const claimOnce = once(claimDatabase);
 
-/** Loads the fonts and the device's records side by side. */
+/** Loads the fonts, the records and the last prices side by side. */
 export function useLaunch() {
   const [fontsLoaded, fontError] = useFonts(FONTS);
   const [openElsewhere, setOpenElsewhere] = useState(false);
@@ -17,7 +18,7 @@ export function useLaunch() {
     queryFn: async () => {
       await claimOnce(() => setOpenElsewhere(true));
       setOpenElsewhere(false);
-      await loadDevice();
+      await Promise.all([recallQuotes(), loadDevice()]);
       return true;
     },
   });

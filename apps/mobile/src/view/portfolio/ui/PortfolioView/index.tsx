@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GapNotices, HoldingRow, useHoldingText, useValuation } from '~/entity/holding';
@@ -16,6 +16,7 @@ import {
   Screen,
   SectionTitle,
   showFailure,
+  Skeleton,
   TabHeader,
   TextLink,
   Wordmark,
@@ -54,6 +55,9 @@ export function PortfolioView() {
     [valuation]
   );
 
+  // The total is what people open the app for, so it does not wait for the rows and debts.
+  const firstFrame = useDeferredValue(false, true);
+
   if (valuation.holdings.length === 0) {
     return (
       <Screen header={<PortfolioHeader />}>
@@ -64,6 +68,14 @@ export function PortfolioView() {
           <ImportButton wide />
         </EmptyState>
         <Welcome />
+      </Screen>
+    );
+  }
+  if (firstFrame) {
+    return (
+      <Screen header={<PortfolioHeader />}>
+        <Total valuation={valuation} currency={currency} />
+        <Skeleton rows={4} />
       </Screen>
     );
   }

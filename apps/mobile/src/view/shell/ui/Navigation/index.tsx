@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { PendingRatesRunner } from '~/entity/holding';
 import { QuoteRunner } from '~/entity/quote';
 import { PromptHost, SheetHost, ToastHost } from '~/shared/ui';
@@ -13,16 +14,21 @@ const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 export function Navigation() {
   useInterruptionNotice();
+  const firstFrame = useDeferredValue(false, true);
   return (
     <Preferences>
       <AppLock>
         <SheetHost>
           <Stack screenOptions={SCREEN_OPTIONS} />
           <PromptHost />
-          <QuoteRunner />
-          <PendingRatesRunner />
-          <ReminderRunner />
-          <SyncRunner />
+          {!firstFrame && (
+            <>
+              <QuoteRunner />
+              <PendingRatesRunner />
+              <ReminderRunner />
+              <SyncRunner />
+            </>
+          )}
         </SheetHost>
         <ToastHost />
       </AppLock>
