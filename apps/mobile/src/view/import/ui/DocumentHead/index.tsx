@@ -3,7 +3,7 @@ import { uniq } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
-import { Notice, Panel, Row, Tile } from '~/shared/ui';
+import { dotted, Notice, Panel, Row, Tile } from '~/shared/ui';
 import { DOCUMENT_TILES } from '../../model/looks';
 
 interface DocumentHeadProps {
@@ -50,7 +50,7 @@ export function DocumentHead({
           icon="globe-outline"
           tone="info"
           title={t('foreign')}
-          message={foreignAmounts.join(' · ')}
+          message={dotted(...foreignAmounts)}
         />
       )}
     </>

@@ -8,6 +8,7 @@ import { goBack } from '~/shared/lib';
 import {
   Badge,
   Button,
+  dotted,
   EmptyState,
   Header,
   List,
@@ -42,7 +43,7 @@ function BatchRow({ batch }: { batch: ImportBatch }) {
       tone={undone ? 'muted' : 'ink'}
       subtitle={
         <>
-          {details.join(' · ')}
+          {dotted(...details)}
           {!undone && !undoable && (
             <Span tone="gold">{`\n${t('common:failure.edited_since_import')}`}</Span>
           )}
