@@ -1,4 +1,5 @@
 const APP = '^apps/mobile/src';
+const CORE = '^packages/core/src';
 const LAYERS = ['app', 'view', 'widget', 'entity', 'shared'];
 const TESTS = '__tests__|__mocks__|^apps/mobile/test/';
 
@@ -45,10 +46,19 @@ module.exports = {
       { path: '^apps/', pathNot: '^apps/$1/' }
     ),
     forbid('no-cycles', {}, { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } }),
+    {
+      ...forbid('no-cycles-between-folders', { path: `${CORE}/[^/]+$` }, { circular: true }),
+      scope: 'folder',
+    },
+    forbid(
+      'a-core-folder-is-entered-by-its-index',
+      { path: `${CORE}/([^/]+)/` },
+      { path: `${CORE}/`, pathNot: `${CORE}/$1/|${CORE}/[^/]+/index\\.ts$` }
+    ),
     forbid('own-imports-resolve', {}, { couldNotResolve: true, path: '^(~|\\.|@kesedar)' }),
   ],
   options: {
-    doNotFollow: { path: 'node_modules' },
+    doNotFollow: { path: `node_modules|${TESTS}` },
     exclude: { path: '^apps/[^/]+/(dist|android|ios|\\.expo)/' },
     tsPreCompilationDeps: true,
     tsConfig: { fileName: 'tsconfig.json' },

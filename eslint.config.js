@@ -73,6 +73,13 @@ export default defineConfig([
     },
   },
   {
+    files: ['{apps,packages}/*/src/**/*.{ts,tsx}'],
+    ignores: ['**/__tests__/**', 'packages/core/src/money/**'],
+    rules: {
+      'no-restricted-imports': ['error', { name: 'big.js', message: "Take it from core's money." }],
+    },
+  },
+  {
     files: ['e2e/**', 'bench/**', '**/__tests__/**'],
     rules: { 'security/detect-non-literal-regexp': 'off' },
   },

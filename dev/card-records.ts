@@ -1,15 +1,8 @@
 // Constructed card records for tests, cases and benchmarks. Amounts are given in lira.
-import {
-  addDays,
-  put,
-  toKurus,
-  type Card,
-  type CardAccount,
-  type CardSpend,
-  type CardStatement,
-  type Day,
-  type Payment,
-} from '@kesedar/core';
+import { addDays, type Day } from '@kesedar/core/calendar';
+import type { Card, CardAccount, CardSpend, CardStatement } from '@kesedar/core/card';
+import { toKurus } from '@kesedar/core/money';
+import { put, type Payment } from '@kesedar/core/record';
 
 type Lira = number | string;
 

@@ -1,6 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
-import { localDay, stampWrites } from '@kesedar/core';
+import { stampWrites } from '@kesedar/core/book';
+import { localDay } from '@kesedar/core/calendar';
 import { addDemoRibbon } from './demo-ribbon';
 import { pushVersions, signIn } from './mail';
 import { SAMPLE_ADDRESS, sampleRecords } from './sample';

@@ -1,4 +1,4 @@
-import { istanbulDay } from '@kesedar/core';
+import { istanbulDay } from '@kesedar/core/calendar';
 import { sampleRecords } from '../dev/sample';
 import { test as base, expect, field, fill, openWith, see, tap, text } from './support';
 import { askForCode, newEmail, signInAs } from './support/account';

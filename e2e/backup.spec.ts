@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { istanbulDay, put } from '@kesedar/core';
+import { istanbulDay } from '@kesedar/core/calendar';
+import { put } from '@kesedar/core/record';
 import { sampleRecords } from '../dev/sample';
 import { chooseFile, expect, openWith, see, tap, test } from './support';
 import { signInAs } from './support/account';

@@ -1,4 +1,4 @@
-import { addDays } from '@kesedar/core';
+import { addDays } from '@kesedar/core/calendar';
 import { range } from 'es-toolkit';
 import { aPayment, aSpend, aStatement, cardWrites } from '../dev/card-records';
 import { control, expect, fill, openWith, see, tap, test } from './support';

@@ -1,4 +1,6 @@
-import { planLoan, planMovement, planOverdraft, put } from '@kesedar/core';
+import { planLoan } from '@kesedar/core/loan';
+import { planMovement, planOverdraft } from '@kesedar/core/overdraft';
+import { put } from '@kesedar/core/record';
 
 export const NOW = new Date('2027-01-07T14:00:00+03:00');
 

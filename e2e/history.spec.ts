@@ -1,4 +1,6 @@
-import { addDays, EMPTY_BOOK, istanbulDay, planTransactions } from '@kesedar/core';
+import { EMPTY_BOOK } from '@kesedar/core/book';
+import { addDays, istanbulDay } from '@kesedar/core/calendar';
+import { planTransactions } from '@kesedar/core/portfolio';
 import { expect, openWith, see, tap, test } from './support';
 import { newEmail, signInAs } from './support/account';
 

@@ -1,4 +1,4 @@
-import { closesOf } from '@kesedar/core';
+import { closesOf } from '@kesedar/core/market';
 import { expect, field, fill, openWith, see, tap, test, text } from './support';
 import { daysAgo, GOLD, THYAO, trades, urlOf } from './support/portfolio';
 

@@ -1,4 +1,4 @@
-import type { Reading } from '@kesedar/core';
+import type { Reading } from '@kesedar/core/document';
 
 const words = (...parts: unknown[]) => parts.filter((part) => part !== undefined).join(' ');
 

@@ -1,5 +1,7 @@
 // Documents of a made-up bank, with whatever content a test or the demo needs.
-import { toDecimal, toKurus, type CardRow, type Day, type TradeRow } from '@kesedar/core';
+import type { Day } from '@kesedar/core/calendar';
+import type { CardRow, TradeRow } from '@kesedar/core/document';
+import { toDecimal, toKurus } from '@kesedar/core/money';
 import Big from 'big.js';
 import { sumBy } from 'es-toolkit';
 import { pagePictures, photograph } from './photograph';

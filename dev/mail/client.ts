@@ -1,10 +1,5 @@
-import {
-  SYNC_LIMITS,
-  syncReplySchema,
-  tokensSchema,
-  type RecordVersion,
-  type Tokens,
-} from '@kesedar/core';
+import type { RecordVersion } from '@kesedar/core/record';
+import { SYNC_LIMITS, syncReplySchema, tokensSchema, type Tokens } from '@kesedar/core/sync';
 import { chunk } from 'es-toolkit';
 import type { MailInbox } from './inbox';
 

@@ -1,4 +1,5 @@
-import { addDays, type Decimal } from '@kesedar/core';
+import { addDays } from '@kesedar/core/calendar';
+import type { Decimal } from '@kesedar/core/money';
 import { seededRandom } from '../seeded-random';
 import { TRADING_DAY, type Trade } from './trades';
 

@@ -1,16 +1,14 @@
 // Builds what the app would hold after some trades, for cases, benchmarks and tests.
+import { applyVersions, EMPTY_BOOK, stampWrites } from '@kesedar/core/book';
+import type { Day } from '@kesedar/core/calendar';
+import type { Decimal } from '@kesedar/core/money';
 import {
-  applyVersions,
   assertNoOversell,
-  EMPTY_BOOK,
   planTransactions,
-  repeatableId,
-  stampWrites,
-  type Day,
-  type Decimal,
   type MarketNow,
   type NewTransaction,
-} from '@kesedar/core';
+} from '@kesedar/core/portfolio';
+import { repeatableId } from '@kesedar/core/record';
 
 export type Trade = Omit<NewTransaction, 'id'>;
 

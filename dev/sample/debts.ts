@@ -1,22 +1,17 @@
+import { bookAfter, EMPTY_BOOK } from '@kesedar/core/book';
 import {
   addDays,
   addMonths,
-  cardStandings,
   dayInMonth,
   dayOfMonth,
   monthOf,
-  planLoan,
-  planOverdraft,
-  put,
-  repeatableId,
-  toKurus,
-  bookAfter,
-  EMPTY_BOOK,
   type Day,
-  type FieldsOf,
-  type LoanTerms,
-  type Write,
-} from '@kesedar/core';
+} from '@kesedar/core/calendar';
+import { cardLedgers } from '@kesedar/core/card';
+import { planLoan, type LoanTerms } from '@kesedar/core/loan';
+import { toKurus } from '@kesedar/core/money';
+import { planOverdraft } from '@kesedar/core/overdraft';
+import { put, repeatableId, type FieldsOf, type Write } from '@kesedar/core/record';
 
 type Spend = [daysAgo: number, description: string, lira: number, instalments?: number];
 type CardTerms = Pick<FieldsOf<'Card'>, 'name' | 'bank' | 'last4' | 'limit' | 'cutDay'>;
@@ -90,7 +85,7 @@ function sampleCard(terms: CardTerms, spends: Spend[], today: Day) {
     const date = addDays(dayInMonth(month, terms.cutDay), 10);
     if (date >= today) return writes;
     const book = bookAfter(EMPTY_BOOK, writes);
-    const amount = cardStandings(book, date)[0]?.closed;
+    const amount = cardLedgers(book, date)[0]?.closed;
     if (amount)
       writes.push(
         put('Payment', {

@@ -1,16 +1,14 @@
+import { bookAfter, EMPTY_BOOK } from '@kesedar/core/book';
+import type { Day } from '@kesedar/core/calendar';
 import {
-  bookAfter,
-  cardStandings,
-  EMPTY_BOOK,
-  holdingOfSymbol,
+  cardLedgers,
   statementLines,
-  toLira,
-  type CardRow,
-  type CardStanding,
-  type Day,
-  type Kurus,
+  type CardLedger,
   type StatementSummary,
-} from '@kesedar/core';
+} from '@kesedar/core/card';
+import type { CardRow } from '@kesedar/core/document';
+import { holdingOfSymbol } from '@kesedar/core/import';
+import { toLira, type Kurus } from '@kesedar/core/money';
 import {
   cardStatementPdf,
   cardStatementPhoto,
@@ -37,8 +35,8 @@ const SHOPS: Record<string, string> = {
 
 const lira = (amount: Kurus) => Number(toLira(amount));
 
-const rowsOf = (standing: CardStanding, statement: StatementSummary) =>
-  statementLines(standing, statement).flatMap((line): CardRow[] => {
+const rowsOf = (ledger: CardLedger, statement: StatementSummary) =>
+  statementLines(ledger, statement).flatMap((line): CardRow[] => {
     const amount = lira(Math.abs(line.amount));
     if (line.kind === 'payment')
       return [
@@ -59,10 +57,10 @@ const rowsOf = (standing: CardStanding, statement: StatementSummary) =>
 
 function cardDocuments(today: Day) {
   const last4 = EVERYDAY_LAST4;
-  const standing = cardStandings(bookAfter(EMPTY_BOOK, cardsAtTheBank(today)), today).find(
+  const ledger = cardLedgers(bookAfter(EMPTY_BOOK, cardsAtTheBank(today)), today).find(
     ({ card }) => card.last4 === last4
-  ) as CardStanding;
-  const { card, closed, open, closedStatement, openStatement } = standing;
+  ) as CardLedger;
+  const { card, closed, open, closedStatement, openStatement } = ledger;
   const statement = {
     last4,
     limit: lira(card.limit),
@@ -72,13 +70,13 @@ function cardDocuments(today: Day) {
     nextDueDate: openStatement.dueDate,
     previousBalance: lira(closedStatement.broughtForward),
     minPayment: lira(closedStatement.minimum),
-    rows: rowsOf(standing, closedStatement),
+    rows: rowsOf(ledger, closedStatement),
   };
   const summary = {
     last4,
     asOf: today,
     currentDebt: lira(closed + open),
-    rows: rowsOf(standing, openStatement),
+    rows: rowsOf(ledger, openStatement),
   };
   return {
     'card-statement.pdf': () => cardStatementPdf(statement),

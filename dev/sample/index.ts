@@ -1,4 +1,4 @@
-import type { Day } from '@kesedar/core';
+import type { Day } from '@kesedar/core/calendar';
 import { sampleDebts } from './debts';
 import { samplePortfolio } from './portfolio';
 

@@ -1,14 +1,9 @@
-import {
-  addDays,
-  EMPTY_BOOK,
-  planTransactions,
-  repeatableId,
-  toDecimal,
-  workingDayFrom,
-  type Day,
-  type HoldingKey,
-  type NewTransaction,
-} from '@kesedar/core';
+import { EMPTY_BOOK } from '@kesedar/core/book';
+import { addDays, type Day } from '@kesedar/core/calendar';
+import { toDecimal } from '@kesedar/core/money';
+import { planTransactions, type HoldingKey, type NewTransaction } from '@kesedar/core/portfolio';
+import { repeatableId } from '@kesedar/core/record';
+import { workingDayFrom } from '@kesedar/core/regulation';
 import { simulatedPrice } from '../sources';
 
 /** Days ago, and the quantity bought, or sold when negative. */

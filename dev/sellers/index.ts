@@ -1,4 +1,4 @@
-import { PRODUCT_KEYS } from '@kesedar/core';
+import { PRODUCT_KEYS } from '@kesedar/core/offer';
 import type { SimulatedHost, SimulatedHosts } from '../gateway';
 import { simulatedPrice } from '../sources';
 import { unhurried } from '../sources/hosts';

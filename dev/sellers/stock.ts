@@ -1,5 +1,6 @@
 // Constructed stock. The sellers are real; these titles and margins are not theirs.
-import { GOLD_PRODUCTS, HOUR_MS, pricePerGram, type ProductKey } from '@kesedar/core';
+import { HOUR_MS } from '@kesedar/core/calendar';
+import { GOLD_PRODUCTS, pricePerGram, type ProductKey } from '@kesedar/core/offer';
 import { sumBy } from 'es-toolkit';
 import { seededRandom } from '../seeded-random';
 

@@ -1,5 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { healthSchema, HOUR_MS, seriesPrices } from '@kesedar/core';
+import { healthSchema } from '@kesedar/core/api';
+import { HOUR_MS } from '@kesedar/core/calendar';
+import { seriesPrices } from '@kesedar/core/offer';
 import type { Db } from '@kesedar/server/db/database';
 import { RANGE_MS, thinByAge } from '@kesedar/server/market/history/ranges';
 import { saveSeries } from '@kesedar/server/market/history/series-store';

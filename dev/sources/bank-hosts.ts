@@ -1,4 +1,4 @@
-import { BANK_NAMES, bankInstrumentId, type Metal } from '@kesedar/core';
+import { BANK_NAMES, bankInstrumentId, type Metal } from '@kesedar/core/market';
 import type { SimulatedHosts } from '../gateway';
 import type { SimulatedMarket } from './model';
 import { english, htmlPage, htmlTable, turkish } from './wire';

@@ -1,4 +1,5 @@
-import { addDays, istanbulDay, isWorkingDay, monthAt, monthIndex, type Day } from '@kesedar/core';
+import { addDays, istanbulDay, monthAt, monthIndex, type Day } from '@kesedar/core/calendar';
+import { isWorkingDay } from '@kesedar/core/regulation';
 import { CURRENCY_CODES } from '@kesedar/server/market/instruments';
 import { NEW_LIRA_FROM } from '@kesedar/server/market/sources/tcmb';
 import { dayFirst, istanbulTime, workingDayBefore } from '@kesedar/server/market/time';

@@ -1,4 +1,4 @@
-import { istanbulDay, MINUTE_MS } from '@kesedar/core';
+import { istanbulDay, MINUTE_MS } from '@kesedar/core/calendar';
 import { CURRENCY_CODES, marketOf } from '@kesedar/server/market/instruments';
 import { ALTINKAYNAK_CODES } from '@kesedar/server/market/sources/altinkaynak';
 import { CANLIDOVIZ_CODES } from '@kesedar/server/market/sources/canlidoviz';

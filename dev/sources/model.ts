@@ -1,4 +1,5 @@
-import { DAY_MS, istanbulDay, isWorkingDay, MINUTE_MS } from '@kesedar/core';
+import { DAY_MS, istanbulDay, MINUTE_MS } from '@kesedar/core/calendar';
+import { isWorkingDay } from '@kesedar/core/regulation';
 import { gramOf, marketOf } from '@kesedar/server/market/instruments';
 import { fineGramsOf, GRAMS_PER_OUNCE } from '@kesedar/server/market/quotes/units';
 import { istanbulTime, workingDayBefore } from '@kesedar/server/market/time';

@@ -1,5 +1,5 @@
 // The course of each freely moving price: a line through rough milestones, with noise on top.
-import { DAY_MS } from '@kesedar/core';
+import { DAY_MS } from '@kesedar/core/calendar';
 import { memoize, range, sumBy } from 'es-toolkit';
 import { LISTINGS } from './listings';
 

@@ -1,4 +1,4 @@
-import { addDays, istanbulDay, MINUTE_MS, type Day } from '@kesedar/core';
+import { addDays, istanbulDay, MINUTE_MS, type Day } from '@kesedar/core/calendar';
 import { CURRENCY_CODES } from '@kesedar/server/market/instruments';
 import { closingTime, dayFirst } from '@kesedar/server/market/time';
 import { findKey, round } from 'es-toolkit';

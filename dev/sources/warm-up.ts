@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { healthSchema } from '@kesedar/core';
+import { healthSchema } from '@kesedar/core/api';
 import { createApi } from '@kesedar/server/app';
 import type { Db } from '@kesedar/server/db/database';
 import { registerMarket } from '@kesedar/server/market/index';

@@ -1,5 +1,6 @@
 // How the sources write numbers and times.
-import { addDays, daysBetween, ISTANBUL_OFFSET_MS, isWorkingDay, type Day } from '@kesedar/core';
+import { addDays, daysBetween, ISTANBUL_OFFSET_MS, type Day } from '@kesedar/core/calendar';
+import { isWorkingDay } from '@kesedar/core/regulation';
 import { isoTime } from '@kesedar/server/market/time';
 import { range } from 'es-toolkit';
 

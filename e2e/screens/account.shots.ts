@@ -1,5 +1,5 @@
-import { put } from '@kesedar/core';
-import { inEveryLook, openWith, see, tap } from '../support';
+import { put } from '@kesedar/core/record';
+import { inEveryAppearance, openWith, see, tap } from '../support';
 import { askForCode, enterCode, newEmail, signInAs } from '../support/account';
 
 const RECORDS = [
@@ -16,7 +16,7 @@ const refuseEverything = (route) => {
   });
 };
 
-inEveryLook('account', async ({ page, stack, words: { account, common }, shoot }) => {
+inEveryAppearance('account', async ({ page, stack, words: { account, common }, shoot }) => {
   const email = newEmail();
   const tapRow = (title) => tap(page, new RegExp(`^${title}`));
   await openWith(page, RECORDS, '/settings');

@@ -1,5 +1,5 @@
 import { aPayment, aSpend, aStatement, cardWrites } from '../../dev/card-records';
-import { fill, inEveryLook, openWith, see, tap } from '../support';
+import { fill, inEveryAppearance, openWith, see, tap } from '../support';
 
 const named = (description, fields = {}) => ({ description, ...fields });
 
@@ -41,7 +41,7 @@ const PAID = cardWrites({
   payments: [aPayment('2026-12-20', 1500)],
 });
 
-inEveryLook('card', async ({ page, words: { cards, common }, shoot }) => {
+inEveryAppearance('card', async ({ page, words: { cards, common }, shoot }) => {
   await page.clock.install({ time: new Date('2027-01-07T14:00+03:00') });
   await page.goto('/plans');
   await see(page, cards.plans.emptyTitle);

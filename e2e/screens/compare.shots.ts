@@ -1,8 +1,8 @@
-import { DAY_MS } from '@kesedar/core';
+import { DAY_MS } from '@kesedar/core/calendar';
 import { offersReady, storeOfferHistory } from '../../dev/sellers';
-import { inEveryLook, see, tap } from '../support';
+import { inEveryAppearance, see, tap } from '../support';
 
-inEveryLook('compare', async ({ page, stack, words, shoot }) => {
+inEveryAppearance('compare', async ({ page, stack, words, shoot }) => {
   const { compare, common } = words;
   const reopenWith = async (answer, expected) => {
     await page.route('**/offers/board', answer);

@@ -1,9 +1,9 @@
 import { card, loan, NOW, overdraft } from '../debts.records';
-import { fill, inEveryLook, openWith, see, tap } from '../support';
+import { fill, inEveryAppearance, openWith, see, tap } from '../support';
 
 const starting = (words) => new RegExp(`^${words}`);
 
-inEveryLook(
+inEveryAppearance(
   'debts',
   async ({ page, words: { common, debts, loans, overdrafts, reminders }, shoot }) => {
     await page.clock.setSystemTime(NOW);
@@ -56,7 +56,7 @@ inEveryLook(
   }
 );
 
-inEveryLook('debts, long and overdue', async ({ page, words: { debts, loans }, shoot }) => {
+inEveryAppearance('debts, long and overdue', async ({ page, words: { debts, loans }, shoot }) => {
   await page.clock.setSystemTime(NOW);
   const home = {
     kind: 'housing',

@@ -1,5 +1,5 @@
-import { put } from '@kesedar/core';
-import { chooseFile, inEveryLook, openWith, see, tap } from '../support';
+import { put } from '@kesedar/core/record';
+import { chooseFile, inEveryAppearance, openWith, see, tap } from '../support';
 import { CARD, fundsFile, STATEMENT, statementFile } from '../support/imports';
 
 const TYPED = put('CardSpend', {
@@ -11,7 +11,7 @@ const TYPED = put('CardSpend', {
   instalments: 1,
 });
 
-inEveryLook('import', async ({ page, words: { cards, common, imports }, shoot }) => {
+inEveryAppearance('import', async ({ page, words: { cards, common, imports }, shoot }) => {
   await openWith(page, [CARD, TYPED], '/import');
   await see(page, imports.pick.title);
   await shoot('import');

@@ -1,9 +1,9 @@
-import { istanbulDay } from '@kesedar/core';
+import { istanbulDay } from '@kesedar/core/calendar';
 import { sampleRecords } from '../../dev/sample';
-import { control, expect, field, inEveryLook, openWith, see, tap } from '../support';
+import { control, expect, field, inEveryAppearance, openWith, see, tap } from '../support';
 import { newEmail, signInAs } from '../support/account';
 
-inEveryLook('markets', async ({ page, words: { markets, common }, shoot }) => {
+inEveryAppearance('markets', async ({ page, words: { markets, common }, shoot }) => {
   async function open(query, name, shot) {
     await field(page, markets.search.label).fill(query);
     await tap(page, name);
@@ -37,7 +37,7 @@ inEveryLook('markets', async ({ page, words: { markets, common }, shoot }) => {
   await shoot('markets-offline', { tall: true });
 });
 
-inEveryLook(
+inEveryAppearance(
   'history chart',
   async ({ page, stack, words: { markets, common, history }, shoot }) => {
     const chart = page.getByRole('img', { name: /₺/ });

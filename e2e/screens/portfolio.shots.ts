@@ -1,10 +1,10 @@
 import { sampleRecords } from '../../dev/sample';
-import { fill, inEveryLook, openWith, see, tap } from '../support';
+import { fill, inEveryAppearance, openWith, see, tap } from '../support';
 import { daysAgo, GOLD, THYAO, trades, urlOf } from '../support/portfolio';
 
 const starting = (words) => new RegExp(`^\\W*${words}`);
 
-inEveryLook('portfolio', async ({ page, words: { portfolio, insights, common }, shoot }) => {
+inEveryAppearance('portfolio', async ({ page, words: { portfolio, insights, common }, shoot }) => {
   await openWith(page, sampleRecords(daysAgo(0), false));
   await see(page, starting(portfolio.today));
   await shoot('portfolio');
@@ -34,7 +34,7 @@ inEveryLook('portfolio', async ({ page, words: { portfolio, insights, common }, 
   await shoot('closed-positions');
 });
 
-inEveryLook('a first holding', async ({ page, words: { portfolio, common }, shoot }) => {
+inEveryAppearance('a first holding', async ({ page, words: { portfolio, common }, shoot }) => {
   await page.goto('/');
   await see(page, portfolio.empty.title);
   await shoot('portfolio-empty');
@@ -45,7 +45,7 @@ inEveryLook('a first holding', async ({ page, words: { portfolio, common }, shoo
   await shoot('holding-new');
 });
 
-inEveryLook('an awkward portfolio', async ({ page, words: { portfolio, common }, shoot }) => {
+inEveryAppearance('an awkward portfolio', async ({ page, words: { portfolio, common }, shoot }) => {
   const records = trades(
     [
       { ...GOLD, type: 'gold-digital', bank: 'turkiye-finans' },

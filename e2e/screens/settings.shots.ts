@@ -1,8 +1,9 @@
-import { istanbulDay, writeBackup } from '@kesedar/core';
+import { writeBackup } from '@kesedar/core/backup';
+import { istanbulDay } from '@kesedar/core/calendar';
 import { sampleRecords } from '../../dev/sample';
-import { chooseFile, inEveryLook, see, tap } from '../support';
+import { chooseFile, inEveryAppearance, see, tap } from '../support';
 
-inEveryLook('settings', async ({ page, words: { settings, backup }, shoot }) => {
+inEveryAppearance('settings', async ({ page, words: { settings, backup }, shoot }) => {
   await page.goto('/settings');
   await see(page, settings.display);
   await shoot('settings', { tall: true });

@@ -1,5 +1,5 @@
 // Screens left behind stay in the page, hidden, so every look-up asks for what is visible.
-import { writeBackup } from '@kesedar/core';
+import { writeBackup } from '@kesedar/core/backup';
 import { expect } from '@playwright/test';
 
 export const control = (page, name, role = 'button') => page.getByRole(role, { name, exact: true });

@@ -1,4 +1,6 @@
-import { addDays, istanbulDay, put, closedStatementDates } from '@kesedar/core';
+import { addDays, istanbulDay } from '@kesedar/core/calendar';
+import { closedStatementDates } from '@kesedar/core/card';
+import { put } from '@kesedar/core/record';
 import { cardStatementPdf, fundTransactionsXlsx } from '../../dev/documents';
 import { chooseFile, tap } from './actions';
 

@@ -1,4 +1,4 @@
 export { expect } from '@playwright/test';
 export * from './actions';
 export * from './fixtures';
-export * from './looks';
+export * from './appearances';

@@ -1,4 +1,6 @@
-import { addDays, EMPTY_BOOK, holdingIdOf, istanbulDay, planTransactions } from '@kesedar/core';
+import { EMPTY_BOOK } from '@kesedar/core/book';
+import { addDays, istanbulDay } from '@kesedar/core/calendar';
+import { holdingIdOf, planTransactions } from '@kesedar/core/portfolio';
 
 export const GOLD = { type: 'gold-physical', instrumentId: 'gram-gold' };
 export const THYAO = { type: 'stock', instrumentId: 'stock:THYAO' };

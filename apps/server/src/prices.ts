@@ -1,4 +1,4 @@
-import { healthSchema } from '@kesedar/core';
+import { healthSchema } from '@kesedar/core/api';
 import type { Api, ServerContext } from './context';
 import { registerMarket } from './market';
 import { serveHistory } from './market/history/route';

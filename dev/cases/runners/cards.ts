@@ -1,13 +1,7 @@
-import {
-  cardStanding,
-  toKurus,
-  toLira,
-  type CardCycle,
-  type CardSpend,
-  type CardStatement,
-  type Day,
-  type Payment,
-} from '@kesedar/core';
+import type { Day } from '@kesedar/core/calendar';
+import { cardLedger, type CardCycle, type CardSpend, type CardStatement } from '@kesedar/core/card';
+import { toKurus, toLira } from '@kesedar/core/money';
+import type { Payment } from '@kesedar/core/record';
 import { mapValues } from 'es-toolkit';
 import { anAccount, aPayment, aSpend, aStatement } from '../../card-records';
 import type { CaseRunner } from '../runner';
@@ -35,7 +29,7 @@ export const run: CaseRunner<CardCase> = ({ today, spends, payments, statements,
       })
     ),
   });
-  const { closed, open, accumulated, credit, closedStatement } = cardStanding(account, today);
+  const { closed, open, accumulated, credit, closedStatement } = cardLedger(account, today);
   return {
     ...mapValues({ closed, open, accumulated, credit }, toLira),
     dueDate: closedStatement.dueDate,

@@ -1,4 +1,5 @@
-import { amortise, toKurus, toLira } from '@kesedar/core';
+import { amortise } from '@kesedar/core/loan';
+import { toKurus, toLira } from '@kesedar/core/money';
 import { mapValues } from 'es-toolkit';
 import type { CaseRunner } from '../runner';
 

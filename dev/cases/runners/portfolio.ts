@@ -1,4 +1,5 @@
-import { Refusal, positionsOf, valuePortfolio, type TransactionTerms } from '@kesedar/core';
+import { positionsOf, valuePortfolio, type TransactionTerms } from '@kesedar/core/portfolio';
+import { Refusal } from '@kesedar/core/record';
 import { bookOfTrades, marketOfBids } from '../../portfolio/trades';
 import type { CaseRunner } from '../runner';
 

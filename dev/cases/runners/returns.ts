@@ -1,4 +1,4 @@
-import { xirr } from '@kesedar/core';
+import { xirr } from '@kesedar/core/portfolio';
 import type { CaseRunner } from '../runner';
 
 export const run: CaseRunner<{ flows: { date: string; amount: string }[] }> = ({ flows }) => ({

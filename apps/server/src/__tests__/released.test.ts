@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import { PGlite } from '@electric-sql/pglite';
-import { readBackup } from '@kesedar/core';
+import { readBackup } from '@kesedar/core/backup';
 import { expect, onTestFinished, test } from 'vitest';
 import { signIn, startMailInbox } from '../../../../dev/mail';
 import { postJson } from '../../../../dev/mail/client';

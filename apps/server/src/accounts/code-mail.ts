@@ -1,4 +1,5 @@
-import { SIGN_IN_CODE_MINUTES, type Language } from '@kesedar/core';
+import { SIGN_IN_CODE_MINUTES } from '@kesedar/core/sync';
+import type { Language } from '@kesedar/core/text';
 import type { Mail } from './mailer';
 
 const WORDING = {

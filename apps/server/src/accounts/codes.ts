@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
-import { MINUTE_MS, SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_MINUTES } from '@kesedar/core';
+import { MINUTE_MS } from '@kesedar/core/calendar';
+import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_MINUTES } from '@kesedar/core/sync';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import type { AccountContext } from './secret';
 import { signInCodes as codes } from './tables';

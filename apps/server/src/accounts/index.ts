@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@kesedar/core';
+import { HOUR_MS } from '@kesedar/core/calendar';
 import { lte } from 'drizzle-orm';
 import type { Api, ServerContext } from '../context';
 import { registerSync } from '../sync';

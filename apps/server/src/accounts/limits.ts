@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@kesedar/core';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@kesedar/core/calendar';
 import { lte, sql } from 'drizzle-orm';
 import { HttpError } from '../http/errors';
 import type { AccountContext } from './secret';

@@ -1,11 +1,7 @@
 import { normalizeIP } from '@fastify/rate-limit';
-import {
-  errorReplySchema,
-  loginRequestSchema,
-  refreshRequestSchema,
-  tokensSchema,
-  type Language,
-} from '@kesedar/core';
+import { errorReplySchema } from '@kesedar/core/api';
+import { loginRequestSchema, refreshRequestSchema, tokensSchema } from '@kesedar/core/sync';
+import type { Language } from '@kesedar/core/text';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Api } from '../context';

@@ -1,4 +1,5 @@
-import { DAY_MS, MINUTE_MS, type Tokens } from '@kesedar/core';
+import { DAY_MS, MINUTE_MS } from '@kesedar/core/calendar';
+import type { Tokens } from '@kesedar/core/sync';
 import { and, eq, gt, lte } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { jwtVerify, SignJWT } from 'jose';

@@ -1,4 +1,5 @@
-import type { Day, Reading } from '@kesedar/core';
+import type { Day } from '@kesedar/core/calendar';
+import type { Reading } from '@kesedar/core/document';
 import { readCardDocument } from './card';
 import { checked } from './checks';
 import { issuerOf } from './issuer';

@@ -1,6 +1,6 @@
 // What a reading must satisfy, whoever made it.
+import { daysBetween } from '@kesedar/core/calendar';
 import {
-  daysBetween,
   gapToPrintedTotal,
   isCardReading,
   tradeAddsUp,
@@ -8,7 +8,7 @@ import {
   type Reading,
   type ReadingWarning,
   type TradeReading,
-} from '@kesedar/core';
+} from '@kesedar/core/document';
 import { sumBy, uniqBy } from 'es-toolkit';
 
 const STATEMENT_NEEDS = ['periodDebt', 'minPayment', 'dueDate', 'cutDate'] as const;

@@ -1,5 +1,5 @@
 // Two readings of one document: the better is kept, and wherever they differ is flagged.
-import type { Reading, ReadingField, ReadingWarning } from '@kesedar/core';
+import type { Reading, ReadingField, ReadingWarning } from '@kesedar/core/document';
 import { isUndefined, omitBy } from 'es-toolkit';
 import { checked, faultScore, rowsAddUp } from './checks';
 
@@ -44,7 +44,7 @@ export function betterOf(
     (field) => own?.[field] !== undefined && (theirs?.[field] ?? own[field]) !== own[field]
   );
   const { agreed, leftOver } = pairRows(kept.rows, other.rows);
-  // A second look that misread an amount says nothing against rows that add up.
+  // A second pass that misread an amount says nothing against rows that add up.
   const isContested = (row: AnyRow) =>
     code === 'doubtful' && rowsAddUp(kept)
       ? leftOver.some((rival) => figuresOf(rival) === figuresOf(row))
@@ -58,7 +58,7 @@ export function betterOf(
   ];
 
   // Gaps are filled from the other reading, so the checks that depend on them are made again.
-  const standing = kept.warnings.filter(
+  const remaining = kept.warnings.filter(
     (warning) => !['missing', 'sum_mismatch'].includes(warning.code)
   );
   const borrowed = other.warnings.filter(
@@ -70,6 +70,6 @@ export function betterOf(
     last4: kept.last4 ?? other.last4,
     fields: { ...other.fields, ...omitBy(kept.fields, isUndefined) },
     foreign: kept.foreign ?? other.foreign,
-    warnings: [...standing, ...borrowed, ...flags],
+    warnings: [...remaining, ...borrowed, ...flags],
   });
 }

@@ -1,12 +1,7 @@
 import multipart from '@fastify/multipart';
-import {
-  DOCUMENT_REFUSALS,
-  errorReplySchema,
-  istanbulDay,
-  MINUTE_MS,
-  readingSchema,
-  type DocumentRefusal,
-} from '@kesedar/core';
+import { errorReplySchema } from '@kesedar/core/api';
+import { istanbulDay, MINUTE_MS } from '@kesedar/core/calendar';
+import { DOCUMENT_REFUSALS, readingSchema, type DocumentRefusal } from '@kesedar/core/document';
 import type { Api, ServerContext } from '../context';
 import { HttpError } from '../http/errors';
 import { DocumentRefused, wipe, type Upload } from './job';

@@ -1,4 +1,4 @@
-import { BANK_NAMES } from '@kesedar/core';
+import { BANK_NAMES } from '@kesedar/core/market';
 import { isTransaction } from './layout/labels';
 import type { Line } from './layout/lines';
 import { vocabulary } from './layout/phrases';

@@ -1,5 +1,6 @@
 // What passes between the server and the process that reads documents.
-import type { Day, DocumentRefusal, Reading } from '@kesedar/core';
+import type { Day } from '@kesedar/core/calendar';
+import type { DocumentRefusal, Reading } from '@kesedar/core/document';
 
 export interface UploadedFile {
   kind: 'pdf' | 'sheet' | 'html' | 'photo' | 'heic';

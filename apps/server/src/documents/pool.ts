@@ -1,7 +1,7 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { dirname } from 'node:path';
-import { MINUTE_MS } from '@kesedar/core';
+import { MINUTE_MS } from '@kesedar/core/calendar';
 import PQueue from 'p-queue';
 import { DOCUMENT_WORKER } from '../paths';
 import { DocumentRefused, type Job, type Outcome, type Result } from './job';

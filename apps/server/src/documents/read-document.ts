@@ -29,7 +29,7 @@ async function toResult(pages: Page[], job: Job, reading = readPages(pages, job)
   return { reading, modelPages: [...(text ? [text] : []), ...(await Promise.all(jpegs))] };
 }
 
-async function look(pages: Page[], at: (page: Required<Page>) => Promise<Page>) {
+async function readPictures(pages: Page[], at: (page: Required<Page>) => Promise<Page>) {
   const seen: Page[] = [];
   for (const { runs, picture } of pages) {
     seen.push(picture ? await at({ runs, picture }) : { runs });
@@ -37,19 +37,19 @@ async function look(pages: Page[], at: (page: Required<Page>) => Promise<Page>) 
   return seen;
 }
 
-/** A second look doubles the time, which a long document cannot spare. */
+/** A second pass doubles the time, which a long document cannot spare. */
 const MAX_PICTURES_READ_TWICE = 4;
 
 /** Recognises the pages that are pictures, and again at another size if the result has faults. */
 async function recognise(given: Page[], job: Job) {
-  const { firstLook, secondLook, forgetLastPicture } = await import('./extract/ocr');
+  const { firstPass, secondPass, forgetLastPicture } = await import('./extract/ocr');
   try {
-    const pages = await look(given, firstLook);
+    const pages = await readPictures(given, firstPass);
     const first = readPages(pages, job);
     const isLong = pages.filter(({ picture }) => picture).length > MAX_PICTURES_READ_TWICE;
     if (isLong || first?.warnings.every(({ code }) => code === 'side_unsure'))
       return toResult(pages, job, first);
-    const second = readPages(await look(pages, secondLook), job);
+    const second = readPages(await readPictures(pages, secondPass), job);
     return toResult(pages, job, betterOf(first, second, 'doubtful'));
   } finally {
     await forgetLastPicture();

@@ -1,4 +1,4 @@
-import { MAX_DOCUMENT_BYTES, MAX_DOCUMENT_PAGES } from '@kesedar/core';
+import { MAX_DOCUMENT_BYTES, MAX_DOCUMENT_PAGES } from '@kesedar/core/document';
 import type { FastifyRequest } from 'fastify';
 import { fileTypeFromBuffer } from 'file-type';
 import { HttpError } from '../http/errors';

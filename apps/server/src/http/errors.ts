@@ -1,4 +1,4 @@
-import type { ErrorReply } from '@kesedar/core';
+import type { ErrorReply } from '@kesedar/core/api';
 import { DrizzleQueryError } from 'drizzle-orm';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 

@@ -1,4 +1,5 @@
-import { HOUR_MS, inflationPointSchema } from '@kesedar/core';
+import { inflationPointSchema } from '@kesedar/core/api';
+import { HOUR_MS } from '@kesedar/core/calendar';
 import type { Api, ServerContext } from '../context';
 import type { Poller } from '../outbound';
 import { tcmbInflation } from './sources/tcmb-inflation';

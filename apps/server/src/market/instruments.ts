@@ -1,4 +1,5 @@
-import { BANK_NAMES, bankInstrumentId, BUILT_IN_INSTRUMENTS, type Instrument } from '@kesedar/core';
+import type { Instrument } from '@kesedar/core/api';
+import { BANK_NAMES, bankInstrumentId, BUILT_IN_INSTRUMENTS } from '@kesedar/core/market';
 
 export type MarketName = Instrument['kind'] | 'bank';
 
@@ -10,7 +11,7 @@ export const idsOfKind = (wanted: Instrument['kind']) =>
 const METALS = ['gold', 'silver'] as const;
 
 /** What /quotes always carries: everything but stocks and funds. */
-export const STANDING_IDS = [
+export const ALWAYS_QUOTED_IDS = [
   ...BUILT_IN_KINDS.keys(),
   ...METALS.flatMap((metal) => [...BANK_NAMES.keys()].map((bank) => bankInstrumentId(bank, metal))),
 ];

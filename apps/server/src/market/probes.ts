@@ -1,4 +1,4 @@
-import { istanbulDay } from '@kesedar/core';
+import { istanbulDay } from '@kesedar/core/calendar';
 import { SourceError, type Probe } from '../outbound';
 import type { Settings } from '../settings';
 import { RANGE_MS } from './history/ranges';

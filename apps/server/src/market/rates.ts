@@ -1,13 +1,5 @@
-import {
-  addDays,
-  dayRatesSchema,
-  daysBetween,
-  istanbulDay,
-  MINUTE_MS,
-  ratesQuerySchema,
-  type Day,
-  type DayRates,
-} from '@kesedar/core';
+import { dayRatesSchema, ratesQuerySchema, type DayRates } from '@kesedar/core/api';
+import { addDays, daysBetween, istanbulDay, MINUTE_MS, type Day } from '@kesedar/core/calendar';
 import { inArray } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 import type { Api, ServerContext } from '../context';

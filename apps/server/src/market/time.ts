@@ -1,4 +1,5 @@
-import { addDays, isWorkingDay, istanbulDay, weekdayOf, type Day } from '@kesedar/core';
+import { addDays, istanbulDay, weekdayOf, type Day } from '@kesedar/core/calendar';
+import { isWorkingDay } from '@kesedar/core/regulation';
 
 /** Reads `2026-10-29 16:54:19` or `29.10.2026 16:54:19`, with or without the time. */
 export function istanbulTime(text: string) {

@@ -1,11 +1,6 @@
-import {
-  DAY_MS,
-  HOUR_MS,
-  OFFER_INTERVAL_MS,
-  parseOfferSeriesId,
-  seriesPrices,
-  type HistoryRange,
-} from '@kesedar/core';
+import type { HistoryRange } from '@kesedar/core/api';
+import { DAY_MS, HOUR_MS } from '@kesedar/core/calendar';
+import { OFFER_INTERVAL_MS, parseOfferSeriesId, seriesPrices } from '@kesedar/core/offer';
 import PQueue from 'p-queue';
 import type { ServerContext } from '../context';
 import {

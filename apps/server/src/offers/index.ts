@@ -1,4 +1,5 @@
-import { OFFER_INTERVAL_MS, type Quote } from '@kesedar/core';
+import type { Quote } from '@kesedar/core/api';
+import { OFFER_INTERVAL_MS } from '@kesedar/core/offer';
 import type { Api, ServerContext } from '../context';
 import { SourceError, type Poller, type Probe } from '../outbound';
 import { createOfferHistory } from './history';

@@ -5,7 +5,7 @@ import {
   sellerOfferSchema,
   type OfferBoard,
   type ProductKey,
-} from '@kesedar/core';
+} from '@kesedar/core/offer';
 import { memoize } from 'es-toolkit';
 import type { Api, ServerContext } from '../context';
 import { DATA_ONLY, prepare, sendPrepared } from '../market/prepared';

@@ -1,4 +1,5 @@
-import { contenders, DAY_MS } from '@kesedar/core';
+import { DAY_MS } from '@kesedar/core/calendar';
+import { contenders } from '@kesedar/core/offer';
 import { gte } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { sellerPages } from './tables';

@@ -1,4 +1,4 @@
-import type { SellerOffer } from '@kesedar/core';
+import type { SellerOffer } from '@kesedar/core/offer';
 import { json, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { instant } from '../outbound/tables';
 

@@ -1,4 +1,5 @@
-import { pricePerGram, toDecimal, type ProductKey, type SellerOffer } from '@kesedar/core';
+import { toDecimal } from '@kesedar/core/money';
+import { pricePerGram, type ProductKey, type SellerOffer } from '@kesedar/core/offer';
 import type { Listing } from './readers/listing';
 import type { Seller } from './sellers/seller';
 import { matchTitle } from './titles/match';

@@ -1,4 +1,4 @@
-import { contenders, type SellerOffer } from '@kesedar/core';
+import { contenders, type SellerOffer } from '@kesedar/core/offer';
 import { difference } from 'es-toolkit';
 import { SourceError, type SourceRequest } from '../outbound';
 import type { Listing } from './readers/listing';

@@ -1,4 +1,4 @@
-import type { SourceHealth } from '@kesedar/core';
+import type { SourceHealth } from '@kesedar/core/api';
 import { sql } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { sourceStates } from './tables';

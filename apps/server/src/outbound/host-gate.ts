@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { HOUR_MS, MINUTE_MS } from '@kesedar/core';
+import { HOUR_MS, MINUTE_MS } from '@kesedar/core/calendar';
 import PQueue from 'p-queue';
 import { SourceError } from './source-error';
 

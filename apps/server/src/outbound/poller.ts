@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@kesedar/core';
+import { MINUTE_MS } from '@kesedar/core/calendar';
 import type { ServerContext } from '../context';
 import type { SourceRequest } from './client';
 import { loadSourceStates, type SourceState } from './health';

@@ -1,4 +1,5 @@
-import { errorReplySchema, SYNC_LIMITS, syncReplySchema, syncRequestSchema } from '@kesedar/core';
+import { errorReplySchema } from '@kesedar/core/api';
+import { SYNC_LIMITS, syncReplySchema, syncRequestSchema } from '@kesedar/core/sync';
 import type { AccountContext } from '../accounts/secret';
 import { authenticate } from '../accounts/sessions';
 import type { Api } from '../context';

@@ -1,4 +1,4 @@
-import { firstPage, SYNC_LIMITS, versionIn, type SyncReply } from '@kesedar/core';
+import { firstPage, SYNC_LIMITS, versionIn, type SyncReply } from '@kesedar/core/sync';
 import { and, between, eq } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { cursorAt, positionOf, type Checkpoint } from './checkpoints';

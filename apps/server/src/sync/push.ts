@@ -1,4 +1,5 @@
-import { mergeChanges, recordKey, type ServerCopy, type SyncRequest } from '@kesedar/core';
+import { recordKey } from '@kesedar/core/record';
+import { mergeChanges, type ServerCopy, type SyncRequest } from '@kesedar/core/sync';
 import { and, eq, sql } from 'drizzle-orm';
 import { compact } from 'es-toolkit';
 import { unauthorised } from '../accounts/sessions';

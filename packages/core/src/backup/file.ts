@@ -1,12 +1,11 @@
 import { z } from 'zod';
+import { RECORD_SCHEMAS, type Book } from '../book';
 import { instantSchema } from '../calendar';
 import {
   ENTITIES,
   entitySchema,
-  RECORD_SCHEMAS,
   recordDataSchema,
   recordIdSchema,
-  type Book,
   type RecordData,
 } from '../record';
 

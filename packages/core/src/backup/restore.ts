@@ -1,5 +1,6 @@
 import { isEqual, partition } from 'es-toolkit';
-import { recordKey, remove, type Book, type Write } from '../record';
+import type { Book } from '../book';
+import { recordKey, remove, type Write } from '../record';
 import { recordsOf, type Backup } from './file';
 
 /** The writes that make the records here match the backup, by what each would do. */

@@ -1,2 +1,1 @@
 export * from './day';
-export * from './working-day';

@@ -1,4 +1,4 @@
-import type { Book, Payment } from '../record';
+import type { Payment, Records } from '../record';
 import type { Card, CardSpend, CardStatement } from './records';
 
 /** A card with all its records. */
@@ -9,7 +9,7 @@ export interface CardAccount {
   printed: readonly CardStatement[];
 }
 
-export type CardBook = Pick<Book, 'Card' | 'CardSpend' | 'CardStatement' | 'Payment'>;
+export type CardBook = Records<'Card' | 'CardSpend' | 'CardStatement' | 'Payment'>;
 
 export const cardAccount = (book: CardBook, card: Card): CardAccount => ({
   card,

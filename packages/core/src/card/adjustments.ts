@@ -1,13 +1,13 @@
 import type { Kurus } from '../money';
 import { repeatableId } from '../record';
 import { movedToCut, partPeriod } from './billing';
+import type { CardLedger } from './ledger';
 import type { CardSpend } from './records';
-import type { CardStanding } from './standing';
 
 export type SpendAdjustment = 'moveOn' | 'moveBack' | 'closeEarly' | 'reopen';
 
 /** The changes of billing that this spend allows today, each as the spend it would become. */
-export function spendAdjustments(spend: CardSpend, { calendar, openStatement }: CardStanding) {
+export function spendAdjustments(spend: CardSpend, { calendar, openStatement }: CardLedger) {
   const open = openStatement.period;
   const first = partPeriod(spend, 1, calendar);
   const last = partPeriod(spend, spend.instalments, calendar);
@@ -27,7 +27,7 @@ export function spendAdjustments(spend: CardSpend, { calendar, openStatement }: 
 }
 
 /** Banks split a single purchase while it is on the open or the closed statement. */
-export const canSplitSpend = (spend: CardSpend, { calendar, closedStatement }: CardStanding) =>
+export const canSplitSpend = (spend: CardSpend, { calendar, closedStatement }: CardLedger) =>
   spend.instalments === 1 &&
   spend.amount > 0 &&
   !spend.kind &&
@@ -39,7 +39,7 @@ export const canSplitSpend = (spend: CardSpend, { calendar, closedStatement }: C
 export function splitSpend(
   spend: CardSpend,
   { instalments, cost = 0 }: { instalments: number; cost?: Kurus },
-  { calendar, openStatement, today }: CardStanding
+  { calendar, openStatement, today }: CardLedger
 ): CardSpend[] {
   const billedIn = partPeriod(spend, 1, calendar);
   const wholeCut = billedIn < openStatement.period ? calendar.cutDate(billedIn) : undefined;

@@ -1,19 +1,15 @@
-import Big from 'big.js';
 import { clamp } from 'es-toolkit';
 import { daysBetween } from '../calendar';
-import { percentOf, roundKurus, type Kurus } from '../money';
+import { taxedInterest, type Kurus } from '../money';
 import { CARD_INTEREST, INTEREST_TAXES, ruleOn } from '../regulation';
-import type { CardStanding } from './standing';
-
-/** A monthly percentage accrues a thirtieth a day. */
-const PERCENT_DAYS = 100 * 30;
+import type { CardLedger } from './ledger';
 
 /**
  * What the next statement would add, at the legal ceiling, if only this much more were paid.
  * The unpaid part accrues from cut to cut; an unpaid minimum bears the late rate once it is late.
  */
-export function estimateCardInterest(standing: CardStanding, paying: Kurus) {
-  const { closed, minimumLeft, closedStatement, openStatement } = standing;
+export function estimateCardInterest(ledger: CardLedger, paying: Kurus) {
+  const { closed, minimumLeft, closedStatement, openStatement } = ledger;
   const { cutDate, payBy, amount } = closedStatement;
   const tier = ruleOn(CARD_INTEREST, cutDate).tiers.find(({ upToDebt }) => amount <= upToDebt);
   const unpaid = closed - paying;
@@ -22,11 +18,13 @@ export function estimateCardInterest(standing: CardStanding, paying: Kurus) {
   const belowMinimum = Math.max(0, minimumLeft - paying);
   const days = daysBetween(cutDate, openStatement.cutDate);
   const lateDays = clamp(daysBetween(payBy, openStatement.cutDate), 0, days);
-  const usual = new Big(tier.contractual).times(unpaid * days);
-  const lateExtra = new Big(tier.late).minus(tier.contractual).times(belowMinimum * lateDays);
-  const interest = roundKurus(usual.plus(lateExtra).div(PERCENT_DAYS));
-  const { kkdf, bsmv } = ruleOn(INTEREST_TAXES, cutDate);
-  const taxes = percentOf(interest, kkdf) + percentOf(interest, bsmv);
+  const rates = { monthlyRate: tier.contractual, ...ruleOn(INTEREST_TAXES, cutDate) };
+  const { interest, kkdf, bsmv } = taxedInterest(rates).billDays(
+    { balance: unpaid, days: days - lateDays },
+    { balance: unpaid - belowMinimum, days: lateDays },
+    { balance: belowMinimum, days: lateDays, monthlyRate: tier.late }
+  );
+  const taxes = kkdf + bsmv;
   const total = interest + taxes;
   return { unpaid, belowMinimum, monthlyRate: tier.contractual, days, interest, taxes, total };
 }

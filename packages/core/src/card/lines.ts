@@ -3,18 +3,16 @@ import type { Month } from '../calendar';
 import type { Kurus } from '../money';
 import type { Payment } from '../record';
 import { chargesOf, paymentPeriod, type Charge } from './billing';
+import type { CardLedger } from './ledger';
 import type { CardSpend } from './records';
-import type { CardStanding } from './standing';
 import { isCutStatement, type CutStatement, type StatementSummary } from './statements';
 
-export const statementOfMonth = (
-  { pastStatements, comingStatements }: CardStanding,
-  month: Month
-) => [...pastStatements, ...comingStatements].find((statement) => statement.month === month);
+export const statementOfMonth = ({ pastStatements, comingStatements }: CardLedger, month: Month) =>
+  [...pastStatements, ...comingStatements].find((statement) => statement.month === month);
 
 /** How the closed statement stands, or how an earlier one ended. */
-export function statementOutcome(statement: CutStatement, standing: CardStanding) {
-  if (statement === standing.closedStatement) return standing.status;
+export function statementOutcome(statement: CutStatement, ledger: CardLedger) {
+  if (statement === ledger.closedStatement) return ledger.status;
   if (statement.unpaid <= 0) return 'clear';
   return statement.paid < statement.minimum ? 'missed' : 'carried';
 }
@@ -29,8 +27,8 @@ export type StatementLine = { amount: Kurus } & (
  * The lines of a statement, which add up to its amount. What the records do not explain of a
  * printed debt is a line, and so is credit that a coming statement passes to another.
  */
-export function statementLines(standing: CardStanding, statement: StatementSummary) {
-  const { calendar, spends, payments } = standing;
+export function statementLines(ledger: CardLedger, statement: StatementSummary) {
+  const { calendar, spends, payments } = ledger;
   const { period, broughtForward, amount } = statement;
   const isCut = isCutStatement(statement);
   const paid = payments.filter(({ date }) => isCut && paymentPeriod(date, calendar) === period);

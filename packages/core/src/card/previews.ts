@@ -1,25 +1,25 @@
-// What a form would do, worked out from the standing without going through the records again.
+// What a form would do, worked out from the ledger without going through the records again.
 import { sumBy } from 'es-toolkit';
 import type { Kurus } from '../money';
 import type { Payment } from '../record';
 import { chargesOf, paymentPeriod, periodTotals, type BillingTerms } from './billing';
 import type { Period } from './cut-calendar';
-import type { CardStanding } from './standing';
+import type { CardLedger } from './ledger';
 
 /** The printed statement whose debt already holds whatever falls in this period. */
-const printedOver = ({ pastStatements }: CardStanding, period: Period) =>
+const printedOver = ({ pastStatements }: CardLedger, period: Period) =>
   pastStatements.find((statement) => statement.printed && statement.period >= period);
 
 /** The statements that these spends would reach, in place of the one being edited. */
 export function previewBilling(
-  standing: CardStanding,
+  ledger: CardLedger,
   spends: BillingTerms[],
   replaced?: BillingTerms
 ) {
-  const { calendar, available } = standing;
+  const { calendar, available } = ledger;
   const owed = (spend: BillingTerms): Kurus =>
     sumBy(chargesOf(spend, calendar), ({ period, amount }) =>
-      printedOver(standing, period) ? 0 : amount
+      printedOver(ledger, period) ? 0 : amount
     );
   const parts = periodTotals();
   for (const { period, amount, part } of spends.flatMap((spend) => chargesOf(spend, calendar))) {
@@ -28,7 +28,7 @@ export function previewBilling(
   const statements = parts.periods().map((period) => ({
     cutDate: calendar.cutDate(period),
     amount: parts.of(period),
-    inPrintedDebt: Boolean(printedOver(standing, period)),
+    inPrintedDebt: Boolean(printedOver(ledger, period)),
   }));
   return {
     statements,
@@ -38,9 +38,9 @@ export function previewBilling(
 }
 
 /** What a payment would leave. One that a printed debt already counts changes nothing. */
-export function previewPayment(standing: CardStanding, payment: Pick<Payment, 'amount' | 'date'>) {
-  const { closed, open, credit, calendar } = standing;
-  const countedIn = printedOver(standing, paymentPeriod(payment.date, calendar));
+export function previewPayment(ledger: CardLedger, payment: Pick<Payment, 'amount' | 'date'>) {
+  const { closed, open, credit, calendar } = ledger;
+  const countedIn = printedOver(ledger, paymentPeriod(payment.date, calendar));
   const amount = countedIn ? 0 : payment.amount;
   const toClosed = Math.min(amount, closed);
   const toOpen = Math.min(amount - toClosed, open);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { daySchema } from '../calendar';
 import { kurusSchema } from '../money';
-import { importMarks, labelSchema, recordIdSchema, type Stored } from '../record/fields';
+import { importMarks, labelSchema, recordIdSchema, type Stored } from '../record';
 
 export const MAX_CARD_INSTALMENTS = 48;
 export const MAX_OTHER_NUMBERS = 20;
@@ -58,3 +58,11 @@ export const cardStatementSchema = z.object({
   ...importMarks,
 });
 export type CardStatement = Stored<typeof cardStatementSchema>;
+
+declare module '../record/entities' {
+  interface RecordSchemas {
+    Card: typeof cardSchema;
+    CardSpend: typeof cardSpendSchema;
+    CardStatement: typeof cardStatementSchema;
+  }
+}

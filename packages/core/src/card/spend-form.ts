@@ -12,8 +12,8 @@ import {
 } from '../form';
 import type { FieldsOf } from '../record';
 import { firstSeenAtPart, partPeriod } from './billing';
+import type { CardLedger } from './ledger';
 import { MAX_CARD_INSTALMENTS, type CardSpend } from './records';
-import type { CardStanding } from './standing';
 
 export const SPEND_KINDS = ['purchase', 'refund', 'fee', 'interest'] as const;
 export type SpendKind = (typeof SPEND_KINDS)[number];
@@ -23,7 +23,7 @@ export const spendKindOf = ({ amount = 0, kind }: Partial<CardSpend>): SpendKind
 
 export const instalmentsField = wholeNumberField(1, MAX_CARD_INSTALMENTS);
 
-export function spendForm({ card, calendar, openStatement }: CardStanding, edited?: CardSpend) {
+export function spendForm({ card, calendar, openStatement }: CardLedger, edited?: CardSpend) {
   return z
     .object({
       kind: z.enum(SPEND_KINDS),
@@ -74,7 +74,7 @@ export const spendFormValues = (
 
 /** The parts older than the statement that was closed when the card was added. */
 export function proposedSettledParts(
-  { card, calendar }: CardStanding,
+  { card, calendar }: CardLedger,
   date: Day,
   instalments: number
 ) {

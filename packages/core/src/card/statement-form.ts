@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { daysBetween, type Day } from '../calendar';
 import { dayField, kurusField, kurusText, optionalField, underField } from '../form';
 import type { Kurus } from '../money';
-import type { CardStanding } from './standing';
+import type { CardLedger } from './ledger';
 import type { CutStatement } from './statements';
 
 const MOST_DAYS_TO_PAY = 45;
@@ -15,10 +15,7 @@ export const minimumWithinDebt = z.refine<{ debt?: Kurus; minPayment?: Kurus }>(
   underField('minPayment', 'cards:errors.aboveDebt')
 );
 
-export const printedStatementForm = ({
-  calendar,
-  today,
-}: Pick<CardStanding, 'calendar' | 'today'>) =>
+export const printedStatementForm = ({ calendar, today }: Pick<CardLedger, 'calendar' | 'today'>) =>
   z
     .object({
       side: z.enum(['debt', 'credit']),

@@ -1,6 +1,6 @@
-import { monthAt, workingDayFrom, type Day, type Month } from '../calendar';
+import { monthAt, type Day, type Month } from '../calendar';
 import { percentOf, type Kurus } from '../money';
-import { MINIMUM_PAYMENT, ruleOn } from '../regulation';
+import { MINIMUM_PAYMENT, ruleOn, workingDayFrom } from '../regulation';
 import type { CardAccount } from './account';
 import { chargesOf, paymentPeriod, periodTotals } from './billing';
 import type { CutCalendar, Period } from './cut-calendar';
@@ -38,7 +38,7 @@ function estimatedMinimum(debt: Kurus, limit: Kurus, cutDate: Day): Kurus {
 }
 
 /** Sums a card's records by period in one pass, and draws its statements from the sums. */
-export function cardLedger(account: CardAccount, calendar: CutCalendar, today: Day) {
+export function drawStatements(account: CardAccount, calendar: CutCalendar, today: Day) {
   const open = calendar.openOn(today);
   const charged = periodTotals();
   const paid = periodTotals();

@@ -1,6 +1,6 @@
 import { monthAt, type Day } from '../calendar';
-import { put, remove, repeatableId, type Book, type FieldsOf, type Write } from '../record';
-import { cardAccount, type CardAccount } from './account';
+import { put, remove, repeatableId, type FieldsOf, type Records, type Write } from '../record';
+import { cardAccount, type CardAccount, type CardBook } from './account';
 import type { CardEntry } from './card-form';
 import { cutCalendar, type CardCycle } from './cut-calendar';
 import type { Card, CardStatement } from './records';
@@ -53,7 +53,12 @@ export function addCard(
  * The opening debt took its dates from the cycle typed with it, so correcting that cycle corrects
  * them. After the next cut, or once a document has given the bank's dates, they are history.
  */
-export function editCard(book: Book, card: Card, entry: CardEntry, today: Day): Write[] {
+export function editCard(
+  book: CardBook & Records<'ImportBatch'>,
+  card: Card,
+  entry: CardEntry,
+  today: Day
+): Write[] {
   const edited = { ...card, ...entry };
   const { cutDate, dueDate } = closedStatementDates(card, today);
   const imported = book.ImportBatch.some(

@@ -1,14 +1,15 @@
 import { partition, range, sortBy, sumBy } from 'es-toolkit';
-import { workingDayFrom, type Day } from '../calendar';
-import type { Card, CardDue, CardStanding } from '../card';
-import type { Loan, LoanStanding, ScheduleRow } from '../loan';
+import type { Day } from '../calendar';
+import type { Card, CardDue, CardLedger } from '../card';
+import type { Loan, LoanRepayment, ScheduleRow } from '../loan';
 import type { Kurus } from '../money';
-import { overdraftEstimate, type Overdraft, type OverdraftStanding } from '../overdraft';
+import { overdraftEstimate, type Overdraft, type OverdraftUsage } from '../overdraft';
+import { workingDayFrom } from '../regulation';
 
 export interface Debts {
-  cards: CardStanding[];
-  loans: LoanStanding[];
-  overdrafts: OverdraftStanding[];
+  cards: CardLedger[];
+  loans: LoanRepayment[];
+  overdrafts: OverdraftUsage[];
 }
 
 type DueSource =
@@ -30,28 +31,28 @@ export const dueKey = (due: Due) =>
   `${due.kind}/${due.debt.id}/${due.kind === 'loan' ? due.row.no : due.date}`;
 
 /** What is left of the closed statement joins the next one. */
-function carriedForward({ dues, openStatement }: CardStanding): CardDue[] {
+function carriedForward({ dues, openStatement }: CardLedger): CardDue[] {
   const [joined, later] = partition(dues, (due) => due.cutDate <= openStatement.cutDate);
   const amount = sumBy(joined, (due) => due.amount);
   return [{ ...openStatement, status: 'coming', amount }, ...later];
 }
 
-const cardDues = (standing: CardStanding, carryOverdue: boolean) =>
-  (standing.status === 'carried' || (standing.status === 'overdue' && carryOverdue)
-    ? carriedForward(standing)
-    : standing.dues
+const cardDues = (ledger: CardLedger, carryOverdue: boolean) =>
+  (ledger.status === 'carried' || (ledger.status === 'overdue' && carryOverdue)
+    ? carriedForward(ledger)
+    : ledger.dues
   ).map(({ dueDate, amount, status }, index, dues): Due => ({
     kind: 'card',
-    debt: standing.card,
+    debt: ledger.card,
     date: dueDate,
     amount,
     closed: status !== 'coming',
-    minimumLeft: status === 'coming' ? 0 : standing.minimumLeft,
+    minimumLeft: status === 'coming' ? 0 : ledger.minimumLeft,
     // A payment goes to the oldest statement first.
     toSettle: sumBy(dues.slice(0, index + 1), (due) => due.amount),
   }));
 
-const loanDues = ({ loan, unpaid }: LoanStanding) =>
+const loanDues = ({ loan, unpaid }: LoanRepayment) =>
   unpaid.map((row): Due => ({
     kind: 'loan',
     debt: loan,
@@ -60,7 +61,7 @@ const loanDues = ({ loan, unpaid }: LoanStanding) =>
     row,
   }));
 
-const overdraftDues = ({ overdraft, used }: OverdraftStanding, today: Day) =>
+const overdraftDues = ({ overdraft, used }: OverdraftUsage, today: Day) =>
   range(used > 0 ? OVERDRAFT_PERIODS : 0).map((periodsAhead): Due => {
     const { statementDate, monthly } = overdraftEstimate(overdraft, used, today, periodsAhead);
     return { kind: 'overdraft', debt: overdraft, date: statementDate, amount: monthly, used };
@@ -73,9 +74,9 @@ const overdraftDues = ({ overdraft, used }: OverdraftStanding, today: Day) =>
 export const duesOf = (debts: Debts, today: Day, { carryOverdue = false } = {}): Due[] =>
   sortBy(
     [
-      ...debts.cards.flatMap((standing) => cardDues(standing, carryOverdue)),
+      ...debts.cards.flatMap((ledger) => cardDues(ledger, carryOverdue)),
       ...debts.loans.flatMap(loanDues),
-      ...debts.overdrafts.flatMap((standing) => overdraftDues(standing, today)),
+      ...debts.overdrafts.flatMap((usage) => overdraftDues(usage, today)),
     ],
     ['date']
   );

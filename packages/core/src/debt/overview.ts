@@ -1,19 +1,18 @@
-import Big from 'big.js';
 import { sumBy } from 'es-toolkit';
+import type { Book } from '../book';
 import type { Day } from '../calendar';
-import { cardStandings } from '../card';
-import { loanStandings } from '../loan';
-import { toDecimal, toLira, type Decimal, type Kurus } from '../money';
-import { overdraftStandings } from '../overdraft';
-import type { Book } from '../record';
+import { cardLedgers } from '../card';
+import { loanRepayments } from '../loan';
+import { Big, toDecimal, toLira, type Decimal, type Kurus } from '../money';
+import { overdraftUsages } from '../overdraft';
 import { duesOf } from './dues';
 
 /** Everything owed on a day, and when it falls due. */
 export function debtOverview(book: Book, today: Day) {
   const debts = {
-    cards: cardStandings(book, today),
-    loans: loanStandings(book),
-    overdrafts: overdraftStandings(book, today),
+    cards: cardLedgers(book, today),
+    loans: loanRepayments(book),
+    overdrafts: overdraftUsages(book, today),
   };
   const owed = {
     cards: sumBy(debts.cards, (card) => card.totalOwed),

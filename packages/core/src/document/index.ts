@@ -1,3 +1,4 @@
 export * from './limits';
 export * from './reading';
+export * from './records';
 export * from './sums';

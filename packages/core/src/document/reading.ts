@@ -1,9 +1,9 @@
 // The reply of POST /documents. Amounts are in lira. What was not read is absent, never guessed.
 import { z } from 'zod';
 import { daySchema } from '../calendar';
-import { last4Schema } from '../card/records';
+import { last4Schema } from '../card';
 import { MAX_KURUS } from '../money';
-import { labelSchema } from '../record/fields';
+import { labelSchema } from '../record';
 
 export const docTypeSchema = z.enum(['cardStatement', 'midPeriod', 'fundTx', 'metalReceipt']);
 export type DocType = z.infer<typeof docTypeSchema>;

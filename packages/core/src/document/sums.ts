@@ -1,6 +1,5 @@
-import Big from 'big.js';
 import { sumBy } from 'es-toolkit';
-import { toKurus, type Kurus } from '../money';
+import { Big, toKurus, type Kurus } from '../money';
 import type { CardRow, ReadingFields } from './reading';
 
 type Billed = Pick<CardRow, 'amount' | 'kind'>;

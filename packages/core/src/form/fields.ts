@@ -1,16 +1,15 @@
 // Form fields hold text. A number field's text is plain ("1234.5") whatever the screen shows.
-import Big from 'big.js';
 import { z } from 'zod';
 import { daySchema, type Day } from '../calendar';
-import { MAX_DECIMALS, MAX_KURUS, toDecimal, toKurus, toLira, type Kurus } from '../money';
-import { MAX_LABEL_LENGTH } from '../record/fields';
+import { Big, MAX_DECIMALS, MAX_KURUS, toDecimal, toKurus, toLira, type Kurus } from '../money';
+import { MAX_LABEL_LENGTH } from '../record';
 import { fieldMessage } from './message';
 import { isPlainNumber } from './typing';
 
 const EARLIEST_DAY = '1990-01-01';
 const LATEST_DAY = '2099-12-31';
 
-interface NumberRules {
+interface NumberLimits {
   allowZero?: boolean;
   allowNegative?: boolean;
   max?: Big.BigSource;
@@ -19,7 +18,7 @@ interface NumberRules {
 
 function numberFault(
   text: string,
-  { allowZero, allowNegative, max, decimals = MAX_DECIMALS }: NumberRules
+  { allowZero, allowNegative, max, decimals = MAX_DECIMALS }: NumberLimits
 ) {
   if (text === '') return 'required';
   if (!isPlainNumber(text) || !/\d/.test(text)) return 'notANumber';
@@ -36,11 +35,11 @@ const checkedText = (faultOf: (text: string) => string | undefined) =>
     if (message) context.addIssue({ code: 'custom', message });
   });
 
-export const decimalField = (rules: NumberRules = {}) =>
-  checkedText((text) => numberFault(text, rules)).transform((text) => toDecimal(text));
+export const decimalField = (limits: NumberLimits = {}) =>
+  checkedText((text) => numberFault(text, limits)).transform((text) => toDecimal(text));
 
-export const kurusField = (rules: NumberRules = {}) =>
-  decimalField({ decimals: 2, ...rules }).transform((lira) => toKurus(lira));
+export const kurusField = (limits: NumberLimits = {}) =>
+  decimalField({ decimals: 2, ...limits }).transform((lira) => toKurus(lira));
 
 /** An amount as a form field holds it: without its sign, and without kuruş when there are none. */
 export const kurusText = (amount: Kurus | undefined) =>

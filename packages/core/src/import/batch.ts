@@ -1,17 +1,16 @@
 import { isEqual, omit, pickBy } from 'es-toolkit';
+import { bookAfter, type Book } from '../book';
+import type { ImportBatch } from '../document';
 import { assertNoOversell } from '../portfolio';
 import {
-  bookAfter,
   put,
   recordKey,
   Refusal,
   reversalOf,
-  type Book,
   type RecordChange,
   type RecordData,
   type Write,
 } from '../record';
-import type { ImportBatch } from './records';
 
 export interface ImportPlan extends Pick<ImportBatch, 'subject' | 'targets'> {
   writes: Write[];

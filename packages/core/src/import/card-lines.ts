@@ -10,24 +10,18 @@ import {
 import type { Payment } from '../record';
 import { isSamePart, isWholeOf, type BilledRow } from './card-rows';
 import { merchantOf } from './fingerprint';
-import {
-  aboutSameDay,
-  HAND_TYPED_LEEWAY_DAYS,
-  judgeLines,
-  type Line,
-  type MatchRule,
-} from './lines';
+import { aboutSameDay, HAND_TYPED_LEEWAY_DAYS, judgeLines, type Line, type Matcher } from './lines';
 
-type CardRule = MatchRule<BilledRow, CardSpend | Payment>;
+type CardMatcher = Matcher<BilledRow, CardSpend | Payment>;
 type Fits = (row: BilledRow, spend: CardSpend) => boolean;
 
-const spendRule = (duplicate: CardRule[0], ...conditions: Fits[]): CardRule => [
+const spendRule = (duplicate: CardMatcher[0], ...conditions: Fits[]): CardMatcher => [
   duplicate,
   (row, record) =>
     row.kind !== 'payment' && 'cardId' in record && conditions.every((fits) => fits(row, record)),
 ];
 
-const samePayment: CardRule[1] = (row, paid) =>
+const samePayment: CardMatcher[1] = (row, paid) =>
   row.kind === 'payment' &&
   'targetId' in paid &&
   paid.amount === row.billed &&
@@ -41,7 +35,7 @@ const couldBePartOf: Fits = ({ billed, part, parts }, { amount, instalments }) =
   instalments === (parts ?? instalments) &&
   isSamePart(partAmount(amount, instalments, part), billed, instalments);
 
-function cardRules(calendar: CutCalendar): CardRule[] {
+function cardMatchers(calendar: CutCalendar): CardMatcher[] {
   const startsWith: Fits = ({ part = 1, period }, spend) =>
     partPeriod(spend, 1, calendar) === period - part + 1;
   // Some banks date a later part by its billing, and a plan typed in midway has no true date.
@@ -101,5 +95,5 @@ export function judgeCardLines(
       ? { ...line, duplicate: 'recorded' }
       : line
   );
-  return judgeLines(checked, records, cardRules(calendar), recent);
+  return judgeLines(checked, records, cardMatchers(calendar), recent);
 }

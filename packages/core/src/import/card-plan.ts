@@ -1,8 +1,9 @@
 import { union, without } from 'es-toolkit';
+import type { Book } from '../book';
 import { daysBetween, type Day } from '../calendar';
 import {
   cardAccount,
-  cardStanding,
+  cardLedger,
   cutCalendar,
   MAX_OTHER_NUMBERS,
   paymentPeriod,
@@ -12,7 +13,7 @@ import {
 } from '../card';
 import type { CardRow } from '../document';
 import type { Kurus } from '../money';
-import { put, type Book, type FieldsOf } from '../record';
+import { put, type FieldsOf } from '../record';
 import type { ImportPlan } from './batch';
 import { judgeCardLines } from './card-lines';
 import { cycleOf } from './card-match';
@@ -76,7 +77,7 @@ function summaryEffect(
   { asOf, kind, amount }: SummaryFigures,
   lines: CardImport['lines']
 ) {
-  const { card, calendar, pastStatements, closedStatement, openStatement } = cardStanding(
+  const { card, calendar, pastStatements, closedStatement, openStatement } = cardLedger(
     account,
     asOf
   );

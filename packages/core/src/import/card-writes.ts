@@ -9,9 +9,9 @@ import {
   type CutCalendar,
 } from '../card';
 import { put, type Write } from '../record';
+import type { judgeCardLines } from './card-lines';
 import { isWholeOf, type BilledRow } from './card-rows';
 import { aboutSameDay, confirmedBy, importedAs, type Line } from './lines';
-import type { judgeCardLines } from './card-lines';
 
 interface CardDocument {
   cardId: string;

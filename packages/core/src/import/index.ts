@@ -4,7 +4,6 @@ export * from './card-plan';
 export * from './figure-forms';
 export { fingerprintTexts, type DocumentRow } from './fingerprint';
 export type { JudgedLine, Line } from './lines';
-export * from './records';
 export * from './row-forms';
 export { bankMatters, holdingOfSymbol } from './trade-lines';
 export * from './trade-plan';

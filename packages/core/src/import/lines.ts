@@ -27,21 +27,21 @@ interface KnownRecord {
   fingerprint?: string;
 }
 
-export type MatchRule<Row, Known> = [Duplicate, (row: Row, record: Known) => boolean];
+export type Matcher<Row, Known> = [Duplicate, (row: Row, record: Known) => boolean];
 
 /** People type a date from memory. Two documents of one bank agree on it. */
 export const aboutSameDay = (row: { date: Day }, { date, fingerprint }: KnownRecord) =>
   fingerprint ? date === row.date : Math.abs(daysBetween(date, row.date)) <= HAND_TYPED_LEEWAY_DAYS;
 
 /**
- * Pairs rows with records by fingerprint, then by each rule in turn, those of one day first.
+ * Pairs rows with records by fingerprint, then by each matcher in turn, those of one day first.
  * A record absorbs one row.
  */
 export function judgeLines<Row extends { date: Day }, Known extends KnownRecord>(
   lines: readonly Line<Row>[],
   records: readonly Known[],
-  rules: readonly MatchRule<Row, Known>[],
-  /** The records that a rule could fit, where that is far fewer. */
+  matchers: readonly Matcher<Row, Known>[],
+  /** The records that a matcher could fit, where that is far fewer. */
   candidates = records
 ): JudgedLine<Row, Known>[] {
   const free = new Set(records);
@@ -55,7 +55,7 @@ export function judgeLines<Row extends { date: Day }, Known extends KnownRecord>
 
   const byFingerprint = new Map(records.map((record) => [record.fingerprint, record]));
   pair('recorded', ({ fingerprint }) => byFingerprint.get(fingerprint));
-  for (const [duplicate, fits] of rules) {
+  for (const [duplicate, fits] of matchers) {
     for (const anyDay of [false, true]) {
       pair(duplicate, ({ row }) =>
         candidates.find(

@@ -1,13 +1,12 @@
-import Big from 'big.js';
 import { z } from 'zod';
 import type { Day } from '../calendar';
 import { instalmentsField } from '../card';
 import { cardRowSchema, tradeRowSchema, type CardRow, type TradeRow } from '../document';
 import { dayField, decimalField, labelField, optionalField, underField } from '../form';
-import { currencySchema, MAX_KURUS, toDecimal, toKurus } from '../money';
+import { Big, currencySchema, MAX_KURUS, toDecimal, toKurus } from '../money';
 
-const figureField = (rules?: Parameters<typeof decimalField>[0]) =>
-  decimalField(rules).transform(Number);
+const figureField = (limits?: Parameters<typeof decimalField>[0]) =>
+  decimalField(limits).transform(Number);
 
 const figureText = (figure: number | undefined, decimals?: number) =>
   figure === undefined ? '' : toDecimal(figure, decimals);

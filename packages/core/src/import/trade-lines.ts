@@ -1,7 +1,7 @@
+import type { Book } from '../book';
 import type { Day } from '../calendar';
 import type { TradeRow } from '../document';
 import type { HoldingKey, Transaction } from '../portfolio';
-import type { Book } from '../record';
 import { aboutSameDay, judgeLines, type Line } from './lines';
 import { tradeRowForm, tradeRowValues } from './row-forms';
 

@@ -1,8 +1,8 @@
-import Big from 'big.js';
 import { groupBy, sortBy, uniq } from 'es-toolkit';
+import { bookAfter, type Book } from '../book';
 import { addDays, localDay } from '../calendar';
 import type { TradeRow } from '../document';
-import { currencySchema, toDecimal } from '../money';
+import { Big, currencySchema, fixedToDecimal, toDecimal } from '../money';
 import {
   activityOf,
   describeStep,
@@ -12,8 +12,7 @@ import {
   type NewTransaction,
   type Position,
 } from '../portfolio';
-import { fromFixed } from '../portfolio/fixed';
-import { bookAfter, MAX_LABEL_LENGTH, put, type Book } from '../record';
+import { MAX_LABEL_LENGTH, put } from '../record';
 import type { ImportPlan } from './batch';
 import { confirmedBy, importedAs, type Line } from './lines';
 import { judgeTradeLines } from './trade-lines';
@@ -36,7 +35,7 @@ function openingFor({ steps }: Position) {
   const lowest = steps.reduce((low, { quantity }) => (quantity < low ? quantity : low), 0n);
   const first = steps[0]?.transaction.date;
   return lowest < 0n && first
-    ? { quantity: Number(fromFixed(-lowest)), date: addDays(first, -1) }
+    ? { quantity: Number(fixedToDecimal(-lowest)), date: addDays(first, -1) }
     : undefined;
 }
 

@@ -1,13 +1,13 @@
 import { clamp } from 'es-toolkit';
-import type { Kurus } from '../money';
 import {
-  interestRule,
   shareOf,
+  taxedInterest,
   totalCharges,
   type Charges,
   type InterestRates,
-  type InterestRule,
-} from './interest';
+  type Kurus,
+  type TaxedInterest,
+} from '../money';
 import type { LoanTerms } from './records';
 
 export type LoanPricing = InterestRates & Pick<LoanTerms, 'principal' | 'termMonths'>;
@@ -26,8 +26,8 @@ export const instalmentOf = (principal: Kurus, charges: Charges): InstalmentPart
 });
 
 /** A = P·r(1+r)^n / ((1+r)^n − 1), and the balance it leaves after each month. */
-function annuityOf({ principal, termMonths }: LoanPricing, rule: InterestRule) {
-  const [rate, one] = rule.effectiveRate;
+function annuityOf({ principal, termMonths }: LoanPricing, interest: TaxedInterest) {
+  const [rate, one] = interest.effectiveRate;
   const growth = (months: number) =>
     (one + rate) ** BigInt(months) * one ** BigInt(termMonths - months);
   const full = growth(termMonths);
@@ -56,19 +56,19 @@ function repay(
 
 /** The level instalment, and what each month's payment is made of. */
 export function amortise(pricing: LoanPricing): { instalment: Kurus; rows: InstalmentParts[] } {
-  const rule = interestRule(pricing);
-  if (rule.isFree) {
+  const interest = taxedInterest(pricing);
+  if (interest.isFree) {
     const instalment = shareOf(pricing.principal, [1n, BigInt(pricing.termMonths)]);
-    const none = rule.split(0);
+    const none = interest.split(0);
     const evenRow = (balance: Kurus) => instalmentOf(Math.min(instalment, balance), none);
     return { instalment, rows: repay(pricing, evenRow, () => none) };
   }
 
-  const { instalment, balanceAfter } = annuityOf(pricing, rule);
-  const restAfter = (principal: Kurus) => rule.split(Math.max(0, instalment - principal));
+  const { instalment, balanceAfter } = annuityOf(pricing, interest);
+  const restAfter = (principal: Kurus) => interest.split(Math.max(0, instalment - principal));
 
   const bankRow = (balance: Kurus) => {
-    const charges = rule.billMonth(balance);
+    const charges = interest.billMonth(balance);
     return instalmentOf(clamp(instalment - totalCharges(charges), 0, balance), charges);
   };
   const rows = repay(pricing, bankRow, restAfter);

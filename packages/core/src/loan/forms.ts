@@ -13,8 +13,8 @@ import {
 import { MAX_KURUS } from '../money';
 import { loanPayoff } from './payoff';
 import { LOAN_KINDS, MAX_LOAN_MONTHS, type Loan } from './records';
+import type { LoanRepayment } from './repayment';
 import { instalmentDate, type ScheduleRow } from './schedule';
-import type { LoanStanding } from './standing';
 
 /** Far above any bank's monthly rate, and below most yearly ones typed by mistake. */
 const MAX_MONTHLY_RATE = 20;
@@ -42,7 +42,7 @@ export const loanTermsForm = z.object({
 });
 
 /** The term must reach the last paid instalment, of a new loan and of an edited one alike. */
-export function loanForm(edited?: LoanStanding) {
+export function loanForm(edited?: LoanRepayment) {
   const lastPaid = edited?.rows.filter((row) => row.paid).at(-1)?.no ?? 0;
   return loanTermsForm
     .extend({
@@ -73,8 +73,8 @@ export const instalmentForm = (loan: Loan, row: ScheduleRow) =>
   });
 
 /** An empty amount is the computed one, where that can be stored. */
-export const loanClosingForm = (standing: LoanStanding, today: Day) =>
+export const loanClosingForm = (repayment: LoanRepayment, today: Day) =>
   z
-    .object({ amount: optionalField(kurusField()), date: dayOfLoan(standing.loan, today) })
-    .transform(({ date, amount = loanPayoff(standing, date).total }) => ({ date, amount }))
+    .object({ amount: optionalField(kurusField()), date: dayOfLoan(repayment.loan, today) })
+    .transform(({ date, amount = loanPayoff(repayment, date).total }) => ({ date, amount }))
     .refine(({ amount }) => amount > 0 && amount <= MAX_KURUS, underField('amount', 'required'));

@@ -1,10 +1,9 @@
 import { partition } from 'es-toolkit';
 import { daysBetween, type Day } from '../calendar';
-import { percentOf } from '../money';
+import { percentOf, taxedInterest, totalCharges } from '../money';
 import { HOUSING_CLOSING_FEE, ruleOn } from '../regulation';
-import { interestRule, totalCharges } from './interest';
 import type { Loan } from './records';
-import { scheduleTotals, type LoanStanding } from './standing';
+import { scheduleTotals, type LoanRepayment } from './repayment';
 
 function closingFeeRate({ kind }: Loan, monthsLeft: number, day: Day) {
   if (kind !== 'housing') return '0';
@@ -13,14 +12,14 @@ function closingFeeRate({ kind }: Loan, monthsLeft: number, day: Day) {
 }
 
 /** What closing the loan on `day` would take, and the interest and taxes that it would spare. */
-export function loanPayoff({ loan, rows, unpaid, remainingPrincipal }: LoanStanding, day: Day) {
+export function loanPayoff({ loan, rows, unpaid, remainingPrincipal }: LoanRepayment, day: Day) {
   const [past, coming] = partition(rows, (row) => row.dueDate <= day);
   const late = scheduleTotals(unpaid.filter((row) => row.dueDate <= day));
   const early = scheduleTotals(unpaid.filter((row) => row.dueDate > day));
 
   const [current] = coming;
-  const daysRun = Math.max(0, daysBetween(past.at(-1)?.dueDate ?? loan.startDate, day));
-  const running = totalCharges(interestRule(loan).billDays(early.principal, daysRun));
+  const days = Math.max(0, daysBetween(past.at(-1)?.dueDate ?? loan.startDate, day));
+  const running = totalCharges(taxedInterest(loan).billDays({ balance: early.principal, days }));
   const accrued = current && !current.paid ? Math.min(running, totalCharges(current)) : 0;
 
   const interest = late.cost + accrued;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { daySchema } from '../calendar';
 import { decimalSchema, kurusSchema } from '../money';
-import { labelSchema, recordIdSchema, type Stored } from '../record/fields';
+import { labelSchema, recordIdSchema, type Stored } from '../record';
 
 export const LOAN_KINDS = ['personal', 'vehicle', 'housing'] as const;
 export type LoanKind = (typeof LOAN_KINDS)[number];
@@ -35,3 +35,10 @@ export const instalmentSchema = z.object({
   dueDate: daySchema.optional(),
 });
 export type Instalment = Stored<typeof instalmentSchema>;
+
+declare module '../record/entities' {
+  interface RecordSchemas {
+    Loan: typeof loanSchema;
+    Instalment: typeof instalmentSchema;
+  }
+}

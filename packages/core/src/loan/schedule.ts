@@ -1,7 +1,6 @@
 import { addMonths, dayInMonth, monthOf, type Day } from '../calendar';
-import type { Kurus } from '../money';
+import { taxedInterest, type Kurus } from '../money';
 import { amortise, instalmentOf, type InstalmentParts } from './annuity';
-import { interestRule } from './interest';
 import type { Instalment, LoanTerms } from './records';
 
 type LoanDates = Pick<LoanTerms, 'startDate' | 'reminderDay'>;
@@ -26,7 +25,7 @@ export const instalmentDate = ({ startDate, reminderDay }: LoanDates, no: number
  * does its principal move, and the last row makes up the difference.
  */
 export function loanSchedule(terms: LoanTerms, marks: readonly Mark[] = []) {
-  const rule = interestRule(terms);
+  const interest = taxedInterest(terms);
   const markByNo = new Map(marks.map((mark) => [mark.no, mark]));
   const { instalment, rows: computedRows } = amortise(terms);
   let balance = terms.principal;
@@ -38,8 +37,8 @@ export function loanSchedule(terms: LoanTerms, marks: readonly Mark[] = []) {
     const principal =
       no === terms.termMonths
         ? balance
-        : Math.min(balance, amount, rule.isFree ? amount : computed.principal);
-    const charges = mark?.amount ? rule.split(Math.max(0, amount - principal)) : computed;
+        : Math.min(balance, amount, interest.isFree ? amount : computed.principal);
+    const charges = mark?.amount ? interest.split(Math.max(0, amount - principal)) : computed;
     balance -= principal;
     return {
       no,

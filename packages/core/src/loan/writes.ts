@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { put, remove, repeatableId, type Book, type Payment, type Write } from '../record';
+import { put, remove, repeatableId, type Payment, type Records, type Write } from '../record';
 import type { Instalment, LoanTerms } from './records';
 import type { ScheduleRow } from './schedule';
 
@@ -34,7 +34,7 @@ export const planLoanClosing = (loanId: string, paid: Pick<Payment, 'amount' | '
     targetType: 'loan',
   });
 
-export const planLoanRemoval = (book: Book, id: string): Write[] => [
+export const planLoanRemoval = (book: Records<'Instalment' | 'Payment'>, id: string): Write[] => [
   remove('Loan', id),
   ...book.Instalment.filter((mark) => mark.parentId === id).map((mark) =>
     remove('Instalment', mark.id)

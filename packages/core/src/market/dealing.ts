@@ -1,9 +1,8 @@
 // What dealing at a quote costs or brings.
-import Big from 'big.js';
 import type { Quote } from '../api';
 import type { Day } from '../calendar';
 import { decimalField, optionalField } from '../form';
-import { toDecimal, type Decimal } from '../money';
+import { Big, toDecimal, type Decimal } from '../money';
 import { EXCHANGE_TAX, ruleOn } from '../regulation';
 import { bankOf } from './instrument';
 

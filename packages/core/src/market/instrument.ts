@@ -1,6 +1,5 @@
 // What an id alone says about an instrument, with or without the server's catalogue.
 import type { Instrument } from '../api';
-import type { HoldingKey } from '../portfolio/records';
 import { BANK_NAMES, type Metal } from './banks';
 import { BUILT_IN_INSTRUMENTS, type BuiltInInstrument } from './catalogue';
 
@@ -51,14 +50,4 @@ const UNITS = {
 export function unitOf(id: string) {
   if (id.startsWith('ounce-')) return 'ounce';
   return /-\d\dk$/.test(id) ? 'gram' : UNITS[instrumentOf(id).kind];
-}
-
-/** The holding that buying an instrument makes. A bank's metal is an account at that bank. */
-export function holdingKeyOf(id: string): HoldingKey {
-  const bank = bankOf(id);
-  const metal = metalOf(id);
-  if (bank) return { type: `${metal}-digital`, instrumentId: `gram-${metal}`, bank };
-  const { kind } = instrumentOf(id);
-  if (kind === 'metal' || kind === 'bazaar') return { type: `${metal}-physical`, instrumentId: id };
-  return { type: kind === 'currency' ? 'cash' : kind, instrumentId: id };
 }

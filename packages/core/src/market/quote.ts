@@ -1,8 +1,7 @@
-import Big from 'big.js';
 import { uniqBy } from 'es-toolkit';
 import type { Quote } from '../api';
 import { MINUTE_MS } from '../calendar';
-import { toDecimal } from '../money';
+import { Big, toDecimal } from '../money';
 import { instrumentOf, isSecurity } from './instrument';
 
 const STALE_AFTER_MS = 15 * MINUTE_MS;

@@ -11,7 +11,7 @@ export const MAX_KURUS = 99_999_999_999;
 export const kurusSchema = z.int().min(-MAX_KURUS).max(MAX_KURUS);
 
 /** Rounds a fractional number of kuruş half up. Adding 0 turns −0 into 0. */
-export const roundKurus = (kurus: Big.BigSource): Kurus =>
+const roundKurus = (kurus: Big.BigSource): Kurus =>
   new Big(kurus).round(0, Big.roundHalfUp).toNumber() + 0;
 
 export const toKurus = (lira: Big.BigSource): Kurus => roundKurus(new Big(lira).times(100));

@@ -1,7 +1,6 @@
-import Big from 'big.js';
 import type { PricePoint } from '../api';
 import { istanbulDay } from '../calendar';
-import { toDecimal, type Decimal } from '../money';
+import { Big, toDecimal, type Decimal } from '../money';
 import { GOLD_PRODUCTS, type ProductKey } from './products';
 import type { SellerOffer } from './schemas';
 

@@ -1,7 +1,6 @@
-import Big from 'big.js';
 import { sortBy, uniq, uniqBy } from 'es-toolkit';
 import { MINUTE_MS } from '../calendar';
-import { toDecimal, type Decimal } from '../money';
+import { Big, toDecimal, type Decimal } from '../money';
 import { pricePerGram } from './figures';
 import { PRODUCT_KEYS, type ProductKey } from './products';
 import { PAYMENT_METHODS, type PaymentMethod, type SellerOffer } from './schemas';
@@ -19,7 +18,7 @@ export interface RankedOffer {
   basis: PaymentMethod | 'listed';
   old: boolean;
   /** Absent when the offer is old or cannot be paid this way. Equal prices share a place. */
-  standing?: { place: number; gap: Decimal };
+  rank?: { place: number; gap: Decimal };
 }
 
 function priceBy(offer: SellerOffer, method: PaymentMethod): Pick<RankedOffer, 'price' | 'basis'> {
@@ -53,7 +52,7 @@ export function rankOffers(
   return rows.map((row) => {
     if (handicap(row) > 0) return row;
     const gap = toDecimal(new Big(row.price).minus(lowest));
-    return { ...row, standing: { place: prices.indexOf(row.price) + 1, gap } };
+    return { ...row, rank: { place: prices.indexOf(row.price) + 1, gap } };
   });
 }
 
@@ -67,9 +66,7 @@ export function cheapestPerGram(
   now: number
 ) {
   const winners = rankProducts(offers, method, now).flatMap(([first]) =>
-    first?.standing
-      ? [{ ...first, perGram: pricePerGram(first.offer.productKey, first.price) }]
-      : []
+    first?.rank ? [{ ...first, perGram: pricePerGram(first.offer.productKey, first.price) }] : []
   );
   return sortBy(winners, [({ perGram }) => Number(perGram)]);
 }

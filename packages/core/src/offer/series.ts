@@ -25,7 +25,7 @@ export function seriesPrices(offers: readonly SellerOffer[], sellerId: string, n
     PAYMENT_METHODS.flatMap((method) => {
       const lowest = (among: readonly SellerOffer[], seller?: string) => {
         const [first] = rankOffers(among, productKey, method, now);
-        return first?.standing
+        return first?.rank
           ? [{ id: offerSeriesId(productKey, method, seller), price: first.price }]
           : [];
       };

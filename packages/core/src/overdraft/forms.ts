@@ -9,7 +9,7 @@ import {
   wholeNumberField,
 } from '../form';
 import { monthlyRateField } from '../loan';
-import { MOVEMENT_KINDS, netDrawn, type Movement, type OverdraftStanding } from './standing';
+import { MOVEMENT_KINDS, netDrawn, type Movement, type OverdraftUsage } from './usage';
 
 type Line = Omit<Movement, 'id'>;
 
@@ -32,7 +32,7 @@ export const overdraftForm = overdraftCostForm
   .refine(({ used, limit }) => used <= limit, underField('used', 'overdrafts:errors.aboveLimit'));
 
 export function movementForm(
-  { overdraft, movements, used }: OverdraftStanding,
+  { overdraft, movements, used }: OverdraftUsage,
   today: Day,
   editedId?: string
 ) {

@@ -1,4 +1,4 @@
 export * from './forms';
 export * from './records';
-export * from './standing';
+export * from './usage';
 export * from './writes';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { daySchema } from '../calendar';
 import { decimalSchema, kurusSchema } from '../money';
-import { labelSchema, recordIdSchema, type Stored } from '../record/fields';
+import { labelSchema, recordIdSchema, type Stored } from '../record';
 
 export const overdraftSchema = z.object({
   bank: labelSchema.min(1),
@@ -16,3 +16,10 @@ export const overdraftDrawSchema = z.object({
   amount: kurusSchema.positive(),
   date: daySchema,
 });
+
+declare module '../record/entities' {
+  interface RecordSchemas {
+    Overdraft: typeof overdraftSchema;
+    OverdraftDraw: typeof overdraftDrawSchema;
+  }
+}

@@ -1,7 +1,7 @@
 import type { Day } from '../calendar';
 import type { Kurus } from '../money';
 import { put, remove, type FieldsOf, type Write } from '../record';
-import { netDrawn, type Movement, type OverdraftStanding } from './standing';
+import { netDrawn, type Movement, type OverdraftUsage } from './usage';
 
 export const planMovement = (overdraftId: string, { kind, ...movement }: Movement): Write =>
   kind === 'draw'
@@ -25,7 +25,7 @@ export function planOverdraft(
   ];
 }
 
-export const planOverdraftRemoval = ({ overdraft, movements }: OverdraftStanding): Write[] => [
+export const planOverdraftRemoval = ({ overdraft, movements }: OverdraftUsage): Write[] => [
   remove('Overdraft', overdraft.id),
   ...movements.map(planMovementRemoval),
 ];

@@ -1,16 +1,23 @@
 // A transaction before it is saved: what it would do, and what can be proposed for it.
-import Big from 'big.js';
 import type { Day } from '../calendar';
-import { toDecimal, type Currency, type Decimal } from '../money';
+import {
+  Big,
+  convert,
+  fixedToDecimal,
+  parseFixed,
+  ratesOf,
+  toDecimal,
+  type Currency,
+  type Decimal,
+  type LiraRates,
+} from '../money';
 import { EXCHANGE_TAX, ruleOn } from '../regulation';
-import { convert, ratesOf, type LiraRates } from './amounts';
-import { fromFixed, toFixed } from './fixed';
-import { holdingIdOf } from './plans';
 import type { Position } from './positions';
 import { isAccountMetal, LIRA_ID } from './price';
 import type { HoldingKey, Transaction, TransactionTerms } from './records';
 import { byReplayOrder, replay, type Step } from './replay';
 import { describeStep } from './steps';
+import { holdingIdOf } from './writes';
 
 export interface DraftContext {
   positions: readonly Position[];
@@ -18,7 +25,7 @@ export interface DraftContext {
 }
 
 /** An edit keeps its place in its day, and a new transaction goes last. */
-export function rehearse(
+export function previewTransaction(
   { positions, editing }: DraftContext,
   holding: HoldingKey,
   terms: TransactionTerms
@@ -32,14 +39,14 @@ export function rehearse(
   const index = others.filter((other) => byReplayOrder(other, draft) < 0).length;
   return {
     ...describeStep(steps[index] as Step),
-    heldBefore: fromFixed(steps[index - 1]?.quantity ?? 0n),
+    heldBefore: fixedToDecimal(steps[index - 1]?.quantity ?? 0n),
     oversells: oversold > (position?.oversold ?? 0n),
   };
 }
 
 /** What "Sell all" sells. */
 export const heldOn = (context: DraftContext, holding: HoldingKey, date: Day) =>
-  rehearse(context, holding, { side: 'dividend', date, currency: 'TRY' }).heldBefore;
+  previewTransaction(context, holding, { side: 'dividend', date, currency: 'TRY' }).heldBefore;
 
 /** Banks collect it on account gold and silver and on foreign currency. */
 export const bearsExchangeTax = ({ type, instrumentId }: HoldingKey) =>
@@ -55,6 +62,6 @@ const PRICE_DIGITS = 7;
 /** A price in another currency, short enough to read in a field. */
 export function convertPrice(price: Decimal, from: Currency, to: Currency, rates: LiraRates) {
   if (from === to) return price;
-  const converted = convert(toFixed(price), from, ratesOf(rates))[to];
-  return converted ? toDecimal(new Big(fromFixed(converted)).prec(PRICE_DIGITS)) : undefined;
+  const converted = convert(parseFixed(price), from, ratesOf(rates))[to];
+  return converted ? toDecimal(new Big(fixedToDecimal(converted)).prec(PRICE_DIGITS)) : undefined;
 }

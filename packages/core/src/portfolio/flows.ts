@@ -1,5 +1,5 @@
 import type { Day } from '../calendar';
-import { minus, NOTHING, plus, type Amounts } from './amounts';
+import { addAmounts, NOTHING, subtractAmounts, type Amounts } from '../money';
 import type { Position } from './positions';
 
 /** The money that moved on one day. */
@@ -16,8 +16,8 @@ export function dailyFlows(positions: readonly Position[]): DayFlow[] {
     if (cash === NOTHING) continue;
     const { date, side } = transaction;
     const day = days.get(date) ?? { date, paidIn: NOTHING, takenOut: NOTHING };
-    if (side === 'buy') day.paidIn = minus(day.paidIn, cash);
-    else day.takenOut = plus(day.takenOut, cash);
+    if (side === 'buy') day.paidIn = subtractAmounts(day.paidIn, cash);
+    else day.takenOut = addAmounts(day.takenOut, cash);
     days.set(date, day);
   }
   return [...days.values()].sort((a, b) => (a.date < b.date ? -1 : 1));

@@ -1,9 +1,8 @@
-import Big from 'big.js';
 import { z } from 'zod';
 import type { Day } from '../calendar';
 import { dayField, decimalField, labelField, optionalField } from '../form';
-import { currencySchema, MAX_KURUS, signOf, toDecimal, toLira } from '../money';
-import { rehearse, type DraftContext } from './draft';
+import { Big, currencySchema, MAX_KURUS, signOf, toDecimal, toLira } from '../money';
+import { previewTransaction, type DraftContext } from './draft';
 import { LIRA_ID, priceCurrencyOf } from './price';
 import { holdingSchema, type HoldingKey, type TransactionTerms } from './records';
 import { bonusPercentOf, type TransactionKind } from './steps';
@@ -91,7 +90,7 @@ function termsOf(fields: z.output<ReturnType<typeof fieldsByKind>>): Transaction
 }
 
 /** The field at fault and its message, where sound fields make an unsound transaction. */
-function faultOf(kind: TransactionKind, outcome: ReturnType<typeof rehearse>) {
+function faultOf(kind: TransactionKind, outcome: ReturnType<typeof previewTransaction>) {
   if (new Big(outcome.gross).gt(toLira(MAX_KURUS))) return ['price', 'amountTooLarge'] as const;
   if (signOf(outcome.net) < 0) return ['fee', 'feeOverAmount'] as const;
   if ((kind === 'bonus' || kind === 'split') && signOf(outcome.heldBefore) <= 0)
@@ -107,7 +106,7 @@ export const transactionFormSchema = (context: DraftContext, today: Day) =>
     .preprocess((values: TransactionFormValues) => values, fieldsByKind(today))
     .transform((fields, check) => {
       const terms = termsOf(fields);
-      const outcome = rehearse(context, fields, terms);
+      const outcome = previewTransaction(context, fields, terms);
       const [field, fault] = faultOf(fields.kind, outcome) ?? [];
       if (field)
         check.addIssue({ code: 'custom', path: [field], message: `portfolio:errors.${fault}` });

@@ -1,8 +1,8 @@
 // What can be held under each type.
 import type { Instrument } from '../api';
-import { holdingKeyOf, instrumentOf } from '../market/instrument';
+import { bankOf, instrumentOf, metalOf } from '../market';
 import { foldText } from '../text';
-import { HOLDING_TYPES, type HoldingType } from './records';
+import { HOLDING_TYPES, type HoldingKey, type HoldingType } from './records';
 
 const HOLDS: Record<HoldingType, (instrument: Instrument) => boolean> = {
   'gold-physical': ({ id, kind }) => kind === 'bazaar' || id === 'gram-gold' || id === 'ounce-gold',
@@ -16,6 +16,16 @@ const HOLDS: Record<HoldingType, (instrument: Instrument) => boolean> = {
 
 export const holdingTypesOf = (instrumentId: string) =>
   HOLDING_TYPES.filter((type) => HOLDS[type](instrumentOf(instrumentId)));
+
+/** The holding that buying an instrument makes. A bank's metal is an account at that bank. */
+export function holdingKeyOf(id: string): HoldingKey {
+  const bank = bankOf(id);
+  const metal = metalOf(id);
+  if (bank) return { type: `${metal}-digital`, instrumentId: `gram-${metal}`, bank };
+  const { kind } = instrumentOf(id);
+  if (kind === 'metal' || kind === 'bazaar') return { type: `${metal}-physical`, instrumentId: id };
+  return { type: kind === 'currency' ? 'cash' : kind, instrumentId: id };
+}
 
 /** The preferred type when it can hold the instrument, else the instrument's usual one. */
 export const holdingTypeFor = (instrumentId: string, preferred?: string) =>

@@ -3,10 +3,18 @@ export * from './flows';
 export * from './form';
 export * from './holding-types';
 export * from './insights';
-export * from './plans';
 export * from './positions';
-export { isAccountMetal, LIRA_ID, priceCurrencyOf, quoteOfHolding, type MarketNow } from './price';
+export {
+  isAccountMetal,
+  LIRA_ID,
+  priceCurrencyOf,
+  quoteOfHolding,
+  splitFactor,
+  type MarketNow,
+} from './price';
 export * from './records';
+export { grossOf } from './replay';
+export * from './snapshot';
 export * from './steps';
 export {
   explainProfit,
@@ -16,4 +24,5 @@ export {
   type Valuation,
   type ValuedHolding,
 } from './valuation';
+export * from './writes';
 export * from './xirr';

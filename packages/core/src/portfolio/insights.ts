@@ -1,8 +1,22 @@
 import type { InflationPoint } from '../api';
 import { daysBetween, monthOf, type Day } from '../calendar';
-import { toDecimal, type Currency, type Decimal } from '../money';
-import { minus, perCurrency, plus, shown, sumOf, type Amount, type Amounts } from './amounts';
-import { fromFixed, over, times, toFixed, type Fixed } from './fixed';
+import {
+  addAmounts,
+  amountToDecimal,
+  divide,
+  fixedToDecimal,
+  multiply,
+  parseFixed,
+  perCurrency,
+  subtractAmounts,
+  sumAmounts,
+  toDecimal,
+  type Amount,
+  type Amounts,
+  type Currency,
+  type Decimal,
+  type Fixed,
+} from '../money';
 import type { DayFlow } from './flows';
 import { percentOver, type Valuation, type ValuedHolding } from './valuation';
 import { xirr } from './xirr';
@@ -14,18 +28,21 @@ export const hasKnownProfit = ({ figures }: ValuedHolding) => figures.TRY.total 
 
 /** One or more holdings seen as money put in, money taken out and what is left. */
 export function investmentOf(holdings: readonly ValuedHolding[], flows: readonly DayFlow[]) {
-  const value = sumOf(holdings.map(({ sums }) => sums.value));
-  const paidIn = sumOf(flows.map((flow) => flow.paidIn));
-  const takenOut = sumOf(flows.map((flow) => flow.takenOut));
-  const outcome = plus(value, takenOut);
-  return { flows, value, paidIn, takenOut, outcome, gain: minus(outcome, paidIn) };
+  const value = sumAmounts(holdings.map(({ sums }) => sums.value));
+  const paidIn = sumAmounts(flows.map((flow) => flow.paidIn));
+  const takenOut = sumAmounts(flows.map((flow) => flow.takenOut));
+  const outcome = addAmounts(value, takenOut);
+  return { flows, value, paidIn, takenOut, outcome, gain: subtractAmounts(outcome, paidIn) };
 }
 export type Investment = ReturnType<typeof investmentOf>;
 
 function yearlyPercent({ flows, value }: Investment, currency: Currency, end: Day) {
   const amountOf = (amounts: Amounts) => Number(amounts[currency]);
   const rate = xirr([
-    ...flows.map((f) => ({ date: f.date, amount: amountOf(minus(f.takenOut, f.paidIn)) })),
+    ...flows.map((f) => ({
+      date: f.date,
+      amount: amountOf(subtractAmounts(f.takenOut, f.paidIn)),
+    })),
     { date: end, amount: amountOf(value) },
   ]);
   return rate === null ? null : toDecimal(rate * 100, 4);
@@ -44,7 +61,13 @@ export function returnOf(investment: Investment, today: Day) {
       ? yearlyPercent(investment, c, end)
       : percentOver(gain[c], paidIn[c])
   );
-  return { since: first.date, days, annualised, percent, gain: perCurrency((c) => shown(gain[c])) };
+  return {
+    since: first.date,
+    days,
+    annualised,
+    percent,
+    gain: perCurrency((c) => amountToDecimal(gain[c])),
+  };
 }
 
 type PriceOn = (day: Day) => Decimal | number | null | undefined;
@@ -55,9 +78,9 @@ function grownWith(flows: readonly DayFlow[], priceOn: PriceOn, priceNow: Fixed)
   for (const { date, paidIn, takenOut } of flows) {
     const price = priceOn(date);
     if (!price || paidIn.TRY === null || takenOut.TRY === null) return null;
-    const growth = over(priceNow, toFixed(price));
-    grown.paidIn += times(paidIn.TRY, growth);
-    grown.takenOut += times(takenOut.TRY, growth);
+    const growth = divide(priceNow, parseFixed(price));
+    grown.paidIn += multiply(paidIn.TRY, growth);
+    grown.takenOut += multiply(takenOut.TRY, growth);
   }
   return grown;
 }
@@ -72,21 +95,21 @@ export function afterInflation(
   const byMonth = new Map(index.map((point) => [point.month, point.index]));
   const indexOn = (day: Day) =>
     monthOf(day) > latest.month ? latest.index : byMonth.get(monthOf(day));
-  const real = grownWith(flows, indexOn, toFixed(latest.index));
+  const real = grownWith(flows, indexOn, parseFixed(latest.index));
   if (!real) return null;
   const gain = value.TRY + real.takenOut - real.paidIn;
   return {
     lastMonth: latest.month,
     /** False until an index is out for a month after the first purchase. */
     measured: flows.some(({ date }) => monthOf(date) < latest.month),
-    nominalGain: shown(nominal.TRY),
-    gain: fromFixed(gain),
+    nominalGain: amountToDecimal(nominal.TRY),
+    gain: fixedToDecimal(gain),
     percent: percentOver(gain, real.paidIn),
   };
 }
 
 const inLira = (amount: Amount, rate: Decimal | null) =>
-  amount === null || rate === null ? null : times(amount, toFixed(rate));
+  amount === null || rate === null ? null : multiply(amount, parseFixed(rate));
 
 /** The dollar's part is what the same money would have gained as dollars; the asset made the rest. */
 export function attributionOf({ gain }: Investment, rates: Valuation['rates']) {
@@ -94,8 +117,8 @@ export function attributionOf({ gain }: Investment, rates: Valuation['rates']) {
   if (asset === null || gain.TRY === null) return null;
   const dollar = gain.TRY - asset;
   return {
-    asset: fromFixed(asset),
-    dollar: fromFixed(dollar),
+    asset: fixedToDecimal(asset),
+    dollar: fixedToDecimal(dollar),
     /** Only a gain on both counts has shares. */
     dollarPercent: asset >= 0n && dollar >= 0n ? percentOver(dollar, gain.TRY) : null,
   };
@@ -112,12 +135,12 @@ export function alternativesTo(
 ) {
   const actual = outcome.TRY;
   if (actual === null || takenOut.TRY === null || flows.length === 0) return null;
-  const inGold = gold.now ? grownWith(flows, gold.priceOn, toFixed(gold.now)) : null;
+  const inGold = gold.now ? grownWith(flows, gold.priceOn, parseFixed(gold.now)) : null;
   const behindBy = (lead: Amount) =>
-    lead === null ? null : { worth: fromFixed(actual - lead), lead: fromFixed(lead) };
+    lead === null ? null : { worth: fixedToDecimal(actual - lead), lead: fixedToDecimal(lead) };
   return {
-    actual: fromFixed(actual),
-    takenOut: fromFixed(takenOut.TRY),
+    actual: fixedToDecimal(actual),
+    takenOut: fixedToDecimal(takenOut.TRY),
     gold: behindBy(inGold && actual - takenOut.TRY - inGold.paidIn + inGold.takenOut),
     USD: behindBy(inLira(gain.USD, rates.USD)),
     EUR: behindBy(inLira(gain.EUR, rates.EUR)),
@@ -129,7 +152,7 @@ export const allocationOf = ({ groups, figures }: Valuation) =>
   groups
     .flatMap((group) => {
       const [part, whole] = [group.figures.TRY.value, figures.TRY.value];
-      const percent = part && whole && percentOver(toFixed(part), toFixed(whole));
+      const percent = part && whole && percentOver(parseFixed(part), parseFixed(whole));
       return percent ? { ...group, percent } : [];
     })
     .sort((a, b) => Number(b.percent) - Number(a.percent));

@@ -1,8 +1,8 @@
-import { Refusal, type Book } from '../record';
+import { Refusal, type Records } from '../record';
 import type { Holding, Transaction } from './records';
 import { replay, type Replay } from './replay';
 
-export type PortfolioBook = Pick<Book, 'Holding' | 'Transaction'>;
+export type PortfolioBook = Records<'Holding' | 'Transaction'>;
 
 export interface Position extends Replay {
   holding: Holding;

@@ -1,11 +1,16 @@
 // Which price a holding is valued at, now and at the last close.
 import type { Quote } from '../api';
 import { istanbulDay, type Day } from '../calendar';
-import { bankInstrumentId, type Metal } from '../market/banks';
-import { instrumentOf, LIRA } from '../market/instrument';
-import type { Currency } from '../money';
-import type { Amounts } from './amounts';
-import { ONE, over, times, toFixed, type Fixed } from './fixed';
+import { bankInstrumentId, instrumentOf, LIRA, type Metal } from '../market';
+import {
+  divide,
+  multiply,
+  ONE,
+  parseFixed,
+  type Amounts,
+  type Currency,
+  type Fixed,
+} from '../money';
 import type { Position } from './positions';
 import type { HoldingKey, HoldingType } from './records';
 import { afterSplit } from './replay';
@@ -40,13 +45,13 @@ const timeOf = (quote: Quote) => quote.asOf ?? quote.at;
 
 /** The bid before today's move. A price from an earlier day has not moved today. */
 function openingBid(quote: Quote, today: Day, splitToday = ONE) {
-  const bid = toFixed(quote.bid);
+  const bid = parseFixed(quote.bid);
   if (istanbulDay(timeOf(quote)) < today || quote.last === quote.prevClose) return bid;
-  const last = toFixed(quote.last);
-  const close = toFixed(quote.prevClose);
+  const last = parseFixed(quote.last);
+  const close = parseFixed(quote.prevClose);
   // Some sources restate the close on the day of a split and some do not: take the nearer reading.
-  const restated = over(close, splitToday);
-  const belowMidpoint = times(last, last) < times(close, restated);
+  const restated = divide(close, splitToday);
+  const belowMidpoint = multiply(last, last) < multiply(close, restated);
   return bid - last + (belowMidpoint === restated < close ? restated : close);
 }
 
@@ -57,7 +62,7 @@ export function liveRates({ quotes, today }: MarketNow) {
     return { TRY: ONE, USD: usd ? rateOf(usd) : null, EUR: eur ? rateOf(eur) : null };
   };
   return {
-    now: ratesBy((quote) => toFixed(quote.bid)),
+    now: ratesBy((quote) => parseFixed(quote.bid)),
     opening: ratesBy((quote) => openingBid(quote, today)),
   };
 }
@@ -81,7 +86,7 @@ export function unitPriceOf(position: Position, { quotes, today }: MarketNow): U
   const { holding } = position;
   if (holding.instrumentId === LIRA_ID) return { source: 'lira', now: ONE, opening: ONE };
   const restate = (price: Fixed, at: string) =>
-    over(
+    divide(
       price,
       splitFactor(position, (date) => date > istanbulDay(at))
     );
@@ -89,14 +94,14 @@ export function unitPriceOf(position: Position, { quotes, today }: MarketNow): U
   const quote = quoteOfHolding(holding, quotes);
   const manual = holding.manualPrice;
   if (manual && !(quote && Date.parse(timeOf(quote)) > Date.parse(manual.at))) {
-    const price = restate(toFixed(manual.price), manual.at);
+    const price = restate(parseFixed(manual.price), manual.at);
     return { source: 'manual', now: price, opening: price };
   }
   if (!quote) return null;
   const splitToday = splitFactor(position, (date) => date === today);
   return {
     source: 'quote',
-    now: restate(toFixed(quote.bid), timeOf(quote)),
+    now: restate(parseFixed(quote.bid), timeOf(quote)),
     opening: restate(openingBid(quote, today, splitToday), timeOf(quote)),
     quote,
   };

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { daySchema, instantSchema } from '../calendar';
 import { currencySchema, decimalSchema, positiveDecimalSchema } from '../money';
-import { importMarks, labelSchema, recordIdSchema, type Stored } from '../record/fields';
+import { importMarks, labelSchema, recordIdSchema, type Stored } from '../record';
 
 export const HOLDING_TYPES = [
   'gold-physical',
@@ -50,3 +50,10 @@ export type Transaction = Stored<typeof transactionSchema>;
 
 /** What happened, apart from where it is filed. */
 export type TransactionTerms = Omit<z.infer<typeof transactionSchema>, 'holdingId' | 'entryOrder'>;
+
+declare module '../record/entities' {
+  interface RecordSchemas {
+    Holding: typeof holdingSchema;
+    Transaction: typeof transactionSchema;
+  }
+}

@@ -1,6 +1,17 @@
-import { MAX_DECIMALS } from '../money';
-import { convert, minus, NOTHING, perCurrency, plus, ratesOf, type Amounts } from './amounts';
-import { roundFixed, times, toFixed, type Fixed } from './fixed';
+import {
+  addAmounts,
+  convert,
+  MAX_DECIMALS,
+  multiply,
+  NOTHING,
+  parseFixed,
+  perCurrency,
+  ratesOf,
+  roundFixed,
+  subtractAmounts,
+  type Amounts,
+  type Fixed,
+} from '../money';
 import type { Transaction, TransactionTerms } from './records';
 
 /** One transaction and what it did. */
@@ -33,16 +44,16 @@ export const byReplayOrder = (a: Transaction, b: Transaction) =>
 
 /** The amount before fees, in the transaction's own currency. */
 export const grossOf = ({ total, quantity = '0', unitPrice = '0' }: TransactionTerms) =>
-  total === undefined ? times(toFixed(quantity), toFixed(unitPrice)) : toFixed(total);
+  total === undefined ? multiply(parseFixed(quantity), parseFixed(unitPrice)) : parseFixed(total);
 
 /** Money to the user after fees, in the transaction's own currency. */
 export function cashOf(terms: TransactionTerms) {
   const gross = terms.side === 'buy' ? -grossOf(terms) : grossOf(terms);
-  return terms.fee ? gross - toFixed(terms.fee) : gross;
+  return terms.fee ? gross - parseFixed(terms.fee) : gross;
 }
 
 export const afterSplit = (quantity: Fixed, { factor = '1', divisor = '1' }: TransactionTerms) =>
-  (quantity * toFixed(factor)) / toFixed(divisor);
+  (quantity * parseFixed(factor)) / parseFixed(divisor);
 
 /** Runs one holding's transactions through a moving average in each currency. */
 export function replay(transactions: readonly Transaction[]): Replay {
@@ -62,28 +73,28 @@ export function replay(transactions: readonly Transaction[]): Replay {
       return before;
     }
     const released = perCurrency((c) => before[c] && (before[c] * sold) / held);
-    cost = minus(before, released);
+    cost = subtractAmounts(before, released);
     return released;
   }
 
   const steps = [...transactions].sort(byReplayOrder).map((transaction): Step => {
     const { side, currency } = transaction;
-    const units = toFixed(transaction.quantity ?? '0');
+    const units = parseFixed(transaction.quantity ?? '0');
     const cash =
       side === 'split' ? NOTHING : convert(cashOf(transaction), currency, ratesOf(transaction));
     let realised = NOTHING;
     if (side === 'buy') {
       quantity += units;
-      cost = minus(cost, cash);
+      cost = subtractAmounts(cost, cash);
     } else if (side === 'split') {
       quantity = roundFixed(afterSplit(quantity, transaction), MAX_DECIMALS);
       splits.push(transaction);
       // A reverse split can round a speck down to nothing, and its cost is then lost.
-      if (quantity === 0n) realised = minus(NOTHING, release(0n));
+      if (quantity === 0n) realised = subtractAmounts(NOTHING, release(0n));
     } else {
-      realised = side === 'sell' ? minus(cash, release(units)) : cash;
+      realised = side === 'sell' ? subtractAmounts(cash, release(units)) : cash;
     }
-    if (realised !== NOTHING) allRealised = plus(allRealised, realised);
+    if (realised !== NOTHING) allRealised = addAmounts(allRealised, realised);
     return { transaction, quantity, cost, cash, realised };
   });
   return { steps, splits, quantity, cost, realised: allRealised, oversold };

@@ -1,6 +1,14 @@
 // Replayed transactions as lists show them.
-import { perCurrency, shown, type Amounts } from './amounts';
-import { fromFixed, ONE, over, toFixed, type Fixed } from './fixed';
+import {
+  amountToDecimal,
+  divide,
+  fixedToDecimal,
+  ONE,
+  parseFixed,
+  perCurrency,
+  type Amounts,
+  type Fixed,
+} from '../money';
 import type { Position } from './positions';
 import type { TransactionTerms } from './records';
 import { byReplayOrder, cashOf, grossOf, type Step } from './replay';
@@ -16,22 +24,22 @@ export function kindOf(terms: TransactionTerms): TransactionKind {
 }
 
 export const bonusPercentOf = ({ factor = '1' }: Pick<TransactionTerms, 'factor'>) =>
-  fromFixed((toFixed(factor) - ONE) * 100n);
+  fixedToDecimal((parseFixed(factor) - ONE) * 100n);
 
 export const averageOf = (cost: Amounts, quantity: Fixed) =>
-  perCurrency((c) => shown(quantity > 0n ? cost[c] && over(cost[c], quantity) : null));
+  perCurrency((c) => amountToDecimal(quantity > 0n ? cost[c] && divide(cost[c], quantity) : null));
 
 /** `gross`, `net` and `unitPrice` are in the transaction's own currency. */
 export function describeStep({ transaction, quantity, cost, realised }: Step) {
   const [gross, cash] = [grossOf(transaction), cashOf(transaction)];
-  const units = toFixed(transaction.quantity ?? '0');
+  const units = parseFixed(transaction.quantity ?? '0');
   return {
     kind: kindOf(transaction),
-    gross: fromFixed(gross),
-    net: fromFixed(transaction.side === 'buy' ? -cash : cash),
-    unitPrice: fromFixed(units && over(gross, units)),
-    realised: perCurrency((c) => shown(realised[c])),
-    heldAfter: fromFixed(quantity),
+    gross: fixedToDecimal(gross),
+    net: fixedToDecimal(transaction.side === 'buy' ? -cash : cash),
+    unitPrice: fixedToDecimal(units && divide(gross, units)),
+    realised: perCurrency((c) => amountToDecimal(realised[c])),
+    heldAfter: fixedToDecimal(quantity),
     averageAfter: averageOf(cost, quantity),
     /** This sale is of more than was held. */
     uncovered: transaction.side === 'sell' && quantity < 0n,

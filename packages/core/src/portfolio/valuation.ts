@@ -1,21 +1,25 @@
 // Prices the results of replays. Nothing here walks a history beyond today's transactions.
 import { partition } from 'es-toolkit';
 import type { Quote } from '../api';
-import type { Currency, Decimal } from '../money';
 import {
+  addAmounts,
+  amountToDecimal,
   convert,
-  minus,
+  divide,
+  fixedToDecimal,
+  multiply,
   NOTHING,
   perCurrency,
-  plus,
-  shown,
-  sumOf,
+  subtractAmounts,
+  sumAmounts,
   UNKNOWN,
   type Amount,
   type Amounts,
+  type Currency,
+  type Decimal,
+  type Fixed,
   type PerCurrency,
-} from './amounts';
-import { fromFixed, over, times, type Fixed } from './fixed';
+} from '../money';
 import type { Position } from './positions';
 import {
   liveRates,
@@ -59,18 +63,18 @@ export interface ValuedHolding {
 }
 
 export const percentOver = (part: Amount, whole: Amount) =>
-  part === null || !whole ? null : fromFixed(over(part * 100n, whole));
+  part === null || !whole ? null : fixedToDecimal(divide(part * 100n, whole));
 
 function figuresOf({ value, cost, unrealised, realised, today }: Sums) {
-  const total = plus(unrealised, realised);
+  const total = addAmounts(unrealised, realised);
   return perCurrency((c): Figures => ({
-    value: shown(value[c]),
-    cost: shown(cost[c]),
-    unrealised: shown(unrealised[c]),
+    value: amountToDecimal(value[c]),
+    cost: amountToDecimal(cost[c]),
+    unrealised: amountToDecimal(unrealised[c]),
     percent: percentOver(unrealised[c], cost[c]),
-    realised: shown(realised[c]),
-    total: shown(total[c]),
-    today: shown(today[c]),
+    realised: amountToDecimal(realised[c]),
+    total: amountToDecimal(total[c]),
+    today: amountToDecimal(today[c]),
   }));
 }
 
@@ -81,9 +85,9 @@ function sinceLastClose(position: Position, { today }: MarketNow) {
     const step = position.steps[index];
     if (!step || step.transaction.date < today) {
       const factor = splitFactor(position, (date) => date >= today);
-      return { overnight: times(step?.quantity ?? 0n, factor), cash };
+      return { overnight: multiply(step?.quantity ?? 0n, factor), cash };
     }
-    cash = plus(cash, step.cash);
+    cash = addAmounts(cash, step.cash);
   }
 }
 
@@ -97,21 +101,21 @@ function valueHolding(
   const currency = priceCurrencyOf(holding.instrumentId);
   const worth = (units: Fixed, when: 'now' | 'opening') => {
     if (units <= 0n) return NOTHING;
-    return price ? convert(times(units, price[when]), currency, rates[when]) : UNKNOWN;
+    return price ? convert(multiply(units, price[when]), currency, rates[when]) : UNKNOWN;
   };
   const value = worth(quantity, 'now');
   const { overnight, cash } = sinceLastClose(position, market);
-  const today = plus(minus(value, worth(overnight, 'opening')), cash);
-  const sums = { value, cost, unrealised: minus(value, cost), realised, today };
+  const today = addAmounts(subtractAmounts(value, worth(overnight, 'opening')), cash);
+  const sums = { value, cost, unrealised: subtractAmounts(value, cost), realised, today };
   const oversold = position.oversold > 0n;
   return {
     holding,
     position,
-    quantity: fromFixed(quantity),
+    quantity: fixedToDecimal(quantity),
     oversold,
     closed: quantity === 0n && !oversold,
     price: price && {
-      amount: fromFixed(price.now),
+      amount: fixedToDecimal(price.now),
       currency,
       source: price.source,
       quote: price.quote,
@@ -147,16 +151,16 @@ export function explainProfit(holdings: readonly ValuedHolding[], currency: Curr
     ({ closed, sums }) => !closed && sums.unrealised[currency] !== null
   );
   const counted = known.length > 0 ? known : holdings;
-  const value = sumOf(counted.map(({ sums }) => sums.value));
-  const cost = sumOf(counted.map(({ sums }) => sums.cost));
+  const value = sumAmounts(counted.map(({ sums }) => sums.value));
+  const cost = sumAmounts(counted.map(({ sums }) => sums.cost));
   const foreignCost = cost[currency];
   return {
     ...totalOf(holdings)[currency],
-    value: shown(value[currency]),
-    valueInLira: shown(value.TRY),
-    cost: shown(foreignCost),
-    costInLira: shown(cost.TRY),
-    averageRate: shown(foreignCost ? cost.TRY && over(cost.TRY, foreignCost) : null),
+    value: amountToDecimal(value[currency]),
+    valueInLira: amountToDecimal(value.TRY),
+    cost: amountToDecimal(foreignCost),
+    costInLira: amountToDecimal(cost.TRY),
+    averageRate: amountToDecimal(foreignCost ? cost.TRY && divide(cost.TRY, foreignCost) : null),
   };
 }
 
@@ -179,7 +183,7 @@ export function valuePortfolio(positions: readonly Position[], market: MarketNow
       return members.length > 0 ? { type, holdings: members, figures: totalOf(members) } : [];
     }),
     figures: totalOf(holdings),
-    rates: perCurrency((c) => shown(rates.now[c])),
+    rates: perCurrency((c) => amountToDecimal(rates.now[c])),
     unpriced: gapsIn(holdings, 'TRY').unpriced,
   };
 }

@@ -1,4 +1,4 @@
-export * from './book';
+export * from './entities';
 export * from './fields';
 export * from './payment';
 export * from './refusal';

@@ -11,3 +11,9 @@ export const paymentSchema = z.object({
   ...importMarks,
 });
 export type Payment = Stored<typeof paymentSchema>;
+
+declare module './entities' {
+  interface RecordSchemas {
+    Payment: typeof paymentSchema;
+  }
+}

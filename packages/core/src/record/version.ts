@@ -1,23 +1,7 @@
 import { z } from 'zod';
 import { instantSchema } from '../calendar';
+import { entitySchema } from './entities';
 import { recordIdSchema } from './fields';
-
-export const ENTITIES = [
-  'Holding',
-  'Transaction',
-  'Card',
-  'CardSpend',
-  'CardStatement',
-  'Payment',
-  'Loan',
-  'Instalment',
-  'Overdraft',
-  'OverdraftDraw',
-  'ImportBatch',
-  'PortfolioSnapshot',
-] as const;
-export const entitySchema = z.enum(ENTITIES);
-export type Entity = z.infer<typeof entitySchema>;
 
 export const recordDataSchema = z.record(z.string(), z.unknown());
 export type RecordData = z.infer<typeof recordDataSchema>;

@@ -1,5 +1,6 @@
 import { differenceBy } from 'es-toolkit';
-import { put, type Book, type Write } from '../record';
+import type { Book } from '../book';
+import { put, type Write } from '../record';
 
 /**
  * Another device may delete or move a holding without having seen all of its transactions.

@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit';
-import { RECORD_SCHEMAS, recordKey, type RecordVersion } from '../record';
+import { RECORD_SCHEMAS } from '../book';
+import { recordKey, type RecordVersion } from '../record';
 import { supersedes } from './merge';
 import {
   firstPage,

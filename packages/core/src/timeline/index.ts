@@ -1,4 +1,3 @@
 export * from './days';
-export * from './records';
 export * from './series';
 export * from './snapshots';

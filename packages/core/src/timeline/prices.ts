@@ -2,17 +2,16 @@
 import { once, sortBy } from 'es-toolkit';
 import type { PricePoint, Quote } from '../api';
 import { DAY_MS, ISTANBUL_OFFSET_MS, istanbulDay, type Day } from '../calendar';
-import { convert, ratesOf, type Amounts } from '../portfolio/amounts';
-import { ONE, over, toFixed, type Fixed } from '../portfolio/fixed';
-import type { Position } from '../portfolio/positions';
+import { convert, divide, ONE, parseFixed, ratesOf, type Amounts, type Fixed } from '../money';
 import {
+  grossOf,
   LIRA_ID,
   priceCurrencyOf,
   quoteOfHolding,
   splitFactor,
   type MarketNow,
-} from '../portfolio/price';
-import { grossOf } from '../portfolio/replay';
+  type Position,
+} from '../portfolio';
 
 export interface MarketPast extends MarketNow {
   /** Closes as traded, oldest first, by instrument. */
@@ -43,7 +42,9 @@ export function walker<Item>(items: readonly Item[], timeOf: (item: Item) => str
  */
 function bidWalker(id: string, { closes, quotes }: MarketPast, valuedAt?: Quote) {
   const charted = quotes.get(id);
-  const share = charted ? over(toFixed((valuedAt ?? charted).bid), toFixed(charted.last)) : ONE;
+  const share = charted
+    ? divide(parseFixed((valuedAt ?? charted).bid), parseFixed(charted.last))
+    : ONE;
   // A price has at most nine decimals, so a whole number of billionths holds it exactly.
   const perBillionth = share / 1_000_000_000n;
   const closeBefore = walker(closes.get(id) ?? [], ({ at }) => at);
@@ -66,14 +67,16 @@ export function rateWalker(market: MarketPast) {
 function ownPrices({ holding, steps }: Position): KnownPrice[] {
   const currency = priceCurrencyOf(holding.instrumentId);
   const traded = steps.flatMap(({ transaction }) => {
-    const units = transaction.side === 'dividend' ? 0n : toFixed(transaction.quantity ?? '0');
+    const units = transaction.side === 'dividend' ? 0n : parseFixed(transaction.quantity ?? '0');
     const paid = convert(grossOf(transaction), transaction.currency, ratesOf(transaction))[
       currency
     ];
-    return paid && units ? { at: transaction.date, price: over(paid, units) } : [];
+    return paid && units ? { at: transaction.date, price: divide(paid, units) } : [];
   });
   const manual = holding.manualPrice;
-  return manual ? sortBy([...traded, { ...manual, price: toFixed(manual.price) }], ['at']) : traded;
+  return manual
+    ? sortBy([...traded, { ...manual, price: parseFixed(manual.price) }], ['at'])
+    : traded;
 }
 
 /** The market's price where one is known, and else the user's own. */
@@ -88,7 +91,7 @@ export function priceWalker(position: Position, market: MarketPast) {
     if (!known) return undefined;
     const splitSince = (date: Day) => date > istanbulDay(known.at) && date < moment;
     const price =
-      splits.length > 0 ? over(known.price, splitFactor(position, splitSince)) : known.price;
+      splits.length > 0 ? divide(known.price, splitFactor(position, splitSince)) : known.price;
     return { price, fromMarket: known === bid };
   };
 }

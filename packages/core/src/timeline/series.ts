@@ -1,14 +1,26 @@
 // Rebuilds what the portfolio was worth, and had cost, at the end of each day.
 import { sortBy, uniq } from 'es-toolkit';
 import type { Day } from '../calendar';
-import type { Currency, Decimal } from '../money';
-import { add, convert, plus, shown, type Amount } from '../portfolio/amounts';
-import { ONE, toFixed } from '../portfolio/fixed';
-import type { Position } from '../portfolio/positions';
-import { LIRA_ID, priceCurrencyOf } from '../portfolio/price';
-import { valuePortfolio } from '../portfolio/valuation';
+import {
+  addAmounts,
+  addOrUnknown,
+  amountToDecimal,
+  convert,
+  ONE,
+  parseFixed,
+  type Amount,
+  type Currency,
+  type Decimal,
+} from '../money';
+import {
+  LIRA_ID,
+  priceCurrencyOf,
+  stillHolds,
+  valuePortfolio,
+  type PortfolioSnapshot,
+  type Position,
+} from '../portfolio';
 import { endOf, priceWalker, rateWalker, walker, type MarketPast } from './prices';
-import { stillHolds, type PortfolioSnapshot } from './records';
 
 /** `null` is unknown. */
 export interface TimelinePoint {
@@ -54,8 +66,8 @@ function sumHoldings(
       if (!unit?.fromMarket) sum.estimated = true;
       if (!unit) continue;
       sum.products[pricedIn] += step.quantity * unit.price;
-      sum.cost = add(sum.cost, step.cost[currency]);
-      sum.liraCost = add(sum.liraCost, step.cost.TRY);
+      sum.cost = addOrUnknown(sum.cost, step.cost[currency]);
+      sum.liraCost = addOrUnknown(sum.liraCost, step.cost.TRY);
     }
   }
   return sums;
@@ -89,17 +101,17 @@ export function portfolioTimeline(
     const rates = ratesBefore(end);
     const snapshot = estimated ? snapshotBefore(end) : undefined;
     const value =
-      snapshot && stillHolds(snapshot, shown(sum.liraCost))
-        ? convert(toFixed(snapshot.valueTry), 'TRY', rates)
-        : plus(
+      snapshot && stillHolds(snapshot, amountToDecimal(sum.liraCost))
+        ? convert(parseFixed(snapshot.valueTry), 'TRY', rates)
+        : addAmounts(
             convert(products.TRY / ONE, 'TRY', rates),
             convert(products.USD / ONE, 'USD', rates)
           );
     const nothingPriced = (estimated || unpriced.size > 0) && value.TRY === 0n;
     return {
       day,
-      value: nothingPriced ? null : shown(value[currency]),
-      cost: shown(sum.cost),
+      value: nothingPriced ? null : amountToDecimal(value[currency]),
+      cost: amountToDecimal(sum.cost),
       estimated,
     };
   });

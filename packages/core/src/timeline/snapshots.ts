@@ -1,10 +1,10 @@
 // A snapshot keeps a finished day's value for when the server no longer has that day's prices.
+import type { Book } from '../book';
 import { addDays } from '../calendar';
 import { toDecimal } from '../money';
-import { positionsOf, valuePortfolio } from '../portfolio';
-import { put, repeatableId, type Book, type Write } from '../record';
+import { portfolioSnapshotSchema, positionsOf, stillHolds, valuePortfolio } from '../portfolio';
+import { put, repeatableId, type Write } from '../record';
 import type { MarketPast } from './prices';
-import { portfolioSnapshotSchema, stillHolds } from './records';
 import { portfolioTimeline } from './series';
 
 /**

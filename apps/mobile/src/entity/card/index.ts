@@ -1,5 +1,5 @@
 export { cardRoutes } from './model/routes';
-export { useCardStandings } from './model/useCardStandings';
+export { useCardLedgers } from './model/useCardLedgers';
 export { BalanceSideField } from './ui/BalanceSideField';
 export { CardFields } from './ui/CardFields';
 export { CardRow } from './ui/CardRow';

@@ -1,6 +1,6 @@
 export { fetchDayRates, historyQuery } from './api/past';
 export { recallQuotes, refreshPrices } from './api/quotes';
-export { digitsOf, EVERY_RANGE } from './model/looks';
+export { digitsOf, EVERY_RANGE } from './model/appearance';
 export { useCatalogue, useInstrumentNames } from './model/useCatalogue';
 export * from './model/usePast';
 export { useQuoteAge } from './model/useQuoteAge';

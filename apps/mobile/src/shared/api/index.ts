@@ -1,4 +1,4 @@
-import { errorReplySchema } from '@kesedar/core';
+import { errorReplySchema } from '@kesedar/core/api';
 import axios from 'axios';
 import type { z } from 'zod';
 

@@ -1,5 +1,6 @@
 // Records and settings are read once at launch. Each transaction then updates this copy.
-import type { Book, Entity } from '@kesedar/core';
+import type { Book } from '@kesedar/core/book';
+import type { Entity } from '@kesedar/core/record';
 import { queryOptions, useSuspenseQuery } from '@tanstack/react-query';
 import { queryClient } from '../lib/queryClient';
 import { inTurn, type DeviceDb } from './connection';

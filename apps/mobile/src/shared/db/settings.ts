@@ -1,4 +1,6 @@
-import { currencySchema, languageSchema, MAX_LEAD_DAYS } from '@kesedar/core';
+import { currencySchema } from '@kesedar/core/money';
+import { MAX_LEAD_DAYS } from '@kesedar/core/reminder';
+import { languageSchema } from '@kesedar/core/text';
 import { z } from 'zod';
 import type { DeviceDb } from './connection';
 import { settingsRow } from './tables';

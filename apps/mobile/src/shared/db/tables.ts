@@ -1,4 +1,4 @@
-import type { Entity, RecordData } from '@kesedar/core';
+import type { Entity, RecordData } from '@kesedar/core/record';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 const versionColumns = () => ({

@@ -1,13 +1,6 @@
-import {
-  applyVersions,
-  assertNoOversell,
-  EMPTY_BOOK,
-  stampWrites,
-  type Book,
-  type RecordChange,
-  type RecordVersion,
-  type Write,
-} from '@kesedar/core';
+import { applyVersions, EMPTY_BOOK, stampWrites, type Book } from '@kesedar/core/book';
+import { assertNoOversell } from '@kesedar/core/portfolio';
+import type { RecordChange, RecordVersion, Write } from '@kesedar/core/record';
 import { inTurn, type DeviceDb } from './connection';
 import { publishDevice, readDevice } from './device';
 import { storeSettings, type Settings } from './settings';
@@ -25,13 +18,13 @@ export class DeviceTransaction {
   /** The user's own edits: checked, stamped and queued for sync. */
   async write(writes: readonly Write[]): Promise<RecordChange[]> {
     const before = this.book;
-    const changes = await this.restore(writes);
+    const changes = await this.writeAllowingOversell(writes);
     assertNoOversell(before, this.book);
     return changes;
   }
 
   /** As `write`, but an oversold holding is kept and flagged, so a backup always opens whole. */
-  async restore(writes: readonly Write[]): Promise<RecordChange[]> {
+  async writeAllowingOversell(writes: readonly Write[]): Promise<RecordChange[]> {
     const { versions, changes } = stampWrites(
       writes,
       await readVersions(this.db, writes),

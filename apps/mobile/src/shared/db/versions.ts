@@ -1,11 +1,6 @@
 // Rows cross to SQLite as one JSON text, which costs one call however many there are.
-import {
-  EMPTY_BOOK,
-  type Book,
-  type Entity,
-  type RecordData,
-  type RecordVersion,
-} from '@kesedar/core';
+import { EMPTY_BOOK, type Book } from '@kesedar/core/book';
+import type { Entity, RecordData, RecordVersion } from '@kesedar/core/record';
 import { eq, sql } from 'drizzle-orm';
 import { mapValues } from 'es-toolkit';
 import type { DeviceDb } from './connection';

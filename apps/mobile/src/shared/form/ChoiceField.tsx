@@ -6,7 +6,7 @@ import { useField } from './useField';
 function Select<Value extends string>({ label, options, value, onChange }: ChoiceProps<Value>) {
   const { t } = useTranslation();
   const chosen = options.find((option) => option.value === value);
-  const shown = chosen?.label ?? t('choose');
+  const caption = chosen?.label ?? t('choose');
   const items = options.map((option) => ({
     label: option.label,
     selected: option === chosen,
@@ -14,11 +14,11 @@ function Select<Value extends string>({ label, options, value, onChange }: Choic
   }));
   return (
     <Touchable
-      aria-label={`${label}: ${shown}`}
+      aria-label={`${label}: ${caption}`}
       onPress={() => showMenu(label, items)}
       className={fieldBoxClass(false)}>
       <Text size="row" tone={chosen ? 'ink' : 'muted'} className="flex-1">
-        {shown}
+        {caption}
       </Text>
       <Icon name="chevron-down" size={18} tone="muted" />
     </Touchable>

@@ -1,4 +1,4 @@
-import type { Day } from '@kesedar/core';
+import type { Day } from '@kesedar/core/calendar';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../format';
 import { useToday } from '../lib';

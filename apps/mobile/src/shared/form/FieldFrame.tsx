@@ -1,4 +1,4 @@
-import { readFieldMessage } from '@kesedar/core';
+import { readFieldMessage } from '@kesedar/core/form';
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { groupDigits, readTypedNumber } from '@kesedar/core';
+import { groupDigits, readTypedNumber } from '@kesedar/core/form';
 import clsx from 'clsx';
 import { useState } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';

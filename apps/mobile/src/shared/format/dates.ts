@@ -1,4 +1,5 @@
-import { localDay, type Day, type Language } from '@kesedar/core';
+import { localDay, type Day } from '@kesedar/core/calendar';
+import type { Language } from '@kesedar/core/text';
 import dayjs from 'dayjs';
 import turkish from 'dayjs/locale/tr';
 

@@ -1,4 +1,4 @@
-import type { Language } from '@kesedar/core';
+import type { Language } from '@kesedar/core/text';
 import { createContext, use } from 'react';
 import { dateFormats } from './dates';
 import { numberFormats } from './numbers';

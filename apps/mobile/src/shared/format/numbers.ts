@@ -1,13 +1,13 @@
+import { groupDigits } from '@kesedar/core/form';
 import {
-  groupDigits,
+  Big,
   MAX_DECIMALS,
   toDecimal,
   toLira,
   type Currency,
   type Kurus,
-  type Language,
-} from '@kesedar/core';
-import Big from 'big.js';
+} from '@kesedar/core/money';
+import type { Language } from '@kesedar/core/text';
 import { i18n } from '../i18n';
 
 const SYMBOLS: Record<Currency, string> = { TRY: '₺', USD: '$', EUR: '€' };
@@ -50,8 +50,8 @@ export function numberFormats(language: Language, hidden: boolean) {
       hidden ? HIDDEN : number(value, { decimals: 0, maxDecimals: MAX_DECIMALS }),
     /** Takes 10 for ten per cent. */
     percent: (value: Big.BigSource, digits?: Digits) => {
-      const shown = { decimals: 0, maxDecimals: 1, ...digits };
-      return language === 'tr' ? number(value, shown, '%') : `${number(value, shown)}%`;
+      const precision = { decimals: 0, maxDecimals: 1, ...digits };
+      return language === 'tr' ? number(value, precision, '%') : `${number(value, precision)}%`;
     },
     /** "29.0k", for labels over bars. */
     compactKurus: (amount: Kurus) => {

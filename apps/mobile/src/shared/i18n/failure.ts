@@ -1,4 +1,4 @@
-import { Refusal } from '@kesedar/core';
+import { Refusal } from '@kesedar/core/record';
 import { isAxiosError } from 'axios';
 import { i18n } from './instance';
 

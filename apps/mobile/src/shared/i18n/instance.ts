@@ -1,4 +1,4 @@
-import type { Language } from '@kesedar/core';
+import type { Language } from '@kesedar/core/text';
 import { getLocales, type Locale } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';

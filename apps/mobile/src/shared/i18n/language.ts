@@ -1,4 +1,4 @@
-import type { Language } from '@kesedar/core';
+import type { Language } from '@kesedar/core/text';
 import { useLocales } from 'expo-localization';
 import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { localDay, MINUTE_MS } from '@kesedar/core';
+import { localDay, MINUTE_MS } from '@kesedar/core/calendar';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 

@@ -1,4 +1,4 @@
-import { signOf } from '@kesedar/core';
+import { signOf } from '@kesedar/core/money';
 
 // Tailwind only builds classes that are spelt out whole.
 export const TEXT_CLASS = {

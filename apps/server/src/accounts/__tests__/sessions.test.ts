@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from '@kesedar/core';
+import { DAY_MS, MINUTE_MS } from '@kesedar/core/calendar';
 import { is, Table } from 'drizzle-orm';
 import { decodeJwt, UnsecuredJWT } from 'jose';
 import { expect, test } from 'vitest';

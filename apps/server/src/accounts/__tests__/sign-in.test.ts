@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@kesedar/core';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@kesedar/core/calendar';
 import { range } from 'es-toolkit';
 import fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';

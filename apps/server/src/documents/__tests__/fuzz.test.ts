@@ -1,4 +1,5 @@
-import { addDays, readingSchema } from '@kesedar/core';
+import { addDays } from '@kesedar/core/calendar';
+import { readingSchema } from '@kesedar/core/document';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { FIXTURES } from '../../../../../dev/documents/fixtures';

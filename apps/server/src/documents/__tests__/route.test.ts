@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { MAX_DOCUMENT_BYTES } from '@kesedar/core';
+import { MAX_DOCUMENT_BYTES } from '@kesedar/core/document';
 import fc from 'fast-check';
 import { zipSync } from 'fflate';
 import sharp from 'sharp';

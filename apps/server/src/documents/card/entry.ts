@@ -1,5 +1,6 @@
 // What one row of a card document says, before its sign is understood.
-import { MAX_LABEL_LENGTH, type Kurus } from '@kesedar/core';
+import type { Kurus } from '@kesedar/core/money';
+import { MAX_LABEL_LENGTH } from '@kesedar/core/record';
 import { isFromPicture, isUnclear, lostItsComma } from '../doubt';
 import { findDates, type PrintedDate } from '../layout/dates';
 import {

@@ -1,4 +1,5 @@
-import type { CardReading, Day, ReadingField, ReadingFields } from '@kesedar/core';
+import type { Day } from '@kesedar/core/calendar';
+import type { CardReading, ReadingField, ReadingFields } from '@kesedar/core/document';
 import { pick } from 'es-toolkit';
 import { findTables, hasColumn } from '../layout/headers';
 import { findLabelled } from '../layout/labels';

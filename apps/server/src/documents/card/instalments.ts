@@ -1,5 +1,5 @@
 // How banks mark an instalment, and the other notes on a row that hold numbers which are not its amount.
-import type { CardRow } from '@kesedar/core';
+import type { CardRow } from '@kesedar/core/document';
 import { UNIT } from '../layout/figures';
 import type { Cell } from '../layout/lines';
 import { pattern } from '../layout/phrases';

@@ -1,5 +1,5 @@
 // Whether a row is a purchase, refund, payment or fee.
-import type { CardRow } from '@kesedar/core';
+import type { CardRow } from '@kesedar/core/document';
 import { partition } from 'es-toolkit';
 import type { Sign } from '../layout/figures';
 import type { Entry } from './entry';

@@ -1,5 +1,5 @@
-// Recognition slips in a few known ways. The printed total tells which slip happened.
-import type { Kurus } from '@kesedar/core';
+// Recognition misreads in a few known ways. The printed total tells which one happened.
+import type { Kurus } from '@kesedar/core/money';
 import type { Entry } from './entry';
 
 const MAX_TRIES = 400;

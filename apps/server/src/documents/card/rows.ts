@@ -1,13 +1,12 @@
 // Turns entries into the reply's rows, read in the way that agrees with the printed total.
+import { addDays, type Day } from '@kesedar/core/calendar';
 import {
-  addDays,
   gapToPrintedTotal,
   type CardRow,
-  type Day,
   type ForeignAmount,
   type ReadingFields,
   type ReadingWarning,
-} from '@kesedar/core';
+} from '@kesedar/core/document';
 import { isFromPicture } from '../doubt';
 import { areMonthFirst, toDay } from '../layout/dates';
 import { LIRA } from '../layout/figures';
@@ -73,9 +72,9 @@ function readTables(tables: Table<CardRole>[], fields: ReadingFields, today: Day
   }
   const likeliest = (candidates: Entry[]) =>
     settle(candidates, conventions[0] ?? [], fields, today);
-  const canSlip = tables.some(({ lines }) => lines.some(isFromPicture));
+  const mayBeMisread = tables.some(({ lines }) => lines.some(isFromPicture));
   return {
-    ...likeliest(canSlip ? mend(entries, (tried) => likeliest(tried).gap) : entries),
+    ...likeliest(mayBeMisread ? mend(entries, (tried) => likeliest(tried).gap) : entries),
     skipped,
   };
 }

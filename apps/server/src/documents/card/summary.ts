@@ -1,10 +1,6 @@
 // The labelled figures and dates of a card document.
-import {
-  daysBetween,
-  type ForeignAmount,
-  type ReadingField,
-  type ReadingFields,
-} from '@kesedar/core';
+import { daysBetween } from '@kesedar/core/calendar';
+import type { ForeignAmount, ReadingField, ReadingFields } from '@kesedar/core/document';
 import { partition, sortBy, uniqBy } from 'es-toolkit';
 import { isUnclear, lostItsComma } from '../doubt';
 import { leadingDate, toDay } from '../layout/dates';

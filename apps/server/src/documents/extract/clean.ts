@@ -1,7 +1,7 @@
-// Makes a photo look like a scan: even white paper, level lines, and no table rules.
+// Makes a photo look like a scan: even white paper, level lines, and no table lines.
 import { maxBy, range } from 'es-toolkit';
 import { edit, INK, toPicture, WHITE, type Picture } from './picture';
-import { withoutRules } from './rules';
+import { eraseTableLines } from './table-lines';
 
 const BAND_REACH = 11;
 
@@ -76,5 +76,5 @@ export async function clean(photo: Picture): Promise<Picture> {
     Math.abs(tilt) < 0.1
       ? even
       : await toPicture(edit(even).rotate(-tilt, { background: 'white' }));
-  return withoutRules(level);
+  return eraseTableLines(level);
 }

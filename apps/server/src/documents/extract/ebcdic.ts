@@ -28,7 +28,7 @@ const CHARACTERS = new Map([
     [...characters].flatMap((character, offset) => {
       const code = firstCode + offset;
       return [String.fromCharCode(code), windows.decode(Uint8Array.of(code))].map(
-        (shown) => [shown, character] as const
+        (glyph) => [glyph, character] as const
       );
     })
   ),
@@ -40,10 +40,10 @@ export const isEbcdic = (text: string) => /[ð-ù][Kka][ð-ù]{2}/.test(text);
 export function fromEbcdic(text: string) {
   let decoded = '';
   let previous: string | undefined = ' ';
-  for (const shown of text) {
+  for (const glyph of text) {
     // The Windows encoding shows a bullet for "a" as well as "n", which mostly follows a vowel.
-    const isA: boolean = shown === '•' && /[^aeiou]/i.test(previous ?? '');
-    previous = isA ? 'a' : CHARACTERS.get(shown);
+    const isA: boolean = glyph === '•' && /[^aeiou]/i.test(previous ?? '');
+    previous = isA ? 'a' : CHARACTERS.get(glyph);
     decoded += previous ?? '';
   }
   return decoded;

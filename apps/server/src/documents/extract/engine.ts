@@ -5,7 +5,7 @@ import { median, once, range } from 'es-toolkit';
 import Tesseract from 'tesseract.js';
 import type { Run } from '../layout/lines';
 import { INK, WHITE, type Picture } from './picture';
-import { withoutSlips } from './slips';
+import { fixMisreadings } from './misreadings';
 
 const LANGUAGE_DIR = join(
   dirname(createRequire(import.meta.url).resolve('@tesseract.js-data/tur')),
@@ -55,7 +55,7 @@ export async function recognise(picture: Picture, scattered = false) {
     words
       .filter((word) => isPrinted(word, picture))
       .map(({ text, bbox, confidence }): Run => ({
-        text: withoutSlips(text),
+        text: fixMisreadings(text),
         left: bbox.x0,
         right: bbox.x1,
         y: (baseline.y0 + baseline.y1) / 2,

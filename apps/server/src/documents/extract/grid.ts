@@ -1,4 +1,6 @@
-import { addDays, foldText, toDecimal } from '@kesedar/core';
+import { addDays } from '@kesedar/core/calendar';
+import { toDecimal } from '@kesedar/core/money';
+import { foldText } from '@kesedar/core/text';
 import { DocumentRefused } from '../job';
 import { closeThousands } from '../layout/figures';
 import type { Run } from '../layout/lines';

@@ -1,4 +1,4 @@
-// Looks at a page that is a picture.
+// Reads a page that is a picture.
 import { clamp, maxBy, median } from 'es-toolkit';
 import { isUnclear } from '../doubt';
 import type { Run } from '../layout/lines';
@@ -68,7 +68,7 @@ async function rereadCardEndings(words: Run[], picture: Picture) {
   }
 }
 
-async function look(picture: Picture, scattered = false) {
+async function readPicture(picture: Picture, scattered = false) {
   const lifted = liftPlusSigns(picture);
   const { runs, confidence } = await recognise(lifted.picture, scattered);
   await confirmFaintWords(runs, lifted.picture);
@@ -80,8 +80,8 @@ async function look(picture: Picture, scattered = false) {
 /** Print that is sideways or upside down scores well under this. */
 const UPRIGHT_CONFIDENCE = 55;
 
-export async function firstLook({ picture }: Seen): Promise<Seen> {
-  const asGiven = await look(await clean(picture));
+export async function firstPass({ picture }: Seen): Promise<Seen> {
+  const asGiven = await readPicture(await clean(picture));
   if (asGiven.confidence >= UPRIGHT_CONFIDENCE) return asGiven;
 
   const trials = [];
@@ -93,15 +93,15 @@ export async function firstLook({ picture }: Seen): Promise<Seen> {
     trials.push({ turned, ...(await recognise(await toPicture(band))) });
   }
   const best = maxBy(trials, ({ confidence }) => confidence);
-  return best && best.confidence >= UPRIGHT_CONFIDENCE ? look(best.turned) : asGiven;
+  return best && best.confidence >= UPRIGHT_CONFIDENCE ? readPicture(best.turned) : asGiven;
 }
 
-/** Takes what the first look gave. */
-export async function secondLook({ picture, runs }: Seen): Promise<Seen> {
+/** Takes what the first pass gave. */
+export async function secondPass({ picture, runs }: Seen): Promise<Seen> {
   if (runs.length === 0) return { picture, runs };
   const usual = median(runs.map(({ size }) => size));
   // A wrapped cell centred beside a single line is taken for one tall line of nonsense.
   const isStaggered = runs.some((run) => run.size > usual && isUnclear(run));
   const resized = edit(picture).resize(Math.ceil(picture.width * otherScale(usual)));
-  return look(await toPicture(resized.sharpen({ sigma: 1.5 })), isStaggered);
+  return readPicture(await toPicture(resized.sharpen({ sigma: 1.5 })), isStaggered);
 }

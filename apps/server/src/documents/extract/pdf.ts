@@ -1,6 +1,6 @@
 import { createRequire } from 'node:module';
 import { dirname } from 'node:path';
-import { MAX_DOCUMENT_PAGES } from '@kesedar/core';
+import { MAX_DOCUMENT_PAGES } from '@kesedar/core/document';
 import { groupBy, maxBy, range, sumBy } from 'es-toolkit';
 import {
   getDocument,

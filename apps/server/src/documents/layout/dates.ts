@@ -1,4 +1,4 @@
-import { daySchema, type Day } from '@kesedar/core';
+import { daySchema, type Day } from '@kesedar/core/calendar';
 import { matchesOf, pattern, spanOf, type Span } from './phrases';
 
 /** Turkish, with or without its own letters, then the short forms and English. */

@@ -1,4 +1,4 @@
-import { MAX_KURUS, toKurus, type Decimal, type Kurus } from '@kesedar/core';
+import { MAX_KURUS, toKurus, type Decimal, type Kurus } from '@kesedar/core/money';
 import { uniq } from 'es-toolkit';
 import { matchesOf, pattern, spanOf, type Span } from './phrases';
 

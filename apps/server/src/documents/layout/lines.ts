@@ -1,5 +1,5 @@
 // Every kind of file becomes lines of positioned cells, and the reader knows nothing else.
-import { foldText } from '@kesedar/core';
+import { foldText } from '@kesedar/core/text';
 import { sortBy } from 'es-toolkit';
 
 export interface Extent {

@@ -1,4 +1,4 @@
-import { foldText } from '@kesedar/core';
+import { foldText } from '@kesedar/core/text';
 
 /** Composes a regular expression from others. Only the reader's own constants are passed in. */
 export const pattern =

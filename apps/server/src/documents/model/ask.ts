@@ -1,11 +1,11 @@
 import { createOpenAICompatible } from '@ai-sdk/openai-compatible';
+import { MINUTE_MS } from '@kesedar/core/calendar';
 import {
   cardRowSchema,
   docTypeSchema,
-  MINUTE_MS,
   readingSchema,
   tradeRowSchema,
-} from '@kesedar/core';
+} from '@kesedar/core/document';
 import {
   extractJsonMiddleware,
   generateText,

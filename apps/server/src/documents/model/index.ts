@@ -1,4 +1,5 @@
-import { foldText, type Reading, type ReadingField, type ReadingWarning } from '@kesedar/core';
+import type { Reading, ReadingField, ReadingWarning } from '@kesedar/core/document';
+import { foldText } from '@kesedar/core/text';
 import type { Settings } from '../../settings';
 import { checked } from '../checks';
 import { betterOf } from '../compare';

@@ -1,4 +1,4 @@
-import type { ReadingWarning, TradeReading } from '@kesedar/core';
+import type { ReadingWarning, TradeReading } from '@kesedar/core/document';
 import { pagesOf, type Line } from '../layout/lines';
 import { readTradeList } from './list';
 import { readReceipt } from './receipt';

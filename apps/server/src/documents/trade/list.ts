@@ -1,5 +1,5 @@
 // Trades in a table: a broker's statement, a bank's fund list, or rows inside an account list.
-import type { TradeRow } from '@kesedar/core';
+import type { TradeRow } from '@kesedar/core/document';
 import { sumBy, takeWhile } from 'es-toolkit';
 import { areMonthFirst } from '../layout/dates';
 import { findFigures } from '../layout/figures';

@@ -1,6 +1,6 @@
 // Settles what the printed numbers of one trade mean.
-import { toDecimal, tradeAddsUp, type Decimal } from '@kesedar/core';
-import Big from 'big.js';
+import { tradeAddsUp } from '@kesedar/core/document';
+import { Big, toDecimal, type Decimal } from '@kesedar/core/money';
 import { sumBy } from 'es-toolkit';
 import { findFigures, type Figure } from '../layout/figures';
 import type { Line } from '../layout/lines';

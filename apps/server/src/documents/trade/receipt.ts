@@ -1,5 +1,5 @@
 // One trade told in labels and values: a gold or silver receipt, or a fund's.
-import { tradeRowSchema } from '@kesedar/core';
+import { tradeRowSchema } from '@kesedar/core/document';
 import { uniq, uniqBy } from 'es-toolkit';
 import { isUnclear } from '../doubt';
 import { findDates, leadingDate, toDay } from '../layout/dates';

@@ -1,5 +1,5 @@
 // Reads one row of a table as a trade.
-import { tradeRowSchema, type TradeRow } from '@kesedar/core';
+import { tradeRowSchema, type TradeRow } from '@kesedar/core/document';
 import { isFromPicture, isUnclear } from '../doubt';
 import { findDates, toDay } from '../layout/dates';
 import { GRAMS, LIRA, unitIn } from '../layout/figures';

@@ -1,5 +1,5 @@
 // What banks and brokers call things on a list of trades or a receipt.
-import type { TradeRow } from '@kesedar/core';
+import type { TradeRow } from '@kesedar/core/document';
 import { uniq } from 'es-toolkit';
 import type { TableKind } from '../layout/headers';
 import { phrases, vocabulary } from '../layout/phrases';

@@ -1,5 +1,5 @@
 // Every reply here is constructed.
-import { MINUTE_MS } from '@kesedar/core';
+import { MINUTE_MS } from '@kesedar/core/calendar';
 import { memoize } from 'es-toolkit';
 import { describe, expect, test, vi } from 'vitest';
 import { factorBetween } from '../price';

@@ -1,11 +1,6 @@
 // Every reply here is constructed.
-import {
-  DAY_MS,
-  historyRangeSchema,
-  istanbulDay,
-  MINUTE_MS,
-  pricePointSchema,
-} from '@kesedar/core';
+import { historyRangeSchema, pricePointSchema } from '@kesedar/core/api';
+import { DAY_MS, istanbulDay, MINUTE_MS } from '@kesedar/core/calendar';
 import { range as upTo, uniq } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';

@@ -1,5 +1,5 @@
 // Faults that other readers of these sources have had. Every reply here is constructed.
-import { istanbulDay } from '@kesedar/core';
+import { istanbulDay } from '@kesedar/core/calendar';
 import { round, uniq } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { istanbulTime } from '../time';

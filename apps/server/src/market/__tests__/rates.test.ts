@@ -1,5 +1,6 @@
 // Every reply here is constructed.
-import { addDays, MAX_RATE_DATES } from '@kesedar/core';
+import { MAX_RATE_DATES } from '@kesedar/core/api';
+import { addDays } from '@kesedar/core/calendar';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { istanbulTime } from '../time';

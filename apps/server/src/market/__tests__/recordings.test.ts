@@ -1,7 +1,7 @@
 // Real replies captured by others, read in place from RECORDINGS_DIR at the time they were made.
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { istanbulDay } from '@kesedar/core';
+import { istanbulDay } from '@kesedar/core/calendar';
 import { describe, expect, test } from 'vitest';
 import { HOSTS, startRig } from './rig';
 

@@ -1,5 +1,5 @@
 // The real price routes over simulated sources, on a clock that the test moves.
-import { MINUTE_MS } from '@kesedar/core';
+import { MINUTE_MS } from '@kesedar/core/calendar';
 import { afterAll, beforeAll, beforeEach, onTestFinished, vi } from 'vitest';
 import { startGateway } from '../../../../../dev/gateway';
 import { openScratchDatabase } from '../../../../../dev/scratch-database';

@@ -1,13 +1,13 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { gunzipSync } from 'node:zlib';
-import { instrumentSchema, quoteSchema } from '@kesedar/core';
+import { instrumentSchema, quoteSchema } from '@kesedar/core/api';
 import fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
 import { startGateway } from '../../../../../dev/gateway';
 import { pricesReady, simulatedSources, storePreviousCloses } from '../../../../../dev/sources';
 import { startStandIn } from '../../../../../dev/stand-in';
-import { STANDING_IDS } from '../instruments';
+import { ALWAYS_QUOTED_IDS } from '../instruments';
 import { HOSTS, startRig } from './rig';
 
 const PRIMARIES = [
@@ -28,7 +28,7 @@ test('/quotes carries every standing price, and the stocks and funds asked for',
       .array()
       .parse(quotes)
       .map((quote) => quote.instrumentId)
-  ).toEqual([...STANDING_IDS, 'fund:AAL', 'stock:THYAO']);
+  ).toEqual([...ALWAYS_QUOTED_IDS, 'fund:AAL', 'stock:THYAO']);
   expect(
     instrumentSchema
       .strict()

@@ -1,4 +1,5 @@
-import { DAY_MS, HOUR_MS, type Day, type HistoryRange, type PricePoint } from '@kesedar/core';
+import type { HistoryRange, PricePoint } from '@kesedar/core/api';
+import { DAY_MS, HOUR_MS, type Day } from '@kesedar/core/calendar';
 import type { Db } from '../../db/database';
 import { withoutFloatNoise } from '../price';
 import type { Board } from '../quotes/board';

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@kesedar/core';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@kesedar/core/calendar';
 import { sortBy } from 'es-toolkit';
 import type { ServerContext } from '../../context';
 import { HttpError } from '../../http/errors';

@@ -1,4 +1,5 @@
-import { DAY_MS, HOUR_MS, ISTANBUL_OFFSET_MS, MINUTE_MS, type HistoryRange } from '@kesedar/core';
+import type { HistoryRange } from '@kesedar/core/api';
+import { DAY_MS, HOUR_MS, ISTANBUL_OFFSET_MS, MINUTE_MS } from '@kesedar/core/calendar';
 import { maxBy, minBy } from 'es-toolkit';
 
 export interface Point {

@@ -1,8 +1,8 @@
 // The server's own record of the prices it served. Nobody publishes one dealer's or one bank's.
-import type { Quote } from '@kesedar/core';
+import type { Quote } from '@kesedar/core/api';
 import type { ServerContext } from '../../context';
 import { createLeases } from '../../outbound';
-import { gramOf, marketOf, STANDING_IDS } from '../instruments';
+import { gramOf, marketOf, ALWAYS_QUOTED_IDS } from '../instruments';
 import type { Board } from '../quotes/board';
 import { FINEST_STEP_MS, RANGE_MS, stepNumber, thinByAge, type Point } from './ranges';
 import { loadSeries, saveSeries } from './series-store';
@@ -44,7 +44,7 @@ export function createRecorder(context: ServerContext, board: Board) {
     if (step === lastStep) return;
     lastStep = step;
     if (!(await leases.take('recording', FINEST_STEP_MS))) return;
-    for (const quote of STANDING_IDS.flatMap((id) => board.quoteOf(id) ?? [])) {
+    for (const quote of ALWAYS_QUOTED_IDS.flatMap((id) => board.quoteOf(id) ?? [])) {
       const { instrumentId } = quote;
       const stored = await loadSeries(db, instrumentId, 'recorded');
       await saveSeries(db, {

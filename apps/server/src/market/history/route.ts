@@ -1,10 +1,10 @@
 import {
   historyQuerySchema,
   pricePointSchema,
-  type Day,
   type HistoryRange,
   type PricePoint,
-} from '@kesedar/core';
+} from '@kesedar/core/api';
+import type { Day } from '@kesedar/core/calendar';
 import type { Api } from '../../context';
 import { HttpError } from '../../http/errors';
 import { DATA_ONLY, prepare, sendPrepared, type Prepared } from '../prepared';

@@ -1,7 +1,7 @@
-import type { Instrument, Quote } from '@kesedar/core';
+import type { Instrument, Quote } from '@kesedar/core/api';
 import { maxBy, sortBy, uniqBy } from 'es-toolkit';
 import { providerOf } from '../../outbound';
-import { isListedId, marketOf, STANDING_IDS, symbolOf } from '../instruments';
+import { isListedId, marketOf, ALWAYS_QUOTED_IDS, symbolOf } from '../instruments';
 import { factorBetween, isPrice, withoutFloatNoise } from '../price';
 import { isoTime } from '../time';
 import type { FeedStore } from './feed-store';
@@ -75,7 +75,7 @@ export function createBoard(sources: QuoteSource[], store: FeedStore, now: () =>
     bidOf,
     version: store.version,
     knows: (id: string) =>
-      sources.some(({ name }) => store.tracksOf(name).has(id)) || STANDING_IDS.includes(id),
+      sources.some(({ name }) => store.tracksOf(name).has(id)) || ALWAYS_QUOTED_IDS.includes(id),
 
     quoteOf(id: string) {
       const chosen = choose(id);

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '@kesedar/core';
+import { DAY_MS, HOUR_MS } from '@kesedar/core/calendar';
 import { SourceError } from '../../outbound';
 import { isListedId } from '../instruments';
 import { factorBetween, isPrice } from '../price';

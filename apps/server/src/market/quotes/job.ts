@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import type { Job } from '../../outbound';
-import { isListedId, STANDING_IDS } from '../instruments';
+import { isListedId, ALWAYS_QUOTED_IDS } from '../instruments';
 import type { Board } from './board';
 import type { FeedStore } from './feed-store';
 import { review } from './review';
@@ -36,7 +36,7 @@ export function quoteJob(source: QuoteSource, { store, board, wanted, now }: Par
     isNeeded: async () => !isPerStock || (await uncoveredStocks()).length > 0,
     async run(request) {
       const rows = await source.read(request, now(), isPerStock ? await uncoveredStocks() : []);
-      const readings = rows.filter(({ id }) => isListedId(id) || STANDING_IDS.includes(id));
+      const readings = rows.filter(({ id }) => isListedId(id) || ALWAYS_QUOTED_IDS.includes(id));
       const { tracks, problem } = review(source, readings, store.tracksOf(name), others, now());
       await store.save(name, tracks);
       return problem;

@@ -1,12 +1,5 @@
-import {
-  addDays,
-  FEAST_DAYS,
-  HOUR_MS,
-  istanbulDay,
-  isWorkingDay,
-  MINUTE_MS,
-  type Day,
-} from '@kesedar/core';
+import { addDays, HOUR_MS, istanbulDay, MINUTE_MS, type Day } from '@kesedar/core/calendar';
+import { FEAST_DAYS, isWorkingDay } from '@kesedar/core/regulation';
 import { marketOf, type MarketName } from '../instruments';
 import { factorBetween } from '../price';
 import { istanbulTime } from '../time';

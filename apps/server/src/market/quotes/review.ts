@@ -1,4 +1,4 @@
-import { DAY_MS, istanbulDay } from '@kesedar/core';
+import { DAY_MS, istanbulDay } from '@kesedar/core/calendar';
 import { groupBy, partition } from 'es-toolkit';
 import { marketOf } from '../instruments';
 import { workingDayBefore } from '../time';

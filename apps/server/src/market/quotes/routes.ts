@@ -1,28 +1,16 @@
-import {
-  BUILT_IN_INSTRUMENTS,
-  instrumentSchema,
-  quoteSchema,
-  quotesQuerySchema,
-} from '@kesedar/core';
+import { instrumentSchema, quoteSchema, quotesQuerySchema } from '@kesedar/core/api';
+import { BUILT_IN_INSTRUMENTS } from '@kesedar/core/market';
 import { memoize, uniq } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
+import memoizeOne from 'memoize-one';
 import type { Api } from '../../context';
-import { isListedId, marketOf, STANDING_IDS } from '../instruments';
+import { isListedId, marketOf, ALWAYS_QUOTED_IDS } from '../instruments';
 import type { Board } from './board';
 import { DATA_ONLY, prepare, prepareStartingWith, sendPrepared, type Prepared } from '../prepared';
 import type { WantedStocks } from './wanted';
 
 /** Time alone can hand an instrument to its fallback, so replies are rebuilt at least this often. */
 const REBUILD_EVERY_MS = 5000;
-
-function cachedWhile<Value>(keyOf: () => unknown, build: () => Value) {
-  let cached: { key: unknown; value: Value } | undefined;
-  return () => {
-    const key = keyOf();
-    if (!cached || cached.key !== key) cached = { key, value: build() };
-    return cached.value;
-  };
-}
 
 /** Replies by list of ids. Every phone has its own list, so their parts are shared too. */
 function prepareReplies(board: Board, wanted: WantedStocks) {
@@ -31,24 +19,22 @@ function prepareReplies(board: Board, wanted: WantedStocks) {
     const quote = board.quoteOf(id);
     return quote ? [JSON.stringify(quote)] : [];
   });
-  const standing = STANDING_IDS.flatMap(jsonOf).join();
-  const withEnding = prepareStartingWith(`[${standing}`);
+  const alwaysQuoted = ALWAYS_QUOTED_IDS.flatMap(jsonOf).join();
+  const withEnding = prepareStartingWith(`[${alwaysQuoted}`);
 
   return new LRUCache<string, Prepared>({
     max: 200,
     memoMethod(idList) {
       const ids = uniq(idList.split(',')).filter((id) => isListedId(id) && board.knows(id));
       const asked = ids.flatMap(jsonOf).join();
-      return withEnding(`${standing && asked ? ',' : ''}${asked}]`);
+      return withEnding(`${alwaysQuoted && asked ? ',' : ''}${asked}]`);
     },
   });
 }
 
 export function serveQuotes(app: Api, board: Board, wanted: WantedStocks, now: () => number) {
-  const replies = cachedWhile(
-    () => `${board.version()} ${Math.floor(now() / REBUILD_EVERY_MS)}`,
-    () => prepareReplies(board, wanted)
-  );
+  const repliesAt = memoizeOne((_version: unknown, _tick: number) => prepareReplies(board, wanted));
+  const replies = () => repliesAt(board.version(), Math.floor(now() / REBUILD_EVERY_MS));
 
   app.get(
     '/quotes',
@@ -64,13 +50,13 @@ export function serveQuotes(app: Api, board: Board, wanted: WantedStocks, now: (
   );
 
   const builtIn = instrumentSchema.array().parse(BUILT_IN_INSTRUMENTS);
-  const catalogue = cachedWhile(board.version, () =>
+  const catalogueAt = memoizeOne((_version: unknown) =>
     prepare(JSON.stringify([...builtIn, ...board.listings()]))
   );
 
   app.get(
     '/instruments',
     { schema: { summary: 'The whole catalogue', response: { 200: instrumentSchema.array() } } },
-    (request, reply) => sendPrepared(request, reply, catalogue())
+    (request, reply) => sendPrepared(request, reply, catalogueAt(board.version()))
   );
 }

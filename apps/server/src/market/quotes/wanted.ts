@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from '@kesedar/core';
+import { DAY_MS, MINUTE_MS } from '@kesedar/core/calendar';
 import { desc, gt } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { wantedStocks } from '../tables';

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@kesedar/core';
+import { MINUTE_MS } from '@kesedar/core/calendar';
 import { z } from 'zod';
 import { turkishNumber, type SourceRequest } from '../../outbound';
 import { CURRENCY_CODES, idsOfKind } from '../instruments';

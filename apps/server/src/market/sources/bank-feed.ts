@@ -1,4 +1,5 @@
-import { bankInstrumentId, MINUTE_MS, type Metal } from '@kesedar/core';
+import { MINUTE_MS } from '@kesedar/core/calendar';
+import { bankInstrumentId, type Metal } from '@kesedar/core/market';
 import { mapKeys } from 'es-toolkit';
 import type { QuoteSource, Reading } from '../quotes/track';
 import { readingsBy } from './reading';

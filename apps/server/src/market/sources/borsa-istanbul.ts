@@ -1,4 +1,4 @@
-import { DAY_MS } from '@kesedar/core';
+import { DAY_MS } from '@kesedar/core/calendar';
 import { uniqBy } from 'es-toolkit';
 import { SourceError } from '../../outbound';
 import type { QuoteSource } from '../quotes/track';

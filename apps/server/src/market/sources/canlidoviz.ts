@@ -1,4 +1,4 @@
-import { DAY_MS, istanbulDay, MINUTE_MS } from '@kesedar/core';
+import { DAY_MS, istanbulDay, MINUTE_MS } from '@kesedar/core/calendar';
 import { z } from 'zod';
 import { englishNumber, turkishNumber } from '../../outbound';
 import type { HistorySource } from '../history/published';

@@ -1,4 +1,5 @@
-import { BANK_NAMES, bankInstrumentId, MINUTE_MS, type Metal } from '@kesedar/core';
+import { MINUTE_MS } from '@kesedar/core/calendar';
+import { BANK_NAMES, bankInstrumentId, type Metal } from '@kesedar/core/market';
 import { uniqBy } from 'es-toolkit';
 import { turkishNumber } from '../../outbound';
 import type { QuoteSource } from '../quotes/track';

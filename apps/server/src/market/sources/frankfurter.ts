@@ -1,4 +1,5 @@
-import { addDays, daySchema, daysBetween, istanbulDay, type DayRates } from '@kesedar/core';
+import type { DayRates } from '@kesedar/core/api';
+import { addDays, daysBetween, daySchema, istanbulDay } from '@kesedar/core/calendar';
 import { range, round, sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { SourceRequest } from '../../outbound';

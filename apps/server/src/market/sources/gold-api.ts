@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@kesedar/core';
+import { MINUTE_MS } from '@kesedar/core/calendar';
 import { z } from 'zod';
 import { withoutFloatNoise } from '../price';
 import type { QuoteSource } from '../quotes/track';

@@ -1,4 +1,4 @@
-import { istanbulDay } from '@kesedar/core';
+import { istanbulDay } from '@kesedar/core/calendar';
 import { z } from 'zod';
 import type { SourceRequest } from '../../outbound';
 import type { HistorySource } from '../history/published';

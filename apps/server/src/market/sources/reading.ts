@@ -1,5 +1,5 @@
 // What the adapters share.
-import { MINUTE_MS } from '@kesedar/core';
+import { MINUTE_MS } from '@kesedar/core/calendar';
 import { load } from 'cheerio/slim';
 import { SourceError, type SourceRequest } from '../../outbound';
 import type { QuoteSource, Reading } from '../quotes/track';

@@ -1,4 +1,5 @@
-import { addMonths, type InflationPoint } from '@kesedar/core';
+import type { InflationPoint } from '@kesedar/core/api';
+import { addMonths } from '@kesedar/core/calendar';
 import { meanBy, round, sortBy } from 'es-toolkit';
 import { englishNumber, SourceError, type SourceRequest } from '../../outbound';
 import { tableRows } from './reading';

@@ -1,4 +1,4 @@
-import { istanbulDay, MINUTE_MS, monthOf, type Day } from '@kesedar/core';
+import { istanbulDay, MINUTE_MS, monthOf, type Day } from '@kesedar/core/calendar';
 import { load } from 'cheerio/slim';
 import { englishNumber, SourceError, type SourceRequest } from '../../outbound';
 import { CURRENCY_CODES } from '../instruments';

@@ -1,4 +1,4 @@
-import { DAY_MS, daySchema, HOUR_MS, istanbulDay, MINUTE_MS } from '@kesedar/core';
+import { DAY_MS, daySchema, HOUR_MS, istanbulDay, MINUTE_MS } from '@kesedar/core/calendar';
 import { groupBy, orderBy } from 'es-toolkit';
 import { z } from 'zod';
 import { SourceError, type SourceRequest } from '../../outbound';

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@kesedar/core';
+import { MINUTE_MS } from '@kesedar/core/calendar';
 import { zipObject } from 'es-toolkit';
 import { z } from 'zod';
 import type { QuoteSource } from '../quotes/track';

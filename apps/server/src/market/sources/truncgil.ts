@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@kesedar/core';
+import { MINUTE_MS } from '@kesedar/core/calendar';
 import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
 import { turkishNumber, type SourceRequest } from '../../outbound';

@@ -1,4 +1,5 @@
-import { DAY_MS, MINUTE_MS, offerBoardSchema } from '@kesedar/core';
+import { DAY_MS, MINUTE_MS } from '@kesedar/core/calendar';
+import { offerBoardSchema } from '@kesedar/core/offer';
 import { mapValues } from 'es-toolkit';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { registerOffers, sellerProbes } from '..';

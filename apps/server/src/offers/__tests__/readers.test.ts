@@ -1,5 +1,5 @@
 // The pages here are constructed. Real data is in recordings.test.ts.
-import { PRODUCT_KEYS, sellerOfferSchema } from '@kesedar/core';
+import { PRODUCT_KEYS, sellerOfferSchema } from '@kesedar/core/offer';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { sellerPage } from '../../../../../dev/sellers';

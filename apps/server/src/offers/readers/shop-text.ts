@@ -1,4 +1,4 @@
-import { foldText } from '@kesedar/core';
+import { foldText } from '@kesedar/core/text';
 import { turkishNumber } from '../../outbound';
 
 /** A figure is money when it has a currency sign, kuruş or a thousands mark. */

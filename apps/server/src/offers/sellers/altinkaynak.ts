@@ -1,4 +1,4 @@
-import { PRODUCT_KEYS } from '@kesedar/core';
+import { PRODUCT_KEYS } from '@kesedar/core/offer';
 import { readAltinkaynakList } from '../../market/sources/altinkaynak';
 import type { SourceRequest } from '../../outbound';
 import type { Seller } from './seller';

@@ -1,4 +1,4 @@
-import { PRODUCT_KEYS } from '@kesedar/core';
+import { PRODUCT_KEYS } from '@kesedar/core/offer';
 import { ALTINKAYNAK } from './altinkaynak';
 import { MARKETPLACES } from './marketplaces';
 import type { Seller } from './seller';

@@ -1,4 +1,4 @@
-import type { ProductKey, SellerOffer } from '@kesedar/core';
+import type { ProductKey, SellerOffer } from '@kesedar/core/offer';
 import type { SourceRequest } from '../../outbound';
 import type { Listing, Reader } from '../readers/listing';
 

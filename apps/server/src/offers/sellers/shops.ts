@@ -1,4 +1,4 @@
-import { PRODUCT_KEYS } from '@kesedar/core';
+import { PRODUCT_KEYS } from '@kesedar/core/offer';
 import { afterLabel, scriptFigure, secondMatch } from '../readers/price-finders';
 import { productCards } from '../readers/product-cards';
 import { productPage } from '../readers/product-page';

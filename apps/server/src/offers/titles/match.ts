@@ -1,4 +1,9 @@
-import { GOLD_PRODUCTS, PRODUCT_KEYS, type ProductKey, type SellerOffer } from '@kesedar/core';
+import {
+  GOLD_PRODUCTS,
+  PRODUCT_KEYS,
+  type ProductKey,
+  type SellerOffer,
+} from '@kesedar/core/offer';
 import { uniq } from 'es-toolkit';
 import { tidyTitle } from './tidy';
 import { OTHER_COINS, QUALIFIERS, RULED_OUT, TRADE_WORDS } from './vocabulary';

@@ -1,4 +1,4 @@
-import { foldText } from '@kesedar/core';
+import { foldText } from '@kesedar/core/text';
 import { load } from 'cheerio/slim';
 import { NUMBER_WORDS, SYNONYMS } from './vocabulary';
 

@@ -1,4 +1,6 @@
-import { DAY_MS, MINUTE_MS, recordKey, supersedes } from '@kesedar/core';
+import { DAY_MS, MINUTE_MS } from '@kesedar/core/calendar';
+import { recordKey } from '@kesedar/core/record';
+import { supersedes } from '@kesedar/core/sync';
 import { eq } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 import fc from 'fast-check';

@@ -1,4 +1,6 @@
-import { DAY_MS, ENTITIES, SYNC_LIMITS } from '@kesedar/core';
+import { DAY_MS } from '@kesedar/core/calendar';
+import { ENTITIES } from '@kesedar/core/record';
+import { SYNC_LIMITS } from '@kesedar/core/sync';
 import { eq } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 import fc from 'fast-check';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { bookAfter, EMPTY_BOOK } from '../../book';
 import { planRestore, readBackup, recordsOf, writeBackup } from '..';
-import { bookAfter, EMPTY_BOOK } from '../../record';
 
 const anyBook = fc
   .dictionary(fc.constantFrom(...'abcdef'), fc.integer({ min: 1, max: 3 }))

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { addDays, addMonths, dayInMonth, daysBetween, istanbulDay, workingDayFrom } from '..';
+import { workingDayFrom } from '../../regulation';
+import { addDays, addMonths, dayInMonth, daysBetween, istanbulDay } from '..';
 
 test('days added are the days between', () => {
   fc.assert(

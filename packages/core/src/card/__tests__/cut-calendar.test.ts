@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { cutCalendar, firstSeenAtPart, printedStatementId } from '../..';
-import { aCard, aSpend, aStatement, standingOn } from './support';
+import { cutCalendar, firstSeenAtPart, printedStatementId } from '..';
+import { aCard, aSpend, aStatement, ledgerOn } from './support';
 
 test('a bank that cuts on the 30th keeps the period open until then', () => {
   const records = {
@@ -8,8 +8,8 @@ test('a bank that cuts on the 30th keeps the period open until then', () => {
     printed: [aStatement('2026-09-28', 0, { nextCutDate: '2026-10-30' })],
     spends: [aSpend('2026-10-29', 100)],
   };
-  expect(standingOn('2026-10-29', records)).toMatchObject({ closed: 0, open: 100_00 });
-  expect(standingOn('2026-10-30', records)).toMatchObject({
+  expect(ledgerOn('2026-10-29', records)).toMatchObject({ closed: 0, open: 100_00 });
+  expect(ledgerOn('2026-10-30', records)).toMatchObject({
     closed: 100_00,
     closedStatement: { dueDate: '2026-11-09' },
     openStatement: { cutDate: '2026-11-28' },
@@ -49,7 +49,7 @@ test('a plan first seen at a part goes on from there, whatever its date', () => 
   const calendar = cutCalendar(aCard());
   const seen = firstSeenAtPart(2, calendar.periodOfCut('2026-12-15'), calendar);
   const spends = [aSpend('2026-12-10', 3000, 6, seen)];
-  expect(standingOn('2026-12-20', { spends })).toMatchObject({
+  expect(ledgerOn('2026-12-20', { spends })).toMatchObject({
     closed: 500_00,
     open: 500_00,
     accumulated: 1500_00,

@@ -1,22 +1,21 @@
 import { describe, expect, test } from 'vitest';
+import { bookAfter, EMPTY_BOOK } from '../../book';
 import {
   addCard,
-  bookAfter,
   cardForm,
   cardFormValues,
   editCard,
-  EMPTY_BOOK,
   printedStatementForm,
   printedStatementValues,
   proposedSettledParts,
   savePrintedStatement,
   spendForm,
   spendFormValues,
-} from '../..';
-import { aCard, aSpend, aStatement, standingOn } from './support';
+} from '..';
+import { aCard, aSpend, aStatement, ledgerOn } from './support';
 
 const TODAY = '2027-01-20';
-const standing = standingOn(TODAY, { card: { addedOn: '2027-01-07' } });
+const ledger = ledgerOn(TODAY, { card: { addedOn: '2027-01-07' } });
 
 const faultyFields = (form, values) =>
   form.safeParse(values).error?.issues.map(({ path }) => path[0]);
@@ -76,7 +75,7 @@ describe('the spending form', () => {
     ['date', '2027-02-16'],
     ['settledParts', '10'],
   ])('refuses %s "%s"', (name, text) => {
-    expect(faultyFields(spendForm(standing), { ...values, [name]: text })).toEqual([name]);
+    expect(faultyFields(spendForm(ledger), { ...values, [name]: text })).toEqual([name]);
   });
 
   test.each([
@@ -85,12 +84,12 @@ describe('the spending form', () => {
     ['2026-09-01', 3],
     ['2024-01-01', 9],
   ])('a purchase of %s is proposed with %i settled', (date, settled) => {
-    expect(proposedSettledParts(standing, date, 9)).toBe(settled);
+    expect(proposedSettledParts(ledger, date, 9)).toBe(settled);
   });
 
   test('"now on part 4" with the date left at today puts part 4 on the open statement', () => {
-    const spend = spendForm(standing).parse({ ...values, settledParts: '3' });
-    expect(standingOn(TODAY, { spends: [spend] })).toMatchObject({
+    const spend = spendForm(ledger).parse({ ...values, settledParts: '3' });
+    expect(ledgerOn(TODAY, { spends: [spend] })).toMatchObject({
       closed: 0,
       open: 100_00,
       accumulated: 500_00,
@@ -100,25 +99,25 @@ describe('the spending form', () => {
   test('an edit keeps a move and the import marks, and a new date drops the move', () => {
     const moved = aSpend('2027-01-14', 50, 1, { firstCut: '2027-02-15', fingerprint: 'f' });
     const edit = (change) =>
-      spendForm(standing, moved).parse({ ...spendFormValues(moved), ...change });
+      spendForm(ledger, moved).parse({ ...spendFormValues(moved), ...change });
     expect(edit({ amount: '60' })).toMatchObject({ firstCut: '2027-02-15', fingerprint: 'f' });
     expect(edit({ date: '2027-01-03' }).firstCut).toBeUndefined();
   });
 
   test('correcting the date of a spend split after its printed cut keeps the split', () => {
     const split = aSpend('2027-01-10', 1200, 3, { wholeCut: '2027-01-15', firstCut: '2027-02-15' });
-    const spend = spendForm(standing, split).parse({
+    const spend = spendForm(ledger, split).parse({
       ...spendFormValues(split),
       date: '2027-01-09',
     });
-    const after = standingOn(TODAY, { spends: [spend], printed: [aStatement('2027-01-15', 1200)] });
+    const after = ledgerOn(TODAY, { spends: [spend], printed: [aStatement('2027-01-15', 1200)] });
     expect(after.totalOwed).toBe(1200_00);
   });
 });
 
 describe('the printed statement form', () => {
-  const form = printedStatementForm(standing);
-  const values = { ...printedStatementValues(standing.closedStatement), debt: '500' };
+  const form = printedStatementForm(ledger);
+  const values = { ...printedStatementValues(ledger.closedStatement), debt: '500' };
 
   test.each([
     ['debt', ''],

@@ -1,7 +1,8 @@
 // Every expected figure was worked out from the billing rules, as shown, before running the code.
 import { expect, test } from 'vitest';
-import { spendAdjustments, splitSpend, statementLines, toKurus } from '../..';
-import { aPayment, aSpend, aStatement, standingOn } from './support';
+import { toKurus } from '../../money';
+import { spendAdjustments, splitSpend, statementLines } from '..';
+import { aPayment, aSpend, aStatement, ledgerOn } from './support';
 
 test('a card lives fourteen months', () => {
   const records = { spends: [], payments: [], printed: [] };
@@ -12,12 +13,12 @@ test('a card lives fourteen months', () => {
   const spend = (...terms) => save(aSpend(...terms));
   const pay = (date, lira) => records.payments.push(aPayment(date, lira));
   const adjust = (day, target, action) =>
-    save(spendAdjustments(target, standingOn(day, records)).find((a) => a.action === action).spend);
+    save(spendAdjustments(target, ledgerOn(day, records)).find((a) => a.action === action).spend);
   function on(day, figures, more = {}) {
     const [closed, open, accumulated] = figures.map(toKurus);
-    const standing = standingOn(day, records);
-    expect(standing, day).toMatchObject({ closed, open, accumulated, credit: 0, ...more });
-    return standing;
+    const ledger = ledgerOn(day, records);
+    expect(ledger, day).toMatchObject({ closed, open, accumulated, credit: 0, ...more });
+    return ledger;
   }
 
   // January 2026: added with a statement to pay.

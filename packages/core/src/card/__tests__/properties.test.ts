@@ -1,20 +1,20 @@
 import { sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { addDays } from '../../calendar';
+import { MAX_KURUS } from '../../money';
 import {
-  addDays,
   canSplitSpend,
   chargesOf,
   cutCalendar,
   instalmentOutlook,
-  MAX_KURUS,
   previewBilling,
   previewPayment,
   spendAdjustments,
   splitSpend,
   statementLines,
-} from '../..';
-import { aPayment, aSpend, aStatement, standingOn } from './support';
+} from '..';
+import { aPayment, aSpend, aStatement, ledgerOn } from './support';
 
 const TODAY = '2027-01-07';
 const between = (min, max) => fc.integer({ min, max });
@@ -60,9 +60,9 @@ test('every day lies after one cut and up to the next, whatever was printed', ()
 test('what is owed is spending less payments, on any later day', () => {
   fc.assert(
     fc.property(fc.record(typed), between(0, 1600), (records, days) => {
-      const standing = standingOn(addDays(TODAY, days), records);
-      expect(net(standing)).toBe(total(records.spends) - total(records.payments));
-      expect(standing.credit > 0 && standing.closed + standing.open > 0).toBe(false);
+      const ledger = ledgerOn(addDays(TODAY, days), records);
+      expect(net(ledger)).toBe(total(records.spends) - total(records.payments));
+      expect(ledger.credit > 0 && ledger.closed + ledger.open > 0).toBe(false);
     })
   );
 });
@@ -70,9 +70,9 @@ test('what is owed is spending less payments, on any later day', () => {
 test('lines add up to each statement, and only a printed one has an unexplained rest', () => {
   fc.assert(
     fc.property(account, (records) => {
-      const standing = standingOn(TODAY, records);
-      for (const each of [...standing.pastStatements, ...standing.comingStatements]) {
-        const lines = statementLines(standing, each);
+      const ledger = ledgerOn(TODAY, records);
+      for (const each of [...ledger.pastStatements, ...ledger.comingStatements]) {
+        const lines = statementLines(ledger, each);
         expect(total(lines)).toBe(each.amount);
         if (!each.printed) expect(lines.some(({ kind }) => kind === 'notItemised')).toBe(false);
       }
@@ -83,9 +83,9 @@ test('lines add up to each statement, and only a printed one has an unexplained 
 test('the order of the records changes nothing', () => {
   fc.assert(
     fc.property(account, ({ card, spends, payments, printed }) => {
-      const { dues } = standingOn(TODAY, { card, spends, payments, printed });
+      const { dues } = ledgerOn(TODAY, { card, spends, payments, printed });
       [spends, payments, printed] = [spends, payments, printed].map((list) => list.toReversed());
-      expect(standingOn(TODAY, { card, spends, payments, printed }).dues).toEqual(dues);
+      expect(ledgerOn(TODAY, { card, spends, payments, printed }).dues).toEqual(dues);
     })
   );
 });
@@ -94,7 +94,7 @@ test('moving, closing and splitting change when a spend is billed, never how muc
   fc.assert(
     fc.property(fc.record(typed), spend, (records, target) => {
       const having = (...spends) =>
-        standingOn(TODAY, { ...records, spends: [...records.spends, ...spends] });
+        ledgerOn(TODAY, { ...records, spends: [...records.spends, ...spends] });
       const before = having(target);
       const changed = spendAdjustments(target, before).map((adjustment) => adjustment.spend);
       if (canSplitSpend(target, before)) {
@@ -108,7 +108,7 @@ test('moving, closing and splitting change when a spend is billed, never how muc
 test('the monthly load of running plans sums to what is left of them', () => {
   fc.assert(
     fc.property(fc.array(account, { maxLength: 3 }), (accounts) => {
-      const outlook = instalmentOutlook(accounts.map((records) => standingOn(TODAY, records)));
+      const outlook = instalmentOutlook(accounts.map((records) => ledgerOn(TODAY, records)));
       expect(total(outlook.months)).toBe(outlook.left);
     })
   );
@@ -117,12 +117,12 @@ test('the monthly load of running plans sums to what is left of them', () => {
 test('a preview shows what saving then gives', () => {
   fc.assert(
     fc.property(account, spend, payment, (records, draft, paid) => {
-      const before = standingOn(TODAY, records);
+      const before = ledgerOn(TODAY, records);
       const [replaced, ...others] = records.spends;
-      const spent = standingOn(TODAY, { ...records, spends: [...others, draft] });
+      const spent = ledgerOn(TODAY, { ...records, spends: [...others, draft] });
       expect(previewBilling(before, [draft], replaced).availableAfter).toBe(spent.available);
 
-      const { closed, open, credit } = standingOn(TODAY, {
+      const { closed, open, credit } = ledgerOn(TODAY, {
         ...records,
         payments: [...records.payments, paid],
       });

@@ -1,6 +1,6 @@
-import { cardStanding } from '../..';
+import { cardLedger } from '..';
 import { anAccount } from '../../../../../dev/card-records';
 
 export { aCard, aPayment, aSpend, aStatement } from '../../../../../dev/card-records';
 
-export const standingOn = (today, records) => cardStanding(anAccount(records), today);
+export const ledgerOn = (today, records) => cardLedger(anAccount(records), today);

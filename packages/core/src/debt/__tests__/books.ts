@@ -1,4 +1,5 @@
-import { applyVersions, EMPTY_BOOK, put, stampWrites } from '../../record';
+import { applyVersions, EMPTY_BOOK, stampWrites } from '../../book';
+import { put } from '../../record';
 
 export const written = (book, ...writes) =>
   applyVersions(book, stampWrites(writes.flat(), versionsOf(book), 0).versions);

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { comingMonths, debtOverview, dueGroups, isOverdue, netWorth } from '..';
 import { planLoan } from '../../loan';
 import { planOverdraft } from '../../overdraft';
+import { comingMonths, debtOverview, dueGroups, isOverdue, netWorth } from '..';
 import { bookOf, cardPayment, cardWithPlan, personalLoan, salaryAccount } from './books';
 
 const today = '2027-01-07';

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addDays } from '../../calendar';
 import { put } from '../../record';
-import { bookOf, importCard, row, standingOn, typed } from './importing';
+import { bookOf, importCard, row, ledgerOn, typed } from './importing';
 
 const USUAL_CUTS = ['08', '09', '10', '11', '12'].map((month) => `2026-${month}-15`);
 const OPEN = USUAL_CUTS.length;
@@ -82,7 +82,7 @@ test('whatever was typed, and in whatever order documents come, the card ends as
         (held, at) => upload(held, at).book,
         bookOf(...entries.flatMap(typedIn))
       );
-      const { closed, open, accumulated, closedStatement } = standingOn({ book }, TODAY);
+      const { closed, open, accumulated, closedStatement } = ledgerOn({ book }, TODAY);
       expect(book.CardSpend.length + book.Payment.length).toBe(entries.length);
       expect(closedStatement.amount).toBe(debtAt(OPEN - 1));
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { cardsMatching, refusalBeforeUpload } from '..';
-import { bookOf, CARD, flags, importCard, row, standingOn, statement, typed } from './importing';
+import { bookOf, CARD, flags, importCard, row, ledgerOn, statement, typed } from './importing';
 
 test('three statements running record each plan once, and the card equals the printed debt', () => {
   const sofa = (part, name = 'YUVA MOBİLYA') => row('2026-09-02', name, 2000, { part, parts: 6 });
@@ -24,7 +24,7 @@ test('three statements running record each plan once, and the card equals the pr
     { amount: 12_000_00, settledParts: 1 },
     { amount: 1000_00, instalments: 3 },
   ]);
-  expect(standingOn(december, '2026-12-20')).toMatchObject({
+  expect(ledgerOn(december, '2026-12-20')).toMatchObject({
     closed: 2333_33,
     open: 2000_00,
     accumulated: 2000_00,
@@ -72,7 +72,7 @@ test('an older statement only joins the history', () => {
   const older = importCard(newer.book, { ...statement('2026-11', 900), limit: 90_000_00 }, [
     row('2026-11-01', 'MARKET', 900),
   ]);
-  expect(standingOn(older, '2026-12-20')).toMatchObject({
+  expect(ledgerOn(older, '2026-12-20')).toMatchObject({
     closed: 500_00,
     open: 0,
     card: { limit: 150_000_00 },
@@ -86,7 +86,7 @@ test('a mid-period list sets the bank’s figure, and the statement that follows
     { asOf: '2026-11-22', kind: 'periodSpending', amount: 340_00 },
     rows
   );
-  expect(standingOn(summary, '2026-11-22')).toMatchObject({
+  expect(ledgerOn(summary, '2026-11-22')).toMatchObject({
     closed: 0,
     open: 340_00,
     card: { bankCurrentDebt: 340_00, bankDebtKind: 'periodSpending' },
@@ -119,7 +119,7 @@ test('a purchase split after its cut is given back once', () => {
       row('2026-11-10', 'YUVA', 500, { part: 1, parts: 6 }),
     ]
   );
-  expect(standingOn(after, '2026-11-22')).toMatchObject({ open: 500_00, totalOwed: 3000_00 });
+  expect(ledgerOn(after, '2026-11-22')).toMatchObject({ open: 500_00, totalOwed: 3000_00 });
 });
 
 test('a card chosen by hand learns the document’s number', () => {

@@ -1,7 +1,8 @@
-import { effectiveWrites, fingerprintTexts, planCardImport, planTradeImport } from '..';
 import { recordsOf } from '../../backup';
-import { cardStandings } from '../../card';
-import { applyVersions, bookAfter, EMPTY_BOOK, put, stampWrites } from '../../record';
+import { applyVersions, bookAfter, EMPTY_BOOK, stampWrites } from '../../book';
+import { cardLedgers } from '../../card';
+import { put } from '../../record';
+import { effectiveWrites, fingerprintTexts, planCardImport, planTradeImport } from '..';
 
 const NOW = Date.parse('2027-01-07T12:00:00Z');
 
@@ -79,7 +80,7 @@ export const trade = (date, side, quantity, unitPrice, symbol = 'AAL') => ({
 
 export const flags = ({ lines }) => lines.map(({ duplicate, heldBack }) => duplicate ?? heldBack);
 
-export const standingOn = ({ book }, day) => cardStandings(book, day)[0];
+export const ledgerOn = ({ book }, day) => cardLedgers(book, day)[0];
 
 export const typed = (id, date, amount, more) =>
   put('CardSpend', {

@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
-import { importedCardId, statementFiguresForm, statementFiguresValues } from '..';
 import { statementLines } from '../../card';
 import { put } from '../../record';
-import { bookOf, CARD, flags, importCard, row, standingOn, statement, typed } from './importing';
+import { importedCardId, statementFiguresForm, statementFiguresValues } from '..';
+import { bookOf, CARD, flags, importCard, row, ledgerOn, statement, typed } from './importing';
 
 const sofa = (part, parts = 6) => row('2026-09-02', 'YUVA', 500, { part, parts });
 const listOn = (asOf) => ({ asOf, kind: 'periodSpending' });
@@ -12,14 +12,14 @@ describe('a typed record that the bank has on the other side of the cut', () => 
   test('is not owed twice', () => {
     const book = bookOf(typed('shoes', '2026-12-16', 900_00));
     const after = importCard(book, statement('2026-12', 900), [row('2026-12-14', 'ADA', 900)]);
-    expect(standingOn(after, '2026-12-20')).toMatchObject({ closed: 900_00, open: 0 });
+    expect(ledgerOn(after, '2026-12-20')).toMatchObject({ closed: 900_00, open: 0 });
   });
 
   test('is not paid twice', () => {
     const paid = { id: 'paid', targetId: 'card', targetType: 'card', amount: 400_00 };
     const book = bookOf(put('Payment', { ...paid, date: '2026-12-16' }));
     const after = importCard(book, statement('2026-12', 900), [payment('2026-12-14', 400)]);
-    expect(standingOn(after, '2026-12-20').closed).toBe(900_00);
+    expect(ledgerOn(after, '2026-12-20').closed).toBe(900_00);
   });
 
   test('absorbs no second row in the next document', () => {
@@ -35,7 +35,7 @@ test.each([1, 3])(
   (instalments) => {
     const book = bookOf(typed('sofa', '2026-09-02', 3000_00, { instalments }));
     expect(
-      standingOn(importCard(book, statement('2026-09', 500), [sofa(1)]), '2026-09-20')
+      ledgerOn(importCard(book, statement('2026-09', 500), [sofa(1)]), '2026-09-20')
     ).toMatchObject({ closed: 500_00, open: 500_00, accumulated: 2000_00 });
   }
 );
@@ -46,7 +46,7 @@ describe('an instalment printed with no count', () => {
   test('is not taken for last month’s', () => {
     const { book } = importCard(bookOf(), statement('2026-11', 500), [uncounted(3)]);
     const after = importCard(book, listOn('2026-11-25'), [uncounted(4)]);
-    expect(standingOn(after, '2026-11-25').open).toBe(500_00);
+    expect(ledgerOn(after, '2026-11-25').open).toBe(500_00);
   });
 
   test('becomes the plan once a statement gives the count', () => {
@@ -67,12 +67,12 @@ describe('a plan recorded at part 2', () => {
       [3, 4, 5, 6].map((part) => sofa(part))
     );
     expect(after.book.CardSpend).toMatchObject([{ lastCut: '2026-11-15' }]);
-    expect(standingOn(after, '2026-11-20').totalOwed).toBe(2000_00);
+    expect(ledgerOn(after, '2026-11-20').totalOwed).toBe(2000_00);
   });
 
   test('follows the bank when it defers a month', () => {
     const after = importCard(book, statement('2026-12', 500), [sofa(3)]);
-    expect(standingOn(after, '2026-12-20')).toMatchObject({ open: 500_00, accumulated: 1000_00 });
+    expect(ledgerOn(after, '2026-12-20')).toMatchObject({ open: 500_00, accumulated: 1000_00 });
   });
 
   test('is known in a list that prints no part number', () => {
@@ -81,11 +81,8 @@ describe('a plan recorded at part 2', () => {
   });
 
   test('is itemised on an older statement uploaded later', () => {
-    const standing = standingOn(
-      importCard(book, statement('2026-09', 500), [sofa(1)]),
-      '2026-10-20'
-    );
-    expect(statementLines(standing, standing.pastStatements[0])).toMatchObject([{ part: 1 }]);
+    const ledger = ledgerOn(importCard(book, statement('2026-09', 500), [sofa(1)]), '2026-10-20');
+    expect(statementLines(ledger, ledger.pastStatements[0])).toMatchObject([{ part: 1 }]);
   });
 });
 
@@ -93,11 +90,11 @@ test('a list’s payment of a statement that is not recorded stays off the new s
   const rows = [row('2026-12-18', 'MARKET', 1700), payment('2026-12-24', 2600)];
   const unknown = importCard(bookOf(), listOn('2026-12-28'), rows);
   expect(flags(unknown)).toEqual([undefined, 'untracked']);
-  expect(standingOn(unknown, '2026-12-28')).toMatchObject({ open: 1700_00, credit: 0 });
+  expect(ledgerOn(unknown, '2026-12-28')).toMatchObject({ open: 1700_00, credit: 0 });
 
   const { book } = importCard(unknown.book, statement('2026-12', 2600), []);
   const known = importCard(book, listOn('2026-12-28'), rows);
-  expect(standingOn(known, '2026-12-28')).toMatchObject({ closed: 0, open: 1700_00 });
+  expect(ledgerOn(known, '2026-12-28')).toMatchObject({ closed: 0, open: 1700_00 });
 });
 
 describe('a bank that cuts half a month from the card’s cut day', () => {

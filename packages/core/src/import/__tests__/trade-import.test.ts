@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
+import { EMPTY_BOOK } from '../../book';
 import { planTransactions } from '../../portfolio';
-import { EMPTY_BOOK } from '../../record';
 import { bookOf, flags, importTrades, trade } from './importing';
 
 test('a list printed newest first is replayed in order, with its profit', () => {

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { planUndo, undoOf } from '..';
 import { recordsOf } from '../../backup';
-import { bookAfter, EMPTY_BOOK, put, remove } from '../../record';
+import { bookAfter, EMPTY_BOOK } from '../../book';
+import { put, remove } from '../../record';
+import { planUndo, undoOf } from '..';
 import { bookOf, importCard, importTrades, statement, trade, write } from './importing';
 
 const anyDay = fc.constantFrom('2026-10-02', '2026-11-14', '2026-11-16', '2026-12-01');

@@ -5,7 +5,7 @@ import {
   loanClosingForm,
   loanForm,
   loanProposals,
-  loanStandings,
+  loanRepayments,
   planLoan,
 } from '..';
 import { bookOf, faultsIn, personalLoan } from '../../debt/__tests__/books';
@@ -16,7 +16,7 @@ const typed = {
   principal: '100000',
   alreadyPaid: '2',
 };
-const [standing] = loanStandings(bookOf(planLoan('loan', personalLoan, 6)));
+const [repayment] = loanRepayments(bookOf(planLoan('loan', personalLoan, 6)));
 
 describe('loan forms', () => {
   it('reads what was typed into a loan', () => {
@@ -37,7 +37,7 @@ describe('loan forms', () => {
   });
 
   it('refuses a new term that would drop a paid instalment', () => {
-    const withTerm = (termMonths) => faultsIn(loanForm(standing), { ...typed, termMonths });
+    const withTerm = (termMonths) => faultsIn(loanForm(repayment), { ...typed, termMonths });
     expect(withTerm('5')).toEqual({ termMonths: 'loans:errors.termBelowPaid' });
     expect(withTerm('6')).toEqual({});
   });
@@ -58,7 +58,7 @@ describe('loan forms', () => {
   });
 
   it('stores only what differs from the computed row', () => {
-    const form = instalmentForm(standing.loan, standing.rows[11]);
+    const form = instalmentForm(repayment.loan, repayment.rows[11]);
     expect(form.parse({ amount: '', dueDate: '2027-11-20' })).toEqual({});
     expect(faultsIn(form, { amount: '100', dueDate: '2026-01-01' })).toEqual({
       amount: 'loans:errors.belowPrincipal',
@@ -67,17 +67,17 @@ describe('loan forms', () => {
   });
 
   it('closes a loan no later than today', () => {
-    const form = loanClosingForm(standing, '2027-01-07');
+    const form = loanClosingForm(repayment, '2027-01-07');
     expect(faultsIn(form, { amount: '1', date: '2027-01-08' })).toEqual({ date: 'tooLate' });
   });
 
   it('asks for the closing amount only when the computed one cannot be stored', () => {
     const empty = { amount: '', date: '2027-01-07' };
-    const [largest] = loanStandings(
+    const [largest] = loanRepayments(
       bookOf(planLoan('loan', { ...personalLoan, principal: 999_999_999_99 }))
     );
-    expect(loanClosingForm(standing, empty.date).parse(empty).amount).toBe(
-      standing.remainingPrincipal
+    expect(loanClosingForm(repayment, empty.date).parse(empty).amount).toBe(
+      repayment.remainingPrincipal
     );
     expect(faultsIn(loanClosingForm(largest, empty.date), empty)).toEqual({ amount: 'required' });
   });

@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { holdingKeyOf } from '../../portfolio';
 import {
   bankTable,
   BUILT_IN_INSTRUMENTS,
@@ -8,7 +9,6 @@ import {
   closesOf,
   convertTyped,
   dealPrice,
-  holdingKeyOf,
   instrumentOf,
   instrumentSearch,
   isStale,
@@ -20,7 +20,7 @@ import {
   trendOf,
   unitOf,
   withLivePoint,
-} from '../..';
+} from '..';
 
 const NOW = Date.parse('2027-01-07T11:32:00Z');
 const minutesAgo = (minutes) => new Date(NOW - minutes * 60_000).toISOString();

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { DAY_MS, MINUTE_MS } from '../../calendar';
 import {
   againstRecentDays,
   cheapestPerGram,
@@ -12,7 +13,6 @@ import {
   rankOffers,
   sellBackResult,
 } from '..';
-import { DAY_MS, MINUTE_MS } from '../../calendar';
 
 const NOW = Date.parse('2027-01-07T11:20:00Z');
 
@@ -27,8 +27,8 @@ const offer = (sellerId, { card, transfer, minutesOld = 0, ...rest }) => ({
 });
 
 const table = (offers, method) =>
-  rankOffers(offers, 'bar-1g', method, NOW).map(({ offer, price, basis, standing }) =>
-    [standing?.place ?? '-', offer.sellerId, price, basis, standing?.gap ?? '-'].join(' ')
+  rankOffers(offers, 'bar-1g', method, NOW).map(({ offer, price, basis, rank }) =>
+    [rank?.place ?? '-', offer.sellerId, price, basis, rank?.gap ?? '-'].join(' ')
   );
 
 describe('ranking', () => {
@@ -86,7 +86,7 @@ describe('ranking', () => {
         const rows = rankOffers(given, 'bar-1g', 'card', NOW);
         const current = given.filter(({ at }) => NOW - Date.parse(at) <= 30 * MINUTE_MS);
         expect(rows).toHaveLength(new Set(given.map(({ sellerId }) => sellerId)).size);
-        expect(rows.find((row) => row.standing)?.price ?? Infinity).toBe(
+        expect(rows.find((row) => row.rank)?.price ?? Infinity).toBe(
           Math.min(...current.map(({ price }) => price))
         );
       })

@@ -1,18 +1,18 @@
 import { describe, expect, it } from 'vitest';
+import { EMPTY_BOOK } from '../../book';
 import {
   movementForm,
   overdraftEstimate,
   overdraftForm,
-  overdraftStandings,
+  overdraftUsages,
   planMovement,
   planOverdraft,
   planOverdraftRemoval,
 } from '..';
 import { bookOf, faultsIn, salaryAccount, written } from '../../debt/__tests__/books';
-import { EMPTY_BOOK } from '../../record';
 
 const today = '2027-01-07';
-const standingIn = (book) => overdraftStandings(book, today)[0];
+const usageIn = (book) => overdraftUsages(book, today)[0];
 const line = (kind, amount, date) => planMovement('overdraft', { id: date, kind, amount, date });
 
 /** 20,000 from the 1st, 5,000 from the 3rd and 15,000 from the 5th. */
@@ -47,25 +47,25 @@ describe('overdraft estimate', () => {
 
 describe('overdraft log', () => {
   it('gives the used balance, newest line first', () => {
-    const { used, available, movements } = standingIn(book);
+    const { used, available, movements } = usageIn(book);
     expect([used, available]).toEqual([15_000_00, 35_000_00]);
     expect(movements.map(({ amount }) => amount)).toEqual([10_000_00, 15_000_00, 20_000_00]);
   });
 
   it('gains a line when the balance is edited, and none when it is not', () => {
     const editedTo = (used) => {
-      const writes = planOverdraft({ ...salaryAccount, used }, standingIn(book).movements, {
+      const writes = planOverdraft({ ...salaryAccount, used }, usageIn(book).movements, {
         id: 'edit',
         date: today,
       });
-      return standingIn(written(book, writes));
+      return usageIn(written(book, writes));
     };
     expect(editedTo(12_000_00).movements[0]).toMatchObject({ kind: 'payment', amount: 3_000_00 });
     expect(editedTo(15_000_00).movements).toHaveLength(3);
   });
 
   it('owes nothing, and still takes a draw, after two devices repaid the same money', () => {
-    const merged = standingIn(written(book, line('payment', 30_000_00, '2027-01-06')));
+    const merged = usageIn(written(book, line('payment', 30_000_00, '2027-01-06')));
     expect(merged.used).toBe(0);
     expect(
       faultsIn(movementForm(merged, today), { kind: 'draw', amount: '1', date: today })
@@ -73,7 +73,7 @@ describe('overdraft log', () => {
   });
 
   it('goes with the overdraft', () => {
-    expect(written(book, planOverdraftRemoval(standingIn(book)))).toEqual(EMPTY_BOOK);
+    expect(written(book, planOverdraftRemoval(usageIn(book)))).toEqual(EMPTY_BOOK);
   });
 });
 
@@ -87,7 +87,7 @@ describe('overdraft forms', () => {
     ['draw', '35000.01', today, undefined, 'aboveLimit'],
     ['draw', '14000', '2027-01-01', 'opening', 'alreadyRepaid'],
   ])('a %s of %s on %s in place of %s: %s', (kind, amount, date, editedId, reason) => {
-    const faults = faultsIn(movementForm(standingIn(book), today, editedId), {
+    const faults = faultsIn(movementForm(usageIn(book), today, editedId), {
       kind,
       amount,
       date,

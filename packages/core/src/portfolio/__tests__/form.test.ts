@@ -9,7 +9,7 @@ import {
   securityCodeOf,
   transactionFormSchema,
   transactionFormValues,
-} from '../..';
+} from '..';
 import { bookOf, buy, GOLD, sell, TODAY } from './story';
 
 const positions = positionsOf(bookOf(buy('10', '100'), sell('5', '120', { date: '2026-06-01' })));

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
+import { addDays } from '../../calendar';
 import {
-  addDays,
   afterInflation,
   allocationOf,
   alternativesTo,
@@ -10,7 +10,7 @@ import {
   investmentOf,
   positionsOf,
   returnOf,
-} from '../..';
+} from '..';
 import { bookOf, buy, GOLD, PENDING, sell, THY, TODAY, valued } from './story';
 
 const A_YEAR_AGO = addDays(TODAY, -365);

@@ -1,7 +1,9 @@
 import Big from 'big.js';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { addDays, CURRENCIES, xirr } from '../..';
+import { addDays } from '../../calendar';
+import { CURRENCIES } from '../../money';
+import { xirr } from '..';
 import { bookOf, entry, valued } from './story';
 
 const decimal = (max, decimals) =>

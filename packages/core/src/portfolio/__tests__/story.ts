@@ -1,5 +1,7 @@
 import { bookOfTrades, marketOfBids, TRADING_DAY } from '../../../../../dev/portfolio/trades';
-import { applyVersions, assertNoOversell, positionsOf, toDecimal, valuePortfolio } from '../..';
+import { applyVersions } from '../../book';
+import { toDecimal } from '../../money';
+import { assertNoOversell, positionsOf, valuePortfolio } from '..';
 
 export const TODAY = TRADING_DAY;
 export const NOON = Date.parse(`${TODAY}T09:00:00Z`);

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { CURRENCIES, explainProfit, gapsIn, planManualPrice } from '../..';
+import { CURRENCIES } from '../../money';
+import { explainProfit, gapsIn, planManualPrice } from '..';
 import { bookOf, buy, entry, kurus, NOON, PENDING, saved, sell, THY, TODAY, valued } from './story';
 
 describe('value and profit', () => {

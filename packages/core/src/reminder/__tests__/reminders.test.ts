@@ -1,9 +1,11 @@
 import { range } from 'es-toolkit';
 import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
-import { planReminders } from '..';
 import { addDays, localDay } from '../../calendar';
 import { debtOverview } from '../../debt';
+import { loanPayoff, loanRepayments, planLoan } from '../../loan';
+import { overdraftEstimate, planOverdraft } from '../../overdraft';
+import { planReminders } from '..';
 import {
   bookOf,
   cardPayment,
@@ -11,8 +13,6 @@ import {
   personalLoan,
   salaryAccount,
 } from '../../debt/__tests__/books';
-import { loanPayoff, loanStandings, planLoan } from '../../loan';
-import { overdraftEstimate, planOverdraft } from '../../overdraft';
 
 /** `clock` is the time on the device, in whichever zone the test runs. */
 function plan(book, clock, leadDays = 2) {
@@ -47,13 +47,13 @@ describe.each([
   });
 
   it('keeps due dates and day counts whole across a clock change', () => {
-    const [standing] = loanStandings(loanWith(4, { reminderDay: 1 }));
-    expect(standing.unpaid.slice(0, 2).map((row) => row.dueDate)).toEqual([
+    const [repayment] = loanRepayments(loanWith(4, { reminderDay: 1 }));
+    expect(repayment.unpaid.slice(0, 2).map((row) => row.dueDate)).toEqual([
       '2027-04-01',
       '2027-05-01',
     ]);
-    const [{ amount, principal }] = standing.unpaid;
-    expect(loanPayoff(standing, '2027-03-31').interest).toBe(amount - principal);
+    const [{ amount, principal }] = repayment.unpaid;
+    expect(loanPayoff(repayment, '2027-03-31').interest).toBe(amount - principal);
     expect(overdraftEstimate(salaryAccount, 1, '2027-03-28').periodDays).toBe(31);
   });
 

@@ -1,4 +1,5 @@
-import { put, recordKey, remove, stampWrites } from '../../record';
+import { stampWrites } from '../../book';
+import { put, recordKey, remove } from '../../record';
 import { runSyncRound } from '../round';
 
 const fields = (amount) => ({ targetId: 'card', targetType: 'card', amount, date: '2027-01-05' });

@@ -2,15 +2,9 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { seededHistory } from '../../../../../dev/portfolio/seeded-history';
 import { marketOfBids } from '../../../../../dev/portfolio/trades';
-import {
-  addDays,
-  instrumentsCharted,
-  planSnapshot,
-  portfolioTimeline,
-  positionsOf,
-  timelineDays,
-  valuePortfolio,
-} from '../..';
+import { addDays } from '../../calendar';
+import { positionsOf, valuePortfolio } from '../../portfolio';
+import { instrumentsCharted, planSnapshot, portfolioTimeline, timelineDays } from '..';
 import {
   bookOf,
   buy,

@@ -1,4 +1,5 @@
-import { tokensSchema, type Language, type Tokens } from '@kesedar/core';
+import { tokensSchema, type Tokens } from '@kesedar/core/sync';
+import type { Language } from '@kesedar/core/text';
 import { api } from '~/shared/api';
 
 const tokensFrom = async (path: string, body: object) =>

@@ -1,4 +1,4 @@
-import { ENTITIES, remove } from '@kesedar/core';
+import { ENTITIES, remove } from '@kesedar/core/record';
 import { eq } from 'drizzle-orm';
 import { noop } from 'es-toolkit';
 import {

@@ -1,4 +1,5 @@
-import type { Book, Entity } from '@kesedar/core';
+import type { Book } from '@kesedar/core/book';
+import type { Entity } from '@kesedar/core/record';
 import { mapValues, sum } from 'es-toolkit';
 
 export type Counts = Partial<Record<Entity, number>>;

@@ -1,9 +1,5 @@
-import {
-  holdingsToKeep,
-  type RecordVersion,
-  type SyncRefusal,
-  type SyncStore,
-} from '@kesedar/core';
+import type { RecordVersion } from '@kesedar/core/record';
+import { holdingsToKeep, type SyncRefusal, type SyncStore } from '@kesedar/core/sync';
 import { and, count, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
 import { groupBy, mapValues, sumBy } from 'es-toolkit';
 import { outbox, readVersions, records, transact, type DeviceTransaction } from '~/shared/db';
@@ -74,7 +70,7 @@ export function syncStoreOf(userId: string): SyncStore {
             .set({ refusal: code })
             .where(isAmong([version]));
         }
-        await device.restore(holdingsToKeep(book, device.book));
+        await device.writeAllowingOversell(holdingsToKeep(book, device.book));
         const syncedAt = new Date().toISOString();
         await device.changeSettings({ sync: { ...state, cursor: settlement.cursor, syncedAt } });
       }),

@@ -1,4 +1,5 @@
-import { MINUTE_MS, runSyncRound } from '@kesedar/core';
+import { MINUTE_MS } from '@kesedar/core/calendar';
+import { runSyncRound } from '@kesedar/core/sync';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { noop } from 'es-toolkit';
 import { useEffect } from 'react';

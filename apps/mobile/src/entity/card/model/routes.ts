@@ -1,4 +1,5 @@
-import type { Month, SpendKind } from '@kesedar/core';
+import type { Month } from '@kesedar/core/calendar';
+import type { SpendKind } from '@kesedar/core/card';
 import { router } from 'expo-router';
 
 /** Opens the screens of one card. */

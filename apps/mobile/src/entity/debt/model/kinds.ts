@@ -1,11 +1,11 @@
-import type { Due } from '@kesedar/core';
+import type { Due } from '@kesedar/core/debt';
 import { router } from 'expo-router';
 import { i18n } from '~/shared/i18n';
 import { showMenu } from '~/shared/ui';
 
 export type DebtKind = Due['kind'];
 
-export const DEBT_LOOKS = {
+export const DEBT_TILES = {
   card: { icon: 'card-outline', tone: 'info' },
   loan: { icon: 'cash-outline', tone: 'gain' },
   overdraft: { icon: 'wallet-outline', tone: 'gold' },
@@ -21,7 +21,7 @@ export const offerNewDebt = () =>
   showMenu(
     i18n.t('debts:add'),
     (['card', 'loan', 'overdraft'] as const).map((kind) => ({
-      ...DEBT_LOOKS[kind],
+      ...DEBT_TILES[kind],
       label: i18n.t(`debts:kinds.${kind}.label`),
       hint: i18n.t(`debts:kinds.${kind}.hint`),
       onPress: () => startDebt(kind),

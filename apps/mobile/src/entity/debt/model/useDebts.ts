@@ -1,15 +1,10 @@
-import { debtOverview, type Book, type Day, type DebtOverview } from '@kesedar/core';
+import { debtOverview } from '@kesedar/core/debt';
+import memoizeOne from 'memoize-one';
 import { useBook } from '~/shared/db';
 import { useToday } from '~/shared/lib';
 
-let latest: { book: Book; today: Day; overview: DebtOverview } | undefined;
-
 /** Computed once for each change, however many screens are mounted. */
-function overviewOf(book: Book, today: Day) {
-  if (latest?.book !== book || latest.today !== today)
-    latest = { book, today, overview: debtOverview(book, today) };
-  return latest.overview;
-}
+const overviewOf = memoizeOne(debtOverview);
 
 export const useDebts = () => overviewOf(useBook(), useToday());
 

@@ -1,4 +1,6 @@
-import { daysBetween, workingDayFrom, type Day, type Due } from '@kesedar/core';
+import { daysBetween, type Day } from '@kesedar/core/calendar';
+import type { Due } from '@kesedar/core/debt';
+import { workingDayFrom } from '@kesedar/core/regulation';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';

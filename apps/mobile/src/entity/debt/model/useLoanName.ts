@@ -1,4 +1,4 @@
-import type { Loan } from '@kesedar/core';
+import type { Loan } from '@kesedar/core/loan';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 

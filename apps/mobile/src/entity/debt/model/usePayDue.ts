@@ -1,4 +1,7 @@
-import { planInstalment, put, type Due, type Kurus } from '@kesedar/core';
+import type { Due } from '@kesedar/core/debt';
+import { planInstalment } from '@kesedar/core/loan';
+import type { Kurus } from '@kesedar/core/money';
+import { put } from '@kesedar/core/record';
 import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { kindOf, type TransactionKind, type ValuedHolding } from '@kesedar/core';
+import { kindOf, type TransactionKind, type ValuedHolding } from '@kesedar/core/portfolio';
 
 const hasA =
   (kind: TransactionKind) =>

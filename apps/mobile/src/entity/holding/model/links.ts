@@ -1,4 +1,4 @@
-import type { TransactionKind } from '@kesedar/core';
+import type { TransactionKind } from '@kesedar/core/portfolio';
 import { router } from 'expo-router';
 
 export const openHolding = (id: string, page?: 'edit' | 'price' | 'insights') =>

@@ -1,16 +1,12 @@
+import { BANK_NAMES, instrumentOf, unitOf } from '@kesedar/core/market';
+import { toDecimal, type Currency, type Decimal } from '@kesedar/core/money';
 import {
-  BANK_NAMES,
-  instrumentOf,
   LIRA_ID,
-  toDecimal,
-  unitOf,
-  type Currency,
-  type Decimal,
   type Figures,
   type HoldingKey,
   type Position,
   type TransactionKind,
-} from '@kesedar/core';
+} from '@kesedar/core/portfolio';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useInstrumentNames } from '~/entity/quote';

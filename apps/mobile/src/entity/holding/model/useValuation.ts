@@ -1,4 +1,4 @@
-import { positionsOf, valuePortfolio } from '@kesedar/core';
+import { positionsOf, valuePortfolio } from '@kesedar/core/portfolio';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
 import { useQuotes } from '~/entity/quote';

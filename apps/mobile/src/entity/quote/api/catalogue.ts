@@ -1,4 +1,5 @@
-import { instrumentSchema, MINUTE_MS, type Instrument } from '@kesedar/core';
+import { instrumentSchema, type Instrument } from '@kesedar/core/api';
+import { MINUTE_MS } from '@kesedar/core/calendar';
 import { queryOptions } from '@tanstack/react-query';
 import { cachedQuery } from '~/shared/db';
 import { getTagged } from './getTagged';

@@ -1,14 +1,12 @@
 import {
   dayRatesSchema,
-  HOUR_MS,
   inflationPointSchema,
   MAX_RATE_DATES,
-  MINUTE_MS,
   pricePointSchema,
-  toDecimal,
-  type Day,
   type HistoryRange,
-} from '@kesedar/core';
+} from '@kesedar/core/api';
+import { HOUR_MS, MINUTE_MS, type Day } from '@kesedar/core/calendar';
+import { toDecimal } from '@kesedar/core/money';
 import { queryOptions } from '@tanstack/react-query';
 import { chunk } from 'es-toolkit';
 import { errorCodeOf, getChecked } from '~/shared/api';

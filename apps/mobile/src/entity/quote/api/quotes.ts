@@ -1,4 +1,5 @@
-import { mergeQuotes, quoteSchema, type Quote } from '@kesedar/core';
+import { quoteSchema, type Quote } from '@kesedar/core/api';
+import { mergeQuotes } from '@kesedar/core/market';
 import { uniq } from 'es-toolkit';
 import { cachedQuery, recallReply } from '~/shared/db';
 import { queryClient } from '~/shared/lib';

@@ -1,12 +1,6 @@
-import {
-  bankOf,
-  BUILT_IN_INSTRUMENTS,
-  holdingKeyOf,
-  instrumentOf,
-  isSecurity,
-  LIRA,
-  type Instrument,
-} from '@kesedar/core';
+import type { Instrument } from '@kesedar/core/api';
+import { bankOf, BUILT_IN_INSTRUMENTS, instrumentOf, isSecurity, LIRA } from '@kesedar/core/market';
+import { holdingKeyOf } from '@kesedar/core/portfolio';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import { useFormat } from '~/shared/format';

@@ -1,11 +1,7 @@
-import {
-  closesOf,
-  joinHistories,
-  toDecimal,
-  type Day,
-  type HistoryRange,
-  type PricePoint,
-} from '@kesedar/core';
+import type { HistoryRange, PricePoint } from '@kesedar/core/api';
+import type { Day } from '@kesedar/core/calendar';
+import { closesOf, joinHistories } from '@kesedar/core/market';
+import { toDecimal } from '@kesedar/core/money';
 import { useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useToday } from '~/shared/lib';

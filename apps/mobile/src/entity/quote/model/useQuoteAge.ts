@@ -1,4 +1,6 @@
-import { istanbulDay, priceNatureOf, type Quote } from '@kesedar/core';
+import type { Quote } from '@kesedar/core/api';
+import { istanbulDay } from '@kesedar/core/calendar';
+import { priceNatureOf } from '@kesedar/core/market';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
 import { useToday } from '~/shared/lib';

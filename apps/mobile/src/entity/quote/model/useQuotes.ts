@@ -1,4 +1,5 @@
-import { isSecurity, isStale, type Quote } from '@kesedar/core';
+import type { Quote } from '@kesedar/core/api';
+import { isSecurity, isStale } from '@kesedar/core/market';
 import { useQuery } from '@tanstack/react-query';
 import { maxBy } from 'es-toolkit';
 import { useEffect } from 'react';

@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { put, recordsOf, remove, reversalOf } from '@kesedar/core';
+import { recordsOf } from '@kesedar/core/backup';
+import { put, remove, reversalOf } from '@kesedar/core/record';
 
 const NOW = Date.parse('2027-01-07T11:00:00.000Z');
 const draw = (id, amount = 100) =>

@@ -1,4 +1,4 @@
-import { localDay, type Day } from '@kesedar/core';
+import { localDay, type Day } from '@kesedar/core/calendar';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
 import { useState } from 'react';

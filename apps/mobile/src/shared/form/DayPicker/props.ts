@@ -1,4 +1,4 @@
-import type { Day } from '@kesedar/core';
+import type { Day } from '@kesedar/core/calendar';
 import type { ReactNode } from 'react';
 
 export interface DayPickerProps {

@@ -5,7 +5,7 @@ import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-const LOOKS = {
+const VARIANTS = {
   filled: { box: 'bg-action', tone: 'on-action' },
   outlined: { box: 'border-2 border-action', tone: 'gain' },
   quiet: { box: 'bg-surface', tone: 'ink' },
@@ -16,7 +16,7 @@ const DISABLED = { box: 'bg-surface', tone: 'muted' } as const;
 interface ButtonProps {
   label: string;
   onPress: () => unknown;
-  look?: keyof typeof LOOKS;
+  variant?: keyof typeof VARIANTS;
   icon?: IconName;
   disabled?: boolean;
   busy?: boolean;
@@ -26,14 +26,14 @@ interface ButtonProps {
 export function Button({
   label,
   onPress,
-  look = 'filled',
+  variant = 'filled',
   icon,
   disabled,
   busy,
   className,
 }: ButtonProps) {
   const palette = usePalette();
-  const { box, tone } = disabled ? DISABLED : LOOKS[look];
+  const { box, tone } = disabled ? DISABLED : VARIANTS[variant];
   return (
     <Touchable
       feedback="shrink"

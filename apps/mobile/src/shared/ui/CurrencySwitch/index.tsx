@@ -1,4 +1,4 @@
-import { CURRENCIES } from '@kesedar/core';
+import { CURRENCIES } from '@kesedar/core/money';
 import { useTranslation } from 'react-i18next';
 import { changeSettings, useSetting } from '../../db';
 import { PillSwitch } from '../PillSwitch';

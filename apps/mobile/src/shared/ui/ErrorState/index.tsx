@@ -15,7 +15,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
       tone="loss"
       title={t('failure.title')}
       message={describeFailure(error)}>
-      <Button look="outlined" label={t('retry')} onPress={onRetry} />
+      <Button variant="outlined" label={t('retry')} onPress={onRetry} />
     </EmptyState>
   );
 }

@@ -17,7 +17,7 @@ export function ImportButton({ wide }: { wide?: boolean }) {
   if (!wide) return <IconButton icon="document-attach-outline" {...button} />;
   return (
     <>
-      <Button look="outlined" {...button} />
+      <Button variant="outlined" {...button} />
       {disabled && (
         <Text size="caption" tone="muted" className="-mt-1 text-center">
           {t('imports:offline')}

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
 import { Freeze } from 'react-freeze';
-import { usePullToRefresh } from '../Screen/usePullToRefresh';
+import { useRefreshControl } from '../Screen/useRefreshControl';
 import { Cell } from './Cell';
 
 const GUTTERS = { paddingHorizontal: 24, paddingBottom: 24 };
@@ -23,7 +23,7 @@ export function List<Item>({ onRefresh, ...props }: ListProps<Item>) {
         contentContainerStyle={GUTTERS}
         maintainVisibleContentPosition={NO_ANCHORING}
         keyboardShouldPersistTaps="handled"
-        refreshControl={usePullToRefresh(onRefresh)}
+        refreshControl={useRefreshControl(onRefresh)}
         {...props}
       />
     </Freeze>

@@ -1,4 +1,5 @@
-import type { Kurus, Month } from '@kesedar/core';
+import type { Month } from '@kesedar/core/calendar';
+import type { Kurus } from '@kesedar/core/money';
 import clsx from 'clsx';
 import { ScrollView, View } from 'react-native';
 import { useFormat } from '../../format';

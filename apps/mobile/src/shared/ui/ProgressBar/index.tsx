@@ -10,8 +10,8 @@ interface ProgressBarProps {
 
 export function ProgressBar({ label, parts, track = 'line' }: ProgressBarProps) {
   const palette = usePalette();
-  const shown = parts.filter(({ share }) => share > 0);
-  const filled = shown.reduce((sum, { share }) => sum + share, 0);
+  const segments = parts.filter(({ share }) => share > 0);
+  const filled = segments.reduce((sum, { share }) => sum + share, 0);
   return (
     <View
       accessible
@@ -22,7 +22,7 @@ export function ProgressBar({ label, parts, track = 'line' }: ProgressBarProps) 
       aria-valuenow={Math.round(Math.min(filled, 1) * 100)}
       className="h-2 flex-row gap-px overflow-hidden rounded-full"
       style={{ backgroundColor: palette[track] }}>
-      {shown.map(({ share, colour }, index) => (
+      {segments.map(({ share, colour }, index) => (
         <View
           key={index}
           style={{

@@ -76,7 +76,7 @@ interface Question {
   message: string;
   confirm: string;
   cancel?: string;
-  look?: 'danger' | 'filled';
+  variant?: 'danger' | 'filled';
 }
 
 export async function confirmFirst({
@@ -84,15 +84,15 @@ export async function confirmFirst({
   message,
   confirm,
   cancel = i18n.t('cancel'),
-  look = 'danger',
+  variant = 'danger',
 }: Question) {
   const agreed = await ask<boolean>(title, (answer) => (
     <View className="gap-3">
       <Text size="row" tone="muted" className="mb-2">
         {message}
       </Text>
-      <Button look={look} label={confirm} onPress={() => answer(true)} />
-      <Button look="quiet" label={cancel} onPress={() => answer(false)} />
+      <Button variant={variant} label={confirm} onPress={() => answer(true)} />
+      <Button variant="quiet" label={cancel} onPress={() => answer(false)} />
     </View>
   ));
   return agreed === true;

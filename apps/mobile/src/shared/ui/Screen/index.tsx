@@ -4,7 +4,7 @@ import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { usePullToRefresh } from './usePullToRefresh';
+import { useRefreshControl } from './useRefreshControl';
 
 const MIN_TOP_INSET = 12;
 /** Keeps the focused field and its error clear of the buttons that ride on the keyboard. */
@@ -35,7 +35,7 @@ export function Screen({
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const bottom = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
-  const refreshControl = usePullToRefresh(onRefresh);
+  const refreshControl = useRefreshControl(onRefresh);
   return (
     <View
       className="flex-1 bg-canvas"

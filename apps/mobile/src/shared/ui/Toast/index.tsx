@@ -1,4 +1,4 @@
-import { reversalOf } from '@kesedar/core';
+import { reversalOf } from '@kesedar/core/record';
 import { once } from 'es-toolkit';
 import { AccessibilityInfo, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';

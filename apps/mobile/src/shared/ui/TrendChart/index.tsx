@@ -58,8 +58,8 @@ export function TrendChart({
   function dot(index: number, dotTone: ChartTone, radius: number) {
     const value = values[index] ?? null;
     if (value === null) return null;
-    const look = { fill: palette[COLOURS[dotTone]], stroke: palette.canvas, strokeWidth: 2 };
-    return <Circle key={dotTone + index} cx={xOf(index)} cy={yOf(value)} r={radius} {...look} />;
+    const paint = { fill: palette[COLOURS[dotTone]], stroke: palette.canvas, strokeWidth: 2 };
+    return <Circle key={dotTone + index} cx={xOf(index)} cy={yOf(value)} r={radius} {...paint} />;
   }
 
   function legend() {

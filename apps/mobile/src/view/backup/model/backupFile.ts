@@ -3,10 +3,10 @@ import {
   planRestore,
   readBackup,
   recordsOf,
-  reversalOf,
   writeBackup,
   type Backup,
-} from '@kesedar/core';
+} from '@kesedar/core/backup';
+import { reversalOf } from '@kesedar/core/record';
 import { loadDevice, preferencesSchema, transact, transactLong } from '~/shared/db';
 import { pickFile, readPickedText, saveText } from '~/shared/files';
 import { currentDay } from '~/shared/lib';
@@ -30,13 +30,17 @@ export const restoreBackup = (backup: Backup, removeOthers: boolean) =>
   transactLong('restore', async (device) => {
     const earlierPreferences = preferencesSchema.parse(device.settings);
     const { added, replaced, removed } = planRestore(device.book, backup);
-    const changes = await device.restore([...added, ...replaced, ...(removeOthers ? removed : [])]);
+    const changes = await device.writeAllowingOversell([
+      ...added,
+      ...replaced,
+      ...(removeOthers ? removed : []),
+    ]);
     await device.changeSettings(
       preferencesSchema.catch(earlierPreferences).parse(backup.preferences)
     );
     return () =>
       transact(async (later) => {
-        await later.restore(reversalOf(changes));
+        await later.writeAllowingOversell(reversalOf(changes));
         await later.changeSettings(earlierPreferences);
       });
   });

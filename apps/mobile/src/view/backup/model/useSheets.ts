@@ -1,16 +1,8 @@
-import {
-  activityOf,
-  cardStandings,
-  describeStep,
-  loanStandings,
-  positionsOf,
-  spendKindOf,
-  toDecimal,
-  toLira,
-  type CsvCell,
-  type Decimal,
-  type Kurus,
-} from '@kesedar/core';
+import type { CsvCell } from '@kesedar/core/backup';
+import { cardLedgers, spendKindOf } from '@kesedar/core/card';
+import { loanRepayments } from '@kesedar/core/loan';
+import { toDecimal, toLira, type Decimal, type Kurus } from '@kesedar/core/money';
+import { activityOf, describeStep, positionsOf } from '@kesedar/core/portfolio';
 import { sortBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useLoanName } from '~/entity/debt';
@@ -52,7 +44,7 @@ export function useSheets() {
       });
 
   const spending = (): CsvCell[][] =>
-    cardStandings(book, currentDay()).flatMap(({ card, spends }) =>
+    cardLedgers(book, currentDay()).flatMap(({ card, spends }) =>
       sortBy(spends, ['date']).map((spend) => [
         { day: spend.date },
         card.name,
@@ -64,7 +56,7 @@ export function useSheets() {
     );
 
   const schedules = (): CsvCell[][] =>
-    loanStandings(book).flatMap(({ loan, rows, closing }) =>
+    loanRepayments(book).flatMap(({ loan, rows, closing }) =>
       rows.map((row) => [
         loanName(loan),
         row.no,

@@ -1,17 +1,14 @@
 import {
   canSplitSpend,
   deleteCard,
-  put,
-  remove,
   spendAdjustments,
   spendKindOf,
+  type CardLedger,
   type CardSpend,
-  type CardStanding,
   type CutStatement,
-  type Payment,
   type SpendAdjustment,
-  type Write,
-} from '@kesedar/core';
+} from '@kesedar/core/card';
+import { put, remove, type Payment, type Write } from '@kesedar/core/record';
 import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import { cardRoutes } from '~/entity/card';
@@ -53,24 +50,24 @@ export const statementMenu = (cardId: string, { month, printed }: CutStatement) 
       ),
   ]);
 
-export function cardMenu(standing: CardStanding) {
-  const routes = cardRoutes(standing.card.id);
+export function cardMenu(ledger: CardLedger) {
+  const routes = cardRoutes(ledger.card.id);
   return [
     item('return-down-back-outline', t('addOther'), () => routes.addSpend('refund')),
     item('document-text-outline', t('printed.type'), () => routes.typeStatement()),
     item('document-attach-outline', t('common:importDocument'), () => router.navigate('/import')),
     item('layers-outline', t('plans.title'), () => router.navigate('/plans')),
-    ...debtMenu('card', standing.card.id, deleteCard(standing)),
+    ...debtMenu('card', ledger.card.id, deleteCard(ledger)),
   ];
 }
 
-export function spendMenu(spend: CardSpend, standing: CardStanding) {
+export function spendMenu(spend: CardSpend, ledger: CardLedger) {
   const routes = cardRoutes(spend.cardId);
   return compact([
     item('create-outline', t('common:edit'), () => routes.editSpend(spend.id)),
-    canSplitSpend(spend, standing) &&
+    canSplitSpend(spend, ledger) &&
       item('layers-outline', t('adjust.split'), () => routes.split(spend.id)),
-    ...spendAdjustments(spend, standing).map(({ action, spend: changed }) => ({
+    ...spendAdjustments(spend, ledger).map(({ action, spend: changed }) => ({
       icon: ADJUSTMENT_ICONS[action],
       label: t(`adjust.${action}.label`),
       hint: t(`adjust.${action}.hint`),

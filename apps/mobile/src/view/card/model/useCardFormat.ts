@@ -1,4 +1,4 @@
-import type { Kurus } from '@kesedar/core';
+import type { Kurus } from '@kesedar/core/money';
 import { useFormat } from '~/shared/format';
 
 export function useCardFormat() {

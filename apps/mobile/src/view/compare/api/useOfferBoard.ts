@@ -1,4 +1,5 @@
-import { MINUTE_MS, offerBoardSchema, parseOfferSeriesId, type OfferBoard } from '@kesedar/core';
+import { MINUTE_MS } from '@kesedar/core/calendar';
+import { offerBoardSchema, parseOfferSeriesId, type OfferBoard } from '@kesedar/core/offer';
 import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { getChecked } from '~/shared/api';
@@ -8,13 +9,13 @@ import { newestTime } from '../model/offerTimes';
 
 const WHILE_ARRIVING_MS = 5000;
 /** A server that reads no sellers never has any offers. */
-const MOST_LOOKS_FOR_FIRST_OFFERS = 12;
+const MOST_TRIES_FOR_FIRST_OFFERS = 12;
 
 /** While the server is part-way through a round, more offers are seconds away. */
-const isArriving = (board: OfferBoard | undefined, looks: number) =>
+const isArriving = (board: OfferBoard | undefined, tries: number) =>
   board &&
   (board.offers.length === 0
-    ? looks < MOST_LOOKS_FOR_FIRST_OFFERS
+    ? tries < MOST_TRIES_FOR_FIRST_OFFERS
     : Math.abs(Date.now() - newestTime(board.offers)) < 2 * WHILE_ARRIVING_MS);
 
 /** The charts are refreshed with the list, so that their lines end at the prices shown. */

@@ -1,4 +1,5 @@
-import { GOLD_PRODUCTS, signOf, toDecimal, type Decimal, type ProductKey } from '@kesedar/core';
+import { signOf, toDecimal, type Decimal } from '@kesedar/core/money';
+import { GOLD_PRODUCTS, type ProductKey } from '@kesedar/core/offer';
 import { upperFirst } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';

@@ -1,17 +1,16 @@
+import { convertTyped } from '@kesedar/core/market';
+import { toDecimal, type Decimal } from '@kesedar/core/money';
 import {
   bearsExchangeTax,
   convertPrice,
-  convertTyped,
   exchangeTaxOn,
   LIRA_ID,
   priceCurrencyOf,
   quoteOfHolding,
-  toDecimal,
   transactionFormSchema,
-  type Decimal,
   type Transaction,
   type TransactionFormValues,
-} from '@kesedar/core';
+} from '@kesedar/core/portfolio';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { usePositions } from '~/entity/holding';

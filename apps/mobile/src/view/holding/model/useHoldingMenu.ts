@@ -1,10 +1,10 @@
+import { isSecurity } from '@kesedar/core/market';
 import {
   LIRA_ID,
-  isSecurity,
   planHoldingRemoval,
   type TransactionKind,
   type ValuedHolding,
-} from '@kesedar/core';
+} from '@kesedar/core/portfolio';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { addTransaction, KIND_TILES, openHolding, useHoldingText } from '~/entity/holding';

@@ -1,4 +1,4 @@
-import { put } from '@kesedar/core';
+import { put } from '@kesedar/core/record';
 import { screen } from '@testing-library/react-native';
 import { openApp, tap } from '#test/app';
 import { loadDevice } from '~/shared/db';

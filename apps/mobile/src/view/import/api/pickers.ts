@@ -1,4 +1,4 @@
-import { DOCUMENT_MEDIA_TYPES, MAX_DOCUMENT_PAGES } from '@kesedar/core';
+import { DOCUMENT_MEDIA_TYPES, MAX_DOCUMENT_PAGES } from '@kesedar/core/document';
 import { compact } from 'es-toolkit';
 import * as ImagePicker from 'expo-image-picker';
 import { pickFile, sizeOfPhoto } from '~/shared/files';

@@ -1,4 +1,6 @@
-import { mediaTypeOf, MINUTE_MS, readingSchema } from '@kesedar/core';
+import { MINUTE_MS } from '@kesedar/core/calendar';
+import { readingSchema } from '@kesedar/core/document';
+import { mediaTypeOf } from '@kesedar/core/import';
 import { api } from '~/shared/api';
 import type { PickedFile } from './pickers';
 

@@ -1,11 +1,6 @@
-import {
-  effectiveWrites,
-  nextUpdatedAt,
-  planUndo,
-  put,
-  type Book,
-  type ImportPlan,
-} from '@kesedar/core';
+import type { Book } from '@kesedar/core/book';
+import { effectiveWrites, planUndo, type ImportPlan } from '@kesedar/core/import';
+import { nextUpdatedAt, put } from '@kesedar/core/record';
 import { commit, transactLong } from '~/shared/db';
 import { i18n } from '~/shared/i18n';
 import { showFailure, showToast } from '~/shared/ui';

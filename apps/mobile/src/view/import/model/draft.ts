@@ -1,4 +1,6 @@
-import type { Card, DocumentRow, Reading } from '@kesedar/core';
+import type { Card } from '@kesedar/core/card';
+import type { Reading } from '@kesedar/core/document';
+import type { DocumentRow } from '@kesedar/core/import';
 import { create } from 'zustand';
 import { newId } from '~/shared/lib';
 

@@ -1,4 +1,4 @@
-import { fingerprintTexts, type DocumentRow, type Line } from '@kesedar/core';
+import { fingerprintTexts, type DocumentRow, type Line } from '@kesedar/core/import';
 import { useQuery } from '@tanstack/react-query';
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { useMemo } from 'react';

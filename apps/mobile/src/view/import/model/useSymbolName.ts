@@ -1,4 +1,4 @@
-import { holdingOfSymbol } from '@kesedar/core';
+import { holdingOfSymbol } from '@kesedar/core/import';
 import { useInstrumentNames } from '~/entity/quote';
 
 /** What the app calls the thing behind a document's code: "Gram gold" for XAU. */

@@ -1,4 +1,5 @@
-import { DOCUMENT_REFUSALS, refusalBeforeUpload, type DocumentRefusal } from '@kesedar/core';
+import { DOCUMENT_REFUSALS, type DocumentRefusal } from '@kesedar/core/document';
+import { refusalBeforeUpload } from '@kesedar/core/import';
 import { useMutation } from '@tanstack/react-query';
 import { isCancel } from 'axios';
 import { difference } from 'es-toolkit';
@@ -17,7 +18,7 @@ async function hasConsent() {
   if ((await loadDevice()).settings.importConsented) return true;
   const agreed = await confirmFirst({
     ...i18n.t('imports:consent', { returnObjects: true }),
-    look: 'filled',
+    variant: 'filled',
   });
   if (agreed) await changeSettings({ importConsented: true });
   return agreed;

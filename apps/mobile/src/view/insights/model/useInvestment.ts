@@ -1,4 +1,9 @@
-import { dailyFlows, hasKnownProfit, investmentOf, type ValuedHolding } from '@kesedar/core';
+import {
+  dailyFlows,
+  hasKnownProfit,
+  investmentOf,
+  type ValuedHolding,
+} from '@kesedar/core/portfolio';
 import { partition } from 'es-toolkit';
 import { useMemo } from 'react';
 import { usePositions, wasBought } from '~/entity/holding';

@@ -1,4 +1,4 @@
-import { BANK_NAMES } from '@kesedar/core';
+import { BANK_NAMES } from '@kesedar/core/market';
 import { capitalize } from 'es-toolkit';
 
 const SOURCE_NAMES = new Map([

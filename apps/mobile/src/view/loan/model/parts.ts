@@ -1,4 +1,4 @@
-import type { ScheduleRow } from '@kesedar/core';
+import type { ScheduleRow } from '@kesedar/core/loan';
 
 export type InstalmentParts = Pick<ScheduleRow, 'principal' | 'interest' | 'kkdf' | 'bsmv'>;
 

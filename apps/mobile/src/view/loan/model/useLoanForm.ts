@@ -1,12 +1,6 @@
-import {
-  dayOfMonth,
-  loanForm,
-  loanProposals,
-  kurusText,
-  type Day,
-  type Loan,
-  type LoanStanding,
-} from '@kesedar/core';
+import { dayOfMonth, type Day } from '@kesedar/core/calendar';
+import { kurusText } from '@kesedar/core/form';
+import { loanForm, loanProposals, type Loan, type LoanRepayment } from '@kesedar/core/loan';
 import { useState } from 'react';
 import { useSchemaForm } from '~/shared/form';
 import { useToday } from '~/shared/lib';
@@ -37,7 +31,7 @@ const valuesOf = (loan: Loan) => ({
 const settledFields = ({ reminderDay, startDate }: Loan) =>
   reminderDay === dayOfMonth(startDate) ? ['alreadyPaid'] : ['alreadyPaid', 'reminderDay'];
 
-export function useLoanForm(edited: LoanStanding | undefined) {
+export function useLoanForm(edited: LoanRepayment | undefined) {
   const today = useToday();
   const form = useSchemaForm(loanForm(edited), edited ? valuesOf(edited.loan) : blankValues(today));
   const [typedIn] = useState(() => new Set(edited && settledFields(edited.loan)));

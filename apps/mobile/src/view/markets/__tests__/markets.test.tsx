@@ -1,4 +1,5 @@
-import { EMPTY_BOOK, planTransactions } from '@kesedar/core';
+import { EMPTY_BOOK } from '@kesedar/core/book';
+import { planTransactions } from '@kesedar/core/portfolio';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';

@@ -1,4 +1,5 @@
-import { EMPTY_BOOK, holdingIdOf, planTransactions } from '@kesedar/core';
+import { EMPTY_BOOK } from '@kesedar/core/book';
+import { holdingIdOf, planTransactions } from '@kesedar/core/portfolio';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { enter, openApp, pickDay, tap } from '#test/app';

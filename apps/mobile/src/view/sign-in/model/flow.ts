@@ -1,4 +1,4 @@
-import type { Language } from '@kesedar/core';
+import type { Language } from '@kesedar/core/text';
 import { create } from 'zustand';
 import { requestCode } from '~/entity/account';
 import { errorCodeOf } from '~/shared/api';

@@ -1,12 +1,12 @@
+import type { Day } from '@kesedar/core/calendar';
 import {
   activityOf,
   kindOf,
-  textMatcher,
   TRANSACTION_KINDS,
-  type Day,
   type Holding,
   type TransactionKind,
-} from '@kesedar/core';
+} from '@kesedar/core/portfolio';
+import { textMatcher } from '@kesedar/core/text';
 import { memoize } from 'es-toolkit';
 import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';

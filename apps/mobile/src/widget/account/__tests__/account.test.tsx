@@ -1,4 +1,4 @@
-import { put, remove } from '@kesedar/core';
+import { put, remove } from '@kesedar/core/record';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';

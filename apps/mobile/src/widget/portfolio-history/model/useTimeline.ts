@@ -1,12 +1,12 @@
+import { rangesReaching } from '@kesedar/core/market';
+import { positionsOf } from '@kesedar/core/portfolio';
 import {
   instrumentsCharted,
   planSnapshot,
   portfolioTimeline,
-  positionsOf,
-  rangesReaching,
   timelineDays,
   type TimelineRange,
-} from '@kesedar/core';
+} from '@kesedar/core/timeline';
 import { dropWhile, noop } from 'es-toolkit';
 import { useEffect, useMemo } from 'react';
 import { useCloses, useQuotes } from '~/entity/quote';

@@ -1,4 +1,6 @@
-import { planLoan, planOverdraft, stampWrites } from '@kesedar/core';
+import { stampWrites } from '@kesedar/core/book';
+import { planLoan } from '@kesedar/core/loan';
+import { planOverdraft } from '@kesedar/core/overdraft';
 import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';

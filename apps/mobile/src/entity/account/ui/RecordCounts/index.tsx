@@ -1,4 +1,4 @@
-import { ENTITIES } from '@kesedar/core';
+import { ENTITIES } from '@kesedar/core/record';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
 import { Fact, Panel } from '~/shared/ui';

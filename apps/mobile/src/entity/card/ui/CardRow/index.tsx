@@ -4,10 +4,10 @@ import { Row, Tile } from '~/shared/ui';
 import { cardRoutes } from '../../model/routes';
 import type { CardProps } from '../withRoutedCard';
 
-export function CardRow({ standing }: CardProps) {
+export function CardRow({ ledger }: CardProps) {
   const { t } = useTranslation('cards');
   const format = useFormat();
-  const { card, totalOwed, available, status, openStatement } = standing;
+  const { card, totalOwed, available, status, openStatement } = ledger;
   const overdue = status === 'overdue';
   const amount = format.kurus(Math.abs(available), { decimals: 0 });
   return (

@@ -1,4 +1,5 @@
-import { kurusText, type Kurus } from '@kesedar/core';
+import { kurusText } from '@kesedar/core/form';
+import type { Kurus } from '@kesedar/core/money';
 import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

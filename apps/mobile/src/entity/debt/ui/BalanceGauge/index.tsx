@@ -1,4 +1,4 @@
-import type { Kurus } from '@kesedar/core';
+import type { Kurus } from '@kesedar/core/money';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '~/shared/format';

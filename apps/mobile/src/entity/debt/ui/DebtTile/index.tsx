@@ -1,6 +1,6 @@
-import type { Loan } from '@kesedar/core';
+import type { Loan } from '@kesedar/core/loan';
 import { Tile } from '~/shared/ui';
-import { DEBT_LOOKS } from '../../model/kinds';
+import { DEBT_TILES } from '../../model/kinds';
 
 const LOAN_ICONS = {
   personal: 'person-outline',
@@ -11,6 +11,6 @@ const LOAN_ICONS = {
 type Source = { kind: 'loan'; debt: Loan } | { kind: 'card' | 'overdraft' };
 
 export function DebtTile({ of }: { of: Source }) {
-  const { icon, tone } = DEBT_LOOKS[of.kind];
+  const { icon, tone } = DEBT_TILES[of.kind];
   return <Tile icon={of.kind === 'loan' ? LOAN_ICONS[of.debt.kind] : icon} tone={tone} />;
 }

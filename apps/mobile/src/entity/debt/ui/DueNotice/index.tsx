@@ -1,4 +1,5 @@
-import { isOverdue, workingDayFrom, type Due } from '@kesedar/core';
+import { isOverdue, type Due } from '@kesedar/core/debt';
+import { workingDayFrom } from '@kesedar/core/regulation';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';

@@ -1,8 +1,8 @@
-import type { LoanStanding } from '@kesedar/core';
+import type { LoanRepayment } from '@kesedar/core/loan';
 import { useTranslation } from 'react-i18next';
 import { ProgressBar } from '~/shared/ui';
 
-export function LoanProgress({ standing: { rows, unpaid } }: { standing: LoanStanding }) {
+export function LoanProgress({ repayment: { rows, unpaid } }: { repayment: LoanRepayment }) {
   const { t } = useTranslation('loans');
   const paid = rows.length - unpaid.length;
   return (

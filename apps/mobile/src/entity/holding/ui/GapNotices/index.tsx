@@ -1,11 +1,12 @@
-import { gapsIn, type Currency, type ValuedHolding } from '@kesedar/core';
+import type { Currency } from '@kesedar/core/money';
+import { gapsIn, type ValuedHolding } from '@kesedar/core/portfolio';
 import { useTranslation } from 'react-i18next';
 import { usePriceStatus } from '~/entity/quote';
 import { Notice } from '~/shared/ui';
 import { openHolding } from '../../model/links';
 import { useHoldingText } from '../../model/useHoldingText';
 
-const LOOKS = [
+const NOTICES = [
   { gap: 'oversold', icon: 'alert-circle-outline', tone: 'loss' },
   { gap: 'unpriced', icon: 'pricetag-outline', tone: 'gold' },
   { gap: 'awaitingRates', icon: 'time-outline', tone: 'gold' },
@@ -23,7 +24,7 @@ export function GapNotices({
   const text = useHoldingText();
   const { loading } = usePriceStatus();
   const gaps = gapsIn(holdings, currency);
-  return LOOKS.map(({ gap, ...look }) => {
+  return NOTICES.map(({ gap, ...notice }) => {
     const [first] = gaps[gap];
     if (!first || (gap === 'unpriced' && loading)) return null;
     const setPrice = {
@@ -33,7 +34,7 @@ export function GapNotices({
     return (
       <Notice
         key={gap}
-        {...look}
+        {...notice}
         title={t(`gaps.${gap}`, { names: text.names(gaps[gap]) })}
         message={t(`gaps.${gap}Why`)}
         action={gap === 'unpriced' ? setPrice : undefined}

@@ -1,4 +1,6 @@
-import { unitOf, type Currency, type ValuedHolding } from '@kesedar/core';
+import { unitOf } from '@kesedar/core/market';
+import type { Currency } from '@kesedar/core/money';
+import type { ValuedHolding } from '@kesedar/core/portfolio';
 import { useTranslation } from 'react-i18next';
 import { InstrumentTile, TrendArrow, useIsStale } from '~/entity/quote';
 import { useFormat } from '~/shared/format';

@@ -1,4 +1,5 @@
-import { MINUTE_MS, pendingRateDays, planRateFill } from '@kesedar/core';
+import { MINUTE_MS } from '@kesedar/core/calendar';
+import { pendingRateDays, planRateFill } from '@kesedar/core/portfolio';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { fetchDayRates, useDayRates } from '~/entity/quote';

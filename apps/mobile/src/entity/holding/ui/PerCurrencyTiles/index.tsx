@@ -1,4 +1,4 @@
-import { CURRENCIES, type Currency } from '@kesedar/core';
+import { CURRENCIES, type Currency } from '@kesedar/core/money';
 import { View } from 'react-native';
 import type { Tone } from '~/shared/theme';
 import { Text, Touchable } from '~/shared/ui';

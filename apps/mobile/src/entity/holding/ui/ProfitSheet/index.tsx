@@ -1,4 +1,5 @@
-import { explainProfit, type Currency, type Valuation, type ValuedHolding } from '@kesedar/core';
+import type { Currency } from '@kesedar/core/money';
+import { explainProfit, type Valuation, type ValuedHolding } from '@kesedar/core/portfolio';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '~/shared/format';

@@ -1,11 +1,11 @@
+import type { Currency } from '@kesedar/core/money';
 import {
   bonusPercentOf,
   describeStep,
   hasPendingRates,
   LIRA_ID,
   type Activity,
-  type Currency,
-} from '@kesedar/core';
+} from '@kesedar/core/portfolio';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';

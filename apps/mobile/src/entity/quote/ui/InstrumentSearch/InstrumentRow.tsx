@@ -1,9 +1,10 @@
-import { instrumentOf, priceCurrencyOf } from '@kesedar/core';
+import { instrumentOf } from '@kesedar/core/market';
+import { priceCurrencyOf } from '@kesedar/core/portfolio';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '~/shared/format';
 import { Row } from '~/shared/ui';
-import { digitsOf } from '../../model/looks';
+import { digitsOf } from '../../model/appearance';
 import { useInstrumentNames } from '../../model/useCatalogue';
 import { useIsStale, useQuote } from '../../model/useQuotes';
 import { InstrumentTile } from '../InstrumentTile';

@@ -1,4 +1,5 @@
-import { instrumentSearch, isSecurity, type Instrument } from '@kesedar/core';
+import type { Instrument } from '@kesedar/core/api';
+import { instrumentSearch, isSecurity } from '@kesedar/core/market';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -29,7 +30,7 @@ export function InstrumentSearch({
   const catalogue = useCatalogue();
   const search = useMemo(() => instrumentSearch(catalogue), [catalogue]);
   const matches = useMemo(() => (query ? search(query) : catalogue), [catalogue, search, query]);
-  const shown = filter ? matches.filter((instrument) => filter(instrument, query)) : matches;
+  const results = filter ? matches.filter((instrument) => filter(instrument, query)) : matches;
 
   return (
     <View className="flex-1">
@@ -44,8 +45,8 @@ export function InstrumentSearch({
       </View>
       <List
         // Other results start at the top.
-        key={shown[0]?.id}
-        data={shown}
+        key={results[0]?.id}
+        data={results}
         keyExtractor={({ id }) => id}
         keyboardDismissMode="on-drag"
         renderItem={({ item }) => <InstrumentRow id={item.id} onPress={() => onPick(item)} />}
@@ -58,7 +59,7 @@ export function InstrumentSearch({
             <Notice icon="cloud-offline-outline" title={t('search.noCatalogue')} className="my-2" />
           )
         }
-        ListFooterComponent={<>{footer?.(query, shown.length > 0)}</>}
+        ListFooterComponent={<>{footer?.(query, results.length > 0)}</>}
       />
     </View>
   );

@@ -1,6 +1,6 @@
 import { Tile } from '~/shared/ui';
-import { lookOf } from '../../model/looks';
+import { appearanceOf } from '../../model/appearance';
 
 export function InstrumentTile({ id }: { id: string }) {
-  return <Tile {...lookOf(id).tile} />;
+  return <Tile {...appearanceOf(id).tile} />;
 }

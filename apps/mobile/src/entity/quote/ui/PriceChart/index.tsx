@@ -1,12 +1,7 @@
-import {
-  istanbulDay,
-  lateStartOf,
-  priceCurrencyOf,
-  withLivePoint,
-  type Day,
-  type HistoryRange,
-  type PricePoint,
-} from '@kesedar/core';
+import type { HistoryRange, PricePoint } from '@kesedar/core/api';
+import { istanbulDay, type Day } from '@kesedar/core/calendar';
+import { lateStartOf, withLivePoint } from '@kesedar/core/market';
+import { priceCurrencyOf } from '@kesedar/core/portfolio';
 import { useQuery } from '@tanstack/react-query';
 import { uniqBy } from 'es-toolkit';
 import { useMemo, useState } from 'react';
@@ -17,7 +12,7 @@ import { useToday } from '~/shared/lib';
 import { ChartNote, Chips, Skeleton, Text, TrendChart, type ChartTone } from '~/shared/ui';
 import { historyQuery } from '../../api/past';
 import { refreshPrices } from '../../api/quotes';
-import { digitsOf, lookOf } from '../../model/looks';
+import { digitsOf, appearanceOf } from '../../model/appearance';
 import { useQuote } from '../../model/useQuotes';
 
 const HEIGHT = 116;
@@ -55,7 +50,7 @@ export function PriceChart({
   instrumentId,
   ranges = ['1D', '1W', '1M'],
   initialRange = '1M',
-  tone = lookOf(instrumentId).line,
+  tone = appearanceOf(instrumentId).line,
   trades = [],
   reference,
   namesSide,

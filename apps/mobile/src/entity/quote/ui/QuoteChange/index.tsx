@@ -1,5 +1,7 @@
-import { changeOf, istanbulDay, trendOf, type Quote } from '@kesedar/core';
-import Big from 'big.js';
+import type { Quote } from '@kesedar/core/api';
+import { istanbulDay } from '@kesedar/core/calendar';
+import { changeOf, trendOf } from '@kesedar/core/market';
+import { Big } from '@kesedar/core/money';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
 import { useToday } from '~/shared/lib';

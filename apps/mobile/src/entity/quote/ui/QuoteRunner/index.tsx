@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@kesedar/core';
+import { MINUTE_MS } from '@kesedar/core/calendar';
 import { useQuery } from '@tanstack/react-query';
 import { useRecords, useSetting } from '~/shared/db';
 import { catalogueQuery } from '../../api/catalogue';

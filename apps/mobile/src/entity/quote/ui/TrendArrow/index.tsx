@@ -1,4 +1,5 @@
-import { trendOf, type Quote } from '@kesedar/core';
+import type { Quote } from '@kesedar/core/api';
+import { trendOf } from '@kesedar/core/market';
 import { toneOfChange } from '~/shared/theme';
 import { Span } from '~/shared/ui';
 import { useIsStale } from '../../model/useQuotes';

@@ -1,4 +1,4 @@
-import { MAX_BACKUP_MEGABYTES } from '@kesedar/core';
+import { MAX_BACKUP_MEGABYTES } from '@kesedar/core/backup';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';

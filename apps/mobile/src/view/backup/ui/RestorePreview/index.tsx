@@ -1,4 +1,4 @@
-import { planRestore, type Backup } from '@kesedar/core';
+import { planRestore, type Backup } from '@kesedar/core/backup';
 import { countBy, pick } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';

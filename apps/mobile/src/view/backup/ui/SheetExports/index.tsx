@@ -1,4 +1,4 @@
-import { toCsv } from '@kesedar/core';
+import { toCsv } from '@kesedar/core/backup';
 import { useTranslation } from 'react-i18next';
 import { saveText } from '~/shared/files';
 import { currentDay } from '~/shared/lib';

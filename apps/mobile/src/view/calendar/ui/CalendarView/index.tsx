@@ -1,4 +1,5 @@
-import { comingMonths, dueGroups, dueKey, monthOf, type Due, type DueGroup } from '@kesedar/core';
+import { monthOf } from '@kesedar/core/calendar';
+import { comingMonths, dueGroups, dueKey, type Due, type DueGroup } from '@kesedar/core/debt';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { offerNewDebt, useDebts, usePayDue } from '~/entity/debt';
@@ -34,7 +35,7 @@ export function CalendarView() {
     return (
       <Screen header={header}>
         <EmptyState icon="calendar-outline" title={t('due.none')} message={t('calendar.empty')}>
-          <Button look="outlined" label={t('add')} onPress={offerNewDebt} />
+          <Button variant="outlined" label={t('add')} onPress={offerNewDebt} />
         </EmptyState>
       </Screen>
     );

@@ -1,4 +1,5 @@
-import { daysBetween, isOverdue, type Day, type Due } from '@kesedar/core';
+import { daysBetween, type Day } from '@kesedar/core/calendar';
+import { isOverdue, type Due } from '@kesedar/core/debt';
 import { useTranslation } from 'react-i18next';
 import { DebtTile, useDueWords } from '~/entity/debt';
 import { useFormat } from '~/shared/format';

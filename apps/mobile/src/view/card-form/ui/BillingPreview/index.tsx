@@ -1,4 +1,4 @@
-import { previewBilling, type BillingTerms } from '@kesedar/core';
+import { previewBilling, type BillingTerms } from '@kesedar/core/card';
 import { useTranslation } from 'react-i18next';
 import type { CardProps } from '~/entity/card';
 import { useFormat } from '~/shared/format';
@@ -12,11 +12,11 @@ interface BillingPreviewProps extends CardProps {
   replaced?: BillingTerms;
 }
 
-export function BillingPreview({ standing, spends, replaced }: BillingPreviewProps) {
+export function BillingPreview({ ledger, spends, replaced }: BillingPreviewProps) {
   const { t } = useTranslation('cards');
   const format = useFormat();
-  const { statements, settled, availableAfter } = previewBilling(standing, spends, replaced);
-  const dayOf = (cutDate: string) => format.nearDay(cutDate, standing.today);
+  const { statements, settled, availableAfter } = previewBilling(ledger, spends, replaced);
+  const dayOf = (cutDate: string) => format.nearDay(cutDate, ledger.today);
   const printed = statements.filter(({ inPrintedDebt }) => inPrintedDebt).pop();
   // The parts between the first and the last are equal, so a long plan shows them as one line.
   const folded = statements.length > MOST_LISTED ? statements.slice(LISTED_BEFORE_FOLD, -1) : [];

@@ -1,10 +1,10 @@
-import { cardForm, cardFormValues, editCard } from '@kesedar/core';
+import { cardForm, cardFormValues, editCard } from '@kesedar/core/card';
 import { useTranslation } from 'react-i18next';
 import { CardFields, withRoutedCard } from '~/entity/card';
 import { commit } from '~/shared/db';
 import { FormScreen, TextField, useSchemaForm } from '~/shared/form';
 
-export const EditCardView = withRoutedCard(function EditCard({ standing: { card, today } }) {
+export const EditCardView = withRoutedCard(function EditCard({ ledger: { card, today } }) {
   const { t } = useTranslation('cards', { keyPrefix: 'form' });
   const form = useSchemaForm(cardForm, cardFormValues(card));
   return (

@@ -1,4 +1,4 @@
-import { MAX_CARD_INSTALMENTS } from '@kesedar/core';
+import { MAX_CARD_INSTALMENTS } from '@kesedar/core/card';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FieldFrame, NumberField, useField } from '~/shared/form';

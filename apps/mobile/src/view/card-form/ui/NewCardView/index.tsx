@@ -4,7 +4,7 @@ import {
   cardFormValues,
   closedStatementDates,
   type CardEntry,
-} from '@kesedar/core';
+} from '@kesedar/core/card';
 import { router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,6 @@
-import { cardPaymentForm, cardStanding, kurusText, put } from '@kesedar/core';
+import { cardLedger, cardPaymentForm } from '@kesedar/core/card';
+import { kurusText } from '@kesedar/core/form';
+import { put } from '@kesedar/core/record';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -11,16 +13,16 @@ import { newId } from '~/shared/lib';
 import { MissingScreen } from '~/shared/ui';
 import { PaymentPreview } from '../PaymentPreview';
 
-export const PaymentFormView = withRoutedCard(function PaymentForm({ standing }) {
+export const PaymentFormView = withRoutedCard(function PaymentForm({ ledger }) {
   const { t } = useTranslation(['cards', 'common']);
   const { paymentId } = useLocalSearchParams<{ paymentId?: string }>();
-  const { card, today } = standing;
-  const edited = standing.payments.find(({ id }) => id === paymentId);
+  const { card, today } = ledger;
+  const edited = ledger.payments.find(({ id }) => id === paymentId);
   const beforePaying = useMemo(() => {
-    if (!paymentId) return standing;
-    const payments = standing.payments.filter(({ id }) => id !== paymentId);
-    return cardStanding({ ...standing, payments }, standing.today);
-  }, [standing, paymentId]);
+    if (!paymentId) return ledger;
+    const payments = ledger.payments.filter(({ id }) => id !== paymentId);
+    return cardLedger({ ...ledger, payments }, ledger.today);
+  }, [ledger, paymentId]);
 
   const schema = cardPaymentForm(today);
   const form = useSchemaForm(schema, {
@@ -58,7 +60,7 @@ export const PaymentFormView = withRoutedCard(function PaymentForm({ standing })
       <NumberField large name="amount" label={t('common:amount')} unit="TRY" />
       <AmountOffers sums={sums} />
       <DateField name="date" label={t('common:date')} max={today} />
-      {draft && <PaymentPreview standing={beforePaying} payment={draft} />}
+      {draft && <PaymentPreview ledger={beforePaying} payment={draft} />}
     </FormScreen>
   );
 });

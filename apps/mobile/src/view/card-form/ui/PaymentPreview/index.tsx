@@ -1,22 +1,23 @@
-import { estimateCardInterest, previewPayment, type Payment } from '@kesedar/core';
+import { estimateCardInterest, previewPayment } from '@kesedar/core/card';
+import type { Payment } from '@kesedar/core/record';
 import { useTranslation } from 'react-i18next';
 import type { CardProps } from '~/entity/card';
 import { useFormat } from '~/shared/format';
 import { Fact, Notice, Panel, Rule, Text } from '~/shared/ui';
 
 export function PaymentPreview({
-  standing,
+  ledger,
   payment,
 }: CardProps & { payment: Pick<Payment, 'amount' | 'date'> }) {
   const { t } = useTranslation('cards');
   const format = useFormat();
-  const { countedIn, closed, open, credit } = previewPayment(standing, payment);
+  const { countedIn, closed, open, credit } = previewPayment(ledger, payment);
   if (countedIn) {
     const title = t('payment.counted', { day: format.shortDay(countedIn.cutDate) });
     return <Notice icon="information-circle-outline" tone="info" title={title} />;
   }
 
-  const estimate = estimateCardInterest(standing, payment.amount);
+  const estimate = estimateCardInterest(ledger, payment.amount);
   if (!estimate) {
     return (
       <Panel title={t('payment.after')}>

@@ -1,11 +1,9 @@
+import { addDays, daySchema, type Day } from '@kesedar/core/calendar';
 import {
-  addDays,
-  daySchema,
   printedStatementForm,
   printedStatementValues,
   savePrintedStatement,
-  type Day,
-} from '@kesedar/core';
+} from '@kesedar/core/card';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -16,19 +14,19 @@ import { DateField, FormScreen, NumberField, useSchemaForm } from '~/shared/form
 import { useFormat } from '~/shared/format';
 import { Notice, TextLink } from '~/shared/ui';
 
-export const PrintedFormView = withRoutedCard(function PrintedForm({ standing }) {
+export const PrintedFormView = withRoutedCard(function PrintedForm({ ledger }) {
   const { t } = useTranslation('cards');
   const format = useFormat();
   const { month } = useLocalSearchParams<{ month?: string }>();
-  const { card, today } = standing;
+  const { card, today } = ledger;
   // As on opening, or the statement just saved would be announced as replacing itself.
-  const [{ calendar, pastStatements, closedStatement }] = useState(standing);
+  const [{ calendar, pastStatements, closedStatement }] = useState(ledger);
   const statement = pastStatements.find((past) => past.month === month) ?? {
     ...closedStatement,
     printed: undefined,
   };
   const edited = statement.printed;
-  const form = useSchemaForm(printedStatementForm(standing), printedStatementValues(statement));
+  const form = useSchemaForm(printedStatementForm(ledger), printedStatementValues(statement));
   const { side, cutDate } = useWatch({ control: form.control });
   const [announces, setAnnounces] = useState(Boolean(edited?.nextCutDate ?? edited?.nextDueDate));
   const replaced = cutDate ? calendar.printed(calendar.periodOfCut(cutDate)) : undefined;
@@ -47,7 +45,7 @@ export const PrintedFormView = withRoutedCard(function PrintedForm({ standing })
     <FormScreen
       title={t(edited ? 'printed.edit' : 'printed.type')}
       form={form}
-      onSave={(entry) => commit(savePrintedStatement(standing, entry, edited))}>
+      onSave={(entry) => commit(savePrintedStatement(ledger, entry, edited))}>
       <NumberField
         large
         name="debt"

@@ -1,11 +1,11 @@
 import {
   instalmentsField,
   proposedSettledParts,
-  put,
   SPEND_KINDS,
   spendForm,
   spendFormValues,
-} from '@kesedar/core';
+} from '@kesedar/core/card';
+import { put } from '@kesedar/core/record';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -26,17 +26,15 @@ import { BillingPreview } from '../BillingPreview';
 import { InstalmentsField } from '../InstalmentsField';
 import { SettledPartsField } from '../SettledPartsField';
 
-export const SpendFormView = withRoutedCard(function SpendForm({ standing }) {
+export const SpendFormView = withRoutedCard(function SpendForm({ ledger }) {
   const { t } = useTranslation(['cards', 'common']);
   const params = useLocalSearchParams<{ spendId?: string; refundOf?: string; kind?: string }>();
-  const find = (id?: string) => (id ? standing.spends.find((spend) => spend.id === id) : undefined);
+  const find = (id?: string) => (id ? ledger.spends.find((spend) => spend.id === id) : undefined);
   const edited = find(params.spendId);
   const askedKind = SPEND_KINDS.find((kind) => kind === params.kind);
-  const schema = spendForm(standing, edited);
+  const schema = spendForm(ledger, edited);
   const form = useSchemaForm(schema, {
-    ...spendFormValues(
-      edited ?? { ...find(params.refundOf), date: standing.today, settledParts: 0 }
-    ),
+    ...spendFormValues(edited ?? { ...find(params.refundOf), date: ledger.today, settledParts: 0 }),
     ...(askedKind && { kind: askedKind }),
   });
   const values = useWatch({ control: form.control });
@@ -48,10 +46,7 @@ export const SpendFormView = withRoutedCard(function SpendForm({ standing }) {
   function proposeSettled() {
     const { date, instalments } = form.getValues();
     if (settledByHand || !date) return;
-    form.setValue(
-      'settledParts',
-      String(proposedSettledParts(standing, date, partsOf(instalments)))
-    );
+    form.setValue('settledParts', String(proposedSettledParts(ledger, date, partsOf(instalments))));
   }
 
   if (params.spendId && !edited) return <MissingScreen />;
@@ -82,12 +77,12 @@ export const SpendFormView = withRoutedCard(function SpendForm({ standing }) {
       <DateField
         name="date"
         label={t('common:date')}
-        max={standing.openStatement.cutDate}
+        max={ledger.openStatement.cutDate}
         onEdit={proposeSettled}
       />
       <InstalmentsField withSingle onEdit={proposeSettled} />
       <SettledPartsField parts={parts} onEdit={() => setSettledByHand(true)} />
-      {draft && <BillingPreview standing={standing} spends={[draft]} replaced={edited} />}
+      {draft && <BillingPreview ledger={ledger} spends={[draft]} replaced={edited} />}
     </FormScreen>
   );
 });

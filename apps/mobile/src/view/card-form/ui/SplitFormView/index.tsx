@@ -1,4 +1,5 @@
-import { canSplitSpend, put, splitForm, splitSpend, type CardSpend } from '@kesedar/core';
+import { canSplitSpend, splitForm, splitSpend, type CardSpend } from '@kesedar/core/card';
+import { put } from '@kesedar/core/record';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -11,7 +12,7 @@ import { MissingScreen, Row, Tile } from '~/shared/ui';
 import { BillingPreview } from '../BillingPreview';
 import { InstalmentsField } from '../InstalmentsField';
 
-function SplitForm({ standing, spend }: CardProps & { spend: CardSpend }) {
+function SplitForm({ ledger, spend }: CardProps & { spend: CardSpend }) {
   const { t } = useTranslation('cards');
   const format = useFormat();
   const schema = splitForm(spend);
@@ -22,7 +23,7 @@ function SplitForm({ standing, spend }: CardProps & { spend: CardSpend }) {
       title={t('adjust.split')}
       form={form}
       onSave={(terms) =>
-        commit(splitSpend(spend, terms, standing).map((plan) => put('CardSpend', plan)))
+        commit(splitSpend(spend, terms, ledger).map((plan) => put('CardSpend', plan)))
       }>
       <Row
         leading={<Tile icon="receipt-outline" />}
@@ -40,8 +41,8 @@ function SplitForm({ standing, spend }: CardProps & { spend: CardSpend }) {
       />
       {draft && (
         <BillingPreview
-          standing={standing}
-          spends={splitSpend(spend, draft, standing)}
+          ledger={ledger}
+          spends={splitSpend(spend, draft, ledger)}
           replaced={spend}
         />
       )}
@@ -49,10 +50,10 @@ function SplitForm({ standing, spend }: CardProps & { spend: CardSpend }) {
   );
 }
 
-export const SplitFormView = withRoutedCard(function SplitOfSpend({ standing }) {
+export const SplitFormView = withRoutedCard(function SplitOfSpend({ ledger }) {
   const { spendId } = useLocalSearchParams<{ spendId: string }>();
-  const spend = standing.spends.find(({ id }) => id === spendId);
+  const spend = ledger.spends.find(({ id }) => id === spendId);
   // Judged on opening: saving makes it a plan, and the form must then stay to go back.
-  const [allowed] = useState(spend && canSplitSpend(spend, standing));
-  return spend && allowed ? <SplitForm standing={standing} spend={spend} /> : <MissingScreen />;
+  const [allowed] = useState(spend && canSplitSpend(spend, ledger));
+  return spend && allowed ? <SplitForm ledger={ledger} spend={spend} /> : <MissingScreen />;
 });

@@ -14,7 +14,7 @@ export const BALANCE_COLOURS = {
 } as const;
 
 /** One of a card's three balances, with the dot that keys it to the bar on the card's face. */
-export function Balance({ standing, name }: CardProps & { name: (typeof BALANCES)[number] }) {
+export function Balance({ ledger, name }: CardProps & { name: (typeof BALANCES)[number] }) {
   const { t } = useTranslation('cards');
   const format = useFormat();
   const backgroundColor = usePalette()[BALANCE_COLOURS[name]];
@@ -27,7 +27,7 @@ export function Balance({ standing, name }: CardProps & { name: (typeof BALANCES
         </Text>
       </View>
       <Text figure size={name === 'closed' ? 'heading' : 'row'} weight="semibold">
-        {format.kurus(standing[name])}
+        {format.kurus(ledger[name])}
       </Text>
     </View>
   );

@@ -1,4 +1,4 @@
-import { bankComparison } from '@kesedar/core';
+import { bankComparison } from '@kesedar/core/card';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CardProps } from '~/entity/card';
@@ -6,14 +6,14 @@ import { useFormat } from '~/shared/format';
 import { Fact, Panel } from '~/shared/ui';
 
 /** The figure of an imported mid-period summary, beside the computed one. */
-export function BankFigure({ standing }: CardProps) {
+export function BankFigure({ ledger }: CardProps) {
   const { t } = useTranslation('cards', { keyPrefix: 'bank' });
   const format = useFormat();
-  const comparison = useMemo(() => bankComparison(standing), [standing]);
+  const comparison = useMemo(() => bankComparison(ledger), [ledger]);
   if (!comparison) return null;
   const { kind, day, bank, computed, difference } = comparison;
   return (
-    <Panel tone="info" title={t('title', { day: format.nearDay(day, standing.today) })}>
+    <Panel tone="info" title={t('title', { day: format.nearDay(day, ledger.today) })}>
       <Fact label={t(kind)} value={format.kurus(bank)} />
       <Fact label={t('computed')} value={format.kurus(computed)} />
       <Fact

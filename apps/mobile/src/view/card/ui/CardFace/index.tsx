@@ -7,13 +7,13 @@ import { BALANCES, BALANCE_COLOURS } from '../Balance';
 
 const MOST_CHARACTERS_AT_FULL_SIZE = 11;
 
-export function CardFace({ standing }: CardProps) {
+export function CardFace({ ledger }: CardProps) {
   const { t } = useTranslation('cards');
   const format = useCardFormat();
-  const { card, totalOwed, available } = standing;
+  const { card, totalOwed, available } = ledger;
   const total = format.kurus(totalOwed);
   const parts = BALANCES.map((name) => ({
-    share: standing[name] / card.limit,
+    share: ledger[name] / card.limit,
     colour: BALANCE_COLOURS[name],
   }));
   return (

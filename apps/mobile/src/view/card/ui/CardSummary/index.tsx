@@ -9,16 +9,16 @@ import { BankFigure } from '../BankFigure';
 import { CardFace } from '../CardFace';
 import { ClosedStatement } from '../ClosedStatement';
 
-export function CardSummary({ standing }: CardProps) {
+export function CardSummary({ ledger }: CardProps) {
   const { t } = useTranslation('cards');
   const format = useFormat();
-  const { card, available, credit, openStatement, comingStatements } = standing;
+  const { card, available, credit, openStatement, comingStatements } = ledger;
   const routes = cardRoutes(card.id);
   const last = comingStatements.slice(1).pop();
   return (
     <>
       <View className="gap-2 py-1">
-        <CardFace standing={standing} />
+        <CardFace ledger={ledger} />
         {available < 0 && (
           <Notice
             icon="alert-circle-outline"
@@ -35,16 +35,16 @@ export function CardSummary({ standing }: CardProps) {
             message={t('inCreditHint')}
           />
         )}
-        <ClosedStatement standing={standing} />
+        <ClosedStatement ledger={ledger} />
         <View className="flex-row flex-wrap gap-2">
           <Panel onPress={() => routes.statement(openStatement.month)} className="min-w-[48%] grow">
-            <Balance standing={standing} name="open" />
+            <Balance ledger={ledger} name="open" />
           </Panel>
           <Panel onPress={() => router.navigate('/plans')} className="min-w-[48%] grow">
-            <Balance standing={standing} name="accumulated" />
+            <Balance ledger={ledger} name="accumulated" />
           </Panel>
         </View>
-        <BankFigure standing={standing} />
+        <BankFigure ledger={ledger} />
       </View>
       {last && (
         <>

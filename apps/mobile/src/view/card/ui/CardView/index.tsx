@@ -1,10 +1,10 @@
 import {
   spendsInListOrder,
+  type CardLedger,
   type CardSpend,
-  type CardStanding,
-  type Payment,
   type StatementSummary,
-} from '@kesedar/core';
+} from '@kesedar/core/card';
+import type { Payment } from '@kesedar/core/record';
 import { orderBy } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,32 +22,32 @@ type Item = CardSpend | Payment | StatementSummary;
 const TABS = ['spending', 'payments', 'statements'] as const;
 type Tab = (typeof TABS)[number];
 
-const ITEMS: Record<Tab, (standing: CardStanding) => Item[]> = {
+const ITEMS: Record<Tab, (ledger: CardLedger) => Item[]> = {
   spending: spendsInListOrder,
   payments: ({ payments }) => orderBy(payments, ['date', 'updatedAt'], ['desc', 'desc']),
   statements: ({ pastStatements, openStatement }) => [...pastStatements, openStatement].reverse(),
 };
 
-function ItemRow({ item, standing }: CardProps & { item: Item }) {
-  if ('period' in item) return <StatementRow statement={item} standing={standing} />;
-  if ('targetId' in item) return <PaymentRow payment={item} standing={standing} />;
-  return <SpendingRow spend={item} standing={standing} />;
+function ItemRow({ item, ledger }: CardProps & { item: Item }) {
+  if ('period' in item) return <StatementRow statement={item} ledger={ledger} />;
+  if ('targetId' in item) return <PaymentRow payment={item} ledger={ledger} />;
+  return <SpendingRow spend={item} ledger={ledger} />;
 }
 
-export const CardView = withRoutedCard(function CardDetail({ standing }) {
+export const CardView = withRoutedCard(function CardDetail({ ledger }) {
   const { t } = useTranslation('cards');
   const [tab, setTab] = useState<Tab>('spending');
-  const items = useMemo(() => ITEMS[tab](standing), [tab, standing]);
-  const routes = cardRoutes(standing.card.id);
+  const items = useMemo(() => ITEMS[tab](ledger), [tab, ledger]);
+  const routes = cardRoutes(ledger.card.id);
   const tabs = TABS.map((value) => ({ value, label: t(`lists.${value}`) }));
   return (
     <Screen
       scroll={false}
-      header={<Header title={standing.card.name} menu={cardMenu(standing)} />}
+      header={<Header title={ledger.card.name} menu={cardMenu(ledger)} />}
       footer={
         <>
           <Button
-            look="outlined"
+            variant="outlined"
             label={t('payment.add')}
             onPress={routes.addPayment}
             className="flex-1"
@@ -58,10 +58,10 @@ export const CardView = withRoutedCard(function CardDetail({ standing }) {
       <List
         data={items}
         keyExtractor={(item) => ('id' in item ? item.id : item.month)}
-        renderItem={({ item }) => <ItemRow item={item} standing={standing} />}
+        renderItem={({ item }) => <ItemRow item={item} ledger={ledger} />}
         ListHeaderComponent={
           <>
-            <CardSummary standing={standing} />
+            <CardSummary ledger={ledger} />
             <PillSwitch
               label={t('lists.label')}
               options={tabs}

@@ -1,4 +1,4 @@
-import { estimateCardInterest, type CardStanding } from '@kesedar/core';
+import { estimateCardInterest, type CardLedger } from '@kesedar/core/card';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,10 +8,10 @@ import { Panel, Text } from '~/shared/ui';
 import { STATUS_TONES } from '../../model/tones';
 import { Balance } from '../Balance';
 
-function useWording(standing: CardStanding) {
+function useWording(ledger: CardLedger) {
   const { t } = useTranslation('cards', { keyPrefix: 'due' });
   const format = useFormat();
-  const { status, minimumLeft, carriedOver, closedStatement, openStatement } = standing;
+  const { status, minimumLeft, carriedOver, closedStatement, openStatement } = ledger;
   const { dueDate, payBy, paid, minimumIsEstimate } = closedStatement;
   if (status === 'clear') {
     return {
@@ -22,7 +22,7 @@ function useWording(standing: CardStanding) {
   }
   const text = t(paid > 0 ? 'minimumLeft' : 'minimum', { amount: format.kurus(minimumLeft) });
   const minimum = minimumIsEstimate ? t('estimated', { text }) : text;
-  const interest = status !== 'due' && estimateCardInterest(standing, 0);
+  const interest = status !== 'due' && estimateCardInterest(ledger, 0);
   return {
     headline: t(status, { day: format.weekday(status === 'due' ? dueDate : payBy) }),
     detail: minimumLeft === 0 && paid > 0 ? t('minimumPaid') : minimum,
@@ -34,9 +34,9 @@ function useWording(standing: CardStanding) {
   };
 }
 
-export function ClosedStatement({ standing }: CardProps) {
-  const { headline, detail, notes } = useWording(standing);
-  const { card, status, closedStatement } = standing;
+export function ClosedStatement({ ledger }: CardProps) {
+  const { headline, detail, notes } = useWording(ledger);
+  const { card, status, closedStatement } = ledger;
   const tone = STATUS_TONES[status];
   return (
     <Panel
@@ -44,7 +44,7 @@ export function ClosedStatement({ standing }: CardProps) {
       onPress={() => cardRoutes(card.id).statement(closedStatement.month)}
       className="gap-1">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-        <Balance standing={standing} name="closed" />
+        <Balance ledger={ledger} name="closed" />
         <View className="min-w-[50%] flex-1 gap-0.5">
           <Text weight="semibold" tone={tone} className="text-right">
             {headline}

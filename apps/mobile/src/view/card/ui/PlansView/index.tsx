@@ -1,8 +1,8 @@
-import { instalmentOutlook, type RunningPlan } from '@kesedar/core';
+import { instalmentOutlook, type RunningPlan } from '@kesedar/core/card';
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCardStandings } from '~/entity/card';
+import { useCardLedgers } from '~/entity/card';
 import {
   Band,
   BigAmount,
@@ -22,15 +22,15 @@ import { SpendRow } from '../SpendRow';
 function PlanRow({ plan, opensMonth }: { plan: RunningPlan; opensMonth: boolean }) {
   const { t } = useTranslation('cards', { keyPrefix: 'plans' });
   const format = useCardFormat();
-  const { spend, standing, part, partAmount, left, lastMonth } = plan;
+  const { spend, ledger, part, partAmount, left, lastMonth } = plan;
   return (
     <>
       {opensMonth && <SectionTitle title={t('ending', { month: format.longMonth(lastMonth) })} />}
       <SpendRow
         spend={spend}
-        standing={standing}
+        ledger={ledger}
         part={part}
-        details={[standing.card.name]}
+        details={[ledger.card.name]}
         value={format.brief(partAmount)}
         note={t('remaining', { amount: format.brief(left) })}
       />
@@ -41,8 +41,8 @@ function PlanRow({ plan, opensMonth }: { plan: RunningPlan; opensMonth: boolean 
 export function PlansView() {
   const { t } = useTranslation('cards', { keyPrefix: 'plans' });
   const format = useCardFormat();
-  const standings = useCardStandings();
-  const { plans, left, months, freeOn } = useMemo(() => instalmentOutlook(standings), [standings]);
+  const ledgers = useCardLedgers();
+  const { plans, left, months, freeOn } = useMemo(() => instalmentOutlook(ledgers), [ledgers]);
   const [chosen, setChosen] = useState(0);
   const load = months[chosen];
   const header = <Header title={t('title')} />;

@@ -1,4 +1,4 @@
-import { spendKindOf, type CardSpend } from '@kesedar/core';
+import { spendKindOf, type CardSpend } from '@kesedar/core/card';
 import { useTranslation } from 'react-i18next';
 import type { CardProps } from '~/entity/card';
 import { dotted, Row, showMenu, Tile } from '~/shared/ui';
@@ -21,7 +21,7 @@ interface SpendRowProps extends CardProps {
 }
 
 /** A spend in any list. A tap offers what can be done with it. */
-export function SpendRow({ spend, standing, part, details, ...figures }: SpendRowProps) {
+export function SpendRow({ spend, ledger, part, details, ...figures }: SpendRowProps) {
   const { t } = useTranslation('cards');
   const kind = spendKindOf(spend);
   const kindName = t(`kinds.${kind}`);
@@ -39,7 +39,7 @@ export function SpendRow({ spend, standing, part, details, ...figures }: SpendRo
       title={title}
       subtitle={dotted(kind !== 'purchase' && spend.description && kindName, ...details)}
       valueTone={kind === 'refund' ? 'gain' : 'ink'}
-      onPress={() => showMenu(title, spendMenu(spend, standing))}
+      onPress={() => showMenu(title, spendMenu(spend, ledger))}
     />
   );
 }

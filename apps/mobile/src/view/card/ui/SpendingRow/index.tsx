@@ -1,10 +1,5 @@
-import {
-  daysBetween,
-  isRunningPlan,
-  movedToCut,
-  planProgress,
-  type CardSpend,
-} from '@kesedar/core';
+import { daysBetween } from '@kesedar/core/calendar';
+import { isRunningPlan, movedToCut, planProgress, type CardSpend } from '@kesedar/core/card';
 import { useTranslation } from 'react-i18next';
 import type { CardProps } from '~/entity/card';
 import { useCardFormat } from '../../model/useCardFormat';
@@ -16,13 +11,13 @@ const DAYS_SHOWN_WITHOUT_YEAR = 300;
 export function SpendingRow(props: CardProps & { spend: CardSpend }) {
   const { t } = useTranslation('cards', { keyPrefix: 'lists' });
   const format = useCardFormat();
-  const { spend, standing } = props;
+  const { spend, ledger } = props;
   const { amount, instalments, settledParts = 0, lastCut } = spend;
-  const recent = daysBetween(spend.date, standing.today) < DAYS_SHOWN_WITHOUT_YEAR;
+  const recent = daysBetween(spend.date, ledger.today) < DAYS_SHOWN_WITHOUT_YEAR;
   const day = (recent ? format.shortDay : format.day)(spend.date);
 
-  if (isRunningPlan(spend, standing)) {
-    const { part, partAmount, toCome } = planProgress(spend, standing);
+  if (isRunningPlan(spend, ledger)) {
+    const { part, partAmount, toCome } = planProgress(spend, ledger);
     const ending = t(lastCut ? 'closedEarly' : 'lastPart');
     return (
       <SpendRow
@@ -35,7 +30,7 @@ export function SpendingRow(props: CardProps & { spend: CardSpend }) {
     );
   }
 
-  const movedTo = movedToCut(spend, standing.calendar);
+  const movedTo = movedToCut(spend, ledger.calendar);
   const moved = movedTo && t('onStatement', { day: format.shortDay(movedTo) });
   return (
     <SpendRow

@@ -1,4 +1,5 @@
-import { addMonths, isCutStatement, statementOfMonth, type StatementSummary } from '@kesedar/core';
+import { addMonths } from '@kesedar/core/calendar';
+import { isCutStatement, statementOfMonth, type StatementSummary } from '@kesedar/core/card';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,19 +7,16 @@ import type { CardProps } from '~/entity/card';
 import { useFormat } from '~/shared/format';
 import { Badge, BigAmount, Fact, IconButton, Panel, Text } from '~/shared/ui';
 
-export function StatementFacts({
-  statement,
-  standing,
-}: CardProps & { statement: StatementSummary }) {
+export function StatementFacts({ statement, ledger }: CardProps & { statement: StatementSummary }) {
   const { t } = useTranslation('cards');
   const format = useFormat();
   const { month, amount, cutDate, dueDate, payBy } = statement;
   const cut = isCutStatement(statement) ? statement : undefined;
-  const uncut = statement === standing.openStatement ? 'soFar' : 'expected';
+  const uncut = statement === ledger.openStatement ? 'soFar' : 'expected';
   const minimum = t('statement.minimum');
 
   const turning = (by: number) => {
-    const neighbour = statementOfMonth(standing, addMonths(month, by));
+    const neighbour = statementOfMonth(ledger, addMonths(month, by));
     return { disabled: !neighbour, onPress: () => router.setParams({ month: neighbour?.month }) };
   };
 
@@ -46,8 +44,8 @@ export function StatementFacts({
               value={format.kurus(cut.minimum)}
             />
             <Fact label={t('statement.paidAfter')} value={format.kurus(cut.paid)} />
-            {cut === standing.closedStatement && standing.closed !== amount && (
-              <Fact label={t('statement.left')} value={format.kurus(standing.closed)} />
+            {cut === ledger.closedStatement && ledger.closed !== amount && (
+              <Fact label={t('statement.left')} value={format.kurus(ledger.closed)} />
             )}
           </>
         )}

@@ -3,7 +3,7 @@ import {
   statementLines,
   statementOfMonth,
   type StatementLine,
-} from '@kesedar/core';
+} from '@kesedar/core/card';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,11 +32,11 @@ const ICONS = {
   creditMoved: 'swap-horizontal-outline',
 } as const;
 
-function Line({ line, standing }: CardProps & { line: StatementLine }) {
+function Line({ line, ledger }: CardProps & { line: StatementLine }) {
   const { t } = useTranslation('cards', { keyPrefix: 'statement' });
   const format = useFormat();
   const value = format.kurus(line.amount);
-  if (line.kind === 'payment') return <PaymentRow payment={line.payment} standing={standing} />;
+  if (line.kind === 'payment') return <PaymentRow payment={line.payment} ledger={ledger} />;
   if (line.kind !== 'charge') {
     return (
       <Row
@@ -52,35 +52,32 @@ function Line({ line, standing }: CardProps & { line: StatementLine }) {
   return (
     <SpendRow
       spend={spend}
-      standing={standing}
+      ledger={ledger}
       part={isPart && spend.instalments > 1 ? part : undefined}
-      details={[format.nearDay(spend.date, standing.today), !isPart && t(part)]}
+      details={[format.nearDay(spend.date, ledger.today), !isPart && t(part)]}
       value={value}
     />
   );
 }
 
-export const StatementView = withRoutedCard(function Statement({ standing }) {
+export const StatementView = withRoutedCard(function Statement({ ledger }) {
   const { t } = useTranslation('cards', { keyPrefix: 'statement' });
   const format = useFormat();
   const { month } = useLocalSearchParams<{ month: string }>();
-  const statement = statementOfMonth(standing, month);
-  const lines = useMemo(
-    () => statement && statementLines(standing, statement),
-    [standing, statement]
-  );
+  const statement = statementOfMonth(ledger, month);
+  const lines = useMemo(() => statement && statementLines(ledger, statement), [ledger, statement]);
   if (!statement) return <MissingScreen />;
-  const menu = isCutStatement(statement) ? statementMenu(standing.card.id, statement) : undefined;
+  const menu = isCutStatement(statement) ? statementMenu(ledger.card.id, statement) : undefined;
   return (
     <Screen scroll={false} header={<Header title={format.longMonth(month)} menu={menu} />}>
       <List
         data={lines}
         getItemType={(line) => line.kind}
-        renderItem={({ item }) => <Line line={item} standing={standing} />}
+        renderItem={({ item }) => <Line line={item} ledger={ledger} />}
         ListHeaderComponent={
           <>
-            <StatementFacts statement={statement} standing={standing} />
-            <SectionTitle title={t('lines')} aside={standing.card.name} />
+            <StatementFacts statement={statement} ledger={ledger} />
+            <SectionTitle title={t('lines')} aside={ledger.card.name} />
           </>
         }
         ListEmptyComponent={

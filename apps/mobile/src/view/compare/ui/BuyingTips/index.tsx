@@ -6,7 +6,7 @@ import {
   type ProductKey,
   type RankedOffer,
   type SellerOffer,
-} from '@kesedar/core';
+} from '@kesedar/core/offer';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { View } from 'react-native';

@@ -4,7 +4,7 @@ import {
   PRODUCT_KEYS,
   type PaymentMethod,
   type ProductKey,
-} from '@kesedar/core';
+} from '@kesedar/core/offer';
 import { partition } from 'es-toolkit';
 import { useState } from 'react';
 import { View } from 'react-native';

@@ -1,4 +1,4 @@
-import { marketPremium, pricePerGram, type RankedOffer } from '@kesedar/core';
+import { marketPremium, pricePerGram, type RankedOffer } from '@kesedar/core/offer';
 import { View } from 'react-native';
 import { useQuotes } from '~/entity/quote';
 import { BigAmount, dotted, Text } from '~/shared/ui';

@@ -4,7 +4,7 @@ import {
   type OfferBoard,
   type PaymentMethod,
   type ProductKey,
-} from '@kesedar/core';
+} from '@kesedar/core/offer';
 import { PriceChart } from '~/entity/quote';
 import { useNow, useToday } from '~/shared/lib';
 import { Band, Button, dotted, EmptyState, Notice, Text } from '~/shared/ui';
@@ -45,7 +45,7 @@ export function Ranking({ board, productKey, method, isLive, onPick, onRetry }: 
         tone="gold"
         title={t('empty.title')}
         message={t('empty.message')}>
-        <Button look="outlined" label={t('empty.action')} onPress={onRetry} />
+        <Button variant="outlined" label={t('empty.action')} onPress={onRetry} />
         {unreachableNote}
       </EmptyState>
     );
@@ -53,10 +53,10 @@ export function Ranking({ board, productKey, method, isLive, onPick, onRetry }: 
 
   const time = format.moment(newestTime(rows.map(({ offer }) => offer)), today);
   const product = namesOf(productKey).inSentence;
-  const caption = first.standing
+  const caption = first.rank
     ? dotted(
         t('cheapestOf', { product }),
-        t('sellerCount', { count: rows.filter((row) => row.standing).length })
+        t('sellerCount', { count: rows.filter((row) => row.rank).length })
       )
     : t(first.old ? 'lastSeen' : 'noCard', { product });
   return (
@@ -71,7 +71,7 @@ export function Ranking({ board, productKey, method, isLive, onPick, onRetry }: 
       )}
       <OfferPrice row={first} caption={dotted(caption, format.moment(first.offer.at, today))} />
       <PriceChart instrumentId={offerSeriesId(productKey, method)} initialRange="1W" tone="amber" />
-      {first.standing && (
+      {first.rank && (
         <BuyingTips offers={board.offers} cheapest={first} method={method} onPick={onPick} />
       )}
       <Band />

@@ -1,11 +1,11 @@
+import { MINUTE_MS } from '@kesedar/core/calendar';
+import { toDecimal } from '@kesedar/core/money';
 import {
-  MINUTE_MS,
   offerAsHolding,
   offerSeriesId,
   sellBackResult,
-  toDecimal,
   type RankedOffer,
-} from '@kesedar/core';
+} from '@kesedar/core/offer';
 import { router } from 'expo-router';
 import { Linking, View } from 'react-native';
 import { PriceChart } from '~/entity/quote';
@@ -69,7 +69,7 @@ export function SellerDetails({ row, onLeave }: { row: RankedOffer; onLeave: () 
       </Panel>
       <View className="mt-4 flex-row gap-3">
         <Button
-          look="outlined"
+          variant="outlined"
           label={t('sheet.visit')}
           onPress={() => Linking.openURL(offer.url).catch(showFailure)}
           className="flex-1"

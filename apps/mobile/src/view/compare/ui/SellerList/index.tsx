@@ -1,4 +1,4 @@
-import type { RankedOffer } from '@kesedar/core';
+import type { RankedOffer } from '@kesedar/core/offer';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

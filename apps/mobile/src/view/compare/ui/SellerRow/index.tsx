@@ -1,4 +1,4 @@
-import type { RankedOffer } from '@kesedar/core';
+import type { RankedOffer } from '@kesedar/core/offer';
 import clsx from 'clsx';
 import { View } from 'react-native';
 import { useToday } from '~/shared/lib';
@@ -11,16 +11,16 @@ export function SellerRow({ row, onPress }: { row: RankedOffer; onPress: () => v
   const { t, format, wholeLira } = useOfferWords();
   const isNarrow = useIsNarrow();
   const today = useToday();
-  const { offer, standing } = row;
-  const tone = standing ? 'ink' : 'muted';
-  const accent = standing?.place === 1 ? 'gain' : 'muted';
+  const { offer, rank } = row;
+  const tone = rank ? 'ink' : 'muted';
+  const accent = rank?.place === 1 ? 'gain' : 'muted';
 
-  function describeStanding() {
-    if (!standing) return row.old ? format.moment(offer.at, today) : t('noCard');
-    if (standing.place === 1) return t('cheapest');
-    return format.price(standing.gap, 'TRY', {
+  function describeRank() {
+    if (!rank) return row.old ? format.moment(offer.at, today) : t('noCard');
+    if (rank.place === 1) return t('cheapest');
+    return format.price(rank.gap, 'TRY', {
       signed: true,
-      decimals: Number(standing.gap) < 1 ? 2 : 0,
+      decimals: Number(rank.gap) < 1 ? 2 : 0,
     });
   }
 
@@ -29,7 +29,7 @@ export function SellerRow({ row, onPress }: { row: RankedOffer; onPress: () => v
     row.old ? t('oldPrice') : t(`basis.${row.basis}`)
   );
   const price = wholeLira(row.price);
-  const note = describeStanding();
+  const note = describeRank();
   const buyBack = offer.buyBackPrice !== undefined && wholeLira(offer.buyBackPrice);
   const namedBuyBack = buyBack && `${t('buyBack')} ${buyBack}`;
   return (
@@ -43,7 +43,7 @@ export function SellerRow({ row, onPress }: { row: RankedOffer; onPress: () => v
           TINT_CLASS[accent]
         )}>
         <Text figure confined size="caption" weight="semibold" tone={accent}>
-          {standing?.place ?? '–'}
+          {rank?.place ?? '–'}
         </Text>
       </View>
       <View className="flex-1 gap-0.5">

@@ -1,4 +1,4 @@
-import type { cheapestPerGram, ProductKey } from '@kesedar/core';
+import type { cheapestPerGram, ProductKey } from '@kesedar/core/offer';
 import { dotted, Row, Text } from '~/shared/ui';
 import { useOfferWords } from '../../model/useOfferWords';
 

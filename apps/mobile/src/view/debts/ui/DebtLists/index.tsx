@@ -1,4 +1,4 @@
-import type { DebtOverview } from '@kesedar/core';
+import type { DebtOverview } from '@kesedar/core/debt';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -46,8 +46,8 @@ export function DebtLists({ debts }: { debts: DebtOverview }) {
   return (
     <>
       <DebtSection debts={debts} kind="card">
-        {debts.cards.map((standing) => (
-          <CardRow key={standing.card.id} standing={standing} />
+        {debts.cards.map((ledger) => (
+          <CardRow key={ledger.card.id} ledger={ledger} />
         ))}
         <TextLink
           chevron
@@ -57,13 +57,13 @@ export function DebtLists({ debts }: { debts: DebtOverview }) {
         />
       </DebtSection>
       <DebtSection debts={debts} kind="loan">
-        {debts.loans.map((standing) => (
-          <LoanRow key={standing.loan.id} standing={standing} />
+        {debts.loans.map((repayment) => (
+          <LoanRow key={repayment.loan.id} repayment={repayment} />
         ))}
       </DebtSection>
       <DebtSection debts={debts} kind="overdraft">
-        {debts.overdrafts.map((standing) => (
-          <OverdraftRow key={standing.overdraft.id} standing={standing} />
+        {debts.overdrafts.map((usage) => (
+          <OverdraftRow key={usage.overdraft.id} usage={usage} />
         ))}
       </DebtSection>
     </>

@@ -1,4 +1,4 @@
-import { comingMonths, type DebtOverview } from '@kesedar/core';
+import { comingMonths, type DebtOverview } from '@kesedar/core/debt';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

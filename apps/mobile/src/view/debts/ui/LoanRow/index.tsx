@@ -1,4 +1,5 @@
-import { isOverdue, type LoanStanding } from '@kesedar/core';
+import { isOverdue } from '@kesedar/core/debt';
+import type { LoanRepayment } from '@kesedar/core/loan';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,13 +8,13 @@ import { useFormat } from '~/shared/format';
 import { useToday } from '~/shared/lib';
 import { Row, Span, Tile } from '~/shared/ui';
 
-export function LoanRow({ standing }: { standing: LoanStanding }) {
+export function LoanRow({ repayment }: { repayment: LoanRepayment }) {
   const { t } = useTranslation('loans');
   const format = useFormat();
   const today = useToday();
   const loanName = useLoanName();
-  const { loan, paidCount, remainingPrincipal, instalment } = standing;
-  const [next] = standing.unpaid;
+  const { loan, paidCount, remainingPrincipal, instalment } = repayment;
+  const [next] = repayment.unpaid;
   const row = { title: loanName(loan), onPress: () => router.navigate(`/loan/${loan.id}`) };
   if (!next)
     return (
@@ -39,7 +40,7 @@ export function LoanRow({ standing }: { standing: LoanStanding }) {
         note={t('perMonth', { amount: format.kurus(instalment, { decimals: 0 }) })}
       />
       <View className="mb-2 ml-14">
-        <LoanProgress standing={standing} />
+        <LoanProgress repayment={repayment} />
       </View>
     </>
   );

@@ -1,14 +1,14 @@
-import type { OverdraftStanding } from '@kesedar/core';
+import type { OverdraftUsage } from '@kesedar/core/overdraft';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { DebtTile, RATE_DIGITS } from '~/entity/debt';
 import { useFormat } from '~/shared/format';
 import { Row } from '~/shared/ui';
 
-export function OverdraftRow({ standing }: { standing: OverdraftStanding }) {
+export function OverdraftRow({ usage }: { usage: OverdraftUsage }) {
   const { t } = useTranslation('overdrafts');
   const format = useFormat();
-  const { overdraft, used, estimate } = standing;
+  const { overdraft, used, estimate } = usage;
   return (
     <Row
       leading={<DebtTile of={{ kind: 'overdraft' }} />}

@@ -1,4 +1,5 @@
-import { CURRENCIES, heldOn, LIRA_ID, signOf, toDecimal } from '@kesedar/core';
+import { CURRENCIES, signOf, toDecimal } from '@kesedar/core/money';
+import { heldOn, LIRA_ID } from '@kesedar/core/portfolio';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useHoldingText } from '~/entity/holding';

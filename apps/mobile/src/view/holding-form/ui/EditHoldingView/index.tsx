@@ -5,7 +5,7 @@ import {
   planHoldingChange,
   type Holding,
   type HoldingKey,
-} from '@kesedar/core';
+} from '@kesedar/core/portfolio';
 import { router, useLocalSearchParams } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';

@@ -1,4 +1,5 @@
-import { BANK_NAMES, holdingTypesOf, type HoldingKey } from '@kesedar/core';
+import { BANK_NAMES } from '@kesedar/core/market';
+import { holdingTypesOf, type HoldingKey } from '@kesedar/core/portfolio';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

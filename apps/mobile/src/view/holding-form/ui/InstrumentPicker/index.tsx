@@ -1,4 +1,9 @@
-import { HOLDING_TYPES, holdingTypeFor, holdingTypesOf, type HoldingType } from '@kesedar/core';
+import {
+  HOLDING_TYPES,
+  holdingTypeFor,
+  holdingTypesOf,
+  type HoldingType,
+} from '@kesedar/core/portfolio';
 import { union } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

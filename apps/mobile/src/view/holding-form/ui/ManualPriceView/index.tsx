@@ -1,10 +1,10 @@
+import { toDecimal } from '@kesedar/core/money';
 import {
   manualPriceFormSchema,
   planManualPrice,
   priceCurrencyOf,
-  toDecimal,
   type ValuedHolding,
-} from '@kesedar/core';
+} from '@kesedar/core/portfolio';
 import { useTranslation } from 'react-i18next';
 import { useRoutedHolding } from '~/entity/holding';
 import { commit } from '~/shared/db';
@@ -45,7 +45,7 @@ function ManualPriceForm({ valued: { holding, price } }: { valued: ValuedHolding
         hint={t('form.currentPriceHint')}
       />
       {price?.source === 'manual' && (
-        <Button look="quiet" label={t('form.clearPrice')} onPress={clear} />
+        <Button variant="quiet" label={t('form.clearPrice')} onPress={clear} />
       )}
     </FormScreen>
   );

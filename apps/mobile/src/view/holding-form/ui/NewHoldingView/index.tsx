@@ -1,4 +1,9 @@
-import { HOLDING_TYPES, holdingKeyOf, holdingTypeFor, transactionFormValues } from '@kesedar/core';
+import {
+  HOLDING_TYPES,
+  holdingKeyOf,
+  holdingTypeFor,
+  transactionFormValues,
+} from '@kesedar/core/portfolio';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { goBack, useToday } from '~/shared/lib';

@@ -3,12 +3,12 @@ import {
   LIRA_ID,
   planTransactionEdit,
   planTransactions,
-  remove,
   type Transaction,
   type TransactionDraft,
   type TransactionFormValues,
   type TransactionKind,
-} from '@kesedar/core';
+} from '@kesedar/core/portfolio';
+import { remove } from '@kesedar/core/record';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useHoldingText } from '~/entity/holding';

@@ -1,4 +1,4 @@
-import { kindOf, TRANSACTION_KINDS, transactionFormValues } from '@kesedar/core';
+import { kindOf, TRANSACTION_KINDS, transactionFormValues } from '@kesedar/core/portfolio';
 import { useLocalSearchParams } from 'expo-router';
 import { useRecord } from '~/shared/db';
 import { useToday } from '~/shared/lib';

@@ -1,4 +1,4 @@
-import { securityCodeOf, type HoldingType } from '@kesedar/core';
+import { securityCodeOf, type HoldingType } from '@kesedar/core/portfolio';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCatalogue } from '~/entity/quote';

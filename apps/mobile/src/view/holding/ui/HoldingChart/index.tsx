@@ -1,4 +1,5 @@
-import { isSecurity, LIRA_ID, priceCurrencyOf, type ValuedHolding } from '@kesedar/core';
+import { isSecurity } from '@kesedar/core/market';
+import { LIRA_ID, priceCurrencyOf, type ValuedHolding } from '@kesedar/core/portfolio';
 import { useTranslation } from 'react-i18next';
 import { EVERY_RANGE, PriceChart } from '~/entity/quote';
 import { useFormat } from '~/shared/format';

@@ -1,10 +1,10 @@
+import type { Currency } from '@kesedar/core/money';
 import {
   hasKnownProfit,
   LIRA_ID,
-  type Currency,
   type Valuation,
   type ValuedHolding,
-} from '@kesedar/core';
+} from '@kesedar/core/portfolio';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,4 +1,6 @@
-import { bankOf, instrumentOf, isSecurity, type Currency, type ValuedHolding } from '@kesedar/core';
+import { bankOf, instrumentOf, isSecurity } from '@kesedar/core/market';
+import type { Currency } from '@kesedar/core/money';
+import type { ValuedHolding } from '@kesedar/core/portfolio';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { toneOfFigure, useHoldingText } from '~/entity/holding';

@@ -1,4 +1,4 @@
-import type { Valuation, ValuedHolding } from '@kesedar/core';
+import type { Valuation, ValuedHolding } from '@kesedar/core/portfolio';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -35,7 +35,7 @@ function Holding({ valued, rates }: { valued: ValuedHolding; rates: Valuation['r
       header={<Header title={text.name(holding)} menu={useHoldingMenu(valued)} />}
       footer={
         <>
-          {!closed && <Button look="outlined" {...button('sell')} />}
+          {!closed && <Button variant="outlined" {...button('sell')} />}
           <Button {...button('buy')} />
         </>
       }>

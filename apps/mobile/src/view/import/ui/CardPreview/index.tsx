@@ -1,13 +1,13 @@
+import type { Book } from '@kesedar/core/book';
+import type { Card } from '@kesedar/core/card';
+import type { CardRow } from '@kesedar/core/document';
 import {
   interimFigures,
   numbersOf,
   planCardImport,
-  type Book,
-  type Card,
-  type CardRow,
   type StatementFigures,
   type SummaryFigures,
-} from '@kesedar/core';
+} from '@kesedar/core/import';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWatch, type FieldValues, type UseFormReturn } from 'react-hook-form';

@@ -1,4 +1,5 @@
-import { cardRowForm, cardRowValues, type CardRow } from '@kesedar/core';
+import type { CardRow } from '@kesedar/core/document';
+import { cardRowForm, cardRowValues } from '@kesedar/core/import';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {

@@ -1,10 +1,10 @@
-import type { Reading } from '@kesedar/core';
+import type { Reading } from '@kesedar/core/document';
 import { uniq } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
 import { dotted, Notice, Panel, Row, Tile } from '~/shared/ui';
-import { DOCUMENT_TILES } from '../../model/looks';
+import { DOCUMENT_TILES } from '../../model/tiles';
 
 interface DocumentHeadProps {
   reading: Reading;

@@ -1,4 +1,5 @@
-import { undoOf, type ImportBatch } from '@kesedar/core';
+import type { ImportBatch } from '@kesedar/core/document';
+import { undoOf } from '@kesedar/core/import';
 import { orderBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +20,7 @@ import {
   Tile,
 } from '~/shared/ui';
 import { undoImport } from '../../model/applyImport';
-import { DOCUMENT_TILES } from '../../model/looks';
+import { DOCUMENT_TILES } from '../../model/tiles';
 import { useSymbolName } from '../../model/useSymbolName';
 
 function BatchRow({ batch }: { batch: ImportBatch }) {

@@ -1,4 +1,5 @@
-import type { Day, JudgedLine } from '@kesedar/core';
+import type { Day } from '@kesedar/core/calendar';
+import type { JudgedLine } from '@kesedar/core/import';
 import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';

@@ -1,10 +1,5 @@
-import {
-  cardDescribedBy,
-  cardForm,
-  cardFormValues,
-  importedCardId,
-  type CardEntry,
-} from '@kesedar/core';
+import { cardForm, cardFormValues, type CardEntry } from '@kesedar/core/card';
+import { cardDescribedBy, importedCardId } from '@kesedar/core/import';
 import { useTranslation } from 'react-i18next';
 import { CardFields } from '~/entity/card';
 import { loadDevice, useRecords } from '~/shared/db';

@@ -67,7 +67,7 @@ export function PickDocumentView() {
           />
           <View className="flex-row flex-wrap gap-3">
             <Button
-              look="outlined"
+              variant="outlined"
               icon="camera-outline"
               label={t('pick.camera')}
               disabled={offline}
@@ -75,7 +75,7 @@ export function PickDocumentView() {
               className="grow"
             />
             <Button
-              look="outlined"
+              variant="outlined"
               icon="images-outline"
               label={t('pick.photos')}
               disabled={offline}

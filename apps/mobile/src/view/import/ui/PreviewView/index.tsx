@@ -1,4 +1,5 @@
-import { cardsMatching, isCardReading } from '@kesedar/core';
+import { isCardReading } from '@kesedar/core/document';
+import { cardsMatching } from '@kesedar/core/import';
 import { useRecords } from '~/shared/db';
 import { MissingScreen } from '~/shared/ui';
 import { useDraft } from '../../model/draft';

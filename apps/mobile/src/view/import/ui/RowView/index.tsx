@@ -1,4 +1,5 @@
-import { isCardReading, type CardRow, type DocumentRow, type TradeRow } from '@kesedar/core';
+import { isCardReading, type CardRow, type TradeRow } from '@kesedar/core/document';
+import type { DocumentRow } from '@kesedar/core/import';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { MissingScreen } from '~/shared/ui';

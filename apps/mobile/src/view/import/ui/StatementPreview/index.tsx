@@ -1,15 +1,11 @@
-import {
-  statementFiguresForm,
-  statementFiguresValues,
-  toKurus,
-  type Kurus,
-  type ReadingField,
-} from '@kesedar/core';
+import type { ReadingField } from '@kesedar/core/document';
+import { statementFiguresForm, statementFiguresValues } from '@kesedar/core/import';
+import { toKurus, type Kurus } from '@kesedar/core/money';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BalanceSideField, useCardStandings } from '~/entity/card';
+import { BalanceSideField, useCardLedgers } from '~/entity/card';
 import { DateField, NumberField, useSchemaForm } from '~/shared/form';
 import { useFormat } from '~/shared/format';
 import { useToday } from '~/shared/lib';
@@ -35,9 +31,9 @@ export function StatementPreview({ draft, card }: CardPreviewProps) {
     FURTHER_FIELDS.some((name) => name in errors || warnings.some(({ field }) => field === name));
   if (showsAll && !opened) setOpened(true);
 
-  const standing = useCardStandings().find((each) => each.card.id === card?.id);
-  const period = values.cutDate && standing?.calendar.periodOfCut(values.cutDate);
-  const replaced = standing?.pastStatements.find((past) => past.period === period);
+  const ledger = useCardLedgers().find((each) => each.card.id === card?.id);
+  const period = values.cutDate && ledger?.calendar.periodOfCut(values.cutDate);
+  const replaced = ledger?.pastStatements.find((past) => past.period === period);
   /** What the records hold for the same cut, where the document changes it. */
   const was = <Value,>(old: Value | undefined, read: Value, show: (value: Value) => string) =>
     old && old !== read ? t('was', { value: show(old) }) : undefined;
@@ -71,7 +67,7 @@ export function StatementPreview({ draft, card }: CardPreviewProps) {
             <NumberField
               name="limit"
               label={t('fields.limit')}
-              hint={amountWas(standing?.card.limit, fields.limit)}
+              hint={amountWas(ledger?.card.limit, fields.limit)}
               className={HALF}
             />
             <DateField name="nextCutDate" label={t('fields.nextCutDate')} className={HALF} />

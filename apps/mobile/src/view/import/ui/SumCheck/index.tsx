@@ -1,11 +1,6 @@
-import {
-  gapToPrintedTotal,
-  toLira,
-  type CardRow,
-  type ReadingFields,
-  type StatementFigures,
-  type SummaryFigures,
-} from '@kesedar/core';
+import { gapToPrintedTotal, type CardRow, type ReadingFields } from '@kesedar/core/document';
+import type { StatementFigures, SummaryFigures } from '@kesedar/core/import';
+import { toLira } from '@kesedar/core/money';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
 import { Notice } from '~/shared/ui';

@@ -1,4 +1,4 @@
-import { summaryFiguresForm, summaryFiguresValues } from '@kesedar/core';
+import { summaryFiguresForm, summaryFiguresValues } from '@kesedar/core/import';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField, DateField, NumberField, useSchemaForm } from '~/shared/form';

@@ -1,11 +1,8 @@
-import {
-  BANK_NAMES,
-  bankMatters,
-  currencySchema,
-  planTradeImport,
-  type Book,
-  type TradeRow,
-} from '@kesedar/core';
+import type { Book } from '@kesedar/core/book';
+import type { TradeRow } from '@kesedar/core/document';
+import { bankMatters, planTradeImport } from '@kesedar/core/import';
+import { BANK_NAMES } from '@kesedar/core/market';
+import { currencySchema } from '@kesedar/core/money';
 import { uniq } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useWatch } from 'react-hook-form';

@@ -1,10 +1,6 @@
-import {
-  CURRENCIES,
-  tradeAmountOf,
-  tradeRowForm,
-  tradeRowValues,
-  type TradeRow,
-} from '@kesedar/core';
+import type { TradeRow } from '@kesedar/core/document';
+import { tradeAmountOf, tradeRowForm, tradeRowValues } from '@kesedar/core/import';
+import { CURRENCIES } from '@kesedar/core/money';
 import { useTranslation } from 'react-i18next';
 import {
   ChoiceField,

@@ -1,4 +1,4 @@
-import { mediaTypeOf } from '@kesedar/core';
+import { mediaTypeOf } from '@kesedar/core/import';
 import { sumBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
@@ -41,13 +41,13 @@ function NextSteps({
       )}
       {photos && !refusal && (
         <Button
-          look="outlined"
+          variant="outlined"
           icon="camera-outline"
           label={t('upload.addPage')}
           onPress={onAddPage}
         />
       )}
-      <Button look="quiet" label={t('upload.another')} onPress={() => choose([])} />
+      <Button variant="quiet" label={t('upload.another')} onPress={() => choose([])} />
     </>
   );
 }
@@ -75,7 +75,7 @@ export function UploadPanel(props: UploadPanelProps) {
       {sending ? (
         <>
           <Skeleton rows={4} />
-          <Button look="quiet" label={t('common:cancel')} onPress={cancel} />
+          <Button variant="quiet" label={t('common:cancel')} onPress={cancel} />
         </>
       ) : (
         <NextSteps {...props} />

@@ -1,4 +1,5 @@
-import { allocationOf, type Currency, type HoldingType, type Valuation } from '@kesedar/core';
+import type { Currency } from '@kesedar/core/money';
+import { allocationOf, type HoldingType, type Valuation } from '@kesedar/core/portfolio';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DonutChart } from 'react-native-chart-kit/v2';

@@ -1,4 +1,4 @@
-import { bestAndWorst, LIRA_ID, type Valuation, type ValuedHolding } from '@kesedar/core';
+import { bestAndWorst, LIRA_ID, type Valuation, type ValuedHolding } from '@kesedar/core/portfolio';
 import { useTranslation } from 'react-i18next';
 import {
   hasGift,

@@ -1,4 +1,4 @@
-import type { Decimal } from '@kesedar/core';
+import type { Decimal } from '@kesedar/core/money';
 import { View } from 'react-native';
 import { toneOfFigure, useHoldingText } from '~/entity/holding';
 import type { Colour, Tone } from '~/shared/theme';

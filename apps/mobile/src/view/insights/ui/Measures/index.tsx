@@ -1,14 +1,13 @@
+import { signOf, type Decimal } from '@kesedar/core/money';
 import {
   afterInflation,
   alternativesTo,
   attributionOf,
   MIN_DAYS_TO_ANNUALISE,
   returnOf,
-  signOf,
-  type Decimal,
   type Investment,
   type Valuation,
-} from '@kesedar/core';
+} from '@kesedar/core/portfolio';
 import { useTranslation } from 'react-i18next';
 import { PerCurrencyTiles, toneOfFigure, useHoldingText } from '~/entity/holding';
 import { useInflation, usePastPrices, useQuote } from '~/entity/quote';

@@ -1,12 +1,6 @@
-import {
-  bankOf,
-  convertTyped,
-  dealPrice,
-  isSecurity,
-  priceCurrencyOf,
-  type Conversion,
-  type Quote,
-} from '@kesedar/core';
+import type { Quote } from '@kesedar/core/api';
+import { bankOf, convertTyped, dealPrice, isSecurity, type Conversion } from '@kesedar/core/market';
+import { priceCurrencyOf } from '@kesedar/core/portfolio';
 import { useMemo, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -27,11 +21,15 @@ export function Converter({ quote }: { quote: Quote }) {
   const [side, setSide] = useState<(typeof SIDES)[number]>('buy');
   const [typed, setTyped] = useState<Conversion>({ field: 'quantity', text: '1' });
   const price = dealPrice(quote, side, useToday());
-  const shown = useMemo(() => {
+  const converted = useMemo(() => {
     const { values, fault } = convertTyped(typed, price);
     return { values, errors: fault ? { [typed.field]: { type: 'value', message: fault } } : {} };
   }, [typed, price]);
-  const form = useForm({ ...shown, resetOptions: { keepErrors: true }, shouldFocusError: false });
+  const form = useForm({
+    ...converted,
+    resetOptions: { keepErrors: true },
+    shouldFocusError: false,
+  });
 
   const id = quote.instrumentId;
   const currency = priceCurrencyOf(id);

@@ -1,4 +1,5 @@
-import { holdingKeyOf, isQuotable } from '@kesedar/core';
+import { isQuotable } from '@kesedar/core/market';
+import { holdingKeyOf } from '@kesedar/core/portfolio';
 import { xor } from 'es-toolkit';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';

@@ -1,11 +1,6 @@
-import {
-  bankOf,
-  dealPrice,
-  isSecurity,
-  priceCurrencyOf,
-  spreadOf,
-  type Quote,
-} from '@kesedar/core';
+import type { Quote } from '@kesedar/core/api';
+import { bankOf, dealPrice, isSecurity, spreadOf } from '@kesedar/core/market';
+import { priceCurrencyOf } from '@kesedar/core/portfolio';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { digitsOf, useIsStale } from '~/entity/quote';

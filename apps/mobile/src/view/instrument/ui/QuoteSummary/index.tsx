@@ -1,5 +1,7 @@
-import { changeOf, isSecurity, priceCurrencyOf, type Quote } from '@kesedar/core';
-import Big from 'big.js';
+import type { Quote } from '@kesedar/core/api';
+import { changeOf, isSecurity } from '@kesedar/core/market';
+import { Big } from '@kesedar/core/money';
+import { priceCurrencyOf } from '@kesedar/core/portfolio';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { arrowOf, digitsOf, useIsStale, useQuoteAge } from '~/entity/quote';

@@ -1,11 +1,11 @@
+import { kurusText } from '@kesedar/core/form';
 import {
   correctedRow,
   instalmentForm,
   planInstalment,
-  kurusText,
-  type LoanStanding,
+  type LoanRepayment,
   type ScheduleRow,
-} from '@kesedar/core';
+} from '@kesedar/core/loan';
 import { useLocalSearchParams } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,22 +16,22 @@ import { useFormat } from '~/shared/format';
 import { Fact, MissingScreen, Panel, Rule } from '~/shared/ui';
 import { partsOf } from '../../model/parts';
 
-function InstalmentForm({ standing, row }: { standing: LoanStanding; row: ScheduleRow }) {
+function InstalmentForm({ repayment, row }: { repayment: LoanRepayment; row: ScheduleRow }) {
   const { t } = useTranslation(['loans', 'common']);
   const format = useFormat();
-  const schema = instalmentForm(standing.loan, row);
+  const schema = instalmentForm(repayment.loan, row);
   const form = useSchemaForm(schema, {
     amount: row.mark?.amount ? kurusText(row.mark.amount) : '',
     dueDate: row.dueDate,
   });
   const typed = schema.safeParse(useWatch({ control: form.control })).data;
-  const shown = typed ? correctedRow(standing, row, typed.amount) : row;
+  const preview = typed ? correctedRow(repayment, row, typed.amount) : row;
   return (
     <FormScreen
       title={t('row.title', { no: row.no })}
       form={form}
       onSave={({ amount, dueDate }) =>
-        commit([planInstalment(standing.loan.id, row, { amount, dueDate })])
+        commit([planInstalment(repayment.loan.id, row, { amount, dueDate })])
       }>
       <NumberField
         large
@@ -42,12 +42,12 @@ function InstalmentForm({ standing, row }: { standing: LoanStanding; row: Schedu
       />
       <DateField name="dueDate" label={t('row.dueDate')} />
       <Panel title={t('row.madeOf')}>
-        {partsOf(shown).map((part) => (
-          <Fact key={part} label={t(`parts.${part}`)} value={format.kurus(shown[part])} />
+        {partsOf(preview).map((part) => (
+          <Fact key={part} label={t(`parts.${part}`)} value={format.kurus(preview[part])} />
         ))}
         <Rule />
-        <Fact label={t('common:amount')} value={format.kurus(shown.amount)} />
-        <Fact label={t('row.balance')} value={format.kurus(shown.balance)} />
+        <Fact label={t('common:amount')} value={format.kurus(preview.amount)} />
+        <Fact label={t('row.balance')} value={format.kurus(preview.balance)} />
       </Panel>
     </FormScreen>
   );
@@ -55,7 +55,7 @@ function InstalmentForm({ standing, row }: { standing: LoanStanding; row: Schedu
 
 export function InstalmentView() {
   const { id, no } = useLocalSearchParams<{ id: string; no: string }>();
-  const standing = useLoan(id);
-  const row = standing?.rows[Number(no) - 1];
-  return standing && row ? <InstalmentForm standing={standing} row={row} /> : <MissingScreen />;
+  const repayment = useLoan(id);
+  const row = repayment?.rows[Number(no) - 1];
+  return repayment && row ? <InstalmentForm repayment={repayment} row={row} /> : <MissingScreen />;
 }

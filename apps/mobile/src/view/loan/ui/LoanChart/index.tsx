@@ -1,4 +1,4 @@
-import type { ScheduleRow } from '@kesedar/core';
+import type { ScheduleRow } from '@kesedar/core/loan';
 import clsx from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,10 +1,10 @@
+import { daySchema } from '@kesedar/core/calendar';
 import {
-  daySchema,
   loanClosingForm,
   loanPayoff,
   planLoanClosing,
-  type LoanStanding,
-} from '@kesedar/core';
+  type LoanRepayment,
+} from '@kesedar/core/loan';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -16,15 +16,15 @@ import { useFormat } from '~/shared/format';
 import { useToday } from '~/shared/lib';
 import { BigAmount, commitWithUndo, Fact, MissingScreen, Notice, Panel, Text } from '~/shared/ui';
 
-function ClosingForm({ standing }: { standing: LoanStanding }) {
+function ClosingForm({ repayment }: { repayment: LoanRepayment }) {
   const { t } = useTranslation(['loans', 'common']);
   const format = useFormat();
   const today = useToday();
-  const { loan, remainingPrincipal } = standing;
-  const form = useSchemaForm(loanClosingForm(standing, today), { amount: '', date: today });
+  const { loan, remainingPrincipal } = repayment;
+  const form = useSchemaForm(loanClosingForm(repayment, today), { amount: '', date: today });
   const typedDay = useWatch({ control: form.control, name: 'date' });
   const { total, interest, fee, feeRate, saved } = loanPayoff(
-    standing,
+    repayment,
     daySchema.catch(today).parse(typedDay)
   );
   return (
@@ -70,6 +70,6 @@ function ClosingForm({ standing }: { standing: LoanStanding }) {
 
 export function LoanClosingView() {
   // Held on to, so that the figures do not drop to zero while the screen slides away.
-  const [standing] = useState(useLoan(useLocalSearchParams<{ id: string }>().id));
-  return standing?.unpaid.length ? <ClosingForm standing={standing} /> : <MissingScreen />;
+  const [repayment] = useState(useLoan(useLocalSearchParams<{ id: string }>().id));
+  return repayment?.unpaid.length ? <ClosingForm repayment={repayment} /> : <MissingScreen />;
 }

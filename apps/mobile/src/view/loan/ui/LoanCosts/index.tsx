@@ -1,10 +1,11 @@
-import { rateWithTaxes, scheduleTotals, type LoanStanding, type LoanTerms } from '@kesedar/core';
+import { scheduleTotals, type LoanRepayment, type LoanTerms } from '@kesedar/core/loan';
+import { rateWithTaxes } from '@kesedar/core/money';
 import { useTranslation } from 'react-i18next';
 import { RATE_DIGITS } from '~/entity/debt';
 import { useFormat } from '~/shared/format';
 import { Fact } from '~/shared/ui';
 
-type LoanCostsProps = Pick<LoanStanding, 'instalment' | 'rows'> & { terms: LoanTerms };
+type LoanCostsProps = Pick<LoanRepayment, 'instalment' | 'rows'> & { terms: LoanTerms };
 
 export function LoanCosts({ terms, instalment, rows }: LoanCostsProps) {
   const { t } = useTranslation(['loans', 'debts']);

@@ -1,4 +1,4 @@
-import { LOAN_KINDS, planLoan } from '@kesedar/core';
+import { LOAN_KINDS, planLoan } from '@kesedar/core/loan';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

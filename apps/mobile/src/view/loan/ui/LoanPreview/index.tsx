@@ -1,4 +1,4 @@
-import { instalmentDate, loanSchedule, loanTermsForm } from '@kesedar/core';
+import { instalmentDate, loanSchedule, loanTermsForm } from '@kesedar/core/loan';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';

@@ -1,4 +1,4 @@
-import { loanPayoff, scheduleTotals, type LoanStanding } from '@kesedar/core';
+import { loanPayoff, scheduleTotals, type LoanRepayment } from '@kesedar/core/loan';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,12 +9,12 @@ import { Band, Fact, Notice, Panel, Rule, SectionTitle } from '~/shared/ui';
 import { LoanChart } from '../LoanChart';
 import { LoanCosts } from '../LoanCosts';
 
-function NextSteps({ standing }: { standing: LoanStanding }) {
+function NextSteps({ repayment }: { repayment: LoanRepayment }) {
   const { t } = useTranslation('loans');
   const format = useFormat();
   const today = useToday();
   const pay = usePayDue({ offerDetails: false });
-  const { loan, closing } = standing;
+  const { loan, closing } = repayment;
   const next = useDebts().dues.find(({ debt }) => debt.id === loan.id);
   if (!next) {
     return (
@@ -26,7 +26,7 @@ function NextSteps({ standing }: { standing: LoanStanding }) {
       />
     );
   }
-  const { total, saved, fee } = loanPayoff(standing, today);
+  const { total, saved, fee } = loanPayoff(repayment, today);
   return (
     <>
       <DueNotice due={next} by="what" onPress={() => pay(next)} />
@@ -44,10 +44,10 @@ function NextSteps({ standing }: { standing: LoanStanding }) {
   );
 }
 
-export function LoanSummary({ standing }: { standing: LoanStanding }) {
+export function LoanSummary({ repayment }: { repayment: LoanRepayment }) {
   const { t } = useTranslation('loans');
   const format = useFormat();
-  const { loan, instalment, rows, unpaid, paidCount } = standing;
+  const { loan, instalment, rows, unpaid, paidCount } = repayment;
   const last = unpaid.at(-1);
   const progress = t('progress', { paid: paidCount, term: loan.termMonths });
   return (
@@ -55,12 +55,12 @@ export function LoanSummary({ standing }: { standing: LoanStanding }) {
       <View className="gap-2">
         <BalanceGauge
           label={t('remaining')}
-          amount={standing.remainingPrincipal}
+          amount={repayment.remainingPrincipal}
           left={progress}
           right={last && t('ends', { month: format.month(last.dueDate) })}>
-          <LoanProgress standing={standing} />
+          <LoanProgress repayment={repayment} />
         </BalanceGauge>
-        <NextSteps standing={standing} />
+        <NextSteps repayment={repayment} />
       </View>
       <SectionTitle title={t('chart')} />
       <LoanChart rows={rows} />

@@ -1,4 +1,5 @@
-import { planLoanRemoval, remove, type LoanStanding } from '@kesedar/core';
+import { planLoanRemoval, type LoanRepayment } from '@kesedar/core/loan';
+import { remove } from '@kesedar/core/record';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,21 +12,21 @@ import { ScheduleLine, ScheduleTotal } from '../ScheduleLine';
 const FEWEST_FOLDED = 3;
 
 /** The schedule of a loan long under way opens at its last paid instalment. */
-function rowsToFold(standing?: LoanStanding) {
-  const earlier = (standing?.unpaid[0]?.no ?? 0) - 2;
+function rowsToFold(repayment?: LoanRepayment) {
+  const earlier = (repayment?.unpaid[0]?.no ?? 0) - 2;
   return earlier < FEWEST_FOLDED ? 0 : earlier;
 }
 
 export function LoanView() {
   const { t } = useTranslation('loans');
   const { id } = useLocalSearchParams<{ id: string }>();
-  const standing = useLoan(id);
+  const repayment = useLoan(id);
   const loanName = useLoanName();
   const today = useToday();
-  const [foldable, setFoldable] = useState(rowsToFold(standing));
-  if (!standing) return <MissingScreen />;
-  const { loan, closing } = standing;
-  const rows = standing.rows.filter((row) => row.paid || !closing);
+  const [foldable, setFoldable] = useState(rowsToFold(repayment));
+  if (!repayment) return <MissingScreen />;
+  const { loan, closing } = repayment;
+  const rows = repayment.rows.filter((row) => row.paid || !closing);
   const folded = rows.slice(0, foldable).filter(({ dueDate }) => dueDate < today).length;
 
   const menu = debtMenu('loan', id, (book) => planLoanRemoval(book, id));
@@ -41,7 +42,7 @@ export function LoanView() {
         keyExtractor={({ no }) => String(no)}
         ListHeaderComponent={
           <>
-            <LoanSummary standing={standing} />
+            <LoanSummary repayment={repayment} />
             {folded > 0 && (
               <TextLink label={t('showEarlier', { rows: folded })} onPress={() => setFoldable(0)} />
             )}

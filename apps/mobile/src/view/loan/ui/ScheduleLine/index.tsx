@@ -1,10 +1,6 @@
-import {
-  isOverdue,
-  planInstalment,
-  scheduleTotals,
-  type Kurus,
-  type ScheduleRow,
-} from '@kesedar/core';
+import { isOverdue } from '@kesedar/core/debt';
+import { planInstalment, scheduleTotals, type ScheduleRow } from '@kesedar/core/loan';
+import type { Kurus } from '@kesedar/core/money';
 import clsx from 'clsx';
 import { chunk } from 'es-toolkit';
 import { router } from 'expo-router';

@@ -1,4 +1,4 @@
-import type { RankedBank } from '@kesedar/core';
+import type { RankedBank } from '@kesedar/core/market';
 import clsx from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

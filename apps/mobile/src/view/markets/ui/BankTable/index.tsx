@@ -1,11 +1,5 @@
-import {
-  BANK_ORDERS,
-  bankTable,
-  EXCHANGE_TAX,
-  ruleOn,
-  type BankOrder,
-  type Metal,
-} from '@kesedar/core';
+import { BANK_ORDERS, bankTable, type BankOrder, type Metal } from '@kesedar/core/market';
+import { EXCHANGE_TAX, ruleOn } from '@kesedar/core/regulation';
 import clsx from 'clsx';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { BUILT_IN_INSTRUMENTS } from '@kesedar/core';
+import { BUILT_IN_INSTRUMENTS } from '@kesedar/core/market';
 import { router } from 'expo-router';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -43,7 +43,7 @@ export function MarketsView() {
           tone="gold"
           title={t('empty.title')}
           message={t('empty.message')}>
-          <Button look="outlined" label={t('common:retry')} onPress={refreshPrices} />
+          <Button variant="outlined" label={t('common:retry')} onPress={refreshPrices} />
         </EmptyState>
       );
     }

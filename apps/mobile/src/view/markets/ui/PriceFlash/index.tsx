@@ -19,12 +19,12 @@ const BEHIND_ROW = {
 /** Tints the row behind it for a moment when the price rises or falls. */
 export function PriceFlash({ price }: { price: number }) {
   const { 'gain-tint': up, 'loss-tint': down } = usePalette();
-  const shown = useRef(price);
+  const lastPrice = useRef(price);
   const glow = useSharedValue(0);
 
   useEffect(() => {
-    const direction = Math.sign(price - shown.current);
-    shown.current = price;
+    const direction = Math.sign(price - lastPrice.current);
+    lastPrice.current = price;
     if (direction !== 0)
       glow.set(
         withSequence(withTiming(direction, { duration: 200 }), withTiming(0, { duration: 1200 }))

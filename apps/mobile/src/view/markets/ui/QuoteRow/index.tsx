@@ -1,4 +1,5 @@
-import { bankOf, isSecurity, priceCurrencyOf } from '@kesedar/core';
+import { bankOf, isSecurity } from '@kesedar/core/market';
+import { priceCurrencyOf } from '@kesedar/core/portfolio';
 import clsx from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,4 +1,4 @@
-import { LIRA_ID } from '@kesedar/core';
+import { LIRA_ID } from '@kesedar/core/portfolio';
 import { useTranslation } from 'react-i18next';
 import { InstrumentSearch } from '~/entity/quote';
 import { Header, Screen } from '~/shared/ui';

@@ -1,4 +1,5 @@
-import type { Decimal, OverdraftEstimate } from '@kesedar/core';
+import type { Decimal } from '@kesedar/core/money';
+import type { OverdraftEstimate } from '@kesedar/core/overdraft';
 import { useTranslation } from 'react-i18next';
 import { RATE_DIGITS } from '~/entity/debt';
 import { useFormat } from '~/shared/format';

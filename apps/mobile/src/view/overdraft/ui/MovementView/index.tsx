@@ -1,13 +1,13 @@
+import { kurusText } from '@kesedar/core/form';
 import {
   movementForm,
-  overdraftStanding,
+  overdraftUsage,
   overpays,
   planMovement,
   planMovementRemoval,
-  kurusText,
   type Movement,
-  type OverdraftStanding,
-} from '@kesedar/core';
+  type OverdraftUsage,
+} from '@kesedar/core/overdraft';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -20,18 +20,18 @@ import { goBack, newId, useToday } from '~/shared/lib';
 import { commitWithUndo, Fact, IconButton, MissingScreen, Panel } from '~/shared/ui';
 
 interface MovementFormProps {
-  standing: OverdraftStanding;
+  usage: OverdraftUsage;
   kind: Movement['kind'];
   edited?: Movement;
 }
 
-function MovementForm({ standing, kind, edited }: MovementFormProps) {
+function MovementForm({ usage, kind, edited }: MovementFormProps) {
   const { t } = useTranslation(['overdrafts', 'common']);
   const format = useFormat();
   const today = useToday();
-  const { overdraft, movements, used } = standing;
+  const { overdraft, movements, used } = usage;
   const [id] = useState(() => edited?.id ?? newId());
-  const schema = movementForm(standing, today, id);
+  const schema = movementForm(usage, today, id);
   const form = useSchemaForm(schema, {
     kind,
     amount: edited ? kurusText(edited.amount) : '',
@@ -39,7 +39,7 @@ function MovementForm({ standing, kind, edited }: MovementFormProps) {
   });
   const typed = schema.safeParse(useWatch({ control: form.control })).data;
   const others = movements.filter((movement) => movement.id !== id);
-  const after = typed && overdraftStanding(overdraft, [...others, { ...typed, id }], today);
+  const after = typed && overdraftUsage(overdraft, [...others, { ...typed, id }], today);
 
   async function removeMovement(movement: Movement) {
     if (overpays(movements, others))
@@ -85,13 +85,13 @@ export function MovementView() {
     kind?: string;
     movementId?: string;
   }>();
-  const standing = useOverdraft(id);
+  const usage = useOverdraft(id);
   // Held on to, so that the form does not change while it slides away after a delete.
-  const [edited] = useState(standing?.movements.find((movement) => movement.id === movementId));
-  if (!standing || (movementId && !edited)) return <MissingScreen />;
+  const [edited] = useState(usage?.movements.find((movement) => movement.id === movementId));
+  if (!usage || (movementId && !edited)) return <MissingScreen />;
   return (
     <MovementForm
-      standing={standing}
+      usage={usage}
       edited={edited}
       kind={edited?.kind ?? (kind === 'draw' ? kind : 'payment')}
     />

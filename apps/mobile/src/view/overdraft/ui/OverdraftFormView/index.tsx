@@ -1,11 +1,11 @@
+import { kurusText } from '@kesedar/core/form';
 import {
   overdraftCostForm,
   overdraftEstimate,
   overdraftForm,
   planOverdraft,
-  kurusText,
-  type OverdraftStanding,
-} from '@kesedar/core';
+  type OverdraftUsage,
+} from '@kesedar/core/overdraft';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +19,7 @@ import { InterestEstimate } from '../InterestEstimate';
 
 const BLANK = { bank: '', limit: '', used: '', monthlyRate: '', statementDay: '31' };
 
-const valuesOf = ({ overdraft, used }: OverdraftStanding) => ({
+const valuesOf = ({ overdraft, used }: OverdraftUsage) => ({
   ...overdraft,
   limit: kurusText(overdraft.limit),
   used: kurusText(used),

@@ -1,4 +1,4 @@
-import { planOverdraftRemoval, type OverdraftStanding } from '@kesedar/core';
+import { planOverdraftRemoval, type OverdraftUsage } from '@kesedar/core/overdraft';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,10 +20,10 @@ import {
 } from '~/shared/ui';
 import { InterestEstimate } from '../InterestEstimate';
 
-function Summary({ standing }: { standing: OverdraftStanding }) {
+function Summary({ usage }: { usage: OverdraftUsage }) {
   const { t } = useTranslation(['overdrafts', 'cards']);
   const format = useFormat();
-  const { overdraft, used, available, estimate } = standing;
+  const { overdraft, used, available, estimate } = usage;
   return (
     <>
       <View className="gap-2">
@@ -50,8 +50,8 @@ export function OverdraftView() {
   const format = useFormat();
   const today = useToday();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const standing = useOverdraft(id);
-  if (!standing) return <MissingScreen />;
+  const usage = useOverdraft(id);
+  if (!usage) return <MissingScreen />;
 
   const open = (path: string) => () => router.navigate(`/overdraft/${id}/${path}`);
   return (
@@ -59,30 +59,30 @@ export function OverdraftView() {
       scroll={false}
       header={
         <Header
-          title={standing.overdraft.bank}
-          menu={debtMenu('overdraft', id, planOverdraftRemoval(standing))}
+          title={usage.overdraft.bank}
+          menu={debtMenu('overdraft', id, planOverdraftRemoval(usage))}
         />
       }
       footer={
         <>
           <Button
-            look="outlined"
+            variant="outlined"
             label={t('movements.draw.add')}
             onPress={open('movement?kind=draw')}
             className="flex-1"
           />
           <Button
             label={t('movements.payment.add')}
-            disabled={standing.used === 0}
+            disabled={usage.used === 0}
             onPress={open('movement')}
             className="flex-1"
           />
         </>
       }>
       <List
-        data={standing.movements}
+        data={usage.movements}
         keyExtractor={(movement) => movement.id}
-        ListHeaderComponent={<Summary standing={standing} />}
+        ListHeaderComponent={<Summary usage={usage} />}
         ListEmptyComponent={<Text tone="muted">{t('emptyLog')}</Text>}
         renderItem={({ item }) => {
           const repaid = item.kind === 'payment';

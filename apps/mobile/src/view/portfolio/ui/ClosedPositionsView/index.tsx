@@ -26,7 +26,7 @@ export function ClosedPositionsView() {
           icon="archive-outline"
           title={t('closed.emptyTitle')}
           message={t('closed.empty')}>
-          <Button look="outlined" label={t('common:missing.action')} onPress={goBack} />
+          <Button variant="outlined" label={t('common:missing.action')} onPress={goBack} />
         </EmptyState>
       ) : (
         <List

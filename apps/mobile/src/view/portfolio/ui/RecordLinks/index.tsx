@@ -1,4 +1,5 @@
-import type { Currency, Valuation } from '@kesedar/core';
+import type { Currency } from '@kesedar/core/money';
+import type { Valuation } from '@kesedar/core/portfolio';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

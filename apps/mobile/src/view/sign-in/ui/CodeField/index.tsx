@@ -1,4 +1,4 @@
-import { SIGN_IN_CODE_LENGTH } from '@kesedar/core';
+import { SIGN_IN_CODE_LENGTH } from '@kesedar/core/sync';
 import clsx from 'clsx';
 import { range } from 'es-toolkit';
 import { TextInput, View } from 'react-native';

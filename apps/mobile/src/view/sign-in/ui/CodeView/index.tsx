@@ -1,4 +1,4 @@
-import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_MINUTES, signInCodeSchema } from '@kesedar/core';
+import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_MINUTES, signInCodeSchema } from '@kesedar/core/sync';
 import { Redirect, router } from 'expo-router';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { emailSchema } from '@kesedar/core';
+import { emailSchema } from '@kesedar/core/sync';
 import { router } from 'expo-router';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -48,7 +48,7 @@ export function KeptRecordsView() {
       footer={
         <View className="flex-1 gap-3">
           <Button label={t('kept.upload')} onPress={() => uploadKeptRecords().catch(showFailure)} />
-          <Button look="danger" label={t('kept.discard')} onPress={discard} />
+          <Button variant="danger" label={t('kept.discard')} onPress={discard} />
         </View>
       }>
       <Row leading={<Tile icon="time-outline" />} title={t('kept.from')} subtitle={kept.from} />

@@ -1,4 +1,5 @@
-import { monthOf, type TransactionKind } from '@kesedar/core';
+import { monthOf } from '@kesedar/core/calendar';
+import type { TransactionKind } from '@kesedar/core/portfolio';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -14,7 +14,7 @@ export function AccountSettings() {
     const { waiting } = await readQueue();
     const message = waiting > 0 ? t('signOut.unsent', { count: waiting }) : t('signOut.message');
     const question = { title: t('signOut.title'), message, confirm: t('signOut.action') };
-    if (await confirmFirst({ ...question, look: 'filled' })) await signOut();
+    if (await confirmFirst({ ...question, variant: 'filled' })) await signOut();
   }
 
   return (

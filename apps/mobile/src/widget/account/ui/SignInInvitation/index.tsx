@@ -5,13 +5,13 @@ import { Button, Panel, Row, Tile } from '~/shared/ui';
 
 export function SignInInvitation() {
   const { t } = useTranslation('account');
-  const standing = useSetting('sync') ? 'signedOut' : 'guest';
+  const status = useSetting('sync') ? 'signedOut' : 'guest';
   return (
     <Panel className="mt-1">
       <Row
         leading={<Tile icon="cloud-upload-outline" tone="gain" />}
-        title={t(`${standing}.title`)}
-        subtitle={t(`${standing}.message`)}
+        title={t(`${status}.title`)}
+        subtitle={t(`${status}.message`)}
       />
       <Button
         label={t('signIn')}

@@ -1,4 +1,4 @@
-import { SYNC_LIMITS } from '@kesedar/core';
+import { SYNC_LIMITS } from '@kesedar/core/sync';
 import { isAxiosError } from 'axios';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,7 +8,7 @@ import { describeFailure } from '~/shared/i18n';
 import { useIsOnline, useToday } from '~/shared/lib';
 import { dotted, IconButton, Notice, Row, Tile } from '~/shared/ui';
 
-const LOOKS = {
+const TILES = {
   synced: { icon: 'cloud-done-outline', tone: 'gain' },
   syncing: { icon: 'cloud-outline', tone: 'info' },
   waiting: { icon: 'cloud-upload-outline', tone: 'gold' },
@@ -51,7 +51,7 @@ export function SyncState({ account: { userId, syncedAt } }: { account: Account 
   return (
     <>
       <Row
-        leading={<Tile {...LOOKS[state]} />}
+        leading={<Tile {...TILES[state]} />}
         title={t(`states.${state}`)}
         subtitle={dotted(...facts)}
         trailing={

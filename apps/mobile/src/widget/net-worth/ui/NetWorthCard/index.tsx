@@ -1,4 +1,5 @@
-import { isOverdue, netWorth, type Decimal } from '@kesedar/core';
+import { isOverdue, netWorth } from '@kesedar/core/debt';
+import type { Decimal } from '@kesedar/core/money';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,4 +1,5 @@
-import { toDecimal, type Decimal, type TimelinePoint, type TimelineRange } from '@kesedar/core';
+import { toDecimal, type Decimal } from '@kesedar/core/money';
+import type { TimelinePoint, TimelineRange } from '@kesedar/core/timeline';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHoldingText } from '~/entity/holding';

@@ -1,4 +1,4 @@
-import { TIMELINE_RANGES, type TimelineRange } from '@kesedar/core';
+import { TIMELINE_RANGES, type TimelineRange } from '@kesedar/core/timeline';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,5 @@
-import { dueKey, planReminders, REMINDER_TIME } from '@kesedar/core';
+import { dueKey } from '@kesedar/core/debt';
+import { planReminders, REMINDER_TIME } from '@kesedar/core/reminder';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DebtTile, useDebts, useDueWords } from '~/entity/debt';

@@ -1,4 +1,5 @@
-import { dueKey, planReminders, type Reminder } from '@kesedar/core';
+import { dueKey } from '@kesedar/core/debt';
+import { planReminders, type Reminder } from '@kesedar/core/reminder';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';

@@ -1,4 +1,4 @@
-import { MAX_LEAD_DAYS, REMINDER_TIME } from '@kesedar/core';
+import { MAX_LEAD_DAYS, REMINDER_TIME } from '@kesedar/core/reminder';
 import { useQuery } from '@tanstack/react-query';
 import { range } from 'es-toolkit';
 import { openSettings, sendIntent } from 'expo-linking';

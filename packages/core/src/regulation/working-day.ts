@@ -1,5 +1,5 @@
-import { FEAST_DAYS, NATIONAL_HOLIDAYS } from '../regulation';
-import { addDays, weekdayOf, type Day } from './day';
+import { addDays, weekdayOf, type Day } from '../calendar';
+import { FEAST_DAYS, NATIONAL_HOLIDAYS } from './tables';
 
 export const isWorkingDay = (day: Day) =>
   weekdayOf(day) % 6 !== 0 && !NATIONAL_HOLIDAYS.has(day.slice(5)) && !FEAST_DAYS.has(day);

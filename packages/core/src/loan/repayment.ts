@@ -1,10 +1,10 @@
 import { groupBy, sortBy, sumBy } from 'es-toolkit';
 import type { Kurus } from '../money';
-import type { Book, Payment } from '../record';
+import type { Payment, Records } from '../record';
 import type { Instalment, Loan } from './records';
 import { loanSchedule, type ScheduleRow } from './schedule';
 
-export interface LoanStanding {
+export interface LoanRepayment {
   loan: Loan;
   instalment: Kurus;
   rows: ScheduleRow[];
@@ -30,7 +30,7 @@ export function scheduleTotals(rows: readonly ScheduleRow[]) {
   };
 }
 
-function loanStanding(loan: Loan, marks?: Instalment[], closing?: Payment): LoanStanding {
+function loanRepayment(loan: Loan, marks?: Instalment[], closing?: Payment): LoanRepayment {
   const { instalment, rows } = loanSchedule(loan, marks);
   const unpaid = closing ? [] : rows.filter((row) => !row.paid);
   return {
@@ -45,19 +45,19 @@ function loanStanding(loan: Loan, marks?: Instalment[], closing?: Payment): Loan
 }
 
 /** Running loans first, oldest first. */
-export function loanStandings(book: Pick<Book, 'Loan' | 'Instalment' | 'Payment'>) {
+export function loanRepayments(book: Records<'Loan' | 'Instalment' | 'Payment'>) {
   const marks = groupBy(book.Instalment, (mark) => mark.parentId);
   const closings = new Map(
     book.Payment.filter((paid) => paid.targetType === 'loan').map((paid) => [paid.targetId, paid])
   );
   return sortBy(
-    book.Loan.map((loan) => loanStanding(loan, marks[loan.id], closings.get(loan.id))),
+    book.Loan.map((loan) => loanRepayment(loan, marks[loan.id], closings.get(loan.id))),
     [({ unpaid }) => unpaid.length === 0, ({ loan }) => loan.startDate, ({ loan }) => loan.id]
   );
 }
 
 /** A row as it would stand with the bank's figure, or with none. */
-export function correctedRow({ loan, rows }: LoanStanding, row: ScheduleRow, amount?: Kurus) {
+export function correctedRow({ loan, rows }: LoanRepayment, row: ScheduleRow, amount?: Kurus) {
   const marks = [...rows.flatMap(({ mark }) => mark ?? []), { ...row, amount }];
   return loanSchedule(loan, marks).rows[row.no - 1] ?? row;
 }

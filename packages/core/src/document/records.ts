@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { instantSchema } from '../calendar';
-import { docTypeSchema } from '../document';
-import { labelSchema, recordIdSchema, type Stored } from '../record/fields';
-import { recordChangeSchema } from '../record/version';
+import { labelSchema, recordChangeSchema, recordIdSchema, type Stored } from '../record';
+import { docTypeSchema } from './reading';
 
 export const importBatchSchema = z.object({
   docType: docTypeSchema,
@@ -15,3 +14,9 @@ export const importBatchSchema = z.object({
   changes: z.array(recordChangeSchema),
 });
 export type ImportBatch = Stored<typeof importBatchSchema>;
+
+declare module '../record/entities' {
+  interface RecordSchemas {
+    ImportBatch: typeof importBatchSchema;
+  }
+}

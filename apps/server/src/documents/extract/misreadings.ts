@@ -1,4 +1,4 @@
-// Slips of recognition that have only one right reading.
+// Mistakes of text recognition that have only one right reading.
 
 const digitsOf = (text: string) => Number(text.replace(/\D/g, ''));
 
@@ -22,7 +22,7 @@ function withEqualsSign(word: string) {
   return word;
 }
 
-export const withoutSlips = (word: string) =>
+export const fixMisreadings = (word: string) =>
   withEqualsSign(word)
     .replace(/^(.*[.,]\d\d|)[1I7]L$/, '$1TL')
     .replace(/(?<=^|\d[.,/]?)[Oo](?=[.,/]?\d)|(?<=\d[.,]\d)[Oo]$/g, '0')

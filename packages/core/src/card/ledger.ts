@@ -1,9 +1,10 @@
 import { clamp, sortBy } from 'es-toolkit';
+import memoizeOne from 'memoize-one';
 import type { Day } from '../calendar';
 import { foldText } from '../text';
 import { cardAccount, type CardAccount, type CardBook } from './account';
 import { cutCalendar } from './cut-calendar';
-import { cardLedger, type StatementSummary } from './statements';
+import { drawStatements, type StatementSummary } from './statements';
 
 /** Past its last day, a statement is `carried` once the minimum is paid, and else `overdue`. */
 export type ClosedStatus = 'clear' | 'due' | 'carried' | 'overdue';
@@ -13,17 +14,17 @@ export interface CardDue extends StatementSummary {
   status: Exclude<ClosedStatus, 'clear'> | 'coming';
 }
 
-export type CardStanding = ReturnType<typeof cardStanding>;
+export type CardLedger = ReturnType<typeof cardLedger>;
 
 /** Everything a card's records come to on a day. */
-export function cardStanding(account: CardAccount, today: Day) {
+export function cardLedger(account: CardAccount, today: Day) {
   const calendar = cutCalendar(account.card, account.printed);
-  const ledger = cardLedger(account, calendar, today);
-  const { closed, open, accumulated, credit, closedStatement, comingStatements } = ledger;
+  const statements = drawStatements(account, calendar, today);
+  const { closed, open, accumulated, credit, closedStatement, comingStatements } = statements;
   const minimumLeft = clamp(closedStatement.minimum - closedStatement.paid, 0, closed);
   const late = minimumLeft > 0 ? 'overdue' : 'carried';
   const unpaid = today > closedStatement.payBy ? late : 'due';
-  const previous = ledger.pastStatements[ledger.pastStatements.length - 2];
+  const previous = statements.pastStatements[statements.pastStatements.length - 2];
   const unpaidBefore = previous ? previous.unpaid - closedStatement.paid : 0;
   const dues: CardDue[] = [
     { ...closedStatement, amount: closed, status: unpaid },
@@ -31,7 +32,7 @@ export function cardStanding(account: CardAccount, today: Day) {
   ];
   return {
     ...account,
-    ...ledger,
+    ...statements,
     today,
     calendar,
     totalOwed: Math.max(0, closed + open + accumulated),
@@ -45,18 +46,22 @@ export function cardStanding(account: CardAccount, today: Day) {
   };
 }
 
-let latest: { inputs: unknown[]; standings: CardStanding[] } | undefined;
+const ledgersOf = memoizeOne(
+  (
+    Card: CardBook['Card'],
+    CardSpend: CardBook['CardSpend'],
+    CardStatement: CardBook['CardStatement'],
+    Payment: CardBook['Payment'],
+    today: Day
+  ) =>
+    sortBy(Card, [(card) => foldText(card.name), 'id']).map((card) =>
+      cardLedger(cardAccount({ Card, CardSpend, CardStatement, Payment }, card), today)
+    )
+);
 
-/** Every card's standing, by name. Many screens ask after each change, so the last answer is kept. */
-export function cardStandings(book: CardBook, today: Day) {
-  const inputs = [book.Card, book.CardSpend, book.CardStatement, book.Payment, today];
-  if (!latest?.inputs.every((input, index) => input === inputs[index])) {
-    const cards = sortBy(book.Card, [(card) => foldText(card.name), 'id']);
-    const standings = cards.map((card) => cardStanding(cardAccount(book, card), today));
-    latest = { inputs, standings };
-  }
-  return latest.standings;
-}
+/** Every card's ledger, by name. Many screens ask after each change, so the last answer is kept. */
+export const cardLedgers = (book: CardBook, today: Day) =>
+  ledgersOf(book.Card, book.CardSpend, book.CardStatement, book.Payment, today);
 
 /** The bank's mid-period figure beside the same figure computed for the same day. */
 export function bankComparison(account: CardAccount) {
@@ -67,7 +72,7 @@ export function bankComparison(account: CardAccount) {
   } = account.card;
   if (bank === undefined || !day) return undefined;
   const spends = account.spends.filter((spend) => spend.firstCut || spend.date <= day);
-  const { closed, open, credit, periodSpending } = cardStanding({ ...account, spends }, day);
+  const { closed, open, credit, periodSpending } = cardLedger({ ...account, spends }, day);
   const computed = kind === 'periodSpending' ? periodSpending : closed + open - credit;
   return { kind, day, bank, computed, difference: bank - computed };
 }

@@ -1,18 +1,18 @@
 import { range, sortBy, sumBy } from 'es-toolkit';
 import { monthAt } from '../calendar';
 import { chargesOf, partPeriod, periodTotals, type Charge } from './billing';
+import type { CardLedger } from './ledger';
 import type { CardSpend } from './records';
-import type { CardStanding } from './standing';
 
 const total = (charges: Charge[]) => sumBy(charges, (charge) => charge.amount);
 
 /** Whether a spend in parts still has one on the open statement or a later one. */
-export const isRunningPlan = (spend: CardSpend, { calendar, openStatement }: CardStanding) =>
+export const isRunningPlan = (spend: CardSpend, { calendar, openStatement }: CardLedger) =>
   spend.instalments > Math.max(1, spend.settledParts ?? 0) &&
   partPeriod(spend, spend.instalments, calendar) >= openStatement.period;
 
 /** How far a spend has come once the open statement is counted: part 4 of "4/9". */
-export function planProgress(spend: CardSpend, { calendar, openStatement }: CardStanding) {
+export function planProgress(spend: CardSpend, { calendar, openStatement }: CardLedger) {
   const unbilled = chargesOf(spend, calendar).filter(
     ({ period, part }) => period >= openStatement.period && typeof part === 'number'
   );
@@ -28,22 +28,22 @@ export function planProgress(spend: CardSpend, { calendar, openStatement }: Card
 }
 
 /** Running plans first, then the rest, each newest first. */
-export function spendsInListOrder(standing: CardStanding) {
-  const keyed = standing.spends.map((spend) => ({
+export function spendsInListOrder(ledger: CardLedger) {
+  const keyed = ledger.spends.map((spend) => ({
     spend,
-    key: `${Number(isRunningPlan(spend, standing))}${spend.date}${spend.updatedAt}`,
+    key: `${Number(isRunningPlan(spend, ledger))}${spend.date}${spend.updatedAt}`,
   }));
   return keyed.sort((a, b) => (a.key < b.key ? 1 : -1)).map(({ spend }) => spend);
 }
 
 export type RunningPlan = ReturnType<typeof runningPlan>;
 
-function runningPlan(spend: CardSpend, standing: CardStanding) {
-  const { calendar } = standing;
+function runningPlan(spend: CardSpend, ledger: CardLedger) {
+  const { calendar } = ledger;
   const lastPeriod = partPeriod(spend, spend.instalments, calendar);
   return {
-    ...planProgress(spend, standing),
-    standing,
+    ...planProgress(spend, ledger),
+    ledger,
     spend,
     lastMonth: monthAt(lastPeriod),
     lastDueDate: calendar.dueDate(lastPeriod),
@@ -51,12 +51,12 @@ function runningPlan(spend: CardSpend, standing: CardStanding) {
 }
 
 /** Every running plan across cards, soonest to end first, and what they put on each month. */
-export function instalmentOutlook(standings: readonly CardStanding[]) {
+export function instalmentOutlook(ledgers: readonly CardLedger[]) {
   const plans = sortBy(
-    standings.flatMap((standing) =>
-      standing.spends
-        .filter((spend) => isRunningPlan(spend, standing))
-        .map((spend) => runningPlan(spend, standing))
+    ledgers.flatMap((ledger) =>
+      ledger.spends
+        .filter((spend) => isRunningPlan(spend, ledger))
+        .map((spend) => runningPlan(spend, ledger))
     ),
     ['lastMonth', 'lastDueDate']
   );

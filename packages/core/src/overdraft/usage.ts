@@ -1,8 +1,7 @@
 import { groupBy, orderBy, sortBy, sumBy } from 'es-toolkit';
 import { addMonths, dayInMonth, daysBetween, monthOf, type Day } from '../calendar';
-import { interestRule } from '../loan/interest';
-import type { Kurus } from '../money';
-import type { Book } from '../record';
+import { taxedInterest, type Kurus } from '../money';
+import type { Records } from '../record';
 import { INTEREST_TAXES, ruleOn } from '../regulation';
 import type { Overdraft } from './records';
 
@@ -34,18 +33,18 @@ export function overdraftEstimate(
   const months = periodsAhead + (statementIn(0) < today ? 1 : 0);
   const statementDate = statementIn(months);
   const periodDays = daysBetween(statementIn(months - 1), statementDate);
-  const rule = interestRule({ monthlyRate, ...ruleOn(INTEREST_TAXES, today) });
+  const interest = taxedInterest({ monthlyRate, ...ruleOn(INTEREST_TAXES, today) });
   return {
     statementDate,
     periodDays,
-    daily: rule.estimateDays(used, 1),
-    monthly: rule.estimateDays(used, periodDays),
+    daily: interest.estimateDays(used, 1),
+    monthly: interest.estimateDays(used, periodDays),
   };
 }
 
 export type OverdraftEstimate = ReturnType<typeof overdraftEstimate>;
 
-export function overdraftStanding(overdraft: Overdraft, movements: Movement[], today: Day) {
+export function overdraftUsage(overdraft: Overdraft, movements: Movement[], today: Day) {
   // Two devices can each record the same repayment before they sync.
   const used = Math.max(0, netDrawn(movements));
   return {
@@ -57,13 +56,13 @@ export function overdraftStanding(overdraft: Overdraft, movements: Movement[], t
   };
 }
 
-export type OverdraftStanding = ReturnType<typeof overdraftStanding>;
+export type OverdraftUsage = ReturnType<typeof overdraftUsage>;
 
 /** Every overdraft by name, each with its newest movement first. */
-export function overdraftStandings(
-  book: Pick<Book, 'Overdraft' | 'OverdraftDraw' | 'Payment'>,
+export function overdraftUsages(
+  book: Records<'Overdraft' | 'OverdraftDraw' | 'Payment'>,
   today: Day
-): OverdraftStanding[] {
+): OverdraftUsage[] {
   const draws = groupBy(book.OverdraftDraw, (draw) => draw.overdraftId);
   const payments = groupBy(book.Payment, (payment) => payment.targetId);
   return sortBy(book.Overdraft, ['bank', 'id']).map((overdraft) => {
@@ -75,6 +74,6 @@ export function overdraftStandings(
       ['date', 'updatedAt'],
       ['desc']
     );
-    return overdraftStanding(overdraft, movements, today);
+    return overdraftUsage(overdraft, movements, today);
   });
 }

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { put, remove } from '../../record';
 import {
   holdingIdOf,
   pendingRateDays,
@@ -8,9 +9,7 @@ import {
   planTransactionEdit,
   planTransactions,
   positionsOf,
-  put,
-  remove,
-} from '../..';
+} from '..';
 import { bookOf, buy, GOLD, merged, NOON, PENDING, saved, sell, THY, valued } from './story';
 
 const adding = (book, trade, now = NOON) =>

@@ -1,8 +1,8 @@
-import { bankOf, instrumentOf, metalOf, unitOf } from '@kesedar/core';
+import { bankOf, instrumentOf, metalOf, unitOf } from '@kesedar/core/market';
 import type { Tint } from '~/shared/theme';
 import type { ChartTone, IconName } from '~/shared/ui';
 
-interface Look {
+interface Appearance {
   tile: { tone: Tint; icon?: IconName; label?: string };
   line: ChartTone;
 }
@@ -13,7 +13,7 @@ function iconOfMetal(id: string): IconName {
   return unitOf(id) === 'piece' ? 'disc-outline' : 'ellipse-outline';
 }
 
-export function lookOf(id: string): Look {
+export function appearanceOf(id: string): Appearance {
   const { kind, symbol } = instrumentOf(id);
   const label = symbol.slice(0, 3);
   if (kind === 'stock') return { tile: { tone: 'info', label }, line: 'blue' };

@@ -1,6 +1,6 @@
-import { cardStandings } from '@kesedar/core';
+import { cardLedgers } from '@kesedar/core/card';
 import { useBook } from '~/shared/db';
 import { useToday } from '~/shared/lib';
 
 /** Every card's figures, by name. They roll over at midnight with the app open. */
-export const useCardStandings = () => cardStandings(useBook(), useToday());
+export const useCardLedgers = () => cardLedgers(useBook(), useToday());

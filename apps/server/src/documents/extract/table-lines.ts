@@ -49,7 +49,7 @@ function invertBands(picture: Picture) {
   });
 }
 
-export function withoutRules(picture: Picture): Picture {
+export function eraseTableLines(picture: Picture): Picture {
   invertBands(picture);
   const { width } = picture;
   const pixels = new Uint8Array(picture.pixels);

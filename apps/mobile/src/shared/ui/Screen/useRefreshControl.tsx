@@ -3,7 +3,7 @@ import { RefreshControl } from 'react-native';
 import { usePalette } from '../../theme';
 import { showFailure } from '../Toast';
 
-export function usePullToRefresh(onRefresh: (() => Promise<unknown>) | undefined) {
+export function useRefreshControl(onRefresh: (() => Promise<unknown>) | undefined) {
   const { leaf, surface } = usePalette();
   const [refreshing, setRefreshing] = useState(false);
   if (!onRefresh) return undefined;

@@ -1,5 +1,5 @@
 // Scaled integers, because a replay divides too often for big.js.
-import { MAX_DECIMALS, toDecimal, type Decimal } from '../money';
+import { MAX_DECIMALS, toDecimal, type Decimal } from './decimal';
 
 /** A number times 10^30. */
 export type Fixed = bigint;
@@ -15,16 +15,16 @@ const stepOf = (decimals: number) => POWERS[SCALE - decimals] as Fixed;
 
 export const ONE = stepOf(0);
 
-export function toFixed(value: Decimal | number): Fixed {
+export function parseFixed(value: Decimal | number): Fixed {
   const text = typeof value === 'number' ? toDecimal(value) : value;
   const point = text.indexOf('.');
   if (point < 0) return BigInt(text) * ONE;
   return BigInt(text.slice(0, point) + text.slice(point + 1)) * stepOf(text.length - point - 1);
 }
 
-export const times = (a: Fixed, b: Fixed): Fixed => (a * b) / ONE;
+export const multiply = (a: Fixed, b: Fixed): Fixed => (a * b) / ONE;
 
-export const over = (a: Fixed, b: Fixed): Fixed => (a * ONE) / b;
+export const divide = (a: Fixed, b: Fixed): Fixed => (a * ONE) / b;
 
 /** Rounds half away from zero. */
 export function roundFixed(value: Fixed, decimals: number): Fixed {
@@ -32,7 +32,7 @@ export function roundFixed(value: Fixed, decimals: number): Fixed {
   return ((value + (value < 0n ? -step : step) / 2n) / step) * step;
 }
 
-export function fromFixed(value: Fixed): Decimal {
+export function fixedToDecimal(value: Fixed): Decimal {
   const rounded = roundFixed(value, RESULT_DECIMALS);
   const digits = (rounded < 0n ? -rounded : rounded).toString().padStart(SCALE + 1, '0');
   const fraction = digits.slice(-SCALE, RESULT_DECIMALS - SCALE).replace(/0+$/, '');

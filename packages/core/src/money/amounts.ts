@@ -1,5 +1,6 @@
-import type { Currency, Decimal } from '../money';
-import { fromFixed, ONE, toFixed, type Fixed } from './fixed';
+import type { Currency } from './currency';
+import type { Decimal } from './decimal';
+import { fixedToDecimal, ONE, parseFixed, type Fixed } from './fixed';
 
 export type PerCurrency<Value> = Readonly<Record<Currency, Value>>;
 
@@ -18,14 +19,16 @@ export const perCurrency = <Value>(valueIn: (currency: Currency) => Value): PerC
 export const NOTHING: Amounts = perCurrency(() => 0n);
 export const UNKNOWN: Amounts = perCurrency(() => null);
 
-export const add = (a: Amount, b: Amount) => (a === null || b === null ? null : a + b);
-const subtract = (a: Amount, b: Amount) => (a === null || b === null ? null : a - b);
+export const addOrUnknown = (a: Amount, b: Amount) => (a === null || b === null ? null : a + b);
+const subtractOrUnknown = (a: Amount, b: Amount) => (a === null || b === null ? null : a - b);
 
-export const plus = (a: Amounts, b: Amounts) => perCurrency((c) => add(a[c], b[c]));
-export const minus = (a: Amounts, b: Amounts) => perCurrency((c) => subtract(a[c], b[c]));
-export const sumOf = (amounts: readonly Amounts[]) => amounts.reduce(plus, NOTHING);
+export const addAmounts = (a: Amounts, b: Amounts) => perCurrency((c) => addOrUnknown(a[c], b[c]));
+export const subtractAmounts = (a: Amounts, b: Amounts) =>
+  perCurrency((c) => subtractOrUnknown(a[c], b[c]));
+export const sumAmounts = (amounts: readonly Amounts[]) => amounts.reduce(addAmounts, NOTHING);
 
-export const shown = (amount: Amount) => (amount === null ? null : fromFixed(amount));
+export const amountToDecimal = (amount: Amount) =>
+  amount === null ? null : fixedToDecimal(amount);
 
 export interface LiraRates {
   usdTry?: Decimal;
@@ -35,8 +38,8 @@ export interface LiraRates {
 /** What one unit of each currency is worth in lira. */
 export const ratesOf = ({ usdTry, eurTry }: LiraRates): Amounts => ({
   TRY: ONE,
-  USD: usdTry ? toFixed(usdTry) : null,
-  EUR: eurTry ? toFixed(eurTry) : null,
+  USD: usdTry ? parseFixed(usdTry) : null,
+  EUR: eurTry ? parseFixed(eurTry) : null,
 });
 
 export function convert(amount: Fixed, from: Currency, rates: Amounts): Amounts {

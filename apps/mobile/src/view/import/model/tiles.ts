@@ -1,4 +1,4 @@
-import type { DocType } from '@kesedar/core';
+import type { DocType } from '@kesedar/core/document';
 import type { Tint } from '~/shared/theme';
 import type { IconName } from '~/shared/ui';
 

@@ -8,7 +8,7 @@ const [en, tr] = ['en', 'tr'].map((language) =>
   createRequire(import.meta.url)(`../../apps/mobile/src/shared/i18n/locales/${language}/index.ts`)
 );
 
-const LOOKS = {
+const APPEARANCES = {
   'en-light': { words: en, use: {} },
   'tr-dark': { words: tr, use: { locale: 'tr-TR', colorScheme: 'dark' } },
   'tr-small': {
@@ -21,12 +21,12 @@ const LOOKS = {
 const SETTLING_MS = 500;
 
 /**
- * Walks through screens once in each look. `shoot(name)` saves screenshots/NAME.LOOK.png and
+ * Walks through screens once in each appearance. `shoot(name)` saves screenshots/NAME.APPEARANCE.png and
  * checks the screen with axe; `{ tall: true }` lengthens the window to show what scrolls.
  */
-export function inEveryLook(title, walk) {
-  for (const [look, { words, textScale = 1, use }] of Object.entries(LOOKS)) {
-    test.describe(look, () => {
+export function inEveryAppearance(title, walk) {
+  for (const [appearance, { words, textScale = 1, use }] of Object.entries(APPEARANCES)) {
+    test.describe(appearance, () => {
       test.use(use);
       test(title, async ({ page, stack, viewport }) => {
         async function shoot(name, { tall = false } = {}) {
@@ -36,7 +36,7 @@ export function inEveryLook(title, walk) {
           );
           if (tall) await page.setViewportSize({ ...viewport, height: 1500 });
           await page.waitForTimeout(SETTLING_MS);
-          await page.screenshot({ path: `screenshots/${name}.${look}.png` });
+          await page.screenshot({ path: `screenshots/${name}.${appearance}.png` });
           const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
           const serious = violations.filter(({ impact }) => /serious|critical/.test(impact));
           expect

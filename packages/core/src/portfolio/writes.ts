@@ -1,9 +1,8 @@
 // What each change to the portfolio writes.
 import { pick, uniq } from 'es-toolkit';
 import type { Day } from '../calendar';
-import type { Decimal } from '../money';
+import type { Decimal, LiraRates } from '../money';
 import { put, remove, repeatableId, type Write } from '../record';
-import type { LiraRates } from './amounts';
 import type { PortfolioBook } from './positions';
 import type { Holding, HoldingKey, Transaction, TransactionTerms } from './records';
 

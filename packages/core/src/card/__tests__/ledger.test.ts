@@ -6,8 +6,8 @@ import {
   planProgress,
   spendsInListOrder,
   splitSpend,
-} from '../..';
-import { aPayment, aSpend, aStatement, standingOn } from './support';
+} from '..';
+import { aPayment, aSpend, aStatement, ledgerOn } from './support';
 
 describe('the closed statement', () => {
   const spends = [aSpend('2027-01-10', 1000)];
@@ -16,13 +16,13 @@ describe('the closed statement', () => {
     [100_000_00, 200_00],
     [100_000_01, 400_00],
   ])('with a limit of %i kuruş the minimum is estimated at %i', (limit, minimum) => {
-    const { closedStatement } = standingOn('2027-01-15', { card: { limit }, spends });
+    const { closedStatement } = ledgerOn('2027-01-15', { card: { limit }, spends });
     expect(closedStatement).toMatchObject({ minimum, minimumIsEstimate: true });
   });
 
   test('a payment on the cut date counts towards the minimum', () => {
-    const standing = standingOn('2027-01-15', { spends, payments: [aPayment('2027-01-15', 200)] });
-    expect(standing).toMatchObject({ closed: 800_00, minimumLeft: 0 });
+    const ledger = ledgerOn('2027-01-15', { spends, payments: [aPayment('2027-01-15', 200)] });
+    expect(ledger).toMatchObject({ closed: 800_00, minimumLeft: 0 });
   });
 
   test('a printed debt already holds a payment of its cut date', () => {
@@ -30,24 +30,24 @@ describe('the closed statement', () => {
       printed: [aStatement('2027-01-15', 800)],
       payments: [aPayment('2027-01-15', 200), aPayment('2027-01-17', 50)],
     };
-    expect(standingOn('2027-01-16', records).closed).toBe(800_00);
-    expect(standingOn('2027-01-17', records).closed).toBe(750_00);
+    expect(ledgerOn('2027-01-16', records).closed).toBe(800_00);
+    expect(ledgerOn('2027-01-17', records).closed).toBe(750_00);
   });
 
   test('due in a feast, it is not overdue until the next working day has passed', () => {
     const records = { card: { cutDay: 27 }, spends: [aSpend('2027-02-10', 1000)] };
-    expect(standingOn('2027-03-12', records)).toMatchObject({
+    expect(ledgerOn('2027-03-12', records)).toMatchObject({
       status: 'due',
       closedStatement: { dueDate: '2027-03-09', payBy: '2027-03-12' },
     });
-    expect(standingOn('2027-03-13', records).status).toBe('overdue');
+    expect(ledgerOn('2027-03-13', records).status).toBe('overdue');
   });
 
   test('splitting a spend that a printed debt holds does not count it twice', () => {
     const records = { printed: [aStatement('2027-01-15', 1500)], spends };
     const terms = { instalments: 4, cost: 80_00 };
-    const split = splitSpend(spends[0], terms, standingOn('2027-01-18', records));
-    expect(standingOn('2027-01-18', { ...records, spends: split })).toMatchObject({
+    const split = splitSpend(spends[0], terms, ledgerOn('2027-01-18', records));
+    expect(ledgerOn('2027-01-18', { ...records, spends: split })).toMatchObject({
       closed: 500_00,
       open: 270_00,
       accumulated: 810_00,
@@ -56,7 +56,7 @@ describe('the closed statement', () => {
 });
 
 test('dues are net of credit and reach the last part', () => {
-  const { dues, available } = standingOn('2027-01-20', {
+  const { dues, available } = ledgerOn('2027-01-20', {
     spends: [aSpend('2027-01-10', 80_000, 4)],
     payments: [aPayment('2027-01-18', 25_000)],
   });
@@ -72,19 +72,19 @@ test.each([
   ['periodSpending', 300_00],
   ['currentDebt', 1300_00],
 ])("the bank's %s stands beside the same figure of the same day", (bankDebtKind, computed) => {
-  const standing = standingOn('2027-02-20', {
+  const ledger = ledgerOn('2027-02-20', {
     card: { bankCurrentDebt: 1350_00, bankDebtAt: '2027-01-20', bankDebtKind },
     spends: [aSpend('2027-01-10', 1000), aSpend('2027-01-18', 900, 3), aSpend('2027-01-21', 77)],
     payments: [aPayment('2027-01-25', 1000)],
   });
-  expect(bankComparison(standing)).toMatchObject({ computed, difference: 1350_00 - computed });
+  expect(bankComparison(ledger)).toMatchObject({ computed, difference: 1350_00 - computed });
 });
 
 describe('the interest estimate', () => {
-  const standing = standingOn('2027-01-20', { spends: [aSpend('2027-01-10', 10_000)] });
+  const ledger = ledgerOn('2027-01-20', { spends: [aSpend('2027-01-10', 10_000)] });
 
   test('paying the minimum: 8,000 × 3.08% × 31 / 30, and 15% of that twice', () => {
-    expect(estimateCardInterest(standing, 2000_00)).toMatchObject({
+    expect(estimateCardInterest(ledger, 2000_00)).toMatchObject({
       interest: 254_61,
       taxes: 76_38,
       total: 330_99,
@@ -92,18 +92,18 @@ describe('the interest estimate', () => {
   });
 
   test('paying 500: 9,500 for 31 days, and 0.30% more on 1,500 for 21', () => {
-    expect(estimateCardInterest(standing, 500_00)).toMatchObject({
+    expect(estimateCardInterest(ledger, 500_00)).toMatchObject({
       belowMinimum: 1500_00,
       interest: 305_50,
     });
   });
 
   test('paying in full costs nothing', () => {
-    expect(estimateCardInterest(standing, 10_000_00)).toBeUndefined();
+    expect(estimateCardInterest(ledger, 10_000_00)).toBeUndefined();
   });
 
   test("the rate follows the statement's debt", () => {
-    const large = standingOn('2027-01-20', { spends: [aSpend('2027-01-10', 30_000)] });
+    const large = ledgerOn('2027-01-20', { spends: [aSpend('2027-01-10', 30_000)] });
     expect(estimateCardInterest(large, 29_000_00).monthlyRate).toBe('3.58');
   });
 });
@@ -112,7 +112,7 @@ describe('plans', () => {
   const washer = aSpend('2026-10-14', 18_900, 9, { settledParts: 3 });
   const finished = aSpend('2026-10-20', 300, 3);
   const groceries = aSpend('2027-01-05', 1284);
-  const everyday = standingOn('2027-01-07', {
+  const everyday = ledgerOn('2027-01-07', {
     card: { cutDay: 1 },
     spends: [finished, groceries, washer],
   });
@@ -131,7 +131,7 @@ describe('plans', () => {
 
   test('the outlook spans cards', () => {
     const coat = aSpend('2027-01-07', 1000, 3);
-    const outlook = instalmentOutlook([everyday, standingOn('2027-01-07', { spends: [coat] })]);
+    const outlook = instalmentOutlook([everyday, ledgerOn('2027-01-07', { spends: [coat] })]);
     expect(outlook.plans.map((plan) => [plan.spend, plan.lastMonth])).toEqual([
       [coat, '2027-03'],
       [washer, '2027-07'],

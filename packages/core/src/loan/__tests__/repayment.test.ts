@@ -1,24 +1,24 @@
 import { sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { EMPTY_BOOK } from '../../book';
+import { addDays } from '../../calendar';
 import {
   loanPayoff,
+  loanRepayments,
   loanSchedule,
-  loanStandings,
   planInstalment,
   planLoan,
   planLoanClosing,
   planLoanRemoval,
   scheduleTotals,
 } from '..';
-import { addDays } from '../../calendar';
 import { bookOf, personalLoan, written } from '../../debt/__tests__/books';
-import { EMPTY_BOOK } from '../../record';
 
-const standingIn = (book) => loanStandings(book)[0];
+const repaymentIn = (book) => loanRepayments(book)[0];
 const loanWith = (paid, terms) => bookOf(planLoan('loan', { ...personalLoan, ...terms }, paid));
 const marked = (book, no, change) =>
-  written(book, planInstalment('loan', standingIn(book).rows[no - 1], change));
+  written(book, planInstalment('loan', repaymentIn(book).rows[no - 1], change));
 
 describe('due dates', () => {
   it('start the month after the draw and return to the 31st after short months', () => {
@@ -34,8 +34,8 @@ describe('due dates', () => {
 
 describe('marks on the schedule', () => {
   it('count the principal of unpaid rows as remaining, in any order', () => {
-    expect(standingIn(loanWith(2)).remainingPrincipal).toBe(86_352_00);
-    const skipped = standingIn(marked(loanWith(2), 1, { paid: false }));
+    expect(repaymentIn(loanWith(2)).remainingPrincipal).toBe(86_352_00);
+    const skipped = repaymentIn(marked(loanWith(2), 1, { paid: false }));
     expect(skipped).toMatchObject({ paidCount: 1, remainingPrincipal: 86_352_00 + 6_693_48 });
   });
 
@@ -44,21 +44,23 @@ describe('marks on the schedule', () => {
   });
 
   it('put a higher bank figure into interest and taxes', () => {
-    const { rows } = standingIn(marked(loanWith(0), 1, { amount: 11_893_48 }));
+    const { rows } = repaymentIn(marked(loanWith(0), 1, { amount: 11_893_48 }));
     expect(rows[0]).toMatchObject({ principal: 6_693_48, interest: 4_000_00, kkdf: 600_00 });
-    expect(rows.slice(1)).toEqual(standingIn(loanWith(0)).rows.slice(1));
+    expect(rows.slice(1)).toEqual(repaymentIn(loanWith(0)).rows.slice(1));
   });
 
   it('move principal to or from the last row when there is no interest', () => {
     const free = loanWith(0, { principal: 10_000_00, monthlyRate: '0', termMonths: 3 });
-    const { rows } = standingIn(marked(free, 1, { amount: 3_334_00 }));
+    const { rows } = repaymentIn(marked(free, 1, { amount: 3_334_00 }));
     expect(rows.map((row) => row.amount)).toEqual([3_334_00, 3_333_33, 3_332_67]);
   });
 
   it('survive paying the row and editing the terms', () => {
     const corrected = marked(loanWith(1), 2, { amount: 10_600_00, dueDate: '2027-01-22' });
     const paid = marked(corrected, 2, { paid: true });
-    const edited = standingIn(written(paid, planLoan('loan', { ...personalLoan, termMonths: 24 })));
+    const edited = repaymentIn(
+      written(paid, planLoan('loan', { ...personalLoan, termMonths: 24 }))
+    );
     expect(edited.rows).toHaveLength(24);
     expect(edited.paidCount).toBe(2);
     expect(edited.rows[1]).toMatchObject({ amount: 10_600_00, dueDate: '2027-01-22', paid: true });
@@ -81,7 +83,7 @@ describe('marks on the schedule', () => {
 
 describe('closing early', () => {
   it('costs the remaining principal on the day of an instalment', () => {
-    expect(loanPayoff(standingIn(loanWith(6)), '2027-05-20')).toMatchObject({
+    expect(loanPayoff(repaymentIn(loanWith(6)), '2027-05-20')).toMatchObject({
       total: 55_713_76,
       fee: 0,
       saved: 6 * 10_593_48 - 55_713_76,
@@ -90,17 +92,17 @@ describe('closing early', () => {
 
   it('adds interest and taxes for the days since', () => {
     // 55,713.76 × 3% × 10 / 30 = 557.14, and 83.57 of each tax.
-    expect(loanPayoff(standingIn(loanWith(6)), '2027-05-30').interest).toBe(724_28);
+    expect(loanPayoff(repaymentIn(loanWith(6)), '2027-05-30').interest).toBe(724_28);
   });
 
   it('charges a missed instalment in full, and nothing for a month paid ahead', () => {
-    expect(loanPayoff(standingIn(loanWith(5)), '2027-05-20').total).toBe(55_713_76 + 10_593_48);
-    expect(loanPayoff(standingIn(loanWith(6)), '2027-05-10').total).toBe(55_713_76);
+    expect(loanPayoff(repaymentIn(loanWith(5)), '2027-05-20').total).toBe(55_713_76 + 10_593_48);
+    expect(loanPayoff(repaymentIn(loanWith(6)), '2027-05-10').total).toBe(55_713_76);
   });
 
   it('adds 2% on a housing loan with over 36 months left, and 1% after that', () => {
     const housing = { kind: 'housing', termMonths: 37, kkdf: '0', bsmv: '0' };
-    const atDraw = (terms) => loanPayoff(standingIn(loanWith(0, terms)), personalLoan.startDate);
+    const atDraw = (terms) => loanPayoff(repaymentIn(loanWith(0, terms)), personalLoan.startDate);
     expect(atDraw(housing)).toMatchObject({ feeRate: '2', fee: 2_000_00, total: 102_000_00 });
     expect(atDraw({ ...housing, termMonths: 36 }).fee).toBe(1_000_00);
     expect(atDraw({ ...housing, monthlyRate: '0' }).fee).toBe(0);
@@ -110,11 +112,11 @@ describe('closing early', () => {
     const kinds = fc.constantFrom('personal', 'housing');
     fc.assert(
       fc.property(fc.nat(12), fc.integer({ min: -30, max: 400 }), kinds, (paid, days, kind) => {
-        const standing = standingIn(loanWith(paid, { kind }));
-        const { total, saved, fee } = loanPayoff(standing, addDays(personalLoan.startDate, days));
-        expect(total - fee + saved).toBe(scheduleTotals(standing.unpaid).amount);
+        const repayment = repaymentIn(loanWith(paid, { kind }));
+        const { total, saved, fee } = loanPayoff(repayment, addDays(personalLoan.startDate, days));
+        expect(total - fee + saved).toBe(scheduleTotals(repayment.unpaid).amount);
         expect(saved).toBeGreaterThanOrEqual(fee);
-        expect(total).toBeGreaterThanOrEqual(standing.remainingPrincipal);
+        expect(total).toBeGreaterThanOrEqual(repayment.remainingPrincipal);
       })
     );
   });
@@ -122,7 +124,7 @@ describe('closing early', () => {
   it('leaves nothing to pay, and deleting the loan leaves no record', () => {
     const closing = planLoanClosing('loan', { amount: 55_713_76, date: '2027-05-20' });
     const book = written(loanWith(6), closing);
-    expect(standingIn(book)).toMatchObject({ unpaid: [], remainingPrincipal: 0, paidCount: 6 });
+    expect(repaymentIn(book)).toMatchObject({ unpaid: [], remainingPrincipal: 0, paidCount: 6 });
     expect(written(book, planLoanRemoval(book, 'loan'))).toEqual(EMPTY_BOOK);
   });
 });
