@@ -89,6 +89,7 @@ export const markets = {
     unpriced: 'No price is known for this right now',
     unpricedHint: 'You can still add it to your portfolio and set a price by hand.',
   },
+  alerts: { title: 'Price alerts' },
   converter: {
     title: 'Converter',
     side: 'Buying or selling',

@@ -92,6 +92,7 @@ export const markets: typeof english = {
     unpriced: 'Şu an fiyat bilgisi yok',
     unpricedHint: 'Yine de portföyünüze ekleyip fiyatını kendiniz girebilirsiniz.',
   },
+  alerts: { title: 'Fiyat alarmları' },
   converter: {
     title: 'Çevirici',
     side: 'İşlem yönü',

@@ -7,10 +7,13 @@ import { debtPath, useDebts, useDueWords, type DueWords } from '~/entity/debt';
 import { useSetting } from '~/shared/db';
 import { useFormat, type Format } from '~/shared/format';
 import { i18n } from '~/shared/i18n';
+import {
+  askPermission,
+  notifier,
+  permissionQuery,
+  type ReminderRequest,
+} from '~/shared/notifications';
 import { dotted, showToast } from '~/shared/ui';
-import { notifier } from '../../api/notifier';
-import type { ReminderRequest } from '../../api/types';
-import { askPermission, permissionQuery } from '../../model/permission';
 
 const requestFor = (
   { due, day, at }: Reminder,

@@ -5,9 +5,8 @@ import { openSettings, sendIntent } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { changeSettings, useSetting } from '~/shared/db';
+import { askPermission, notifier, permissionQuery } from '~/shared/notifications';
 import { Notice, Row, SectionTitle, showFailure, showMenu, Tile } from '~/shared/ui';
-import { notifier } from '../../api/notifier';
-import { askPermission, permissionQuery } from '../../model/permission';
 import { ComingReminders } from '../ComingReminders';
 
 const ANDROID_12 = 31;

@@ -1,11 +1,14 @@
-export interface ReminderRequest {
-  /** The same for the same payment, so setting it again replaces it. */
+export interface Message {
+  /** The same for the same payment or alert, so setting it again replaces it. */
   id: string;
-  at: number;
   title: string;
   body: string;
   /** The screen that a tap opens. */
   path: string;
+}
+
+export interface ReminderRequest extends Message {
+  at: number;
 }
 
 interface Permission {
@@ -19,6 +22,8 @@ export interface Notifier {
   askPermission(): Promise<Permission>;
   /** Makes the system's list equal to this one. */
   reconcile(wanted: readonly ReminderRequest[]): Promise<void>;
+  /** Rings a price alert at once. It never joins the list, so reminders and alerts leave each other be. */
+  ringAlert(message: Message): Promise<void>;
   /** Hears taps, also the one that started the app. Gives the way to stop. */
   onTap(open: (path: string) => void): () => void;
 }

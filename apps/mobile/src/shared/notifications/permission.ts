@@ -1,6 +1,6 @@
 import { queryOptions, skipToken } from '@tanstack/react-query';
-import { queryClient } from '~/shared/lib';
-import { notifier } from '../api/notifier';
+import { queryClient } from '../lib';
+import { notifier } from './notifier';
 
 /** Read again whenever the app comes to the front, since it is changed in system settings. */
 export const permissionQuery = queryOptions({

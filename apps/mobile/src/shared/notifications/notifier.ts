@@ -1,9 +1,10 @@
 import { Mutex } from 'es-toolkit';
 import * as Notifications from 'expo-notifications';
-import { i18n } from '~/shared/i18n';
-import type { Notifier } from './types';
+import { i18n } from '../i18n';
+import type { Message, Notifier } from './types';
 
-const CHANNEL_ID = 'payments';
+/** On Android the user can silence each on its own. */
+const CHANNEL_NAMES = { payments: 'reminders:channel', prices: 'markets:alerts.title' } as const;
 
 // Without a handler, a reminder that rings while the app is open is not shown.
 Notifications.setNotificationHandler({
@@ -15,13 +16,18 @@ Notifications.setNotificationHandler({
   }),
 });
 
-async function ensureChannel() {
+async function ensureChannel(id: keyof typeof CHANNEL_NAMES) {
   if (process.env.EXPO_OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: i18n.t('reminders:channel'),
+  await Notifications.setNotificationChannelAsync(id, {
+    name: i18n.t(CHANNEL_NAMES[id]),
     importance: Notifications.AndroidImportance.HIGH,
   });
 }
+
+const requestOf = ({ id, title, body, path }: Message) => ({
+  identifier: id,
+  content: { title, body, sound: true, data: { path } },
+});
 
 const turn = new Mutex();
 
@@ -30,7 +36,7 @@ export const notifier: Notifier | undefined = {
 
   async askPermission() {
     // Android 13 shows its prompt only once a channel exists.
-    await ensureChannel();
+    await ensureChannel('payments');
     return Notifications.requestPermissionsAsync();
   },
 
@@ -41,24 +47,31 @@ export const notifier: Notifier | undefined = {
       for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
         if (!kept.has(identifier)) await Notifications.cancelScheduledNotificationAsync(identifier);
       }
-      if (wanted.length > 0) await ensureChannel();
+      if (wanted.length > 0) await ensureChannel('payments');
       // Listed ones are set again: on Android a force stop clears the alarms but not the list.
-      for (const { id, title, body, path, at } of wanted) {
+      for (const { at, ...message } of wanted) {
         // iOS throws on a moment that has just passed.
         if (at <= Date.now()) continue;
         await Notifications.scheduleNotificationAsync({
-          identifier: id,
-          content: { title, body, sound: true, data: { path } },
+          ...requestOf(message),
           trigger: {
             type: Notifications.SchedulableTriggerInputTypes.DATE,
             date: new Date(at),
-            channelId: CHANNEL_ID,
+            channelId: 'payments',
           },
         });
       }
     } finally {
       turn.release();
     }
+  },
+
+  async ringAlert(message) {
+    await ensureChannel('prices');
+    await Notifications.scheduleNotificationAsync({
+      ...requestOf(message),
+      trigger: { channelId: 'prices' },
+    });
   },
 
   onTap(open) {

@@ -1,0 +1,3 @@
+export { notifier } from './notifier';
+export * from './permission';
+export type { Message, ReminderRequest } from './types';
