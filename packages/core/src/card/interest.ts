@@ -11,7 +11,9 @@ import type { CardLedger } from './ledger';
 export function estimateCardInterest(ledger: CardLedger, paying: Kurus) {
   const { closed, minimumLeft, closedStatement, openStatement } = ledger;
   const { cutDate, payBy, amount } = closedStatement;
-  const tier = ruleOn(CARD_INTEREST, cutDate).tiers.find(({ upToDebt }) => amount <= upToDebt);
+  const tier = ruleOn(CARD_INTEREST, cutDate).tiers.find(
+    ({ upToDebt = Infinity }) => amount <= upToDebt
+  );
   const unpaid = closed - paying;
   if (!tier || unpaid <= 0) return undefined;
 

@@ -1,70 +1,105 @@
 // The one dated table of Turkish taxes, card rules and holidays. Rates are percentages.
-import { addDays, type Day } from '../calendar';
-import type { Decimal, Kurus } from '../money';
+import { z } from 'zod';
+import type { Day } from '../calendar';
+import { decimalSchema as percent, kurusSchema } from '../money';
+import { datedRule } from './dated-rule';
+import { FEASTS } from './feasts';
 
-/** Oldest first. The first entry also stands for any earlier day. */
-type Dated<Rule> = readonly [Rule & { from: Day }, ...(Rule & { from: Day })[]];
-
-export function ruleOn<Rule>(table: Dated<Rule>, day: Day): Rule {
-  return table.reduce((current, entry) => (entry.from <= day ? entry : current));
-}
+/** Move this on with every change here: of two tables, the later revised one is believed. */
+export const REVISED: Day = '2027-01-07';
 
 /** On the interest of personal and vehicle loans, cards and overdrafts. */
-export const INTEREST_TAXES: Dated<{ kkdf: Decimal; bsmv: Decimal }> = [
+export const INTEREST_TAXES = datedRule({ kkdf: percent, bsmv: percent }, [
   { from: '2010-10-28', kkdf: '15', bsmv: '5' },
   { from: '2022-06-11', kkdf: '15', bsmv: '10' },
   { from: '2023-07-07', kkdf: '15', bsmv: '15' },
-];
+]);
 
 /** On buying currency or account gold and silver from a bank. Selling bears none. */
-export const EXCHANGE_TAX: Dated<{ rate: Decimal }> = [
+export const EXCHANGE_TAX = datedRule({ rate: percent }, [
   { from: '2019-12-07', rate: '0.2' },
   { from: '2020-05-24', rate: '1' },
   { from: '2020-09-30', rate: '0.2' },
-];
+]);
 
 /** The share of a statement that must be paid, by the card's limit. */
-export const MINIMUM_PAYMENT: Dated<{ lowUpToLimit: Kurus; low: Decimal; high: Decimal }> = [
-  { from: '2024-09-26', lowUpToLimit: 50_000_00, low: '20', high: '40' },
-  { from: '2026-10-01', lowUpToLimit: 100_000_00, low: '20', high: '40' },
-];
-
-/** Monthly ceilings on card interest before tax, by the statement's debt. */
-export const CARD_INTEREST: Dated<{
-  tiers: readonly { upToDebt: Kurus; contractual: Decimal; late: Decimal }[];
-}> = [
-  {
-    from: '2026-01-01',
-    tiers: [
-      { upToDebt: 29_999_99, contractual: '3.25', late: '3.55' },
-      { upToDebt: 180_000_00, contractual: '3.75', late: '4.05' },
-      { upToDebt: Infinity, contractual: '4.25', late: '4.55' },
-    ],
-  },
-  {
-    from: '2026-12-01',
-    tiers: [
-      { upToDebt: 29_999_99, contractual: '3.08', late: '3.38' },
-      { upToDebt: 180_000_00, contractual: '3.58', late: '3.88' },
-      { upToDebt: Infinity, contractual: '4.08', late: '4.38' },
-    ],
-  },
-];
-
-/** The most a bank may charge for closing a fixed-rate housing loan early. */
-export const HOUSING_CLOSING_FEE: Dated<{ lowUpToMonths: number; low: Decimal; high: Decimal }> = [
-  { from: '2014-05-28', lowUpToMonths: 36, low: '1', high: '2' },
-];
-
-export const NATIONAL_HOLIDAYS: ReadonlySet<string> = new Set(
-  '01-01 04-23 05-01 05-19 07-15 08-30 10-29'.split(' ')
+export const MINIMUM_PAYMENT = datedRule(
+  { lowUpToLimit: kurusSchema, low: percent, high: percent },
+  [
+    { from: '2024-09-26', lowUpToLimit: 50_000_00, low: '20', high: '40' },
+    { from: '2026-10-01', lowUpToLimit: 100_000_00, low: '20', high: '40' },
+  ]
 );
 
-const feast = (days: number) => (first: Day) =>
-  Array.from({ length: days }, (_, offset) => addDays(first, offset));
+const ceiling = z.object({ contractual: percent, late: percent });
 
-/** Ramazan and Kurban Bayramı. Their half-day eves are working days. */
-export const FEAST_DAYS: ReadonlySet<Day> = new Set([
-  ...['2025-03-30', '2026-03-20', '2027-03-09', '2028-02-26'].flatMap(feast(3)),
-  ...['2025-06-06', '2026-05-27', '2027-05-16', '2028-05-05'].flatMap(feast(4)),
-]);
+/**
+ * Monthly ceilings on card interest before tax. Purchases go by the statement's debt, and the last
+ * tier has no end. `cash` is for cash advances and overdrafts, `foreign` for foreign currency.
+ */
+export const CARD_INTEREST = datedRule(
+  {
+    tiers: ceiling.extend({ upToDebt: kurusSchema.optional() }).array().nonempty(),
+    cash: ceiling,
+    foreign: ceiling.optional(),
+  },
+  [
+    {
+      from: '2026-01-01',
+      tiers: [
+        { upToDebt: 29_999_99, contractual: '3.25', late: '3.55' },
+        { upToDebt: 180_000_00, contractual: '3.75', late: '4.05' },
+        { contractual: '4.25', late: '4.55' },
+      ],
+      cash: { contractual: '4.25', late: '4.55' },
+    },
+    {
+      from: '2026-12-01',
+      tiers: [
+        { upToDebt: 29_999_99, contractual: '3.08', late: '3.38' },
+        { upToDebt: 180_000_00, contractual: '3.58', late: '3.88' },
+        { contractual: '4.08', late: '4.38' },
+      ],
+      cash: { contractual: '4.08', late: '4.38' },
+    },
+    {
+      from: '2027-01-01',
+      tiers: [
+        { upToDebt: 39_999_99, contractual: '3.08', late: '3.38' },
+        { upToDebt: 200_000_00, contractual: '3.58', late: '3.88' },
+        { contractual: '4.08', late: '4.38' },
+      ],
+      cash: { contractual: '4.08', late: '4.38' },
+      foreign: { contractual: '2.86', late: '3.16' },
+    },
+  ]
+);
+
+/** The most a bank may charge for closing a fixed-rate housing loan early. */
+export const HOUSING_CLOSING_FEE = datedRule(
+  { lowUpToMonths: z.int(), low: percent, high: percent },
+  [{ from: '2014-05-28', lowUpToMonths: 36, low: '1', high: '2' }]
+);
+
+/** The holidays that fall on the same `MM-DD` every year. */
+export const NATIONAL_HOLIDAYS = datedRule(
+  {
+    days: z
+      .string()
+      .regex(/^\d\d-\d\d$/)
+      .array()
+      .max(40),
+  },
+  [{ from: '2017-01-01', days: ['01-01', '04-23', '05-01', '05-19', '07-15', '08-30', '10-29'] }]
+);
+
+/** Every rule, by its name in `GET /rules`. */
+export const RULES = {
+  interestTaxes: INTEREST_TAXES,
+  exchangeTax: EXCHANGE_TAX,
+  minimumPayment: MINIMUM_PAYMENT,
+  cardInterest: CARD_INTEREST,
+  housingClosingFee: HOUSING_CLOSING_FEE,
+  nationalHolidays: NATIONAL_HOLIDAYS,
+  feasts: FEASTS,
+};

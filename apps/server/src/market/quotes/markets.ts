@@ -1,5 +1,5 @@
 import { addDays, HOUR_MS, istanbulDay, MINUTE_MS, type Day } from '@kesedar/core/calendar';
-import { FEAST_DAYS, isWorkingDay } from '@kesedar/core/regulation';
+import { feastOn, isWorkingDay } from '@kesedar/core/regulation';
 import { marketOf, type MarketName } from '../instruments';
 import { factorBetween } from '../price';
 import { istanbulTime } from '../time';
@@ -26,7 +26,7 @@ const HALF_DAY_CLOSES = '12:30';
 
 function isHalfDay(day: Day) {
   const next = addDays(day, 1);
-  return FEAST_DAYS.has(next) || next.endsWith('10-29');
+  return feastOn(next) !== undefined || next.endsWith('10-29');
 }
 
 export const isJump = (id: string, from: number, to: number) =>
