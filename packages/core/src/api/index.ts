@@ -1,2 +1,3 @@
+export * from './batches';
 export * from './error';
 export * from './market';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { daySchema, instantSchema } from '../calendar';
 
-const priceSchema = z.number().positive();
+export const priceSchema = z.number().positive();
 
 export const instrumentSchema = z.object({
   id: z.string(),
@@ -22,12 +22,31 @@ export const quoteSchema = z.object({
   asOf: instantSchema.optional().describe("The price's own time"),
   source: z.string(),
   delayMinutes: z.number().optional().describe('How late the source publishes its prices'),
+  prevBid: priceSchema.optional().describe("A bank's or dealer's bid when it last closed"),
+  outOfHours: z.boolean().optional().describe('The bank or dealer is outside its dealing hours'),
+  valuation: z
+    .object({
+      bid: priceSchema,
+      ask: priceSchema,
+      prevBid: priceSchema.optional(),
+      at: instantSchema,
+      asOf: instantSchema,
+    })
+    .optional()
+    .describe('Out of hours: its last in-hours price, moved with the market since'),
 });
 export type Quote = z.infer<typeof quoteSchema>;
 
 export const quotesQuerySchema = z.object({
   ids: z.string().max(8000).optional().describe('Stock and fund ids, separated by commas'),
 });
+
+const moversOfMarket = z.object({ gainers: quoteSchema.array(), losers: quoteSchema.array() });
+
+export const moversSchema = z.object({ stocks: moversOfMarket, funds: moversOfMarket });
+export type Movers = z.infer<typeof moversSchema>;
+
+export const searchQuerySchema = z.object({ q: z.string().trim().min(1).max(60) });
 
 export const historyRangeSchema = z.enum(['1D', '1W', '1M', '1Y', '5Y']);
 export type HistoryRange = z.infer<typeof historyRangeSchema>;

@@ -15,7 +15,12 @@ export const LIRA: BuiltInInstrument = {
 const BUILT_INS = new Map([LIRA, ...BUILT_IN_INSTRUMENTS].map((entry) => [entry.id, entry]));
 
 /** A stock or a fund: it has a single price, which the server sends only when asked. */
-export const isSecurity = (id: string) => /^(stock|fund):/.test(id);
+export const isSecurity = (id: string) => /^(stock|fund|us):/.test(id);
+
+/** A US stock or ETF has a prefix of its own, since VOO could be a Turkish fund's code too. */
+export const usStockId = (ticker: string) => `us:${ticker}`;
+
+export const isUsStock = (id: string) => id.startsWith('us:');
 
 export const metalOf = (id: string): Metal => (id.endsWith('silver') ? 'silver' : 'gold');
 
@@ -30,7 +35,8 @@ export function instrumentOf(id: string): Instrument & { englishName?: string } 
   if (bank) return { ...instrumentOf(`gram-${metalOf(id)}`), id, ...bankNames(bank) };
   const code = id.slice(id.indexOf(':') + 1);
   const kind = id.startsWith('fund:') ? 'fund' : 'stock';
-  return BUILT_INS.get(id) ?? { id, kind, symbol: code, name: code, currency: 'TRY' };
+  const currency = isUsStock(id) ? 'USD' : 'TRY';
+  return BUILT_INS.get(id) ?? { id, kind, symbol: code, name: code, currency };
 }
 
 function bankNames(bank: string) {

@@ -16,6 +16,14 @@ export function changeOf({ last, prevClose }: Quote) {
   return { amount: toDecimal(amount), percent: toDecimal(amount.times(100).div(prevClose)) };
 }
 
+/** The quote that holdings and charts go by: out of hours, not the bank's or dealer's widened one. */
+export function inHoursQuote(quote: Quote): Quote {
+  if (!quote.valuation) return quote;
+  const { bid, ask, prevBid, at, asOf } = quote.valuation;
+  const prevClose = Number(toDecimal(new Big(ask).times(prevBid ?? bid).div(bid)));
+  return { ...quote, bid, ask, last: ask, prevClose, prevBid, at, asOf, valuation: undefined };
+}
+
 /** Whether the server last confirmed a price too long ago for it to pass as current. */
 export const isStale = (confirmedAt: string, now: number) =>
   now - Date.parse(confirmedAt) > STALE_AFTER_MS;
