@@ -3,7 +3,7 @@ import { importBatchSchema } from '../document';
 import { instalmentSchema, loanSchema } from '../loan';
 import { overdraftDrawSchema, overdraftSchema } from '../overdraft';
 import { holdingSchema, portfolioSnapshotSchema, transactionSchema } from '../portfolio';
-import { paymentSchema, type RecordSchemas } from '../record';
+import { paymentSchema, type Entity, type FieldsOf, type RecordSchemas } from '../record';
 
 export const RECORD_SCHEMAS: RecordSchemas = {
   Holding: holdingSchema,
@@ -18,4 +18,20 @@ export const RECORD_SCHEMAS: RecordSchemas = {
   OverdraftDraw: overdraftDrawSchema,
   ImportBatch: importBatchSchema,
   PortfolioSnapshot: portfolioSnapshotSchema,
+};
+
+/** The fields that hold the id of a record without which this one is shown nowhere. */
+export const PARENT_FIELDS: { [E in Entity]: readonly (keyof FieldsOf<E>)[] } = {
+  Holding: [],
+  Transaction: ['holdingId'],
+  Card: [],
+  CardSpend: ['cardId'],
+  CardStatement: ['cardId'],
+  Payment: ['targetId'],
+  Loan: [],
+  Instalment: ['parentId'],
+  Overdraft: [],
+  OverdraftDraw: ['overdraftId'],
+  ImportBatch: [],
+  PortfolioSnapshot: [],
 };

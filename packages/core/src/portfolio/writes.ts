@@ -2,7 +2,7 @@
 import { pick, uniq } from 'es-toolkit';
 import type { Day } from '../calendar';
 import type { Decimal, LiraRates } from '../money';
-import { put, remove, repeatableId, type Write } from '../record';
+import { automatic, put, remove, repeatableId, type Write } from '../record';
 import type { PortfolioBook } from './positions';
 import type { Holding, HoldingKey, Transaction, TransactionTerms } from './records';
 
@@ -97,5 +97,5 @@ export const planRateFill = (
     const rates = ratesByDay.get(transaction.date);
     if (!rates) return [];
     const { usdTry = rates.usdTry, eurTry = rates.eurTry } = transaction;
-    return put('Transaction', { ...transaction, usdTry, eurTry });
+    return automatic(put('Transaction', { ...transaction, usdTry, eurTry }));
   });

@@ -3,7 +3,7 @@ import type { Book } from '../book';
 import { addDays } from '../calendar';
 import { toDecimal } from '../money';
 import { portfolioSnapshotSchema, positionsOf, stillHolds, valuePortfolio } from '../portfolio';
-import { put, repeatableId, type Write } from '../record';
+import { automatic, put, repeatableId, type Write } from '../record';
 import type { MarketPast } from './prices';
 import { portfolioTimeline } from './series';
 
@@ -22,5 +22,5 @@ export function planSnapshot(book: Book, market: MarketPast): Write[] {
     return [];
   const fields = { date, valueTry: toDecimal(point.value, 2), costTry: toDecimal(point.cost, 2) };
   const fits = portfolioSnapshotSchema.safeParse(fields).success;
-  return fits ? [put('PortfolioSnapshot', { ...fields, id })] : [];
+  return fits ? [automatic(put('PortfolioSnapshot', { ...fields, id }))] : [];
 }
