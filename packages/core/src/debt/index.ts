@@ -1,3 +1,6 @@
 export * from './dues';
+export * from './headline';
 export * from './months';
 export * from './overview';
+export * from './sums';
+export * from './table';

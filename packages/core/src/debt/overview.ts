@@ -1,34 +1,46 @@
-import { sumBy } from 'es-toolkit';
+import { mapValues, partition, sumBy } from 'es-toolkit';
 import type { Book } from '../book';
 import type { Day } from '../calendar';
-import { cardLedgers } from '../card';
-import { loanRepayments } from '../loan';
 import { Big, toDecimal, toLira, type Decimal, type Kurus } from '../money';
-import { overdraftUsages } from '../overdraft';
-import { duesOf } from './dues';
+import { duesOf, type Accounts } from './dues';
+import { isOutgoing, liraTotalOf, type UnitQuotes } from './sums';
+import { DEBT_KINDS, DEBT_SOURCES, DUE_SOURCES, type DebtKind } from './table';
 
-/** Everything owed on a day, and when it falls due. */
-export function debtOverview(book: Book, today: Day) {
-  const debts = {
-    cards: cardLedgers(book, today),
-    loans: loanRepayments(book),
-    overdrafts: overdraftUsages(book, today),
-  };
-  const owed = {
-    cards: sumBy(debts.cards, (card) => card.totalOwed),
-    loans: sumBy(debts.loans, (loan) => loan.remainingPrincipal),
-    overdrafts: sumBy(debts.overdrafts, (overdraft) => overdraft.used),
-  };
+/** Everything owed on a day and when it falls due, each in its own unit. No price moves it. */
+export function debtsOf(book: Book, today: Day) {
+  const accounts = mapValues(DUE_SOURCES, ({ accountsOf }) => accountsOf(book, today)) as Accounts;
+  const balancesOf = <Kind extends DebtKind>(kind: Kind) =>
+    accounts[kind].flatMap((account) => DEBT_SOURCES[kind].balancesOf(account, today));
   return {
-    ...debts,
-    count: debts.cards.length + debts.loans.length + debts.overdrafts.length,
-    owed,
-    totalOwed: owed.cards + owed.loans + owed.overdrafts,
-    dues: duesOf(debts, today),
+    today,
+    accounts,
+    count: sumBy(DEBT_KINDS, (kind) => accounts[kind].length),
+    balances: mapValues(DEBT_SOURCES, (_, kind) => balancesOf(kind)),
+    dues: duesOf(accounts, { today }),
   };
 }
 
-export type DebtOverview = ReturnType<typeof debtOverview>;
+export type Debts = ReturnType<typeof debtsOf>;
+
+/** Adds what the balances come to in lira at these prices. */
+export function priceDebts(debts: Debts, quotes: UnitQuotes) {
+  const [outgoing, incoming] = partition(Object.values(debts.balances).flat(), isOutgoing);
+  const { total, unpriced } = liraTotalOf(outgoing, quotes);
+  return {
+    ...debts,
+    quotes,
+    owed: mapValues(debts.balances, (sums) => liraTotalOf(sums.filter(isOutgoing), quotes).total),
+    totalOwed: total,
+    /** What `totalOwed` leaves out for want of a price. */
+    unpriced,
+    lent: liraTotalOf(incoming, quotes),
+  };
+}
+
+export type DebtOverview = ReturnType<typeof priceDebts>;
+
+export const debtOverview = (book: Book, today: Day, quotes: UnitQuotes = new Map()) =>
+  priceDebts(debtsOf(book, today), quotes);
 
 /** Portfolio − total owed, in a currency worth `liraPerUnit`. Unknown while either is unknown. */
 export const netWorth = (

@@ -8,6 +8,19 @@ export type LoanKind = (typeof LOAN_KINDS)[number];
 
 export const MAX_LOAN_MONTHS = 120;
 
+const partSchema = kurusSchema.nonnegative();
+
+/** One line of the bank's plan. What `amount` holds beyond its four parts is insurance and fees. */
+const printedRowSchema = z.object({
+  dueDate: daySchema,
+  amount: partSchema,
+  principal: partSchema,
+  interest: partSchema,
+  kkdf: partSchema,
+  bsmv: partSchema,
+});
+export type PrintedRow = z.infer<typeof printedRowSchema>;
+
 export const loanSchema = z.object({
   kind: z.enum(LOAN_KINDS),
   name: labelSchema.optional(),
@@ -20,6 +33,8 @@ export const loanSchema = z.object({
   reminderDay: z.int().min(1).max(31),
   kkdf: decimalSchema,
   bsmv: decimalSchema,
+  /** The bank's whole plan, a row for each month of the term. It wins over the formula. */
+  printedRows: z.array(printedRowSchema).min(1).max(MAX_LOAN_MONTHS).optional(),
 });
 export type LoanTerms = z.infer<typeof loanSchema>;
 export type Loan = Stored<typeof loanSchema>;

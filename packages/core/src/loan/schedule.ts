@@ -27,7 +27,8 @@ export const instalmentDate = ({ startDate, reminderDay }: LoanDates, no: number
 export function loanSchedule(terms: LoanTerms, marks: readonly Mark[] = []) {
   const interest = taxedInterest(terms);
   const markByNo = new Map(marks.map((mark) => [mark.no, mark]));
-  const { instalment, rows: computedRows } = amortise(terms);
+  const { instalment, rows: formulaRows } = amortise(terms);
+  const computedRows = terms.printedRows ?? formulaRows;
   let balance = terms.principal;
 
   const rows = computedRows.map((computed, index): ScheduleRow => {
@@ -42,7 +43,7 @@ export function loanSchedule(terms: LoanTerms, marks: readonly Mark[] = []) {
     balance -= principal;
     return {
       no,
-      dueDate: mark?.dueDate ?? instalmentDate(terms, no),
+      dueDate: mark?.dueDate ?? terms.printedRows?.[index]?.dueDate ?? instalmentDate(terms, no),
       balance,
       paid: mark?.paid ?? false,
       mark,

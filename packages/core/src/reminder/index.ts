@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
+import { compact, sortBy } from 'es-toolkit';
 import { addDays, localDay, type Day } from '../calendar';
-import { duesOf, type Debts, type Due } from '../debt';
+import { dueKey, duesOf, isOverdue, lastDayFor, type Debts, type Due } from '../debt';
 
 export const REMINDER_TIME = '10:00';
 export const MAX_LEAD_DAYS = 7;
@@ -9,6 +10,8 @@ export const MAX_LEAD_DAYS = 7;
 const MAX_REMINDERS = 60;
 
 export interface Reminder {
+  /** The same for the same reminder, so setting it again replaces it. */
+  id: string;
   due: Due;
   /** The day it rings, and 10:00 of that day on the device's clock in epoch milliseconds. */
   day: Day;
@@ -18,18 +21,25 @@ export interface Reminder {
 const ringTimeOn = (day: Day) => dayjs(`${day}T${REMINDER_TIME}`).valueOf();
 
 /**
- * One reminder for each unpaid due date, nearest first: `leadDays` before it, or at the next
- * 10:00 when that has passed, but never after the date itself.
+ * A reminder for each due date, nearest first: `leadDays` before it, or at the next 10:00 when
+ * that has passed. A date that rolls to a working day has another on that day, its last.
  */
-export function planReminders(debts: Debts, leadDays: number, now: number): Reminder[] {
+export function planReminders({ accounts }: Debts, leadDays: number, now: number): Reminder[] {
   const today = localDay(now);
   const firstDay = now < ringTimeOn(today) ? today : addDays(today, 1);
-  return duesOf(debts, today, { carryOverdue: true })
-    .filter((due) => due.date >= firstDay)
+  const reminders = duesOf(accounts, { today, carryOverdue: true })
+    .filter((due) => !isOverdue(due, firstDay))
     .slice(0, MAX_REMINDERS)
-    .map((due) => {
+    .flatMap((due) => {
+      const id = dueKey(due);
       const wanted = addDays(due.date, -leadDays);
-      const day = wanted < firstDay ? firstDay : wanted;
-      return { due, day, at: ringTimeOn(day) };
+      const lastDay = lastDayFor(due);
+      return compact([
+        due.date >= firstDay && { id, due, day: wanted < firstDay ? firstDay : wanted },
+        lastDay > due.date && { id: `${id}/last-day`, due, day: lastDay },
+      ]);
     });
+  return sortBy(reminders, ['day'])
+    .slice(0, MAX_REMINDERS)
+    .map((reminder) => ({ ...reminder, at: ringTimeOn(reminder.day) }));
 }

@@ -1,6 +1,9 @@
 export { debtMenu } from './model/debtMenu';
-export { debtPath, offerNewDebt, RATE_DIGITS, startDebt, type DebtKind } from './model/kinds';
-export { useDebts, useLoan, useOverdraft } from './model/useDebts';
+export { offerNewDebt, startDebt } from './model/newDebt';
+export { RATE_DIGITS } from './model/rateDigits';
+export { sumText, totalText } from './model/sumText';
+export { DEBT_DISPLAYS, debtPath } from './model/table';
+export { useDebtOverview, useDebts, useLoan, useNextDue, useOverdraft } from './model/useDebts';
 export { useDueWords, type DueWords } from './model/useDueWords';
 export { useLoanName } from './model/useLoanName';
 export { usePayDue } from './model/usePayDue';
@@ -8,4 +11,5 @@ export { AmountOffers } from './ui/AmountOffers';
 export { BalanceGauge } from './ui/BalanceGauge';
 export { DebtTile } from './ui/DebtTile';
 export { DueNotice } from './ui/DueNotice';
+export { HeadlineNotice } from './ui/HeadlineNotice';
 export { LoanProgress } from './ui/LoanProgress';

@@ -14,12 +14,12 @@ const listed = (dues) => dues.map(({ kind, date, amount }) => [kind, date, amoun
 
 describe('debt overview', () => {
   it('owes the whole card, the used overdraft and the principal of the loan', () => {
-    expect(overview.owed).toEqual({ cards: 1_200_00, loans: 100_000_00, overdrafts: 20_000_00 });
+    expect(overview.owed).toMatchObject({ card: 1_200_00, loan: 100_000_00, overdraft: 20_000_00 });
     expect(overview.totalOwed).toBe(121_200_00);
   });
 
   it('lists what is overdue first, then each month with its total', () => {
-    const [overdue, january, february] = dueGroups(overview.dues, today);
+    const [overdue, january, february] = dueGroups(overview);
     expect(overdue.month).toBeUndefined();
     expect(listed(overdue.dues)).toEqual([['loan', '2026-12-20', 10_593_48]]);
     expect(listed(january.dues)).toEqual([
@@ -32,11 +32,9 @@ describe('debt overview', () => {
   });
 
   it('counts what is overdue into this month, and keeps empty months', () => {
-    expect(comingMonths(overview.dues, today, 1)).toEqual([
-      { month: '2027-01', amount: 22_930_29 },
-    ]);
-    const { dues } = debtOverview(bookOf(cardWithPlan), today);
-    const amounts = comingMonths(dues, today, 4).map(({ amount }) => amount);
+    expect(comingMonths(overview, 1)).toMatchObject([{ month: '2027-01', amount: 22_930_29 }]);
+    const card = debtOverview(bookOf(cardWithPlan), today);
+    const amounts = comingMonths(card, 4).map(({ amount }) => amount);
     expect(amounts).toEqual([400_00, 400_00, 400_00, 0]);
   });
 
@@ -55,7 +53,7 @@ describe('debt overview', () => {
   });
 
   it('calls nothing overdue until the next working day has passed', () => {
-    const saturday = '2027-01-09';
+    const saturday = { kind: 'loan', date: '2027-01-09' };
     expect(isOverdue(saturday, '2027-01-11')).toBe(false);
     expect(isOverdue(saturday, '2027-01-12')).toBe(true);
   });

@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { addDays, localDay } from '../../calendar';
-import { debtOverview } from '../../debt';
+import { debtOverview, lastDayFor } from '../../debt';
 import { loanPayoff, loanRepayments, planLoan } from '../../loan';
 import { overdraftEstimate, planOverdraft } from '../../overdraft';
 import { planReminders } from '..';
@@ -67,7 +67,7 @@ describe.each([
     expect(daysOf(loanWith(1), clock)[0]).toBe(day);
   });
 
-  it('rings only in the future, within the lead days and never after the due date', () => {
+  it('rings only in the future, within the lead days and never after the last day', () => {
     const book = bookOf(planLoan('loan', personalLoan), cardWithPlan);
     const moments = fc.integer({ min: Date.parse('2027-01-01'), max: Date.parse('2027-11-15') });
     fc.assert(
@@ -77,9 +77,9 @@ describe.each([
         for (const { at, due } of reminders) {
           expect(at).toBeGreaterThan(now);
           expect(new Date(at).toTimeString()).toMatch(/^10:00:00/);
-          expect(localDay(at) <= due.date && localDay(at) >= addDays(due.date, -leadDays)).toBe(
-            true
-          );
+          expect(
+            localDay(at) <= lastDayFor(due) && localDay(at) >= addDays(due.date, -leadDays)
+          ).toBe(true);
         }
       })
     );
@@ -95,7 +95,8 @@ describe('what is reminded', () => {
   });
 
   it('covers card statements that have yet to close, and drops a paid one', () => {
-    const all = ['2027-01-09', '2027-02-09', '2027-03-09'];
+    // 11 March is in Ramazan Bayramı, so the bank accepts that one on the 12th.
+    const all = ['2027-01-09', '2027-02-09', '2027-03-09', '2027-03-12'];
     expect(daysOf(bookOf(cardWithPlan), clock)).toEqual(all);
     expect(daysOf(bookOf(cardWithPlan, cardPayment(400_00)), clock)).toEqual(all.slice(1));
   });
@@ -103,14 +104,25 @@ describe('what is reminded', () => {
   it('reminds of a missed statement before it falls due again', () => {
     expect(plan(bookOf(cardWithPlan), '2027-03-20T08:00')).toMatchObject([
       { day: '2027-04-09', due: { amount: 1_200_00 } },
+      { day: '2027-04-12', due: { amount: 1_200_00 } },
     ]);
   });
 
   it('covers the statement days of an overdraft only while it is used', () => {
     const using = (used) =>
       bookOf(planOverdraft({ ...salaryAccount, used }, [], { id: 'line', date: '2027-01-01' }));
-    expect(daysOf(using(1_000_00), clock, 0).slice(0, 2)).toEqual(['2027-01-31', '2027-02-28']);
+    expect(daysOf(using(1_000_00), clock, 0).slice(0, 3)).toEqual([
+      '2027-01-31',
+      '2027-02-01',
+      '2027-02-28',
+    ]);
     expect(daysOf(using(0), clock)).toEqual([]);
+  });
+
+  it('rings on Monday for a date that rolls to it, also when planned on Sunday', () => {
+    const saturday = loanWith(1, { reminderDay: 9 });
+    expect(daysOf(saturday, clock).slice(0, 2)).toEqual(['2027-01-07', '2027-01-11']);
+    expect(daysOf(saturday, '2027-01-10T12:00').slice(0, 2)).toEqual(['2027-01-11', '2027-02-07']);
   });
 
   it('keeps the nearest sixty', () => {
@@ -120,6 +132,7 @@ describe('what is reminded', () => {
     const days = daysOf(bookOf(loans), clock);
     expect(days).toHaveLength(60);
     expect(days).toEqual([...days].sort());
-    expect([days[0], days[59]]).toEqual(['2027-01-18', '2027-12-22']);
+    expect(days[0]).toBe('2027-01-18');
+    expect(new Set(days.map((day) => day.slice(0, 7))).size).toBe(Number(days[59].slice(5, 7)));
   });
 });

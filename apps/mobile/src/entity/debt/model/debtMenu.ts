@@ -1,9 +1,9 @@
+import type { DebtKind } from '@kesedar/core/debt';
 import { router } from 'expo-router';
 import type { WritePlan } from '~/shared/db';
 import { i18n } from '~/shared/i18n';
 import { goBack } from '~/shared/lib';
 import { commitWithUndo, confirmFirst, type MenuItem } from '~/shared/ui';
-import type { DebtKind } from './kinds';
 
 /** Edit and Delete, for the screen of any debt. */
 export const debtMenu = (kind: DebtKind, id: string, removal: WritePlan): MenuItem[] => [

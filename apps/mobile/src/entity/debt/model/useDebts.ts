@@ -1,14 +1,22 @@
-import { debtOverview } from '@kesedar/core/debt';
+import { debtsOf, priceDebts } from '@kesedar/core/debt';
 import memoizeOne from 'memoize-one';
+import { useQuotes } from '~/entity/quote';
 import { useBook } from '~/shared/db';
 import { useToday } from '~/shared/lib';
 
-/** Computed once for each change, however many screens are mounted. */
-const overviewOf = memoizeOne(debtOverview);
+// Computed once for each change, however many screens are mounted.
+const lastDebts = memoizeOne(debtsOf);
+const lastOverview = memoizeOne(priceDebts);
 
-export const useDebts = () => overviewOf(useBook(), useToday());
+/** Accounts and dates, which a new price leaves as they are. */
+export const useDebts = () => lastDebts(useBook(), useToday());
 
-export const useLoan = (id?: string) => useDebts().loans.find(({ loan }) => loan.id === id);
+/** The same with totals in lira, at live prices. */
+export const useDebtOverview = () => lastOverview(useDebts(), useQuotes());
+
+export const useLoan = (id?: string) => useDebts().accounts.loan.find(({ loan }) => loan.id === id);
 
 export const useOverdraft = (id?: string) =>
-  useDebts().overdrafts.find(({ overdraft }) => overdraft.id === id);
+  useDebts().accounts.overdraft.find(({ overdraft }) => overdraft.id === id);
+
+export const useNextDue = (id: string) => useDebts().dues.find(({ debt }) => debt.id === id);

@@ -1,40 +1,35 @@
 import { daysBetween, type Day } from '@kesedar/core/calendar';
-import type { Due } from '@kesedar/core/debt';
-import { workingDayFrom } from '@kesedar/core/regulation';
+import { lastDayFor, type Due } from '@kesedar/core/debt';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
-import { useLoanName } from './useLoanName';
+import { displayOf } from './table';
 
 /** How a due date is worded, on screen and in a reminder alike. */
 export function useDueWords() {
   const { t } = useTranslation('debts');
   const format = useFormat();
-  const loanName = useLoanName();
-  return useMemo(
-    () => ({
-      name(due: Due) {
-        if (due.kind === 'loan') return loanName(due.debt);
-        return due.kind === 'card' ? due.debt.name : due.debt.bank;
-      },
-      what(due: Due) {
-        if (due.kind === 'overdraft') return t('due.estimate');
-        if (due.kind === 'card') return t(due.closed ? 'due.statement' : 'due.comingStatement');
-        return t('due.instalment', { no: due.row.no, term: due.debt.termMonths });
-      },
-      when(day: Day, seenOn: Day) {
-        const days = daysBetween(seenOn, day);
-        return t(`when.${(['today', 'tomorrow'] as const)[days] ?? 'later'}`, { days });
-      },
+  return useMemo(() => {
+    const name = (due: Due) => displayOf(due).nameOf(due);
+    /** Once its own date has passed, it counts to the last day the bank accepts. */
+    function when(due: Due, seenOn: Day) {
+      const days = daysBetween(seenOn, due.date < seenOn ? lastDayFor(due) : due.date);
+      return t(`when.${(['today', 'tomorrow'] as const)[days] ?? 'later'}`, { days });
+    }
+    return {
+      name,
+      when,
+      what: (due: Due) => displayOf(due).whatOf(due),
+      reminder: (due: Due, ringsOn: Day) =>
+        displayOf(due).reminderOf({ name: name(due), when: when(due, ringsOn) }, due),
       /** Only for a payment that falls on a weekend or a holiday. */
-      grace({ kind, date }: Due) {
-        const payBy = workingDayFrom(date);
-        if (kind === 'overdraft' || payBy === date) return undefined;
-        return t('due.acceptedUntil', { day: format.weekday(payBy) });
+      grace(due: Due) {
+        const lastDay = lastDayFor(due);
+        if (due.incoming || lastDay === due.date) return undefined;
+        return t('due.acceptedUntil', { day: format.weekday(lastDay) });
       },
-    }),
-    [t, format, loanName]
-  );
+    };
+  }, [t, format]);
 }
 
 export type DueWords = ReturnType<typeof useDueWords>;

@@ -1,9 +1,12 @@
 import type { Loan } from '@kesedar/core/loan';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { i18n } from '~/shared/i18n';
 
 /** A loan left unnamed goes by its kind. */
+export const loanName = ({ name, kind }: Loan) => name || i18n.t(`loans:names.${kind}`);
+
+/** The same, for a component that has to follow a change of language. */
 export function useLoanName() {
-  const { t } = useTranslation('loans');
-  return useCallback(({ name, kind }: Loan) => name || t(`names.${kind}`), [t]);
+  useTranslation('loans');
+  return loanName;
 }

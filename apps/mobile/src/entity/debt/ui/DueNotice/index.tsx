@@ -1,34 +1,47 @@
 import { isOverdue, type Due } from '@kesedar/core/debt';
-import { workingDayFrom } from '@kesedar/core/regulation';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
 import { useToday } from '~/shared/lib';
-import { Notice } from '~/shared/ui';
+import { dotted, Notice } from '~/shared/ui';
+import { sumText } from '../../model/sumText';
 import { useDueWords } from '../../model/useDueWords';
+
+export const urgencyOf = (overdue: boolean) =>
+  overdue
+    ? ({ icon: 'alert-circle-outline', tone: 'loss' } as const)
+    : ({ icon: 'alarm-outline', tone: 'gold' } as const);
 
 interface DueNoticeProps {
   due: Due;
   /** Whether to say which debt it is, or which of that debt's payments. */
   by: 'name' | 'what';
+  lastLine?: string;
   onPress?: () => unknown;
 }
 
-export function DueNotice({ due, by, onPress }: DueNoticeProps) {
+export function DueNotice({ due, by, lastLine, onPress }: DueNoticeProps) {
   const { t } = useTranslation('debts');
   const format = useFormat();
   const words = useDueWords();
   const today = useToday();
-  const overdue = isOverdue(due.date, today);
-  const amount = format.kurus(due.amount, { decimals: 0 });
-  const when = words.when(due.date < today ? workingDayFrom(due.date) : due.date, today);
-  const coming = due.kind === 'overdraft' ? 'due.interest' : 'due.coming';
-  const lines = [`${words[by](due)} · ${format.weekday(due.date)}`, !overdue && words.grace(due)];
+  const overdue = isOverdue(due, today);
+  const brief = (amount: number) => sumText({ unit: due.unit, amount }, format, { decimals: 0 });
+  const coming = due.estimated ? 'due.about' : 'due.coming';
+  const least =
+    due.minimum > 0 && due.minimum < due.amount && t('due.least', { amount: brief(due.minimum) });
+  const lines = [
+    dotted(words[by](due), least, format.weekday(due.date)),
+    !overdue && words.grace(due),
+    lastLine,
+  ];
   return (
     <Notice
-      icon={overdue ? 'alert-circle-outline' : 'alarm-outline'}
-      tone={overdue ? 'loss' : 'gold'}
-      title={t(overdue ? 'due.overdue' : coming, { amount, when })}
+      {...urgencyOf(overdue)}
+      title={t(overdue ? 'due.overdue' : coming, {
+        amount: brief(due.amount),
+        when: words.when(due, today),
+      })}
       message={compact(lines).join('\n')}
       onPress={onPress}
     />

@@ -1,6 +1,6 @@
 export const debts = {
   totalOwed: 'Total owed',
-  sections: { cards: 'Cards', loans: 'Loans', overdrafts: 'Overdrafts' },
+  sections: { card: 'Cards', loan: 'Loans', overdraft: 'Overdrafts' },
   add: 'Add a debt',
   kinds: {
     card: { label: 'Credit card', hint: 'Statements, spending and instalments', add: 'Add a card' },
@@ -18,7 +18,15 @@ export const debts = {
   when: { today: 'today', tomorrow: 'tomorrow', later: 'in {{days}} days' },
   due: {
     coming: '{{amount}} due {{when}}',
-    interest: 'About {{amount}} interest {{when}}',
+    about: 'About {{amount}} due {{when}}',
+    soon: '{{amount}} due in the next {{days}} days',
+    alsoSoon: '{{amount}} more is due in the next {{days}} days',
+    payments_one: '{{count}} payment',
+    payments_other: '{{count}} payments',
+    least: 'at least {{amount}}',
+    firstOn: 'first on {{day}}',
+    ago_one: 'yesterday',
+    ago_other: '{{count}} days ago',
     overdue: '{{amount}} is overdue',
     none: 'Nothing to pay',
     late_one: '{{count}} day late',
@@ -47,8 +55,15 @@ export const debts = {
     empty: 'Card statements, loan instalments and overdraft statement days appear here.',
   },
   netWorth: 'Net worth',
-  nextPayment: 'Next payment · {{day}}',
-  overduePayment: 'Overdue · {{day}}',
+  leavesOut: 'Leaves out {{sums}}: no price yet.',
+  headline: {
+    overdue_one: 'Overdue · {{day}}',
+    overdue_other: '{{count}} payments overdue',
+    soon_one: 'Next payment · {{day}}',
+    soon_other: '{{count}} payments in {{days}} days',
+    next_one: 'Next payment · {{day}}',
+    next_other: '{{count}} payments · {{day}}',
+  },
   fields: { monthlyRate: 'Monthly rate' },
   errors: { rateTooHigh: 'Enter the monthly rate, at most {{max}}%' },
 };

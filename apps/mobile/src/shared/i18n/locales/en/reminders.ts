@@ -24,7 +24,5 @@ export const reminders = {
   },
   coming: 'Coming reminders',
   next: 'Next: {{day}}, {{time}}',
-  dueOn: 'Due {{day}}',
-  statementOn: 'Statement {{day}}',
   none: 'None, as nothing is coming due',
 };

@@ -2,7 +2,7 @@ import type { debts as english } from '../en/debts';
 
 export const debts: typeof english = {
   totalOwed: 'Toplam borç',
-  sections: { cards: 'Kartlar', loans: 'Krediler', overdrafts: 'Ek hesaplar (KMH)' },
+  sections: { card: 'Kartlar', loan: 'Krediler', overdraft: 'Ek hesaplar (KMH)' },
   add: 'Borç ekle',
   kinds: {
     card: { label: 'Kredi kartı', hint: 'Ekstre, harcama ve taksitler', add: 'Kart ekle' },
@@ -21,7 +21,15 @@ export const debts: typeof english = {
   when: { today: 'bugün', tomorrow: 'yarın', later: '{{days}} gün sonra' },
   due: {
     coming: 'Ödeme {{when}}: {{amount}}',
-    interest: 'Yaklaşık {{amount}} faiz {{when}} yansıyacak',
+    about: 'Ödeme {{when}}: yaklaşık {{amount}}',
+    soon: '{{days}} gün içinde {{amount}} ödenecek',
+    alsoSoon: '{{days}} gün içinde {{amount}} daha ödenecek',
+    payments_one: '{{count}} ödeme',
+    payments_other: '{{count}} ödeme',
+    least: 'en az {{amount}}',
+    firstOn: 'ilki {{day}}',
+    ago_one: 'dün',
+    ago_other: '{{count}} gün önce',
     overdue: 'Geciken ödeme: {{amount}}',
     none: 'Bekleyen ödeme yok',
     late_one: '{{count}} gün gecikti',
@@ -50,8 +58,15 @@ export const debts: typeof english = {
     empty: 'Kart ekstreleri, kredi taksitleri ve ek hesap kesim günleri burada görünür.',
   },
   netWorth: 'Net varlık',
-  nextPayment: 'Sıradaki ödeme · {{day}}',
-  overduePayment: 'Geciken ödeme · {{day}}',
+  leavesOut: 'Fiyatı alınamadığı için {{sums}} toplama dahil değil.',
+  headline: {
+    overdue_one: 'Geciken ödeme · {{day}}',
+    overdue_other: '{{count}} geciken ödeme',
+    soon_one: 'Sıradaki ödeme · {{day}}',
+    soon_other: '{{days}} günde {{count}} ödeme',
+    next_one: 'Sıradaki ödeme · {{day}}',
+    next_other: '{{count}} ödeme · {{day}}',
+  },
   fields: { monthlyRate: 'Aylık faiz' },
   errors: { rateTooHigh: 'Aylık oranı girin, en fazla %{{max}}' },
 };

@@ -31,7 +31,5 @@ export const reminders: typeof english = {
   },
   coming: 'Yaklaşan hatırlatmalar',
   next: 'Sıradaki: {{day}}, {{time}}',
-  dueOn: 'Son ödeme {{day}}',
-  statementOn: 'Kesim {{day}}',
   none: 'Yaklaşan ödeme yok',
 };

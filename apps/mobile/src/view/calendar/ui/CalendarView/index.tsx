@@ -2,9 +2,8 @@ import { monthOf } from '@kesedar/core/calendar';
 import { comingMonths, dueGroups, dueKey, type Due, type DueGroup } from '@kesedar/core/debt';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { offerNewDebt, useDebts, usePayDue } from '~/entity/debt';
+import { offerNewDebt, totalText, useDebtOverview, usePayDue } from '~/entity/debt';
 import { useFormat } from '~/shared/format';
-import { useToday } from '~/shared/lib';
 import {
   Band,
   Button,
@@ -25,9 +24,9 @@ const isGroup = (line: Due | DueGroup) => 'dues' in line;
 export function CalendarView() {
   const { t } = useTranslation('debts');
   const format = useFormat();
-  const today = useToday();
   const pay = usePayDue();
-  const { dues } = useDebts();
+  const debts = useDebtOverview();
+  const { dues, today } = debts;
   const chosen = useLocalSearchParams<{ month?: string }>().month;
   const header = <Header title={t('calendar.title')} />;
 
@@ -41,9 +40,9 @@ export function CalendarView() {
     );
   }
 
-  const bars = comingMonths(dues, today, MONTHS_SHOWN);
+  const bars = comingMonths(debts, MONTHS_SHOWN);
   const from = bars.find(({ month }) => month === chosen)?.month ?? monthOf(today);
-  const lines = dueGroups(dues, today)
+  const lines = dueGroups(debts)
     .filter(({ month }) => !month || month >= from)
     .flatMap((group) => [group, ...group.dues]);
   return (
@@ -70,7 +69,7 @@ export function CalendarView() {
           isGroup(item) ? (
             <SectionTitle
               title={item.month ? format.longMonth(item.month) : t('calendar.overdue')}
-              aside={format.kurus(item.total)}
+              aside={totalText(item, format)}
             />
           ) : (
             <DueRow due={item} today={today} onPress={() => pay(item)} />

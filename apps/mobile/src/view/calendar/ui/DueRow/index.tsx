@@ -1,11 +1,9 @@
 import { daysBetween, type Day } from '@kesedar/core/calendar';
-import { isOverdue, type Due } from '@kesedar/core/debt';
+import { isOverdue, SOON_DAYS, type Due } from '@kesedar/core/debt';
 import { useTranslation } from 'react-i18next';
-import { DebtTile, useDueWords } from '~/entity/debt';
+import { DebtTile, sumText, useDueWords } from '~/entity/debt';
 import { useFormat } from '~/shared/format';
 import { Row } from '~/shared/ui';
-
-const SOON_DAYS = 7;
 
 interface DueRowProps {
   due: Due;
@@ -17,13 +15,13 @@ export function DueRow({ due, today, onPress }: DueRowProps) {
   const { t } = useTranslation('debts');
   const format = useFormat();
   const words = useDueWords();
-  const overdue = isOverdue(due.date, today);
+  const overdue = isOverdue(due, today);
   const daysLeft = daysBetween(today, due.date);
 
   function urgency() {
-    if (overdue) return t('due.late', { count: -daysLeft });
+    if (overdue) return t(due.incoming ? 'due.ago' : 'due.late', { count: -daysLeft });
     if (daysLeft < 0) return words.grace(due);
-    return daysLeft <= SOON_DAYS && words.when(due.date, today);
+    return daysLeft <= SOON_DAYS && words.when(due, today);
   }
 
   return (
@@ -31,9 +29,10 @@ export function DueRow({ due, today, onPress }: DueRowProps) {
       leading={<DebtTile of={due} />}
       title={words.name(due)}
       subtitle={`${format.weekday(due.date)} · ${words.what(due)}`}
-      value={format.kurus(due.amount)}
+      value={`${due.incoming ? '+' : ''}${sumText(due, format)}`}
+      valueTone={due.incoming ? 'gain' : 'ink'}
       note={urgency()}
-      noteTone={overdue ? 'loss' : 'gold'}
+      noteTone={overdue && !due.incoming ? 'loss' : 'gold'}
       onPress={onPress}
     />
   );

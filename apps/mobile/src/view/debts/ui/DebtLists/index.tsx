@@ -1,30 +1,21 @@
-import type { DebtOverview } from '@kesedar/core/debt';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { DEBT_KINDS, type DebtKind, type DebtOverview } from '@kesedar/core/debt';
 import { useTranslation } from 'react-i18next';
-import { CardRow } from '~/entity/card';
-import { startDebt, type DebtKind } from '~/entity/debt';
+import { DEBT_DISPLAYS, startDebt } from '~/entity/debt';
 import { useFormat } from '~/shared/format';
-import { Row, SectionTitle, TextLink, Tile } from '~/shared/ui';
-import { LoanRow } from '../LoanRow';
-import { OverdraftRow } from '../OverdraftRow';
+import { Row, SectionTitle, Tile } from '~/shared/ui';
 
-interface DebtSectionProps {
-  debts: DebtOverview;
-  kind: DebtKind;
-  children: ReactNode;
-}
+const rowsOf = <Kind extends DebtKind>(kind: Kind, { accounts }: DebtOverview) =>
+  DEBT_DISPLAYS[kind].rowsOf(accounts[kind]);
 
-function DebtSection({ debts, kind, children }: DebtSectionProps) {
+function DebtSection({ debts, kind }: { debts: DebtOverview; kind: DebtKind }) {
   const { t } = useTranslation('debts');
   const format = useFormat();
-  const list = `${kind}s` as const;
-  const empty = debts[list].length === 0;
+  const empty = debts.accounts[kind].length === 0;
   return (
     <>
       <SectionTitle
-        title={t(`sections.${list}`)}
-        aside={!empty && format.kurus(debts.owed[list], { decimals: 0 })}
+        title={t(`sections.${kind}`)}
+        aside={!empty && format.kurus(debts.owed[kind], { decimals: 0 })}
       />
       {empty ? (
         <Row
@@ -35,37 +26,12 @@ function DebtSection({ debts, kind, children }: DebtSectionProps) {
           onPress={() => startDebt(kind)}
         />
       ) : (
-        children
+        rowsOf(kind, debts)
       )}
     </>
   );
 }
 
 export function DebtLists({ debts }: { debts: DebtOverview }) {
-  const { t } = useTranslation('cards');
-  return (
-    <>
-      <DebtSection debts={debts} kind="card">
-        {debts.cards.map((ledger) => (
-          <CardRow key={ledger.card.id} ledger={ledger} />
-        ))}
-        <TextLink
-          chevron
-          label={t('plans.title')}
-          onPress={() => router.navigate('/plans')}
-          className="-my-1 self-start"
-        />
-      </DebtSection>
-      <DebtSection debts={debts} kind="loan">
-        {debts.loans.map((repayment) => (
-          <LoanRow key={repayment.loan.id} repayment={repayment} />
-        ))}
-      </DebtSection>
-      <DebtSection debts={debts} kind="overdraft">
-        {debts.overdrafts.map((usage) => (
-          <OverdraftRow key={usage.overdraft.id} usage={usage} />
-        ))}
-      </DebtSection>
-    </>
-  );
+  return DEBT_KINDS.map((kind) => <DebtSection key={kind} debts={debts} kind={kind} />);
 }

@@ -1,31 +1,34 @@
-import { comingMonths, type DebtOverview } from '@kesedar/core/debt';
+import { comingMonths, dueHeadline, type DebtOverview } from '@kesedar/core/debt';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { DueNotice, usePayDue } from '~/entity/debt';
+import { HeadlineNotice, totalText } from '~/entity/debt';
 import { useFormat } from '~/shared/format';
-import { useToday } from '~/shared/lib';
 import { BigAmount, MonthBars, Notice, Text } from '~/shared/ui';
 
 const MONTHS_SHOWN = 6;
 
-export function DebtSummary({ debts: { totalOwed, dues } }: { debts: DebtOverview }) {
+export function DebtSummary({ debts }: { debts: DebtOverview }) {
   const { t } = useTranslation('debts');
   const format = useFormat();
-  const today = useToday();
-  const pay = usePayDue();
-  const [next] = dues;
+  const { totalOwed, unpriced } = debts;
+  const headline = dueHeadline(debts);
   return (
     <View className="gap-3">
       <View accessible>
         <Text tone="muted">{t('totalOwed')}</Text>
         <BigAmount value={format.kurus(totalOwed)} />
+        {unpriced.length > 0 && (
+          <Text size="caption" tone="gold">
+            {t('leavesOut', { sums: totalText({ total: 0, unpriced }, format) })}
+          </Text>
+        )}
       </View>
-      {next ? (
+      {headline ? (
         <>
-          <DueNotice due={next} by="name" onPress={() => pay(next)} />
+          <HeadlineNotice headline={headline} />
           <MonthBars
-            bars={comingMonths(dues, today, MONTHS_SHOWN)}
+            bars={comingMonths(debts, MONTHS_SHOWN)}
             onPress={({ month }) => router.navigate(`/calendar?month=${month}`)}
           />
         </>

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { offerNewDebt, useDebts } from '~/entity/debt';
+import { offerNewDebt, useDebtOverview } from '~/entity/debt';
 import {
   Band,
   Button,
@@ -16,7 +16,7 @@ import { DebtSummary } from '../DebtSummary';
 
 export function DebtsView() {
   const { t } = useTranslation(['debts', 'common']);
-  const debts = useDebts();
+  const debts = useDebtOverview();
   return (
     <Screen
       header={

@@ -2,7 +2,7 @@ import { loanPayoff, scheduleTotals, type LoanRepayment } from '@kesedar/core/lo
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BalanceGauge, DueNotice, LoanProgress, useDebts, usePayDue } from '~/entity/debt';
+import { BalanceGauge, DueNotice, LoanProgress, useNextDue, usePayDue } from '~/entity/debt';
 import { useFormat } from '~/shared/format';
 import { useToday } from '~/shared/lib';
 import { Band, Fact, Notice, Panel, Rule, SectionTitle } from '~/shared/ui';
@@ -15,7 +15,7 @@ function NextSteps({ repayment }: { repayment: LoanRepayment }) {
   const today = useToday();
   const pay = usePayDue({ offerDetails: false });
   const { loan, closing } = repayment;
-  const next = useDebts().dues.find(({ debt }) => debt.id === loan.id);
+  const next = useNextDue(loan.id);
   if (!next) {
     return (
       <Notice

@@ -68,7 +68,7 @@ export function ScheduleLine({ loanId, row, closed }: ScheduleLineProps) {
   const today = useToday();
   const { no, paid, dueDate, mark } = row;
   const badge =
-    !paid && isOverdue(dueDate, today) ? (
+    !paid && isOverdue({ kind: 'loan', date: dueDate }, today) ? (
       <Badge tone="loss" label={t('row.overdue')} />
     ) : (
       mark?.amount !== undefined && <Badge tone="info" label={t('row.corrected')} />

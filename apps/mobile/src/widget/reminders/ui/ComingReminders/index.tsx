@@ -1,11 +1,10 @@
-import { dueKey } from '@kesedar/core/debt';
 import { planReminders, REMINDER_TIME } from '@kesedar/core/reminder';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DebtTile, useDebts, useDueWords } from '~/entity/debt';
+import { DebtTile, sumText, useDebts, useDueWords } from '~/entity/debt';
 import { useFormat } from '~/shared/format';
 import { useNow, useToday } from '~/shared/lib';
-import { Row, Sheet, Tile } from '~/shared/ui';
+import { dotted, Row, Sheet, Tile } from '~/shared/ui';
 
 export function ComingReminders({ leadDays }: { leadDays: number }) {
   const { t } = useTranslation('reminders');
@@ -27,12 +26,12 @@ export function ComingReminders({ leadDays }: { leadDays: number }) {
         onPress={next && (() => setOpen(true))}
       />
       <Sheet title={t('coming')} visible={open} onClose={() => setOpen(false)}>
-        {reminders.map(({ due, day }) => (
+        {reminders.map(({ id, due, day }) => (
           <Row
-            key={dueKey(due)}
+            key={id}
             leading={<DebtTile of={due} />}
             title={words.name(due)}
-            subtitle={`${t(due.kind === 'overdraft' ? 'statementOn' : 'dueOn', { day: format.shortDay(due.date) })} · ${format.kurus(due.amount)}`}
+            subtitle={dotted(words.what(due), format.shortDay(due.date), sumText(due, format))}
             value={format.nearDay(day, today)}
             note={REMINDER_TIME}
           />

@@ -1,9 +1,8 @@
-import { dueKey } from '@kesedar/core/debt';
 import { planReminders, type Reminder } from '@kesedar/core/reminder';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
-import { debtPath, useDebts, useDueWords, type DueWords } from '~/entity/debt';
+import { debtPath, sumText, useDebts, useDueWords, type DueWords } from '~/entity/debt';
 import { useSetting } from '~/shared/db';
 import { useFormat, type Format } from '~/shared/format';
 import { i18n } from '~/shared/i18n';
@@ -16,22 +15,15 @@ import {
 import { dotted, showToast } from '~/shared/ui';
 
 const requestFor = (
-  { due, day, at }: Reminder,
+  { id, due, day, at }: Reminder,
   words: DueWords,
   format: Format
 ): ReminderRequest => ({
-  id: dueKey(due),
+  id,
   at,
   path: debtPath(due),
-  title: i18n.t(`reminders:ring.${due.kind === 'overdraft' ? 'statement' : 'payment'}`, {
-    name: words.name(due),
-    when: words.when(due.date, day),
-  }),
-  body: dotted(
-    words.what(due),
-    !format.hidden && format.kurus(due.amount),
-    format.weekday(due.date)
-  ),
+  title: words.reminder(due, day),
+  body: dotted(words.what(due), !format.hidden && sumText(due, format), format.weekday(due.date)),
 });
 
 const sayFailed = () => showToast(i18n.t('reminders:failed'), { icon: 'alert-circle' });
@@ -52,7 +44,7 @@ export function ReminderRunner() {
       .catch(sayFailed);
   }, [debts, leadDays, words, format, permission, lastInFront]);
 
-  const hasDebts = debts.count > 0;
+  const hasDebts = debts.count > 0 || debts.dues.length > 0;
   const hadDebts = useRef(hasDebts);
   useEffect(() => {
     if (hasDebts && !hadDebts.current) askPermission().catch(sayFailed);

@@ -3,16 +3,17 @@ import type { LoanRepayment } from '@kesedar/core/loan';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { DebtTile, LoanProgress, useLoanName } from '~/entity/debt';
 import { useFormat } from '~/shared/format';
 import { useToday } from '~/shared/lib';
 import { Row, Span, Tile } from '~/shared/ui';
+import { loanName } from '../../model/useLoanName';
+import { LoanProgress } from '../LoanProgress';
+import { LoanTile } from '../LoanTile';
 
 export function LoanRow({ repayment }: { repayment: LoanRepayment }) {
   const { t } = useTranslation('loans');
   const format = useFormat();
   const today = useToday();
-  const loanName = useLoanName();
   const { loan, paidCount, remainingPrincipal, instalment } = repayment;
   const [next] = repayment.unpaid;
   const row = { title: loanName(loan), onPress: () => router.navigate(`/loan/${loan.id}`) };
@@ -21,12 +22,12 @@ export function LoanRow({ repayment }: { repayment: LoanRepayment }) {
       <Row {...row} leading={<Tile icon="checkmark-done" />} subtitle={t('paidOff')} tone="muted" />
     );
 
-  const late = isOverdue(next.dueDate, today);
+  const late = isOverdue({ kind: 'loan', date: next.dueDate }, today);
   return (
     <>
       <Row
         {...row}
-        leading={<DebtTile of={{ kind: 'loan', debt: loan }} />}
+        leading={<LoanTile loan={loan} />}
         subtitle={
           <>
             {t('progress', { paid: paidCount, term: loan.termMonths })}

@@ -1,9 +1,11 @@
 import type { OverdraftUsage } from '@kesedar/core/overdraft';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { DebtTile, RATE_DIGITS } from '~/entity/debt';
 import { useFormat } from '~/shared/format';
-import { Row } from '~/shared/ui';
+import { Row, Tile } from '~/shared/ui';
+import { RATE_DIGITS } from '../../model/rateDigits';
+
+export const OVERDRAFT_TILE = { icon: 'wallet-outline', tone: 'gold' } as const;
 
 export function OverdraftRow({ usage }: { usage: OverdraftUsage }) {
   const { t } = useTranslation('overdrafts');
@@ -11,7 +13,7 @@ export function OverdraftRow({ usage }: { usage: OverdraftUsage }) {
   const { overdraft, used, estimate } = usage;
   return (
     <Row
-      leading={<DebtTile of={{ kind: 'overdraft' }} />}
+      leading={<Tile {...OVERDRAFT_TILE} />}
       title={overdraft.bank}
       subtitle={t('terms', {
         rate: format.percent(overdraft.monthlyRate, RATE_DIGITS),

@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+import { CardRow } from '~/entity/card';
+import { i18n } from '~/shared/i18n';
+import { TextLink, Tile } from '~/shared/ui';
+import type { DebtDisplay } from '../display';
+import { otherAmountAt } from '../otherAmount';
+
+const tile = { icon: 'card-outline', tone: 'info' } as const;
+
+export const cardDisplay: DebtDisplay<'card'> = {
+  tile,
+  tileOf: () => <Tile {...tile} />,
+  nameOf: ({ debt }) => debt.name,
+  whatOf: ({ closed }) => i18n.t(closed ? 'debts:due.statement' : 'debts:due.comingStatement'),
+  reminderOf: (words) => i18n.t('reminders:ring.payment', words),
+  pathOf: ({ debt }) => `/card/${debt.id}`,
+  formsOf: ({ debt }) => [otherAmountAt(`/card/${debt.id}/payment`)],
+  rowsOf: (ledgers) => (
+    <>
+      {ledgers.map((ledger) => (
+        <CardRow key={ledger.card.id} ledger={ledger} />
+      ))}
+      <TextLink
+        chevron
+        label={i18n.t('cards:plans.title')}
+        onPress={() => router.navigate('/plans')}
+        className="-my-1 self-start"
+      />
+    </>
+  ),
+};

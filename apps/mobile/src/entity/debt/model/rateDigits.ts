@@ -1,0 +1,1 @@
+export const RATE_DIGITS = { maxDecimals: 4 };

@@ -1,0 +1,20 @@
+import type { DebtKind, DueKind, DueOf } from '@kesedar/core/debt';
+import type { DebtDisplay, DueDisplay } from './display';
+import { cardDisplay } from './kinds/card';
+import { loanDisplay } from './kinds/loan';
+import { overdraftDisplay } from './kinds/overdraft';
+
+export const DEBT_DISPLAYS: { [Kind in DebtKind]: DebtDisplay<Kind> } = {
+  card: cardDisplay,
+  loan: loanDisplay,
+  overdraft: overdraftDisplay,
+};
+
+const DUE_DISPLAYS: { [Kind in DueKind]: DueDisplay<Kind> } = {
+  ...DEBT_DISPLAYS,
+};
+
+export const displayOf = <Kind extends DueKind>(due: { kind: Kind }): DueDisplay<Kind> =>
+  DUE_DISPLAYS[due.kind];
+
+export const debtPath = (due: DueOf[DueKind]) => displayOf(due).pathOf(due);

@@ -1,0 +1,35 @@
+import { partition } from 'es-toolkit';
+import { addDays } from '../calendar';
+import { isOverdue } from './dues';
+import type { DueList } from './months';
+import { isOutgoing, liraTotalOf } from './sums';
+
+export const SOON_DAYS = 7;
+
+/** Everything overdue, else everything due within a week, else all that falls on the next date. */
+export function dueHeadline({ dues: listed, today, quotes }: DueList) {
+  const [overdue, coming] = partition(listed.filter(isOutgoing), (due) => isOverdue(due, today));
+  const weekEnd = addDays(today, SOON_DAYS);
+  const spans = {
+    overdue,
+    soon: coming.filter(({ date }) => date <= weekEnd),
+    next: coming.filter(({ date }) => date === coming[0]?.date),
+  };
+  const span =
+    (['overdue', 'soon'] as const).find((span) => spans[span].length > 0) ?? ('next' as const);
+  const dues = spans[span];
+  const [first] = dues;
+  if (!first) return undefined;
+  const minimums = dues.map(({ unit, minimum }) => ({ unit, amount: minimum }));
+  return {
+    span,
+    dues,
+    first,
+    ...liraTotalOf(dues, quotes),
+    least: liraTotalOf(minimums, quotes).total,
+    /** What falls due within the week besides, so that a small late payment hides no large one. */
+    alsoSoon: span === 'overdue' ? liraTotalOf(spans.soon, quotes).total : 0,
+  };
+}
+
+export type DueHeadline = NonNullable<ReturnType<typeof dueHeadline>>;
