@@ -29,9 +29,10 @@ export const run: CaseRunner<CardCase> = ({ today, spends, payments, statements,
       })
     ),
   });
-  const { closed, open, accumulated, credit, closedStatement } = cardLedger(account, today);
+  const ledger = cardLedger(account, today);
+  const { closed, open, accumulated, credit, totalOwed: total, closedStatement } = ledger;
   return {
-    ...mapValues({ closed, open, accumulated, credit }, toLira),
+    ...mapValues({ closed, open, accumulated, credit, total }, toLira),
     dueDate: closedStatement.dueDate,
   };
 };

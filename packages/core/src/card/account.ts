@@ -1,9 +1,15 @@
 import type { Payment, Records } from '../record';
 import type { Card, CardSpend, CardStatement } from './records';
 
-/** A card with all its records. */
+export type ForeignCurrency = NonNullable<CardSpend['currency']>;
+
+export const FOREIGN_CURRENCIES: readonly ForeignCurrency[] = ['USD', 'EUR'];
+
+/** A card with its records in one currency. A bank bills each currency apart. */
 export interface CardAccount {
   card: Card;
+  /** Absent for lira. */
+  currency?: ForeignCurrency;
   spends: readonly CardSpend[];
   payments: readonly Payment[];
   printed: readonly CardStatement[];
@@ -11,9 +17,19 @@ export interface CardAccount {
 
 export type CardBook = Records<'Card' | 'CardSpend' | 'CardStatement' | 'Payment'>;
 
-export const cardAccount = (book: CardBook, card: Card): CardAccount => ({
-  card,
-  spends: book.CardSpend.filter((spend) => spend.cardId === card.id),
-  payments: book.Payment.filter((payment) => payment.targetId === card.id),
-  printed: book.CardStatement.filter((statement) => statement.cardId === card.id),
-});
+export function cardAccount(book: CardBook, card: Card, currency?: ForeignCurrency): CardAccount {
+  const isOwn = (record: CardSpend | CardStatement) =>
+    record.cardId === card.id && record.currency === currency;
+  return {
+    card,
+    currency,
+    spends: book.CardSpend.filter(isOwn),
+    payments: book.Payment.filter(
+      (paid) => paid.targetId === card.id && paid.currency === currency
+    ),
+    printed: book.CardStatement.filter(isOwn),
+  };
+}
+
+export const hasRecords = ({ spends, payments, printed }: CardAccount) =>
+  spends.length + payments.length + printed.length > 0;

@@ -1,27 +1,23 @@
 import { clamp } from 'es-toolkit';
-import type { Day } from '../calendar';
 import type { Kurus } from '../money';
+import type { Payment } from '../record';
 import type { CutCalendar, Period } from './cut-calendar';
+import { partsOf, type Part, type PartTerms } from './parts';
 import type { CardSpend } from './records';
 
-export type BillingTerms = Pick<
-  CardSpend,
-  'amount' | 'date' | 'instalments' | 'settledParts' | 'firstCut' | 'lastCut' | 'wholeCut'
->;
+export type BillingTerms = PartTerms &
+  Pick<CardSpend, 'kind' | 'settledParts' | 'firstCut' | 'lastCut' | 'wholeCut'>;
 
 /** What one spend puts on one statement. */
-export interface Charge {
+export interface Charge extends Part {
   period: Period;
-  amount: Kurus;
   /** From 1. A spend split after its cut also has the whole charge and its reversal. */
   part: number | 'whole' | 'reversal';
+  /** The share of a negative amount that comes off the statement before, as a payment does. */
+  credit: Kurus;
 }
 
-/** Each part is cut down to the kuruş, and the first takes the remainder. */
-export function partAmount(amount: Kurus, instalments: number, part: number): Kurus {
-  const remainder = amount % instalments;
-  return (amount - remainder) / instalments + (part === 1 ? remainder : 0);
-}
+export const principalOf = ({ amount, interest }: Part) => amount - interest;
 
 /** The period that bills a part, counted from 1. */
 export function partPeriod(spend: BillingTerms, part: number, calendar: CutCalendar): Period {
@@ -31,28 +27,49 @@ export function partPeriod(spend: BillingTerms, part: number, calendar: CutCalen
   return lastCut ? clamp(calendar.periodOfCut(lastCut), first, scheduled) : scheduled;
 }
 
-/** The cut that bills a spend the bank posted after the cut of its own date. */
-export function movedToCut(spend: BillingTerms, calendar: CutCalendar) {
-  const first = partPeriod(spend, 1, calendar);
-  return first > calendar.periodOf(spend.date) && !spend.wholeCut
-    ? calendar.cutDate(first)
-    : undefined;
+/** How many statements after the usual one the first part comes: posted late, or deferred. */
+export function periodsPutOff(spend: BillingTerms, calendar: CutCalendar) {
+  const { date, wholeCut } = spend;
+  const usual = wholeCut ? calendar.periodOfCut(wholeCut) + 1 : calendar.periodOf(date);
+  return Math.max(0, partPeriod(spend, 1, calendar) - usual);
 }
 
-/** Oldest first. Settled parts are charged nowhere. */
+/** The cut that bills a spend the bank posted after the cut of its own date. */
+export const movedToCut = (spend: BillingTerms, calendar: CutCalendar) =>
+  periodsPutOff(spend, calendar) > 0 ? calendar.cutDate(partPeriod(spend, 1, calendar)) : undefined;
+
+/** A billed amount that turns into parts comes off its statement. Restructured debt was others'. */
+function takenOver({ amount, kind }: BillingTerms, period: Period): Charge[] {
+  const whole: Charge = { period, amount, interest: 0, part: 'whole', credit: 0 };
+  const reversal: Charge = {
+    ...whole,
+    period: period + 1,
+    amount: -amount,
+    part: 'reversal',
+    credit: amount,
+  };
+  return kind === 'restructuring' ? [reversal] : [whole, reversal];
+}
+
+/** Oldest first. Settled parts are charged nowhere, and a part billed early bears no interest. */
 export function chargesOf(spend: BillingTerms, calendar: CutCalendar): Charge[] {
-  const { amount, instalments, settledParts = 0, wholeCut } = spend;
-  const charges: Charge[] = [];
-  if (wholeCut) {
-    charges.push(
-      { period: calendar.periodOfCut(wholeCut), amount, part: 'whole' },
-      { period: partPeriod(spend, 1, calendar), amount: -amount, part: 'reversal' }
-    );
-  }
-  for (let part = settledParts + 1; part <= instalments; part += 1) {
-    const period = partPeriod(spend, part, calendar);
-    charges.push({ period, amount: partAmount(amount, instalments, part), part });
-  }
+  const { instalments, settledParts = 0, wholeCut } = spend;
+  const charges = wholeCut ? takenOver(spend, calendar.periodOfCut(wholeCut)) : [];
+  const first = partPeriod(spend, 1, calendar);
+  const last = spend.lastCut ? partPeriod(spend, instalments, calendar) : Infinity;
+  const credit = instalments === 1 ? Math.max(0, -spend.amount) : 0;
+  partsOf(spend).forEach((due, index) => {
+    if (index < settledParts) return;
+    const period = Math.min(first + index, last);
+    const interest = period < first + index ? 0 : due.interest;
+    charges.push({
+      period,
+      amount: principalOf(due) + interest,
+      interest,
+      part: index + 1,
+      credit,
+    });
+  });
   return charges;
 }
 
@@ -62,10 +79,29 @@ export const firstSeenAtPart = (part: number, period: Period, calendar: CutCalen
   firstCut: calendar.cutDate(period - part + 1),
 });
 
-/** A payment on the cut date pays that statement, unless the bank's printed debt counts it. */
-export function paymentPeriod(date: Day, calendar: CutCalendar): Period {
-  const period = calendar.periodOf(date);
-  return date === calendar.cutDate(period) && !calendar.printed(period) ? period + 1 : period;
+export type PaymentTerms = Pick<Payment, 'date' | 'listedCut' | 'fingerprint'>;
+
+/**
+ * The period whose statement lists a payment. One made on a cut date pays that statement and is
+ * listed on the next, unless it was read from that statement itself.
+ */
+export function paymentPeriod(payment: PaymentTerms, calendar: CutCalendar): Period {
+  if (payment.listedCut) return calendar.periodOfCut(payment.listedCut);
+  const period = calendar.periodOf(payment.date);
+  const isListed = payment.fingerprint !== undefined && calendar.printed(period);
+  return payment.date === calendar.cutDate(period) && !isListed ? period + 1 : period;
+}
+
+/** The payment as that period's statement lists it, pinned only where its date says otherwise. */
+export function listedIn<Terms extends PaymentTerms>(
+  payment: Terms,
+  period: Period,
+  calendar: CutCalendar
+): Terms {
+  const byDate = { ...payment, listedCut: undefined };
+  return paymentPeriod(byDate, calendar) === period
+    ? byDate
+    : { ...payment, listedCut: calendar.cutDate(period) };
 }
 
 export function periodTotals() {

@@ -5,13 +5,20 @@ import type { Card, CardStatement } from './records';
 /** One billing period, numbered by the `monthIndex` of the month it usually cuts in. */
 export type Period = number;
 
-export type CardCycle = Pick<Card, 'cutDay' | 'dueOffsetDays'>;
+export type CardCycle = Pick<Card, 'cutDay' | 'monthEnd' | 'dueOffsetDays' | 'earlierTerms'>;
 
 export type CutCalendar = ReturnType<typeof cutCalendar>;
 
+/** The terms that a period's statement was cut under, or will be. */
+export const termsIn = <Cycle extends CardCycle>(card: Cycle, period: Period) =>
+  card.earlierTerms?.find(({ until }) => period <= monthIndex(until)) ?? card;
+
 /** When each period of a card cuts and falls due. Printed dates win, then announced ones. */
 export function cutCalendar(card: CardCycle, statements: readonly CardStatement[] = []) {
-  const usualCut = (period: Period) => dayInMonth(monthAt(period), card.cutDay);
+  const usualCut = memoize((period: Period) => {
+    const { cutDay, monthEnd } = termsIn(card, period);
+    return dayInMonth(monthAt(period), monthEnd ?? cutDay);
+  });
 
   /** The period whose usual cut is nearest, so that a cut which drifts stays the same period. */
   function periodOfCut(cut: Day): Period {
@@ -35,7 +42,7 @@ export function cutCalendar(card: CardCycle, statements: readonly CardStatement[
   const cutDate = (period: Period) => known.get(period)?.cutDate ?? usualCut(period);
 
   const dueDate = (period: Period) =>
-    known.get(period)?.dueDate ?? addDays(cutDate(period), card.dueOffsetDays);
+    known.get(period)?.dueDate ?? addDays(cutDate(period), termsIn(card, period).dueOffsetDays);
 
   /** The period that bills a spend of this day: the first to cut on or after it. */
   function periodOf(day: Day): Period {
@@ -44,6 +51,7 @@ export function cutCalendar(card: CardCycle, statements: readonly CardStatement[
   }
 
   return {
+    usualCut,
     cutDate,
     dueDate,
     printed: (period: Period) => printed.get(period),

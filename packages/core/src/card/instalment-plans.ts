@@ -7,9 +7,10 @@ import type { CardSpend } from './records';
 const total = (charges: Charge[]) => sumBy(charges, (charge) => charge.amount);
 
 /** Whether a spend in parts still has one on the open statement or a later one. */
-export const isRunningPlan = (spend: CardSpend, { calendar, openStatement }: CardLedger) =>
+export const isRunningPlan = (spend: CardSpend, { calendar, billing, openStatement }: CardLedger) =>
   spend.instalments > Math.max(1, spend.settledParts ?? 0) &&
-  partPeriod(spend, spend.instalments, calendar) >= openStatement.period;
+  partPeriod(spend, spend.instalments, calendar) >= openStatement.period &&
+  !billing.isReturned(spend);
 
 /** How far a spend has come once the open statement is counted: part 4 of "4/9". */
 export function planProgress(spend: CardSpend, { calendar, openStatement }: CardLedger) {

@@ -2,18 +2,17 @@ import { clamp } from 'es-toolkit';
 import { daysBetween } from '../calendar';
 import { taxedInterest, type Kurus } from '../money';
 import { CARD_INTEREST, INTEREST_TAXES, ruleOn } from '../regulation';
-import type { CardLedger } from './ledger';
+import type { Statements } from './statements';
 
 /**
  * What the next statement would add, at the legal ceiling, if only this much more were paid.
  * The unpaid part accrues from cut to cut; an unpaid minimum bears the late rate once it is late.
  */
-export function estimateCardInterest(ledger: CardLedger, paying: Kurus) {
+export function estimateCardInterest(ledger: Statements & { minimumLeft: Kurus }, paying: Kurus) {
   const { closed, minimumLeft, closedStatement, openStatement } = ledger;
   const { cutDate, payBy, amount } = closedStatement;
-  const tier = ruleOn(CARD_INTEREST, cutDate).tiers.find(
-    ({ upToDebt = Infinity }) => amount <= upToDebt
-  );
+  const { tiers, from } = ruleOn(CARD_INTEREST, cutDate);
+  const tier = tiers.find(({ upToDebt = Infinity }) => amount <= upToDebt);
   const unpaid = closed - paying;
   if (!tier || unpaid <= 0) return undefined;
 
@@ -28,5 +27,14 @@ export function estimateCardInterest(ledger: CardLedger, paying: Kurus) {
   );
   const taxes = kkdf + bsmv;
   const total = interest + taxes;
-  return { unpaid, belowMinimum, monthlyRate: tier.contractual, days, interest, taxes, total };
+  return {
+    unpaid,
+    belowMinimum,
+    monthlyRate: tier.contractual,
+    from,
+    days,
+    interest,
+    taxes,
+    total,
+  };
 }

@@ -1,49 +1,82 @@
-import { clamp, sortBy } from 'es-toolkit';
+import { sortBy, sumBy } from 'es-toolkit';
 import memoizeOne from 'memoize-one';
 import type { Day } from '../calendar';
+import type { Kurus } from '../money';
 import { foldText } from '../text';
-import { cardAccount, type CardAccount, type CardBook } from './account';
+import {
+  cardAccount,
+  FOREIGN_CURRENCIES,
+  hasRecords,
+  type CardAccount,
+  type CardBook,
+} from './account';
+import { arrearsOf, type Arrears } from './arrears';
 import { cutCalendar } from './cut-calendar';
-import { drawStatements, type StatementSummary } from './statements';
+import { cardDues, type PayableDue } from './dues';
+import type { Card } from './records';
+import { billingOf } from './refunds';
+import { drawStatements, type DatedAccount, type Statements } from './statements';
 
-/** Past its last day, a statement is `carried` once the minimum is paid, and else `overdue`. */
-export type ClosedStatus = 'clear' | 'due' | 'carried' | 'overdue';
-
-/** A statement with something to pay. Here `amount` is what is still owed on it. */
-export interface CardDue extends StatementSummary {
-  status: Exclude<ClosedStatus, 'clear'> | 'coming';
+/** Everything that a card's records in one currency come to on a day. */
+export interface CardLedger extends DatedAccount, Statements, Arrears {
+  totalOwed: Kurus;
+  dues: PayableDue[];
+  /** Its own, or that of the card it draws on. */
+  limit: Kurus;
+  /** What the lira debt of all cards on the limit leaves of it. Negative when they are over it. */
+  available: Kurus;
+  /** The other cards on the same limit. */
+  sharedWith: Card[];
+  /** Every balance that draws on the limit, in any currency, but for this one. */
+  alsoOnLimit: CardLedger[];
+  /** The card's dollar and euro balances. */
+  foreign: CardLedger[];
 }
 
-export type CardLedger = ReturnType<typeof cardLedger>;
+export const limitUsed = ({ closed, open, accumulated, credit }: Statements) =>
+  closed + open + accumulated - credit;
 
-/** Everything a card's records come to on a day. */
-export function cardLedger(account: CardAccount, today: Day) {
-  const calendar = cutCalendar(account.card, account.printed);
-  const statements = drawStatements(account, calendar, today);
-  const { closed, open, accumulated, credit, closedStatement, comingStatements } = statements;
-  const minimumLeft = clamp(closedStatement.minimum - closedStatement.paid, 0, closed);
-  const late = minimumLeft > 0 ? 'overdue' : 'carried';
-  const unpaid = today > closedStatement.payBy ? late : 'due';
-  const previous = statements.pastStatements[statements.pastStatements.length - 2];
-  const unpaidBefore = previous ? previous.unpaid - closedStatement.paid : 0;
-  const dues: CardDue[] = [
-    { ...closedStatement, amount: closed, status: unpaid },
-    ...comingStatements.map((statement) => ({ ...statement, status: 'coming' as const })),
-  ];
+/** One balance on its own. `cardLedgers` also relates it to the others. */
+export function cardLedger(account: CardAccount, today: Day): CardLedger {
+  const { card, currency, spends, payments, printed } = account;
+  const calendar = cutCalendar(card, printed);
+  const billing = billingOf(spends, calendar);
+  const dated = { card, currency, spends, payments, printed, today, calendar, billing };
+  const statements = drawStatements(dated);
+  const balances = { ...dated, ...statements, ...arrearsOf(statements, today) };
   return {
-    ...account,
-    ...statements,
-    today,
-    calendar,
-    totalOwed: Math.max(0, closed + open + accumulated),
-    /** Negative when the card is over its limit. */
-    available: account.card.limit - closed - open - accumulated + credit,
-    status: (closed > 0 ? unpaid : 'clear') as ClosedStatus,
-    minimumLeft,
-    /** The share of `closed` left over from earlier statements. */
-    carriedOver: closedStatement.printed ? 0 : clamp(unpaidBefore, 0, closed),
-    dues: dues.filter((due) => due.amount > 0),
+    ...balances,
+    totalOwed: Math.max(statements.closed, limitUsed(statements)),
+    dues: cardDues(balances),
+    limit: card.limit,
+    available: card.limit - limitUsed(statements),
+    sharedWith: [],
+    alsoOnLimit: [],
+    foreign: [],
   };
+}
+
+export const limitHolderId = (card: Card) => card.sharesLimitWith ?? card.id;
+
+function withSharedLimit(ledger: CardLedger, all: readonly CardLedger[]): CardLedger {
+  const holderId = limitHolderId(ledger.card);
+  const sharing = all.filter(({ card }) => limitHolderId(card) === holderId);
+  const others = sharing.filter((other) => other !== ledger);
+  const { limit } = (sharing.find(({ card }) => card.id === holderId) ?? ledger).card;
+  return {
+    ...ledger,
+    limit,
+    available: limit - sumBy(sharing, limitUsed),
+    sharedWith: others.map(({ card }) => card),
+    alsoOnLimit: [...others, ...sharing.flatMap(({ foreign }) => foreign)],
+  };
+}
+
+function withForeignBalances(book: CardBook, card: Card, today: Day): CardLedger {
+  const foreign = FOREIGN_CURRENCIES.map((currency) => cardAccount(book, card, currency))
+    .filter(hasRecords)
+    .map((account) => cardLedger(account, today));
+  return { ...cardLedger(cardAccount(book, card), today), foreign };
 }
 
 const ledgersOf = memoizeOne(
@@ -54,14 +87,23 @@ const ledgersOf = memoizeOne(
     Payment: CardBook['Payment'],
     today: Day
   ) =>
-    sortBy(Card, [(card) => foldText(card.name), 'id']).map((card) =>
-      cardLedger(cardAccount({ Card, CardSpend, CardStatement, Payment }, card), today)
-    )
+    sortBy(Card, [(card) => foldText(card.name), 'id'])
+      .map((card) => withForeignBalances({ Card, CardSpend, CardStatement, Payment }, card, today))
+      .map((ledger, _, all) => withSharedLimit(ledger, all))
 );
 
 /** Every card's ledger, by name. Many screens ask after each change, so the last answer is kept. */
 export const cardLedgers = (book: CardBook, today: Day) =>
   ledgersOf(book.Card, book.CardSpend, book.CardStatement, book.Payment, today);
+
+/** A card's balance in a currency, which is empty until it has a record. */
+export function balanceIn(ledger: CardLedger, currency: CardAccount['currency']) {
+  const { card, today, foreign } = ledger;
+  return (
+    [ledger, ...foreign].find((balance) => balance.currency === currency) ??
+    cardLedger({ card, currency, spends: [], payments: [], printed: [] }, today)
+  );
+}
 
 /** The bank's mid-period figure beside the same figure computed for the same day. */
 export function bankComparison(account: CardAccount) {
@@ -70,7 +112,7 @@ export function bankComparison(account: CardAccount) {
     bankDebtAt: day,
     bankDebtKind: kind = 'currentDebt',
   } = account.card;
-  if (bank === undefined || !day) return undefined;
+  if (bank === undefined || !day || account.currency) return undefined;
   const spends = account.spends.filter((spend) => spend.firstCut || spend.date <= day);
   const { closed, open, credit, periodSpending } = cardLedger({ ...account, spends }, day);
   const computed = kind === 'periodSpending' ? periodSpending : closed + open - credit;

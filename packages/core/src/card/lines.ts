@@ -2,38 +2,35 @@ import { sortBy, sumBy } from 'es-toolkit';
 import type { Month } from '../calendar';
 import type { Kurus } from '../money';
 import type { Payment } from '../record';
-import { chargesOf, paymentPeriod, type Charge } from './billing';
+import { paymentPeriod, type Charge } from './billing';
 import type { CardLedger } from './ledger';
 import type { CardSpend } from './records';
-import { isCutStatement, type CutStatement, type StatementSummary } from './statements';
+import { isCutStatement, type StatementSummary } from './statements';
 
 export const statementOfMonth = ({ pastStatements, comingStatements }: CardLedger, month: Month) =>
   [...pastStatements, ...comingStatements].find((statement) => statement.month === month);
 
-/** How the closed statement stands, or how an earlier one ended. */
-export function statementOutcome(statement: CutStatement, ledger: CardLedger) {
-  if (statement === ledger.closedStatement) return ledger.status;
-  if (statement.unpaid <= 0) return 'clear';
-  return statement.paid < statement.minimum ? 'missed' : 'carried';
-}
+/** The month's statement, or the first or last one where the card has none that month. */
+export const statementNearest = ({ pastStatements, comingStatements }: CardLedger, month: Month) =>
+  [...pastStatements, ...comingStatements].reduce((nearest, statement) =>
+    statement.month <= month ? statement : nearest
+  );
 
 export type StatementLine = { amount: Kurus } & (
-  | { kind: 'charge'; spend: CardSpend; part: Charge['part'] }
+  | ({ kind: 'charge'; spend: CardSpend } & Charge)
   | { kind: 'payment'; payment: Payment }
-  | { kind: 'broughtForward' | 'notItemised' | 'creditMoved' }
+  | { kind: 'broughtForward' | 'notItemised' }
 );
 
-/**
- * The lines of a statement, which add up to its amount. What the records do not explain of a
- * printed debt is a line, and so is credit that a coming statement passes to another.
- */
+/** What the records do not explain of a printed debt is a line too. */
 export function statementLines(ledger: CardLedger, statement: StatementSummary) {
-  const { calendar, spends, payments } = ledger;
-  const { period, broughtForward, amount } = statement;
+  const { calendar, billing, spends, payments } = ledger;
+  const { period, broughtForward } = statement;
   const isCut = isCutStatement(statement);
-  const paid = payments.filter(({ date }) => isCut && paymentPeriod(date, calendar) === period);
+  const paid = payments.filter((payment) => isCut && paymentPeriod(payment, calendar) === period);
   const charges = spends.flatMap((spend) =>
-    chargesOf(spend, calendar)
+    billing
+      .chargesOf(spend)
       .filter((charge) => charge.period === period)
       .map((charge) => ({ ...charge, kind: 'charge' as const, spend }))
   );
@@ -45,8 +42,18 @@ export function statementLines(ledger: CardLedger, statement: StatementSummary) 
       payment,
     })),
     ...sortBy(charges, [(line) => line.spend.date]),
+    { kind: 'notItemised', amount: isCut ? statement.notItemised : 0 },
   ];
-  const rest = amount - sumBy(lines, (line) => line.amount);
-  lines.push({ kind: isCut ? 'notItemised' : 'creditMoved', amount: rest });
   return lines.filter((line) => line.amount !== 0);
+}
+
+/** Credit among a coming statement's lines that lowers another: the closed one, or later ones. */
+export function creditElsewhere(
+  { closed, closedStatement, openStatement }: CardLedger,
+  statement: StatementSummary,
+  lines: readonly StatementLine[]
+) {
+  const afterPayments = Math.max(0, closedStatement.amount - closedStatement.paid);
+  const toClosed = statement === openStatement ? afterPayments - closed : 0;
+  return { toClosed, toLater: statement.amount - sumBy(lines, (line) => line.amount) - toClosed };
 }

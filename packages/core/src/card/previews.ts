@@ -2,7 +2,7 @@
 import { sumBy } from 'es-toolkit';
 import type { Kurus } from '../money';
 import type { Payment } from '../record';
-import { chargesOf, paymentPeriod, periodTotals, type BillingTerms } from './billing';
+import { chargesOf, paymentPeriod, periodTotals, principalOf, type BillingTerms } from './billing';
 import type { Period } from './cut-calendar';
 import type { CardLedger } from './ledger';
 
@@ -18,8 +18,8 @@ export function previewBilling(
 ) {
   const { calendar, available } = ledger;
   const owed = (spend: BillingTerms): Kurus =>
-    sumBy(chargesOf(spend, calendar), ({ period, amount }) =>
-      printedOver(ledger, period) ? 0 : amount
+    sumBy(chargesOf(spend, calendar), (charge) =>
+      printedOver(ledger, charge.period) ? 0 : principalOf(charge)
     );
   const parts = periodTotals();
   for (const { period, amount, part } of spends.flatMap((spend) => chargesOf(spend, calendar))) {
@@ -40,7 +40,7 @@ export function previewBilling(
 /** What a payment would leave. One that a printed debt already counts changes nothing. */
 export function previewPayment(ledger: CardLedger, payment: Pick<Payment, 'amount' | 'date'>) {
   const { closed, open, credit, calendar } = ledger;
-  const countedIn = printedOver(ledger, paymentPeriod(payment.date, calendar));
+  const countedIn = printedOver(ledger, paymentPeriod(payment, calendar));
   const amount = countedIn ? 0 : payment.amount;
   const toClosed = Math.min(amount, closed);
   const toOpen = Math.min(amount - toClosed, open);

@@ -1,12 +1,25 @@
 import { z } from 'zod';
 import { daySchema } from '../calendar';
-import { kurusSchema } from '../money';
+import { currencySchema, kurusSchema, positiveDecimalSchema } from '../money';
 import { importMarks, labelSchema, recordIdSchema, type Stored } from '../record';
 
 export const MAX_CARD_INSTALMENTS = 48;
 export const MAX_OTHER_NUMBERS = 20;
+export const MAX_EARLIER_TERMS = 24;
 
 export const last4Schema = z.string().regex(/^\d{4}$/);
+
+/** Set on the records of a dollar or euro balance, whose amounts are cents. */
+const foreignCurrency = currencySchema.exclude(['TRY']).optional();
+
+const termsSchema = z.object({
+  limit: kurusSchema.positive(),
+  cutDay: z.int().min(1).max(28),
+  /** Takes the place of `cutDay`. A shorter month cuts on its last day, so 31 is always the last. */
+  monthEnd: z.int().min(29).max(31).optional(),
+  dueOffsetDays: z.int().min(1).max(30),
+});
+export type CardTerms = z.infer<typeof termsSchema>;
 
 export const cardSchema = z.object({
   name: labelSchema.min(1),
@@ -14,9 +27,14 @@ export const cardSchema = z.object({
   last4: last4Schema,
   /** Virtual and extra cards billed on the same statement. */
   otherLast4: z.array(last4Schema).max(MAX_OTHER_NUMBERS),
-  limit: kurusSchema.positive(),
-  cutDay: z.int().min(1).max(28),
-  dueOffsetDays: z.int().min(1).max(30),
+  ...termsSchema.shape,
+  /** Oldest first. Each held for the statements up to and including that of `until`. */
+  earlierTerms: z
+    .array(termsSchema.extend({ until: daySchema }))
+    .max(MAX_EARLIER_TERMS)
+    .optional(),
+  /** The card whose limit this one draws on. */
+  sharesLimitWith: recordIdSchema.optional(),
   addedOn: daySchema,
   /** The bank's own figure from a mid-period summary, and which figure it was. */
   bankCurrentDebt: kurusSchema.optional(),
@@ -27,20 +45,27 @@ export type Card = Stored<typeof cardSchema>;
 
 export const cardSpendSchema = z.object({
   cardId: recordIdSchema,
-  /** The whole purchase. A refund is negative. */
+  /** The whole purchase, or the principal of a plan that bears interest. A refund is negative. */
   amount: kurusSchema,
+  currency: foreignCurrency,
   date: daySchema,
   description: labelSchema,
   instalments: z.int().min(1).max(MAX_CARD_INSTALMENTS),
   /** Parts paid before tracking began, which are owed nowhere. */
   settledParts: z.int().min(0).max(MAX_CARD_INSTALMENTS).optional(),
-  /** Set on what the bank itself charged. */
-  kind: z.enum(['fee', 'interest']).optional(),
+  /** The bank's own parts, one an instalment. What they exceed `amount` by is interest and tax. */
+  partAmounts: z.array(kurusSchema).max(MAX_CARD_INSTALMENTS).optional(),
+  /** A percentage before taxes, which gives the parts where the bank's own are not known. */
+  monthlyRate: positiveDecimalSchema.optional(),
+  /** Absent on a purchase and a refund. */
+  kind: z.enum(['fee', 'interest', 'cashAdvance', 'restructuring']).optional(),
+  /** The purchase that a refund gives back. */
+  refundOf: recordIdSchema.optional(),
   /** The cut that bills part 1, where the date alone would say otherwise. */
   firstCut: daySchema.optional(),
   /** The cut that bills every remaining part of a plan closed early. */
   lastCut: daySchema.optional(),
-  /** The cut that had billed it whole before it was split. The first part's cut gives that back. */
+  /** The cut that had billed it whole before it was split or restructured. */
   wholeCut: daySchema.optional(),
   ...importMarks,
 });
@@ -51,8 +76,10 @@ export const cardStatementSchema = z.object({
   cardId: recordIdSchema,
   cutDate: daySchema,
   debt: kurusSchema,
+  currency: foreignCurrency,
   minPayment: kurusSchema.nonnegative().optional(),
   dueDate: daySchema,
+  limit: kurusSchema.positive().optional(),
   nextCutDate: daySchema.optional(),
   nextDueDate: daySchema.optional(),
   ...importMarks,

@@ -19,7 +19,7 @@ export const SPEND_KINDS = ['purchase', 'refund', 'fee', 'interest'] as const;
 export type SpendKind = (typeof SPEND_KINDS)[number];
 
 export const spendKindOf = ({ amount = 0, kind }: Partial<CardSpend>): SpendKind =>
-  amount < 0 ? 'refund' : (kind ?? 'purchase');
+  amount < 0 ? 'refund' : (SPEND_KINDS.find((known) => known === kind) ?? 'purchase');
 
 export const instalmentsField = wholeNumberField(1, MAX_CARD_INSTALMENTS);
 

@@ -1,10 +1,12 @@
 import { monthAt, type Day, type Month } from '../calendar';
 import { percentOf, type Kurus } from '../money';
-import { MINIMUM_PAYMENT, ruleOn, workingDayFrom } from '../regulation';
+import { workingDayFrom } from '../regulation';
 import type { CardAccount } from './account';
-import { chargesOf, paymentPeriod, periodTotals } from './billing';
-import type { CutCalendar, Period } from './cut-calendar';
+import { paymentPeriod, periodTotals } from './billing';
+import { termsIn, type CutCalendar, type Period } from './cut-calendar';
 import type { CardStatement } from './records';
+import type { Billing } from './refunds';
+import { minimumShare } from './terms';
 
 export interface StatementSummary {
   period: Period;
@@ -21,37 +23,56 @@ export interface StatementSummary {
 /** A statement that has been cut. Its amount is the whole balance on that day. */
 export interface CutStatement extends StatementSummary {
   printed?: CardStatement;
+  /** The printed debt less what the records give. */
+  notItemised: Kurus;
   minimum: Kurus;
   minimumIsEstimate: boolean;
   /** Paid between this cut and the next. */
   paid: Kurus;
-  /** What those payments, and spends split after the cut, leave of it. Negative if overpaid. */
+  /** What those payments, refunds and spends turned into parts leave of it. Negative if overpaid. */
   unpaid: Kurus;
 }
 
 export const isCutStatement = (statement: StatementSummary): statement is CutStatement =>
   'minimum' in statement;
 
-function estimatedMinimum(debt: Kurus, limit: Kurus, cutDate: Day): Kurus {
-  const { lowUpToLimit, low, high } = ruleOn(MINIMUM_PAYMENT, cutDate);
-  return percentOf(Math.max(0, debt), limit <= lowUpToLimit ? low : high);
+/** A card's records with the means to read them, on a day. */
+export interface DatedAccount extends CardAccount {
+  today: Day;
+  calendar: CutCalendar;
+  billing: Billing;
 }
 
-/** Sums a card's records by period in one pass, and draws its statements from the sums. */
-export function drawStatements(account: CardAccount, calendar: CutCalendar, today: Day) {
-  const open = calendar.openOn(today);
+function sumByPeriod({ spends, payments, calendar, billing, today }: DatedAccount) {
   const charged = periodTotals();
-  const paid = periodTotals();
+  const interest = periodTotals();
+  const credited = periodTotals();
   const reversed = periodTotals();
-  for (const spend of account.spends) {
-    for (const { period, amount, part } of chargesOf(spend, calendar)) {
+  const restructured = periodTotals();
+  const paid = periodTotals();
+  for (const spend of spends) {
+    for (const charge of billing.chargesOf(spend)) {
+      const { period, amount, credit } = charge;
       charged.add(period, amount);
-      if (part === 'reversal') reversed.add(period, -amount);
+      if (charge.interest) interest.add(period, charge.interest);
+      if (credit && spend.date <= today) credited.add(period, credit);
+      if (charge.part === 'reversal') reversed.add(period, credit);
+      else if (spend.kind === 'restructuring') restructured.add(period, amount);
     }
   }
-  for (const { date, amount } of account.payments) {
-    if (date <= today) paid.add(paymentPeriod(date, calendar), amount);
+  for (const payment of payments) {
+    if (payment.date <= today) paid.add(paymentPeriod(payment, calendar), payment.amount);
   }
+  return { charged, interest, credited, reversed, restructured, paid };
+}
+
+export type Statements = ReturnType<typeof drawStatements>;
+
+/** Sums a card's records by period in one pass, and draws its statements from the sums. */
+export function drawStatements(account: DatedAccount) {
+  const { card, currency, calendar, today } = account;
+  const open = calendar.openOn(today);
+  const { charged, interest, credited, reversed, restructured, paid } = sumByPeriod(account);
 
   function summary(period: Period, broughtForward: Kurus, amount: Kurus): StatementSummary {
     const dueDate = calendar.dueDate(period);
@@ -59,18 +80,25 @@ export function drawStatements(account: CardAccount, calendar: CutCalendar, toda
     return { period, month: monthAt(period), ...dates, broughtForward, amount };
   }
 
+  /** A restructured part, like a foreign balance, is due in full. */
+  function estimatedMinimum({ period, cutDate, amount }: StatementSummary) {
+    const debt = Math.max(0, amount);
+    const inFull = currency ? debt : Math.min(debt, restructured.of(period));
+    return inFull + percentOf(debt - inFull, minimumShare(termsIn(card, period).limit, cutDate));
+  }
+
   function cut(period: Period, broughtForward: Kurus): CutStatement {
     const printed = calendar.printed(period);
-    const amount = printed?.debt ?? broughtForward + charged.of(period) - paid.of(period);
-    const statement = summary(period, broughtForward, amount);
+    const recorded = broughtForward + charged.of(period) - paid.of(period);
+    const statement = summary(period, broughtForward, printed?.debt ?? recorded);
     return {
       ...statement,
       printed,
-      minimum:
-        printed?.minPayment ?? estimatedMinimum(amount, account.card.limit, statement.cutDate),
-      minimumIsEstimate: printed?.minPayment === undefined,
+      notItemised: statement.amount - recorded,
+      minimum: printed?.minPayment ?? estimatedMinimum(statement),
+      minimumIsEstimate: printed?.minPayment === undefined && !currency,
       paid: paid.of(period + 1),
-      unpaid: amount - paid.of(period + 1) - reversed.of(period + 1),
+      unpaid: statement.amount - paid.of(period + 1) - credited.of(period + 1),
     };
   }
 
@@ -82,29 +110,29 @@ export function drawStatements(account: CardAccount, calendar: CutCalendar, toda
     last = cut(last.period + 1, last.amount);
   }
 
-  const billed = last.unpaid;
-  const openNet = charged.of(open) + reversed.of(open);
-  const overpaid = Math.min(last.amount - last.paid, 0);
-  const current = summary(open, overpaid, Math.max(0, openNet + Math.min(billed, 0)));
+  const atCut = charged.of(open) + credited.of(open) + Math.min(last.unpaid, 0);
+  const current = summary(open, Math.min(last.amount - last.paid, 0), Math.max(0, atCut));
 
   const later: StatementSummary[] = [];
   const end = Math.max(...charged.periods());
   let accumulated = 0;
-  let unspent = Math.min(billed + openNet, 0);
+  let unspent = Math.min(atCut, 0);
   for (let period = open + 1; period <= end; period += 1) {
     const balance = unspent + charged.of(period);
     later.push(summary(period, unspent, Math.max(0, balance)));
-    accumulated += charged.of(period);
+    accumulated += charged.of(period) - interest.of(period);
     unspent = Math.min(balance, 0);
   }
 
+  // A plan's interest is owed once it is billed. Until then its parts count at their principal.
+  const openNet = atCut - interest.of(open);
   return {
-    closed: Math.max(0, billed + Math.min(openNet, 0)),
-    open: current.amount,
+    closed: Math.max(0, last.unpaid),
+    open: Math.max(0, openNet),
     accumulated,
-    credit: Math.max(0, -billed - openNet),
+    credit: Math.max(0, -openNet),
     /** The open period's spending less its refunds, whatever has been paid. */
-    periodSpending: openNet,
+    periodSpending: charged.of(open) + reversed.of(open) - interest.of(open),
     closedStatement: last,
     openStatement: current,
     /** Oldest first, ending with the closed statement. */

@@ -1,17 +1,19 @@
+import { compact } from 'es-toolkit';
 import { monthAt, type Day } from '../calendar';
 import { put, remove, repeatableId, type FieldsOf, type Records, type Write } from '../record';
 import { cardAccount, type CardAccount, type CardBook } from './account';
 import type { CardEntry } from './card-form';
 import { cutCalendar, type CardCycle } from './cut-calendar';
+import type { CardLedger } from './ledger';
 import type { Card, CardStatement } from './records';
 
-type Statements = { card: CardCycle & { id: string } } & Pick<CardAccount, 'printed'>;
+type Statements = { card: CardCycle & { id: string } } & Pick<CardAccount, 'printed' | 'currency'>;
 
 /** One id a cut on every device, also when the bank's cut date drifts by a few days. */
-export function printedStatementId({ card, printed }: Statements, cutDate: Day) {
+export function printedStatementId({ card, printed, currency }: Statements, cutDate: Day) {
   const calendar = cutCalendar(card, printed);
   const period = calendar.periodOfCut(cutDate);
-  const usual = repeatableId('CardStatement', card.id, monthAt(period));
+  const usual = repeatableId('CardStatement', card.id, monthAt(period), ...compact([currency]));
   // After a change of cut day, another period's statement may hold this month's id.
   const taken = printed.some((statement) => statement.id === usual);
   return calendar.printed(period)?.id ?? (taken ? repeatableId(usual, cutDate) : usual);
@@ -26,7 +28,13 @@ export function savePrintedStatement(
   const id = printedStatementId(account, entry.cutDate);
   return [
     ...(edited && edited.id !== id ? [remove('CardStatement', edited.id)] : []),
-    put('CardStatement', { ...edited, ...entry, id, cardId: account.card.id }),
+    put('CardStatement', {
+      ...edited,
+      ...entry,
+      id,
+      cardId: account.card.id,
+      currency: account.currency,
+    }),
   ];
 }
 
@@ -73,9 +81,24 @@ export function editCard(
   return [put('Card', edited), put('CardStatement', redated)];
 }
 
-export const deleteCard = ({ card, spends, payments, printed }: CardAccount): Write[] => [
-  remove('Card', card.id),
+/** The cards that drew on this one's limit go on sharing it among themselves. */
+function leaveSharedLimit({ card, limit, sharedWith }: CardLedger): Write[] {
+  const [heir, ...others] = sharedWith;
+  if (!heir || card.sharesLimitWith) return [];
+  return [
+    put('Card', { ...heir, limit, sharesLimitWith: undefined }),
+    ...others.map((other) => put('Card', { ...other, sharesLimitWith: heir.id })),
+  ];
+}
+
+export const deleteBalance = ({ spends, payments, printed }: CardAccount): Write[] => [
   ...spends.map(({ id }) => remove('CardSpend', id)),
   ...payments.map(({ id }) => remove('Payment', id)),
   ...printed.map(({ id }) => remove('CardStatement', id)),
+];
+
+export const deleteCard = (ledger: CardLedger): Write[] => [
+  remove('Card', ledger.card.id),
+  ...[ledger, ...ledger.foreign].flatMap(deleteBalance),
+  ...leaveSharedLimit(ledger),
 ];

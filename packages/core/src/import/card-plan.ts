@@ -95,7 +95,7 @@ function summaryEffect(
   // With no record of the statement that it paid, a payment would be taken off the new spending.
   function paysUntracked({ kind, date }: BilledRow) {
     if (kind !== 'payment') return false;
-    const period = paymentPeriod(date, calendar) - 1;
+    const period = paymentPeriod({ date }, calendar) - 1;
     const paid = pastStatements.find((statement) => statement.period === period);
     const isKnown = paid && (paid.amount > 0 || (paid.printed && date > card.addedOn));
     return !isKnown && !billed.some(({ row }) => row.kind !== 'payment' && row.period <= period);

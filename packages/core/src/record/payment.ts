@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { daySchema } from '../calendar';
-import { kurusSchema } from '../money';
+import { currencySchema, kurusSchema } from '../money';
 import { importMarks, recordIdSchema, type Stored } from './fields';
 
 export const paymentSchema = z.object({
@@ -8,6 +8,10 @@ export const paymentSchema = z.object({
   targetType: z.enum(['card', 'overdraft', 'loan']),
   amount: kurusSchema.positive(),
   date: daySchema,
+  /** Set when it pays a card's dollar or euro balance, and `amount` is cents. */
+  currency: currencySchema.exclude(['TRY']).optional(),
+  /** The cut of the card statement that lists it, where the date alone would say otherwise. */
+  listedCut: daySchema.optional(),
   ...importMarks,
 });
 export type Payment = Stored<typeof paymentSchema>;

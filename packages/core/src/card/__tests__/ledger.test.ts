@@ -25,10 +25,10 @@ describe('the closed statement', () => {
     expect(ledger).toMatchObject({ closed: 800_00, minimumLeft: 0 });
   });
 
-  test('a printed debt already holds a payment of its cut date', () => {
+  test('a printed debt already holds a payment that it lists on its cut date', () => {
     const records = {
       printed: [aStatement('2027-01-15', 800)],
-      payments: [aPayment('2027-01-15', 200), aPayment('2027-01-17', 50)],
+      payments: [{ ...aPayment('2027-01-15', 200), fingerprint: 'f' }, aPayment('2027-01-17', 50)],
     };
     expect(ledgerOn('2027-01-16', records).closed).toBe(800_00);
     expect(ledgerOn('2027-01-17', records).closed).toBe(750_00);

@@ -6,6 +6,7 @@ import { MAX_KURUS } from '../../money';
 import {
   canSplitSpend,
   chargesOf,
+  creditElsewhere,
   cutCalendar,
   instalmentOutlook,
   previewBilling,
@@ -62,7 +63,7 @@ test('what is owed is spending less payments, on any later day', () => {
     fc.property(fc.record(typed), between(0, 1600), (records, days) => {
       const ledger = ledgerOn(addDays(TODAY, days), records);
       expect(net(ledger)).toBe(total(records.spends) - total(records.payments));
-      expect(ledger.credit > 0 && ledger.closed + ledger.open > 0).toBe(false);
+      expect(ledger.credit > 0 && ledger.open > 0).toBe(false);
     })
   );
 });
@@ -73,7 +74,9 @@ test('lines add up to each statement, and only a printed one has an unexplained 
       const ledger = ledgerOn(TODAY, records);
       for (const each of [...ledger.pastStatements, ...ledger.comingStatements]) {
         const lines = statementLines(ledger, each);
-        expect(total(lines)).toBe(each.amount);
+        const { toClosed, toLater } = creditElsewhere(ledger, each, lines);
+        expect(Math.min(toClosed, toLater)).toBeGreaterThanOrEqual(0);
+        if (each.amount > 0) expect(total(lines) + toClosed).toBe(each.amount);
         if (!each.printed) expect(lines.some(({ kind }) => kind === 'notItemised')).toBe(false);
       }
     })

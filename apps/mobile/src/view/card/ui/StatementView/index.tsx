@@ -29,7 +29,6 @@ import { StatementFacts } from '../StatementFacts';
 const ICONS = {
   broughtForward: 'return-down-forward-outline',
   notItemised: 'ellipsis-horizontal-outline',
-  creditMoved: 'swap-horizontal-outline',
 } as const;
 
 function Line({ line, ledger }: CardProps & { line: StatementLine }) {

@@ -1,0 +1,57 @@
+import { clamp } from 'es-toolkit';
+import type { Kurus } from '../money';
+import type { Arrears } from './arrears';
+import { estimateCardInterest } from './interest';
+import type { DatedAccount, Statements, StatementSummary } from './statements';
+
+/** A statement with something to pay. Here `amount` is what it adds to the dues before it. */
+export interface CardDue extends StatementSummary {
+  status: 'overdue' | 'due' | 'coming';
+}
+
+export interface PayableDue extends CardDue {
+  minimumLeft: Kurus;
+  /** What pays it off today, since a payment goes to the oldest statement first. */
+  toSettle: Kurus;
+  /** The share of `amount` that is an estimate. */
+  estimatedInterest: Kurus;
+}
+
+type Balances = DatedAccount & Statements & Arrears;
+
+/** The open statement as it will be cut if nothing more is spent or paid of a late one. */
+export function expectedStatement(ledger: Balances) {
+  const { closed, closedStatement, openStatement, currency, today } = ledger;
+  const carried = today > closedStatement.payBy ? closed : 0;
+  const interest = (carried > 0 && !currency && estimateCardInterest(ledger, 0)?.total) || 0;
+  return { ...openStatement, carried, interest, amount: openStatement.amount + carried + interest };
+}
+
+/** Earliest first. With `carryOverdue`, a missed statement joins the next, as a carried one does. */
+export function cardDues(ledger: Balances, { carryOverdue = false } = {}): PayableDue[] {
+  const dues: PayableDue[] = [];
+  let [toSettle, leastSoFar] = [0, 0];
+  for (const { statement, left, minimumLeft: least, status } of ledger.toPay) {
+    if (status === 'carried' || (status === 'overdue' && carryOverdue)) continue;
+    const amount = left - toSettle;
+    const minimumLeft = clamp(least - leastSoFar, 0, amount);
+    dues.push({ ...statement, status, amount, minimumLeft, toSettle: left, estimatedInterest: 0 });
+    [toSettle, leastSoFar] = [left, Math.max(leastSoFar, least)];
+  }
+
+  const expected = toSettle < ledger.closed ? expectedStatement(ledger) : undefined;
+  for (const statement of ledger.comingStatements) {
+    const { amount, interest } =
+      statement.period === expected?.period ? expected : { ...statement, interest: 0 };
+    toSettle += amount - interest;
+    dues.push({
+      ...statement,
+      status: 'coming',
+      amount,
+      minimumLeft: 0,
+      toSettle,
+      estimatedInterest: interest,
+    });
+  }
+  return dues.filter(({ amount }) => amount > 0);
+}
