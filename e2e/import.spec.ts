@@ -137,7 +137,7 @@ test('a locked statement of an unknown card asks for its password and makes the 
   await see(page, 'Everything you owe, in one place');
 });
 
-test('a photo is read, a row is corrected, and a later import ends its undo', async ({ page }) => {
+test('a photo is read, a row is corrected, and a later import builds on it', async ({ page }) => {
   await openWith(page, [CARD], '/import');
   await chooseFile(page, 'Photos', {
     ...(await fileOf('ekstre.jpg', cardStatementPhoto(STATEMENT))),
@@ -156,7 +156,7 @@ test('a photo is read, a row is corrected, and a later import ends its undo', as
   await expect(field(page, 'Current debt')).toHaveValue('7,000');
   await confirmAndLeaveCard(page);
   await openHistory(page);
-  await see(page, 'Edited since import; undo unavailable');
+  await see(page, /A later import builds on this one/);
   await page.goto('/card/card');
   await see(page, '₺7,000.00', '₺6,845.50');
 });

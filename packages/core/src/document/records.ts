@@ -11,7 +11,11 @@ export const importBatchSchema = z.object({
   subject: labelSchema,
   /** The card or holdings it went into. */
   targets: z.array(recordIdSchema),
+  /** The fields it changed. The rows it added are not here: they carry its id. */
   changes: z.array(recordChangeSchema),
+  /** How many records it wrote, and a hash of them. Without these, `changes` holds each whole. */
+  count: z.int().optional(),
+  digest: z.string().max(64).optional(),
 });
 export type ImportBatch = Stored<typeof importBatchSchema>;
 

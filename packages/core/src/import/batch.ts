@@ -1,26 +1,31 @@
-import { isEqual, omit, pickBy } from 'es-toolkit';
-import { bookAfter, type Book } from '../book';
+// An import's entry in the history. It holds what Undo needs, and no copy of the rows.
+import { isEqual, omit, pick, pickBy, sortBy, union } from 'es-toolkit';
+import type { Book } from '../book';
 import type { ImportBatch } from '../document';
-import { assertNoOversell } from '../portfolio';
 import {
+  automatic,
+  ENTITIES,
+  nextUpdatedAt,
   put,
   recordKey,
-  Refusal,
-  reversalOf,
+  repeatableId,
   type RecordChange,
   type RecordData,
   type Write,
 } from '../record';
+import { SYNC_LIMITS } from '../sync';
 
 export interface ImportPlan extends Pick<ImportBatch, 'subject' | 'targets'> {
   writes: Write[];
 }
 
+type RecordName = Pick<Write, 'entity' | 'id'>;
+
 const fieldsOf = (record: RecordData) =>
   pickBy(omit(record, ['id', 'updatedAt']), (value) => value !== undefined);
 
 /** Looks up the present fields of the given records. */
-function fieldsNow(book: Book, records: readonly Pick<Write, 'entity' | 'id'>[]) {
+export function fieldsNow(book: Book, records: readonly RecordName[]) {
   const ids = new Set(records.map(({ id }) => id));
   const found = new Map<string, RecordData>();
   for (const entity of new Set(records.map((record) => record.entity))) {
@@ -28,7 +33,7 @@ function fieldsNow(book: Book, records: readonly Pick<Write, 'entity' | 'id'>[])
       if (ids.has(record.id)) found.set(recordKey({ entity, id: record.id }), fieldsOf(record));
     }
   }
-  return (record: Pick<Write, 'entity' | 'id'>) => found.get(recordKey(record)) ?? null;
+  return (record: RecordName) => found.get(recordKey(record)) ?? null;
 }
 
 /** Leaves out writes that would change nothing, so the same file again makes no batch. */
@@ -37,53 +42,75 @@ export function effectiveWrites(book: Book, writes: readonly Write[]) {
   return writes.filter((write) => !isEqual(current(write), write.data && fieldsOf(write.data)));
 }
 
-/** Pending exchange rates fill in by themselves, which is no edit. */
-const isAsImported = ({ after }: RecordChange, now: RecordData | null) =>
-  isEqual(
-    after,
-    now &&
-      omit(
-        now,
-        ['usdTry', 'eurTry'].filter((rate) => !after?.[rate])
+/** Exchange rates fill in by themselves, which is no edit. The marks would only slow the hash. */
+const UNHASHED = new Set(['usdTry', 'eurTry', 'importBatchId', 'fingerprint']);
+
+export const digestOf = (changes: readonly RecordChange[]) =>
+  repeatableId(
+    sortBy(changes, ['id', 'entity'])
+      .flatMap(({ after }) =>
+        after
+          ? Object.keys(after)
+              .filter((name) => !UNHASHED.has(name))
+              .sort()
+              .map((name) => name + JSON.stringify(after[name]))
+          : '-'
       )
+      .join()
   );
 
-const parentsInUse = (book: Book) =>
-  new Set([
-    ...book.Transaction.map(({ holdingId }) => holdingId),
-    ...[...book.CardSpend, ...book.CardStatement].map(({ cardId }) => cardId),
-    ...book.Payment.map(({ targetId }) => targetId),
-  ]);
-
-const buildsOn = (batch: ImportBatch) => (later: ImportBatch) =>
-  later.status === 'applied' &&
-  later.createdAt > batch.createdAt &&
-  later.targets.some((id) => batch.targets.includes(id));
-
-/** The writes that undo a batch, or `undefined` when something has been built on it since. */
-export function undoOf(book: Book, batch: ImportBatch): Write[] | undefined {
-  if (batch.status !== 'applied' || book.ImportBatch.some(buildsOn(batch))) return undefined;
-  const current = fieldsNow(book, batch.changes);
-  if (!batch.changes.every((change) => isAsImported(change, current(change)))) return undefined;
-
-  const reversal = reversalOf(batch.changes);
-  const undone = bookAfter(book, reversal);
-  try {
-    assertNoOversell(book, undone);
-  } catch {
-    return undefined;
-  }
-  // A card or holding that the batch created stays if the user has since added to it.
-  const inUse = parentsInUse(undone);
-  return [
-    ...reversal.filter(({ id, data }) => data || !inUse.has(id)),
-    put('ImportBatch', { ...batch, status: 'undone' }),
-  ];
+function narrowed({ before, after, ...record }: RecordChange): RecordChange {
+  if (!before || !after) return { ...record, before, after: after && {} };
+  const changed = union(Object.keys(before), Object.keys(after)).filter(
+    (name) => !isEqual(before[name], after[name])
+  );
+  return { ...record, before: pick(before, changed), after: pick(after, changed) };
 }
 
-export function planUndo(book: Book, batchId: string) {
-  const batch = book.ImportBatch.find(({ id }) => id === batchId);
-  const writes = batch?.status === 'undone' ? [] : batch && undoOf(book, batch);
-  if (!writes) throw new Refusal('edited_since_import');
-  return writes;
+const summaryOf = (batchId: string, changes: readonly RecordChange[]) => ({
+  count: changes.length,
+  digest: digestOf(changes),
+  changes: changes
+    .filter(({ before, after }) => before ?? after?.importBatchId !== batchId)
+    .map(narrowed),
+});
+
+const ENVELOPE_SIZE = 200;
+const canSync = (batch: object) =>
+  JSON.stringify(batch).length + ENVELOPE_SIZE <= SYNC_LIMITS.recordSize;
+
+/** The history entry of an import that made these changes. */
+export function planBatch(
+  book: Book,
+  { id, docType, subject, targets }: Pick<ImportBatch, 'id' | 'docType' | 'subject' | 'targets'>,
+  changes: readonly RecordChange[],
+  now: number
+) {
+  // Batches are undone newest first, so their order must hold on a slow clock too.
+  const latest = book.ImportBatch.map(({ createdAt }) => createdAt)
+    .sort()
+    .pop();
+  const createdAt = nextUpdatedAt(now, latest);
+  const batch = { id, docType, subject, targets, createdAt, ...summaryOf(id, changes) };
+  if (!canSync(batch)) throw new RangeError('import_too_large');
+  return put('ImportBatch', { ...batch, status: 'applied' });
+}
+
+/** Drops what batches hold of records that are gone, and shrinks one that is too large to sync. */
+export function planBatchCleanup(book: Book): Write[] {
+  const holding = book.ImportBatch.filter(({ changes }) => changes.length > 0);
+  if (holding.length === 0) return [];
+  const live = new Set(ENTITIES.flatMap((entity) => book[entity].map(({ id }) => id)));
+
+  function cleaned(batch: ImportBatch) {
+    const { id, status, targets, changes, digest } = batch;
+    if (status === 'undone' || !targets.some((target) => live.has(target))) return { changes: [] };
+    if (digest) return undefined;
+    const isSound = changes.every((change) => live.has(change.id)) && canSync(batch);
+    return isSound ? undefined : summaryOf(id, changes);
+  }
+  return holding.flatMap((batch) => {
+    const fields = cleaned(batch);
+    return fields ? automatic(put('ImportBatch', { ...batch, ...fields })) : [];
+  });
 }

@@ -7,4 +7,5 @@ export type { JudgedLine, Line } from './lines';
 export * from './row-forms';
 export { bankMatters, holdingOfSymbol } from './trade-lines';
 export * from './trade-plan';
+export * from './undo';
 export * from './upload';

@@ -9,6 +9,14 @@ export function discardPicked({ uri }: { uri: string }) {
   if (copy.exists) copy.delete();
 }
 
+/** Removes the copies left by an app that was closed before it could do so itself. */
+export function discardAllPicked() {
+  for (const picker of ['DocumentPicker', 'ImagePicker']) {
+    const copies = new Directory(Paths.cache, picker);
+    if (copies.exists) copies.delete();
+  }
+}
+
 /** Of the compressed copy that will be sent. Android's picker reports the original's. */
 export const sizeOfPhoto = ({ uri }: ImagePickerAsset) => new File(uri).size;
 

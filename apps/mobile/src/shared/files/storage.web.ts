@@ -1,7 +1,11 @@
+import { noop } from 'es-toolkit';
 import type { DocumentPickerAsset } from 'expo-document-picker';
 import type { ImagePickerAsset } from 'expo-image-picker';
 
 export const discardPicked = ({ uri }: { uri: string }) => URL.revokeObjectURL(uri);
+
+/** A browser forgets them with the page. */
+export const discardAllPicked = noop;
 
 export const sizeOfPhoto = ({ fileSize }: ImagePickerAsset) => fileSize;
 

@@ -82,7 +82,7 @@ test('whatever was typed, and in whatever order documents come, the card ends as
         (held, at) => upload(held, at).book,
         bookOf(...entries.flatMap(typedIn))
       );
-      const { closed, open, accumulated, closedStatement } = ledgerOn({ book }, TODAY);
+      const { closed, open, credit, accumulated, closedStatement } = ledgerOn({ book }, TODAY);
       expect(book.CardSpend.length + book.Payment.length).toBe(entries.length);
       expect(closedStatement.amount).toBe(debtAt(OPEN - 1));
 
@@ -91,9 +91,9 @@ test('whatever was typed, and in whatever order documents come, the card ends as
         (entry) => bank.remainderLast || entry.charges[0].period === OPEN
       );
       const leeway = sumBy(unsure, ({ total, parts }) => (total % parts) * parts);
-      expect(Math.abs(closed + open - debtAt(OPEN))).toBeLessThanOrEqual(leeway);
+      expect(Math.abs(closed + open - credit - debtAt(OPEN))).toBeLessThanOrEqual(leeway);
       expect(Math.abs(accumulated - billed((period) => period > OPEN))).toBeLessThanOrEqual(leeway);
-      for (const at of documents) expect(upload(book, at).batch.changes).toEqual([]);
+      for (const at of documents) expect(upload(book, at).changes).toEqual([]);
     })
   );
 });

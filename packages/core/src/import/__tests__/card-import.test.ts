@@ -36,9 +36,7 @@ test('two equal purchases import as two, the same file again as none, and a flag
   const first = importCard(bookOf(), statement('2026-12', 180), [coffee, coffee]);
   expect(first.book.CardSpend).toHaveLength(2);
 
-  expect(importCard(first.book, statement('2026-12', 180), [coffee, coffee]).batch.changes).toEqual(
-    []
-  );
+  expect(importCard(first.book, statement('2026-12', 180), [coffee, coffee]).changes).toEqual([]);
   const insisted = importCard(first.book, statement('2026-12', 180), [
     coffee,
     { ...coffee, chosen: true },

@@ -2,7 +2,7 @@ import { recordsOf } from '../../backup';
 import { applyVersions, bookAfter, EMPTY_BOOK, stampWrites } from '../../book';
 import { cardLedgers } from '../../card';
 import { put } from '../../record';
-import { effectiveWrites, fingerprintTexts, planCardImport, planTradeImport } from '..';
+import { effectiveWrites, fingerprintTexts, planBatch, planCardImport, planTradeImport } from '..';
 
 const NOW = Date.parse('2027-01-07T12:00:00Z');
 
@@ -38,12 +38,9 @@ function apply(before, rows, cardId, planOf) {
     id
   );
   const { book, changes } = write(before, effectiveWrites(before, plan.writes));
-  const batch = { id, createdAt: id, status: 'applied', targets: plan.targets, changes };
-  return {
-    ...plan,
-    batch,
-    book: changes.length > 0 ? bookAfter(book, [put('ImportBatch', batch)]) : book,
-  };
+  if (changes.length === 0) return { ...plan, changes, book };
+  const entry = planBatch(book, { ...plan, id, docType: 'fundTx' }, changes, NOW);
+  return { ...plan, changes, batch: entry.data, book: bookAfter(book, [entry]) };
 }
 
 export const importCard = (book, figures, rows, numbers = []) =>

@@ -139,7 +139,7 @@ test.each([{ amount: 5000 }, { part: 2 }, { parts: 8 }, { date: '2026-09-20' }])
   (misreadAs) => {
     const { book } = importCard(bookOf(), statement('2026-11', 500), [{ ...sofa(3), misreadAs }]);
     const again = importCard(book, statement('2026-11', 500), [{ ...sofa(3), ...misreadAs }]);
-    expect(again.batch.changes).toEqual([]);
+    expect(again.changes).toEqual([]);
   }
 );
 

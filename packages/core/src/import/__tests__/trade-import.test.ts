@@ -12,7 +12,7 @@ test('a list printed newest first is replayed in order, with its profit', () => 
   const first = importTrades(EMPTY_BOOK, rows);
   expect(first.missingOpenings).toEqual([]);
   expect(first.lines[0].realisedTry).toBe('225');
-  expect(importTrades(first.book, rows).batch.changes).toEqual([]);
+  expect(importTrades(first.book, rows).changes).toEqual([]);
 });
 
 test('a sale with no earlier buy asks for what is missing', () => {

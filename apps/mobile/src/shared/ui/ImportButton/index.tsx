@@ -1,9 +1,19 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useRecords } from '../../db';
 import { useIsOnline } from '../../lib';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { dotted, Text } from '../Text';
+import { TextLink } from '../TextLink';
+
+/** The history needs no server, so it stays in reach while the import screen is not. */
+function HistoryLink() {
+  const { t } = useTranslation('imports');
+  if (useRecords('ImportBatch').length === 0) return null;
+  return <TextLink label={t('history.title')} onPress={() => router.navigate('/import/history')} />;
+}
 
 /** The way into document import, which needs the server. `wide` is for an empty state. */
 export function ImportButton({ wide }: { wide?: boolean }) {
@@ -19,9 +29,12 @@ export function ImportButton({ wide }: { wide?: boolean }) {
     <>
       <Button variant="outlined" {...button} />
       {disabled && (
-        <Text size="caption" tone="muted" className="-mt-1 text-center">
-          {t('imports:offline')}
-        </Text>
+        <View className="-mt-1 items-center">
+          <Text size="caption" tone="muted">
+            {t('imports:offline')}
+          </Text>
+          <HistoryLink />
+        </View>
       )}
     </>
   );
@@ -32,8 +45,11 @@ export function ImportOfflineNote() {
   const { t } = useTranslation(['common', 'imports']);
   if (useIsOnline()) return null;
   return (
-    <Text size="caption" tone="muted">
-      {dotted(t('importDocument'), t('imports:offline'))}
-    </Text>
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <Text size="caption" tone="muted">
+        {dotted(t('importDocument'), t('imports:offline'))}
+      </Text>
+      <HistoryLink />
+    </View>
   );
 }

@@ -30,6 +30,9 @@ export const pickDocument = async (): Promise<PickedFile[]> =>
 export const pickPhotos = () =>
   ImagePicker.launchImageLibraryAsync({
     ...PHOTO_OPTIONS,
+    // iOS compresses only JPEG, so it is asked for that in place of the gallery's HEIC.
+    preferredAssetRepresentationMode:
+      ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
     allowsMultipleSelection: true,
     orderedSelection: true,
     selectionLimit: MAX_DOCUMENT_PAGES,

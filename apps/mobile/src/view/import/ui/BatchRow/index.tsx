@@ -1,0 +1,101 @@
+import type { ImportBatch } from '@kesedar/core/document';
+import { importsBuiltOn, undoOf } from '@kesedar/core/import';
+import { remove } from '@kesedar/core/record';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useBook } from '~/shared/db';
+import { useFormat } from '~/shared/format';
+import {
+  commitWithUndo,
+  confirmFirst,
+  dotted,
+  IconButton,
+  Row,
+  showMenu,
+  Span,
+  TextLink,
+  Tile,
+} from '~/shared/ui';
+import { undoImport } from '../../model/applyImport';
+import { DOCUMENT_TILES } from '../../model/tiles';
+import { useSymbolName } from '../../model/useSymbolName';
+
+export function BatchRow({ batch }: { batch: ImportBatch }) {
+  const { t } = useTranslation(['imports', 'common']);
+  const format = useFormat();
+  const book = useBook();
+  const nameOf = useSymbolName();
+  const undone = batch.status === 'undone';
+  const later = undone ? [] : importsBuiltOn(book, batch);
+  const count = later.length;
+  // A run of imports is tried only on Undo, since every row of a long history would repeat it.
+  const undoable = useMemo(
+    () => count > 0 || undoOf(book, batch) !== undefined,
+    [book, batch, count]
+  );
+
+  async function undo() {
+    const others = later.map(({ docType, createdAt }) =>
+      dotted(t(`types.${docType}`), format.day(createdAt))
+    );
+    const agreed =
+      count === 0 ||
+      (await confirmFirst({
+        title: t('history.builtOn', { count }),
+        message: [t('history.undoAllWhy'), ...others].join('\n'),
+        confirm: t('history.undoAll', { count }),
+      }));
+    if (agreed) await undoImport(batch.id, count);
+  }
+
+  const name = t(`types.${batch.docType}`);
+  const offerRemoval = () =>
+    showMenu(name, [
+      {
+        icon: 'trash-outline',
+        tone: 'loss',
+        label: t('history.remove'),
+        hint: undone ? undefined : t('history.removeHint'),
+        onPress: () => commitWithUndo([remove('ImportBatch', batch.id)], t('history.removed')),
+      },
+    ]);
+
+  const records = batch.count ?? batch.changes.length;
+  const details = dotted(
+    batch.docType === 'metalReceipt'
+      ? batch.subject.split(', ').map(nameOf).join(', ')
+      : batch.subject,
+    format.day(batch.createdAt),
+    records > 0 && t('history.changes', { count: records })
+  );
+  return (
+    <Row
+      leading={<Tile {...DOCUMENT_TILES[batch.docType]} {...(undone && { tone: 'muted' })} />}
+      title={name}
+      tone={undone ? 'muted' : 'ink'}
+      subtitle={
+        <>
+          {details}
+          {(undone || !undoable || count > 0) && '\n'}
+          {undone && <Span tone="ink">{t('history.undone')}</Span>}
+          {count > 0 && t('history.builtOn', { count })}
+          {!undone && !undoable && (
+            <Span tone="gold">{t('common:failure.edited_since_import')}</Span>
+          )}
+        </>
+      }
+      trailing={
+        <View className="-ml-2 -mr-3 flex-row">
+          {undoable && <TextLink label={t('common:undo')} onPress={undo} className="justify-end" />}
+          <IconButton
+            icon="ellipsis-vertical"
+            tone="muted"
+            label={t('history.more', { name })}
+            onPress={offerRemoval}
+          />
+        </View>
+      }
+    />
+  );
+}
