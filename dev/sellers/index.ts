@@ -11,8 +11,16 @@ export { offersReady, storeOfferHistory } from './warm-up';
 
 const HOSTS = Object.keys({ ...PRODUCT_PAGES, ...LISTING_PAGES });
 
-/** One shop turns servers away, as real ones do, so that the unreachable state can be seen. */
-const REFUSING_HOST = 'altinanne.com';
+// The shops behave as other people's servers found them. docs/sellers.md has the evidence.
+const REFUSALS: Record<string, number> = {
+  'altinanne.com': 403,
+  'www.gramal.com.tr': 403,
+  'rimagold.com.tr': 403,
+  'www.pttavm.com': 403,
+  'www.gramaltin.com': 404,
+};
+const CLOSED_PATHS: Record<string, string> = { 'www.pazarama.com': '/arama' };
+const FROZEN_HOST = 'altindukkani.com.tr';
 
 function productAt(path: string) {
   if (path.includes('ceyrek')) return 'quarter-coin';
@@ -22,7 +30,7 @@ function productAt(path: string) {
 /** Every listing page holds the whole range, whatever was searched for. */
 export function sellerPage({ host, pathname }: URL, moment: Moment) {
   const [productPage, listingPage] = [PRODUCT_PAGES[host], LISTING_PAGES[host]];
-  if (listingPage && !pathname.startsWith('/urun/')) {
+  if (listingPage && !/^\/urun\/|-p-\d+$/.test(pathname)) {
     return page(
       listingPage(PRODUCT_KEYS.flatMap((key) => withDecoys(stockItem(host, key, moment))))
     );
@@ -32,10 +40,13 @@ export function sellerPage({ host, pathname }: URL, moment: Moment) {
 }
 
 export function simulatedSellers({ moving }: { moving: boolean }): SimulatedHosts {
+  const startedAt = Date.now();
   const answer: SimulatedHost = ({ url }, reply) => {
-    if (url.host === REFUSING_HOST) return reply.status(403).send('Forbidden');
-    if (url.pathname === '/robots.txt') return 'User-agent: *\nDisallow: /sepet';
-    const now = Date.now();
+    const refusal = REFUSALS[url.host];
+    if (refusal) return reply.status(refusal).send();
+    if (url.pathname === '/robots.txt')
+      return `User-agent: *\nDisallow: ${CLOSED_PATHS[url.host] ?? '/sepet'}`;
+    const now = url.host === FROZEN_HOST ? startedAt : Date.now();
     const gramPrice = simulatedPrice('gram-gold', now, moving);
     return reply.type('text/html').send(sellerPage(url, { at: moving ? now : 0, gramPrice }));
   };

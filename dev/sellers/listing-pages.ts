@@ -37,13 +37,6 @@ export const LISTING_PAGES: Record<string, (items: Item[]) => string> = {
        <div data-testid="base-product-card-price-container"><p>Son 10 Günün En Düşük Fiyatı</p>
        <p>${lira(card + 100)}</p><p>Sepette</p><p>${lira(card)}</p></div></a></div>`
   ),
-  'www.amazon.com.tr': cards(
-    ({ title, path, card }, badge) =>
-      `<div data-component-type="s-search-result" data-asin="${path.slice(6)}">
-       <h2 aria-label="Sponsorlu Reklam - ${title}"></h2>${badge}<div data-cy="price-recipe">
-       <span class="a-price a-text-price"><span class="a-offscreen">${lira(card + 200)}</span></span>
-       <span class="a-price"><span class="a-offscreen">${lira(card)}</span></span></div></div>`
-  ),
   'www.pttavm.com': (items) => {
     const products = items
       .filter((item) => !item.soldOut)
@@ -64,33 +57,5 @@ export const LISTING_PAGES: Record<string, (items: Item[]) => string> = {
     return jsonScript('id="__NEXT_DATA__" type="application/json"', {
       props: { pageProps: { data: { searchResult: { items: [{ variants }] } } } },
     });
-  },
-  'www.hepsiburada.com': (items) => {
-    const variantList = items.map(({ title, path, card, soldOut }) => ({
-      name: title,
-      url: path,
-      procurable: !soldOut,
-      listing: {
-        priceInfo: { price: card + 80 },
-        merchantName: MERCHANT,
-        categorizedLabels: {
-          winner: [{ text: 'Sepette 50 TL indirim' }],
-          campaign: [{ text: `Sepette ${lira(card)}` }],
-        },
-      },
-    }));
-    const html = `render({'STATE': ${JSON.stringify({ data: { products: [{ variantList }] } })}})`;
-    return jsonScript('id="reduxStore"', {
-      voltranState: { fragmentsMap: { 1: { ProductList: { html } } } },
-    });
-  },
-  'www.trendyol.com': (items) => {
-    const products = items.map(({ title, path, card, soldOut }) => ({
-      name: title,
-      url: path,
-      price: { current: card + 60, discountedPrice: card },
-      tagStockBar: { isSoldOut: soldOut },
-    }));
-    return `<script>window["__single-search-result__PROPS"]=${JSON.stringify({ data: { products } })};</script>`;
   },
 };

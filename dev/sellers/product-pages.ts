@@ -13,9 +13,13 @@ const wooAmount = (price: number) =>
 export const PRODUCT_PAGES: Record<string, (item: Item) => string> = {
   'www.ahlatcistore.com.tr': ({ card, transfer }) =>
     `<p class="text-[18px] font-bold">${lira(card)}</p><p class="text-[18px]">${lira(transfer)}</p>`,
-  'www.nadirgold.com': ({ title, card, transfer }) => {
-    const product = { name: title, prices: { price: card, bankTransferPrice: transfer } };
-    return `<script>self.__next_f.push([1,${JSON.stringify(`7:${JSON.stringify(product)}`)}])</script>`;
+  'www.nadirgold.com': ({ title, transfer }) => {
+    const product = { name: title, prices: { bankTransferPrice: transfer } };
+    const weights = [1, 5, 10, 20, 50, 100].map(
+      (grams) =>
+        `<a href="https://www.nadirgold.com/${grams}-gram-altin-kulce-altin">${grams} Gr</a>`
+    );
+    return `${weights.join('')}<script>self.__next_f.push([1,${JSON.stringify(`7:${JSON.stringify(product)}`)}])</script>`;
   },
   'gencaygold.com': ({ card, transfer }) =>
     `<p class="eft-price">${wooAmount(transfer * 0.99)}</p>
@@ -24,7 +28,8 @@ export const PRODUCT_PAGES: Record<string, (item: Item) => string> = {
     labelled('Tek Çekim', card) + labelled('Havale', transfer),
   'samsunaltinrafineri.com': ({ card, transfer }) =>
     `<b class="price-amount">${lira(card)}</b><div class="bg-secondary"><span>${lira(transfer)}</span></div>`,
-  'etopaloglualtin.com': (item) =>
+  'etopaloglualtin.com': ({ card }) => `<span data-toggle="price-sell-vat">${lira(card)}</span>`,
+  'www.idefix.com': (item) =>
     jsonScript('type="application/ld+json"', { '@graph': [schemaProduct(item)] }),
   'altindukkani.com.tr': ({ card, transfer }) =>
     `<b class="product-price">${lira(card)}</b><b class="product-price-not-discounted">${lira(transfer)}</b>`,

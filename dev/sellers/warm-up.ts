@@ -7,8 +7,10 @@ import { RANGE_MS, thinByAge } from '@kesedar/server/market/history/ranges';
 import { saveSeries } from '@kesedar/server/market/history/series-store';
 import { SELLERS } from '@kesedar/server/offers/sellers/index';
 import { sourceNameOf } from '@kesedar/server/offers/sellers/seller';
-import { loadOffers } from '@kesedar/server/offers/store';
-import { range, round, uniqBy } from 'es-toolkit';
+import { loadOffers, savePage } from '@kesedar/server/offers/store';
+import { sellerPages } from '@kesedar/server/offers/tables';
+import { eq } from 'drizzle-orm';
+import { mapValues, range, round, uniqBy } from 'es-toolkit';
 import { simulatedPrice } from '../sources';
 
 /** Resolves once every seller has been visited, whether it answered or not. */
@@ -20,9 +22,25 @@ export async function offersReady(serverUrl: string): Promise<void> {
   }
 }
 
+/** As if the server had seen the shop whose price stands still since then. */
+async function backdateFrozenShop(db: Db, since: number) {
+  const at = new Date(since).toISOString();
+  for (const page of await db
+    .select()
+    .from(sellerPages)
+    .where(eq(sellerPages.sellerId, 'altin-dukkani'))) {
+    await savePage(db, {
+      ...page,
+      offers: page.offers.map((offer) => ({ ...offer, at, frozen: true })),
+      standings: mapValues(page.standings, () => ({ since, frozen: true as const })),
+    });
+  }
+}
+
 /** Gives each current offer a made-up month that follows the simulated gram price. */
 export async function storeOfferHistory(db: Db, moving: boolean) {
   const now = Date.now();
+  await backdateFrozenShop(db, now - RANGE_MS['1M']);
   const offers = await loadOffers(db, now);
   const gramAt = (at: number) => simulatedPrice('gram-gold', at, moving);
   const month = range(now - RANGE_MS['1M'], now + 1, HOUR_MS);

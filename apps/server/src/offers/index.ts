@@ -6,7 +6,7 @@ import { createOfferHistory } from './history';
 import { serveOffers } from './routes';
 import { SELLERS } from './sellers';
 import { sourceNameOf } from './sellers/seller';
-import { savePage } from './store';
+import { loadStandings, savePage } from './store';
 import { visitSeller } from './visit';
 
 const WAIT_FOR_FRESH_GOLD_MS = 10_000;
@@ -41,8 +41,9 @@ export function registerOffers(app: Api, context: ServerContext, { poller, quote
           request,
           now,
           gramPrice: quoteOf('gram-gold')?.bid,
-          onPage: (path, offers) =>
-            savePage(db, { sellerId: seller.id, path, offers, at: now() }).then(noteChange),
+          standings: await loadStandings(db, seller.id),
+          onPage: (path, found) =>
+            savePage(db, { sellerId: seller.id, path, ...found, at: now() }).then(noteChange),
         });
         await record(seller.id);
         return problem;

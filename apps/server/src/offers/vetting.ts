@@ -10,7 +10,7 @@ const LOWEST_SELLING = 0.97;
 const HIGHEST_SELLING = 1.4;
 const LOWEST_BUY_BACK = 0.9;
 
-interface Sighting {
+export interface Sighting {
   seller: Seller;
   pageUrl: string;
   at: number;
@@ -28,7 +28,7 @@ function priceCheck(productKey: ProductKey, gramPrice?: number) {
   };
 }
 
-function ownLink(link: string, pageUrl: string) {
+export function ownLink(link: string, pageUrl: string) {
   const url = URL.parse(link, pageUrl);
   const isOwn = url && url.href.startsWith(`${new URL(pageUrl).origin}/`);
   return isOwn ? url.href : undefined;

@@ -3,8 +3,10 @@ import { difference } from 'es-toolkit';
 import { SourceError, type SourceRequest } from '../outbound';
 import type { Listing } from './readers/listing';
 import { ClosedToRobots, obeyingRobots } from './robots';
-import type { Seller } from './sellers/seller';
-import { vetListing } from './vetting';
+import type { Page, Seller } from './sellers/seller';
+import { standingAfter, standingKeyOf, type Standings } from './standstill';
+import { matchTitle } from './titles/match';
+import { ownLink, vetListing, type Sighting } from './vetting';
 
 /** The fault of one address. After any other the host is refusing or ailing, and is left alone. */
 const isPageFault = (fault: SourceError) =>
@@ -17,17 +19,44 @@ interface Visit {
   request: SourceRequest;
   now(): number;
   gramPrice?: number;
+  /** What the last visit left, by path. */
+  standings?: ReadonlyMap<string, Standings>;
   /** Called as each page is read, so that a ranking need not wait for the whole visit. */
-  onPage?(path: string, offers: SellerOffer[]): Promise<unknown>;
+  onPage?(path: string, found: ReturnType<typeof judge>): Promise<unknown>;
+}
+
+/** A frozen offer keeps the time at which its price was new, so it ranks as old. */
+function judge(listings: Listing[], sighting: Sighting, before: Standings = {}) {
+  const standings: Standings = {};
+  const vetted = listings.flatMap((listing) => {
+    if (!matchTitle(listing.title)) return [];
+    const key = standingKeyOf(listing);
+    standings[key] = standingAfter(before[key], sighting.at, sighting.gramPrice);
+    const { since, frozen } = standings[key];
+    const offer = vetListing(listing, frozen ? { ...sighting, at: since } : sighting);
+    return offer ? { ...offer, frozen } : [];
+  });
+  return { offers: contenders(vetted, sighting.at), standings };
+}
+
+/** The seller's own pages, then one linked page for each product that they left without an offer. */
+function* pagesToRead(seller: Seller, offers: SellerOffer[], linked: Map<string, Page>) {
+  yield* seller.pages;
+  for (const [productKey, page] of linked) {
+    const isKnown = seller.pages.some(({ path }) => path === page.path);
+    if (!isKnown && !offers.some((offer) => offer.productKey === productKey)) yield page;
+  }
 }
 
 /** Reads a seller's pages in turn. Throws when a fault left it with no offer at all. */
-export async function visitSeller(seller: Seller, { request, now, gramPrice, onPage }: Visit) {
+export async function visitSeller(seller: Seller, visit: Visit) {
+  const { request, now, gramPrice, standings, onPage } = visit;
   const politeRequest = obeyingRobots(request);
   const offers: SellerOffer[] = [];
+  const linked = new Map<string, Page>();
   let fault: SourceError | undefined;
 
-  for (const { path, load } of seller.pages) {
+  for (const { path, load } of pagesToRead(seller, offers, linked)) {
     const pageUrl = seller.origin + path;
     try {
       const listings = await load(politeRequest, pageUrl);
@@ -36,10 +65,14 @@ export async function visitSeller(seller: Seller, { request, now, gramPrice, onP
         continue;
       }
       const sighting = { seller, pageUrl, gramPrice, at: now() };
-      const vetted = listings.flatMap((listing) => vetListing(listing, sighting) ?? []);
-      const cheapest = contenders(vetted, sighting.at);
-      offers.push(...cheapest);
-      await onPage?.(path, cheapest);
+      const found = judge(listings, sighting, standings?.get(path));
+      offers.push(...found.offers);
+      await onPage?.(path, found);
+      for (const { productKey, link } of listings.flatMap(({ related = [] }) => related)) {
+        const url = ownLink(link, pageUrl);
+        if (url && !linked.has(productKey))
+          linked.set(productKey, { path: new URL(url).pathname, load });
+      }
     } catch (error) {
       if (!(error instanceof SourceError)) throw error;
       fault = error;

@@ -7,9 +7,9 @@ import { PAYMENT_METHODS, type PaymentMethod, type SellerOffer } from './schemas
 
 export const OFFER_INTERVAL_MS = 15 * MINUTE_MS;
 
-/** An offer is old once its seller has missed a whole round. */
-const isOldOffer = ({ at }: SellerOffer, now: number) =>
-  now - Date.parse(at) > 2 * OFFER_INTERVAL_MS;
+/** An offer is old once its seller has missed a whole round, or its price has stopped following gold. */
+const isOldOffer = ({ at, frozen = false }: SellerOffer, now: number) =>
+  frozen || now - Date.parse(at) > 2 * OFFER_INTERVAL_MS;
 
 export interface RankedOffer {
   offer: SellerOffer;
@@ -28,6 +28,13 @@ function priceBy(offer: SellerOffer, method: PaymentMethod): Pick<RankedOffer, '
     : { price: offer.transferPrice, basis: 'transfer' };
 }
 
+const isPayableBy = ({ basis }: RankedOffer, method: PaymentMethod) =>
+  basis === method || basis === 'listed';
+
+/** The first price that can be paid this way, even an old one, before any that cannot. */
+export const headlineOf = (rows: readonly RankedOffer[], method: PaymentMethod) =>
+  rows.find((row) => isPayableBy(row, method));
+
 /** One product's offers, one a seller and cheapest first. Those that cannot compete come last. */
 export function rankOffers(
   offers: readonly SellerOffer[],
@@ -35,8 +42,9 @@ export function rankOffers(
   method: PaymentMethod,
   now: number
 ): RankedOffer[] {
-  const handicap = ({ old, basis }: RankedOffer) =>
-    old ? 2 : Number(basis !== method && basis !== 'listed');
+  // Offline every offer grows old, and a frozen one must not then lead the others.
+  const handicap = (row: RankedOffer) =>
+    (row.offer.frozen ? 4 : 0) + (row.old ? 2 : 0) + (isPayableBy(row, method) ? 0 : 1);
   const priced = offers
     .filter((offer) => offer.productKey === productKey)
     .map((offer) => ({

@@ -24,6 +24,7 @@ export const sellerOfferSchema = z.object({
   buyBackPrice: liraSchema.optional(),
   url: z.string().startsWith('https://'),
   at: instantSchema,
+  frozen: z.boolean().optional().describe('The price has stood still since `at` while gold moved'),
 });
 export type SellerOffer = z.infer<typeof sellerOfferSchema>;
 

@@ -13,7 +13,7 @@ const seller = {
 };
 
 /** A constructed shop. A number stands for that HTTP status. */
-function visit(changes) {
+function visit(changes, circumstances) {
   const replies = {
     '/robots.txt': 404,
     '/gram': '<h1>1 gr Altın</h1><b>7.300 TL</b>',
@@ -25,7 +25,7 @@ function visit(changes) {
     if (typeof reply === 'number') throw new SourceError(`HTTP ${reply}`, reply);
     return reply;
   });
-  const outcome = visitSeller(seller, { request, now: () => 0, gramPrice: 7000 });
+  const outcome = visitSeller(seller, { request, now: () => 0, gramPrice: 7000, ...circumstances });
   const asked = () => request.mock.calls.map(([url]) => new URL(url).pathname);
   return { outcome, request, asked };
 }
@@ -60,6 +60,69 @@ describe('a visit', () => {
     expect(offers).toMatchObject([{ productKey: 'quarter-coin', price: 11_600 }]);
     expect(problem).toBe(`No offer for bar-1g (${cause})`);
   });
+});
+
+test('links to other weights are followed once each, on the same site only', async () => {
+  const links = [
+    ['/5', '5 Gr'],
+    ['/5-again', '5 gr Külçe Altın'],
+    ['//other.test/10', '10 Gr'],
+    ['/silver', '50 gr Gümüş Külçe'],
+    ['/gram-2', '1 Gr'],
+    ['/all', 'Gram Altın'],
+  ]
+    .map(([href, label]) => `<a href="${href}">${label}</a>`)
+    .join('');
+  const { outcome, asked } = visit({
+    '/gram': `<h1>1 gr Altın</h1><b>7.300 TL</b>${links}`,
+    '/5': `<h1>5 gr Altın</h1><b>36.000 TL</b>${links}`,
+  });
+  expect((await outcome).offers.at(-1)).toMatchObject({
+    productKey: 'bar-5g',
+    price: 36_000,
+    url: 'https://shop.test/5',
+  });
+  expect(asked()).toEqual(['/robots.txt', '/gram', '/ceyrek', '/5']);
+});
+
+test.each([
+  ['gold rests for a weekend', [[60, 7010, 7300]], false],
+  ['gold has only just moved', [[0.5, 7100, 7300]], false],
+  ['gold has moved', [[2, 7100, 7300]], true],
+  [
+    'gold has moved and come back',
+    [
+      [2, 6900, 7300],
+      [4, 7000, 7300],
+    ],
+    true,
+  ],
+  [
+    'it was too low to believe for a while',
+    [
+      [2, 7600, 7300],
+      [4, 7400, 7300],
+    ],
+    true,
+  ],
+  [
+    'the shop has repriced',
+    [
+      [2, 7100, 7300],
+      [4, 7100, 7400],
+    ],
+    false,
+  ],
+])('a price is frozen or not when %s', async (_, later, frozen) => {
+  const standings = new Map();
+  const onPage = (path, found) => standings.set(path, found.standings);
+  let offer;
+  for (const [hour, gramPrice, price] of [[0, 7000, 7300], ...later]) {
+    const page = { '/gram': `<h1>1 gr Altın</h1><b>${price} TL</b>` };
+    const now = () => hour * 3_600_000;
+    [offer] = (await visit(page, { now, gramPrice, standings, onPage }).outcome).offers;
+  }
+  expect([Boolean(offer.frozen), Date.parse(offer.at) === 0]).toEqual([frozen, frozen]);
 });
 
 describe('vetting', () => {

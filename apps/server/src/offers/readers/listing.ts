@@ -1,3 +1,5 @@
+import type { ProductKey } from '@kesedar/core/offer';
+
 /** What a page says of one product, before any of it is believed. */
 export interface Listing {
   title: string;
@@ -9,6 +11,8 @@ export interface Listing {
   buyBackPrice?: number;
   soldOut?: boolean;
   merchant?: string;
+  /** The other weights and coins that a product's own page links to. */
+  related?: { productKey: ProductKey; link: string }[];
 }
 
 export type Reader = (page: string) => Listing[];

@@ -9,8 +9,7 @@ interface CardSelectors {
   card?: string;
   title: string;
   price: string;
-  /** A selector, or the way to make the address from the card's attributes. */
-  link?: string | ((attributes: Record<string, string>) => string);
+  link?: string;
 }
 
 /** Reads a category or search page, one listing a card. */
@@ -26,14 +25,10 @@ export function productCards({ link = 'a[href]', ...selectors }: CardSelectors):
     return cards.toArray().map((element) => {
       const card = $(element);
       const heading = card.find(selectors.title).first();
-      const title = heading.attr('title') || heading.attr('aria-label') || heading.text();
-      const hrefOf = (anchor: string) =>
-        [heading.find(anchor), heading.closest(anchor), card.find(anchor)]
-          .map((found) => found.attr('href'))
-          .find(Boolean);
+      const anchors = [heading.find(link), heading.closest(link), card.find(link)];
       return {
-        title: title.replace(/^\s*Sponsorlu(?: Reklam|)[ -]*/, ''),
-        link: typeof link === 'string' ? hrefOf(link) : link(card.attr() ?? {}),
+        title: heading.attr('title') || heading.text(),
+        link: anchors.map((anchor) => anchor.attr('href')).find(Boolean),
         cardPrice: payablePrice(card.find(selectors.price).first().text()),
         soldOut: saysSoldOut(card.text()),
       };

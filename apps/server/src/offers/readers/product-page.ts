@@ -19,6 +19,21 @@ function looksSoldOut($: CheerioAPI) {
   return saysSoldOut(text) && !/sepete ekle/i.test(text);
 }
 
+const MOST_LINKS_SOUGHT = 1000;
+const BARE_WEIGHT = /^[\d.,]+ ?(?:g|gr|gram)$/i;
+
+/** A bare "5 Gr" is a choice of weight for the product on the page. */
+function relatedProducts($: CheerioAPI) {
+  const links = $('a[href]').slice(0, MOST_LINKS_SOUGHT).toArray();
+  return links.flatMap((link) => {
+    const label = $(link).text().trim();
+    // "Gram Altın" with no weight is a category.
+    const match =
+      /\d/.test(label) && matchTitle(BARE_WEIGHT.test(label) ? `${label} altın` : label);
+    return match ? { productKey: match.productKey, link: link.attribs.href ?? '' } : [];
+  });
+}
+
 /** Reads one product's page. Its JSON-LD stands in where no card price is found. */
 export function productPage(finders: { card?: PriceFinder; transfer?: PriceFinder } = {}): Reader {
   return (page) => {
@@ -38,6 +53,7 @@ export function productPage(finders: { card?: PriceFinder; transfer?: PriceFinde
         title: titles.find(matchTitle) ?? titles[0] ?? '',
         cardPrice: find(finders.card) ?? declared?.cardPrice,
         transferPrice: find(finders.transfer),
+        related: relatedProducts($),
         soldOut: declared?.soldOut ?? looksSoldOut($),
       },
     ];

@@ -1,8 +1,7 @@
 import { embeddedJson } from '../readers/embedded-json';
-import { priceAt, textsAt, valuesAt } from '../readers/json';
+import { priceAt, textsAt } from '../readers/json';
 import { jsonLd } from '../readers/json-ld';
 import { productCards } from '../readers/product-cards';
-import { payablePrice } from '../readers/shop-text';
 import { pagesAt, type Seller } from './seller';
 
 const barQuery = (grams: string) => `${grams} gram 24 ayar külçe altın`;
@@ -17,6 +16,15 @@ const QUERIES = [
 ];
 
 const searches = (prefix: string) => QUERIES.map((query) => prefix + encodeURIComponent(query));
+
+const PAZARAMA_SHOPS = [
+  'ahlatci-kuyumculuk',
+  'agakulche',
+  'altindenizi',
+  'altin-anne',
+  'rimagold',
+  'topaloglu-altin',
+];
 
 const n11Cards = productCards({
   card: 'a.product-item',
@@ -43,9 +51,10 @@ export const MARKETPLACES: Omit<Seller, 'kind' | 'covers'>[] = [
     name: 'Pazarama',
     origin: 'https://www.pazarama.com',
     pages: pagesAt(
-      searches('/arama?q='),
+      // Its search is closed to robots, and its shops' own pages are open.
+      PAZARAMA_SHOPS.map((shop) => `/magaza/${shop}`),
       productCards({
-        card: '[data-testid=listing-product-card-grid]',
+        card: '[data-testid=listing-product-card-grid], [data-testid=listing-product-card]',
         title: '[data-testid=product-card-title]',
         price: '[data-testid=base-product-card-price-container]',
         link: 'a[href*="-p-"]',
@@ -74,64 +83,18 @@ export const MARKETPLACES: Omit<Seller, 'kind' | 'covers'>[] = [
     id: 'idefix',
     name: 'idefix',
     origin: 'https://www.idefix.com',
-    pages: pagesAt(
-      searches('/arama?q='),
-      embeddedJson(
-        [[/id="__NEXT_DATA__"[^<>]*>/, 'props.pageProps.data.searchResult.items.variants']],
-        (item) => ({
-          link: textsAt(item, 'handleUrl')[0],
-          cardPrice: priceAt(item, 'discountedSalesPrice', 'price'),
-        })
-      )
-    ),
-  },
-  {
-    id: 'hepsiburada',
-    name: 'Hepsiburada',
-    origin: 'https://www.hepsiburada.com',
-    pages: pagesAt(
-      searches('/ara?q='),
-      embeddedJson(
-        [
-          [/id="reduxStore"[^<>]*>/, 'voltranState.fragmentsMap.*.ProductList.html'],
-          [/'STATE':/, 'data.products.variantList'],
-        ],
-        (item) => ({
-          cardPrice:
-            textsAt(item, 'listing.categorizedLabels.*.text')
-              .filter((label) => /^sepette/i.test(label))
-              .map(payablePrice)
-              .find(Boolean) ?? priceAt(item, 'listing.priceInfo.price'),
-          soldOut: valuesAt(item, 'procurable').includes(false),
-          merchant: textsAt(item, 'listing.merchantName')[0],
-        })
-      )
-    ),
-  },
-  {
-    id: 'amazon',
-    name: 'Amazon',
-    origin: 'https://www.amazon.com.tr',
-    pages: pagesAt(
-      searches('/s?k='),
-      productCards({
-        card: '[data-component-type=s-search-result][data-asin]',
-        title: 'h2[aria-label], h2:last',
-        price: '[data-cy=price-recipe] .a-price:not(.a-text-price) .a-offscreen',
-        link: (card) => `/dp/${card['data-asin']}`,
-      })
-    ),
-  },
-  {
-    id: 'trendyol',
-    name: 'Trendyol',
-    origin: 'https://www.trendyol.com',
-    pages: pagesAt(
-      searches('/sr?q='),
-      embeddedJson([[/__single-search-result__PROPS"\]\s*=/, 'data.products']], (item) => ({
-        cardPrice: priceAt(item, 'price.discountedPrice', 'price.current'),
-        soldOut: valuesAt(item, 'tagStockBar.isSoldOut').includes(true),
-      }))
-    ),
+    pages: [
+      ...pagesAt(['/24-ayar-1-gram-altin-p-6555489'], jsonLd),
+      ...pagesAt(
+        searches('/arama?q='),
+        embeddedJson(
+          [[/id="__NEXT_DATA__"[^<>]*>/, 'props.pageProps.data.searchResult.items.variants']],
+          (item) => ({
+            link: textsAt(item, 'handleUrl')[0],
+            cardPrice: priceAt(item, 'discountedSalesPrice', 'price'),
+          })
+        )
+      ),
+    ],
   },
 ];

@@ -2,7 +2,7 @@ import type { ProductKey, SellerOffer } from '@kesedar/core/offer';
 import type { SourceRequest } from '../../outbound';
 import type { Listing, Reader } from '../readers/listing';
 
-interface Page {
+export interface Page {
   path: string;
   load(request: SourceRequest, url: string): Promise<Listing[]>;
 }

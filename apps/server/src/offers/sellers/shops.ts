@@ -44,7 +44,8 @@ export const SHOPS: Omit<Seller, 'kind'>[] = [
     id: 'nadir-gold',
     name: 'Nadir Gold',
     origin: 'https://www.nadirgold.com',
-    covers: GRAM_AND_QUARTER,
+    // The 1 g page links to the other weights.
+    covers: [...GRAM_AND_QUARTER, 'bar-5g', 'bar-10g'],
     pages: pagesAt(
       ['/1-gram-altin-kulce-altin', '/ceyrek-altin'],
       productPage({
@@ -96,10 +97,7 @@ export const SHOPS: Omit<Seller, 'kind'>[] = [
     covers: GRAM_AND_QUARTER,
     pages: pagesAt(
       ['/1-gram-24-ayar-995-kulce-altin', '/eski-ceyrek'],
-      productPage({
-        card: '.product-price-old',
-        transfer: '.product-list-row:contains("Havale") .product-list-content',
-      })
+      productPage({ card: '[data-toggle=price-sell-vat]' })
     ),
   },
   {

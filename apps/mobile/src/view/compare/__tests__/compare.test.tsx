@@ -104,3 +104,23 @@ test('a failed first load can be retried, and the list outlives the connection',
   await see('Alpha');
   expect(screen.queryByText(/Cheapest/)).toBeNull();
 });
+
+test('offline, the headline by card is a card price, and never a frozen one', async () => {
+  const frozen = offer('Frozen', { cardPrice: 6900, at: at('09:00'), frozen: true });
+  const offers = [...replies['/offers/board'].offers.slice(0, 3), frozen];
+  const board = { offers, unreachable: [] };
+  await openApp({ url: '/compare', now: '2027-01-07T16:00', replies: { '/offers/board': board } });
+  await tap('Card', 'radio');
+  await see('₺7,300 a gram');
+  await see('Own shop · not following gold');
+  expect(rows().map((row) => row.split(' ')[0])).toEqual(['Market', 'Alpha', 'Counter', 'Frozen']);
+});
+
+test('a history that failed to load says so, and can be retried', async () => {
+  await openApp({ url: '/compare', replies: { ...replies, '/history': undefined } });
+  await see(/Past prices did not load/);
+  expect(screen.queryByText('Too little history to say')).toBeNull();
+  serve(replies);
+  await tap(/Past prices did not load/);
+  await see('Too little history to say');
+});

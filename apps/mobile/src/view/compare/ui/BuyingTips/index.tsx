@@ -74,13 +74,8 @@ export function BuyingTips({ offers, cheapest, method, onPick }: BuyingTipsProps
       <Tip
         question={t('timing.title')}
         answer={timing ? t(`timing.${timing.side}`, timing) : '–'}
-        detail={
-          timing
-            ? t('timing.against', timing)
-            : month.isPending
-              ? t('loading', { ns: 'common' })
-              : t('timing.unknown')
-        }
+        detail={timing ? t('timing.against', timing) : t(`timing.without.${month.status}`)}
+        onPress={!timing && month.isError ? () => month.refetch() : undefined}
         tone={timing ? BUYERS_TONE[timing.side] : 'muted'}
       />
       {best && (

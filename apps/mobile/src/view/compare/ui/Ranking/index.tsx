@@ -1,4 +1,5 @@
 import {
+  headlineOf,
   offerSeriesId,
   rankOffers,
   type OfferBoard,
@@ -27,18 +28,18 @@ export function Ranking({ board, productKey, method, isLive, onPick, onRetry }: 
   const { t, format, namesOf } = useOfferWords();
   const today = useToday();
   const rows = rankOffers(board.offers, productKey, method, useNow());
-  const [first] = rows;
+  const headline = headlineOf(rows, method);
 
   const unreachable = board.unreachable
     .filter(({ products }) => products.includes(productKey))
     .map(({ sellerName }) => sellerName);
   const unreachableNote = unreachable.length > 0 && (
-    <Text size="caption" tone="muted" className={first ? 'mt-2' : 'mt-2 text-center'}>
+    <Text size="caption" tone="muted" className={rows.length > 0 ? 'mt-2' : 'mt-2 text-center'}>
       {t('unreachable', { count: unreachable.length, names: unreachable.join(', ') })}
     </Text>
   );
 
-  if (!first) {
+  if (rows.length === 0) {
     return (
       <EmptyState
         icon="pricetags-outline"
@@ -53,12 +54,12 @@ export function Ranking({ board, productKey, method, isLive, onPick, onRetry }: 
 
   const time = format.moment(newestTime(rows.map(({ offer }) => offer)), today);
   const product = namesOf(productKey).inSentence;
-  const caption = first.rank
+  const caption = headline?.rank
     ? dotted(
         t('cheapestOf', { product }),
         t('sellerCount', { count: rows.filter((row) => row.rank).length })
       )
-    : t(first.old ? 'lastSeen' : 'noCard', { product });
+    : t('lastSeen', { product });
   return (
     <>
       {!isLive && (
@@ -69,10 +70,17 @@ export function Ranking({ board, productKey, method, isLive, onPick, onRetry }: 
           className="mb-3"
         />
       )}
-      <OfferPrice row={first} caption={dotted(caption, format.moment(first.offer.at, today))} />
+      {headline ? (
+        <OfferPrice
+          row={headline}
+          caption={dotted(caption, format.moment(headline.offer.at, today))}
+        />
+      ) : (
+        <Notice icon="card-outline" title={t('noCardSeller')} />
+      )}
       <PriceChart instrumentId={offerSeriesId(productKey, method)} initialRange="1W" tone="amber" />
-      {first.rank && (
-        <BuyingTips offers={board.offers} cheapest={first} method={method} onPick={onPick} />
+      {headline?.rank && (
+        <BuyingTips offers={board.offers} cheapest={headline} method={method} onPick={onPick} />
       )}
       <Band />
       <SellerList rows={rows} />

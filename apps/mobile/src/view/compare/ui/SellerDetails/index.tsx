@@ -44,7 +44,13 @@ export function SellerDetails({ row, onLeave }: { row: RankedOffer; onLeave: () 
       <Text size="caption" tone="muted" className="mb-4 mt-0.5">
         {dotted(t(`kind.${offer.sellerKind}`), offer.merchant)}
       </Text>
-      {row.old && <Notice icon="time-outline" title={t('sheet.old')} className="mb-3" />}
+      {row.old && (
+        <Notice
+          icon="time-outline"
+          title={t(offer.frozen ? 'sheet.frozen' : 'sheet.old')}
+          className="mb-3"
+        />
+      )}
       <OfferPrice row={row} caption={t(`sheet.${basis}`)} />
       <PriceChart
         instrumentId={offerSeriesId(offer.productKey, method, offer.sellerId)}
@@ -65,7 +71,7 @@ export function SellerDetails({ row, onLeave }: { row: RankedOffer; onLeave: () 
             />
           </>
         )}
-        <Fact label={t('sheet.checked')} value={age} />
+        <Fact label={t(offer.frozen ? 'sheet.sameSince' : 'sheet.checked')} value={age} />
       </Panel>
       <View className="mt-4 flex-row gap-3">
         <Button

@@ -26,7 +26,7 @@ export function SellerRow({ row, onPress }: { row: RankedOffer; onPress: () => v
 
   const detail = dotted(
     t(offer.variant ? `variant.${offer.variant}` : `kind.${offer.sellerKind}`),
-    row.old ? t('oldPrice') : t(`basis.${row.basis}`)
+    row.old ? t(offer.frozen ? 'frozenPrice' : 'oldPrice') : t(`basis.${row.basis}`)
   );
   const price = wholeLira(row.price);
   const note = describeRank();

@@ -1,0 +1,1 @@
+ALTER TABLE "seller_pages" ADD COLUMN "standings" json DEFAULT '{}'::json NOT NULL;
