@@ -1,7 +1,7 @@
 import type { Day } from '@kesedar/core/calendar';
-import type { Reading } from '@kesedar/core/document';
+import { checked, type Reading } from '@kesedar/core/document';
 import { readCardDocument } from './card';
-import { checked } from './checks';
+
 import { issuerOf } from './issuer';
 import type { Line } from './layout/lines';
 import { readTradeDocument } from './trade';

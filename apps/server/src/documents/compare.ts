@@ -1,23 +1,23 @@
 // Two readings of one document: the better is kept, and wherever they differ is flagged.
-import type { Reading, ReadingField, ReadingWarning } from '@kesedar/core/document';
+import {
+  checked,
+  type Reading,
+  type ReadingField,
+  type ReadingWarning,
+} from '@kesedar/core/document';
 import { isUndefined, omitBy } from 'es-toolkit';
-import { checked, faultScore, rowsAddUp } from './checks';
+import { faultScore, rowsAddUp } from './checks';
 
 type AnyRow = Reading['rows'][number];
 
+const FIGURES = ['amount', 'kind', 'side', 'quantity', 'unitPrice', 'unitCost', 'balance'];
 /** Descriptions are left out: two readers seldom spell a merchant alike. */
-const figuresOf = (row: AnyRow) =>
-  ('kind' in row
-    ? [row.amount, row.kind]
-    : [row.amount, row.side, row.quantity, row.unitPrice]
-  ).join();
+const DETAILS = [...FIGURES, 'date', 'dueDate', 'part', 'parts', 'symbol', 'fee', 'currency'];
 
-const detailsOf = (row: AnyRow) =>
-  [
-    row.date,
-    figuresOf(row),
-    ...('kind' in row ? [row.part, row.parts] : [row.symbol, row.fee || 0, row.currency]),
-  ].join();
+const valuesOf = (keys: readonly string[]) => (row: Partial<Record<string, unknown>>) =>
+  keys.map((key) => row[key] || '').join();
+const figuresOf = valuesOf(FIGURES);
+const detailsOf = valuesOf(DETAILS);
 
 /** For each row, whether the other reading has it too; and the other's rows that are left over. */
 function pairRows(rows: readonly AnyRow[], others: readonly AnyRow[]) {

@@ -18,6 +18,7 @@ const MESSAGES: Record<DocumentRefusal, string> = {
   unreadable: 'The file is damaged, or no text could be made out in it.',
   not_recognised:
     'This is not a card statement, mid-period summary, list of fund transactions, or gold or silver receipt.',
+  several_documents: 'The pages belong to more than one statement. Send each statement by itself.',
   busy: 'Too many documents are being read. Try again shortly.',
 };
 

@@ -1,4 +1,25 @@
+export { cardRowSchema, type CardReading, type CardRow } from './card-reading';
+export {
+  isLoss,
+  type ForeignAmount,
+  type LeftOut,
+  type LeftOutReason,
+  type ReadingField,
+  type ReadingFields,
+  type ReadingWarning,
+} from './common';
+export * from './kinds';
 export * from './limits';
-export * from './reading';
+export type { LoanReading, LoanRow } from './loan-reading';
+export * from './questions';
 export * from './records';
 export * from './sums';
+export {
+  tradeRowSchema,
+  type Asset,
+  type HoldingListReading,
+  type HoldingRow,
+  type TradeEvent,
+  type TradeReading,
+  type TradeRow,
+} from './trade-reading';

@@ -4,6 +4,9 @@ export const MAX_DOCUMENT_BYTES = 10 * 1024 * 1024;
 /** Pages of a PDF, or photos of one document. */
 export const MAX_DOCUMENT_PAGES = 10;
 
+/** In one sheet. */
+export const MAX_SHEET_ROWS = 10_000;
+
 /** Media types by file extension, for pickers. The server goes by a file's content. */
 export const DOCUMENT_MEDIA_TYPES: Readonly<Record<string, string>> = {
   pdf: 'application/pdf',
@@ -26,6 +29,7 @@ export const DOCUMENT_REFUSALS = {
   password_wrong: 422,
   unreadable: 422,
   not_recognised: 422,
+  several_documents: 422,
   busy: 503,
 } as const;
 export type DocumentRefusal = keyof typeof DOCUMENT_REFUSALS;

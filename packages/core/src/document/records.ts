@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { instantSchema } from '../calendar';
 import { labelSchema, recordChangeSchema, recordIdSchema, type Stored } from '../record';
-import { docTypeSchema } from './reading';
+import { docTypeSchema } from './kinds';
 
 export const importBatchSchema = z.object({
   docType: docTypeSchema,

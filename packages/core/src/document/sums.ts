@@ -1,13 +1,15 @@
 import { sumBy } from 'es-toolkit';
 import { Big, toKurus, type Kurus } from '../money';
-import type { CardRow, ReadingFields } from './reading';
+import type { CardRow } from './card-reading';
+import type { ReadingFields } from './common';
 
 type Billed = Pick<CardRow, 'amount' | 'kind'>;
 
-const netOf = (rows: readonly Billed[]) =>
-  sumBy(rows, ({ amount, kind }) =>
-    toKurus(kind === 'payment' || kind === 'refund' ? -amount : amount)
-  );
+/** What a row adds to the card's debt: negative for a payment or a refund. */
+export const billedAmount = ({ amount, kind }: Billed): Kurus =>
+  toKurus(kind === 'payment' || kind === 'refund' ? -amount : amount);
+
+const netOf = (rows: readonly Billed[]) => sumBy(rows, billedAmount);
 
 /**
  * The printed total less what the rows give: 0 when they add up, undefined with nothing to check.

@@ -41,7 +41,7 @@ export const cardRowValues = (row: Partial<CardRow>) => ({
 export const tradeRowForm = (today: Day) =>
   z.object({
     side: tradeRowSchema.shape.side,
-    symbol: z.string().trim().toUpperCase().pipe(tradeRowSchema.shape.symbol),
+    symbol: z.string().trim().toUpperCase().min(1).pipe(tradeRowSchema.shape.symbol),
     date: dayField({ notAfter: today }),
     quantity: figureField(),
     unitPrice: figureField(),

@@ -112,10 +112,10 @@ export function planTradeImport(
       const sale = saleById.get(line.id);
       return { ...line, realisedTry: sale && describeStep(sale).realised.TRY };
     }),
-    missingOpenings: positions.flatMap((position): Partial<TradeRow>[] => {
+    missingOpenings: positions.flatMap((position) => {
       const opening = openingFor(position);
       return opening
-        ? [{ ...opening, side: 'buy', symbol: symbolOf.get(position.holding.id) }]
+        ? [{ ...opening, side: 'buy' as const, symbol: symbolOf.get(position.holding.id) }]
         : [];
     }),
   };

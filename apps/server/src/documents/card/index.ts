@@ -1,5 +1,5 @@
 import type { Day } from '@kesedar/core/calendar';
-import type { CardReading, ReadingField, ReadingFields } from '@kesedar/core/document';
+import type { CardReading, ReadingFields } from '@kesedar/core/document';
 import { pick } from 'es-toolkit';
 import { findTables, hasColumn } from '../layout/headers';
 import { findLabelled } from '../layout/labels';
@@ -7,10 +7,10 @@ import type { Line } from '../layout/lines';
 import { withOneAmountColumn } from './amounts';
 import { cardNumbers } from './card-numbers';
 import { readCardRows } from './rows';
-import { foreignBalances, summaryCandidates, type Candidates } from './summary';
+import { foreignBalances, summaryCandidates, type Candidates, type CardField } from './summary';
 import { CARD_TABLE, CARD_WORD, MID_PERIOD_TITLE, STATEMENT_TITLE, summaryTerms } from './words';
 
-const FIELDS_OF: Record<CardReading['docType'], ReadingField[]> = {
+const FIELDS_OF: Record<CardReading['docType'], CardField[]> = {
   cardStatement: [
     'periodDebt',
     'minPayment',
@@ -25,13 +25,13 @@ const FIELDS_OF: Record<CardReading['docType'], ReadingField[]> = {
 };
 
 /** Rows that add up prove these, however faintly they were printed. */
-const PROVED_BY_SUM: ReadingField[] = ['periodDebt', 'previousBalance', 'periodSpending'];
+const PROVED_BY_SUM: CardField[] = ['periodDebt', 'previousBalance', 'periodSpending'];
 
 const isTitle = ({ folded }: Line) => MID_PERIOD_TITLE.test(folded) || STATEMENT_TITLE.test(folded);
 
 /** "Dönem içi işlemler" also heads the rows of a statement, so figures count before titles. */
 function typeOf(found: Candidates, opening: readonly Line[]): CardReading['docType'] {
-  const has = (field: ReadingField) => found[field].length > 0;
+  const has = (field: CardField) => found[field].length > 0;
   const title = opening.find(isTitle);
   const saysMidPeriod = title !== undefined && MID_PERIOD_TITLE.test(title.folded);
   if (has('periodDebt') || has('minPayment')) {

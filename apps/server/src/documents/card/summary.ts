@@ -21,8 +21,13 @@ interface Found<Value> {
   unclear: boolean;
 }
 
+export type CardField = Exclude<
+  ReadingField,
+  'principal' | 'monthlyRate' | 'termMonths' | 'startDate'
+>;
+
 /** Every value found for each field. The first is used, and one that differs casts doubt on it. */
-export type Candidates = { [Field in ReadingField]-?: Found<NonNullable<ReadingFields[Field]>>[] };
+export type Candidates = { [Field in CardField]-?: Found<NonNullable<ReadingFields[Field]>>[] };
 
 type Labels = readonly Labelled<SummaryKey>[];
 

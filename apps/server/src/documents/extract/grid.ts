@@ -1,4 +1,5 @@
 import { addDays } from '@kesedar/core/calendar';
+import { MAX_SHEET_ROWS } from '@kesedar/core/document';
 import { toDecimal } from '@kesedar/core/money';
 import { foldText } from '@kesedar/core/text';
 import { DocumentRefused } from '../job';
@@ -7,8 +8,6 @@ import type { Run } from '../layout/lines';
 
 /** Rows of cells, as text. Either may have holes. */
 export type Grid = string[][];
-
-const MAX_SHEET_ROWS = 10_000;
 
 /** Never with three decimals, which could be taken for a group of thousands. */
 export function numberAsText(value: number) {

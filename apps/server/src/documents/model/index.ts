@@ -1,7 +1,11 @@
-import type { Reading, ReadingField, ReadingWarning } from '@kesedar/core/document';
+import {
+  checked,
+  type Reading,
+  type ReadingField,
+  type ReadingWarning,
+} from '@kesedar/core/document';
 import { foldText } from '@kesedar/core/text';
 import type { Settings } from '../../settings';
-import { checked } from '../checks';
 import { betterOf } from '../compare';
 import { bankNamedIn } from '../issuer';
 import type { ModelPage, Result } from '../job';
@@ -28,8 +32,8 @@ function unprinted(
       .filter((field) => !printed.has(answer.fields[field]))
       .map((field) => ({ code, field }) as const),
     ...(text.includes(answer.last4 ?? '') ? [] : [{ code, field: 'last4' } as const]),
-    ...answer.rows.flatMap(({ amount }, row) =>
-      printed.has(amount) ? [] : ({ code, row } as const)
+    ...answer.rows.flatMap((read, row) =>
+      printed.has('amount' in read ? read.amount : read.quantity) ? [] : ({ code, row } as const)
     ),
   ];
 }

@@ -1,5 +1,5 @@
 import type { Card } from '@kesedar/core/card';
-import type { Reading } from '@kesedar/core/document';
+import { isCardReading, isTradeReading, type Reading } from '@kesedar/core/document';
 import type { DocumentRow } from '@kesedar/core/import';
 import { create } from 'zustand';
 import { newId } from '~/shared/lib';
@@ -30,7 +30,10 @@ export const startDraft = (reading: Reading) =>
       batchId: newId(),
       readAt: Date.now(),
       reading,
-      lines: reading.rows.map((row) => ({ row, asRead: row })),
+      lines:
+        isCardReading(reading) || isTradeReading(reading)
+          ? reading.rows.map((row) => ({ row, asRead: row }))
+          : [],
     },
   });
 

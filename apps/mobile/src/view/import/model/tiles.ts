@@ -7,4 +7,6 @@ export const DOCUMENT_TILES: Record<DocType, { icon: IconName; tone: Tint }> = {
   midPeriod: { icon: 'time-outline', tone: 'info' },
   fundTx: { icon: 'stats-chart-outline', tone: 'gain' },
   metalReceipt: { icon: 'layers-outline', tone: 'gold' },
+  holdingList: { icon: 'list-outline', tone: 'gain' },
+  loanPlan: { icon: 'calendar-outline', tone: 'info' },
 };

@@ -25,7 +25,7 @@ import { PreviewScreen } from '../PreviewScreen';
 const bankForm = z.object({ bank: z.string() });
 const BANKS = [...BANK_NAMES].map(([value, label]) => ({ value, label }));
 
-const askForOpening = (opening: Partial<TradeRow>) =>
+const askForOpening = (opening: Partial<Pick<TradeRow, 'symbol' | 'date' | 'quantity'>>) =>
   router.navigate({ pathname: '/import/row', params: opening });
 
 export function TradePreview({ draft }: { draft: Draft }) {

@@ -1,0 +1,72 @@
+import { sumBy } from 'es-toolkit';
+import { z } from 'zod';
+import { daySchema, daysBetween } from '../calendar';
+import { LOAN_KINDS } from '../loan';
+import { toKurus } from '../money';
+import { amount, common, lineNumber, type ReadingWarning } from './common';
+
+/** `balance` is the principal left after this instalment. */
+const loanRowSchema = z.object({
+  line: lineNumber,
+  no: z.int().min(1),
+  dueDate: daySchema,
+  amount: amount.positive(),
+  principal: amount.optional(),
+  interest: amount.optional(),
+  kkdf: amount.optional(),
+  bsmv: amount.optional(),
+  /** Insurance or another charge that the instalment includes. */
+  charges: amount.optional(),
+  balance: amount.optional(),
+  paid: z.boolean().optional(),
+});
+export type LoanRow = z.infer<typeof loanRowSchema>;
+
+export const loanReadingSchema = z.object({
+  docType: z.literal('loanPlan'),
+  ...common,
+  loanKind: z.enum(LOAN_KINDS).optional(),
+  rows: z.array(loanRowSchema),
+});
+export type LoanReading = z.infer<typeof loanReadingSchema>;
+
+const PLAN_NEEDS = ['principal', 'monthlyRate'] as const;
+
+/** Banks round each part of an instalment by itself. */
+const ROUNDING_KURUS = 2;
+/** A month, give or take a due date that was moved past a long holiday. */
+const DAYS_APART = { least: 18, most: 43 };
+
+const differ = (printed: number, parts: readonly number[]) =>
+  Math.abs(toKurus(printed) - sumBy(parts, (part) => toKurus(part))) > ROUNDING_KURUS;
+
+function addsUp(row: LoanRow, owedBefore: number | undefined) {
+  const { amount, interest, kkdf = 0, bsmv = 0, charges = 0, balance } = row;
+  const fall = owedBefore === undefined || balance === undefined ? undefined : owedBefore - balance;
+  const principal = row.principal ?? fall;
+  if (principal === undefined) return true;
+  if (fall !== undefined && differ(principal, [fall])) return false;
+  return interest === undefined
+    ? toKurus(principal) <= toKurus(amount)
+    : !differ(amount, [principal, interest, kkdf, bsmv, charges]);
+}
+
+export function* loanFaults({ fields, rows }: LoanReading): Generator<ReadingWarning> {
+  for (const field of PLAN_NEEDS) {
+    if (fields[field] === undefined) yield { code: 'missing', field };
+  }
+  for (const [index, row] of rows.entries()) {
+    const before = rows[index - 1];
+    if (!addsUp(row, before ? before.balance : fields.principal))
+      yield { code: 'amount_mismatch', row: index };
+    const days = before ? daysBetween(before.dueDate, row.dueDate) : DAYS_APART.least;
+    if (row.no !== (before?.no ?? 0) + 1 || days < DAYS_APART.least || days > DAYS_APART.most)
+      yield { code: 'doubtful', row: index };
+  }
+  const [first, last] = [rows[0], rows[rows.length - 1]];
+  if (last?.balance) yield { code: 'sum_mismatch', field: 'principal', gap: last.balance };
+  if (fields.termMonths !== undefined && fields.termMonths !== last?.no)
+    yield { code: 'doubtful', field: 'termMonths' };
+  if (fields.startDate && first && fields.startDate >= first.dueDate)
+    yield { code: 'doubtful', field: 'startDate' };
+}
