@@ -23,7 +23,7 @@ export const RECORD_SCHEMAS: RecordSchemas = {
 /** The fields that hold the id of a record without which this one is shown nowhere. */
 export const PARENT_FIELDS: { [E in Entity]: readonly (keyof FieldsOf<E>)[] } = {
   Holding: [],
-  Transaction: ['holdingId'],
+  Transaction: ['holdingId', 'toHoldingId'],
   Card: [],
   CardSpend: ['cardId'],
   CardStatement: ['cardId'],

@@ -28,6 +28,8 @@ export type HoldingKey = Pick<Holding, 'type' | 'instrumentId' | 'bank'>;
 
 export const transactionSchema = z.object({
   holdingId: recordIdSchema,
+  /** Where a transfer's units go. */
+  toHoldingId: recordIdSchema.optional(),
   side: z.enum(['buy', 'sell', 'split', 'dividend']),
   date: daySchema,
   /** Orders the transactions of one day: the time of entry in milliseconds. */

@@ -81,6 +81,22 @@ export const HOUSING_CLOSING_FEE = datedRule(
   [{ from: '2014-05-28', lowUpToMonths: 36, low: '1', high: '2' }]
 );
 
+/** On the gain of fund units when they are sold, by the day they were bought. */
+export const FUND_WITHHOLDING = datedRule({ rate: percent }, [
+  { from: '2006-10-01', rate: '10' },
+  { from: '2020-12-23', rate: '0' },
+  { from: '2024-05-01', rate: '7.5' },
+  { from: '2024-11-01', rate: '10' },
+  { from: '2025-02-01', rate: '15' },
+  { from: '2025-07-09', rate: '17.5' },
+]);
+
+/** On a time deposit's interest, by the day its term began. Lira goes by the term's length. */
+export const DEPOSIT_WITHHOLDING = datedRule(
+  { upToSixMonths: percent, upToYear: percent, longer: percent, foreign: percent },
+  [{ from: '2025-07-09', upToSixMonths: '17.5', upToYear: '15', longer: '10', foreign: '25' }]
+);
+
 /** The holidays that fall on the same `MM-DD` every year. */
 export const NATIONAL_HOLIDAYS = datedRule(
   {
@@ -100,6 +116,8 @@ export const RULES = {
   minimumPayment: MINIMUM_PAYMENT,
   cardInterest: CARD_INTEREST,
   housingClosingFee: HOUSING_CLOSING_FEE,
+  fundWithholding: FUND_WITHHOLDING,
+  depositWithholding: DEPOSIT_WITHHOLDING,
   nationalHolidays: NATIONAL_HOLIDAYS,
   feasts: FEASTS,
 };

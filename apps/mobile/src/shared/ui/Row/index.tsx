@@ -12,6 +12,8 @@ const LINE_CLASS = 'flex-row flex-wrap items-baseline gap-x-2';
 interface RowProps {
   leading?: ReactNode;
   title: string;
+  /** A long name under the title, cut to one line. */
+  fullName?: string;
   subtitle?: ReactNode;
   /** The figure opposite the title, and the small one under it. */
   value?: ReactNode;
@@ -27,6 +29,7 @@ interface RowProps {
 export function Row({
   leading,
   title,
+  fullName,
   subtitle,
   value,
   note,
@@ -61,6 +64,11 @@ export function Row({
             </Text>
           )}
         </View>
+        {fullName !== undefined && (
+          <Text size="caption" tone="muted" numberOfLines={1}>
+            {fullName}
+          </Text>
+        )}
         {Boolean(subtitle || note) && (
           <View className={LINE_CLASS}>
             <Text size="caption" tone="muted" className="min-w-[40%] flex-1">
