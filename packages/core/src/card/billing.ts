@@ -6,7 +6,7 @@ import { partsOf, type Part, type PartTerms } from './parts';
 import type { CardSpend } from './records';
 
 export type BillingTerms = PartTerms &
-  Pick<CardSpend, 'kind' | 'settledParts' | 'firstCut' | 'lastCut' | 'wholeCut'>;
+  Pick<CardSpend, 'settledParts' | 'firstCut' | 'lastCut' | 'wholeCut' | 'takesOver'>;
 
 /** What one spend puts on one statement. */
 export interface Charge extends Part {
@@ -38,23 +38,21 @@ export function periodsPutOff(spend: BillingTerms, calendar: CutCalendar) {
 export const movedToCut = (spend: BillingTerms, calendar: CutCalendar) =>
   periodsPutOff(spend, calendar) > 0 ? calendar.cutDate(partPeriod(spend, 1, calendar)) : undefined;
 
-/** A billed amount that turns into parts comes off its statement. Restructured debt was others'. */
-function takenOver({ amount, kind }: BillingTerms, period: Period): Charge[] {
-  const whole: Charge = { period, amount, interest: 0, part: 'whole', credit: 0 };
-  const reversal: Charge = {
-    ...whole,
-    period: period + 1,
-    amount: -amount,
-    part: 'reversal',
-    credit: amount,
-  };
-  return kind === 'restructuring' ? [reversal] : [whole, reversal];
+/** A billed amount that turns into parts comes off the statement that billed it. */
+function conversionOf(spend: BillingTerms, calendar: CutCalendar): Charge[] {
+  const { amount, date, wholeCut, takesOver } = spend;
+  if (!wholeCut && !takesOver) return [];
+  const period = wholeCut ? calendar.periodOfCut(wholeCut) + 1 : calendar.openOn(date);
+  const credit = takesOver ?? amount;
+  const reversal: Charge = { period, amount: -credit, interest: 0, part: 'reversal', credit };
+  const whole: Charge = { period: period - 1, amount, interest: 0, part: 'whole', credit: 0 };
+  return takesOver ? [reversal] : [whole, reversal];
 }
 
 /** Oldest first. Settled parts are charged nowhere, and a part billed early bears no interest. */
 export function chargesOf(spend: BillingTerms, calendar: CutCalendar): Charge[] {
-  const { instalments, settledParts = 0, wholeCut } = spend;
-  const charges = wholeCut ? takenOver(spend, calendar.periodOfCut(wholeCut)) : [];
+  const { instalments, settledParts = 0 } = spend;
+  const charges = conversionOf(spend, calendar);
   const first = partPeriod(spend, 1, calendar);
   const last = spend.lastCut ? partPeriod(spend, instalments, calendar) : Infinity;
   const credit = instalments === 1 ? Math.max(0, -spend.amount) : 0;

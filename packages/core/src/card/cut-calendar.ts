@@ -1,28 +1,37 @@
-import { memoize, sortBy } from 'es-toolkit';
+import { memoize, range, sortBy } from 'es-toolkit';
 import { addDays, dayInMonth, daysBetween, monthAt, monthIndex, type Day } from '../calendar';
 import type { Card, CardStatement } from './records';
 
-/** One billing period, numbered by the `monthIndex` of the month it usually cuts in. */
+/** One billing period, numbered in a row from the `monthIndex` of the card's earliest cuts. */
 export type Period = number;
 
 export type CardCycle = Pick<Card, 'cutDay' | 'monthEnd' | 'dueOffsetDays' | 'earlierTerms'>;
 
 export type CutCalendar = ReturnType<typeof cutCalendar>;
 
-/** The terms that a period's statement was cut under, or will be. */
-export const termsIn = <Cycle extends CardCycle>(card: Cycle, period: Period) =>
-  card.earlierTerms?.find(({ until }) => period <= monthIndex(until)) ?? card;
-
 /** When each period of a card cuts and falls due. Printed dates win, then announced ones. */
 export function cutCalendar(card: CardCycle, statements: readonly CardStatement[] = []) {
+  const { earlierTerms = [] } = card;
+  const skipped = earlierTerms.flatMap(({ until, skippedMonths = 0 }) =>
+    range(skippedMonths).map((after) => monthIndex(until) + 1 + after)
+  );
+  const monthOf = (period: Period) =>
+    monthAt(skipped.reduce((month, gap) => month + Number(month >= gap), period));
+  const periodNear = (day: Day) =>
+    monthIndex(day) - skipped.filter((gap) => gap < monthIndex(day)).length;
+
+  const earlierTermsIn = (period: Period) =>
+    earlierTerms.find(({ until }) => monthIndex(monthOf(period)) <= monthIndex(until));
+  const termsIn = (period: Period) => earlierTermsIn(period) ?? card;
+
   const usualCut = memoize((period: Period) => {
-    const { cutDay, monthEnd } = termsIn(card, period);
-    return dayInMonth(monthAt(period), monthEnd ?? cutDay);
+    const { cutDay, monthEnd } = termsIn(period);
+    return dayInMonth(monthOf(period), monthEnd ?? cutDay);
   });
 
   /** The period whose usual cut is nearest, so that a cut which drifts stays the same period. */
   function periodOfCut(cut: Day): Period {
-    const own = monthIndex(cut);
+    const own = periodNear(cut);
     const neighbour = cut > usualCut(own) ? own + 1 : own - 1;
     const distance = (period: Period) => Math.abs(daysBetween(cut, usualCut(period)));
     return distance(neighbour) < distance(own) ? neighbour : own;
@@ -42,15 +51,17 @@ export function cutCalendar(card: CardCycle, statements: readonly CardStatement[
   const cutDate = (period: Period) => known.get(period)?.cutDate ?? usualCut(period);
 
   const dueDate = (period: Period) =>
-    known.get(period)?.dueDate ?? addDays(cutDate(period), termsIn(card, period).dueOffsetDays);
+    known.get(period)?.dueDate ?? addDays(cutDate(period), termsIn(period).dueOffsetDays);
 
   /** The period that bills a spend of this day: the first to cut on or after it. */
   function periodOf(day: Day): Period {
-    const month = monthIndex(day);
-    return [month - 1, month, month + 1].find((period) => day <= cutDate(period)) ?? month + 2;
+    const near = periodNear(day);
+    return [near - 1, near, near + 1].find((period) => day <= cutDate(period)) ?? near + 2;
   }
 
   return {
+    monthOf,
+    earlierTermsIn,
     usualCut,
     cutDate,
     dueDate,

@@ -7,9 +7,6 @@ import type { DatedAccount, Statements, StatementSummary } from './statements';
 /** A statement with something to pay. Here `amount` is what it adds to the dues before it. */
 export interface CardDue extends StatementSummary {
   status: 'overdue' | 'due' | 'coming';
-}
-
-export interface PayableDue extends CardDue {
   minimumLeft: Kurus;
   /** What pays it off today, since a payment goes to the oldest statement first. */
   toSettle: Kurus;
@@ -28,8 +25,8 @@ export function expectedStatement(ledger: Balances) {
 }
 
 /** Earliest first. With `carryOverdue`, a missed statement joins the next, as a carried one does. */
-export function cardDues(ledger: Balances, { carryOverdue = false } = {}): PayableDue[] {
-  const dues: PayableDue[] = [];
+export function cardDues(ledger: Balances, { carryOverdue = false } = {}): CardDue[] {
+  const dues: CardDue[] = [];
   let [toSettle, leastSoFar] = [0, 0];
   for (const { statement, left, minimumLeft: least, status } of ledger.toPay) {
     if (status === 'carried' || (status === 'overdue' && carryOverdue)) continue;
@@ -48,7 +45,7 @@ export function cardDues(ledger: Balances, { carryOverdue = false } = {}): Payab
       ...statement,
       status: 'coming',
       amount,
-      minimumLeft: 0,
+      minimumLeft: ledger.estimatedMinimum({ ...statement, amount }),
       toSettle,
       estimatedInterest: interest,
     });

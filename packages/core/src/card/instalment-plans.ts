@@ -1,5 +1,5 @@
 import { range, sortBy, sumBy } from 'es-toolkit';
-import { monthAt } from '../calendar';
+import { monthAt, monthIndex } from '../calendar';
 import { chargesOf, partPeriod, periodTotals, type Charge } from './billing';
 import type { CardLedger } from './ledger';
 import type { CardSpend } from './records';
@@ -46,7 +46,7 @@ function runningPlan(spend: CardSpend, ledger: CardLedger) {
     ...planProgress(spend, ledger),
     ledger,
     spend,
-    lastMonth: monthAt(lastPeriod),
+    lastMonth: calendar.monthOf(lastPeriod),
     lastDueDate: calendar.dueDate(lastPeriod),
   };
 }
@@ -62,7 +62,11 @@ export function instalmentOutlook(ledgers: readonly CardLedger[]) {
     ['lastMonth', 'lastDueDate']
   );
   const load = periodTotals();
-  for (const { period, amount } of plans.flatMap((plan) => plan.unbilled)) load.add(period, amount);
+  for (const { unbilled, ledger } of plans) {
+    for (const { period, amount } of unbilled) {
+      load.add(monthIndex(ledger.calendar.usualCut(period)), amount);
+    }
+  }
   const periods = load.periods();
   const span = periods.length > 0 ? range(Math.min(...periods), Math.max(...periods) + 1) : [];
   return {

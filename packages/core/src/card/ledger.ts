@@ -12,7 +12,7 @@ import {
 } from './account';
 import { arrearsOf, type Arrears } from './arrears';
 import { cutCalendar } from './cut-calendar';
-import { cardDues, type PayableDue } from './dues';
+import { cardDues, type CardDue } from './dues';
 import type { Card } from './records';
 import { billingOf } from './refunds';
 import { drawStatements, type DatedAccount, type Statements } from './statements';
@@ -20,7 +20,7 @@ import { drawStatements, type DatedAccount, type Statements } from './statements
 /** Everything that a card's records in one currency come to on a day. */
 export interface CardLedger extends DatedAccount, Statements, Arrears {
   totalOwed: Kurus;
-  dues: PayableDue[];
+  dues: CardDue[];
   /** Its own, or that of the card it draws on. */
   limit: Kurus;
   /** What the lira debt of all cards on the limit leaves of it. Negative when they are over it. */

@@ -5,7 +5,7 @@ import { importMarks, labelSchema, recordIdSchema, type Stored } from '../record
 
 export const MAX_CARD_INSTALMENTS = 48;
 export const MAX_OTHER_NUMBERS = 20;
-export const MAX_EARLIER_TERMS = 24;
+const MAX_EARLIER_TERMS = 100;
 
 export const last4Schema = z.string().regex(/^\d{4}$/);
 
@@ -21,6 +21,13 @@ const termsSchema = z.object({
 });
 export type CardTerms = z.infer<typeof termsSchema>;
 
+const earlierTermsSchema = termsSchema.extend({
+  /** The last cut under these terms. */
+  until: daySchema,
+  /** The months after it that had no cut, since the new cut day came too soon or had passed. */
+  skippedMonths: z.int().min(1).max(12).optional(),
+});
+
 export const cardSchema = z.object({
   name: labelSchema.min(1),
   bank: labelSchema,
@@ -28,11 +35,8 @@ export const cardSchema = z.object({
   /** Virtual and extra cards billed on the same statement. */
   otherLast4: z.array(last4Schema).max(MAX_OTHER_NUMBERS),
   ...termsSchema.shape,
-  /** Oldest first. Each held for the statements up to and including that of `until`. */
-  earlierTerms: z
-    .array(termsSchema.extend({ until: daySchema }))
-    .max(MAX_EARLIER_TERMS)
-    .optional(),
+  /** Oldest first. */
+  earlierTerms: z.array(earlierTermsSchema).max(MAX_EARLIER_TERMS).optional(),
   /** The card whose limit this one draws on. */
   sharesLimitWith: recordIdSchema.optional(),
   addedOn: daySchema,
@@ -65,8 +69,10 @@ export const cardSpendSchema = z.object({
   firstCut: daySchema.optional(),
   /** The cut that bills every remaining part of a plan closed early. */
   lastCut: daySchema.optional(),
-  /** The cut that had billed it whole before it was split or restructured. */
+  /** The cut that had billed it whole before it was split. The next cut gives that back. */
   wholeCut: daySchema.optional(),
+  /** How much of the card's recorded debt a restructuring replaces on its date. */
+  takesOver: kurusSchema.positive().optional(),
   ...importMarks,
 });
 export type CardSpend = Stored<typeof cardSpendSchema>;

@@ -1,9 +1,9 @@
-import { monthAt, type Day, type Month } from '../calendar';
+import { type Day, type Month } from '../calendar';
 import { percentOf, type Kurus } from '../money';
 import { workingDayFrom } from '../regulation';
 import type { CardAccount } from './account';
 import { paymentPeriod, periodTotals } from './billing';
-import { termsIn, type CutCalendar, type Period } from './cut-calendar';
+import { type CutCalendar, type Period } from './cut-calendar';
 import type { CardStatement } from './records';
 import type { Billing } from './refunds';
 import { minimumShare } from './terms';
@@ -77,14 +77,15 @@ export function drawStatements(account: DatedAccount) {
   function summary(period: Period, broughtForward: Kurus, amount: Kurus): StatementSummary {
     const dueDate = calendar.dueDate(period);
     const dates = { cutDate: calendar.cutDate(period), dueDate, payBy: workingDayFrom(dueDate) };
-    return { period, month: monthAt(period), ...dates, broughtForward, amount };
+    return { period, month: calendar.monthOf(period), ...dates, broughtForward, amount };
   }
 
   /** A restructured part, like a foreign balance, is due in full. */
   function estimatedMinimum({ period, cutDate, amount }: StatementSummary) {
     const debt = Math.max(0, amount);
     const inFull = currency ? debt : Math.min(debt, restructured.of(period));
-    return inFull + percentOf(debt - inFull, minimumShare(termsIn(card, period).limit, cutDate));
+    const { limit } = calendar.earlierTermsIn(period) ?? card;
+    return inFull + percentOf(debt - inFull, minimumShare(limit, cutDate));
   }
 
   function cut(period: Period, broughtForward: Kurus): CutStatement {
@@ -133,6 +134,7 @@ export function drawStatements(account: DatedAccount) {
     credit: Math.max(0, -openNet),
     /** The open period's spending less its refunds, whatever has been paid. */
     periodSpending: charged.of(open) + reversed.of(open) - interest.of(open),
+    estimatedMinimum,
     closedStatement: last,
     openStatement: current,
     /** Oldest first, ending with the closed statement. */

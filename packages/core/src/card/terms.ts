@@ -1,13 +1,22 @@
-import { clamp, isEqual, takeRight } from 'es-toolkit';
-import { addDays, dayOfMonth, daysBetween, monthIndex, type Day } from '../calendar';
+import { clamp, isEqual } from 'es-toolkit';
+import {
+  addDays,
+  addMonths,
+  dayInMonth,
+  dayOfMonth,
+  daysBetween,
+  monthIndex,
+  type Day,
+} from '../calendar';
 import type { Kurus } from '../money';
 import { MINIMUM_PAYMENT, ruleOn, workingDayFrom } from '../regulation';
 import { cutCalendar } from './cut-calendar';
-import { MAX_EARLIER_TERMS, type Card, type CardTerms } from './records';
+import type { Card, CardTerms } from './records';
 
 export const LAST_CUT_DAY = 28;
 export const USUAL_DAYS_TO_PAY = 10;
 export const MOST_DAYS_TO_PAY = 30;
+const SHORTEST_PERIOD_DAYS = 15;
 
 /** The percentage of a statement that must be paid. */
 export function minimumShare(limit: Kurus, cutDate: Day) {
@@ -36,16 +45,38 @@ const cycleOf = ({ cutDay, monthEnd, dueOffsetDays }: CardTerms) => ({
 
 export const isSameCycle = (a: CardTerms, b: CardTerms) => isEqual(cycleOf(a), cycleOf(b));
 
-/** The card under new terms. The statements up to `lastCut` keep their dates and minimums. */
-export function withTerms(card: Card, terms: Partial<CardTerms>, lastCut: Day): Card {
+/** The first cut on a new cut day. A card cuts once a month at most, and never within a fortnight. */
+export function firstCutUnder({ cutDay, monthEnd }: CardTerms, lastCut: Day, today: Day): Day {
+  for (let ahead = 1; ; ahead += 1) {
+    const cut = dayInMonth(addMonths(lastCut, ahead), monthEnd ?? cutDay);
+    if (cut > today && daysBetween(lastCut, cut) >= SHORTEST_PERIOD_DAYS) return cut;
+  }
+}
+
+/**
+ * The card under new terms. The statements up to `lastCut` keep their dates and minimums, and the
+ * next is cut in the month of `nextCut`, by default the month after.
+ */
+export function withTerms(
+  card: Card,
+  terms: Partial<CardTerms>,
+  lastCut: Day,
+  nextCut?: Day
+): Card {
   const changed = { ...card, ...terms };
   const calendar = cutCalendar(card);
   const period = calendar.periodOfCut(lastCut);
-  const { earlierTerms = [], limit } = card;
-  const isKept = earlierTerms.some(({ until }) => monthIndex(until) >= period);
-  const sameMinimum = minimumShare(limit, lastCut) === minimumShare(changed.limit, lastCut);
-  if (isKept || (sameMinimum && isSameCycle(card, changed))) return changed;
-
-  const ending = { ...cycleOf(card), limit, until: calendar.usualCut(period) };
-  return { ...changed, earlierTerms: takeRight([...earlierTerms, ending], MAX_EARLIER_TERMS) };
+  const until = calendar.usualCut(period);
+  const before = calendar.earlierTermsIn(period) ?? card;
+  const gap = monthIndex(nextCut ?? calendar.monthOf(period + 1)) - monthIndex(until) - 1;
+  const skippedMonths = gap > 0 ? gap : undefined;
+  const billsAlike =
+    !skippedMonths &&
+    isSameCycle(before, changed) &&
+    minimumShare(before.limit, until) === minimumShare(changed.limit, until);
+  const earlierTerms = [
+    ...(card.earlierTerms ?? []).filter((earlier) => earlier.until < until),
+    ...(billsAlike ? [] : [{ ...cycleOf(before), limit: before.limit, until, skippedMonths }]),
+  ];
+  return { ...changed, earlierTerms: earlierTerms.length > 0 ? earlierTerms : undefined };
 }

@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit';
-import { monthAt, type Day } from '../calendar';
+import type { Day } from '../calendar';
 import { put, remove, repeatableId, type FieldsOf, type Records, type Write } from '../record';
 import { cardAccount, type CardAccount, type CardBook } from './account';
 import type { CardEntry } from './card-form';
@@ -13,7 +13,12 @@ type Statements = { card: CardCycle & { id: string } } & Pick<CardAccount, 'prin
 export function printedStatementId({ card, printed, currency }: Statements, cutDate: Day) {
   const calendar = cutCalendar(card, printed);
   const period = calendar.periodOfCut(cutDate);
-  const usual = repeatableId('CardStatement', card.id, monthAt(period), ...compact([currency]));
+  const usual = repeatableId(
+    'CardStatement',
+    card.id,
+    calendar.monthOf(period),
+    ...compact([currency])
+  );
   // After a change of cut day, another period's statement may hold this month's id.
   const taken = printed.some((statement) => statement.id === usual);
   return calendar.printed(period)?.id ?? (taken ? repeatableId(usual, cutDate) : usual);

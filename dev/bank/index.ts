@@ -1,0 +1,3 @@
+export { CardBank } from './bank';
+export * from './life';
+export type * from './papers';
