@@ -4,6 +4,7 @@ import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ToastSlot } from '../Toast';
 import { useRefreshControl } from './useRefreshControl';
 
 const MIN_TOP_INSET = 12;
@@ -54,11 +55,10 @@ export function Screen({
       ) : (
         <View className={clsx('flex-1', className)}>{children}</View>
       )}
-      {footer && (
-        <KeyboardStickyView offset={{ opened: bottom }}>
-          <View className="flex-row gap-3 bg-canvas px-6 pb-4 pt-3">{footer}</View>
-        </KeyboardStickyView>
-      )}
+      <KeyboardStickyView offset={{ opened: bottom }}>
+        <ToastSlot />
+        {footer && <View className="flex-row gap-3 bg-canvas px-6 pb-4 pt-3">{footer}</View>}
+      </KeyboardStickyView>
     </View>
   );
 }

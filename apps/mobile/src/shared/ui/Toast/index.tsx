@@ -1,42 +1,53 @@
 import { reversalOf } from '@kesedar/core/record';
 import { once } from 'es-toolkit';
+import { useIsFocused } from 'expo-router';
+import { createContext, use, useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { create } from 'zustand';
 import { commit, type WritePlan } from '../../db';
 import { describeFailure, i18n } from '../../i18n';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-/** Clears the tab bar and a screen's pinned buttons. */
-const HEIGHT_ABOVE_EDGE = 88;
+const GLANCE_MS = 3000;
+const DECIDE_MS = 7000;
 
-interface ToastDetails {
+interface Toast {
+  message: string;
   icon?: IconName;
   action?: { label: string; onPress: () => unknown };
 }
 
-function Message({
-  text1,
-  isVisible,
-  props: { icon = 'checkmark-circle', action },
-}: ToastConfigParams<ToastDetails>) {
-  if (!isVisible) return null;
+const useLatest = create<{ toast?: Toast }>(() => ({}));
+const hideToast = () => useLatest.setState({ toast: undefined });
+const CurrentToast = createContext<Toast | undefined>(undefined);
+
+/** Lets the screens inside it show toasts. The lock screen stands outside. */
+export function ToastHost({ children }: { children: ReactNode }) {
+  const { toast } = useLatest();
+  useEffect(() => {
+    const timer =
+      toast && setTimeout(hideToast, toast.action || toast.icon ? DECIDE_MS : GLANCE_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+  useEffect(() => hideToast, []);
+  return <CurrentToast value={toast}>{children}</CurrentToast>;
+}
+
+function Message({ message, icon = 'checkmark-circle', action }: Toast) {
+  if (!useIsFocused()) return null;
   return (
     <View
       role="alert"
-      className="min-h-[52px] w-[92%] flex-row items-center gap-3 rounded-2xl bg-ink px-4 py-1">
+      className="mx-4 my-2 min-h-[52px] flex-row items-center gap-3 rounded-2xl bg-ink px-4 py-1">
       <Icon name={icon} size={20} tone="canvas" />
       <Text weight="medium" tone="canvas" className="flex-1 py-2">
-        {text1}
+        {message}
       </Text>
       {action && (
         <Touchable
           onPress={action.onPress}
-          // The toast's swipe would take over a tap that slips by two points.
-          cancelable={false}
           className="min-h-11 min-w-11 items-center justify-center">
           <Text weight="semibold" tone="canvas" className="underline">
             {action.label}
@@ -47,32 +58,19 @@ function Message({
   );
 }
 
-const LAYOUTS = { message: Message };
-
-export function ToastHost() {
-  // The library avoids the keyboard only on iOS, and then covers the buttons riding on it.
-  const keyboard = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
-  return (
-    <Toast
-      type="message"
-      config={LAYOUTS}
-      position="bottom"
-      bottomOffset={Math.max(keyboard, useSafeAreaInsets().bottom) + HEIGHT_ABOVE_EDGE}
-    />
-  );
+/** A screen's place for the toast. It takes room from the scrolling part, so it covers nothing. */
+export function ToastSlot() {
+  const toast = use(CurrentToast);
+  return toast && <Message {...toast} />;
 }
 
-export function showToast(message: string, { icon, action }: ToastDetails = {}) {
+export function showToast(message: string, { icon, action }: Omit<Toast, 'message'> = {}) {
   const onPress = once(() => {
-    Toast.hide();
+    hideToast();
     action?.onPress();
   });
   AccessibilityInfo.announceForAccessibility(message);
-  Toast.show({
-    text1: message,
-    visibilityTime: action || icon ? 7000 : 3000,
-    props: { icon, action: action && { ...action, onPress } } satisfies ToastDetails,
-  });
+  useLatest.setState({ toast: { message, icon, action: action && { ...action, onPress } } });
 }
 
 export const showFailure = (error: unknown) =>

@@ -19,7 +19,9 @@ export function Navigation() {
     <Preferences>
       <AppLock>
         <SheetHost>
-          <Stack screenOptions={SCREEN_OPTIONS} />
+          <ToastHost>
+            <Stack screenOptions={SCREEN_OPTIONS} />
+          </ToastHost>
           <PromptHost />
           {!firstFrame && (
             <>
@@ -30,7 +32,6 @@ export function Navigation() {
             </>
           )}
         </SheetHost>
-        <ToastHost />
       </AppLock>
     </Preferences>
   );
