@@ -10,8 +10,14 @@ export const tap = (page, name, role = 'button') => control(page, name, role).la
 export const field = (page, label) =>
   page.getByLabel(label, { exact: true }).and(page.locator('input:visible'));
 
+/** Types as a person does, one key at a time over what the field held. A date is picked whole. */
 export async function fill(page, values) {
-  for (const [label, value] of Object.entries(values)) await field(page, label).fill(value);
+  for (const [label, keys] of Object.entries(values)) {
+    const input = field(page, label);
+    const isDate = (await input.getAttribute('type')) === 'date';
+    await input.fill(isDate ? keys : '');
+    if (!isDate) await input.pressSequentially(keys);
+  }
 }
 
 export const text = (page, wanted) =>

@@ -22,4 +22,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 // The phone's own, which takes a file by its address.
 globalThis.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
 
+// React Native's stand-in for the input lacks this method of the real one.
+jest.requireMock(
+  'react-native/Libraries/Components/TextInput/TextInput'
+).default.prototype.setSelection = jest.fn();
+
 configure({ asyncUtilTimeout: 5000 });

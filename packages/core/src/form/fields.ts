@@ -4,9 +4,9 @@ import { daySchema, type Day } from '../calendar';
 import { Big, MAX_DECIMALS, MAX_KURUS, toDecimal, toKurus, toLira, type Kurus } from '../money';
 import { MAX_LABEL_LENGTH } from '../record';
 import { fieldMessage } from './message';
-import { isPlainNumber } from './typing';
+import { isPlainNumber } from './numbers';
 
-const EARLIEST_DAY = '1990-01-01';
+const EARLIEST_DAY = '1900-01-01';
 const LATEST_DAY = '2099-12-31';
 
 interface NumberLimits {
@@ -14,6 +14,13 @@ interface NumberLimits {
   allowNegative?: boolean;
   max?: Big.BigSource;
   decimals?: number;
+}
+
+/** Zeros count: "3.000" in an amount is three thousand written with the wrong mark. */
+export function precisionFault(text: string, decimals: number) {
+  if ((text.split('.')[1] ?? '').length <= decimals) return undefined;
+  if (decimals === 0) return 'notWhole';
+  return decimals === 2 ? 'tooPreciseAmount' : fieldMessage('tooPrecise', { decimals });
 }
 
 function numberFault(
@@ -25,8 +32,7 @@ function numberFault(
   const value = allowNegative ? new Big(text).abs() : new Big(text);
   if (allowZero ? value.lt(0) : value.lte(0)) return allowZero ? 'negative' : 'notPositive';
   if (value.gt(max ?? toLira(MAX_KURUS))) return 'tooLarge';
-  if (!value.round(decimals).eq(value)) return fieldMessage('tooPrecise', { decimals });
-  return undefined;
+  return precisionFault(text, decimals);
 }
 
 const checkedText = (faultOf: (text: string) => string | undefined) =>

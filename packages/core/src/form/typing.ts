@@ -1,57 +1,76 @@
+// A number field while it is typed in. The keys pressed are kept apart from the marks that the
+// field adds, so a number keyed always means what the same text would mean pasted.
 import type { Language } from '../text';
+import { groupDigits, groupedLength, isPlainNumber, NUMBER_MARKS, readNumber } from './numbers';
 
-const MARKS = {
-  tr: { group: '.', decimal: ',' },
-  en: { group: ',', decimal: '.' },
-} satisfies Record<Language, unknown>;
-
-/** Also true of what stands in a field on the way to a number: "", "-" and "12.". */
-export const isPlainNumber = (text: string) => /^-?\d*$|^-?\d*\.\d*$/.test(text);
-
-/** "1234.5" as the language writes it. Text that is no number is left for its error to name. */
-export function groupDigits(plain: string, language: Language) {
-  if (!isPlainNumber(plain)) return plain;
-  const { group, decimal } = MARKS[language];
-  const [whole = '', fraction] = plain.split('.');
-  const grouped = whole.replace(/\B/g, (_, at: number) =>
-    at > 0 && at < whole.length && (whole.length - at) % 3 === 0 ? group : ''
-  );
-  return fraction === undefined ? grouped : grouped + decimal + fraction;
+export interface NumberEntry {
+  /** What the user put in, without the marks that the field added. */
+  keys: string;
+  text: string;
+  caret: number;
+  /** The plain number meant. */
+  value: string;
+  /** The input's text before it was regrouped. A phone applies a quick next key to this. */
+  raw: string;
 }
 
-/** A lone mark before three digits is read the language's way; any other last mark is decimal. */
-function readPasted(text: string, language: Language) {
-  const bare = text.replace(/[\s₺$€%+]|TRY|TL|USD|EUR/gi, '').replace('−', '-');
-  if (!/^-?[\d.,]*$/.test(bare)) return text;
-  const marks = bare.replace(/[^.,]/g, '');
-  const onlyGroups =
-    marks.length > 1
-      ? new Set(marks).size === 1
-      : marks === MARKS[language].group && /^-?[1-9]\d{0,2}[.,]\d{3}$/.test(bare);
-  const decimalAt = onlyGroups ? -1 : bare.search(/[.,]\d*$/);
-  return bare.replace(/[.,]/g, (_, at: number) => (at === decimalAt ? '.' : ''));
+/** A field at rest, with its value written the language's way. */
+export function settledEntry(value: string, language: Language): NumberEntry {
+  const text = groupDigits(value, language);
+  const keys = isPlainNumber(value) ? value.replace('.', NUMBER_MARKS[language].decimal) : value;
+  return { keys, text, caret: text.length, value, raw: text };
 }
 
-function readKeyed(before: string, keyed: string, after: string, language: Language) {
-  const plain = (shown: string) => shown.replaceAll(MARKS[language].group, '').replace(',', '.');
-  const [head, tail] = [plain(before), plain(after)];
-  if (keyed === '-' && !head) return `-${tail}`;
-  if (!/[.,]/.test(keyed)) return head + keyed.replace(/\D/g, '') + tail;
-  if (!(head + tail).includes('.')) return `${head}.${tail}`;
-  // A second mark after "1.234" shows that the first was meant to group.
-  return !tail && /[1-9]\d*\.\d{3}$/.test(head) ? `${head.replace('.', '')}.` : head + tail;
+/** Digits are grouped for the user until they press the grouping mark themselves. */
+function textOf(keys: string, language: Language) {
+  const plain = keys.replace(',', '.');
+  const leftAlone = keys.includes(NUMBER_MARKS[language].group) || !isPlainNumber(plain);
+  return leftAlone ? keys : groupDigits(plain, language);
 }
 
-/** The plain number meant when a field that showed `shown` is edited to `edited`. */
-export function readTypedNumber(shown: string, edited: string, language: Language) {
-  const shorter = Math.min(shown.length, edited.length);
+const countKeys = (text: string, keys: string) =>
+  [...text].reduce((count, character) => count + Number(character === keys[count]), 0);
+
+function positionAfterKeys(text: string, keys: string) {
+  return [...keys].reduce((position, key) => text.indexOf(key, position) + 1, 0);
+}
+
+/** The keys on each side of the caret, where one key or a run of digits made `raw` of `before`. */
+function applyKey(keys: string, before: string, raw: string, caret: number) {
+  const end = before.length - (raw.length - caret);
+  if (end < 0 || before.slice(end) !== raw.slice(caret)) return undefined;
   let start = 0;
-  while (start < shorter && shown[start] === edited[start]) start += 1;
-  const end = edited.length - (shorter - start);
-  const [keyed, after] = [edited.slice(start, end), edited.slice(end)];
-  const byKeyboard = shown.endsWith(after) && (keyed.length <= 1 || /^\d+$/.test(keyed));
-  const plain = byKeyboard
-    ? readKeyed(edited.slice(0, start), keyed, after, language)
-    : readPasted(edited, language);
-  return plain.replace(/^0+(?=\d)/, '').replace(/^\./, '0.');
+  while (start < Math.min(end, caret) && before[start] === raw[start]) start += 1;
+  const added = raw.slice(start, caret);
+  const byKey = added.length <= 1 ? end - start <= 1 : end === start && /^\d+$/.test(added);
+  if (!byKey) return undefined;
+  return {
+    head: keys.slice(0, countKeys(before.slice(0, start), keys)) + added,
+    tail: keys.slice(countKeys(before.slice(0, end), keys)),
+  };
+}
+
+/** The entry after the input's text became `raw`, with the caret where the edit left it. */
+export function editEntry(
+  entry: NumberEntry,
+  { raw, caret = raw.length }: { raw: string; caret?: number },
+  language: Language
+): NumberEntry {
+  // In the middle of a grouped number the marks move with the digits, whoever typed them.
+  const grouped = caret < raw.length ? groupedLength(entry.keys, language) : 0;
+  const before = entry.keys.slice(0, grouped).replace(/[.,]/g, '') + entry.keys.slice(grouped);
+  const { head, tail } = applyKey(before, entry.text, raw, caret) ??
+    applyKey(before, entry.raw, raw, caret) ?? {
+      head: raw.slice(0, caret),
+      tail: raw.slice(caret),
+    };
+  const keys = head + tail;
+  const text = textOf(keys, language);
+  return {
+    keys,
+    text,
+    raw,
+    caret: positionAfterKeys(text, head),
+    value: readNumber(keys, language),
+  };
 }

@@ -1,27 +1,47 @@
 import { range } from 'es-toolkit';
+import type { z } from 'zod';
 import { dayOfMonth, type Day } from '../calendar';
+import { kurusText, type Proposals } from '../form';
 import { INTEREST_TAXES, ruleOn } from '../regulation';
-import { loanTermsForm } from './forms';
-import type { LoanKind } from './records';
+import { loanTermsForm, type loanForm } from './forms';
+import type { Loan } from './records';
 import { instalmentDate } from './schedule';
+
+type Values = z.input<ReturnType<typeof loanForm>>;
 
 const datesForm = loanTermsForm.pick({ startDate: true, reminderDay: true, termMonths: true });
 
-interface Typed {
-  kind: LoanKind;
-  startDate: string;
-  termMonths: string;
-  reminderDay?: string;
+export const loanFormValues = (loan: Loan | undefined, today: Day): Values => ({
+  kind: loan?.kind ?? 'personal',
+  name: loan?.name ?? '',
+  principal: kurusText(loan?.principal),
+  monthlyRate: loan?.monthlyRate ?? '',
+  termMonths: String(loan?.termMonths ?? ''),
+  startDate: loan?.startDate ?? today,
+  reminderDay: String(loan?.reminderDay ?? ''),
+  kkdf: loan?.kkdf ?? '',
+  bsmv: loan?.bsmv ?? '',
+  alreadyPaid: '0',
+});
+
+function countPastInstalments(values: Values, today: Day) {
+  const dates = datesForm.safeParse(values).data;
+  return dates
+    ? range(dates.termMonths).filter((index) => instalmentDate(dates, index + 1) < today).length
+    : 0;
 }
 
-/** What the loan form fills in by itself, from what has been typed so far. */
-export function loanProposals(typed: Typed, today: Day) {
-  const { kkdf, bsmv } =
-    typed.kind === 'housing' ? { kkdf: '0', bsmv: '0' } : ruleOn(INTEREST_TAXES, today);
-  const reminderDay = String(dayOfMonth(typed.startDate || today));
-  const dates = datesForm.safeParse({ reminderDay, ...typed }).data;
-  const past = dates
-    ? range(dates.termMonths).filter((index) => instalmentDate(dates, index + 1) < today)
-    : [];
-  return { kkdf, bsmv, reminderDay, alreadyPaid: String(past.length) };
+export function loanProposals(today: Day): Proposals<Values> {
+  const taxes = ({ kind }: Values) =>
+    kind === 'housing' ? { kkdf: '0', bsmv: '0' } : ruleOn(INTEREST_TAXES, today);
+  return {
+    kkdf: { from: ['kind'], value: (values) => taxes(values).kkdf },
+    bsmv: { from: ['kind'], value: (values) => taxes(values).bsmv },
+    reminderDay: {
+      from: ['startDate'],
+      value: ({ startDate }) => String(dayOfMonth(startDate || today)),
+    },
+    // A saved loan's payments are records of their own.
+    alreadyPaid: { from: [], value: (values) => String(countPastInstalments(values, today)) },
+  };
 }

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import type { Day } from '../calendar';
-import { dayField, decimalField, labelField, optionalField } from '../form';
+import { dayField, decimalField, labelField, optionalField, precisionFault } from '../form';
+import { unitOf } from '../market';
 import { Big, currencySchema, MAX_KURUS, signOf, toDecimal, toLira } from '../money';
-import { previewTransaction, type DraftContext } from './draft';
+import { heldOn, previewTransaction, type DraftContext } from './draft';
 import { LIRA_ID, priceCurrencyOf } from './price';
 import { holdingSchema, type HoldingKey, type TransactionTerms } from './records';
 import { bonusPercentOf, type TransactionKind } from './steps';
@@ -36,6 +37,8 @@ export function transactionFormValues(
     quantity: given.quantity ?? '',
     pricedBy: given.total ? ('total' as const) : ('unitPrice' as const),
     price: kind === 'gift' ? '' : (given.total ?? given.unitPrice ?? (isLira ? '1' : '')),
+    /** What was typed as the total while the unit price is shown, or the other way round. */
+    otherPrice: '',
     currency: given.currency ?? priceCurrencyOf(holding.instrumentId),
     fee: given.fee ?? '',
     usdTry: given.usdTry ?? '',
@@ -60,10 +63,10 @@ function fieldsByKind(today: Day) {
       quantity: decimalField(),
       pricedBy: z.enum(['unitPrice', 'total']),
       price: decimalField(),
-      fee: optionalField(decimalField({ allowZero: true })),
+      fee: optionalField(decimalField({ allowZero: true, decimals: 2 })),
     }),
     rated.extend({ kind: z.literal('gift'), quantity: decimalField() }),
-    rated.extend({ kind: z.literal('dividend'), price: decimalField() }),
+    rated.extend({ kind: z.literal('dividend'), price: decimalField({ decimals: 2 }) }),
     dated.extend({ kind: z.literal('bonus'), bonusPercent: ratioField }),
     dated.extend({ kind: z.literal('split'), divisor: ratioField, factor: ratioField }),
   ]);
@@ -100,10 +103,31 @@ function faultOf(kind: TransactionKind, outcome: ReturnType<typeof previewTransa
   return [field, outcome.uncovered ? 'oversell' : 'starvesSale'] as const;
 }
 
+/** The same fields hold money for one holding, and grams or coins for another. */
+function precisionFaults(values: TransactionFormValues, context: DraftContext) {
+  const { instrumentId, quantity, pricedBy, price, date } = values;
+  const unit = unitOf(instrumentId);
+  // A part of a coin that is already on record can still be edited and sold.
+  const splitsCoin =
+    unit === 'piece' &&
+    precisionFault(quantity, 0) &&
+    ![context.editing?.quantity, heldOn(context, values, date)].includes(quantity);
+  return {
+    quantity: splitsCoin
+      ? 'portfolio:errors.partOfCoin'
+      : unit === 'money' && precisionFault(quantity, 2),
+    price: pricedBy === 'total' && precisionFault(price, 2),
+  };
+}
+
 /** Gives what to save, what it would do, and any current price that was set by hand. */
 export const transactionFormSchema = (context: DraftContext, today: Day) =>
   z
-    .preprocess((values: TransactionFormValues) => values, fieldsByKind(today))
+    .preprocess((values: TransactionFormValues, check) => {
+      for (const [field, message] of Object.entries(precisionFaults(values, context)))
+        if (message) check.addIssue({ code: 'custom', path: [field], message });
+      return values;
+    }, fieldsByKind(today))
     .transform((fields, check) => {
       const terms = termsOf(fields);
       const outcome = previewTransaction(context, fields, terms);

@@ -12,6 +12,7 @@ export {
   splitFactor,
   type MarketNow,
 } from './price';
+export * from './proposals';
 export * from './records';
 export { grossOf } from './replay';
 export * from './snapshot';

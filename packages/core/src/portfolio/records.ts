@@ -26,6 +26,9 @@ export type Holding = Stored<typeof holdingSchema>;
 /** What makes a holding one of its own. */
 export type HoldingKey = Pick<Holding, 'type' | 'instrumentId' | 'bank'>;
 
+export const RATE_NAMES = ['usdTry', 'eurTry'] as const;
+export type RateName = (typeof RATE_NAMES)[number];
+
 export const transactionSchema = z.object({
   holdingId: recordIdSchema,
   /** Where a transfer's units go. */
@@ -46,6 +49,8 @@ export const transactionSchema = z.object({
   /** That day's rates. Absent while they are pending. */
   usdTry: positiveDecimalSchema.optional(),
   eurTry: positiveDecimalSchema.optional(),
+  /** Those that the user typed, which stay when the date is moved. */
+  typedRates: z.array(z.enum(RATE_NAMES)).max(RATE_NAMES.length).optional(),
   ...importMarks,
 });
 export type Transaction = Stored<typeof transactionSchema>;

@@ -1,49 +1,49 @@
-import { groupDigits, readTypedNumber } from '@kesedar/core/form';
 import clsx from 'clsx';
-import { useState } from 'react';
+import { useState, type RefCallback } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { useLanguage } from '../i18n';
 import { usePalette } from '../theme';
 import { MAX_TEXT_SCALE, Text } from '../ui';
 import { fieldBoxClass, FieldFrame, type FieldProps } from './FieldFrame';
 import { useField } from './useField';
 
-interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'value' | 'onChangeText'> {
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'value' | 'onChangeText'> {
   /** Shown at the right, inside the box: "TRY", "g". */
   unit?: string;
   /** For the form's main amount. */
   large?: boolean;
   onEdit?: (value: string) => void;
-  /** Between the form's value and the text on screen, where they differ. */
-  mask?: { show: (value: string) => string; read: (shown: string, edited: string) => string };
 }
 
-export function TextField({
-  name,
+interface InputBoxProps extends Omit<TextFieldProps, 'name' | 'onEdit'> {
+  value: string;
+  error: { message?: string } | undefined;
+  attach: RefCallback<TextInput>;
+  onChangeText: (text: string) => void;
+  onLeave: () => void;
+}
+
+export function InputBox({
   label,
   hint,
   className,
   unit,
   large,
-  onEdit,
-  mask,
+  error,
+  attach,
+  onLeave,
   ...input
-}: TextFieldProps) {
-  const { value, error, attach, leave, change } = useField(name, onEdit);
+}: InputBoxProps) {
   const [focused, setFocused] = useState(false);
-  const shown = mask ? mask.show(value) : value;
   return (
     <FieldFrame label={label} hint={hint} error={error} className={className}>
       <View className={fieldBoxClass(error, focused)}>
         <TextInput
           ref={attach}
           aria-label={label}
-          value={shown}
-          onChangeText={(edited) => change(mask ? mask.read(shown, edited) : edited)}
           onFocus={() => setFocused(true)}
           onBlur={() => {
             setFocused(false);
-            leave();
+            onLeave();
           }}
           placeholderTextColor={usePalette().muted}
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
@@ -60,19 +60,7 @@ export function TextField({
   );
 }
 
-/** Groups digits while typing and takes either decimal mark. The form holds "1234.5". */
-export function NumberField({ whole, ...props }: TextFieldProps & { whole?: boolean }) {
-  const language = useLanguage();
-  return (
-    <TextField
-      inputMode={whole ? 'numeric' : 'decimal'}
-      autoComplete="off"
-      maxLength={32}
-      mask={{
-        show: (value) => groupDigits(value, language),
-        read: (shown, edited) => readTypedNumber(shown, edited, language),
-      }}
-      {...props}
-    />
-  );
+export function TextField({ name, onEdit, ...props }: TextFieldProps) {
+  const { change, leave, ...field } = useField(name, onEdit);
+  return <InputBox {...props} {...field} onChangeText={change} onLeave={leave} />;
 }

@@ -64,6 +64,8 @@ export const common = {
     negative: 'This cannot be negative',
     tooLarge: 'This is too large',
     tooPrecise: 'Use at most {{decimals}} decimal places',
+    tooPreciseAmount: 'Use at most two decimals, as in 1,250.50. A comma marks thousands.',
+    notWhole: 'Enter a whole number',
     outOfRange: 'Enter a whole number from {{min}} to {{max}}',
     notADate: 'Choose a valid date',
     tooLate: 'Choose an earlier date',

@@ -145,6 +145,12 @@ export const portfolio = {
     beforeFee: 'Before any fee',
     todaysPrice: 'Today’s price',
     thatDaysPrice: 'That day’s closing price',
+    priceCheck: {
+      title: 'Is this price right?',
+      message: 'You entered a unit price of {{typed}}. The market price for that day is {{usual}}.',
+      confirm: 'Yes, save it',
+      cancel: 'Correct it',
+    },
     currency: 'Currency',
     dividend: 'Net amount received',
     bonusPercent: 'Bonus rate',
@@ -177,6 +183,7 @@ export const portfolio = {
     starvesSale: 'This leaves too little for a later sale',
     amountTooLarge: 'Quantity times price is too large',
     feeOverAmount: 'The fee cannot be more than the sale',
+    partOfCoin: 'Coins are counted in whole pieces',
     nothingHeld: 'You held none on that date',
   },
 };

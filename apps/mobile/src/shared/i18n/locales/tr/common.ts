@@ -66,6 +66,9 @@ export const common: typeof english = {
     negative: 'Bu değer eksi olamaz',
     tooLarge: 'Bu değer çok büyük',
     tooPrecise: 'Virgülden sonra en fazla {{decimals}} basamak girin',
+    tooPreciseAmount:
+      'Virgülden sonra en fazla iki basamak olur: 1.250,50 gibi. Binleri nokta ayırır.',
+    notWhole: 'Tam sayı girin',
     outOfRange: '{{min}} ile {{max}} arasında bir tam sayı girin',
     notADate: 'Geçerli bir tarih seçin',
     tooLate: 'Daha erken bir tarih seçin',

@@ -146,6 +146,12 @@ export const portfolio: typeof english = {
     beforeFee: 'Masraf hariç',
     todaysPrice: 'Güncel fiyat',
     thatDaysPrice: 'O günün kapanış fiyatı',
+    priceCheck: {
+      title: 'Fiyat doğru mu?',
+      message: 'Girdiğiniz birim fiyat {{typed}}. O günün piyasa fiyatı ise {{usual}}.',
+      confirm: 'Evet, kaydet',
+      cancel: 'Düzelteyim',
+    },
     currency: 'Para birimi',
     dividend: 'Net temettü tutarı',
     bonusPercent: 'Bedelsiz oranı',
@@ -177,6 +183,7 @@ export const portfolio: typeof english = {
     starvesSale: 'Sonraki bir satış için yeterli miktar kalmıyor',
     amountTooLarge: 'Miktar ile fiyatın çarpımı çok büyük',
     feeOverAmount: 'Masraf, satış tutarını aşamaz',
+    partOfCoin: 'Adet tam sayı olmalı',
     nothingHeld: 'O tarihte bu varlık elinizde yoktu',
   },
 };

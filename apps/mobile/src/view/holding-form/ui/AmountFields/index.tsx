@@ -1,4 +1,4 @@
-import { CURRENCIES, signOf, toDecimal } from '@kesedar/core/money';
+import { CURRENCIES, signOf } from '@kesedar/core/money';
 import { heldOn, LIRA_ID } from '@kesedar/core/portfolio';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -59,21 +59,16 @@ function MoneyField({ state, label }: Props & { label: string }) {
 
 function PriceField({ state }: Props) {
   const { t } = useTranslation('portfolio', { keyPrefix: 'form' });
-  const { values, outcome, isProposed, enter, form } = state;
+  const { values, isProposed, swapPrice } = state;
   const isToday = values.date === useToday();
   const byTotal = values.pricedBy === 'total';
   const other = byTotal ? 'unitPrice' : 'total';
   const totalLabel = values.kind === 'buy' ? 'totalPaid' : 'totalReceived';
   const source = isProposed('price') ? t(isToday ? 'todaysPrice' : 'thatDaysPrice') : undefined;
-
-  function swap() {
-    form.setValue('price', outcome ? toDecimal(byTotal ? outcome.unitPrice : outcome.gross) : '');
-    enter('pricedBy', other);
-  }
   return (
     <WithShortcut
       hint={byTotal ? t('beforeFee') : source}
-      shortcut={{ label: t(`enterBy.${other}`), onPress: swap }}>
+      shortcut={{ label: t(`enterBy.${other}`), onPress: swapPrice }}>
       <MoneyField state={state} label={t(byTotal ? totalLabel : 'unitPrice')} />
     </WithShortcut>
   );

@@ -9,15 +9,11 @@ import { WithShortcut } from '../WithShortcut';
 export function FeeField({ state }: { state: TransactionFormState }) {
   const { t } = useTranslation('portfolio', { keyPrefix: 'form' });
   const format = useFormat();
-  const { values, outcome, tax, isProposed, proposed, enter } = state;
+  const { values, tax, isProposed, proposed, addTax } = state;
   const rate = tax && format.percent(tax.rate);
   return (
     <WithShortcut
-      shortcut={
-        values.fee === '' &&
-        outcome &&
-        tax && { label: t('addTax', { rate }), onPress: () => enter('fee', tax.amount) }
-      }>
+      shortcut={values.fee === '' && tax && { label: t('addTax', { rate }), onPress: addTax }}>
       <NumberField
         {...proposed('fee')}
         label={t('fee')}

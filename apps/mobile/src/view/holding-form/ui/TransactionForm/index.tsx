@@ -45,14 +45,16 @@ export function TransactionForm({ initial, editing, newHolding, onSaved }: Trans
   const text = useHoldingText();
   const today = useToday();
   const state = useTransactionForm(initial, editing);
-  const { form, values, context, unquoted } = state;
+  const { form, values, context, unquoted, typedRates } = state;
   const { kind, instrumentId, type } = values;
   const kinds = siblingKinds(values, newHolding);
   const bankFirst = isAccountMetal(type) || type === 'cash';
   const asksPrice = newHolding && unquoted;
   const addTitle = t(kind === 'dividend' ? 'holding.addDividend' : 'form.addTitle');
 
-  async function save({ holding, terms, currentPrice }: TransactionDraft) {
+  async function save({ holding, currentPrice, ...draft }: TransactionDraft) {
+    if (!(await state.confirmPrice())) return false;
+    const terms = { ...draft.terms, ...(typedRates.length > 0 && { typedRates }) };
     const entry = {
       id: newId(),
       holding,

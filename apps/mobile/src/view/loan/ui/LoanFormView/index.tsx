@@ -1,6 +1,5 @@
 import { LOAN_KINDS, planLoan } from '@kesedar/core/loan';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLoan } from '~/entity/debt';
@@ -16,11 +15,10 @@ export function LoanFormView() {
   const { id } = useLocalSearchParams<{ id?: string }>();
   const edited = useLoan(id);
   const today = useToday();
-  const { form, linked } = useLoanForm(edited);
-  const [startDate, paid] = useWatch({ control: form.control, name: ['startDate', 'alreadyPaid'] });
+  const { form, values, proposed } = useLoanForm(edited);
   if (id && !edited) return <MissingScreen />;
 
-  const underWay = !edited && (startDate < today || paid !== '0');
+  const underWay = !edited && (values.startDate < today || values.alreadyPaid !== '0');
   return (
     <FormScreen
       title={t(edited ? 'form.edit' : 'form.add')}
@@ -31,7 +29,7 @@ export function LoanFormView() {
         return edited ? goBack : () => router.replace(`/loan/${loanId}`);
       }}>
       <ChoiceField
-        {...linked('kind')}
+        name="kind"
         control="pill"
         label={t('form.kind')}
         options={LOAN_KINDS.map((value) => ({ value, label: t(`kinds.${value}`) }))}
@@ -46,28 +44,28 @@ export function LoanFormView() {
         />
         <NumberField
           whole
-          {...linked('termMonths')}
+          name="termMonths"
           label={t('form.term')}
           unit={t('form.months')}
           className="flex-1"
         />
       </View>
       <LoanPreview />
-      <DateField {...linked('startDate')} label={t('form.startDate')} hint={t('form.startHint')} />
+      <DateField name="startDate" label={t('form.startDate')} hint={t('form.startHint')} />
       <NumberField
         whole
-        {...linked('reminderDay')}
+        {...proposed('reminderDay')}
         label={t('form.reminderDay')}
         hint={t('form.reminderHint')}
       />
-      {underWay && <NumberField whole {...linked('alreadyPaid')} label={t('form.alreadyPaid')} />}
+      {underWay && <NumberField whole {...proposed('alreadyPaid')} label={t('form.alreadyPaid')} />}
       <TextField name="name" label={t('form.name')} placeholder={t('cards:form.optional')} />
       <View className="gap-1.5">
         <View className="flex-row gap-3">
           {(['kkdf', 'bsmv'] as const).map((tax) => (
             <NumberField
               key={tax}
-              {...linked(tax)}
+              {...proposed(tax)}
               label={t(`parts.${tax}`)}
               unit="%"
               className="flex-1"

@@ -1,0 +1,54 @@
+import {
+  applyProposals,
+  type FormValues,
+  type Proposals,
+  type ProposalState,
+} from '@kesedar/core/form';
+import { useEffect, useState } from 'react';
+import { useWatch, type Path, type PathValue, type UseFormReturn } from 'react-hook-form';
+
+interface Options<Values> {
+  /** The form opened with a saved record's values. */
+  editing: boolean;
+  follows?: ProposalState<Values>['follows'];
+}
+
+/** Keeps each field that the user has not typed in at its proposal. */
+export function useProposals<Values extends FormValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
+  proposals: Proposals<Values>,
+  options: Options<Values>
+) {
+  type Name = Path<Values> & keyof Values;
+  const [saved] = useState(() => (options.editing ? { ...form.getValues() } : undefined));
+  const [follows, setFollows] = useState<ProposalState<Values>['follows']>(options.follows ?? {});
+  const current = useWatch({ control: form.control }) as Values;
+  const { values, proposed } = applyProposals(current, proposals, { saved, follows });
+
+  useEffect(() => {
+    for (const name of Object.keys(proposals) as Name[]) {
+      if (values[name] === current[name]) continue;
+      // Only a registered field can be reset, and a folded one is not on screen.
+      form.register(name);
+      // As a default, so that a proposal alone is not unsaved work.
+      form.resetField(name, { defaultValue: values[name] as PathValue<Values, Name> });
+    }
+  });
+
+  const setFollowing = (name: Name, following: boolean) =>
+    setFollows((before) => ({ ...before, [name]: following }));
+  return {
+    values,
+    isTyped: (name: Name) => follows[name] === false,
+    isProposed: (name: Name) => proposed.has(name),
+    /** Props for a field that follows its proposal until it is typed in. */
+    proposed: (name: Name) => ({ name, onEdit: () => setFollowing(name, false) }),
+    follow: (name: Name) => setFollowing(name, true),
+    /** Puts a value in a field as if the user had typed it. */
+    enter(name: Name, value: string) {
+      setFollowing(name, false);
+      form.setValue(name, value as PathValue<Values, Name>, { shouldDirty: true });
+      form.clearErrors();
+    },
+  };
+}
