@@ -33,7 +33,7 @@ inEveryAppearance('compare', async ({ page, stack, words, shoot }) => {
   await page.route('**/history?*', (route) => route.fulfill({ json: [] }));
   await reopenWith(
     (route) => route.fulfill({ json: { ...board, offers } }),
-    compare.timing.unknown
+    compare.timing.without.success
   );
   await reopenWith((route) => route.abort(), compare.pricesFromHint);
   await shoot('compare-offline', { tall: true });

@@ -1,7 +1,8 @@
 // What one unit of a holding was worth at the end of each past day.
-import { once, sortBy } from 'es-toolkit';
-import type { PricePoint, Quote } from '../api';
-import { DAY_MS, ISTANBUL_OFFSET_MS, istanbulDay, type Day } from '../calendar';
+import { memoize, once, sortBy } from 'es-toolkit';
+import type { Quote } from '../api';
+import { addDays, DAY_MS, ISTANBUL_OFFSET_MS, istanbulDay, type Day } from '../calendar';
+import { coversDay, inHoursQuote, lastCloseIndex, type KeptCloses } from '../market';
 import { convert, divide, ONE, parseFixed, ratesOf, type Amounts, type Fixed } from '../money';
 import {
   grossOf,
@@ -14,8 +15,8 @@ import {
 } from '../portfolio';
 
 export interface MarketPast extends MarketNow {
-  /** Closes as traded, oldest first, by instrument. */
-  closes: ReadonlyMap<string, readonly PricePoint[]>;
+  /** Closes as traded, by instrument. */
+  closes: ReadonlyMap<string, KeptCloses>;
 }
 
 interface KnownPrice {
@@ -36,31 +37,44 @@ export function walker<Item>(items: readonly Item[], timeOf: (item: Item) => str
   };
 }
 
+/** The day's close has not arrived. Nothing may stand in for it. */
+export const MISSING = 'missing';
+
+const dayNumber = memoize((day: Day) => Date.parse(day) / DAY_MS);
+
 /**
  * Closes follow the ask, but a holder gets the bid. Each is scaled by today's ratio of the two, or
  * the line would fall by the spread on its last day.
  */
-function bidWalker(id: string, { closes, quotes }: MarketPast, valuedAt?: Quote) {
+function pastBids(id: string, { closes, quotes }: MarketPast, valuedAt?: Quote) {
   const charted = quotes.get(id);
   const share = charted
-    ? divide(parseFixed((valuedAt ?? charted).bid), parseFixed(charted.last))
+    ? divide(
+        parseFixed(inHoursQuote(valuedAt ?? charted).bid),
+        parseFixed(inHoursQuote(charted).last)
+      )
     : ONE;
   // A price has at most nine decimals, so a whole number of billionths holds it exactly.
   const perBillionth = share / 1_000_000_000n;
-  const closeBefore = walker(closes.get(id) ?? [], ({ at }) => at);
-  return (moment: string): KnownPrice | undefined => {
-    const close = closeBefore(moment);
-    return close && { at: close.at, price: BigInt(Math.round(close.price * 1e9)) * perBillionth };
+  const kept = closes.get(id);
+  return (day: Day) => {
+    if (!kept || !coversDay(kept, day)) return MISSING;
+    const index = lastCloseIndex(kept.prices, dayNumber(day) - dayNumber(kept.start));
+    const close = kept.prices[index];
+    if (!close) return undefined;
+    const price = BigInt(Math.round(close * 1e9)) * perBillionth;
+    return { price, dayOf: () => addDays(kept.start, index) };
   };
 }
 
-export function rateWalker(market: MarketPast) {
-  const [usd, eur] = [bidWalker('usd', market), bidWalker('eur', market)];
-  return (moment: string): Amounts => ({
-    TRY: ONE,
-    USD: usd(moment)?.price ?? null,
-    EUR: eur(moment)?.price ?? null,
-  });
+/** Each day's rates, and whether one of them is unknown only because it has not arrived. */
+export function pastRates(market: MarketPast) {
+  const bids = [pastBids('usd', market), pastBids('eur', market)];
+  return (day: Day) => {
+    const found = bids.map((bidOn) => bidOn(day));
+    const [USD = null, EUR = null] = found.map((bid) => (bid === MISSING ? null : bid?.price));
+    return { rates: { TRY: ONE, USD, EUR } satisfies Amounts, missing: found.includes(MISSING) };
+  };
 }
 
 /** What the user traded at or set by hand, oldest first. A gift names no price. */
@@ -83,13 +97,15 @@ function ownPrices({ holding, steps }: Position): KnownPrice[] {
 export function priceWalker(position: Position, market: MarketPast) {
   const { holding, splits } = position;
   if (holding.instrumentId === LIRA_ID) return () => ({ price: ONE, fromMarket: true });
-  const bidBefore = bidWalker(holding.instrumentId, market, quoteOfHolding(holding, market.quotes));
+  const bidOn = pastBids(holding.instrumentId, market, quoteOfHolding(holding, market.quotes));
   const ownWalker = once(() => walker(ownPrices(position), ({ at }) => at));
-  return (moment: string) => {
-    const bid = bidBefore(moment);
-    const known = bid ?? ownWalker()(moment);
+  return (day: Day) => {
+    const bid = bidOn(day);
+    if (bid === MISSING) return MISSING;
+    const known = bid ?? ownWalker()(endOf(day));
     if (!known) return undefined;
-    const splitSince = (date: Day) => date > istanbulDay(known.at) && date < moment;
+    const splitSince = (date: Day) =>
+      date <= day && date > ('at' in known ? istanbulDay(known.at) : known.dayOf());
     const price =
       splits.length > 0 ? divide(known.price, splitFactor(position, splitSince)) : known.price;
     return { price, fromMarket: known === bid };

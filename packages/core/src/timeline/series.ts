@@ -1,6 +1,7 @@
 // Rebuilds what the portfolio was worth, and had cost, at the end of each day.
-import { sortBy, uniq } from 'es-toolkit';
+import { sortBy, uniqBy } from 'es-toolkit';
 import type { Day } from '../calendar';
+import type { ClosesNeed } from '../market';
 import {
   addAmounts,
   addOrUnknown,
@@ -20,7 +21,7 @@ import {
   type PortfolioSnapshot,
   type Position,
 } from '../portfolio';
-import { endOf, priceWalker, rateWalker, walker, type MarketPast } from './prices';
+import { endOf, MISSING, pastRates, priceWalker, walker, type MarketPast } from './prices';
 
 /** `null` is unknown. */
 export interface TimelinePoint {
@@ -29,14 +30,21 @@ export interface TimelinePoint {
   cost: Decimal | null;
   /** Something held that day had no market price. */
   estimated: boolean;
+  /** A close that the day needs has not arrived, so its value is unknown. */
+  missing: boolean;
 }
 
-/** The instruments whose closes a timeline from that day on reads. */
-export function instrumentsCharted(positions: readonly Position[], from: Day) {
-  const ids = positions
+/** The closes that a timeline from that day on reads: each instrument's from when it was first held. */
+export function closesCharted(positions: readonly Position[], from: Day): ClosesNeed[] {
+  const held = positions
     .filter(({ quantity, steps }) => quantity > 0n || steps.some((s) => s.transaction.date > from))
-    .map(({ holding }) => holding.instrumentId);
-  return uniq(['usd', 'eur', ...ids]).filter((id) => id !== LIRA_ID);
+    .map(({ holding: { instrumentId }, steps }) => {
+      const first = steps[0]?.transaction.date ?? from;
+      return { instrumentId, from: first > from ? first : from };
+    })
+    .filter(({ instrumentId }) => instrumentId !== LIRA_ID);
+  const rates = ['usd', 'eur'].map((instrumentId) => ({ instrumentId, from }));
+  return uniqBy(sortBy([...rates, ...held], ['instrumentId', 'from']), (need) => need.instrumentId);
 }
 
 /** A holding with no price at all is left out of that day, and so is its cost. */
@@ -54,15 +62,20 @@ function sumHoldings(
     cost: 0n as Amount,
     liraCost: 0n as Amount,
     estimated: false,
+    missing: false,
   }));
   for (const position of positions) {
     const stepBefore = walker(position.steps, ({ transaction }) => transaction.date);
-    const priceBefore = priceWalker(position, market);
+    const priceOn = priceWalker(position, market);
     const pricedIn = priceCurrencyOf(position.holding.instrumentId);
     for (const sum of sums) {
       const step = stepBefore(sum.end);
       if (!step || step.quantity <= 0n) continue;
-      const unit = priceBefore(sum.end);
+      const unit = priceOn(sum.day);
+      if (unit === MISSING) {
+        sum.missing = true;
+        continue;
+      }
       if (!unit?.fromMarket) sum.estimated = true;
       if (!unit) continue;
       sum.products[pricedIn] += step.quantity * unit.price;
@@ -89,16 +102,17 @@ export function portfolioTimeline(
   const live = valuePortfolio(positions, market);
   const unpriced = new Set(live.unpriced.map(({ position }) => position));
   const counted = positions.filter((position) => !unpriced.has(position));
-  const ratesBefore = rateWalker(market);
+  const ratesOn = pastRates(market);
   const snapshotBefore = walker(sortBy(snapshots, ['date']), ({ date }) => date);
 
   return sumHoldings(counted, market, days, currency).map((sum) => {
     const { day, end, products, estimated } = sum;
     if (day === market.today) {
       const { value, cost } = live.figures[currency];
-      return { day, value, cost, estimated: false };
+      return { day, value, cost, estimated: false, missing: false };
     }
-    const rates = ratesBefore(end);
+    if (sum.missing) return { day, value: null, cost: null, estimated: false, missing: true };
+    const { rates, missing } = ratesOn(day);
     const snapshot = estimated ? snapshotBefore(end) : undefined;
     const value =
       snapshot && stillHolds(snapshot, amountToDecimal(sum.liraCost))
@@ -113,6 +127,7 @@ export function portfolioTimeline(
       value: nothingPriced ? null : amountToDecimal(value[currency]),
       cost: amountToDecimal(sum.cost),
       estimated,
+      missing: missing && value[currency] === null,
     };
   });
 }

@@ -1,7 +1,9 @@
-export { fetchDayRates, historyQuery } from './api/past';
+export { fetchDayRates, historyQuery, stockActionsQuery } from './api/past';
 export { recallQuotes, refreshPrices } from './api/quotes';
 export { digitsOf, EVERY_RANGE } from './model/appearance';
 export { useCatalogue, useInstrumentNames } from './model/useCatalogue';
+export { useDailyCloses } from './model/useDailyCloses';
+export { useDateAxis } from './model/useDateAxis';
 export * from './model/usePast';
 export { useQuoteAge } from './model/useQuoteAge';
 export * from './model/useQuotes';

@@ -6,17 +6,14 @@ import {
   bankTable,
   BUILT_IN_INSTRUMENTS,
   changeOf,
-  closesOf,
   convertTyped,
   dealPrice,
   instrumentOf,
   instrumentSearch,
   isStale,
-  joinHistories,
   lateStartOf,
   mergeQuotes,
   priceNatureOf,
-  rangesReaching,
   trendOf,
   unitOf,
   withLivePoint,
@@ -183,19 +180,6 @@ describe('search', () => {
 describe('history', () => {
   const point = (day, price) => ({ instrumentId: 'usd', at: `${day}T15:00:00.000Z`, price });
   const points = [point('2026-12-03', 1), point('2026-12-04', 2)];
-
-  test("a weekend takes Friday's close, and a day beyond the history has none", () => {
-    const days = ['2026-12-02', '2026-12-03', '2026-12-06', '2027-01-06'];
-    expect(days.map(closesOf(points))).toEqual([undefined, '1', '2', undefined]);
-  });
-
-  test('the finer history replaces the coarser where it starts', () => {
-    const coarse = [point('2026-11-27', 7), point('2026-12-04', 8)];
-    expect(joinHistories(coarse, points)).toEqual([coarse[0], ...points]);
-    expect(joinHistories(coarse, [])).toEqual(coarse);
-    expect(rangesReaching('2026-06-01', '2027-01-07')).toEqual(['1Y']);
-    expect(rangesReaching('2026-01-07', '2027-01-07')).toEqual(['5Y', '1Y']);
-  });
 
   test('a day of prices fills a day but not a month', () => {
     expect([lateStartOf(points, '1D'), lateStartOf(points, '1M')]).toEqual([

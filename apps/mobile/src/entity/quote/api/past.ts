@@ -1,14 +1,17 @@
 import {
   dayRatesSchema,
   inflationPointSchema,
+  MAX_BATCH_IDS,
   MAX_RATE_DATES,
   pricePointSchema,
+  stockActionsSchema,
+  type FetchState,
   type HistoryRange,
 } from '@kesedar/core/api';
 import { HOUR_MS, MINUTE_MS, type Day } from '@kesedar/core/calendar';
 import { toDecimal } from '@kesedar/core/money';
 import { queryOptions } from '@tanstack/react-query';
-import { chunk } from 'es-toolkit';
+import { chunk, uniq } from 'es-toolkit';
 import { errorCodeOf, getChecked } from '~/shared/api';
 import { cachedQuery } from '~/shared/db';
 
@@ -26,6 +29,27 @@ export function historyQuery(instrumentId: string, range: HistoryRange, until?: 
     staleTime: freshFor,
     refetchInterval: freshFor,
     retry: (tries, error) => errorCodeOf(error) === 'busy' && tries < MOST_TRIES_WHILE_BUSY,
+  });
+}
+
+const WAIT_MS = { pending: 3000, failed: MINUTE_MS, none: HOUR_MS, ready: HOUR_MS };
+
+/** How long a reply about many instruments lasts. */
+export const askAgainAfter = (last: { data?: { state: FetchState }[]; error: unknown }) =>
+  last.error
+    ? WAIT_MS.failed
+    : Math.min(HOUR_MS, ...(last.data ?? []).map(({ state }) => WAIT_MS[state]));
+
+/** The splits, rights issues and dividends of some stocks. */
+export function stockActionsQuery(stockIds: readonly string[]) {
+  const ids = uniq(stockIds).slice(0, MAX_BATCH_IDS).sort().join();
+  return queryOptions({
+    ...cachedQuery(['actions', ids], () =>
+      getChecked('/actions', stockActionsSchema.array(), { ids })
+    ),
+    enabled: ids !== '',
+    staleTime: HOUR_MS,
+    refetchInterval: ({ state }) => askAgainAfter(state),
   });
 }
 

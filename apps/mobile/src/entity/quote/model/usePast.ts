@@ -1,48 +1,27 @@
-import type { HistoryRange, PricePoint } from '@kesedar/core/api';
-import type { Day } from '@kesedar/core/calendar';
-import { closesOf, joinHistories } from '@kesedar/core/market';
+import { addDays, type Day } from '@kesedar/core/calendar';
+import { closeOn } from '@kesedar/core/market';
 import { toDecimal } from '@kesedar/core/money';
-import { useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useToday } from '~/shared/lib';
-import { fetchDayRates, historyQuery, inflationQuery } from '../api/past';
+import { fetchDayRates, inflationQuery } from '../api/past';
+import { useDailyCloses } from './useDailyCloses';
 import { useIsStale, useQuotes } from './useQuotes';
 
 const isFirstTry = ({ isPending, failureCount }: UseQueryResult) => isPending && failureCount === 0;
 
-function combine(results: UseQueryResult<PricePoint[]>[]) {
-  const closes = new Map<string, readonly PricePoint[]>();
-  for (const { data = [] } of results) {
-    const id = data[0]?.instrumentId;
-    if (id) closes.set(id, joinHistories(closes.get(id) ?? [], data));
-  }
-  return {
-    closes,
-    loading: results.some(isFirstTry),
-    current: results.every(({ isSuccess, isStale }) => isSuccess && !isStale),
-    failed: results.every(({ isLoadingError }) => isLoadingError),
-  };
-}
-
-/** Each instrument's closes, joined from `ranges`, which run from the coarsest to the finest. */
-export const useCloses = (ids: readonly string[], ranges: readonly HistoryRange[]) =>
-  useQueries({
-    queries: ids.flatMap((id) => ranges.map((range) => historyQuery(id, range))),
-    combine,
-  });
-
-/** Closes of the last five years. Beyond the first, a day may get one from a few days before. */
-export function usePastPrices(id: string) {
-  const { closes, loading } = useCloses([id], ['5Y', '1Y']);
-  const points = closes.get(id);
-  return { loading, priceOn: useMemo(() => closesOf(points ?? []), [points]) };
+/** Closes of the last five years. */
+export function usePastPrices(instrumentId: string) {
+  const { closes, loading } = useDailyCloses([
+    { instrumentId, from: addDays(useToday(), -5 * 366) },
+  ]);
+  return { loading, priceOn: (day: Day) => closeOn(closes.get(instrumentId), day) };
 }
 
 /** The close of one past day. */
-export function usePriceOn(id: string, day: Day) {
-  const past = day < useToday() && day !== '';
-  const { data } = useQuery({ ...historyQuery(id, '1W', day), enabled: past });
-  return data && closesOf(data)(day);
+export function usePriceOn(instrumentId: string, day: Day) {
+  const { closes } = useDailyCloses(day === '' ? [] : [{ instrumentId, from: day }]);
+  return closeOn(closes.get(instrumentId), day);
 }
 
 /** The live bids for today, and the central bank's rates for a past day. */

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, G, Line } from 'react-native-svg';
 import { usePalette } from '../../theme';
-import { Text } from '../Text';
+import { Label, LABEL_HEIGHT, ticksOf } from './Labels';
 import { Lines } from './Lines';
-import { fitScale, type Series } from './scale';
+import { extremesOf, fitScale, freestCorner, type Series } from './scale';
 import { Tooltip } from './Tooltip';
 import { useScrub } from './useScrub';
 
@@ -15,7 +15,8 @@ export type ChartTone = keyof typeof COLOURS;
 
 /** Room round the plot for a dot on its edge. */
 const HALO = 8;
-const LEGEND_HEIGHT = 20;
+/** Under the lowest point there is room for its label. */
+const FLOOR_HEIGHT = LABEL_HEIGHT + 4;
 
 interface TrendChartProps {
   /** What the line shows, in a sentence, for screen readers. */
@@ -23,10 +24,15 @@ interface TrendChartProps {
   /** Evenly spaced, oldest first. `null` leaves a gap. */
   values: Series;
   tooltip: (index: number) => string;
+  /** Names a point under the plot. A few are named. */
+  axis?: (index: number) => string;
+  /** Words the highest and the lowest value, beside the line. */
+  extreme?: (value: number) => string;
   tone?: ChartTone;
   /** A dashed level or second series. When it is far off the scale, only its label shows. */
   reference?: { value: number | Series; label: string };
   markers?: readonly { index: number; tone: ChartTone }[];
+  /** With its labels. */
   height?: number;
 }
 
@@ -34,6 +40,8 @@ export function TrendChart({
   label,
   values,
   tooltip,
+  axis,
+  extreme,
   tone = 'green',
   reference,
   markers = [],
@@ -42,11 +50,15 @@ export function TrendChart({
   const palette = usePalette();
   const [width, setWidth] = useState(0);
   const scrub = useScrub();
-  const plotHeight = height - HALO;
+  const room = {
+    paddingTop: extreme ? LABEL_HEIGHT + 2 : HALO,
+    paddingBottom: axis ? LABEL_HEIGHT : 0,
+  };
+  const plotHeight = height - room.paddingTop - room.paddingBottom;
   const level = reference?.value ?? null;
   const { levels, domain, referenceFits } = useMemo(() => {
     const series = typeof level === 'number' ? values.map(() => level) : (level ?? []);
-    return { levels: series, ...fitScale(values, series, LEGEND_HEIGHT / plotHeight) };
+    return { levels: series, ...fitScale(values, series, FLOOR_HEIGHT / plotHeight) };
   }, [values, level, plotHeight]);
 
   const last = values.length - 1;
@@ -64,14 +76,23 @@ export function TrendChart({
 
   function legend() {
     const end = levels.at(-1) ?? null;
-    if (end === null) return null;
+    if (end === null) return [];
     const direction = end <= (values.at(-1) ?? end) ? '↓' : '↑';
-    return (
-      <Text figure confined size="caption" tone="muted" className="absolute bottom-0 right-0">
-        {referenceFits ? '···' : direction} {reference?.label}
-      </Text>
-    );
+    const { side, above } = freestCorner(referenceFits ? [values, levels] : [values], domain);
+    const text = `${referenceFits ? '···' : direction} ${reference?.label}`;
+    const top = above ? -room.paddingTop : plotHeight - LABEL_HEIGHT;
+    return [{ text, top, x: side === 'left' ? 0 : width }];
   }
+
+  const ticks = axis ? ticksOf(last, axis) : [];
+  const labels = [
+    ...legend(),
+    ...ticks.map(({ index, text }) => ({ text, x: xOf(index), top: plotHeight + 2 })),
+    ...extremesOf(values).flatMap(({ value, index, above }) => {
+      const top = yOf(value) + (above ? -room.paddingTop : 4);
+      return extreme ? { text: extreme(value), x: xOf(index), top } : [];
+    }),
+  ];
 
   return (
     <GestureDetector gesture={scrub.gesture} touchAction="pan-y">
@@ -79,7 +100,7 @@ export function TrendChart({
         accessible
         role="img"
         aria-label={label}
-        style={{ height, paddingTop: HALO }}
+        style={{ height, ...room }}
         onLayout={({ nativeEvent }) => setWidth((known) => nativeEvent.layout.width || known)}>
         {width > 0 && (
           <View className="flex-1" style={{ pointerEvents: 'none' }}>
@@ -91,10 +112,13 @@ export function TrendChart({
               width={width}
               height={plotHeight}
             />
-            {legend()}
+            {labels.map((one) => (
+              <Label key={`${one.top} ${one.x} ${one.text}`} {...one} width={width} />
+            ))}
             <View className="absolute" style={{ top: -HALO, left: -HALO }}>
-              <Svg width={width + 2 * HALO} height={height}>
+              <Svg width={width + 2 * HALO} height={plotHeight + HALO}>
                 <G transform={`translate(${HALO} ${HALO})`}>
+                  {values[last - 1] === null && dot(last, tone, 4)}
                   {markers.map((marker) => dot(marker.index, marker.tone, 5))}
                   {picked !== undefined && (
                     <>

@@ -9,6 +9,36 @@ const boundsOf = (series: Series) => {
   return { low, high, span: high - low };
 };
 
+/** Where the line is highest and lowest. A flat line has only the one. */
+export function extremesOf(values: Series) {
+  const { low, high, span } = boundsOf(values);
+  const at = (value: number, above: boolean) => ({
+    value,
+    above,
+    index: values.lastIndexOf(value),
+  });
+  return span > 0 ? [at(high, true), at(low, false)] : [at(high, true)];
+}
+
+/** How much of the width a corner's label may take. */
+const CORNER_SHARE = 0.45;
+
+/** The corner that the lines stay furthest from, for a label to stand in. */
+export function freestCorner(lines: readonly Series[], [bottom, top]: [number, number]) {
+  const corners = (['left', 'right'] as const).flatMap((side) => {
+    const near = lines.flatMap((line) => {
+      const count = Math.ceil(line.length * CORNER_SHARE);
+      return side === 'left' ? line.slice(0, count) : line.slice(-count);
+    });
+    const { low, high } = boundsOf(near);
+    return [
+      { side, above: false, room: low - bottom },
+      { side, above: true, room: top - high },
+    ];
+  });
+  return corners.reduce((best, corner) => (corner.room > best.room ? corner : best));
+}
+
 /** `floor` is the share of the height left free under the lowest point. */
 export function fitScale(values: Series, reference: Series, floor: number) {
   const [alone, together] = [boundsOf(values), boundsOf([...values, ...reference])];

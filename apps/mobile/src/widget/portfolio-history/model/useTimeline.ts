@@ -1,7 +1,6 @@
-import { rangesReaching } from '@kesedar/core/market';
 import { positionsOf } from '@kesedar/core/portfolio';
 import {
-  instrumentsCharted,
+  closesCharted,
   planSnapshot,
   portfolioTimeline,
   timelineDays,
@@ -9,7 +8,7 @@ import {
 } from '@kesedar/core/timeline';
 import { dropWhile, noop } from 'es-toolkit';
 import { useEffect, useMemo } from 'react';
-import { useCloses, useQuotes } from '~/entity/quote';
+import { useDailyCloses, useQuotes } from '~/entity/quote';
 import { commit, useBook, useSetting } from '~/shared/db';
 import { useToday } from '~/shared/lib';
 
@@ -21,24 +20,23 @@ export function useTimeline(range: TimelineRange) {
   const positions = useMemo(() => positionsOf(book), [book]);
   const days = useMemo(() => timelineDays(positions, range, today), [positions, range, today]);
   const from = days[0] ?? today;
-  const { closes, current, loading, failed } = useCloses(
-    instrumentsCharted(positions, from),
-    rangesReaching(from, today)
-  );
+  const needs = useMemo(() => closesCharted(positions, from), [positions, from]);
+  const { closes, ...arrival } = useDailyCloses(needs);
   const market = useMemo(() => ({ closes, quotes, today }), [closes, quotes, today]);
+  const complete = arrival.missing.length === 0;
 
   useEffect(() => {
     // A snapshot that cannot be saved is planned again with the next prices.
-    if (current && planSnapshot(book, market).length > 0)
+    if (complete && planSnapshot(book, market).length > 0)
       commit((latest) => planSnapshot(latest, market)).catch(noop);
-  }, [book, market, current]);
+  }, [book, market, complete]);
 
   const points = useMemo(() => {
-    // Each instrument's prices arrive on their own, and nothing is drawn before the last.
-    if (loading) return [];
+    if (market.closes.size === 0) return [];
     const options = { days, currency, snapshots: book.PortfolioSnapshot };
-    return dropWhile(portfolioTimeline(positions, market, options), ({ value }) => value === null);
-  }, [loading, positions, market, days, currency, book.PortfolioSnapshot]);
+    const all = portfolioTimeline(positions, market, options);
+    return dropWhile(all, ({ value, missing }) => value === null && !missing);
+  }, [positions, market, days, currency, book.PortfolioSnapshot]);
 
-  return { loading, failed, points, currency, startsToday: from === today };
+  return { arrival, points, currency, startsToday: from === today };
 }

@@ -1,27 +1,21 @@
 import type { HistoryRange, PricePoint } from '@kesedar/core/api';
-import { istanbulDay, type Day } from '@kesedar/core/calendar';
-import { lateStartOf, withLivePoint } from '@kesedar/core/market';
+import { istanbulDay } from '@kesedar/core/calendar';
+import { lateStartOf } from '@kesedar/core/market';
 import { priceCurrencyOf } from '@kesedar/core/portfolio';
-import { useQuery } from '@tanstack/react-query';
 import { uniqBy } from 'es-toolkit';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '~/shared/format';
 import { useToday } from '~/shared/lib';
 import { ChartNote, Chips, Skeleton, Text, TrendChart, type ChartTone } from '~/shared/ui';
-import { historyQuery } from '../../api/past';
 import { refreshPrices } from '../../api/quotes';
 import { digitsOf, appearanceOf } from '../../model/appearance';
-import { useQuote } from '../../model/useQuotes';
+import { useChartPoints, type Trade } from '../../model/useChartPoints';
+import { useDateAxis } from '../../model/useDateAxis';
 
-const HEIGHT = 116;
+const HEIGHT = 152;
 const WHOLE_FROM = 1000;
-
-interface Trade {
-  date: Day;
-  side: string;
-}
 
 interface PriceChartProps {
   /** Or a product's key, for its cheapest offer. */
@@ -59,14 +53,18 @@ export function PriceChart({
   const format = useFormat();
   const today = useToday();
   const [range, setRange] = useState(initialRange);
-  const { data, dataUpdatedAt, isPending, isError } = useQuery(historyQuery(instrumentId, range));
-  const quote = useQuote(instrumentId);
-  const points = useMemo(() => withLivePoint(data ?? [], quote), [data, quote]);
-  const prices = useMemo(() => points.map(({ price }) => price), [points]);
+  const { history, points, restated } = useChartPoints(instrumentId, range, trades);
+  const { data, dataUpdatedAt, isPending, isError } = history;
+  const prices = points.map(({ price }) => price);
+  const axis = useDateAxis(points.map(({ at }) => at));
   const drawable = points.length > 1;
   const start = lateStartOf(points, range);
   const little = start && t('chart.little', { time: format.moment(start, today) });
-  const caveat = points.some(({ estimated }) => estimated) ? t('chart.estimated') : little;
+  const caveat = points.some(({ estimated }) => estimated)
+    ? t('chart.estimated')
+    : restated
+      ? t('chart.restated')
+      : little;
   const note = isError ? t('chart.from', { time: format.moment(dataUpdatedAt, today) }) : caveat;
 
   const currency = priceCurrencyOf(instrumentId);
@@ -99,6 +97,8 @@ export function PriceChart({
         })}
         values={prices}
         tooltip={describe}
+        axis={axis}
+        extreme={brief}
         tone={tone}
         markers={markersOf(points, trades)}
         reference={reference}
@@ -108,7 +108,7 @@ export function PriceChart({
   }
 
   return (
-    <View className="gap-1 pt-7">
+    <View className="gap-1 pt-4">
       {chart()}
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <Chips
@@ -118,9 +118,9 @@ export function PriceChart({
           value={range}
           onChange={setRange}
         />
-        {extremes && (
-          <Text figure size="caption" tone="muted" className="shrink">
-            {t(namesSide ? 'chart.askExtremes' : 'chart.extremes', extremes)}
+        {drawable && namesSide && (
+          <Text size="caption" tone="muted" className="shrink">
+            {t('instrument.askPrice')}
           </Text>
         )}
       </View>

@@ -59,8 +59,8 @@ export const markets = {
   ranges: { '1D': '1D', '1W': '1W', '1M': '1M', '1Y': '1Y', '5Y': '5Y', all: 'All' },
   chart: {
     range: 'Chart range',
-    extremes: 'Low {{low}} · High {{high}}',
-    askExtremes: 'Sell price: low {{low}} · high {{high}}',
+    today: 'Today',
+    restated: 'Prices before a split are in today’s shares.',
     summary: 'Price chart from {{first}} to {{last}}. Low {{low}}, high {{high}}.',
     from: 'Chart from {{time}}',
     failed: 'The chart could not be loaded.',

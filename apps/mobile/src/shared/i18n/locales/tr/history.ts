@@ -6,5 +6,9 @@ export const history: typeof english = {
   cost: 'Maliyet\u00a0{{amount}}',
   estimated: 'Piyasa fiyatı olmayan günlerde kendi fiyatlarınız kullanıldı.',
   startsTomorrow: 'Geçmişiniz bugün başlıyor. Grafik yarın oluşacak.',
-  failed: 'Geçmiş fiyatlar yüklenemedi.',
+  fetching: 'Geçmiş fiyatlar alınıyor: {{names}}…',
+  incomplete: 'Bazı günler eksik. Geçmiş fiyatlar yüklenemedi: {{names}}.',
+  andMore: '{{names}} ve {{more}} tane daha',
+  unpriced: 'Varlıklarınızın fiyatı geldiğinde grafik oluşacak.',
+  failed: 'Geçmiş fiyatlar yüklenemedi: {{names}}.',
 };

@@ -62,8 +62,8 @@ export const markets: typeof english = {
   ranges: { '1D': '1G', '1W': '1H', '1M': '1A', '1Y': '1Y', '5Y': '5Y', all: 'Tümü' },
   chart: {
     range: 'Grafik aralığı',
-    extremes: 'Düşük {{low}} · Yüksek {{high}}',
-    askExtremes: 'Satış fiyatı: düşük\u00a0{{low}} · yüksek\u00a0{{high}}',
+    today: 'Bugün',
+    restated: 'Bölünme öncesi fiyatlar düzeltilmiştir.',
     summary: 'Fiyat grafiği. İlk {{first}}, son {{last}}, en düşük {{low}}, en yüksek {{high}}.',
     from: '{{time}} itibarıyla grafik',
     failed: 'Grafik yüklenemedi.',

@@ -1,4 +1,5 @@
-import { fitScale } from '../scale';
+import { ticksOf } from '../Labels';
+import { extremesOf, fitScale, freestCorner } from '../scale';
 
 test.each([
   ['a near reference joins the scale', [10, 12], [8, 8], [4, 12], true],
@@ -6,4 +7,19 @@ test.each([
   ['a flat line sits in the middle', [5, 5], [], [4, 6], true],
 ])('%s', (_, values, reference, domain, referenceFits) => {
   expect(fitScale(values, reference, 0.5)).toEqual({ domain, referenceFits });
+});
+
+test('the high and the low are found across gaps, and a flat line has one label', () => {
+  expect(extremesOf([3, null, 9, 1, 4]).map(({ index }) => index)).toEqual([2, 3]);
+  expect(extremesOf([5, 5])).toHaveLength(1);
+});
+
+test('the legend stands where the line is not', () => {
+  expect(freestCorner([[1, 1, 2, 9]], [0, 9])).toMatchObject({ side: 'left', above: true });
+  expect(freestCorner([[1, 8, 8, 9]], [0, 9])).toMatchObject({ side: 'right', above: false });
+});
+
+test('the axis names both ends and repeats no name', () => {
+  const months = ['Oct', 'Oct', 'Oct', 'Nov', 'Nov', 'Dec', 'Dec'];
+  expect(ticksOf(6, (index) => months[index]).map(({ index }) => index)).toEqual([0, 6, 4]);
 });
