@@ -51,7 +51,7 @@ test('prices, favourites and the catalogue survive a restart with the server dow
   await tap(page, 'Search');
   await fill(page, { 'Search by name or code': 'turk hava' });
   await tap(page, /^THYAO.*₺300\.00/);
-  await see(page, /^↓ ₺3\.75 · −1\.23%$/, 'TradingView');
+  await see(page, /^↓ ₺3\.75 · −1\.23%$/, 'İş Yatırım');
   await tap(page, 'Add to favourites');
   await expect(control(page, 'Remove from favourites')).toBeVisible();
 

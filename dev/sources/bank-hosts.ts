@@ -3,6 +3,16 @@ import type { SimulatedHosts } from '../gateway';
 import type { SimulatedMarket } from './model';
 import { english, htmlPage, htmlTable, turkish } from './wire';
 
+const ISO_CODES = { gold: 'XAU', silver: 'XAG' };
+
+const ungrouped = (price: number) => price.toFixed(4).replace('.', ',');
+
+const rateTable = (rows: { code: string; bid: number; ask: number }[], written = ungrouped) =>
+  htmlTable(
+    ['Döviz', 'Alış', 'Satış'],
+    rows.map(({ code, bid, ask }) => [code, written(bid), written(ask)])
+  );
+
 export function bankHosts({ quote, now }: SimulatedMarket): SimulatedHosts {
   const rowsOf = (bank: string, codes: Partial<Record<Metal, string>>) =>
     Object.entries(codes).map(([metal, code]) => ({
@@ -36,8 +46,8 @@ export function bankHosts({ quote, now }: SimulatedMarket): SimulatedHosts {
         Data: rowsOf('turkiye-finans', { gold: 'YAU', silver: 'YAG' }).map(
           ({ code, bid, ask }) => ({
             CurrencyCode: code,
-            BuyPrice: bid.toFixed(4).replace('.', ','),
-            SellPrice: ask.toFixed(4).replace('.', ','),
+            BuyPrice: ungrouped(bid),
+            SellPrice: ungrouped(ask),
             Date: `/Date(${now()}+0300)/`,
           })
         ),
@@ -55,12 +65,41 @@ export function bankHosts({ quote, now }: SimulatedMarket): SimulatedHosts {
 
     'dunyakatilim.com.tr'() {
       const names = { gold: 'Alt&#x131;n (XAU)', silver: 'G&#xFC;m&#xFC;&#x15F; (XAG)' };
-      const rows = rowsOf('dunya-katilim', names).map(({ code, bid, ask }) => [
-        code,
-        english(bid, 4),
-        english(ask, 4),
-      ]);
-      return htmlPage(htmlTable(['Döviz', 'Alış', 'Satış'], rows));
+      return htmlPage(rateTable(rowsOf('dunya-katilim', names), (price) => english(price, 4)));
+    },
+
+    'www.akbank.com': () => ({
+      d: {
+        Data: {
+          DovizKurlari: rowsOf('akbank', ISO_CODES).map(({ code, bid, ask }) => ({
+            AlfaKod: code,
+            DovizAlis: ungrouped(bid),
+            DovizSatis: ungrouped(ask),
+          })),
+        },
+      },
+    }),
+
+    'www.albaraka.com.tr': () =>
+      htmlPage(rateTable(rowsOf('albaraka-turk', { gold: 'Altın (XAU)', silver: 'Gümüş (XAG)' }))),
+
+    'www.yapikredi.com.tr'({ url }) {
+      const row = rowsOf('yapikredi', ISO_CODES).find(
+        ({ code }) => code === url.searchParams.get('currency')
+      );
+      return (
+        row &&
+        `<Result><Exchange Buy="${ungrouped(row.bid)}" Sale="${ungrouped(row.ask)}"/></Result>`
+      );
+    },
+
+    'www.ziraatbank.com.tr'() {
+      const online = rowsOf('ziraat-bankasi', {
+        gold: 'A02 ALTIN (1000/1000)',
+        silver: 'G02 GUMUS (1000/1000)',
+      });
+      const counter = online.map((row) => ({ ...row, ask: row.ask * 1.01 }));
+      return htmlPage(rateTable(counter) + rateTable(online));
     },
 
     'www.enpara.com': () =>

@@ -1,5 +1,5 @@
 import { addDays, istanbulDay, monthAt, monthIndex, type Day } from '@kesedar/core/calendar';
-import { isWorkingDay } from '@kesedar/core/regulation';
+import { CARD_INTEREST, isWorkingDay, ruleOn } from '@kesedar/core/regulation';
 import { CURRENCY_CODES } from '@kesedar/server/market/instruments';
 import { NEW_LIRA_FROM } from '@kesedar/server/market/sources/tcmb';
 import { dayFirst, istanbulTime, workingDayBefore } from '@kesedar/server/market/time';
@@ -29,6 +29,25 @@ function inflationTable(now: number) {
   return htmlPage(htmlTable(headings, rows.reverse()));
 }
 
+/** The last twelve months, at the ceilings that the app ships with. */
+function cardCeilingsTable(now: number) {
+  const rows = range(12).map((back) => {
+    const month = monthIndex(istanbulDay(now)) - back;
+    const {
+      tiers,
+      cash,
+      foreign = { contractual: '2.98', late: '3.28' },
+    } = ruleOn(CARD_INTEREST, `${monthAt(month)}-01`);
+    const rates = [...tiers, cash, foreign].flatMap(({ contractual, late }) => [contractual, late]);
+    return [
+      `1/${(month % 12) + 1}/${Math.floor(month / 12)}`,
+      '2,94',
+      ...rates.map((rate) => rate.replace('.', ',')),
+    ];
+  });
+  return htmlPage(htmlTable(['Geçerlilik Tarihi', 'Referans Oran', 'Azami Faiz Oranları'], rows));
+}
+
 export function centralBankHosts({ quote, now }: SimulatedMarket): SimulatedHosts {
   const isPublished = (day: Day) => isWorkingDay(day) && publishedAt(day) <= now();
 
@@ -50,6 +69,7 @@ export function centralBankHosts({ quote, now }: SimulatedMarket): SimulatedHost
   return {
     'www.tcmb.gov.tr'({ url: { pathname } }) {
       if (pathname.includes('enflasyon')) return inflationTable(now());
+      if (pathname.includes('Kredi_Karti')) return cardCeilingsTable(now());
       const today = istanbulDay(now());
       if (pathname.endsWith('today.xml')) {
         return bulletin(isPublished(today) ? today : workingDayBefore(today));

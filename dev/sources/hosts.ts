@@ -2,9 +2,10 @@ import { mapValues } from 'es-toolkit';
 import type { SimulatedHost, SimulatedHosts } from '../gateway';
 import { bankHosts } from './bank-hosts';
 import { centralBankHosts } from './central-bank-hosts';
+import { fundHosts } from './fund-hosts';
 import { metalHosts } from './metal-hosts';
 import { simulatedMarket, type SimulatedMarket } from './model';
-import { securityHosts } from './security-hosts';
+import { stockHosts } from './stock-hosts';
 
 /** A host that states a large allowance spares the server its pauses between requests. */
 export const unhurried =
@@ -18,7 +19,8 @@ export const hostsOver = (market: SimulatedMarket): SimulatedHosts =>
       ...metalHosts(market),
       ...bankHosts(market),
       ...centralBankHosts(market),
-      ...securityHosts(market),
+      ...stockHosts(market),
+      ...fundHosts(market),
     },
     unhurried
   );

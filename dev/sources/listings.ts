@@ -35,6 +35,22 @@ const STOCKS: Listing[] = [
   ['YKBNK', 'Yapı Kredi', 38.92, 11],
 ];
 
+const NOT_SHARES: Listing[] = [
+  ['ALTIN.S1', 'Darphane Altın Sertifikası', 78.4, 8],
+  ['GLDTR', 'Altın BYF', 561.5, 8],
+];
+
+const US_STOCKS: Listing[] = [
+  ['AAPL', 'Apple Inc.', 280, 1.6],
+  ['AMZN', 'Amazon.com, Inc.', 246.3, 1.5],
+  ['BRK.B', 'Berkshire Hathaway Inc.', 512.4, 1.7],
+  ['MSFT', 'Microsoft Corporation', 468.2, 1.5],
+  ['NVDA', 'NVIDIA Corporation', 204.75, 7],
+  ['QQQ', 'Invesco QQQ Trust, Series 1', 671.9, 1.7],
+  ['TSLA', 'Tesla, Inc.', 402.15, 1.2],
+  ['VOO', 'Vanguard S&P 500 ETF', 660, 1.5, 0.006],
+];
+
 const FUNDS: Listing[] = [
   ['AAL', 'ATA PORTFÖY PARA PİYASASI (TL) FONU', 2.5, 5.5, 0],
   ['AFA', 'AK PORTFÖY AMERİKA YABANCI HİSSE SENEDİ FONU', 1.284519, 6.5],
@@ -68,10 +84,18 @@ const listed = (kind: string, usualSwing: number, listings: Listing[]) =>
   }));
 
 export const SIMULATED_STOCKS = listed('stock', 0.014, STOCKS);
+export const SIMULATED_US_STOCKS = listed('us', 0.012, US_STOCKS);
 export const FUNDS_BY_TYPE: Record<string, typeof SIMULATED_STOCKS> = {
   YAT: listed('fund', 0.008, FUNDS),
   EMK: listed('fund', 0.008, PENSION_FUNDS),
 };
 export const LISTINGS = new Map(
-  [SIMULATED_STOCKS, ...Object.values(FUNDS_BY_TYPE)].flat().map((entry) => [entry.id, entry])
+  [
+    SIMULATED_STOCKS,
+    ...Object.values(FUNDS_BY_TYPE),
+    listed('stock', 0.008, NOT_SHARES),
+    SIMULATED_US_STOCKS,
+  ]
+    .flat()
+    .map((entry) => [entry.id, entry])
 );

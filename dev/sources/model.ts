@@ -1,6 +1,7 @@
 import { DAY_MS, istanbulDay, MINUTE_MS } from '@kesedar/core/calendar';
 import { isWorkingDay } from '@kesedar/core/regulation';
 import { gramOf, marketOf } from '@kesedar/server/market/instruments';
+import { isOpenAt } from '@kesedar/server/market/quotes/markets';
 import { fineGramsOf, GRAMS_PER_OUNCE } from '@kesedar/server/market/quotes/units';
 import { istanbulTime, workingDayBefore } from '@kesedar/server/market/time';
 import { round } from 'es-toolkit';
@@ -9,6 +10,7 @@ import { DOLLARS_PER_UNIT, pathOf, scatter } from './paths';
 
 const SESSIONS: Record<string, [opens: string, closes: string]> = {
   stock: ['10:00', '18:00'],
+  us: ['17:30', '23:59'],
   fund: ['09:00', '09:00'],
 };
 
@@ -59,6 +61,7 @@ function spreadOf(id: string) {
     bazaar: id.endsWith('k') ? 0.05 : 0.012 + leaning * 0.008,
     bank: (0.006 + leaning * 0.035) * (id.endsWith('silver') ? 2 : 1),
     stock: 0,
+    us: 0,
     fund: 0,
   };
   return spreads[marketOf(id)];
@@ -74,13 +77,16 @@ function exactAsk(id: string, at: number, moving: boolean): number {
 }
 
 function rounded(id: string, price: number) {
-  const decimals = { currency: 4, metal: 2, bazaar: 0, bank: 2, stock: 2, fund: 6 };
+  const decimals = { currency: 4, metal: 2, bazaar: 0, bank: 2, stock: 2, us: 2, fund: 6 };
   return round(price, decimals[marketOf(id)]);
 }
 
 /** The asking price of any simulated instrument at any instant. */
 export const simulatedPrice = (instrumentId: string, atMs: number, moving: boolean) =>
   rounded(instrumentId, exactAsk(instrumentId, atMs, moving));
+
+/** What a closed bank does to its bid and its ask. */
+const WIDENING = { bid: 0.98, ask: 1.03 };
 
 /** The model as the simulated hosts see it. */
 export function simulatedMarket(moving: boolean, now: () => number) {
@@ -90,9 +96,11 @@ export function simulatedMarket(moving: boolean, now: () => number) {
     askAt,
     quote(id: string, at = now()) {
       const [ask, still] = [askAt(id, at), moving ? undefined : STILL[id]];
+      const bid = still ? (ask * still.bid) / still.ask : ask / (1 + spreadOf(id));
+      const isWidened = moving && marketOf(id) === 'bank' && !isOpenAt(id, at);
       return {
-        bid: rounded(id, still ? (ask * still.bid) / still.ask : ask / (1 + spreadOf(id))),
-        ask,
+        bid: rounded(id, isWidened ? bid * WIDENING.bid : bid),
+        ask: isWidened ? rounded(id, ask * WIDENING.ask) : ask,
         close: askAt(id, previousCloseTime(id, at, moving)),
         tradedAt: lastTraded(id, at),
       };

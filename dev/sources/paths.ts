@@ -1,6 +1,7 @@
 // The course of each freely moving price: a line through rough milestones, with noise on top.
 import { DAY_MS } from '@kesedar/core/calendar';
 import { memoize, range, sumBy } from 'es-toolkit';
+import { dilutionSince } from './actions';
 import { LISTINGS } from './listings';
 
 const seedOf = memoize((name: string) =>
@@ -67,7 +68,7 @@ export const DOLLARS_PER_UNIT: Record<string, number> = {
 const PEGGED = ['usd', 'sar', 'aed', 'qar', 'kwd', 'azn'];
 const LISTED_AT = Date.parse('2027-01-05');
 
-/** In lira, for a currency, a gram of gold or silver, a stock or a fund. */
+/** As traded, for a currency, a gram of gold or silver, a stock or a fund. */
 export function pathOf(id: string, at: number) {
   const wobble = (name: string, swing: number) =>
     Math.exp(swing * (noise(name, at) - noise(name, LISTED_AT)));
@@ -75,7 +76,13 @@ export function pathOf(id: string, at: number) {
   const listing = LISTINGS.get(id);
   if (listing) {
     const trend = listing.growth ** ((at - LISTED_AT) / (5 * 365 * DAY_MS));
-    return listing.price * trend * wobble(id, listing.swing) * wobble('bist', listing.swing / 2);
+    return (
+      listing.price *
+      dilutionSince(id, at) *
+      trend *
+      wobble(id, listing.swing) *
+      wobble('bist', listing.swing / 2)
+    );
   }
   const usd = dollar(at) * wobble('lira', 0.0008);
   if (id === 'gram-gold') return usd * goldGramInDollars(at) * wobble(id, 0.008);

@@ -1,15 +1,21 @@
 import type { Api, ServerContext } from '../context';
 import type { Poller, Sources } from '../outbound';
+import { serveActions } from './actions/route';
+import { serveBatches } from './history/batch-routes';
 import { createCharts } from './history/chart';
+import { createLines } from './history/lines';
 import { createPublishedHistory } from './history/published';
 import { createRecorder } from './history/recorded';
 import { serveInflation } from './inflation';
 import { createBoard } from './quotes/board';
 import { createFeedStore } from './quotes/feed-store';
-import { quoteJob } from './quotes/job';
+import { createFirstLook, quoteJob } from './quotes/job';
+import { serveMovers } from './quotes/movers';
 import { serveQuotes } from './quotes/routes';
+import { serveUsSearch } from './quotes/us-search';
 import { createWantedStocks } from './quotes/wanted';
 import { serveRates } from './rates';
+import { serveRules } from './rules';
 import { createQuoteSources, HISTORY_SOURCES } from './sources';
 
 export async function registerMarket(
@@ -17,27 +23,32 @@ export async function registerMarket(
   context: ServerContext,
   { sources, poller }: { sources: Sources; poller: Poller }
 ) {
-  const { db, now } = context;
+  const { now } = context;
   const quoteSources = createQuoteSources(context.settings);
   const store = createFeedStore(context);
-  const board = createBoard(quoteSources, store, now);
+  const board = createBoard(quoteSources, store, sources.isOn, now);
   const wanted = createWantedStocks(context);
   await store.catchUp();
-  for (const source of quoteSources) poller.add(quoteJob(source, { store, board, wanted, now }));
+  const parts = { store, board, wanted, now };
+  for (const source of quoteSources) poller.add(quoteJob(source, parts));
 
   for (const { name } of HISTORY_SOURCES) sources.declare(name);
   const published = createPublishedHistory(context, sources, HISTORY_SOURCES, board.bidOf);
-  const chartOf = createCharts(db, board, published);
+  const lines = createLines(context, board);
   const recordWhenDue = createRecorder(context, board);
 
-  serveQuotes(app, board, wanted, now);
+  serveQuotes(app, { ...parts, firstLook: createFirstLook(quoteSources, sources, parts) });
+  serveMovers(app, board);
+  serveUsSearch(app, store);
+  serveBatches(app, board, published, lines);
+  serveActions(app, context, { sources, board, published });
   serveRates(app, context, sources, board.bidOf);
   serveInflation(app, context, poller);
+  serveRules(app, context, poller);
 
   return {
     quoteOf: board.quoteOf,
-    historyOf: async (...query: Parameters<typeof chartOf>) =>
-      board.knows(query[0]) ? chartOf(...query) : undefined,
+    historyOf: createCharts(board, published, lines),
     /** What every instance does every few seconds, whether it polls or not. */
     async keepUp() {
       await store.catchUp();

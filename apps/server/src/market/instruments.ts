@@ -1,7 +1,7 @@
 import type { Instrument } from '@kesedar/core/api';
 import { BANK_NAMES, bankInstrumentId, BUILT_IN_INSTRUMENTS } from '@kesedar/core/market';
 
-export type MarketName = Instrument['kind'] | 'bank';
+export type MarketName = Instrument['kind'] | 'bank' | 'us';
 
 const BUILT_IN_KINDS = new Map(BUILT_IN_INSTRUMENTS.map(({ id, kind }) => [id, kind]));
 
@@ -21,7 +21,13 @@ export const marketOf = (id: string) => BUILT_IN_KINDS.get(id) ?? (id.split(':')
 
 export const symbolOf = (id: string) => id.slice(id.indexOf(':') + 1).toUpperCase();
 
-export const isListedId = (id: string) => /^(stock|fund):[A-Z0-9]{2,8}$/.test(id);
+export const isListedId = (id: string) => /^(stock|fund|us):[A-Z0-9][A-Z0-9.]{0,8}$/.test(id);
+
+/** In Istanbul or in the US. */
+export const isStock = (id: string) => ['stock', 'us'].includes(marketOf(id));
+
+/** A bank's or a dealer's own price, which is wider outside dealing hours. */
+export const isDealt = (id: string) => ['bank', 'bazaar'].includes(marketOf(id));
 
 /** The gram of metal that a coin or a bank's account is made of. */
 export const gramOf = (id: string) => (id.endsWith('silver') ? 'gram-silver' : 'gram-gold');

@@ -56,3 +56,9 @@ export function sendPrepared({ headers }: FastifyRequest, reply: FastifyReply, b
   if (takesGzip) reply.header('content-encoding', 'gzip');
   reply.type('application/json; charset=utf-8').send(takesGzip ? body.gzipped() : body.plain);
 }
+
+/** For an async handler's reply that is made for one request. */
+export function sendJson(request: FastifyRequest, reply: FastifyReply, body: unknown) {
+  sendPrepared(request, reply, prepare(JSON.stringify(body)));
+  return reply;
+}

@@ -5,21 +5,25 @@ import { RANGE_MS } from './history/ranges';
 import { isPrice } from './price';
 import { review, type OtherSources } from './quotes/review';
 import type { QuoteSource } from './quotes/track';
-import { createQuoteSources, HISTORY_SOURCES } from './sources';
+import { ACTION_SOURCES, createQuoteSources, HISTORY_SOURCES } from './sources';
 import { frankfurter } from './sources/frankfurter';
 import { tcmbArchive } from './sources/tcmb';
+import { tcmbCards } from './sources/tcmb-cards';
 import { tcmbInflation } from './sources/tcmb-inflation';
 import { workingDayBefore } from './time';
 
 const NO_OTHERS: OtherSources = {
   bidOf: () => undefined,
+  currentBidOf: () => undefined,
   witnessesOf: () => ({ accepted: [], held: [] }),
 };
 
 const quoteProbe = (source: QuoteSource, now: number): Probe => ({
   name: source.name,
   async run(request) {
-    const readings = await source.read(request, now, ['stock:THYAO']);
+    const readings = await source.read(request, now, [
+      source.perStockOf === 'us' ? 'us:AAPL' : 'stock:THYAO',
+    ]);
     const { tracks, problem } = review(source, readings, new Map(), NO_OTHERS, now);
     const priced = [...tracks.values()].filter(({ good }) => good).length;
     const found = priced > 0 ? `${priced} priced` : `${tracks.size} listed`;
@@ -53,6 +57,9 @@ export function marketProbes(settings: Settings, now: number): Probe[] {
         )
       )
     ),
+    ...ACTION_SOURCES.map(({ name, read }) =>
+      countingProbe(name, 'actions', async (request) => (await read(request, 'stock:FROTO')) ?? [])
+    ),
     countingProbe(tcmbArchive.name, 'bulletins', async (request) =>
       (await Promise.all(recentDays.map((day) => tcmbArchive.read(request, day)))).filter(Boolean)
     ),
@@ -60,5 +67,6 @@ export function marketProbes(settings: Settings, now: number): Probe[] {
       frankfurter.read(request, new Date(from).getUTCFullYear(), now)
     ),
     countingProbe(tcmbInflation.name, 'months', tcmbInflation.read),
+    countingProbe(tcmbCards.name, 'months', (request) => tcmbCards.read(request, now)),
   ];
 }

@@ -1,7 +1,9 @@
 import { doublePrecision, json, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { instant } from '../outbound/tables';
+import type { Announcement } from './actions/announcement';
 import type { Point } from './history/ranges';
 import type { Track } from './quotes/track';
+import type { CardCeilings } from './sources/tcmb-cards';
 
 /** All that is known from one quote source. A poll rewrites one row, however many prices it read. */
 export const feeds = pgTable('feeds', {
@@ -20,7 +22,7 @@ export const priceSeries = pgTable(
   'price_series',
   {
     instrumentId: text('instrument_id').notNull(),
-    kind: text({ enum: ['intraday', 'daily', 'recorded'] }).notNull(),
+    kind: text({ enum: ['intraday', 'daily', 'recorded', 'in-hours'] }).notNull(),
     points: json().$type<Point[]>().notNull(),
     /** A dealer's price over the market's, when it was first recorded. */
     premium: doublePrecision(),
@@ -28,6 +30,18 @@ export const priceSeries = pgTable(
   },
   (table) => [primaryKey({ columns: [table.instrumentId, table.kind] })]
 );
+
+export const corporateActions = pgTable('corporate_actions', {
+  instrumentId: text('instrument_id').primaryKey(),
+  items: json().$type<Announcement[]>().notNull(),
+  refreshAt: instant('refresh_at').notNull(),
+});
+
+/** The central bank's monthly ceilings on card interest. */
+export const cardCeilings = pgTable('card_ceilings', {
+  from: text().primaryKey(),
+  rates: json().$type<CardCeilings>().notNull(),
+});
 
 export const dayRates = pgTable('day_rates', {
   date: text().primaryKey(),

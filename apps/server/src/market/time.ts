@@ -10,6 +10,9 @@ export function istanbulTime(text: string) {
 /** Where a day's closing price stands on a chart. */
 export const closingTime = (date: string) => istanbulTime(`${date} 18:00`);
 
+/** The last second of the day. */
+export const dayEnd = (day: Day) => istanbulTime(`${day} 23:59:59`);
+
 export const dayFirst = (day: Day, separator: string) => day.split('-').reverse().join(separator);
 
 export const isoTime = (at: number) => new Date(at).toISOString();
@@ -20,6 +23,13 @@ export function workingDayBefore(day: Day, count = 1): Day {
   if (count === 0) return day;
   const earlier = addDays(day, -1);
   return workingDayBefore(earlier, count - Number(isWorkingDay(earlier)));
+}
+
+export function lastClosingTime(now: number) {
+  const today = istanbulDay(now);
+  return closingTime(
+    isWorkingDay(today) && now >= closingTime(today) ? today : workingDayBefore(today)
+  );
 }
 
 /** World markets rest at the weekend, so a price stamped then dates from Friday night. */

@@ -4,8 +4,8 @@ import { LRUCache } from 'lru-cache';
 const PATIENCE_MS = 8000;
 
 /** The outcome, or undefined once a user has waited long enough. The work itself goes on. */
-export const ifInTime = <Result>(work: Promise<Result>) =>
-  Promise.race([work, sleep(PATIENCE_MS, undefined, { ref: false })]);
+export const ifInTime = <Result>(work: Promise<Result>, patienceMs = PATIENCE_MS) =>
+  Promise.race([work, sleep(patienceMs, undefined, { ref: false })]);
 
 /** Callers that ask for the same key at the same time share one piece of work. */
 export function singleFlight<Result>() {

@@ -1,7 +1,7 @@
 import { setMaxListeners } from 'node:events';
 import { memoize } from 'es-toolkit';
 import { createHostGate, type Turn } from './host-gate';
-import { SourceError } from './source-error';
+import { CONNECTION_FAILED, SourceError } from './source-error';
 
 /** The name that robots.txt rules address. */
 export const ROBOT_NAME = 'Kesedar';
@@ -86,7 +86,7 @@ export function createClient({
       return { ok, status, headers, text: await readCapped(response, maxBytes) };
     } catch (error) {
       if (error instanceof SourceError) throw error;
-      throw new SourceError(attempt.signal.aborted ? 'Timed out' : 'Connection failed');
+      throw new SourceError(attempt.signal.aborted ? 'Timed out' : CONNECTION_FAILED);
     } finally {
       clearTimeout(timer);
       signal.removeEventListener('abort', abort);

@@ -39,7 +39,8 @@ export function createHostGate(now: () => number, signal: AbortSignal) {
     { spacingMs = 0, onDemand }: Turn,
     send: () => Promise<Reply>
   ) {
-    if (onDemand && queue.size >= MAX_WAITING_ON_DEMAND) throw new SourceError('Too many waiting');
+    if (onDemand && queue.size >= MAX_WAITING_ON_DEMAND)
+      throw new SourceError('Too many waiting', 429);
     const line = onDemand ? 'users' : 'polls';
     const round = (rounds[line] = Math.max(rounds[line] + 1, rounds.current));
     const takeTurn = async () => {

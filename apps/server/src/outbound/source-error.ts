@@ -1,5 +1,7 @@
 import { ZodError } from 'zod';
 
+export const CONNECTION_FAILED = 'Connection failed';
+
 /** Why a source gave nothing usable. The message is public: /health shows it. */
 export class SourceError extends Error {
   constructor(

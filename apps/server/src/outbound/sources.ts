@@ -13,8 +13,12 @@ export interface Probe {
   run(request: SourceRequest): Promise<string>;
 }
 
+/** An entry names a feed and everything under it. */
 export const isNamedIn = (list: string[], name: string) =>
-  ['all', name, providerOf(name)].some((entry) => list.includes(entry));
+  list.some((entry) => entry === 'all' || `${name}/`.startsWith(`${entry}/`));
+
+/** Sources that have been removed. Asking to leave one alone asks for what is so already. */
+const RETIRED = ['tradingview'];
 
 export const isSwitchedOn = (off: string[], name: string) => !isNamedIn(off, name);
 
@@ -55,8 +59,10 @@ export function createSources({ settings, db, now }: ServerContext, log: Fastify
       attempt(name, () => task((url, options) => request(url, { ...options, onDemand: true }))),
     /** A misspelt name would leave on a source that the operator meant to leave alone. */
     checkSwitches() {
-      const known = new Set(['all', ...names, ...[...names].map(providerOf)]);
-      const unknown = settings.SOURCES_OFF.find((name) => !known.has(name));
+      const known = [...names, ...RETIRED];
+      const unknown = settings.SOURCES_OFF.find(
+        (entry) => !known.some((name) => isNamedIn([entry], name))
+      );
       if (unknown) throw new Error(`Bad setting. SOURCES_OFF: No source is named ${unknown}`);
     },
     async health() {

@@ -18,7 +18,7 @@ export const idsQuerySchema = z.object({
 const fetchStateSchema = z
   .enum(['ready', 'none', 'pending', 'failed'])
   .describe(
-    'None: no source knows the instrument. Pending: being fetched, so ask again in a few seconds. ' +
+    'None: every source says there is nothing. Pending: being fetched, so ask again in a few seconds. ' +
       'Failed: its sources are down. With those two, what is given is right but may end early'
   );
 export type FetchState = z.infer<typeof fetchStateSchema>;

@@ -21,14 +21,13 @@ beforeAll(async () => {
 afterAll(() => gateway.close());
 
 const withPrices = createQuoteSources(settings).filter(
-  ({ expects, isPerStock }) => expects ?? isPerStock
+  ({ expects, perStockOf }) => expects ?? perStockOf
 );
 
 test.each(withPrices)('$name reads the prices that its host sent', async (source) => {
-  const readings = soundReadings(source, await source.read(request, NOW, ['stock:SISE']));
-  expect(readings.map(({ id }) => id)).toEqual(
-    expect.arrayContaining(source.expects ?? ['stock:SISE'])
-  );
+  const stocks = [source.perStockOf === 'us' ? 'us:BRK.B' : 'stock:ALTIN.S1'];
+  const readings = soundReadings(source, await source.read(request, NOW, stocks));
+  expect(readings.map(({ id }) => id)).toEqual(expect.arrayContaining(source.expects ?? stocks));
   for (const { id, ask } of readings) {
     const sent = source.name.startsWith('truncgil') ? id.replace('-old', '') : id;
     expect(ask / simulatedPrice(sent, NOW, true)).toBeCloseTo(1, source.isFixing ? 2 : 9);

@@ -13,7 +13,7 @@ const CHAINS = [
   ['ounce-silver', 'canlidoviz/page', 'gold-api/xag'],
   ['quarter-gold', 'altinkaynak/gold', 'truncgil/v4'],
   ['bank:kuveyt-turk:gold', 'dovizcom/gold', 'kuveyt-turk'],
-  ['stock:THYAO', 'tradingview', 'yahoo/quotes'],
+  ['stock:THYAO', 'isyatirim/quotes', 'yahoo/quotes'],
 ];
 
 const OUTAGES = {
@@ -45,7 +45,9 @@ describe.each(CHAINS)('%s from %s', (id, primary, fallback) => {
   const host = HOSTS[provider(primary)];
 
   async function startHealthy() {
-    const rig = await startRig([provider(primary), fallback]);
+    const rig = await startRig([provider(primary), fallback], undefined, [
+      'isyatirim/quotes/single',
+    ]);
     await rig.tick();
     expect((await rig.quote(id)).source).toBe(provider(primary));
     return rig;
@@ -109,7 +111,7 @@ test.each(Object.entries(OUTAGES))(
     const rig = await startRig(['tefas/funds']);
     await rig.tick();
     const before = await rig.quote('fund:AAL');
-    breakIt(rig, HOSTS.tefas);
+    for (const host of [HOSTS.tefas, HOSTS.fonturkey]) breakIt(rig, host);
     for (let hour = 1; hour <= 3; hour += 1) await rig.after(60);
     expect(await rig.quote('fund:AAL')).toEqual(before);
     expect(ageInMinutes(rig, before)).toBe(180);

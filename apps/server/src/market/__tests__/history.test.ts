@@ -8,7 +8,7 @@ import { RANGE_MS, thin, thinByAge } from '../history/ranges';
 import { closingTime } from '../time';
 import { HOSTS, losePatienceOnce, startRig } from './rig';
 
-const SOURCES = ['truncgil/v4', 'canlidoviz', 'tradingview', 'yahoo/history', 'tefas'];
+const SOURCES = ['truncgil/v4', 'canlidoviz', 'isyatirim/quotes', 'yahoo/history', 'tefas'];
 const spanOf = (points) => Date.parse(points.at(-1).at) - Date.parse(points[0].at);
 
 async function startPolled(sources = SOURCES, at = undefined) {

@@ -1,6 +1,6 @@
 // Faults that other readers of these sources have had. Every reply here is constructed.
 import { istanbulDay } from '@kesedar/core/calendar';
-import { round, uniq } from 'es-toolkit';
+import { round } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { istanbulTime } from '../time';
 import { failing, HOSTS, startRig } from './rig';
@@ -77,25 +77,26 @@ describe('Yahoo', () => {
   }
 
   async function closesOverTruth(change) {
-    const rig = await startRig(['tradingview', 'yahoo/history', 'isyatirim/history']);
+    const rig = await startRig(['borsaistanbul', 'yahoo/history']);
     await rig.tick();
-    rig.rewrite(HOSTS.yahoo, (text, { url }) => {
+    rig.rewrite(HOSTS.yahoo, (text) => {
       const reply = JSON.parse(text);
-      if (url.pathname.includes('THYAO')) change(reply.chart.result[0]);
+      change(reply.chart.result[0]);
       return reply;
     });
     const ratios = (await rig.history('stock:THYAO', '1Y')).map(({ at, price }) => [
       istanbulDay(at),
       round(price / rig.truth.askAt('stock:THYAO', Date.parse(at)), 4),
     ]);
-    await rig.history('stock:ASELS', '1Y');
-    return { byDay: Object.fromEntries(ratios), fallbacks: rig.requestsTo(HOSTS.isyatirim).length };
+    return Object.fromEntries(ratios);
   }
 
   test('its adjustment for a bonus issue is undone', async () => {
     expect(await closesOverTruth((chart) => (chart.events = split))).toMatchObject({
-      byDay: { '2026-02-02': 3, '2026-05-26': 3, '2026-06-01': 1, '2027-01-06': 1 },
-      fallbacks: 0,
+      '2026-02-02': 3,
+      '2026-05-26': 3,
+      '2026-06-01': 1,
+      '2027-01-06': 1,
     });
   });
 
@@ -103,8 +104,7 @@ describe('Yahoo', () => {
     ['has a jump that no split explains', divideBeforeSplit],
     ['offers only 1d and 5d', (chart) => (chart.meta.validRanges = ['1d', '5d'])],
     ['is in dollars', (chart) => (chart.meta.currency = 'USD')],
-  ])('İş Yatırım takes over the one stock that %s', async (_, change) => {
-    const { byDay, fallbacks } = await closesOverTruth(change);
-    expect([byDay['2026-02-02'], uniq(Object.values(byDay)), fallbacks]).toEqual([1, [1], 1]);
+  ])('nothing is taken of a stock that %s', async (_, change) => {
+    expect(await closesOverTruth(change)).toEqual({});
   });
 });

@@ -22,7 +22,7 @@ test('overlapping ticks ask a source once', async () => {
 });
 
 test('a restart serves the last good prices with their true age, and asks nobody early', async () => {
-  const rig = await startRig(['truncgil/v4', 'tradingview']);
+  const rig = await startRig(['truncgil/v4', 'isyatirim/quotes']);
   await rig.tick();
   const before = await rig.get('/quotes?ids=stock:THYAO');
   await rig.resign();
@@ -59,35 +59,6 @@ test('of several instances one polls, another takes over, and all serve the same
   rig.skip(0.5);
   await expectAllCurrent(others);
   expect(rig.requestsTo(HOSTS.truncgil)).toHaveLength(2);
-});
-
-test('with TradingView down from day one, only the stocks that anybody follows are fetched', async () => {
-  const rig = await startRig(['tradingview', 'borsaistanbul', 'yahoo/quotes']);
-  rig.rewrite(HOSTS.tradingview, failing(403));
-  await rig.tick();
-  const follower = await rig.anotherInstance();
-  await follower.get('/quotes?ids=stock:ASELS,stock:MADEUP');
-  await follower.tick();
-  await rig.tick();
-  expect(await rig.quote('stock:ASELS')).toMatchObject({ source: 'yahoo', delayMinutes: 15 });
-  expect(rig.requestsTo(HOSTS.yahoo)).toHaveLength(1);
-});
-
-test('the per-stock fallbacks rest while TradingView works, and İş Yatırım follows Yahoo', async () => {
-  const rig = await startRig(['tradingview', 'yahoo/quotes', 'isyatirim/quotes']);
-  await rig.tick();
-  await rig.quote('stock:ASELS');
-  await rig.after(1);
-  expect([...rig.requestsTo(HOSTS.yahoo), ...rig.requestsTo(HOSTS.isyatirim)]).toEqual([]);
-
-  for (const host of [HOSTS.tradingview, HOSTS.yahoo]) rig.rewrite(host, failing(429));
-  await rig.after(3);
-  const { ask, close } = rig.truth.quote('stock:ASELS');
-  expect(await rig.quote('stock:ASELS')).toMatchObject({
-    source: 'isyatirim',
-    bid: ask,
-    prevClose: close,
-  });
 });
 
 test('funds are confirmed with a one-row request, and read in full when a new day appears', async () => {

@@ -45,8 +45,6 @@ const QUOTES = [
     'bank:hayat-finans:gold': [6486.45998, 6699.90778] }],
   ['dunya-katilim', 'dunyakatilim.com.tr', 'banks/dunyakatilim-2026-08-excerpt.html', '2026-08-15 12:00', {
     'bank:dunya-katilim:gold': [6662.6542, 6704.7303], 'bank:dunya-katilim:silver': [98.9099, 99.8558] }],
-  ['tradingview', HOSTS.tradingview, 'tradingview/scan-2026-11-06.json', '2026-11-06 15:45', {
-    'stock:THYAO': [298.25, 298.25, 297], 'stock:ASELS': [330.75, 330.75, 329] }],
   ['tefas/funds', HOSTS.tefas, 'tefas/daily-all-funds-2026-10-20-first5.json', '2026-10-20 12:00', {
     'fund:AAL': [3.702471, 3.702471], 'fund:ABJ': [0.392184, 0.392184] }],
   ['tefas/funds', HOSTS.tefas, 'tefas/daily-range-TI2-2026-09.json', '2026-09-28 12:00', {

@@ -26,10 +26,11 @@ export const HOSTS = {
   canlidoviz: 'canlidoviz.com',
   charts: 'a.canlidoviz.com',
   dovizcom: 'altin.doviz.com',
-  tradingview: 'scanner.tradingview.com',
   yahoo: 'query1.finance.yahoo.com',
   isyatirim: 'www.isyatirim.com.tr',
   tefas: 'www.tefas.gov.tr',
+  fonturkey: 'fonturkey.com.tr',
+  nasdaq: 'www.nasdaqtrader.com',
   tcmb: 'www.tcmb.gov.tr',
   frankfurter: 'api.frankfurter.dev',
 };
@@ -54,10 +55,10 @@ export const times = (factor) => (quote) => ({
 
 export const failing = (status) => (_real, _asked, reply) => reply.status(status).send('');
 
-async function startInstance(gatewayUrl, now, sourcesOn) {
+async function startInstance(gatewayUrl, now, sourcesOn, sourcesOff = []) {
   const settings = readSettings({
     SOURCE_GATEWAY: gatewayUrl,
-    SOURCES_OFF: NAMES.filter((name) => !isNamedIn(sourcesOn, name)).join(),
+    SOURCES_OFF: [...NAMES.filter((name) => !isNamedIn(sourcesOn, name)), ...sourcesOff].join(),
   });
   const context = { settings, db: database.db, now };
   const app = createApi(context);
@@ -70,12 +71,16 @@ async function startInstance(gatewayUrl, now, sourcesOn) {
     get,
     quote: async (id) => (await get(`/quotes?ids=${id}`)).find((q) => q.instrumentId === id),
     history: (id, range) => get(`/history?instrumentId=${id}&range=${range}`),
+    async closes(ids, from) {
+      const series = ids.map((instrumentId) => ({ instrumentId, from }));
+      return (await app.inject({ method: 'POST', url: '/closes', body: { series } })).json();
+    },
     health: async (name) => (await get('/health')).sources.find((source) => source.name === name),
   };
 }
 
 /** Only the named sources are on. Nothing is polled until the first `tick`. */
-export async function startRig(sourcesOn, startsAt = THURSDAY) {
+export async function startRig(sourcesOn, startsAt = THURSDAY, exceptFeeds = []) {
   let clock = istanbulTime(startsAt);
   const now = () => clock;
   const truth = simulatedMarket(true, now);
@@ -85,7 +90,7 @@ export async function startRig(sourcesOn, startsAt = THURSDAY) {
   const log = Object.keys(honest).map((host) => [host, (asked) => void requests.push(asked)]);
   const gateway = await startGateway(Object.fromEntries(log), faults, honest);
   onTestFinished(gateway.close);
-  const instance = await startInstance(gateway.url, now, sourcesOn);
+  const instance = await startInstance(gateway.url, now, sourcesOn, exceptFeeds);
 
   return {
     ...instance,

@@ -15,7 +15,8 @@ const PRIMARIES = [
   'altinkaynak/gold',
   'canlidoviz',
   'dovizcom',
-  'tradingview',
+  'isyatirim/quotes',
+  'borsaistanbul',
   'tefas',
 ];
 
@@ -65,10 +66,19 @@ test('no query makes a price route fail', async () => {
   await rig.tick();
   const oneOf = (...values) => fc.oneof(fc.constantFrom(...values), fc.string({ unit: 'binary' }));
   const day = oneOf('2026-10-11', '0000-01-01', '9999-12-31', '2026-02-30', '2026-10-11,');
-  const id = oneOf('usd', 'stock:THYAO', 'bank:akbank:gold', 'constructor', 'stock:\0', 'bar-5g');
+  const id = oneOf(
+    'usd',
+    'stock:THYAO',
+    'us:VOO',
+    'bank:akbank:gold',
+    'constructor',
+    'stock:\0',
+    'bar-5g'
+  );
   const query = fc.record(
     {
       ids: id,
+      q: id,
       instrumentId: id,
       range: fc.constantFrom('1D', '5Y', '2D'),
       until: day,
@@ -78,7 +88,7 @@ test('no query makes a price route fail', async () => {
   );
   await fc.assert(
     fc.asyncProperty(
-      fc.constantFrom('quotes', 'history', 'rates'),
+      fc.constantFrom('quotes', 'history', 'rates', 'actions', 'day-lines', 'instruments/search'),
       query,
       async (route, values) => {
         const reply = await rig.app.inject(`/${route}?${new URLSearchParams(values)}`);
@@ -111,7 +121,7 @@ test('a server on a still market serves the round prices that browser tests coun
 
 test('sources:check prints what answered, and fails when a source does', async () => {
   const gateway = await startGateway(
-    { [HOSTS.tradingview]: () => '<title>Just a moment...</title>' },
+    { [HOSTS.frankfurter]: () => '<title>Just a moment...</title>' },
     simulatedSources({ moving: true })
   );
   onTestFinished(gateway.close);
@@ -124,5 +134,5 @@ test('sources:check prints what answered, and fails when a source does', async (
   expect(code).toBe(1);
   expect(stdout).toMatch(/^truncgil\/v4 +ok +31 priced$/m);
   expect(stdout).toMatch(/^dovizcom\/gold +off/m);
-  expect(stdout.match(/.*FAILED.*/g)).toEqual([expect.stringMatching(/^tradingview .*challenge/)]);
+  expect(stdout.match(/.*FAILED.*/g)).toEqual([expect.stringMatching(/^frankfurter .*challenge/)]);
 });

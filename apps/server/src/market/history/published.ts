@@ -1,13 +1,12 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@kesedar/core/calendar';
-import { sortBy } from 'es-toolkit';
+import { DAY_MS, HOUR_MS, istanbulDay, MINUTE_MS } from '@kesedar/core/calendar';
+import { mapValues, sortBy } from 'es-toolkit';
 import type { ServerContext } from '../../context';
-import { HttpError } from '../../http/errors';
-import { createLeases, SourceError, type SourceRequest, type Sources } from '../../outbound';
+import { SourceError, type SourceRequest, type Sources } from '../../outbound';
 import { isListedId } from '../instruments';
+import { createKeeper } from '../keeper';
 import { factorBetween, isPrice } from '../price';
 import type { PriceLookup } from '../quotes/units';
-import { ifInTime, singleFlight } from '../waiting';
+import { dayEnd, workingDayBefore } from '../time';
 import { RANGE_MS, thinByAge, type Point } from './ranges';
 import { loadSeries, saveSeries } from './series-store';
 
@@ -29,13 +28,21 @@ export interface HistorySource {
   read(request: SourceRequest, query: HistoryQuery): Promise<Point[]>;
 }
 
+/** Closes that reach the last working day last until midnight. Today's price is the live quote. */
+function closesLastUntil(points: Point[], now: number) {
+  const today = istanbulDay(now);
+  const isWhole = istanbulDay(points.at(-1)?.at ?? 0) >= workingDayBefore(today);
+  return Math.min(dayEnd(today) + 1000, isWhole ? Infinity : now + HOUR_MS);
+}
+
 const GRAINS = {
-  intraday: { keepMs: 8 * DAY_MS, freshMs: 5 * MINUTE_MS, overlapMs: HOUR_MS },
-  daily: { keepMs: RANGE_MS['5Y'], freshMs: 6 * HOUR_MS, overlapMs: 3 * DAY_MS },
+  intraday: {
+    keepMs: 8 * DAY_MS,
+    overlapMs: HOUR_MS,
+    lastsUntil: (_points: Point[], now: number) => now + 5 * MINUTE_MS,
+  },
+  daily: { keepMs: RANGE_MS['5Y'], overlapMs: 3 * DAY_MS, lastsUntil: closesLastUntil },
 };
-const RETRY_AFTER_MS = 2 * MINUTE_MS;
-const FILL_LEASE_MS = MINUTE_MS;
-const LEASE_CHECK_MS = 200;
 const SPIKE = 1.3;
 const OTHER_UNIT = 5;
 
@@ -53,8 +60,6 @@ export function createPublishedHistory(
   livePriceOf: PriceLookup
 ) {
   const { db, now } = context;
-  const leases = createLeases(context);
-  const shared = singleFlight<Point[]>();
 
   function checked(read: Point[], { id, to }: HistoryQuery) {
     const usable = read.filter(({ at, price }) => isPrice(price) && at > 0 && at <= to);
@@ -63,49 +68,40 @@ export function createPublishedHistory(
     if (!isListedId(id) && latest && live && factorBetween(latest, live) > OTHER_UNIT) {
       throw new SourceError('History is in another unit');
     }
-    return points;
+    return points.length > 0 ? points : null;
   }
 
-  async function fetchPoints(query: HistoryQuery) {
-    for (const { name, covers, read } of historySources) {
-      if (!covers(query.id, query.grain)) continue;
-      const points = await sources.onDemand(name, async (request) =>
-        checked(await read(request, query), query)
-      );
-      if (points?.length) return points;
-    }
-    return [];
-  }
-
-  async function topUp(id: string, grain: Grain) {
-    const { points: old = [], refreshAt = 0 } = (await loadSeries(db, id, grain)) ?? {};
-    if (refreshAt > now()) return old;
-    const { keepMs, freshMs, overlapMs } = GRAINS[grain];
-    const from = Math.max(now() - keepMs, (old.at(-1)?.at ?? 0) - overlapMs);
-    const fetched = await fetchPoints({ id, grain, from, to: now() });
-    const kept = old.filter(({ at }) => at < (fetched[0]?.at ?? Infinity));
-    const points = thinByAge([...kept, ...fetched], keepMs);
-    const waitMs = fetched.length > 0 ? freshMs : RETRY_AFTER_MS;
-    await saveSeries(db, { instrumentId: id, kind: grain, points, refreshAt: now() + waitMs });
-    return points;
-  }
-
-  /** Instances take turns, so the second finds the series fresh and asks nobody. */
-  async function topUpInTurn(lease: string, id: string, grain: Grain) {
-    while (!(await leases.take(lease, FILL_LEASE_MS))) await sleep(LEASE_CHECK_MS);
-    return topUp(id, grain).finally(() => leases.release(lease));
-  }
-
-  return async function published(id: string, grain: Grain) {
-    if (!historySources.some(({ covers }) => covers(id, grain))) return [];
-    const stored = await loadSeries(db, id, grain);
-    if (stored && stored.refreshAt > now()) return stored.points;
-    const key = `history ${id} ${grain}`;
-    const points =
-      (await ifInTime(shared(key, () => topUpInTurn(key, id, grain)))) ?? stored?.points;
-    if (points) return points;
-    throw new HttpError(503, 'busy', 'This history is still being fetched. Try again shortly.');
-  };
+  return mapValues(GRAINS, ({ keepMs, overlapMs, lastsUntil }, grain) =>
+    createKeeper<Point>(context, sources, {
+      name: `history ${grain}`,
+      sourcesOf: (id) =>
+        historySources
+          .filter(({ covers }) => covers(id, grain))
+          .map(({ name, read }) => ({
+            name,
+            async read(request, stored) {
+              const from = Math.max(now() - keepMs, (stored.at(-1)?.at ?? 0) - overlapMs);
+              const query = { id, grain, from, to: now() };
+              return checked(await read(request, query), query);
+            },
+          })),
+      async load(id) {
+        const series = await loadSeries(db, id, grain);
+        return series && { items: series.points, refreshAt: series.refreshAt };
+      },
+      async save(instrumentId, fetched, stored) {
+        const kept = stored.filter(({ at }) => at < (fetched[0]?.at ?? Infinity));
+        const points = thinByAge([...kept, ...fetched], keepMs);
+        await saveSeries(db, {
+          instrumentId,
+          kind: grain,
+          points,
+          refreshAt: lastsUntil(points, now()),
+        });
+        return points;
+      },
+    })
+  );
 }
 
 export type PublishedHistory = ReturnType<typeof createPublishedHistory>;

@@ -23,6 +23,15 @@ const MAX_POINTS = 400;
 export const stepNumber = (at: number, stepMs: number) =>
   Math.floor((at + ISTANBUL_OFFSET_MS) / stepMs);
 
+export const dayNumber = (at: number) => stepNumber(at, DAY_MS);
+
+/** Counted back from the newest point, so that Sunday's 1D is Friday's trading. */
+export function within(range: HistoryRange, points: Point[]) {
+  const start = (points.at(-1)?.at ?? 0) - RANGE_MS[range];
+  const inRange = points.filter(({ at }) => at >= start);
+  return inRange.length > 1 ? inRange : points.slice(-2);
+}
+
 /** Keeps the last point of each step. Points are oldest first, here and throughout. */
 export const lastPerStep = <P extends Point>(points: P[], stepMsAt: (at: number) => number) =>
   points.filter(({ at }, index) => {

@@ -1,9 +1,12 @@
-// The server's own record of the prices it served. Nobody publishes one dealer's or one bank's.
+// The server's own record of the prices it served. A bank's or a dealer's is of dealing hours alone.
 import type { Quote } from '@kesedar/core/api';
+import { inHoursQuote } from '@kesedar/core/market';
 import type { ServerContext } from '../../context';
+import type { Db } from '../../db/database';
 import { createLeases } from '../../outbound';
-import { gramOf, marketOf, ALWAYS_QUOTED_IDS } from '../instruments';
+import { gramOf, isDealt, marketOf, ALWAYS_QUOTED_IDS } from '../instruments';
 import type { Board } from '../quotes/board';
+import { isOpenAt } from '../quotes/markets';
 import { FINEST_STEP_MS, RANGE_MS, stepNumber, thinByAge, type Point } from './ranges';
 import { loadSeries, saveSeries } from './series-store';
 
@@ -16,21 +19,39 @@ export function guideOf(id: string) {
 /** How many times its guide's price the instrument costs now. Guides' histories are canlidoviz's. */
 export function premiumNow(board: Board, id: string) {
   const guide = guideOf(id);
-  if (!guide) return undefined;
-  const ask = board.quoteOf(id)?.ask;
+  const quote = board.quoteOf(id);
+  if (!guide || !quote) return undefined;
   const guideAsk =
     marketOf(guide) === 'metal'
       ? board.quoteOf(guide)?.ask
       : board.currentAskAt('canlidoviz', guide);
-  return ask && guideAsk && ask / guideAsk;
+  return guideAsk && inHoursQuote(quote).ask / guideAsk;
 }
 
 /** The points with the quote at their end, unless they already reach past it. */
 export function endingWith(quote: Quote | undefined, points: Point[]) {
   if (!quote) return points;
-  const at = Date.parse(quote.asOf ?? quote.at);
+  const { asOf = quote.at, last: price } = inHoursQuote(quote);
+  const at = Date.parse(asOf);
   if (at < (points.at(-1)?.at ?? 0) - FINEST_STEP_MS) return points;
-  return [...points.filter((point) => point.at < at), { at, price: quote.last }];
+  return [
+    ...points.filter((point) => point.at < at),
+    { at, price, ...(quote.valuation && { estimated: true }) },
+  ];
+}
+
+const kindOfRecord = (id: string) => (isDealt(id) ? 'in-hours' : 'recorded');
+
+/** A record of dealing hours starts from what a round-the-clock one holds of them. */
+export async function loadRecord(
+  db: Db,
+  id: string
+): Promise<{ points: Point[]; premium?: number | null }> {
+  if (!ALWAYS_QUOTED_IDS.includes(id)) return { points: [] };
+  const record = await loadSeries(db, id, kindOfRecord(id));
+  if (record) return record;
+  const { points = [] } = (await loadSeries(db, id, 'recorded')) ?? {};
+  return { points: points.filter(({ at }) => isOpenAt(id, at)) };
 }
 
 /** Returns a task to call often. Every five minutes, on one instance, it records each quote. */
@@ -45,13 +66,14 @@ export function createRecorder(context: ServerContext, board: Board) {
     lastStep = step;
     if (!(await leases.take('recording', FINEST_STEP_MS))) return;
     for (const quote of ALWAYS_QUOTED_IDS.flatMap((id) => board.quoteOf(id) ?? [])) {
-      const { instrumentId } = quote;
-      const stored = await loadSeries(db, instrumentId, 'recorded');
+      const { instrumentId, outOfHours } = quote;
+      if (outOfHours) continue;
+      const { points, premium } = await loadRecord(db, instrumentId);
       await saveSeries(db, {
         instrumentId,
-        kind: 'recorded',
-        points: thinByAge(endingWith(quote, stored?.points ?? []), RANGE_MS['5Y']),
-        premium: stored?.premium ?? premiumNow(board, instrumentId),
+        kind: kindOfRecord(instrumentId),
+        points: thinByAge(endingWith(quote, points), RANGE_MS['5Y']),
+        premium: premium ?? premiumNow(board, instrumentId),
         refreshAt: now() + FINEST_STEP_MS,
       });
     }

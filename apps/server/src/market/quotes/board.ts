@@ -1,40 +1,22 @@
 import type { Instrument, Quote } from '@kesedar/core/api';
-import { maxBy, sortBy, uniqBy } from 'es-toolkit';
+import { instrumentOf, isUsStock } from '@kesedar/core/market';
+import { groupBy, maxBy, sortBy, uniqBy } from 'es-toolkit';
 import { providerOf } from '../../outbound';
-import { isListedId, marketOf, ALWAYS_QUOTED_IDS, symbolOf } from '../instruments';
-import { factorBetween, isPrice, withoutFloatNoise } from '../price';
-import { isoTime } from '../time';
+import { gramOf, isListedId, marketOf, ALWAYS_QUOTED_IDS } from '../instruments';
 import type { FeedStore } from './feed-store';
 import type { Witnesses } from './guards';
 import { isJump, outlastsLull } from './markets';
-import { isRecent, type GoodPrice, type QuoteSource } from './track';
+import { toQuote, type Candidate } from './served';
+import { isRecent, type QuoteSource } from './track';
 import { isRightSize } from './units';
 
-/** A close further than this from the price belongs to another unit or to the shares before a split. */
-const FARTHEST_CLOSE = 1.9;
-
-type Candidate = GoodPrice & { source: QuoteSource };
-
-function toQuote(instrumentId: string, price: Candidate): Quote {
-  const ask = withoutFloatNoise(price.ask);
-  const close = [price.prevClose, price.spareClose].find(
-    (value) => isPrice(value) && factorBetween(value, ask) < FARTHEST_CLOSE
-  );
-  return {
-    instrumentId,
-    bid: withoutFloatNoise(price.bid),
-    ask,
-    last: ask,
-    prevClose: withoutFloatNoise(close ?? ask),
-    at: isoTime(price.confirmedAt),
-    asOf: isoTime(price.asOf),
-    source: providerOf(price.source.name),
-    delayMinutes: price.source.delayMinutes,
-  };
-}
-
 /** Chooses, for each instrument by itself, which source's price is served. */
-export function createBoard(sources: QuoteSource[], store: FeedStore, now: () => number) {
+export function createBoard(
+  sources: QuoteSource[],
+  store: FeedStore,
+  isOn: (name: string) => boolean,
+  now: () => number
+) {
   const isCurrent = ({ source, confirmedAt }: Candidate) =>
     !source.isFixing && isRecent(source, confirmedAt, now());
 
@@ -71,15 +53,33 @@ export function createBoard(sources: QuoteSource[], store: FeedStore, now: () =>
 
   const bidOf = (id: string): number | undefined => choose(id)?.bid;
 
+  function quoteOf(id: string): Quote | undefined {
+    const chosen = choose(id);
+    return chosen && toQuote(id, chosen, chosen.isOutOfHours ? quoteOf(gramOf(id)) : undefined);
+  }
+
+  const knows = (id: string) =>
+    sources.some((source) => {
+      const { name, good } = store.tracksOf(source.name).get(id) ?? {};
+      return name ?? good;
+    }) || ALWAYS_QUOTED_IDS.includes(id);
+
+  function hasWholeList(id: string) {
+    const lists = sources.filter((source) => source.lists === marketOf(id) && isOn(source.name));
+    return lists.length > 0 && lists.every(({ name }) => store.hasAnswered(name));
+  }
+
   return {
     bidOf,
+    quoteOf,
+    knows,
     version: store.version,
-    knows: (id: string) =>
-      sources.some(({ name }) => store.tracksOf(name).has(id)) || ALWAYS_QUOTED_IDS.includes(id),
+    /** Until a market's lists have all been read, any well-formed id may be on them. */
+    mayExist: (id: string) => knows(id) || (isListedId(id) && !hasWholeList(id)),
 
-    quoteOf(id: string) {
+    currentBidOf(id: string) {
       const chosen = choose(id);
-      return chosen && toQuote(id, chosen);
+      return chosen && isCurrent(chosen) ? chosen.bid : undefined;
     },
 
     currentAskAt: (provider: string, id: string) =>
@@ -112,21 +112,16 @@ export function createBoard(sources: QuoteSource[], store: FeedStore, now: () =>
           isCurrent({ ...good, source })
       ),
 
-    /** Every stock and fund that a source lists. */
+    /** Every stock and fund that a source lists. Of the twelve thousand in the US, those priced. */
     listings(): Instrument[] {
-      const named = sources
+      const tracks = sources
         .flatMap(({ name }) => [...store.tracksOf(name).values()])
-        .flatMap(({ id, name }) => (name && isListedId(id) ? { id, name } : []));
-      return sortBy(
-        uniqBy(named, ({ id }) => id),
-        ['id']
-      ).map(({ id, name }) => ({
-        id,
-        kind: marketOf(id) === 'stock' ? 'stock' : 'fund',
-        symbol: symbolOf(id),
-        name,
-        currency: 'TRY',
-      }));
+        .filter(({ id, name, good }) => (good ?? (name && !isUsStock(id))) && isListedId(id));
+      const listed = Object.entries(groupBy(tracks, ({ id }) => id)).map(([id, same]) => {
+        const instrument = instrumentOf(id);
+        return { ...instrument, name: same.find(({ name }) => name)?.name ?? instrument.name };
+      });
+      return sortBy(listed, ['id']);
     },
   };
 }

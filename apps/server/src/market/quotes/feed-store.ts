@@ -21,6 +21,7 @@ export function createFeedStore({ db, now }: ServerContext) {
 
   return {
     tracksOf: (source: string) => known.get(source)?.tracks ?? NO_TRACKS,
+    hasAnswered: (source: string) => known.has(source),
     /** Goes up with every change, so that what is built from the tracks knows when it is old. */
     version: () => changes,
 

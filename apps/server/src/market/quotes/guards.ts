@@ -1,13 +1,13 @@
-import { DAY_MS, HOUR_MS } from '@kesedar/core/calendar';
+import { DAY_MS, HOUR_MS, istanbulDay } from '@kesedar/core/calendar';
 import { SourceError } from '../../outbound';
-import { isListedId } from '../instruments';
+import { isDealt, isListedId } from '../instruments';
 import { factorBetween, isPrice } from '../price';
 import { isJump } from './markets';
-import type { QuoteSource, Reading, Sides, Track } from './track';
+import type { GoodPrice, QuoteSource, Reading, Sides, Track } from './track';
 import { isRightSize, type PriceLookup } from './units';
 
-/** 14 carat gold and some banks out of hours really do ask a third more than they bid. */
-const WIDEST_SPREAD = 1.5;
+/** 14 carat gold really asks a third more than it bids, and a bank's silver 70% more on a holiday. */
+const widestSpread = (id: string) => (isDealt(id) ? 2.5 : 1.5);
 /** The same stamp again is no later reading, until it has stood this long. A fund has one a day. */
 const REPEAT_CONFIRMS_AFTER_MS = HOUR_MS;
 /** Any move is ordinary from a price this old. */
@@ -17,8 +17,8 @@ const RESCALED = { factor: 3, leastPrices: 5 };
 export type SoundReading = Reading & Sides;
 
 const hasSides = (reading: Reading): reading is SoundReading => {
-  const { bid, ask } = reading;
-  return isPrice(bid) && isPrice(ask) && bid <= ask && ask <= bid * WIDEST_SPREAD;
+  const { id, bid, ask } = reading;
+  return isPrice(bid) && isPrice(ask) && bid <= ask && ask <= bid * widestSpread(id);
 };
 
 /** The readings that could be prices. A reply that should hold some and has none is an outage. */
@@ -57,6 +57,10 @@ function sidesInDoubt({ id, bid, ask }: SoundReading, last?: Sides) {
   return sides;
 }
 
+/** A source that loses today's trades falls back on the close before them. */
+const goesBack = ({ bid, asOf }: SoundReading, last: GoodPrice) =>
+  asOf && bid !== last.bid && asOf < last.asOf && istanbulDay(asOf) < istanbulDay(last.asOf);
+
 /** A jump needs a second source to agree or, where there is none to ask, a later reading. */
 export function isBelievable(
   reading: SoundReading,
@@ -66,6 +70,7 @@ export function isBelievable(
 ) {
   const { id, asOf } = reading;
   const last = good && now - good.confirmedAt < COMPARABLE_FOR_MS ? good : undefined;
+  if (last && goesBack(reading, last)) return false;
   const inDoubt = sidesInDoubt(reading, last);
   if (inDoubt.length === 0) return true;
 

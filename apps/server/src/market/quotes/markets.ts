@@ -19,6 +19,8 @@ const MARKETS: Record<MarketName, Market> = {
   bazaar: { hours: ['09:30', '17:30'], quietMs: 20 * MINUTE_MS, jump: 1.06 },
   bank: { hours: ['09:30', '17:00'], quietMs: 20 * MINUTE_MS, jump: 1.1 },
   stock: { hours: ['10:00', '18:00'], quietMs: 30 * MINUTE_MS, jump: 1.12 },
+  // New York is open then in summer and in winter. Its holidays pass for one long lull.
+  us: { hours: ['17:30', '23:00'], quietMs: 9 * HOUR_MS, jump: 1.2 },
   fund: { hours: ['09:00', '18:00'], quietMs: 18 * HOUR_MS, jump: 1.12 },
 };
 
@@ -32,15 +34,27 @@ function isHalfDay(day: Day) {
 export const isJump = (id: string, from: number, to: number) =>
   factorBetween(from, to) > MARKETS[marketOf(id)].jump;
 
+/** Undefined on a weekend or a holiday. */
+export function sessionOn(id: string, day: Day) {
+  if (!isWorkingDay(day)) return undefined;
+  const [opens, closes] = MARKETS[marketOf(id)].hours;
+  return {
+    opens: istanbulTime(`${day} ${opens}`),
+    closes: istanbulTime(`${day} ${isHalfDay(day) ? HALF_DAY_CLOSES : closes}`),
+  };
+}
+
+export function isOpenAt(id: string, at: number) {
+  const session = sessionOn(id, istanbulDay(at));
+  return session !== undefined && at >= session.opens && at < session.closes;
+}
+
 /** Whether more trading time lies between two instants than that many of the market's lulls. */
 export function outlastsLull(id: string, from: number, to: number, lulls = 1) {
-  const { hours, quietMs } = MARKETS[marketOf(id)];
-  let leftMs = quietMs * lulls;
+  let leftMs = MARKETS[marketOf(id)].quietMs * lulls;
   if (to - from <= leftMs) return false;
   for (let day = istanbulDay(from); leftMs >= 0 && day <= istanbulDay(to); day = addDays(day, 1)) {
-    if (!isWorkingDay(day)) continue;
-    const opens = istanbulTime(`${day} ${hours[0]}`);
-    const closes = istanbulTime(`${day} ${isHalfDay(day) ? HALF_DAY_CLOSES : hours[1]}`);
+    const { opens = 0, closes = 0 } = sessionOn(id, day) ?? {};
     leftMs -= Math.max(0, Math.min(to, closes) - Math.max(from, opens));
   }
   return leftMs < 0;

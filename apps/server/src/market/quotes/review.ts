@@ -1,7 +1,8 @@
-import { DAY_MS, istanbulDay } from '@kesedar/core/calendar';
+import { DAY_MS, HOUR_MS, istanbulDay } from '@kesedar/core/calendar';
 import { groupBy, partition } from 'es-toolkit';
-import { marketOf } from '../instruments';
+import { gramOf, isDealt, marketOf } from '../instruments';
 import { workingDayBefore } from '../time';
+import { dealingAfter } from './dealing';
 import {
   hold,
   isBelievable,
@@ -15,14 +16,19 @@ import { isRecent, type GoodPrice, type QuoteSource, type Reading, type Track } 
 import type { PriceLookup } from './units';
 
 const FORGET_UNLISTED_AFTER_MS = 90 * DAY_MS;
+const FORGET_UNKNOWN_AFTER_MS = HOUR_MS;
 /** A source whose clock runs on is given longer than one whose clock has stopped too. */
 const LULLS_WITH_CLOCK_RUNNING = 4;
 const IDS_NAMED = 4;
 
 export interface OtherSources {
   bidOf: PriceLookup;
+  currentBidOf: PriceLookup;
   witnessesOf(id: string): Witnesses;
 }
+
+export const isRemembered = ({ readAt, name, good }: Track, now: number) =>
+  now - readAt < (name || good ? FORGET_UNLISTED_AFTER_MS : FORGET_UNKNOWN_AFTER_MS);
 
 /** Metals never rest, so each is watched alone. One currency or stock may, while its market moves. */
 const pulseOf = ({ id }: Reading) => (['metal', 'bank'].includes(marketOf(id)) ? id : marketOf(id));
@@ -35,7 +41,12 @@ function spareCloseFor(asOf: number, last?: GoodPrice) {
 }
 
 /** Dates the readings that share a pulse. A frozen source confirms nothing past its last move. */
-function date(readings: SoundReading[], before: ReadonlyMap<string, Track>, now: number) {
+function date(
+  readings: SoundReading[],
+  before: ReadonlyMap<string, Track>,
+  currentBidOf: PriceLookup,
+  now: number
+) {
   const timed = readings.map((reading) => {
     const last = before.get(reading.id)?.good;
     const stamp = Math.min(reading.asOf || now, now);
@@ -55,9 +66,11 @@ function date(readings: SoundReading[], before: ReadonlyMap<string, Track>, now:
   return timed.map(({ reading, last, stamp, changedAt }) => {
     const { id, bid, ask, prevClose } = reading;
     const asOf = Math.min(reading.asOf ? stamp : changedAt, confirmedAt);
-    const spareClose = spareCloseFor(asOf, last);
-    const good = { bid, ask, prevClose, spareClose, asOf, changedAt, movedAt, confirmedAt };
-    return { id, isFrozen, good };
+    const price = { bid, ask, prevClose, asOf, changedAt, movedAt, confirmedAt };
+    const past = isDealt(id)
+      ? dealingAfter(id, price, last?.dealt, currentBidOf(gramOf(id)))
+      : { spareClose: spareCloseFor(asOf, last) };
+    return { id, isFrozen, good: { ...price, ...past } };
   });
 }
 
@@ -72,7 +85,7 @@ export function review(
   source: QuoteSource,
   readings: Reading[],
   before: ReadonlyMap<string, Track>,
-  { bidOf, witnessesOf }: OtherSources,
+  { bidOf, currentBidOf, witnessesOf }: OtherSources,
   now: number
 ) {
   refuseRescaled(readings, before);
@@ -87,15 +100,15 @@ export function review(
     return isBelievable(reading, past, witnessesOf, now);
   });
   const dated = Object.values(groupBy(believed, pulseOf)).flatMap((group) =>
-    date(group, before, now)
+    date(group, before, currentBidOf, now)
   );
 
-  const tracks = new Map(
-    [...before].filter(([, { readAt }]) => now - readAt < FORGET_UNLISTED_AFTER_MS)
-  );
+  const tracks = new Map([...before].filter(([, track]) => isRemembered(track, now)));
   const update = (id: string, change: Partial<Track>) =>
     tracks.set(id, { ...tracks.get(id), id, readAt: now, ...change });
-  for (const { id, name } of readings) update(id, { name, held: undefined });
+  for (const { id, name, isUnknown } of readings) {
+    update(id, { name: name ?? tracks.get(id)?.name, isUnknown, held: undefined });
+  }
   for (const { id, good } of dated) {
     update(id, { good: source.isFixing ? { ...good, confirmedAt: good.asOf } : good });
   }

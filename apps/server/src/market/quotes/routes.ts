@@ -4,36 +4,49 @@ import { memoize, uniq } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import memoizeOne from 'memoize-one';
 import type { Api } from '../../context';
-import { isListedId, marketOf, ALWAYS_QUOTED_IDS } from '../instruments';
+import { isListedId, isStock, ALWAYS_QUOTED_IDS } from '../instruments';
 import type { Board } from './board';
 import { DATA_ONLY, prepare, prepareStartingWith, sendPrepared, type Prepared } from '../prepared';
+import type { FirstLook } from './job';
 import type { WantedStocks } from './wanted';
 
 /** Time alone can hand an instrument to its fallback, so replies are rebuilt at least this often. */
 const REBUILD_EVERY_MS = 5000;
 
+interface Parts {
+  board: Board;
+  wanted: WantedStocks;
+  firstLook: FirstLook;
+  now(): number;
+}
+
 /** Replies by list of ids. Every phone has its own list, so their parts are shared too. */
-function prepareReplies(board: Board, wanted: WantedStocks) {
-  const jsonOf = memoize((id: string) => {
-    if (marketOf(id) === 'stock') wanted.note(id);
+function prepareReplies({ board, wanted, firstLook }: Parts) {
+  const partOf = memoize((id: string) => {
+    if (isStock(id)) wanted.note(id);
     const quote = board.quoteOf(id);
-    return quote ? [JSON.stringify(quote)] : [];
+    return { json: quote ? [JSON.stringify(quote)] : [], unread: firstLook.isDue(id) ? [id] : [] };
   });
-  const alwaysQuoted = ALWAYS_QUOTED_IDS.flatMap(jsonOf).join();
+  const alwaysQuoted = ALWAYS_QUOTED_IDS.flatMap((id) => partOf(id).json).join();
   const withEnding = prepareStartingWith(`[${alwaysQuoted}`);
 
-  return new LRUCache<string, Prepared>({
+  return new LRUCache<string, { body: Prepared; unread: string[] }>({
     max: 200,
     memoMethod(idList) {
-      const ids = uniq(idList.split(',')).filter((id) => isListedId(id) && board.knows(id));
-      const asked = ids.flatMap(jsonOf).join();
-      return withEnding(`${alwaysQuoted && asked ? ',' : ''}${asked}]`);
+      const ids = uniq(idList.split(',')).filter((id) => isListedId(id) && board.mayExist(id));
+      const parts = ids.map(partOf);
+      const asked = parts.flatMap(({ json }) => json).join();
+      return {
+        body: withEnding(`${alwaysQuoted && asked ? ',' : ''}${asked}]`),
+        unread: parts.flatMap(({ unread }) => unread),
+      };
     },
   });
 }
 
-export function serveQuotes(app: Api, board: Board, wanted: WantedStocks, now: () => number) {
-  const repliesAt = memoizeOne((_version: unknown, _tick: number) => prepareReplies(board, wanted));
+export function serveQuotes(app: Api, parts: Parts) {
+  const { board, firstLook, now } = parts;
+  const repliesAt = memoizeOne((_version: unknown, _tick: number) => prepareReplies(parts));
   const replies = () => repliesAt(board.version(), Math.floor(now() / REBUILD_EVERY_MS));
 
   app.get(
@@ -46,7 +59,16 @@ export function serveQuotes(app: Api, board: Board, wanted: WantedStocks, now: (
         response: { 200: quoteSchema.array() },
       },
     },
-    (request, reply) => sendPrepared(request, reply, replies().memo(request.query.ids ?? ''))
+    (request, reply) => {
+      const { ids = '' } = request.query;
+      const { body, unread } = replies().memo(ids);
+      if (unread.length === 0) return sendPrepared(request, reply, body);
+      const sendRead = () => sendPrepared(request, reply, replies().memo(ids).body);
+      void firstLook
+        .take(unread)
+        .then(sendRead)
+        .catch((error) => reply.send(error));
+    }
   );
 
   const builtIn = instrumentSchema.array().parse(BUILT_IN_INSTRUMENTS);

@@ -1,4 +1,5 @@
 import type { SourceRequest } from '../../outbound';
+import type { MarketName } from '../instruments';
 
 /** One row of a source's reply, not yet checked. With no `ask` it only names the instrument. */
 export interface Reading {
@@ -9,6 +10,8 @@ export interface Reading {
   /** The previous close of the ask. */
   prevClose?: number;
   asOf?: number;
+  /** The source says that there is no such instrument. */
+  isUnknown?: boolean;
 }
 
 export interface QuoteSource {
@@ -20,8 +23,10 @@ export interface QuoteSource {
   primaryFor?: readonly string[];
   /** A daily fixing is never the live price, so it is always served with its own age. */
   isFixing?: boolean;
-  /** It takes a request per stock, so it reads only wanted stocks that no better source has. */
-  isPerStock?: boolean;
+  /** Together, such sources name every instrument of this market. */
+  lists?: MarketName;
+  /** It takes a request per stock of this market, so it reads only those that no better source has. */
+  perStockOf?: MarketName;
   delayMinutes?: number;
   read(request: SourceRequest, now: number, stockIds: string[]): Promise<Reading[]>;
 }
@@ -37,7 +42,19 @@ export interface Sides {
   ask: number;
 }
 
-export interface GoodPrice extends Sides {
+/** A bank's or a dealer's price in its dealing hours, and the market's bid for the gram just then. */
+export interface Dealt extends Sides {
+  at: number;
+  gram?: number;
+}
+
+export interface Dealing {
+  isOutOfHours?: boolean;
+  /** The last price in dealing hours on each of the last two such days, newest first. */
+  dealt?: Dealt[];
+}
+
+export interface GoodPrice extends Sides, Dealing {
   prevClose?: number;
   /** This source's last ask of the trading day before. */
   spareClose?: number;
@@ -52,6 +69,7 @@ export interface GoodPrice extends Sides {
 export interface Track {
   id: string;
   name?: string;
+  isUnknown?: boolean;
   readAt: number;
   good?: GoodPrice;
   /** A jump that waits to be confirmed. */

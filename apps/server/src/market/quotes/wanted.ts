@@ -1,18 +1,21 @@
 import { DAY_MS, MINUTE_MS } from '@kesedar/core/calendar';
-import { desc, gt } from 'drizzle-orm';
+import { desc, gt, lte } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
 import type { ServerContext } from '../../context';
 import { wantedStocks } from '../tables';
 
 const WANTED_FOR_MS = DAY_MS;
 const NOTE_AGAIN_AFTER_MS = 10 * MINUTE_MS;
+const MOST_WANTED = 5000;
 
 /** Which stocks anybody follows, across instances. Who asked is not kept. */
 export function createWantedStocks({ db, now }: ServerContext) {
-  const notedAt = new Map<string, number>();
+  const notedAt = new LRUCache<string, number>({ max: MOST_WANTED });
   const unsaved = new Set<string>();
   return {
     note(id: string) {
       if (now() - (notedAt.get(id) ?? 0) < NOTE_AGAIN_AFTER_MS) return;
+      if (unsaved.size >= MOST_WANTED) return;
       notedAt.set(id, now());
       unsaved.add(id);
     },
@@ -27,6 +30,7 @@ export function createWantedStocks({ db, now }: ServerContext) {
         .insert(wantedStocks)
         .values(rows)
         .onConflictDoUpdate({ target: wantedStocks.id, set: { askedAt } });
+      await db.delete(wantedStocks).where(lte(wantedStocks.askedAt, askedAt - WANTED_FOR_MS));
     },
 
     async list() {
@@ -34,7 +38,8 @@ export function createWantedStocks({ db, now }: ServerContext) {
         .select()
         .from(wantedStocks)
         .where(gt(wantedStocks.askedAt, now() - WANTED_FOR_MS))
-        .orderBy(desc(wantedStocks.askedAt));
+        .orderBy(desc(wantedStocks.askedAt))
+        .limit(MOST_WANTED);
       return rows.map(({ id }) => id);
     },
   };

@@ -1,6 +1,9 @@
 import type { Settings } from '../../settings';
+import type { ActionSource } from '../actions/announcement';
 import type { HistorySource } from '../history/published';
 import type { QuoteSource } from '../quotes/track';
+import { akbank } from './akbank';
+import { albaraka } from './albaraka';
 import { altinkaynakCurrencies, altinkaynakGold } from './altinkaynak';
 import { borsaIstanbul } from './borsa-istanbul';
 import { canlidovizHistory, canlidovizPage } from './canlidoviz';
@@ -9,14 +12,17 @@ import { dunyaKatilim } from './dunya-katilim';
 import { enpara } from './enpara';
 import { goldApi } from './gold-api';
 import { hayatFinans } from './hayat-finans';
-import { isYatirimHistory, isYatirimQuotes } from './is-yatirim';
+import { isYatirimHistory, isYatirimMarket, isYatirimSingle } from './is-yatirim';
+import { isYatirimActions } from './is-yatirim-actions';
 import { kuveytTurk } from './kuveyt-turk';
+import { nasdaqTrader } from './nasdaq-trader';
 import { tcmbToday } from './tcmb';
 import { tefasHistory, tefasList } from './tefas';
-import { tradingView } from './tradingview';
 import { truncgilV3, truncgilV4 } from './truncgil';
 import { turkiyeFinans } from './turkiye-finans';
-import { yahooHistory, yahooQuotes } from './yahoo';
+import { yahooActions, yahooHistory, yahooQuotes, yahooUsQuotes } from './yahoo';
+import { yapiKredi } from './yapi-kredi';
+import { ziraat } from './ziraat';
 
 /** In order of preference. */
 export const createQuoteSources = (settings: Settings): QuoteSource[] => [
@@ -35,10 +41,17 @@ export const createQuoteSources = (settings: Settings): QuoteSource[] => [
   hayatFinans,
   dunyaKatilim,
   enpara,
-  tradingView,
+  akbank,
+  albaraka,
+  yapiKredi('gold', 'XAU'),
+  yapiKredi('silver', 'XAG'),
+  ziraat,
+  isYatirimMarket,
   borsaIstanbul,
   yahooQuotes,
-  isYatirimQuotes,
+  isYatirimSingle,
+  yahooUsQuotes,
+  nasdaqTrader,
   tefasList('funds', 'YAT'),
   tefasList('pension', 'EMK'),
   tefasList('exchange-traded', 'BYF'),
@@ -49,7 +62,10 @@ export const createQuoteSources = (settings: Settings): QuoteSource[] => [
 /** In order of preference. */
 export const HISTORY_SOURCES: HistorySource[] = [
   canlidovizHistory,
-  yahooHistory,
   isYatirimHistory,
+  yahooHistory,
   tefasHistory,
 ];
+
+/** In order of preference. */
+export const ACTION_SOURCES: ActionSource[] = [isYatirimActions, yahooActions];

@@ -1,7 +1,7 @@
 // What the adapters share.
 import { MINUTE_MS } from '@kesedar/core/calendar';
 import { load } from 'cheerio/slim';
-import { SourceError, type SourceRequest } from '../../outbound';
+import { englishNumber, SourceError, turkishNumber, type SourceRequest } from '../../outbound';
 import type { QuoteSource, Reading } from '../quotes/track';
 
 /** The source's own code for each instrument id. */
@@ -37,6 +37,10 @@ export function tableRows(html: string, table = 'table') {
     }));
 }
 
+/** For a source that writes either language's numbers, but never a grouping mark without decimals. */
+export const numberByLastMark = (text = '') =>
+  text.lastIndexOf(',') > text.lastIndexOf('.') ? turkishNumber(text) : englishNumber(text);
+
 export function nullIfNotFound(error: unknown) {
   if (error instanceof SourceError && error.status === 404) return null;
   throw error;
@@ -48,20 +52,22 @@ const FAILURES_THAT_END_A_POLL = 3;
 
 /** A source that takes one request a stock. One bad stock does not cost the others their price. */
 export const perStockSource = (
-  name: string,
-  readOne: (request: SourceRequest, id: string) => Promise<Reading | undefined>
+  about: Pick<QuoteSource, 'name' | 'perStockOf' | 'delayMinutes'>,
+  readOne: (request: SourceRequest, id: string, now: number) => Promise<Reading | undefined>
 ): QuoteSource => ({
-  name,
+  ...about,
   everyMs: 2 * MINUTE_MS,
-  isPerStock: true,
-  delayMinutes: BIST_DELAY_MINUTES,
-  async read(request, _now, stockIds) {
+  async read(request, now, stockIds) {
     const readings: Reading[] = [];
     const failures: unknown[] = [];
     for (const id of stockIds) {
       if (failures.length === FAILURES_THAT_END_A_POLL) break;
-      const reading = await readOne(request, id).catch((error) => void failures.push(error));
-      readings.push(reading ?? { id });
+      try {
+        readings.push((await readOne(request, id, now)) ?? { id, isUnknown: true });
+      } catch (error) {
+        failures.push(error);
+        readings.push({ id });
+      }
     }
     if (failures.length > 0 && !readings.some(({ ask }) => ask)) throw failures[0];
     return readings;

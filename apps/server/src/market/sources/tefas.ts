@@ -1,13 +1,16 @@
 import { DAY_MS, daySchema, HOUR_MS, istanbulDay, MINUTE_MS } from '@kesedar/core/calendar';
-import { groupBy, orderBy } from 'es-toolkit';
+import { groupBy, orderBy, retry } from 'es-toolkit';
 import { z } from 'zod';
-import { SourceError, type SourceRequest } from '../../outbound';
+import { CONNECTION_FAILED, SourceError, type SourceRequest } from '../../outbound';
 import type { HistorySource } from '../history/published';
 import { marketOf, symbolOf } from '../instruments';
 import { isPrice } from '../price';
 import type { QuoteSource, Reading } from '../quotes/track';
 import { istanbulTime, workingDayBefore } from '../time';
 
+const TEFAS = 'https://www.tefas.gov.tr';
+const SECOND_HOST = 'https://fonturkey.com.tr';
+const RETRIES_OF_DROPPED = 2;
 const NO_DATA = /out of bounds for length 0|veri bulunamad/i;
 const WORKING_DAYS_LISTED = 3;
 const ALL_ROWS = 100_000;
@@ -18,6 +21,12 @@ const PERIODS = [1, 3, 6, 12, 36, 60];
 const NO_FILTERS = {
   fonKodu: null, aramaMetni: null, fonTurKod: null, fonGrubu: null, sfonTurKod: null,
   fonTurAciklama: null, kurucuKod: null, sFonTurKod: '', fonKod: '', fonGrup: '', fonUnvanTip: '',
+};
+
+// prettier-ignore
+const NO_FILTERS_AT_SECOND_HOST = {
+  fonKod: null, sfonTurKod: null, fonGrup: null, fonTurKod: null, fonUnvanTip: null,
+  kurucuKod: null, fonTurAciklama: null,
 };
 
 const rowSchema = z.object({
@@ -32,20 +41,33 @@ const replySchema = z.object({
   toplamSayi: z.number().nullish(),
 });
 
-async function ask(request: SourceRequest, route: string, query: object) {
-  const text = await request(`https://www.tefas.gov.tr/api/funds/${route}`, {
-    json: { ...query, dil: 'TR' },
-    headers: { accept: 'application/json' },
-    spacingMs: 15_000,
-    timeoutMs: 45_000,
-    maxBytes: 12_000_000,
-  });
-  if (!text) throw new SourceError('Rate limited');
+const wasDropped = (error: unknown) =>
+  error instanceof SourceError && error.message === CONNECTION_FAILED;
+
+/** The second host stands in for one that is down, never for one that limits or refuses us. */
+const ifDown =
+  <Reply>(standIn: () => Promise<Reply>) =>
+  (error: unknown) =>
+    error instanceof SourceError && (error.status ?? 500) >= 500
+      ? standIn()
+      : Promise.reject(error);
+
+async function ask(request: SourceRequest, host: string, route: string, query: object) {
+  const send = () =>
+    request(`${host}/api/funds/${route}`, {
+      json: { ...query, dil: 'TR' },
+      headers: { accept: 'application/json', referer: `${host}/` },
+      spacingMs: 15_000,
+      timeoutMs: 45_000,
+      maxBytes: 12_000_000,
+    });
+  const text = await retry(send, { retries: RETRIES_OF_DROPPED, shouldRetry: wasDropped });
+  if (!text) throw new SourceError('Rate limited', 429);
   const { errorMessage, resultList, toplamSayi } = replySchema.parse(JSON.parse(text));
   if (errorMessage && !NO_DATA.test(errorMessage)) throw new SourceError('Refused the query');
   const rows = (resultList ?? []).map((row) => ({
     id: `fund:${row.fonKodu}`,
-    name: row.fonUnvan || row.fonKodu,
+    name: row.fonUnvan || undefined,
     // A day's price is published in its morning.
     at: istanbulTime(`${row.tarih} 09:00`),
     price: row.fiyat,
@@ -58,23 +80,37 @@ export function tefasList(name: string, fundType: string): QuoteSource {
   return {
     name: `tefas/${name}`,
     everyMs: 10 * MINUTE_MS,
+    lists: 'fund',
     async read(request, now) {
       const today = istanbulDay(now);
-      const list = (rowCount: number) =>
-        ask(request, 'fonGnlBlgSiraliGetir', {
+      const query = {
+        fonTipi: fundType,
+        basTarih: workingDayBefore(today, WORKING_DAYS_LISTED).replaceAll('-', ''),
+        bitTarih: today.replaceAll('-', ''),
+      };
+      const list = (bitSira: number) =>
+        ask(request, TEFAS, 'fonGnlBlgSiraliGetir', {
           ...NO_FILTERS,
-          fonTipi: fundType,
-          basTarih: workingDayBefore(today, WORKING_DAYS_LISTED).replaceAll('-', ''),
-          bitTarih: today.replaceAll('-', ''),
+          ...query,
           basSira: 1,
-          bitSira: rowCount,
+          bitSira,
         });
-
       // The list runs to megabytes. Within the hour, an unchanged count of rows confirms it.
-      if (last && now - last.at < HOUR_MS && (await list(1)).total === last.total) {
-        return last.readings;
-      }
-      const { rows, total } = await list(ALL_ROWS);
+      const listIfChanged = async () =>
+        last && now - last.at < HOUR_MS && (await list(1)).total === last.total
+          ? last
+          : list(ALL_ROWS);
+
+      const reply = await listIfChanged().catch(
+        ifDown(() =>
+          ask(request, SECOND_HOST, 'fonGnlBlgSiraliGetirDosya', {
+            ...NO_FILTERS_AT_SECOND_HOST,
+            ...query,
+          })
+        )
+      );
+      if ('readings' in reply) return reply.readings;
+      const { rows, total } = reply;
       const byFund = groupBy(orderBy(rows, ['at'], ['desc']), ({ id }) => id);
       const readings = Object.values(byFund).flatMap(([newest, previous]) => {
         if (!newest) return [];
@@ -93,7 +129,9 @@ export const tefasHistory: HistorySource = {
   covers: (id, grain) => marketOf(id) === 'fund' && grain === 'daily',
   async read(request, { id, from, to }) {
     const periyod = PERIODS.find((months) => months * 28 * DAY_MS >= to - from) ?? PERIODS.at(-1);
-    const { rows } = await ask(request, 'fonFiyatBilgiGetir', { fonKodu: symbolOf(id), periyod });
+    const askAt = (host: string) =>
+      ask(request, host, 'fonFiyatBilgiGetir', { fonKodu: symbolOf(id), periyod });
+    const { rows } = await askAt(TEFAS).catch(ifDown(() => askAt(SECOND_HOST)));
     return rows.filter((row) => row.id === id).map(({ at, price }) => ({ at, price }));
   },
 };

@@ -10,7 +10,6 @@ const SOURCE_NAMES = new Map([
   ['isyatirim', 'İş Yatırım'],
   ['tcmb', 'TCMB'],
   ['tefas', 'TEFAS'],
-  ['tradingview', 'TradingView'],
 ]);
 
 export const sourceName = (source: string) => SOURCE_NAMES.get(source) ?? capitalize(source);

@@ -52,7 +52,7 @@ export const settings = {
       { term: 'Banks', text: 'doviz.com and the banks’ own pages' },
       {
         term: 'Stocks, delayed 15 minutes',
-        text: 'TradingView, Yahoo Finance, İş Yatırım, Borsa İstanbul',
+        text: 'İş Yatırım, Yahoo Finance, Borsa İstanbul, Nasdaq Trader',
       },
       { term: 'Funds, once a day', text: 'TEFAS' },
       {

@@ -55,7 +55,7 @@ export const settings: typeof english = {
       { term: 'Bankalar', text: 'doviz.com ve bankaların kendi sayfaları' },
       {
         term: 'Hisseler, 15 dakika gecikmeli',
-        text: 'TradingView, Yahoo Finance, İş Yatırım, Borsa İstanbul',
+        text: 'İş Yatırım, Yahoo Finance, Borsa İstanbul, Nasdaq Trader',
       },
       { term: 'Fonlar, günde bir kez', text: 'TEFAS' },
       {

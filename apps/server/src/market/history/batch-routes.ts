@@ -1,0 +1,125 @@
+import {
+  closesRequestSchema,
+  dailyClosesSchema,
+  dayLineSchema,
+  idsQuerySchema,
+  type DailyCloses,
+  type DayLine,
+} from '@kesedar/core/api';
+import { HOUR_MS, istanbulDay, type Day } from '@kesedar/core/calendar';
+import { mapAsync, uniq, uniqBy } from 'es-toolkit';
+import type { Api } from '../../context';
+import { FEW_AT_A_TIME, type Kept } from '../keeper';
+import { DATA_ONLY, sendJson } from '../prepared';
+import type { Board } from '../quotes/board';
+import { dayEnd } from '../time';
+import { publishedIdOf, type Lines } from './lines';
+import type { PublishedHistory } from './published';
+import { dayNumber, lastPerStep, within, type Point } from './ranges';
+
+const CLOSES_BODY_BYTES = 64 * 1024;
+
+function byCalendarDay(closes: Point[], from: Day) {
+  const fromEnd = dayEnd(from);
+  const points = closes.slice(
+    Math.max(
+      0,
+      closes.findLastIndex(({ at }) => at <= fromEnd)
+    )
+  );
+  const [first] = points;
+  if (!first) return { start: from, prices: [] };
+  const prices: number[] = [];
+  for (const { at, price } of points) prices[dayNumber(at) - dayNumber(first.at)] = price;
+  const lastEstimate = points.findLast(({ estimated }) => estimated);
+  return {
+    start: istanbulDay(first.at),
+    prices: Array.from(prices, (price?: number) => price ?? null),
+    estimatedThrough: lastEstimate && istanbulDay(lastEstimate.at),
+  };
+}
+
+export function serveBatches(app: Api, board: Board, published: PublishedHistory, lines: Lines) {
+  const publishedIdsOf = (ids: string[]) => ids.filter(board.mayExist).map(publishedIdOf);
+
+  async function closesOf(
+    instrumentId: string,
+    from: Day,
+    market: Kept<Point>
+  ): Promise<DailyCloses> {
+    if (!board.mayExist(instrumentId))
+      return { instrumentId, state: 'none', start: from, prices: [] };
+    const closes = await lines.closes(instrumentId, market.items);
+    if (market.state === 'pending' || market.state === 'failed') {
+      // Later closes of the server's own would make the days that are missing look like holidays.
+      const lastKnown = dayNumber(market.items.at(-1)?.at ?? 0);
+      const unbroken = closes.filter(({ at }) => dayNumber(at) <= lastKnown);
+      return { instrumentId, state: market.state, ...byCalendarDay(unbroken, from) };
+    }
+    // The market's history is of no use to a bank whose own price could not be read.
+    const ifEmpty =
+      market.state === 'ready' && publishedIdOf(instrumentId) !== instrumentId ? 'failed' : 'none';
+    return {
+      instrumentId,
+      state: closes.length > 0 ? 'ready' : ifEmpty,
+      ...byCalendarDay(closes, from),
+    };
+  }
+
+  app.post(
+    '/closes',
+    {
+      ...DATA_ONLY,
+      bodyLimit: CLOSES_BODY_BYTES,
+      schema: {
+        summary: "Every day's close of many instruments, each from its own day. Five years at most",
+        body: closesRequestSchema,
+        response: { 200: dailyClosesSchema.array() },
+      },
+    },
+    async (request, reply) => {
+      const series = uniqBy(request.body.series, ({ instrumentId }) => instrumentId);
+      const marketOf = await published.daily.many(
+        publishedIdsOf(series.map(({ instrumentId }) => instrumentId))
+      );
+      const closes = await mapAsync(
+        series,
+        ({ instrumentId, from }) =>
+          closesOf(instrumentId, from, marketOf(publishedIdOf(instrumentId))),
+        FEW_AT_A_TIME
+      );
+      return sendJson(request, reply, closes);
+    }
+  );
+
+  app.get(
+    '/day-lines',
+    {
+      ...DATA_ONLY,
+      schema: {
+        summary:
+          'The shape of the last day of many instruments. One that is not known yet is left out',
+        querystring: idsQuerySchema,
+        response: { 200: dayLineSchema.array() },
+      },
+    },
+    async (request, reply) => {
+      const ids = uniq(request.query.ids).filter(board.mayExist);
+      const marketOf = await published.intraday.many(publishedIdsOf(ids));
+      const dayLines = await mapAsync(
+        ids,
+        async (instrumentId): Promise<DayLine> => {
+          const { items } = marketOf(publishedIdOf(instrumentId));
+          const day = within('1D', await lines.upToNow(instrumentId, items, 'intraday'));
+          return {
+            instrumentId,
+            prices: lastPerStep(day, () => HOUR_MS / 2).map(({ price }) => price),
+          };
+        },
+        FEW_AT_A_TIME
+      );
+      const drawable = dayLines.filter(({ prices }) => prices.length > 2);
+      return sendJson(request, reply, drawable);
+    }
+  );
+}

@@ -1,0 +1,52 @@
+import { HOUR_MS } from '@kesedar/core/calendar';
+import { CARD_INTEREST, ruleOn, ruleTable, ruleTableSchema } from '@kesedar/core/regulation';
+import { gte, sql } from 'drizzle-orm';
+import { sortBy, uniqBy } from 'es-toolkit';
+import type { Api, ServerContext } from '../context';
+import type { Poller } from '../outbound';
+import { sendJson } from './prepared';
+import { tcmbCards } from './sources/tcmb-cards';
+import { cardCeilings } from './tables';
+
+/** The central bank's rows give each tier's rates, but not the debt at which the tier ends. */
+const withTierLimits = ({ from, rates }: typeof cardCeilings.$inferSelect) => ({
+  from,
+  ...rates,
+  tiers: ruleOn(CARD_INTEREST, from).tiers.map((tier, nth) => ({ ...tier, ...rates.tiers[nth] })),
+});
+
+export function serveRules(app: Api, { db, now }: ServerContext, poller: Poller) {
+  poller.add({
+    name: tcmbCards.name,
+    everyMs: 12 * HOUR_MS,
+    async run(request) {
+      await db
+        .insert(cardCeilings)
+        .values(await tcmbCards.read(request, now()))
+        .onConflictDoUpdate({ target: cardCeilings.from, set: { rates: sql`excluded.rates` } });
+    },
+  });
+
+  app.get(
+    '/rules',
+    {
+      schema: {
+        summary: 'The dated table of taxes, card rules and holidays. Each rule is oldest first',
+        response: { 200: ruleTableSchema },
+      },
+    },
+    async (request, reply) => {
+      const table = ruleTable();
+      const tiersKnownFrom = table.cardInterest[0]?.from ?? '';
+      const read = await db
+        .select()
+        .from(cardCeilings)
+        .where(gte(cardCeilings.from, tiersKnownFrom));
+      const months = uniqBy(
+        [...read.map(withTierLimits), ...table.cardInterest],
+        ({ from }) => from
+      );
+      return sendJson(request, reply, { ...table, cardInterest: sortBy(months, ['from']) });
+    }
+  );
+}
