@@ -24,10 +24,11 @@ export function registerSync(app: Api, context: AccountContext) {
       preParsing: async (request) =>
         request.setDecorator('userId', (await authenticate(context, request)).userId),
     },
-    async (request) => {
+    async (request, reply) => {
       const userId = request.getDecorator<string>('userId');
-      const pushed = await push(context, userId, request.body.changes);
-      return pull(context.db, request.body.cursor, pushed);
+      const pushed = await push(context, userId, request.body, context.now() - reply.elapsedTime);
+      const pulled = await pull(context.db, request.body.cursor, pushed);
+      return { ...pulled, serverTime: new Date(context.now()).toISOString() };
     }
   );
 }

@@ -19,8 +19,8 @@ async function unreadRecords(db: Db, position: number, { userId, revision }: Che
 export async function pull(
   db: Db,
   cursor: string | null,
-  { before, after, corrections, refused }: Pushed
-): Promise<SyncReply> {
+  { before, after, corrections, refused, deferred }: Pushed
+): Promise<Omit<SyncReply, 'serverTime'>> {
   const known = await positionOf(db, before, cursor);
   const position = known ?? 0;
   const unread = await unreadRecords(db, position, before);
@@ -33,6 +33,7 @@ export async function pull(
     changes: copies.map(versionIn),
     more,
     refused,
+    deferred,
     reset: known === undefined,
   };
 }

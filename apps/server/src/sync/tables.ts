@@ -1,4 +1,5 @@
-import { bigint, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { bigint, boolean, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { ownerColumn } from '../accounts/tables';
 
 const revision = () => bigint('revision', { mode: 'number' }).notNull();
@@ -25,9 +26,14 @@ export const syncRecords = pgTable(
     /** Text, since jsonb would reorder keys and reject some strings. */
     json: text('version').notNull(),
     claimedAt: text('claimed_at'),
+    /** Release 1.0 would misread it. */
+    newer: boolean('newer').notNull().default(false),
   },
   (table) => [
     primaryKey({ columns: [table.key, table.userId] }),
     index('sync_records_by_revision').on(table.userId, table.revision),
+    index('sync_records_newer')
+      .on(table.userId)
+      .where(sql`${table.newer}`),
   ]
 );

@@ -1,21 +1,79 @@
-import { isEqual, partition } from 'es-toolkit';
-import type { Book } from '../book';
-import { recordKey, remove, type Write } from '../record';
-import { recordsOf, type Backup } from './file';
+import { isEqual } from 'es-toolkit';
+import { readingOf, successorOf } from '../book';
+import {
+  byRecordKey,
+  knowsOf,
+  lineageFrom,
+  liveData,
+  recordKey,
+  type HeldVersion,
+  type QueuedVersion,
+  type RecordVersion,
+} from '../record';
+import type { Backup } from './file';
 
-/** The writes that make the records here match the backup, by what each would do. */
+/** How a backup differs from the records here, as the versions that would make them match. */
+export function compareWithBackup(held: readonly RecordVersion[], { records, savedAt }: Backup) {
+  const [here, saved] = [byRecordKey(held), byRecordKey(records)];
+  const added: RecordVersion[] = [];
+  const updated: RecordVersion[] = [];
+  const changedSince: RecordVersion[] = [];
+  for (const [key, { entity, id, updatedAt = savedAt, data }] of saved) {
+    const version = { entity, id, updatedAt, deleted: false, data };
+    const ours = here.get(key);
+    if (!ours) added.push(version);
+    else if (isEqual(liveData(ours), data)) continue;
+    else if (Date.parse(updatedAt) > Date.parse(ours.updatedAt)) updated.push(version);
+    else changedSince.push(version);
+  }
+  const others = held
+    .filter((ours) => !ours.deleted && !saved.has(recordKey(ours)) && readingOf(ours) !== 'none')
+    .map(({ entity, id, updatedAt }) => ({ entity, id, updatedAt, deleted: true, data: {} }));
+  return { added, updated, changedSince, others };
+}
+
+export interface RestoreChoice {
+  /**
+   * What becomes of records changed or deleted since. Put back `here`, they keep the backup's
+   * stamps, so an account that is joined later keeps its newer ones.
+   */
+  putBack: 'no' | 'here' | 'everywhere';
+  removeOthers: boolean;
+}
+
+/** Only what the user chose to roll back is stamped as their edit. */
 export function planRestore(
-  book: Book,
-  backup: Backup
-): Record<'added' | 'replaced' | 'removed', Write[]> {
-  const here = new Map(recordsOf(book).map((record) => [recordKey(record), record]));
-  const saved = new Set(backup.records.map(recordKey));
-  const [known, added] = partition(backup.records, (record) => here.has(recordKey(record)));
-  return {
-    added,
-    replaced: known.filter((record) => !isEqual(record, here.get(recordKey(record)))),
-    removed: [...here].flatMap(([key, { entity, id }]) =>
-      saved.has(key) ? [] : remove(entity, id)
-    ),
-  };
+  held: readonly HeldVersion[],
+  backup: Backup,
+  { putBack, removeOthers }: RestoreChoice,
+  now: number
+): QueuedVersion[] {
+  const here = byRecordKey(held);
+  const { added, updated, changedSince, others } = compareWithBackup(held, backup);
+  const asSaved = [...added, ...updated, ...(putBack === 'here' ? changedSince : [])];
+  const edits = [
+    ...(putBack === 'everywhere' ? changedSince : []),
+    ...(removeOthers ? others : []),
+  ];
+  return [
+    ...asSaved.map((version) => ({ ...version, unsent: { lineage: lineageFrom() } })),
+    ...edits.map((version) => successorOf(here.get(recordKey(version)), version, now)),
+  ];
+}
+
+/** Takes a restore back, as an edit only where the restore was one. */
+export function planRestoreUndo(
+  restored: readonly QueuedVersion[],
+  { earlier, current }: Record<'earlier' | 'current', readonly HeldVersion[]>,
+  now: number
+) {
+  const [were, are] = [byRecordKey(earlier), byRecordKey(current)];
+  return restored.flatMap(({ entity, id, updatedAt, unsent }) => {
+    const key = recordKey({ entity, id });
+    const held = are.get(key);
+    // An edit made since is not the restore's to take back.
+    if (!held || !knowsOf(lineageFrom(updatedAt), held)) return [];
+    const { deleted, data } = were.get(key) ?? { deleted: true, data: {} };
+    return successorOf(held, { entity, id, deleted, data }, unsent.edit && now);
+  });
 }

@@ -1,4 +1,5 @@
 import { ENTITIES, type Entity, type Records, type RecordVersion, type Write } from '../record';
+import { isEntity } from './reading';
 
 /** Every record a user has that is not deleted. */
 export type Book = Records<Entity>;
@@ -10,7 +11,7 @@ export const EMPTY_BOOK = Object.fromEntries(
 /** Untouched records and lists keep their identity, so what was derived from them stays cached. */
 export function applyVersions(book: Book, versions: readonly RecordVersion[]): Book {
   const next: Record<Entity, readonly { id: string }[]> = { ...book };
-  for (const entity of new Set(versions.map((version) => version.entity))) {
+  for (const entity of new Set(versions.map((version) => version.entity).filter(isEntity))) {
     const latest = new Map<string, RecordVersion>();
     for (const version of versions) if (version.entity === entity) latest.set(version.id, version);
     const written = [...latest.values()]

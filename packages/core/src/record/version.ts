@@ -8,7 +8,8 @@ export type RecordData = z.infer<typeof recordDataSchema>;
 
 /** One state of one record, as it is stored, synced and backed up. */
 export const recordVersionSchema = z.object({
-  entity: entitySchema,
+  /** Any name, since a later release may have kinds of record that this one lacks. */
+  entity: z.string().min(1).max(64),
   id: recordIdSchema,
   updatedAt: instantSchema,
   deleted: z.boolean(),
@@ -25,8 +26,13 @@ export const recordChangeSchema = z.object({
 });
 export type RecordChange = z.infer<typeof recordChangeSchema>;
 
-export const recordKey = ({ entity, id }: { entity: string; id: string }) => `${entity}/${id}`;
+export type RecordName = Pick<RecordVersion, 'entity' | 'id'>;
 
-/** Always later than the version it replaces, so a slow clock still wins its own edit. */
-export const nextUpdatedAt = (now: number, replaced?: string) =>
-  new Date(replaced ? Math.max(now, Date.parse(replaced) + 1) : now).toISOString();
+export const recordKey = ({ entity, id }: RecordName) => `${entity}/${id}`;
+
+export const byRecordKey = <Item extends RecordName>(items: readonly Item[]) =>
+  new Map(items.map((item) => [recordKey(item), item]));
+
+/** A version's fields, or `null` when the record is absent or deleted. */
+export const liveData = (version?: RecordVersion | null) =>
+  version && !version.deleted ? version.data : null;

@@ -1,8 +1,15 @@
-import { DAY_MS } from '../calendar';
-import { nextUpdatedAt, recordKey, type RecordVersion } from '../record';
-import { SYNC_LIMITS, type SyncRefusal, type SyncReply, type SyncRequest } from './wire';
+import { isEqual } from 'es-toolkit';
+import { MINUTE_MS } from '../calendar';
+import { knowsOf, nextUpdatedAt, recordKey, type Lineage, type RecordVersion } from '../record';
+import {
+  SYNC_LIMITS,
+  type SyncChange,
+  type SyncRefusal,
+  type SyncReply,
+  type SyncRequest,
+} from './wire';
 
-const CLOCK_TOLERANCE_MS = 2 * DAY_MS;
+const CLOCK_TOLERANCE_MS = MINUTE_MS;
 
 /** Last write wins. In a tie an edit beats a delete, and then the greater JSON text wins. */
 export function supersedes(version: RecordVersion, other: RecordVersion) {
@@ -36,6 +43,10 @@ function winnerOf(change: RecordVersion, copy: ServerCopy | undefined, now: numb
   return !held || supersedes(change, held) ? change : undefined;
 }
 
+/** Its writer must see such an edit first, so that someone can be told that it lost. */
+const buriesUnseenEdit = (change: RecordVersion, lineage: Lineage, held: RecordVersion) =>
+  !knowsOf(lineage, held) && !isEqual(change.data, held.data);
+
 /** The server's side of a push: what to store, what to refuse and what to send straight back. */
 export function mergeChanges(
   changes: SyncRequest['changes'],
@@ -46,8 +57,7 @@ export function mergeChanges(
   const corrections = new Map<string, ServerCopy>();
   let { size } = account;
 
-  function take(change: RecordVersion | null): SyncRefusal | undefined {
-    if (!change) return 'invalid_record';
+  function take({ lineage, ...change }: SyncChange): SyncRefusal | 'deferred' | undefined {
     if (nestsBeyond(change.data, SYNC_LIMITS.recordDepth)) return 'record_too_large';
     const json = JSON.stringify(change);
     if (json.length > SYNC_LIMITS.recordSize) return 'record_too_large';
@@ -55,6 +65,10 @@ export function mergeChanges(
     const key = recordKey(change);
     let copy = written.get(key) ?? account.copies.get(key);
     const winner = winnerOf(change, copy, now);
+    if (winner && lineage && copy && buriesUnseenEdit(change, lineage, versionIn(copy))) {
+      corrections.set(key, copy);
+      return 'deferred';
+    }
     if (winner) {
       const next =
         winner === change
@@ -72,9 +86,11 @@ export function mergeChanges(
   }
 
   const refused: SyncReply['refused'] = [];
+  const deferred: number[] = [];
   changes.forEach((change, index) => {
-    const code = take(change);
-    if (code) refused.push({ index, code });
+    const code = change ? take(change) : 'invalid_record';
+    if (code === 'deferred') deferred.push(index);
+    else if (code) refused.push({ index, code });
   });
-  return { written, corrections, refused, size };
+  return { written, corrections, refused, deferred, size };
 }

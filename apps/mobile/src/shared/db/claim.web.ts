@@ -1,8 +1,13 @@
+import { InsecurePageError } from './connection';
+
 const LOCK = 'kesedar-database';
 const RELOAD_GRACE_MS = 700;
 
 /** A browser lets one tab open the database. Others wait here until that tab closes. */
-export function claimDatabase(onWait: () => void) {
+export async function claimDatabase(onWait: () => void) {
+  if (!isSecureContext) throw new InsecurePageError();
+  // Otherwise the browser may clear the records when it runs short of space.
+  void navigator.storage.persist();
   const notice = setTimeout(onWait, RELOAD_GRACE_MS);
   return new Promise<void>((claimed) => {
     void navigator.locks.request(LOCK, () => {
@@ -11,3 +16,6 @@ export function claimDatabase(onWait: () => void) {
     });
   }).finally(() => clearTimeout(notice));
 }
+
+/** SQLite's worker stays broken once it has failed to start, so only a new page can try again. */
+export const retryOpening = (_openAgain: () => unknown) => location.reload();

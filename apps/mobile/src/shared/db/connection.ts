@@ -7,6 +7,9 @@ export type DeviceDb = SqliteRemoteDatabase;
 
 export class NewerDatabaseError extends Error {}
 
+/** A browser gives its storage only to pages served over HTTPS or from the device itself. */
+export class InsecurePageError extends Error {}
+
 async function atomically<Result>(sqlite: SQLiteDatabase, work: () => Promise<Result>) {
   await sqlite.execAsync('begin');
   try {

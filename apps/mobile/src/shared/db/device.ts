@@ -1,26 +1,34 @@
 // Records and settings are read once at launch. Each transaction then updates this copy.
-import type { Book } from '@kesedar/core/book';
+import { shelve, type Book, type Shelf } from '@kesedar/core/book';
 import type { Entity } from '@kesedar/core/record';
 import { queryOptions, useSuspenseQuery } from '@tanstack/react-query';
+import { correctClock } from '../lib/clock';
 import { queryClient } from '../lib/queryClient';
 import { inTurn, type DeviceDb } from './connection';
 import { readSettings, type Settings } from './settings';
-import { readBook } from './versions';
+import { readBook, readUnread } from './versions';
 
-interface Device {
-  book: Book;
+export interface Device extends Shelf {
   settings: Settings;
 }
 
 const QUERY_KEY = ['device'];
 
-export const readDevice = async (db: DeviceDb): Promise<Device> =>
-  queryClient.getQueryData<Device>(QUERY_KEY) ?? {
-    book: await readBook(db),
-    settings: await readSettings(db),
-  };
+function withItsClock(device: Device) {
+  correctClock(device.settings.clock);
+  return device;
+}
 
-export const publishDevice = (device: Device) => void queryClient.setQueryData(QUERY_KEY, device);
+// What could not be read is tried again at each launch, since the app may have been updated.
+export const readDevice = async (db: DeviceDb): Promise<Device> =>
+  queryClient.getQueryData<Device>(QUERY_KEY) ??
+  withItsClock({
+    ...shelve({ book: await readBook(db), unread: [] }, await readUnread(db)),
+    settings: await readSettings(db),
+  });
+
+export const publishDevice = (device: Device) =>
+  void queryClient.setQueryData(QUERY_KEY, withItsClock(device));
 
 // Comparing thousands of records on each write would cost more than the write.
 queryClient.setQueryDefaults(QUERY_KEY, {
@@ -38,6 +46,9 @@ const useDevice = <Part>(select: (device: Device) => Part) =>
   useSuspenseQuery({ ...deviceQuery, select }).data;
 
 export const useBook = () => useDevice(({ book }) => book);
+
+/** How many records are a later release's, and so missing from the totals wholly or in part. */
+export const useUnreadCount = () => useDevice(({ unread }) => unread.length);
 
 export const useRecords = <E extends Entity>(entity: E) => useDevice(({ book }) => book[entity]);
 

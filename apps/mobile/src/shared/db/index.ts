@@ -1,9 +1,10 @@
 export { cachedQuery, recallReply } from './cachedQuery';
-export { claimDatabase } from './claim';
-export { NewerDatabaseError } from './connection';
-export { loadDevice, useBook, useRecord, useRecords, useSetting } from './device';
+export { claimDatabase, retryOpening } from './claim';
+export { InsecurePageError, NewerDatabaseError } from './connection';
+export { loadDevice, useBook, useRecord, useRecords, useSetting, useUnreadCount } from './device';
 export * from './interruption';
 export { preferencesSchema, type Settings } from './settings';
-export { outbox, records } from './tables';
+export { outbox, overruled, records, remains, visits } from './tables';
 export * from './transact';
-export { readVersions } from './versions';
+export { eachOf, isAmong, readHeld, readVersions, selectQueued } from './versions';
+export { noteVisits } from './visits';

@@ -1,5 +1,6 @@
 import { currencySchema } from '@kesedar/core/money';
 import { MAX_LEAD_DAYS } from '@kesedar/core/reminder';
+import { clockCorrectionSchema } from '@kesedar/core/sync';
 import { languageSchema } from '@kesedar/core/text';
 import { z } from 'zod';
 import type { DeviceDb } from './connection';
@@ -28,6 +29,11 @@ const settingsSchema = preferencesSchema.extend({
       refreshToken: z.string(),
     })
     .optional(),
+  /** Who was signed in last. What is written while signed out is theirs. */
+  lastEmail: z.string().optional(),
+  /** The server ended the session, and the user has not acknowledged that. */
+  sessionEnded: z.boolean().optional(),
+  clock: clockCorrectionSchema.optional(),
   /** Whose account the records here were last synced with. It outlives signing out. */
   sync: z
     .object({
@@ -35,6 +41,10 @@ const settingsSchema = preferencesSchema.extend({
       email: z.string(),
       cursor: z.string().nullable(),
       syncedAt: z.string().optional(),
+      /** Someone else who has written to them since. */
+      visitor: z.string().optional(),
+      /** The account was deleted, so these records are the only copy. */
+      closed: z.boolean().optional(),
     })
     .optional(),
 });

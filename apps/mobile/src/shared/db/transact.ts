@@ -1,21 +1,42 @@
-import { applyVersions, EMPTY_BOOK, stampWrites, type Book } from '@kesedar/core/book';
+import {
+  assertNoneStranded,
+  EMPTY_SHELF,
+  shelve,
+  stampWrites,
+  type Book,
+} from '@kesedar/core/book';
 import { assertNoOversell } from '@kesedar/core/portfolio';
-import type { RecordChange, RecordVersion, Write } from '@kesedar/core/record';
+import type {
+  QueuedVersion,
+  RecordChange,
+  RecordName,
+  RecordVersion,
+  Write,
+} from '@kesedar/core/record';
+import { currentTime } from '../lib/clock';
 import { inTurn, type DeviceDb } from './connection';
-import { publishDevice, readDevice } from './device';
+import { publishDevice, readDevice, type Device } from './device';
 import { storeSettings, type Settings } from './settings';
-import { outbox, records, replies } from './tables';
-import { queueVersions, readVersions, storeVersions } from './versions';
+import { outbox, overruled, records, remains, replies, visits } from './tables';
+import { isAmong, queueVersions, readVersions, storeVersions } from './versions';
+import { noteVisits } from './visits';
 
 /** The only way records and settings change. Screens see the result once it is on disk. */
 export class DeviceTransaction {
   constructor(
     readonly db: DeviceDb,
-    public book: Book,
-    public settings: Settings
+    readonly state: Device
   ) {}
 
-  /** The user's own edits: checked, stamped and queued for sync. */
+  get book() {
+    return this.state.book;
+  }
+
+  get settings() {
+    return this.state.settings;
+  }
+
+  /** Writes made on this device: checked, stamped and queued for sync. */
   async write(writes: readonly Write[]): Promise<RecordChange[]> {
     const before = this.book;
     const changes = await this.writeAllowingOversell(writes);
@@ -23,45 +44,59 @@ export class DeviceTransaction {
     return changes;
   }
 
-  /** As `write`, but an oversold holding is kept and flagged, so a backup always opens whole. */
+  /** As `write`, but an oversold holding is kept and flagged, so a merge loses no record. */
   async writeAllowingOversell(writes: readonly Write[]): Promise<RecordChange[]> {
-    const { versions, changes } = stampWrites(
-      writes,
-      await readVersions(this.db, writes),
-      Date.now()
-    );
+    const held = await readVersions(this.db, writes);
+    const { versions, changes } = stampWrites(writes, held, currentTime());
+    assertNoneStranded(changes, this.state.unread);
+    // What the app works out by itself may rest on a visitor's records.
+    if (this.settings.sync?.visitor || writes.some((write) => !write.automatic))
+      await noteVisits(this, versions);
+    await this.queue(versions);
+    return changes;
+  }
+
+  /** Versions that are stamped already, kept and queued for sync. */
+  async queue(versions: readonly QueuedVersion[]) {
+    if (versions.length === 0) return;
     await this.store(versions);
     await queueVersions(this.db, versions);
-    return changes;
   }
 
   /** Versions kept exactly as given, such as those from another device. */
   async store(versions: readonly RecordVersion[]) {
     if (versions.length === 0) return;
-    await storeVersions(this.db, versions);
-    this.book = applyVersions(this.book, versions);
+    Object.assign(this.state, shelve(this.state, versions));
+    await storeVersions(this.db, versions, new Set(this.state.unread));
   }
 
   async changeSettings(change: Partial<Settings>) {
-    this.settings = { ...this.settings, ...change };
+    this.state.settings = { ...this.settings, ...change };
     await storeSettings(this.db, this.settings);
+  }
+
+  /** Removes these records without leaving a deletion to sync. */
+  async forget(names: readonly RecordName[]) {
+    for (const table of [records, outbox]) await this.db.delete(table).where(isAmong(table, names));
+    const gone = names.map((name) => ({ ...name, updatedAt: '', deleted: true, data: {} }));
+    Object.assign(this.state, shelve(this.state, gone));
   }
 
   /** Removes every record without leaving a deletion to sync. */
   async erase() {
-    for (const table of [records, outbox, replies]) await this.db.delete(table);
-    this.book = EMPTY_BOOK;
+    for (const table of [records, outbox, remains, overruled, visits, replies])
+      await this.db.delete(table);
+    Object.assign(this.state, EMPTY_SHELF);
   }
 }
 
 export async function transact<Result>(work: (transaction: DeviceTransaction) => Promise<Result>) {
   const { result } = await inTurn(
     async (db) => {
-      const { book, settings } = await readDevice(db);
-      const transaction = new DeviceTransaction(db, book, settings);
+      const transaction = new DeviceTransaction(db, { ...(await readDevice(db)) });
       return { transaction, result: await work(transaction) };
     },
-    ({ transaction: { book, settings } }) => publishDevice({ book, settings })
+    ({ transaction }) => publishDevice(transaction.state)
   );
   return result;
 }

@@ -1,12 +1,28 @@
 // Rows cross to SQLite as one JSON text, which costs one call however many there are.
 import { EMPTY_BOOK, type Book } from '@kesedar/core/book';
-import type { Entity, RecordData, RecordVersion } from '@kesedar/core/record';
-import { eq, sql } from 'drizzle-orm';
-import { mapValues } from 'es-toolkit';
+import type {
+  Entity,
+  HeldVersion,
+  QueuedVersion,
+  RecordData,
+  RecordName,
+  RecordVersion,
+} from '@kesedar/core/record';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { mapValues, omit } from 'es-toolkit';
 import type { DeviceDb } from './connection';
 import { outbox, records } from './tables';
 
-const eachOf = (rows: unknown[][]) => sql`json_each(${JSON.stringify(rows)})`;
+export const eachOf = (rows: readonly unknown[]) => sql`json_each(${JSON.stringify(rows)})`;
+
+export function isAmong(
+  table: Record<keyof RecordName, SQLiteColumn>,
+  names: readonly RecordName[]
+) {
+  const wanted = eachOf(names.map(({ entity, id }) => [entity, id]));
+  return sql`(${table.entity}, ${table.id}) in (select value->>0, value->>1 from ${wanted})`;
+}
 
 type LiveRow = [entity: Entity, id: string, updatedAt: string, fields: RecordData];
 
@@ -16,7 +32,7 @@ export async function readBook(db: DeviceDb) {
   const [live] = await db
     .select({ rows: sql<string | null>`group_concat(${row})` })
     .from(records)
-    .where(eq(records.deleted, false));
+    .where(sql`not deleted and not unread`);
 
   const book = mapValues(EMPTY_BOOK, (): RecordData[] => []);
   for (const [entity, id, updatedAt, fields] of JSON.parse(`[${live?.rows ?? ''}]`) as LiveRow[]) {
@@ -27,27 +43,45 @@ export async function readBook(db: DeviceDb) {
   return book as unknown as Book;
 }
 
-export function readVersions(
-  db: DeviceDb,
-  keys: readonly { entity: Entity; id: string }[]
-): Promise<RecordVersion[]> {
-  const wanted = eachOf(keys.map(({ entity, id }) => [entity, id]));
-  return db
-    .select()
-    .from(records)
-    .where(sql`(${records.entity}, ${records.id}) in (select value->>0, value->>1 from ${wanted})`);
-}
+const VERSION = omit(getTableColumns(records), ['unread']);
+const HELD = { ...VERSION, unsent: outbox.unsent };
+const isQueuedAs = and(eq(records.entity, outbox.entity), eq(records.id, outbox.id));
 
-export async function storeVersions(db: DeviceDb, versions: readonly RecordVersion[]) {
-  const rows = eachOf(versions.map((v) => [v.entity, v.id, v.updatedAt, v.deleted, v.data]));
+export const readUnread = (db: DeviceDb): Promise<RecordVersion[]> =>
+  db
+    .select(VERSION)
+    .from(records)
+    .where(sql`unread = 1`);
+
+export const readHeld = (db: DeviceDb, condition?: SQL): Promise<HeldVersion[]> =>
+  db.select(HELD).from(records).leftJoin(outbox, isQueuedAs).where(condition);
+
+export const readVersions = (db: DeviceDb, names: readonly RecordName[]) =>
+  readHeld(db, isAmong(records, names));
+
+/** In the order in which they were queued. */
+export const selectQueued = (db: DeviceDb, condition?: SQL) =>
+  db
+    .select(HELD)
+    .from(outbox)
+    .innerJoin(records, isQueuedAs)
+    .where(condition)
+    .orderBy(sql`${outbox}.rowid`);
+
+export async function storeVersions(
+  db: DeviceDb,
+  versions: readonly RecordVersion[],
+  unread: ReadonlySet<RecordVersion>
+) {
+  const rows = versions.map((v) => [v.entity, v.id, v.updatedAt, v.deleted, v.data, unread.has(v)]);
   await db.run(
-    sql`replace into ${records} select value->>0, value->>1, value->>2, value->>3, value->4 from ${rows}`
+    sql`replace into ${records} select value->>0, value->>1, value->>2, value->>3, value->4, value->>5 from ${eachOf(rows)}`
   );
 }
 
-export async function queueVersions(db: DeviceDb, versions: readonly RecordVersion[]) {
-  const rows = eachOf(versions.map(({ entity, id, updatedAt }) => [entity, id, updatedAt]));
+export async function queueVersions(db: DeviceDb, versions: readonly QueuedVersion[]) {
+  const rows = versions.map(({ entity, id, updatedAt, unsent }) => [entity, id, updatedAt, unsent]);
   await db.run(
-    sql`replace into ${outbox} select value->>0, value->>1, value->>2, null from ${rows}`
+    sql`replace into ${outbox} select value->>0, value->>1, value->>2, null, value->3 from ${eachOf(rows)}`
   );
 }

@@ -1,5 +1,5 @@
 import { stampWrites } from '../../book';
-import { put, recordKey, remove } from '../../record';
+import { lineageFrom, put, recordKey, remove } from '../../record';
 import { runSyncRound } from '../round';
 
 const fields = (amount) => ({ targetId: 'card', targetType: 'card', amount, date: '2027-01-05' });
@@ -12,34 +12,47 @@ export const payment = (id, amount = 100, updatedAt = '2027-01-05T10:00:00.000Z'
   data: fields(amount),
 });
 
-/** A phone's records and queue in memory, synced by the same round that the app runs. */
+/** Records and a queue in memory, synced by the app's own round. It never corrects its clock. */
 export function createDevice(now = () => Date.parse('2027-01-06T10:00:00Z')) {
   const records = new Map();
   /** A queued key and its refusal, if it has one. */
   const queue = new Map();
+  const unsent = new Map();
   let cursor = null;
-  const held = (wanted) => wanted.flatMap((record) => records.get(recordKey(record)) ?? []);
+  const heldAs = (key) => ({ ...records.get(key), unsent: queue.has(key) && unsent.get(key) });
+  const held = (wanted) =>
+    wanted
+      .map(recordKey)
+      .filter((key) => records.has(key))
+      .map(heldAs);
+
+  function keep({ unsent: state = { lineage: lineageFrom() }, ...version }) {
+    records.set(recordKey(version), version);
+    queue.set(recordKey(version), null);
+    unsent.set(recordKey(version), state);
+    return version;
+  }
 
   const store = {
+    now,
+    correctClock: async () => {},
     async waiting(limit) {
       const keys = [...queue.keys()].filter((key) => !queue.get(key)).slice(0, limit);
-      return { cursor, versions: keys.map((key) => records.get(key)) };
+      return { cursor, versions: keys.map(heldAs) };
     },
     async settle(touched, decide) {
       const settlement = decide(held(touched));
-      if (settlement.queueEverything) for (const key of records.keys()) queue.set(key, null);
+      for (const [key, version] of settlement.queueEverything ? records : [])
+        if (!queue.has(key))
+          keep({ ...version, unsent: { lineage: lineageFrom(version.updatedAt) } });
       for (const version of settlement.store) records.set(recordKey(version), version);
       for (const version of settlement.dequeue) queue.delete(recordKey(version));
+      settlement.requeue.forEach(keep);
       for (const { version, code } of settlement.refuse) queue.set(recordKey(version), code);
       cursor = settlement.cursor;
     },
   };
 
-  function keep(version) {
-    records.set(recordKey(version), version);
-    queue.set(recordKey(version), null);
-    return version;
-  }
   const write = (change) => stampWrites([change], held([change]), now()).versions.map(keep)[0];
 
   return {

@@ -71,11 +71,11 @@ describe('a sync round', () => {
     });
   });
 
-  test('passes over records that this release cannot read', async () => {
+  test('keeps records that this release cannot read', async () => {
     const device = createDevice();
     const changes = [{ ...payment('a'), entity: 'Yacht' }, payment('b', 'many'), payment('c', 3)];
     await pagesSent(device, () => ({ changes }));
-    expect(device.amounts()).toEqual({ c: 3 });
+    expect([...device.records.values()]).toEqual(changes);
   });
 
   test("takes a hotspot's login page for a failure, not for an acknowledgement", async () => {

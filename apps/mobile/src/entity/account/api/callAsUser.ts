@@ -3,6 +3,7 @@ import { api } from '~/shared/api';
 import { loadDevice, transact, type Settings } from '~/shared/db';
 import { i18n } from '~/shared/i18n';
 import { showToast } from '~/shared/ui';
+import { endSession } from '../model/session';
 import { renewTokens } from './auth';
 
 type Session = NonNullable<Settings['session']>;
@@ -13,7 +14,8 @@ const isUnauthorised = (error: unknown) => isAxiosError(error) && error.response
 const replaceSession = (used: Session, session: Session | undefined) =>
   transact(async (device) => {
     const current = device.settings.session?.refreshToken === used.refreshToken;
-    if (current) await device.changeSettings({ session });
+    if (current && session) await device.changeSettings({ session });
+    else if (current) await endSession(device, { byServer: true });
     return current;
   });
 

@@ -6,7 +6,9 @@ import { useEffect } from 'react';
 import { useBook, useSetting } from '~/shared/db';
 import { queryClient } from '~/shared/lib';
 import { callAsUser } from '../api/callAsUser';
-import { forgetRefusals, readQueue, syncStoreOf } from './queue';
+import { readOverruled } from './overruled';
+import { forgetRefusals, readQueue } from './queue';
+import { syncStoreOf } from './store';
 
 /** A full page on a weak signal needs longer than other calls get. */
 const SYNC_CALL = { method: 'post', url: '/sync', timeout: 2 * MINUTE_MS };
@@ -36,10 +38,14 @@ export const retrySync = (userId: string) =>
     .catch(noop);
 
 /** Read again after every edit and every reply. */
-export function useQueue() {
-  const { data, refetch } = useQuery({ queryKey: ['sync-queue'], queryFn: readQueue, gcTime: 0 });
+function useStored<Data>(name: string, queryFn: () => Promise<Data>) {
+  const { data, refetch } = useQuery({ queryKey: [name], queryFn, gcTime: 0 });
   const book = useBook();
   const sync = useSetting('sync');
   useEffect(() => void refetch(), [book, sync, refetch]);
-  return data;
+  return { data, refetch };
 }
+
+export const useQueue = () => useStored('sync-queue', readQueue).data;
+
+export const useOverruled = () => useStored('sync-overruled', readOverruled);

@@ -54,7 +54,7 @@ test('a delete is soft, can be undone, and is later than what it replaces on a s
   jest.setSystemTime(NOW - 60_000);
   const changes = await app.commit([remove('OverdraftDraw', 'one')]);
   expect(await app.sql('select deleted, updated_at from records')).toEqual([
-    [1, '2027-01-07T11:00:00.001Z'],
+    [1, '2027-01-07T11:00:00.050Z'],
   ]);
 
   await app.commit(reversalOf(changes));
@@ -136,6 +136,19 @@ test("a later release's database is left alone", async () => {
   await expect(app.loadDevice()).rejects.toBeInstanceOf(app.NewerDatabaseError);
 });
 
+test('a record that cannot be read stays out of the Book until a release can read it', async () => {
+  const app = launch();
+  const version = { updatedAt: '2027-01-06T10:00:00.000Z', deleted: false };
+  const yacht = { ...version, entity: 'Yacht"', id: 'yacht', data: { feet: 40 } };
+  const data = { overdraftId: 'a', amount: 1, date: '2027-01-07' };
+  await app.transact((device) => device.store([yacht, { ...draw('one'), ...version, data }]));
+  // As an earlier release that knew neither would have left them.
+  await app.sql('update records set unread = 1');
+
+  const { book, unread } = await launch(app.disk).loadDevice();
+  expect([book.OverdraftDraw, unread]).toMatchObject([[{ id: 'one' }], [yacht]]);
+});
+
 const RELEASED = '../../dev/released';
 
 test.each(readdirSync(RELEASED))('the device database of %s opens whole', async (release) => {
@@ -149,4 +162,7 @@ test.each(readdirSync(RELEASED))('the device database of %s opens whole', async 
   expect(new Set(recordsOf(book))).toEqual(new Set(records));
   expect(settings).toMatchObject(preferences);
   expect(await app.sql('select count(*) from outbox')).toEqual([[3]]);
+  expect(settings.sync?.cursor ?? null).toBeNull();
+  for (const { updatedAt, unsent } of await app.transact(({ db }) => app.selectQueued(db)))
+    expect(unsent.edit.at).toBe(Date.parse(updatedAt));
 });

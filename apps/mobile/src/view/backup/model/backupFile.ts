@@ -1,46 +1,64 @@
 import {
-  MAX_BACKUP_MEGABYTES,
+  fitsInBackup,
   planRestore,
+  planRestoreUndo,
   readBackup,
-  recordsOf,
   writeBackup,
   type Backup,
+  type RestoreChoice,
 } from '@kesedar/core/backup';
-import { reversalOf } from '@kesedar/core/record';
-import { loadDevice, preferencesSchema, transact, transactLong } from '~/shared/db';
-import { pickFile, readPickedText, saveText } from '~/shared/files';
-import { currentDay } from '~/shared/lib';
+import { pick } from 'es-toolkit';
+import { adoptOrphans } from '~/entity/account';
+import {
+  loadDevice,
+  noteVisits,
+  preferencesSchema,
+  readHeld,
+  readVersions,
+  transact,
+  transactLong,
+} from '~/shared/db';
+import { discardPicked, pickFile, readPickedText, saveText } from '~/shared/files';
+import { currentDay, currentTime } from '~/shared/lib';
+
+/** Deleted records and those of a later release too. */
+export const readEverything = () => transact(({ db }) => readHeld(db));
 
 export async function saveBackup() {
-  const { book, settings } = await loadDevice();
-  const text = writeBackup(recordsOf(book), preferencesSchema.parse(settings), Date.now());
+  const records = (await readEverything())
+    .filter(({ deleted }) => !deleted)
+    .map((version) => pick(version, ['entity', 'id', 'updatedAt', 'data']));
+  const preferences = preferencesSchema.parse((await loadDevice()).settings);
+  const text = writeBackup(records, preferences, currentTime());
+  if (!fitsInBackup(new TextEncoder().encode(text).length)) return 'tooLargeToSave' as const;
   await saveText(`kesedar-${currentDay()}.json`, text, 'application/json');
+  return undefined;
 }
 
 export async function pickBackup() {
   const file = await pickFile();
   if (!file) return undefined;
-  return (file.size ?? 0) > MAX_BACKUP_MEGABYTES * 2 ** 20
-    ? 'tooLarge'
-    : readBackup(await readPickedText(file));
+  if (fitsInBackup(file.size ?? 0)) return readBackup(await readPickedText(file));
+  discardPicked(file);
+  return 'tooLarge';
 }
 
 /** All or nothing. Gives the function that undoes it. */
-export const restoreBackup = (backup: Backup, removeOthers: boolean) =>
+export const restoreBackup = (backup: Backup, choice: RestoreChoice) =>
   transactLong('restore', async (device) => {
     const earlierPreferences = preferencesSchema.parse(device.settings);
-    const { added, replaced, removed } = planRestore(device.book, backup);
-    const changes = await device.writeAllowingOversell([
-      ...added,
-      ...replaced,
-      ...(removeOthers ? removed : []),
-    ]);
+    const earlier = await readHeld(device.db);
+    const restored = planRestore(earlier, backup, choice, currentTime());
+    await noteVisits(device, restored);
+    await device.queue(restored);
+    await adoptOrphans(device, backup.records);
     await device.changeSettings(
       preferencesSchema.catch(earlierPreferences).parse(backup.preferences)
     );
     return () =>
       transact(async (later) => {
-        await later.writeAllowingOversell(reversalOf(changes));
+        const current = await readVersions(later.db, restored);
+        await later.queue(planRestoreUndo(restored, { earlier, current }, currentTime()));
         await later.changeSettings(earlierPreferences);
       });
   });

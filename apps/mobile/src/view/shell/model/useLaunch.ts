@@ -3,7 +3,7 @@ import { once } from 'es-toolkit';
 import { useFonts } from 'expo-font';
 import { useState } from 'react';
 import { recallQuotes } from '~/entity/quote';
-import { claimDatabase, loadDevice } from '~/shared/db';
+import { claimDatabase, loadDevice, retryOpening } from '~/shared/db';
 import { FONTS } from '~/shared/theme';
 
 const claimOnce = once(claimDatabase);
@@ -26,6 +26,6 @@ export function useLaunch() {
     ready: isSuccess && (fontsLoaded || fontError !== null),
     openElsewhere,
     error,
-    retry: () => refetch(),
+    retry: () => retryOpening(refetch),
   };
 }

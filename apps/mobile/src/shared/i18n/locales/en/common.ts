@@ -41,6 +41,8 @@ export const common = {
     otherTab: 'Close the other Kesedar tab and this one will carry on.',
     failedTitle: 'Your records could not be opened',
     failed: 'Nothing was changed. Check that this device has free space, then try again.',
+    insecure:
+      'A browser keeps records only for pages served over HTTPS. Open Kesedar at its https:// address.',
     newer: 'They were saved by a newer Kesedar. Update the app to open them.',
   },
   interrupted: {
@@ -53,6 +55,7 @@ export const common = {
     diskFull: 'This device is out of space, so nothing was saved. Free some and try again.',
     unreachable: 'The server could not be reached. Check your connection and try again.',
     busy: 'Too many tries. Wait a little and try again.',
+    newer_record: 'That would damage a record from a newer Kesedar. Update the app first.',
     oversell: 'That would leave a sale with more than was held on its date.',
     edited_since_import: 'Edited since import; undo unavailable',
   },

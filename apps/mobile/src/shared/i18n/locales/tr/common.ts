@@ -43,6 +43,8 @@ export const common: typeof english = {
     otherTab: 'Diğer Kesedar sekmesini kapattığınızda buradan devam edebilirsiniz.',
     failedTitle: 'Kayıtlarınız açılamadı',
     failed: 'Hiçbir şey değişmedi. Cihazda boş yer olduğundan emin olup tekrar deneyin.',
+    insecure:
+      'Tarayıcı, kayıtları yalnızca HTTPS ile açılan sayfalarda saklar. Kesedar’ı https:// adresinden açın.',
     newer: 'Kayıtlar daha yeni bir Kesedar sürümüne ait. Açmak için uygulamayı güncelleyin.',
   },
   interrupted: {
@@ -55,6 +57,8 @@ export const common: typeof english = {
     diskFull: 'Cihazda yer kalmadığı için kaydedilemedi. Yer açıp tekrar deneyin.',
     unreachable: 'Sunucuya ulaşılamadı. Bağlantınızı kontrol edip tekrar deneyin.',
     busy: 'Çok fazla deneme yapıldı. Biraz bekleyip tekrar deneyin.',
+    newer_record:
+      'Bu işlem daha yeni bir Kesedar sürümüne ait bir kaydı bozar. Önce uygulamayı güncelleyin.',
     oversell: 'Bu işlemden sonra bir satış, o tarihte elinizde olan miktarı aşıyor.',
     edited_since_import: 'Yüklemeden sonra düzenlendi; geri alınamaz',
   },

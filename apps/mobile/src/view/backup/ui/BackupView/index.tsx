@@ -1,4 +1,4 @@
-import { MAX_BACKUP_MEGABYTES } from '@kesedar/core/backup';
+import { compareWithBackup, MAX_BACKUP_MEGABYTES, type RestoreChoice } from '@kesedar/core/backup';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
@@ -15,7 +15,7 @@ import {
   showToast,
   Tile,
 } from '~/shared/ui';
-import { pickBackup, restoreBackup, saveBackup } from '../../model/backupFile';
+import { pickBackup, readEverything, restoreBackup, saveBackup } from '../../model/backupFile';
 import { RestorePreview } from '../RestorePreview';
 import { SheetExports } from '../SheetExports';
 
@@ -28,19 +28,21 @@ export function BackupView() {
     mutationFn: async () => {
       const backup = await pickBackup();
       if (typeof backup !== 'object') return backup;
-      const choice = await ask<{ removeOthers: boolean }>(
+      const difference = compareWithBackup(await readEverything(), backup);
+      const choice = await ask<RestoreChoice>(
         t('preview.title', { day: format.day(backup.savedAt) }),
-        (answer) => <RestorePreview backup={backup} onConfirm={answer} />
+        (answer) => <RestorePreview backup={backup} difference={difference} onConfirm={answer} />
       );
       if (!choice) return undefined;
-      const undo = await restoreBackup(backup, choice.removeOthers);
+      const undo = await restoreBackup(backup, choice);
       showToast(t('restored'), {
         action: { label: i18n.t('undo'), onPress: () => undo().catch(showFailure) },
       });
       return undefined;
     },
   });
-  const fault = restore.data;
+  const save = useMutation({ mutationFn: saveBackup, onError: showFailure });
+  const fault = restore.data ?? save.data;
 
   return (
     <Screen header={<Header title={t('title')} />}>
@@ -50,7 +52,7 @@ export function BackupView() {
         leading={<Tile icon="download-outline" tone="gain" />}
         title={t('save')}
         subtitle={t('saveHint')}
-        onPress={() => saveBackup().catch(showFailure)}
+        onPress={() => save.mutate()}
       />
       <Row
         chevron

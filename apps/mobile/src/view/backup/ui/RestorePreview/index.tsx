@@ -1,43 +1,73 @@
-import { planRestore, type Backup } from '@kesedar/core/backup';
-import { countBy, pick } from 'es-toolkit';
-import { useMemo, useState } from 'react';
+import type { Backup, compareWithBackup, RestoreChoice } from '@kesedar/core/backup';
+import { compact, countBy, omit } from 'es-toolkit';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RecordCounts } from '~/entity/account';
-import { useBook } from '~/shared/db';
-import { Button, Row, Text, Toggle } from '~/shared/ui';
+import { useSetting } from '~/shared/db';
+import { Button, Notice, Row, Text, Toggle } from '~/shared/ui';
 
-const LISTED = ['Holding', 'Transaction', 'Card', 'CardSpend', 'Loan', 'Overdraft'] as const;
+/** Kinds that would only make the list long. */
+const UNLISTED = [
+  'CardStatement',
+  'Payment',
+  'Instalment',
+  'OverdraftDraw',
+  'ImportBatch',
+  'PortfolioSnapshot',
+];
 
 interface RestorePreviewProps {
   backup: Backup;
-  onConfirm: (choice: { removeOthers: boolean }) => void;
+  difference: ReturnType<typeof compareWithBackup>;
+  onConfirm: (choice: RestoreChoice) => void;
 }
 
-export function RestorePreview({ backup, onConfirm }: RestorePreviewProps) {
+export function RestorePreview({ backup, difference, onConfirm }: RestorePreviewProps) {
   const { t } = useTranslation('backup', { keyPrefix: 'preview' });
-  const book = useBook();
+  const sync = useSetting('sync');
+  const shared = Boolean(sync && !sync.closed);
+  const [rollBack, setRollBack] = useState(false);
   const [removeOthers, setRemoveOthers] = useState(false);
-  const plan = useMemo(() => planRestore(book, backup), [book, backup]);
+  const putBack = !shared ? 'here' : rollBack ? 'everywhere' : 'no';
+
+  const { added, updated, changedSince, others } = difference;
   const held = countBy(backup.records, ({ entity }) => entity);
-  const changes = (['added', 'replaced'] as const).flatMap((change) =>
-    plan[change].length > 0 ? t(change, { count: plan[change].length }) : []
-  );
+  const outcomes = compact([
+    added.length > 0 && t('added', { count: added.length }),
+    updated.length > 0 && t('updated', { count: updated.length }),
+    changedSince.length > 0 &&
+      t(putBack === 'no' ? 'kept' : 'replaced', { count: changedSince.length }),
+  ]);
   return (
     <>
-      <RecordCounts counts={pick(held, LISTED)} />
+      <RecordCounts counts={omit(held, UNLISTED)} />
       <Text tone="muted" className="mt-3">
-        {changes.join(' ') || t('unchanged')}
+        {outcomes.join(' ') || t('unchanged')}
       </Text>
-      {plan.removed.length > 0 && (
+      {shared && changedSince.length > 0 && (
+        <Row
+          title={t('rollBack')}
+          subtitle={t('rollBackHint')}
+          trailing={<Toggle label={t('rollBack')} value={rollBack} onChange={setRollBack} />}
+        />
+      )}
+      {others.length > 0 && (
         <Row
           title={t('removeOthers')}
-          subtitle={t('others', { count: plan.removed.length })}
+          subtitle={t('others', { count: others.length })}
           trailing={
             <Toggle label={t('removeOthers')} value={removeOthers} onChange={setRemoveOthers} />
           }
         />
       )}
-      <Button label={t('confirm')} onPress={() => onConfirm({ removeOthers })} className="mt-4" />
+      {shared && (rollBack || removeOthers) && (
+        <Notice icon="cloud-upload-outline" title={t('everyDevice')} className="mt-2" />
+      )}
+      <Button
+        label={t('confirm')}
+        onPress={() => onConfirm({ putBack, removeOthers })}
+        className="mt-4"
+      />
     </>
   );
 }

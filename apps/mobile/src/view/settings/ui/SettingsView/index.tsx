@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Band, Row, Screen, SectionTitle, TabHeader, Tile } from '~/shared/ui';
-import { AccountSettings, DataRemoval } from '~/widget/account';
+import { AccountSettings, DataRemoval, UnreadNotice } from '~/widget/account';
 import { AppLockSetting } from '~/widget/app-lock';
 import { ReminderSettings } from '~/widget/reminders';
 import { DisplaySettings } from '../DisplaySettings';
@@ -10,6 +10,7 @@ export function SettingsView() {
   const { t } = useTranslation(['settings', 'common', 'backup']);
   return (
     <Screen header={<TabHeader title={t('common:tabs.settings')} />}>
+      <UnreadNotice />
       <AccountSettings />
       <Band />
       <DisplaySettings />

@@ -1,11 +1,16 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NewerDatabaseError } from '~/shared/db';
+import { InsecurePageError, NewerDatabaseError } from '~/shared/db';
 import { Button, EmptyState, Screen } from '~/shared/ui';
 import { useLaunch } from '../../model/useLaunch';
 
 void SplashScreen.preventAutoHideAsync();
+
+function causeOf(error: Error) {
+  if (error instanceof InsecurePageError) return 'insecure';
+  return error instanceof NewerDatabaseError ? 'newer' : 'failed';
+}
 
 /** Holds the splash until the records are open, or says why they cannot be. */
 export function Launch({ children }: { children: ReactNode }) {
@@ -31,7 +36,7 @@ export function Launch({ children }: { children: ReactNode }) {
           icon="alert-circle-outline"
           tone="loss"
           title={t('launch.failedTitle')}
-          message={t(error instanceof NewerDatabaseError ? 'launch.newer' : 'launch.failed')}>
+          message={t(`launch.${causeOf(error)}`)}>
           <Button label={t('retry')} onPress={retry} />
         </EmptyState>
       )}

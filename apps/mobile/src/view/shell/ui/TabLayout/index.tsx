@@ -2,6 +2,7 @@ import { Tabs, type BottomTabBarProps, type BottomTabNavigationOptions } from 'e
 import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 import { Icon, Text, Touchable } from '~/shared/ui';
+import { SyncAlerts } from '~/widget/account';
 
 const TABS = [
   { name: 'index', icon: 'pie-chart-outline' },
@@ -55,9 +56,17 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   );
 }
 
+/** Settings tells of sync at greater length. */
+const footerOf = (props: BottomTabBarProps) => (
+  <>
+    {props.state.routes[props.state.index]?.name !== 'settings' && <SyncAlerts />}
+    <TabBar {...props} />
+  </>
+);
+
 export function TabLayout() {
   return (
-    <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={SCREEN_OPTIONS}>
+    <Tabs tabBar={footerOf} screenOptions={SCREEN_OPTIONS}>
       {TABS.map(({ name }) => (
         <Tabs.Screen key={name} name={name} />
       ))}

@@ -1,15 +1,15 @@
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
-  countRecords,
   discardKeptRecords,
+  readKeptRecords,
   RecordCounts,
   uploadKeptRecords,
   useAccount,
   useQueue,
 } from '~/entity/account';
-import { useBook, useSetting } from '~/shared/db';
 import { goBack } from '~/shared/lib';
 import { Button, confirmFirst, MissingScreen, Row, showFailure, Tile } from '~/shared/ui';
 import { Question } from '../Question';
@@ -17,26 +17,25 @@ import { Question } from '../Question';
 export function KeptRecordsView() {
   const { t } = useTranslation(['account', 'common']);
   const account = useAccount();
-  const owner = useSetting('sync');
-  const book = useBook();
   const unsent = useQueue()?.waiting ?? 0;
-  // The answer changes all of these while the screen is still sliding away.
-  const [kept] = useState(
-    () =>
-      account?.syncs === false && {
-        from: owner?.email,
-        to: account.email,
-        counts: countRecords(book),
-      }
-  );
-  const answered = kept && account?.syncs;
+  // The answer changes both of these while the screen is still sliding away.
+  const [asked] = useState(account?.syncs === false && account.email);
+  const { data: kept } = useQuery({
+    queryKey: ['kept-records'],
+    queryFn: readKeptRecords,
+    staleTime: 'static',
+    gcTime: 0,
+  });
+  const answered = asked && account?.syncs;
   useEffect(() => {
     if (answered) goBack();
   }, [answered]);
-  if (!kept) return <MissingScreen />;
+  if (!asked) return <MissingScreen />;
+  if (!kept) return null;
 
+  const ifLeft = unsent > 0 ? t('removal.unsent', { count: unsent }) : t('kept.discardMessage');
+  const message = kept.onlyCopy ? t('kept.onlyCopy') : ifLeft;
   async function discard() {
-    const message = unsent > 0 ? t('removal.unsent', { count: unsent }) : t('kept.discardMessage');
     const question = { title: t('kept.discardTitle'), message, confirm: t('common:delete') };
     if (await confirmFirst(question)) await discardKeptRecords().catch(showFailure);
   }
@@ -44,7 +43,7 @@ export function KeptRecordsView() {
   return (
     <Question
       title={t('kept.title')}
-      explanation={t('kept.explanation')}
+      explanation={t(kept.onlyCopy ? 'kept.explanationOnlyCopy' : 'kept.explanation')}
       footer={
         <View className="flex-1 gap-3">
           <Button label={t('kept.upload')} onPress={() => uploadKeptRecords().catch(showFailure)} />
@@ -55,7 +54,7 @@ export function KeptRecordsView() {
       <Row
         leading={<Tile icon="person-outline" tone="gain" />}
         title={t('kept.to')}
-        subtitle={kept.to}
+        subtitle={asked}
       />
       <RecordCounts counts={kept.counts} className="mt-3" />
     </Question>

@@ -11,18 +11,19 @@ const eraseDevice = () => signOut({ erase: true });
 export function DataRemoval() {
   const { t } = useTranslation('account', { keyPrefix: 'removal' });
   const account = useAccount();
-  const everSynced = Boolean(useSetting('sync'));
+  const sync = useSetting('sync');
   const [running, setRunning] = useState<Removal>();
 
-  async function askThen(removal: Removal, remove: () => Promise<void>) {
+  /** `remove` gives `false` when the server has yet to follow. */
+  async function askThen(removal: Removal, remove: () => Promise<unknown>) {
     const { done, ...question } = t(removal, { returnObjects: true });
     try {
       const unsent = removal === 'phone' ? (await readQueue()).waiting : 0;
       if (unsent > 0) question.message += `\n\n${t('unsent', { count: unsent })}`;
       if (!(await confirmFirst(question))) return;
       setRunning(removal);
-      await remove();
-      showToast(done);
+      if ((await remove()) === false) showToast(t('notYet'), { icon: 'cloud-offline-outline' });
+      else showToast(done);
     } catch (error) {
       showFailure(error);
     }
@@ -30,7 +31,7 @@ export function DataRemoval() {
   }
 
   function deleteAllData() {
-    if (!account?.syncs) return askThen(everSynced ? 'phone' : 'guest', eraseDevice);
+    if (!account?.syncs) return askThen(sync && !sync.closed ? 'phone' : 'guest', eraseDevice);
     return showMenu(t('all'), [
       {
         ...t('choices.phone', { returnObjects: true }),

@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { OverwrittenView as default } from '~/view/overwritten';

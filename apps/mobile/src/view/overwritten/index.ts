@@ -1,0 +1,1 @@
+export { OverwrittenView } from './ui/OverwrittenView';

@@ -1,0 +1,98 @@
+import { parentIdsOf } from '@kesedar/core/book';
+import { currencySchema } from '@kesedar/core/money';
+import { holdingSchema } from '@kesedar/core/portfolio';
+import type { RecordChange, RecordData } from '@kesedar/core/record';
+import { differingFields, lostFields, recordsById } from '@kesedar/core/sync';
+import { isPlainObject } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { useHoldingText } from '~/entity/holding';
+import { useBook } from '~/shared/db';
+import { useFormat } from '~/shared/format';
+import { dotted } from '~/shared/ui';
+
+/** How the fields that many kinds share are shown. The rest are only said to differ. */
+const SHOWN_AS = {
+  quantity: 'quantity',
+  unitPrice: 'money',
+  total: 'money',
+  fee: 'money',
+  manualPrice: 'price',
+  amount: 'money',
+  limit: 'money',
+  debt: 'money',
+  minPayment: 'money',
+  principal: 'money',
+  monthlyRate: 'percent',
+  instalments: 'text',
+  termMonths: 'text',
+  cutDay: 'text',
+  date: 'day',
+  dueDate: 'day',
+  name: 'text',
+  description: 'text',
+  note: 'text',
+} as const;
+type Shown = keyof typeof SHOWN_AS;
+
+const isShown = (field: string): field is Shown => field in SHOWN_AS;
+
+/** Names the record of a change of any kind, and sets what was lost beside what stands. */
+export function useChangeWords(change: RecordChange) {
+  const { t } = useTranslation('account');
+  const format = useFormat();
+  const holdings = useHoldingText();
+  const records = recordsById(useBook());
+  const { entity, id, before, after } = change;
+  const current = records.get(id);
+  const record = current ?? after ?? before ?? {};
+  const parent = records.get(parentIdsOf(entity, record)[0] ?? '');
+
+  function nameOf(data: RecordData = {}) {
+    const holding = holdingSchema.safeParse(data).data;
+    if (holding) return holdings.name(holding);
+    return [data.name, data.description, data.bank].find((name) => typeof name === 'string');
+  }
+
+  /** Whole numbers are hundredths, and a unit that has no sign here goes unnamed. */
+  function moneyOf(value: unknown, data: RecordData) {
+    const amount = typeof value === 'number' ? `${value}e-2` : String(value);
+    const currency = currencySchema.safeParse(data.currency ?? data.unit ?? parent?.unit ?? 'TRY');
+    return currency.data
+      ? format.money(amount, currency.data, { maxDecimals: 6 })
+      : format.quantity(amount);
+  }
+
+  function valueOf(field: Shown, data: RecordData) {
+    const value = data[field];
+    if (value === undefined || value === '') return t('overruled.empty');
+    const text = String(isPlainObject(value) ? value.price : value);
+    return {
+      quantity: () => format.quantity(text),
+      money: () => moneyOf(value, data),
+      price: () => format.number(text, { maxDecimals: 6 }),
+      percent: () => format.percent(text, { maxDecimals: 4 }),
+      day: () => format.day(text),
+      text: () => text,
+    }[SHOWN_AS[field]]();
+  }
+
+  function factsOf(lost: RecordData) {
+    const fields = current ? lostFields(change, current) : differingFields(before ?? {}, lost);
+    const facts = fields.filter(isShown).map((name) => {
+      const field = t(`overruled.fields.${name}`);
+      const label = current
+        ? t('overruled.instead', { field, value: valueOf(name, current) })
+        : field;
+      return { label, value: valueOf(name, lost) };
+    });
+    const rest = { label: t('overruled.otherDetails'), value: t('overruled.changed') };
+    return facts.length < fields.length && before ? [...facts, rest] : facts;
+  }
+
+  return {
+    title: dotted(nameOf(parent), nameOf(record)) || t(`kinds.${entity}`),
+    subtitle: dotted(t(`kinds.${entity}`), 'date' in record && valueOf('date', record)),
+    summary: t(`overruled.${!after ? 'deletion' : current ? 'edit' : 'editOfDeleted'}`),
+    facts: after ? factsOf(after) : [],
+  };
+}

@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { useUnreadCount } from '~/shared/db';
+import { Notice } from '~/shared/ui';
+
+export function UnreadNotice() {
+  const { t } = useTranslation('account', { keyPrefix: 'alerts' });
+  const count = useUnreadCount();
+  if (count === 0) return null;
+  return (
+    <Notice
+      icon="arrow-up-circle-outline"
+      title={t('unread', { count })}
+      message={t('unreadKept')}
+      className="my-1"
+    />
+  );
+}

@@ -1,0 +1,2 @@
+ALTER TABLE "sync_records" ADD COLUMN "newer" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+CREATE INDEX "sync_records_newer" ON "sync_records" USING btree ("user_id") WHERE "sync_records"."newer";
