@@ -25,16 +25,14 @@ test('a bonus issue multiplies the shares, a dividend is realised, and a split u
   await see(page, '₺30,000.00', '₺600.00');
 });
 
-test('a gift has no cost or percentage, and cash is held in lira or foreign currency', async ({
-  page,
-}) => {
+test('a gift is no profit, and cash is held in lira or foreign currency', async ({ page }) => {
   await page.goto('/');
   await tap(page, 'Add');
   await tap(page, /^Gram gold/);
-  await tap(page, 'Gift', 'radio');
+  await tap(page, 'A gift', 'radio');
   await fill(page, { Quantity: '2' });
   await tap(page, 'Save');
-  await see(page, '↑ ₺6,600', '+₺6,600');
+  await see(page, '₺6,600.00', 'Profit ₺0.00 · 0%', 'Today ₺0.00');
 
   for (const [name, total] of [
     [/^Turkish lira/, '₺6,700.00'],
@@ -79,6 +77,7 @@ test("a past date proposes that day's price and rates, in the chosen currency", 
   await page.goto('/holding/new?instrumentId=stock:THYAO&quantity=10');
   await fill(page, { Date: day });
   await expect(field(page, 'Unit price')).toHaveValue(close);
+  await tap(page, 'More details');
   await expect(field(page, 'USD rate')).toHaveValue(String(usdTry));
   await tap(page, 'Currency: TRY');
   await tap(page, 'USD');
@@ -98,6 +97,7 @@ test('selling all closes a position, which keeps its profit and its transactions
   await tap(page, /THYAO/);
   await tap(page, 'Sell');
   await tap(page, 'Sell all');
+  await tap(page, 'More details');
   await fill(page, { 'Fee and tax (optional)': '6' });
   await see(page, '₺2,994.00', '+₺494.00');
   await tap(page, 'Save');

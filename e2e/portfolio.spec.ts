@@ -21,9 +21,16 @@ test('acceptance 2: 10 g of gold bought at 3,000 is worth 33,000, up 3,000 (10%)
   await tap(page, 'Add');
   await tap(page, /^Gram gold/);
   await fill(page, { Quantity: '10', 'Unit price': '3000' });
+  await tap(page, 'More details');
   await expect(field(page, 'USD rate')).toHaveValue('40');
   await tap(page, 'Save');
-  await see(page, '₺33,000.00', '↑ ₺3,000 · +10%', '+₺3,000 · +10%', '10 g × ₺3,300 ↑');
+  await see(
+    page,
+    '₺33,000.00',
+    'Profit ₺3,000 · +10%',
+    '+₺3,000 · +10%',
+    /^10\sg × ₺3,300 ↑\s[\d.]+%/
+  );
 
   await tap(page, 'USD', 'radio');
   await see(page, '$825.00', '+$75.00 · +10%');
@@ -54,7 +61,7 @@ test("a holding at today's price takes a pick, a quantity and Save, once on a do
   await expect(field(page, 'Unit price')).toHaveValue('300');
   await page.keyboard.type('4');
   await control(page, 'Save').dblclick();
-  await see(page, 'Stocks', '₺1,200.00', '4 × ₺300.00 ↓', 'Today ₺0.00');
+  await see(page, 'Stocks', '₺1,200.00', /^4 × ₺300\.00 ↓\s1\.2%/, 'Today ₺0.00');
 });
 
 test('bad input is named under its field, and an untouched form is left without a question', async ({
@@ -135,7 +142,7 @@ test('with no server a holding is priced by hand, and its rates fill in on recon
     Quantity: '10',
     'Unit price': '3000',
     Date: daysAgo(30),
-    'Current price': '3100',
+    'Current price (optional)': '3100',
   });
   await tap(page, 'Save');
   await see(page, '₺31,000.00', /set by hand/);
@@ -155,7 +162,7 @@ test('a fund the catalogue lacks is left out of the total until it is priced', a
   await tap(page, /Add QQZ as a fund/);
   await fill(page, { Quantity: '1000', 'Unit price': '2', Date: daysAgo(3) });
   await tap(page, 'Save');
-  await see(page, 'Not in the total: QQZ', '₺33,000.00', '↑ ₺3,000 · +10%');
+  await see(page, 'Not in the total: QQZ', '₺33,000.00', 'Profit ₺3,000 · +10%');
   await tap(page, 'Set price by hand');
   await fill(page, { 'Current price': '2.5' });
   await tap(page, 'Save');
@@ -185,7 +192,7 @@ test('a long portfolio still scrolls to its last holding after a visit to anothe
 test('the eye button hides amounts and quantities but not prices', async ({ page }) => {
   await openWith(page, trades(TEN_GRAMS));
   await tap(page, 'Hide amounts');
-  await see(page, '₺••••', '•••• g × ₺3,300 ↑');
+  await see(page, '₺••••', /^••••\sg × ₺3,300 ↑/);
   await tap(page, /Gram gold/);
   await see(page, 'Buy •••• g');
   await expect(page.locator('body')).not.toContainText(/33,000|30,000|10\sg/);

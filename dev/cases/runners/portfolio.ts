@@ -1,3 +1,4 @@
+import { perCurrency } from '@kesedar/core/money';
 import { positionsOf, valuePortfolio, type TransactionTerms } from '@kesedar/core/portfolio';
 import { Refusal } from '@kesedar/core/record';
 import { bookOfTrades, marketOfBids } from '../../portfolio/trades';
@@ -21,7 +22,7 @@ export const run: CaseRunner<PortfolioCase> = ({ entries, now }) => {
       eur: now.eurTry,
     });
     const [valued] = valuePortfolio(positionsOf(book), market).holdings;
-    return { quantity: valued?.quantity, ...valued?.figures };
+    return { quantity: valued?.quantity, ...perCurrency((c) => valued?.figures[c].toJSON()) };
   } catch (error) {
     if (error instanceof Refusal) return { error: error.code };
     throw error;

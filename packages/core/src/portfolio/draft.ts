@@ -12,12 +12,14 @@ import {
   type LiraRates,
 } from '../money';
 import { EXCHANGE_TAX, ruleOn } from '../regulation';
-import type { Position } from './positions';
-import { isAccountMetal, LIRA_ID } from './price';
+import { termBegunBy } from './deposit';
+import { holdingIdOf } from './holding-keys';
+import { Ledger, type Step } from './ledger';
+import { linkedTransactions, replayWith, type Position } from './positions';
 import type { HoldingKey, Transaction, TransactionTerms } from './records';
-import { byReplayOrder, replay, type Step } from './replay';
+import { byReplayOrder, heldOvernight, replay, type Replay } from './replay';
 import { describeStep } from './steps';
-import { holdingIdOf } from './writes';
+import { transactionRulesOf } from './transaction-kinds';
 
 export interface DraftContext {
   positions: readonly Position[];
@@ -25,32 +27,58 @@ export interface DraftContext {
 }
 
 /** An edit keeps its place in its day, and a new transaction goes last. */
-export function previewTransaction(
-  { positions, editing }: DraftContext,
-  holding: HoldingKey,
-  terms: TransactionTerms
-) {
+function draftOf({ editing }: DraftContext, holding: HoldingKey, terms: TransactionTerms) {
+  const { id = '', entryOrder = Number.MAX_SAFE_INTEGER, appliesTo } = editing ?? {};
   const holdingId = editing?.holdingId ?? holdingIdOf(holding);
-  const position = positions.find((held) => held.holding.id === holdingId);
-  const { id = '', entryOrder = Number.MAX_SAFE_INTEGER } = editing ?? {};
-  const draft = { ...terms, id, entryOrder, holdingId, updatedAt: '' };
-  const others = (position?.steps ?? []).map((step) => step.transaction).filter((t) => t.id !== id);
-  const { steps, oversold } = replay([...others, draft]);
-  const index = others.filter((other) => byReplayOrder(other, draft) < 0).length;
-  return {
-    ...describeStep(steps[index] as Step),
-    heldBefore: fixedToDecimal(steps[index - 1]?.quantity ?? 0n),
-    oversells: oversold > (position?.oversold ?? 0n),
-  };
+  return { ...terms, id, entryOrder, holdingId, appliesTo, updatedAt: '' };
+}
+
+/** The holding as a sale on that day would find it. */
+export function holdingBefore(context: DraftContext, holding: HoldingKey, date: Day): Replay {
+  const sale = draftOf(context, holding, { side: 'sell', date, currency: 'TRY' });
+  const earlier = linkedTransactions(context.positions, [sale.holdingId]).filter(
+    (other) => other.id !== sale.id && byReplayOrder(other, sale) < 0
+  );
+  return replay(earlier).get(sale.holdingId) ?? new Ledger();
 }
 
 /** What "Sell all" sells. */
 export const heldOn = (context: DraftContext, holding: HoldingKey, date: Day) =>
-  previewTransaction(context, holding, { side: 'dividend', date, currency: 'TRY' }).heldBefore;
+  fixedToDecimal(holdingBefore(context, holding, date).quantity);
 
-/** Banks collect it on account gold and silver and on foreign currency. */
-export const bearsExchangeTax = ({ type, instrumentId }: HoldingKey) =>
-  isAccountMetal(type) || (type === 'cash' && instrumentId !== LIRA_ID);
+function unmetNeed(draft: Transaction, steps: readonly Step[], index: number) {
+  const { needs } = transactionRulesOf(draft);
+  const isMet = {
+    heldOvernight: heldOvernight(steps, draft.date) > 0n,
+    heldOnce: steps.some((step) => step.quantity > 0n && step.transaction.date <= draft.date),
+    runningTerm:
+      termBegunBy(steps[index - 1]) !== undefined &&
+      (draft.id !== '' || index === steps.length - 1),
+  };
+  return needs && !isMet[needs] ? needs : undefined;
+}
+
+export function previewTransaction(
+  context: DraftContext,
+  holding: HoldingKey,
+  terms: TransactionTerms
+) {
+  const { positions } = context;
+  const draft = draftOf(context, holding, terms);
+  const replays = replayWith(positions, [draft]);
+  const steps = replays.get(draft.holdingId)?.steps ?? [];
+  const index = steps.findIndex(({ transaction }) => transaction === draft);
+  const oversoldBefore = (id: string) =>
+    positions.find((position) => position.holding.id === id)?.oversold ?? 0n;
+  return {
+    ...describeStep(steps[index] as Step),
+    /** The deposit terms that it would end and begin. */
+    endedTerm: termBegunBy(steps[index - 1]),
+    term: termBegunBy(steps[index]),
+    unmetNeed: unmetNeed(draft, steps, index),
+    oversells: [...replays].some(([id, { oversold }]) => oversold > oversoldBefore(id)),
+  };
+}
 
 export function exchangeTaxOn(amount: Decimal, date: Day) {
   const { rate } = ruleOn(EXCHANGE_TAX, date);

@@ -1,29 +1,37 @@
+export * from './actions';
+export * from './day-values';
+export * from './deposit';
 export * from './draft';
-export * from './flows';
+export type { Figures } from './figures';
+export * from './fine-gold';
+export { dailyFlows } from './flows';
 export * from './form';
-export * from './holding-types';
+export * from './form-values';
+export * from './holding-forms';
+export * from './holding-keys';
+export * from './holding-kinds';
 export * from './insights';
+export type { Step } from './ledger';
+export * from './pending';
+export * from './places';
 export * from './positions';
-export {
-  isAccountMetal,
-  LIRA_ID,
-  priceCurrencyOf,
-  quoteOfHolding,
-  splitFactor,
-  type MarketNow,
-} from './price';
+export { quoteOfHolding, splitFactor, type MarketNow } from './price';
 export * from './proposals';
 export * from './records';
-export { grossOf } from './replay';
+export * from './refiling';
+export * from './search';
 export * from './snapshot';
 export * from './steps';
 export {
-  explainProfit,
-  gapsIn,
-  valuePortfolio,
-  type Figures,
-  type Valuation,
-  type ValuedHolding,
-} from './valuation';
+  countedOn,
+  grossOf,
+  hasPendingValue,
+  kindOf,
+  TRANSACTION_RULES,
+  transactionRulesOf,
+} from './transaction-kinds';
+export * from './valuation';
+export type { ValuedHolding } from './valued-holding';
+export * from './withholding';
 export * from './writes';
 export * from './xirr';

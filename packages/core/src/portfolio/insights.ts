@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import type { InflationPoint } from '../api';
 import { daysBetween, monthOf, type Day } from '../calendar';
 import {
@@ -6,8 +7,10 @@ import {
   divide,
   fixedToDecimal,
   multiply,
+  ONE,
   parseFixed,
   perCurrency,
+  signOf,
   subtractAmounts,
   sumAmounts,
   toDecimal,
@@ -17,8 +20,11 @@ import {
   type Decimal,
   type Fixed,
 } from '../money';
-import type { DayFlow } from './flows';
-import { percentOver, type Valuation, type ValuedHolding } from './valuation';
+import { percentOver } from './figures';
+import { shareOfAmounts, type DayFlow, type Flows } from './flows';
+import { isInvested } from './holding-kinds';
+import type { Valuation } from './valuation';
+import type { ValuedHolding } from './valued-holding';
 import { xirr } from './xirr';
 
 export const MIN_DAYS_TO_ANNUALISE = 90;
@@ -26,9 +32,21 @@ export const MIN_DAYS_TO_ANNUALISE = 90;
 /** Only a holding whose lira profit is known can be part of an investment. */
 export const hasKnownProfit = ({ figures }: ValuedHolding) => figures.TRY.total !== null;
 
+/** Which holdings a return can be measured on. Those that transfers join count together or not at all. */
+export function measurableIn(holdings: readonly ValuedHolding[]) {
+  const invested = holdings.filter(({ holding }) => isInvested(holding));
+  const unknown = invested.filter((valued) => !hasKnownProfit(valued));
+  const [leftOut, counted] = partition(invested, ({ position }) =>
+    unknown.some((valued) => valued.position.linked === position.linked)
+  );
+  return { counted, leftOut };
+}
+
 /** One or more holdings seen as money put in, money taken out and what is left. */
-export function investmentOf(holdings: readonly ValuedHolding[], flows: readonly DayFlow[]) {
-  const value = sumAmounts(holdings.map(({ sums }) => sums.value));
+export function investmentOf(holdings: readonly ValuedHolding[], { days: flows, shares }: Flows) {
+  const value = sumAmounts(
+    holdings.map(({ holding, sums }) => shareOfAmounts(sums.value, shares.get(holding.id) ?? 0n))
+  );
   const paidIn = sumAmounts(flows.map((flow) => flow.paidIn));
   const takenOut = sumAmounts(flows.map((flow) => flow.takenOut));
   const outcome = addAmounts(value, takenOut);
@@ -57,7 +75,7 @@ export function returnOf(investment: Investment, today: Day) {
   const days = daysBetween(first.date, end);
   const annualised = days >= MIN_DAYS_TO_ANNUALISE;
   const percent = perCurrency((c) =>
-    annualised && gain[c] !== null
+    annualised && Number(amountToDecimal(gain[c]))
       ? yearlyPercent(investment, c, end)
       : percentOver(gain[c], paidIn[c])
   );
@@ -85,17 +103,24 @@ function grownWith(flows: readonly DayFlow[], priceOn: PriceOn, priceNow: Fixed)
   return grown;
 }
 
+/** The price index of a day's month. After the last month known, it stands still. */
+export function priceIndexOf(index: readonly InflationPoint[]) {
+  if (index.length === 0) return undefined;
+  const latest = index.reduce((a, b) => (b.month > a.month ? b : a));
+  const byMonth = new Map(index.map((point) => [point.month, point.index]));
+  const on = (day: Day) => (monthOf(day) > latest.month ? latest.index : byMonth.get(monthOf(day)));
+  return { latest, on, reaches: (day: Day) => on(day) !== undefined };
+}
+
 /** The gain in the lira of the last month whose index is known. Later flows count as they are. */
 export function afterInflation(
   { flows, value, gain: nominal }: Investment,
   index: readonly InflationPoint[]
 ) {
-  if (index.length === 0 || flows.length === 0 || value.TRY === null) return null;
-  const latest = index.reduce((a, b) => (b.month > a.month ? b : a));
-  const byMonth = new Map(index.map((point) => [point.month, point.index]));
-  const indexOn = (day: Day) =>
-    monthOf(day) > latest.month ? latest.index : byMonth.get(monthOf(day));
-  const real = grownWith(flows, indexOn, parseFixed(latest.index));
+  const prices = priceIndexOf(index);
+  if (!prices || flows.length === 0 || value.TRY === null) return null;
+  const { latest } = prices;
+  const real = grownWith(flows, prices.on, parseFixed(latest.index));
   if (!real) return null;
   const gain = value.TRY + real.takenOut - real.paidIn;
   return {
@@ -116,13 +141,29 @@ export function attributionOf({ gain }: Investment, rates: Valuation['rates']) {
   const asset = inLira(gain.USD, rates.USD);
   if (asset === null || gain.TRY === null) return null;
   const dollar = gain.TRY - asset;
+  const downInDollars = gain.TRY > -ONE ? 'onlyLift' : 'softened';
   return {
+    story: dollar < ONE ? 'noLift' : asset > -ONE ? 'shared' : downInDollars,
     asset: fixedToDecimal(asset),
     dollar: fixedToDecimal(dollar),
     /** Only a gain on both counts has shares. */
     dollarPercent: asset >= 0n && dollar >= 0n ? percentOver(dollar, gain.TRY) : null,
-  };
+  } as const;
 }
+
+/** How far the lira result is ahead of buying gram gold with each payment and selling it for each withdrawal. */
+export function leadOverGold(
+  { flows, value }: Investment,
+  gold: { priceOn: PriceOn; now: number | undefined }
+): Amount {
+  if (!gold.now || value.TRY === null || flows.length === 0) return null;
+  const inGold = grownWith(flows, gold.priceOn, parseFixed(gold.now));
+  return inGold && value.TRY - inGold.paidIn + inGold.takenOut;
+}
+
+/** What rounds to no kuruş is a tie. */
+export const verdictOn = (lead: Decimal) =>
+  (['behind', 'level', 'ahead'] as const)[(signOf(toDecimal(lead, 2)) + 1) as 0 | 1 | 2];
 
 /**
  * What the user would have in lira, counting the money already taken out, had every payment gone
@@ -131,17 +172,16 @@ export function attributionOf({ gain }: Investment, rates: Valuation['rates']) {
 export function alternativesTo(
   { flows, gain, outcome, takenOut }: Investment,
   rates: Valuation['rates'],
-  gold: { priceOn: PriceOn; now: number | undefined }
+  goldLead: Amount
 ) {
   const actual = outcome.TRY;
   if (actual === null || takenOut.TRY === null || flows.length === 0) return null;
-  const inGold = gold.now ? grownWith(flows, gold.priceOn, parseFixed(gold.now)) : null;
   const behindBy = (lead: Amount) =>
     lead === null ? null : { worth: fixedToDecimal(actual - lead), lead: fixedToDecimal(lead) };
   return {
     actual: fixedToDecimal(actual),
     takenOut: fixedToDecimal(takenOut.TRY),
-    gold: behindBy(inGold && actual - takenOut.TRY - inGold.paidIn + inGold.takenOut),
+    gold: behindBy(goldLead),
     USD: behindBy(inLira(gain.USD, rates.USD)),
     EUR: behindBy(inLira(gain.EUR, rates.EUR)),
   };

@@ -1,25 +1,31 @@
 // What the transaction form fills in, and when it doubts what was typed.
 import { istanbulDay, type Day } from '../calendar';
-import { decimalField, type Proposals } from '../form';
-import { Big, toDecimal, type Decimal, type LiraRates } from '../money';
-import { bearsExchangeTax, convertPrice, exchangeTaxOn } from './draft';
-import type { TransactionFormValues as Values } from './form';
-import { priceCurrencyOf } from './price';
-import type { RateName, Transaction } from './records';
+import { dayField, decimalField, wholeNumberField, type Proposals } from '../form';
+import { BANK_NAMES } from '../market';
+import { Big, fixedToDecimal, parseFixed, toDecimal, type Decimal, type LiraRates } from '../money';
+import type { DayValue } from './day-values';
+import { currentTermOf, depositWithholdingOf, interestPaidOn } from './deposit';
+import { convertPrice, exchangeTaxOn, holdingBefore, type DraftContext } from './draft';
+import type { TransactionFormValues as Values } from './form-values';
+import { holdingRulesOf, priceCurrencyOf } from './holding-kinds';
+import { takeOldest } from './lots';
+import { MAX_TERM_DAYS, type RateName } from './records';
+import { countedOn, TRANSACTION_RULES } from './transaction-kinds';
+import { withholdingOn } from './withholding';
 
 /** A day's market: live for today, else the close on both sides and the central bank's rates. */
 export interface DayMarket {
   bid?: Decimal;
   ask?: Decimal;
+  /** For units with no price paid. The rates are then those of its day. */
+  value?: DayValue;
   rates?: LiraRates;
 }
 
-interface ProposalContext {
+interface ProposalContext extends DraftContext {
   today: Day;
   marketOn: (date: Day) => DayMarket;
-  editing?: Transaction;
-  /** The holding has no quote, so the form asks what it is worth. */
-  unquoted: boolean;
+  equityHeavy: boolean;
   /** The user asked for the bank's tax where it is not added by itself. */
   taxWanted: boolean;
 }
@@ -39,7 +45,7 @@ function unitPriceOf(price: string, { pricedBy, quantity }: Pick<Values, 'priced
   return amount && count && toDecimal(new Big(amount).div(count));
 }
 
-const isTrade = ({ kind }: Values) => kind === 'buy' || kind === 'sell';
+const isTrade = ({ kind }: Values) => TRANSACTION_RULES[kind].price === 'paid';
 
 function marketPriceOf({ kind, instrumentId, currency }: Values, market: DayMarket) {
   const quoted = kind === 'sell' ? market.bid : market.ask;
@@ -61,20 +67,42 @@ function proposedPrice(values: Values, market: DayMarket) {
 
 /** The tax that a bank would collect on the purchase in the form. */
 export function purchaseTaxOf(values: Values) {
-  const total = values.kind === 'buy' && bearsExchangeTax(values) && totalOf(values.price, values);
+  const total =
+    values.kind === 'buy' && holdingRulesOf(values).exchangeTax && totalOf(values.price, values);
   return total ? exchangeTaxOn(total, values.date) : undefined;
 }
 
+/** What would be withheld from the fund sale in the form. */
+function saleWithholdingOf(values: Values, context: ProposalContext) {
+  if (values.kind !== 'sell' || !holdingRulesOf(values).withholding) return undefined;
+  const [quantity, price] = [numberIn(values.quantity), unitPriceOf(values.price, values)];
+  if (!quantity || !price || context.equityHeavy || values.currency !== 'TRY') return undefined;
+  const { lots } = holdingBefore(context, values, values.date);
+  const tax = withholdingOn(takeOldest([...lots], parseFixed(quantity)), parseFixed(price));
+  return tax?.amount ? fixedToDecimal(tax.amount) : undefined;
+}
+
+/** The withholding on the deposit term in the form. */
+export function termWithholdingOf({ currency, date, days }: Values) {
+  const length = wholeNumberField(1, MAX_TERM_DAYS).safeParse(days).data;
+  const start = dayField().safeParse(date).data;
+  return length && start ? depositWithholdingOf(currency, start, length) : undefined;
+}
+
+function dayValueIn({ instrumentId, currency }: Values, { value, rates = {} }: DayMarket) {
+  return value && convertPrice(value.bid, priceCurrencyOf(instrumentId), currency, rates);
+}
+
 export function transactionProposals(context: ProposalContext): Proposals<Values> {
-  const { today, marketOn, editing, unquoted, taxWanted } = context;
+  const { today, marketOn, editing, taxWanted } = context;
 
   function rate(name: RateName) {
     const published = editing && marketOn(editing.date).rates?.[name];
     // A rate saved on its own day was the live one, which no bulletin repeats.
-    const wasLive = editing?.date === istanbulDay(new Date(editing?.entryOrder ?? 0).toISOString());
+    const wasLive = editing && countedOn(editing) === istanbulDay(editing.entryOrder);
     const differs = !wasLive && published && editing[name] && editing[name] !== published;
     return {
-      from: ['date'] as const,
+      from: ['date', 'valuedOn'] as const,
       value: ({ date }: Values) => marketOn(date).rates?.[name],
       wasTaken: !editing?.typedRates?.includes(name) && !differs,
     };
@@ -89,19 +117,34 @@ export function transactionProposals(context: ProposalContext): Proposals<Values
       from: ['kind', 'date', 'quantity', 'price'],
       // The tax on a past purchase is on its receipt, and is never added unasked.
       value: (values) =>
-        (taxWanted || (editing ? editing.fee : values.date === today && values.bank)) &&
-        purchaseTaxOf(values)?.amount,
+        saleWithholdingOf(values, context) ??
+        ((taxWanted ||
+          (editing ? editing.fee : values.date === today && BANK_NAMES.has(values.bank))) &&
+          purchaseTaxOf(values)?.amount),
+    },
+    dayValue: {
+      from: ['kind', 'date'],
+      value: (values) => dayValueIn(values, marketOn(values.date)),
+      wasTaken: true,
+    },
+    valuedOn: {
+      from: ['kind', 'date'],
+      value({ date }) {
+        const { day = date } = marketOn(date).value ?? {};
+        return day > date && day;
+      },
+      wasTaken: true,
     },
     usdTry: rate('usdTry'),
     eurTry: rate('eurTry'),
-    currentPrice: {
-      from: ['price'],
-      value: (values) =>
-        unquoted &&
-        values.kind === 'buy' &&
-        values.date === today &&
-        values.currency === priceCurrencyOf(values.instrumentId) &&
-        unitPriceOf(values.price, values),
+    withholding: { from: ['date', 'days'], value: (values) => termWithholdingOf(values)?.rate },
+    interest: {
+      from: ['date'],
+      value(values) {
+        if (TRANSACTION_RULES[values.kind].needs !== 'runningTerm') return undefined;
+        const term = currentTermOf(holdingBefore(context, values, values.date));
+        return term && interestPaidOn(term, values.date);
+      },
     },
   };
 }

@@ -9,31 +9,70 @@ export const HOLDING_TYPES = [
   'silver-physical',
   'silver-digital',
   'stock',
+  'us-stock',
   'fund',
+  'deposit',
   'cash',
 ] as const;
 export type HoldingType = (typeof HOLDING_TYPES)[number];
 
+export const MAX_DISMISSED = 200;
+
+const actionIdSchema = z.string().min(1).max(40);
+
 export const holdingSchema = z.object({
   type: z.enum(HOLDING_TYPES),
   instrumentId: z.string().min(1).max(64),
+  /** Where it is kept: a bank's slug, or the name of a broker or any other place. */
   bank: labelSchema.optional(),
+  /** Tells apart holdings that are alike in all of the above, such as two deposits at one bank. */
+  serial: recordIdSchema.optional(),
   createdAt: instantSchema,
   manualPrice: z.object({ price: positiveDecimalSchema, at: instantSchema }).optional(),
+  /** The user's answer, where a fund's name misleads. */
+  equityHeavy: z.boolean().optional(),
+  /** The corporate actions that the user chose not to record. */
+  dismissedActions: z.array(actionIdSchema).max(MAX_DISMISSED).optional(),
 });
 export type Holding = Stored<typeof holdingSchema>;
 
 /** What makes a holding one of its own. */
-export type HoldingKey = Pick<Holding, 'type' | 'instrumentId' | 'bank'>;
+export type HoldingKey = Pick<Holding, 'type' | 'instrumentId' | 'bank' | 'serial'>;
+
+export const TRANSACTION_KINDS = [
+  'buy',
+  'sell',
+  'owned',
+  'gift',
+  'freeGift',
+  'giveaway',
+  'transfer',
+  'dividend',
+  'bonus',
+  'split',
+  'open',
+  'renew',
+  'close',
+] as const;
+export type TransactionKind = (typeof TRANSACTION_KINDS)[number];
+
+export const MAX_TERM_DAYS = 3660;
+
+/** The rate and the withholding are percentages. */
+const depositTermSchema = z.object({
+  yearlyRate: decimalSchema,
+  days: z.int().min(1).max(MAX_TERM_DAYS),
+  withholding: decimalSchema,
+});
+export type DepositTerm = z.infer<typeof depositTermSchema>;
 
 export const RATE_NAMES = ['usdTry', 'eurTry'] as const;
 export type RateName = (typeof RATE_NAMES)[number];
 
 export const transactionSchema = z.object({
   holdingId: recordIdSchema,
-  /** Where a transfer's units go. */
-  toHoldingId: recordIdSchema.optional(),
-  side: z.enum(['buy', 'sell', 'split', 'dividend']),
+  /** `kindOf` tells the two kinds without a side of their own from the other fields. */
+  side: z.enum(TRANSACTION_KINDS).exclude(['freeGift', 'bonus']),
   date: daySchema,
   /** Orders the transactions of one day: the time of entry in milliseconds. */
   entryOrder: z.int(),
@@ -51,6 +90,20 @@ export const transactionSchema = z.object({
   eurTry: positiveDecimalSchema.optional(),
   /** Those that the user typed, which stay when the date is moved. */
   typedRates: z.array(z.enum(RATE_NAMES)).max(RATE_NAMES.length).optional(),
+  /** The later day whose price and rates it counts at, when its own day has no known price. */
+  valuedOn: daySchema.optional(),
+  /** Where a transfer's units go. */
+  toHoldingId: recordIdSchema.optional(),
+  /** A split covers only this many units, because the rest were merged in without it. */
+  appliesTo: decimalSchema.optional(),
+  /** The corporate action that it was recorded from. */
+  actionId: actionIdSchema.optional(),
+  /** The deposit term that begins with it. */
+  term: depositTermSchema.optional(),
+  /** The net interest of the deposit term that ends with it. */
+  interest: decimalSchema.optional(),
+  interestUse: z.enum(['added', 'paidOut']).optional(),
+  note: labelSchema.optional(),
   ...importMarks,
 });
 export type Transaction = Stored<typeof transactionSchema>;

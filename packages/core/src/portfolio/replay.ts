@@ -1,101 +1,40 @@
-import {
-  addAmounts,
-  convert,
-  MAX_DECIMALS,
-  multiply,
-  NOTHING,
-  parseFixed,
-  perCurrency,
-  ratesOf,
-  roundFixed,
-  subtractAmounts,
-  type Amounts,
-  type Fixed,
-} from '../money';
-import type { Transaction, TransactionTerms } from './records';
+import type { Day } from '../calendar';
+import { Ledger, type Step } from './ledger';
+import type { Transaction } from './records';
+import { withoutRepeats } from './same-event';
+import { transactionRulesOf } from './transaction-kinds';
 
-/** One transaction and what it did. */
-export interface Step {
-  transaction: Transaction;
-  /** Held afterwards. Below zero only in an oversold holding. */
-  quantity: Fixed;
-  /** What the quantity held afterwards cost. */
-  cost: Amounts;
-  /** Money to the user after fees, so negative for a purchase. */
-  cash: Amounts;
-  realised: Amounts;
-}
-
-export interface Replay {
-  /** Oldest first. */
-  steps: readonly Step[];
-  splits: readonly Transaction[];
-  quantity: Fixed;
-  cost: Amounts;
-  realised: Amounts;
-  /** How many units were sold without being held. */
-  oversold: Fixed;
-}
+export type Replay = Readonly<
+  Pick<Ledger, 'steps' | 'splits' | 'lots' | 'quantity' | 'cost' | 'realised' | 'oversold'>
+>;
 
 const compareText = (a: string, b: string) => (a < b ? -1 : Number(a > b));
 
-export const byReplayOrder = (a: Transaction, b: Transaction) =>
-  compareText(a.date, b.date) || a.entryOrder - b.entryOrder || compareText(a.id, b.id);
+/**
+ * A split takes effect before the market opens. On `firstDay` there is nothing from the night
+ * before to split, so one recorded there can only mean the units entered ahead of it.
+ */
+export const byReplayOrder = (a: Transaction, b: Transaction, firstDay?: Day) =>
+  compareText(a.date, b.date) ||
+  (a.date !== firstDay && Number(b.side === 'split') - Number(a.side === 'split')) ||
+  a.entryOrder - b.entryOrder ||
+  compareText(a.id, b.id);
 
-/** The amount before fees, in the transaction's own currency. */
-export const grossOf = ({ total, quantity = '0', unitPrice = '0' }: TransactionTerms) =>
-  total === undefined ? multiply(parseFixed(quantity), parseFixed(unitPrice)) : parseFixed(total);
-
-/** Money to the user after fees, in the transaction's own currency. */
-export function cashOf(terms: TransactionTerms) {
-  const gross = terms.side === 'buy' ? -grossOf(terms) : grossOf(terms);
-  return terms.fee ? gross - parseFixed(terms.fee) : gross;
-}
-
-export const afterSplit = (quantity: Fixed, { factor = '1', divisor = '1' }: TransactionTerms) =>
-  (quantity * parseFixed(factor)) / parseFixed(divisor);
-
-/** Runs one holding's transactions through a moving average in each currency. */
-export function replay(transactions: readonly Transaction[]): Replay {
-  const splits: Transaction[] = [];
-  let quantity = 0n;
-  let oversold = 0n;
-  let cost = NOTHING;
-  let allRealised = NOTHING;
-
-  function release(sold: Fixed) {
-    const held = quantity > 0n ? quantity : 0n;
-    const before = cost;
-    quantity -= sold;
-    if (sold >= held) {
-      oversold += sold - held;
-      cost = NOTHING;
-      return before;
-    }
-    const released = perCurrency((c) => before[c] && (before[c] * sold) / held);
-    cost = subtractAmounts(before, released);
-    return released;
+/** Runs the transactions of one holding, or of all that transfers link, and gives each by its id. */
+export function replay(transactions: readonly Transaction[]): ReadonlyMap<string, Replay> {
+  const ledgers = new Map<string, Ledger>();
+  function ledgerOf(holdingId: string) {
+    const ledger = ledgers.get(holdingId) ?? new Ledger();
+    ledgers.set(holdingId, ledger);
+    return ledger;
   }
-
-  const steps = [...transactions].sort(byReplayOrder).map((transaction): Step => {
-    const { side, currency } = transaction;
-    const units = parseFixed(transaction.quantity ?? '0');
-    const cash =
-      side === 'split' ? NOTHING : convert(cashOf(transaction), currency, ratesOf(transaction));
-    let realised = NOTHING;
-    if (side === 'buy') {
-      quantity += units;
-      cost = subtractAmounts(cost, cash);
-    } else if (side === 'split') {
-      quantity = roundFixed(afterSplit(quantity, transaction), MAX_DECIMALS);
-      splits.push(transaction);
-      // A reverse split can round a speck down to nothing, and its cost is then lost.
-      if (quantity === 0n) realised = subtractAmounts(NOTHING, release(0n));
-    } else {
-      realised = side === 'sell' ? subtractAmounts(cash, release(units)) : cash;
-    }
-    if (realised !== NOTHING) allRealised = addAmounts(allRealised, realised);
-    return { transaction, quantity, cost, cash, realised };
-  });
-  return { steps, splits, quantity, cost, realised: allRealised, oversold };
+  const firstDay = transactions.reduce((first, { date }) => (date < first ? date : first), '9999');
+  const ordered = withoutRepeats(transactions).sort((a, b) => byReplayOrder(a, b, firstDay));
+  for (const transaction of ordered)
+    transactionRulesOf(transaction).apply(transaction, ledgerOf(transaction.holdingId), ledgerOf);
+  return ledgers;
 }
+
+/** What was held when the day before ended. */
+export const heldOvernight = (steps: readonly Step[], day: Day) =>
+  steps.findLast(({ transaction }) => transaction.date < day)?.quantity ?? 0n;

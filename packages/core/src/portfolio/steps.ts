@@ -9,19 +9,11 @@ import {
   type Amounts,
   type Fixed,
 } from '../money';
+import type { Step } from './ledger';
 import type { Position } from './positions';
 import type { TransactionTerms } from './records';
-import { byReplayOrder, cashOf, grossOf, type Step } from './replay';
-
-export const TRANSACTION_KINDS = ['buy', 'sell', 'gift', 'dividend', 'bonus', 'split'] as const;
-export type TransactionKind = (typeof TRANSACTION_KINDS)[number];
-
-/** A gift is a purchase for nothing, and a bonus issue is a split that only adds shares. */
-export function kindOf(terms: TransactionTerms): TransactionKind {
-  if (terms.side === 'buy' && cashOf(terms) === 0n) return 'gift';
-  const adds = terms.side === 'split' && !terms.divisor && Number(terms.factor) > 1;
-  return adds ? 'bonus' : terms.side;
-}
+import { byReplayOrder } from './replay';
+import { grossOf, kindOf, TRANSACTION_RULES } from './transaction-kinds';
 
 export const bonusPercentOf = ({ factor = '1' }: Pick<TransactionTerms, 'factor'>) =>
   fixedToDecimal((parseFixed(factor) - ONE) * 100n);
@@ -29,27 +21,36 @@ export const bonusPercentOf = ({ factor = '1' }: Pick<TransactionTerms, 'factor'
 export const averageOf = (cost: Amounts, quantity: Fixed) =>
   perCurrency((c) => amountToDecimal(quantity > 0n ? cost[c] && divide(cost[c], quantity) : null));
 
-/** `gross`, `net` and `unitPrice` are in the transaction's own currency. */
-export function describeStep({ transaction, quantity, cost, realised }: Step) {
-  const [gross, cash] = [grossOf(transaction), cashOf(transaction)];
+/** `gross`, `net` and `unitPrice` are in the transaction's own currency, and 0 while pending. */
+export function describeStep({ transaction, change, quantity, cost, cash, realised }: Step) {
+  const kind = kindOf(transaction);
+  const gross = grossOf(transaction);
   const units = parseFixed(transaction.quantity ?? '0');
+  const received = cash[transaction.currency] ?? 0n;
   return {
-    kind: kindOf(transaction),
+    kind,
+    units: fixedToDecimal(units),
     gross: fixedToDecimal(gross),
-    net: fixedToDecimal(transaction.side === 'buy' ? -cash : cash),
+    net: fixedToDecimal(TRANSACTION_RULES[kind].flow === 'in' ? -received : received),
     unitPrice: fixedToDecimal(units && divide(gross, units)),
     realised: perCurrency((c) => amountToDecimal(realised[c])),
+    heldBefore: fixedToDecimal(quantity - change),
     heldAfter: fixedToDecimal(quantity),
     averageAfter: averageOf(cost, quantity),
-    /** This sale is of more than was held. */
-    uncovered: transaction.side === 'sell' && quantity < 0n,
+    /** It takes out more than was held. */
+    uncovered: change < 0n && quantity < 0n && units > 0n,
   };
 }
 
-/** The transactions of any number of holdings, newest first. */
-export const activityOf = (positions: readonly Position[]) =>
-  positions
+/** The transactions of any number of holdings, newest first. A transfer between two is listed once. */
+export function activityOf(positions: readonly Position[]) {
+  const listed = new Set(positions.map(({ holding }) => holding.id));
+  return positions
     .flatMap(({ holding, steps }) => steps.map((step) => ({ holding, step })))
+    .filter(({ holding, step: { transaction } }) => {
+      return transaction.holdingId === holding.id || !listed.has(transaction.holdingId);
+    })
     .sort((a, b) => byReplayOrder(b.step.transaction, a.step.transaction));
+}
 
 export type Activity = ReturnType<typeof activityOf>[number];

@@ -1,152 +1,68 @@
-// Prices the results of replays. Nothing here walks a history beyond today's transactions.
-import { partition } from 'es-toolkit';
-import type { Quote } from '../api';
+// Adds valued holdings up.
+import { groupBy, partition } from 'es-toolkit';
 import {
-  addAmounts,
   amountToDecimal,
-  convert,
   divide,
-  fixedToDecimal,
-  multiply,
   NOTHING,
   perCurrency,
-  subtractAmounts,
   sumAmounts,
-  UNKNOWN,
   type Amount,
   type Amounts,
   type Currency,
-  type Decimal,
-  type Fixed,
-  type PerCurrency,
 } from '../money';
+import { figuresOf, type Sums } from './figures';
+import { isInvested } from './holding-kinds';
 import type { Position } from './positions';
-import {
-  liveRates,
-  priceCurrencyOf,
-  splitFactor,
-  unitPriceOf,
-  type MarketNow,
-  type UnitPrice,
-} from './price';
-import { HOLDING_TYPES, type Holding } from './records';
-import { averageOf } from './steps';
+import { pricesIn, type MarketNow } from './price';
+import { HOLDING_TYPES } from './records';
+import { ValuedHolding } from './valued-holding';
 
-/** `null` is unknown. */
-export interface Figures {
-  value: Decimal | null;
-  cost: Decimal | null;
-  /** Value − cost. */
-  unrealised: Decimal | null;
-  /** Unrealised over cost. What cost nothing has none. */
-  percent: Decimal | null;
-  realised: Decimal | null;
-  /** Unrealised + realised. */
-  total: Decimal | null;
-  today: Decimal | null;
-}
+type Holdings = readonly ValuedHolding[];
 
-type Sums = Record<'value' | 'cost' | 'unrealised' | 'realised' | 'today', Amounts>;
-
-export interface ValuedHolding {
-  holding: Holding;
-  position: Position;
-  quantity: Decimal;
-  /** A sync merged in a sale of more than was held. */
-  oversold: boolean;
-  closed: boolean;
-  price: { amount: Decimal; currency: Currency; source: UnitPrice['source']; quote?: Quote } | null;
-  averageCost: PerCurrency<Decimal | null>;
-  figures: PerCurrency<Figures>;
-  /** The same figures before they are written out, for adding up. */
-  sums: Sums;
-}
-
-export const percentOver = (part: Amount, whole: Amount) =>
-  part === null || !whole ? null : fixedToDecimal(divide(part * 100n, whole));
-
-function figuresOf({ value, cost, unrealised, realised, today }: Sums) {
-  const total = addAmounts(unrealised, realised);
-  return perCurrency((c): Figures => ({
-    value: amountToDecimal(value[c]),
-    cost: amountToDecimal(cost[c]),
-    unrealised: amountToDecimal(unrealised[c]),
-    percent: percentOver(unrealised[c], cost[c]),
-    realised: amountToDecimal(realised[c]),
-    total: amountToDecimal(total[c]),
-    today: amountToDecimal(today[c]),
-  }));
-}
-
-/** What was held overnight, counted in today's units, and the money today's transactions moved. */
-function sinceLastClose(position: Position, { today }: MarketNow) {
-  let cash = NOTHING;
-  for (let index = position.steps.length - 1; ; index -= 1) {
-    const step = position.steps[index];
-    if (!step || step.transaction.date < today) {
-      const factor = splitFactor(position, (date) => date >= today);
-      return { overnight: multiply(step?.quantity ?? 0n, factor), cash };
-    }
-    cash = addAmounts(cash, step.cash);
+/**
+ * Adds up one figure wherever `knownWith` is known. It is itself unknown when that leaves out
+ * everything.
+ */
+function sumKnown(holdings: Holdings, figure: keyof Sums, knownWith = figure): Amounts {
+  if (holdings.length === 0) return NOTHING;
+  let [TRY, USD, EUR]: [Amount, Amount, Amount] = [null, null, null];
+  for (const { sums } of holdings) {
+    const amounts = sums[figure];
+    const known = sums[knownWith];
+    if (known.TRY !== null) TRY = (TRY ?? 0n) + (amounts.TRY ?? 0n);
+    if (known.USD !== null) USD = (USD ?? 0n) + (amounts.USD ?? 0n);
+    if (known.EUR !== null) EUR = (EUR ?? 0n) + (amounts.EUR ?? 0n);
   }
+  return { TRY, USD, EUR };
 }
 
-function valueHolding(
-  position: Position,
-  market: MarketNow,
-  rates: ReturnType<typeof liveRates>
-): ValuedHolding {
-  const { holding, quantity, cost, realised } = position;
-  const price = unitPriceOf(position, market);
-  const currency = priceCurrencyOf(holding.instrumentId);
-  const worth = (units: Fixed, when: 'now' | 'opening') => {
-    if (units <= 0n) return NOTHING;
-    return price ? convert(multiply(units, price[when]), currency, rates[when]) : UNKNOWN;
-  };
-  const value = worth(quantity, 'now');
-  const { overnight, cash } = sinceLastClose(position, market);
-  const today = addAmounts(subtractAmounts(value, worth(overnight, 'opening')), cash);
-  const sums = { value, cost, unrealised: subtractAmounts(value, cost), realised, today };
-  const oversold = position.oversold > 0n;
-  return {
-    holding,
-    position,
-    quantity: fixedToDecimal(quantity),
-    oversold,
-    closed: quantity === 0n && !oversold,
-    price: price && {
-      amount: fixedToDecimal(price.now),
-      currency,
-      source: price.source,
-      quote: price.quote,
-    },
-    averageCost: averageOf(cost, quantity),
-    figures: figuresOf(sums),
-    sums,
-  };
-}
-
-/** Leaves out what is unknown, and is itself unknown when that is everything. */
-function sumKnown(amounts: readonly Amount[]): Amount {
-  const known = amounts.filter((amount) => amount !== null);
-  return known.length === 0 && amounts.length > 0 ? null : known.reduce((a, b) => a + b, 0n);
-}
-
-function totalOf(holdings: readonly ValuedHolding[]) {
+/** Each figure is added up when it is read. */
+function sumsOf(holdings: Holdings): Sums {
   const open = holdings.filter(({ closed }) => !closed);
-  const sum = (of: readonly ValuedHolding[], pick: (sums: Sums, currency: Currency) => Amount) =>
-    perCurrency((c) => sumKnown(of.map(({ sums }) => pick(sums, c))));
-  return figuresOf({
-    value: sum(open, ({ value }, c) => value[c]),
-    cost: sum(open, ({ cost, unrealised }, c) => (unrealised[c] === null ? null : cost[c])),
-    unrealised: sum(open, ({ unrealised }, c) => unrealised[c]),
-    realised: sum(holdings, ({ realised }, c) => realised[c]),
-    today: sum(holdings, ({ today }, c) => today[c]),
-  });
+  return {
+    get value() {
+      return sumKnown(open, 'value');
+    },
+    get cost() {
+      return sumKnown(open, 'cost', 'unrealised');
+    },
+    get unrealised() {
+      return sumKnown(open, 'unrealised');
+    },
+    get realised() {
+      return sumKnown(holdings, 'realised');
+    },
+    get today() {
+      return sumKnown(holdings, 'today');
+    },
+  };
 }
+
+const totalOf = (holdings: Holdings) =>
+  figuresOf(sumsOf(holdings), () => sumsOf(holdings.filter(({ holding }) => isInvested(holding))));
 
 /** The working behind a profit. Its value and cost are those of the holdings that count in it. */
-export function explainProfit(holdings: readonly ValuedHolding[], currency: Currency) {
+export function explainProfit(holdings: Holdings, currency: Currency) {
   const known = holdings.filter(
     ({ closed, sums }) => !closed && sums.unrealised[currency] !== null
   );
@@ -155,7 +71,7 @@ export function explainProfit(holdings: readonly ValuedHolding[], currency: Curr
   const cost = sumAmounts(counted.map(({ sums }) => sums.cost));
   const foreignCost = cost[currency];
   return {
-    ...totalOf(holdings)[currency],
+    ...totalOf(holdings)[currency].toJSON(),
     value: amountToDecimal(value[currency]),
     valueInLira: amountToDecimal(value.TRY),
     cost: amountToDecimal(foreignCost),
@@ -164,13 +80,26 @@ export function explainProfit(holdings: readonly ValuedHolding[], currency: Curr
   };
 }
 
-const largestFirst = (of: keyof Sums) => (a: ValuedHolding, b: ValuedHolding) =>
-  Number((b.sums[of].TRY ?? 0n) - (a.sums[of].TRY ?? 0n)) || (a.holding.id < b.holding.id ? -1 : 1);
+const largestFirst = (of: keyof Sums) => (a: ValuedHolding, b: ValuedHolding) => {
+  const first = a.sums[of].TRY ?? 0n;
+  const second = b.sums[of].TRY ?? 0n;
+  return (first === second ? a.holding.id < b.holding.id : first > second) ? -1 : 1;
+};
 
-/** Every figure in all three currencies at once, so that switching currency computes nothing. */
+/** Holdings by type, each type with its total. */
+export function groupsOf(holdings: Holdings) {
+  const byType = groupBy(holdings, ({ holding }) => holding.type);
+  return HOLDING_TYPES.filter((type) => type in byType).map((type) => ({
+    type,
+    holdings: byType[type],
+    figures: totalOf(byType[type]),
+  }));
+}
+
+/** Every figure in all three currencies at once, so that switching currency prices nothing. */
 export function valuePortfolio(positions: readonly Position[], market: MarketNow) {
-  const rates = liveRates(market);
-  const holdings = positions.map((position) => valueHolding(position, market, rates));
+  const prices = pricesIn(market);
+  const holdings = positions.map((position) => new ValuedHolding(position, prices));
   const [closed, open] = partition(holdings, (holding) => holding.closed);
   open.sort(largestFirst('value'));
   return {
@@ -178,19 +107,31 @@ export function valuePortfolio(positions: readonly Position[], market: MarketNow
     open,
     closed: closed.sort(largestFirst('realised')),
     closedFigures: totalOf(closed),
-    groups: HOLDING_TYPES.flatMap((type) => {
-      const members = open.filter(({ holding }) => holding.type === type);
-      return members.length > 0 ? { type, holdings: members, figures: totalOf(members) } : [];
-    }),
+    groups: groupsOf(open),
     figures: totalOf(holdings),
-    rates: perCurrency((c) => amountToDecimal(rates.now[c])),
-    unpriced: gapsIn(holdings, 'TRY').unpriced,
+    rates: perCurrency((c) => amountToDecimal(prices.rates.now[c])),
+    unpriced: holdings.filter(isUnpriced),
   };
 }
 
+export type Valuation = ReturnType<typeof valuePortfolio>;
+
+/** The open holdings by where they are kept, the largest first. No place is the empty text. */
+export function placesIn({ open }: Valuation) {
+  const places = [...new Set(open.map(({ holding }) => holding.bank ?? ''))].map((place) => {
+    const holdings = open.filter(({ holding }) => (holding.bank ?? '') === place);
+    return { place, holdings, figures: totalOf(holdings) };
+  });
+  return places.sort((a, b) => Number(b.figures.TRY.value) - Number(a.figures.TRY.value));
+}
+
+export type PlaceTotal = ReturnType<typeof placesIn>[number];
+
+const isUnpriced = ({ sums }: ValuedHolding) => sums.value.TRY === null;
+
 /** What the totals of these holdings leave out in a currency, or cannot be trusted for. */
-export function gapsIn(holdings: readonly ValuedHolding[], currency: Currency) {
-  const [unpriced, priced] = partition(holdings, ({ sums }) => sums.value.TRY === null);
+export function gapsIn(holdings: Holdings, currency: Currency) {
+  const [unpriced, priced] = partition(holdings, isUnpriced);
   return {
     unpriced,
     awaitingRates: priced.filter(
@@ -199,5 +140,3 @@ export function gapsIn(holdings: readonly ValuedHolding[], currency: Currency) {
     oversold: holdings.filter(({ oversold }) => oversold),
   };
 }
-
-export type Valuation = ReturnType<typeof valuePortfolio>;

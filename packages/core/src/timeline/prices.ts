@@ -5,9 +5,8 @@ import { addDays, DAY_MS, ISTANBUL_OFFSET_MS, istanbulDay, type Day } from '../c
 import { coversDay, inHoursQuote, lastCloseIndex, type KeptCloses } from '../market';
 import { convert, divide, ONE, parseFixed, ratesOf, type Amounts, type Fixed } from '../money';
 import {
+  accruedUnitOn,
   grossOf,
-  LIRA_ID,
-  priceCurrencyOf,
   quoteOfHolding,
   splitFactor,
   type MarketNow,
@@ -77,9 +76,8 @@ export function pastRates(market: MarketPast) {
   };
 }
 
-/** What the user traded at or set by hand, oldest first. A gift names no price. */
-function ownPrices({ holding, steps }: Position): KnownPrice[] {
-  const currency = priceCurrencyOf(holding.instrumentId);
+/** What the user traded at or set by hand, oldest first. */
+function ownPrices({ holding, steps, currency }: Position): KnownPrice[] {
   const traded = steps.flatMap(({ transaction }) => {
     const units = transaction.side === 'dividend' ? 0n : parseFixed(transaction.quantity ?? '0');
     const paid = convert(grossOf(transaction), transaction.currency, ratesOf(transaction))[
@@ -96,7 +94,8 @@ function ownPrices({ holding, steps }: Position): KnownPrice[] {
 /** The market's price where one is known, and else the user's own. */
 export function priceWalker(position: Position, market: MarketPast) {
   const { holding, splits } = position;
-  if (holding.instrumentId === LIRA_ID) return () => ({ price: ONE, fromMarket: true });
+  if (position.rules.pricing !== 'quote')
+    return (day: Day) => ({ price: accruedUnitOn(position.steps, day), fromMarket: true });
   const bidOn = pastBids(holding.instrumentId, market, quoteOfHolding(holding, market.quotes));
   const ownWalker = once(() => walker(ownPrices(position), ({ at }) => at));
   return (day: Day) => {

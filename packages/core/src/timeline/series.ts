@@ -13,14 +13,7 @@ import {
   type Currency,
   type Decimal,
 } from '../money';
-import {
-  LIRA_ID,
-  priceCurrencyOf,
-  stillHolds,
-  valuePortfolio,
-  type PortfolioSnapshot,
-  type Position,
-} from '../portfolio';
+import { stillHolds, valuePortfolio, type PortfolioSnapshot, type Position } from '../portfolio';
 import { endOf, MISSING, pastRates, priceWalker, walker, type MarketPast } from './prices';
 
 /** `null` is unknown. */
@@ -37,12 +30,12 @@ export interface TimelinePoint {
 /** The closes that a timeline from that day on reads: each instrument's from when it was first held. */
 export function closesCharted(positions: readonly Position[], from: Day): ClosesNeed[] {
   const held = positions
+    .filter(({ rules }) => rules.pricing === 'quote')
     .filter(({ quantity, steps }) => quantity > 0n || steps.some((s) => s.transaction.date > from))
     .map(({ holding: { instrumentId }, steps }) => {
       const first = steps[0]?.transaction.date ?? from;
       return { instrumentId, from: first > from ? first : from };
-    })
-    .filter(({ instrumentId }) => instrumentId !== LIRA_ID);
+    });
   const rates = ['usd', 'eur'].map((instrumentId) => ({ instrumentId, from }));
   return uniqBy(sortBy([...rates, ...held], ['instrumentId', 'from']), (need) => need.instrumentId);
 }
@@ -67,7 +60,6 @@ function sumHoldings(
   for (const position of positions) {
     const stepBefore = walker(position.steps, ({ transaction }) => transaction.date);
     const priceOn = priceWalker(position, market);
-    const pricedIn = priceCurrencyOf(position.holding.instrumentId);
     for (const sum of sums) {
       const step = stepBefore(sum.end);
       if (!step || step.quantity <= 0n) continue;
@@ -78,7 +70,7 @@ function sumHoldings(
       }
       if (!unit?.fromMarket) sum.estimated = true;
       if (!unit) continue;
-      sum.products[pricedIn] += step.quantity * unit.price;
+      sum.products[position.currency] += step.quantity * unit.price;
       sum.cost = addOrUnknown(sum.cost, step.cost[currency]);
       sum.liraCost = addOrUnknown(sum.liraCost, step.cost.TRY);
     }

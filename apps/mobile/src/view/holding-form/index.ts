@@ -1,3 +1,4 @@
+export { BalanceView } from './ui/BalanceView';
 export { EditHoldingView } from './ui/EditHoldingView';
 export { ManualPriceView } from './ui/ManualPriceView';
 export { NewHoldingView } from './ui/NewHoldingView';

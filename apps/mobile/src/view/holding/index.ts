@@ -1,1 +1,2 @@
+export { ActionsView } from './ui/ActionsView';
 export { HoldingView } from './ui/HoldingView';

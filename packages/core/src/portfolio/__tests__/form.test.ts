@@ -38,7 +38,12 @@ describe('the transaction form', () => {
     ['sell', { date: '2025-12-31' }, 'quantity', 'oversell'],
     ['sell', { quantity: '6', date: '2026-02-01' }, 'quantity', 'starvesSale'],
     ['sell', { fee: '150.01' }, 'fee', 'feeOverAmount'],
-    ['bonus', { bonusPercent: '100', date: '2025-12-31' }, 'date', 'nothingHeld'],
+    ['bonus', { bonusPercent: '100', date: '2025-12-31' }, 'date', 'heldOvernight'],
+    ['bonus', { bonusPercent: '100', date: '2026-01-05' }, 'date', 'heldOvernight'],
+    ['dividend', { date: '2026-01-04' }, 'date', 'heldOnce'],
+    ['giveaway', { quantity: '6' }, 'quantity', 'oversell'],
+    ['transfer', { quantity: '6', toBank: 'Safe' }, 'quantity', 'oversell'],
+    ['transfer', {}, 'toBank', 'samePlace'],
     ['split', { divisor: '10', factor: '1', date: '2026-02-01' }, 'factor', 'starvesSale'],
   ])('refuses %s with %o under its field', (kind, typed, field, message) => {
     expect(submit(kind, typed).error.issues).toMatchObject([
@@ -66,7 +71,10 @@ describe('the transaction form', () => {
   it.each([
     ['buy', { pricedBy: 'total', fee: '1.5', currency: 'USD', usdTry: '40' }],
     ['sell', {}],
-    ['gift', {}],
+    ['gift', { note: 'From my aunt' }],
+    ['owned', { date: '1986-05-01', valuedOn: '2020-01-02' }],
+    ['giveaway', {}],
+    ['freeGift', {}],
     ['dividend', {}],
     ['bonus', { bonusPercent: '117.39130' }],
     ['split', { divisor: '1', factor: '4' }],

@@ -8,6 +8,7 @@ import {
   bestAndWorst,
   dailyFlows,
   investmentOf,
+  leadOverGold,
   positionsOf,
   returnOf,
 } from '..';
@@ -79,6 +80,7 @@ describe('inflation', () => {
 
 it("splits the lira gain into the dollar's move and the asset's own", () => {
   expect(attributionOf(investing(purchase), rates)).toEqual({
+    story: 'shared',
     dollarPercent: '50',
     dollar: '450',
     asset: '450',
@@ -89,16 +91,15 @@ it('puts the same money into gold, dollars and euros on the same days', () => {
   // Taking out ₺900 leaves 9 − 3 g of gold, $45 − $20, or €40 − €18.
   const sale = sell('6', '150', { date: '2026-07-01', usdTry: '45', eurTry: '50' });
   const gold = { now: 600, priceOn: (day) => (day === A_YEAR_AGO ? 200 : 300) };
-  expect(alternativesTo(investing(purchase, sale), rates, gold)).toEqual({
+  const investment = investing(purchase, sale);
+  expect(alternativesTo(investment, rates, leadOverGold(investment, gold))).toEqual({
     actual: '2700',
     takenOut: '900',
     gold: { worth: '4500', lead: '-1800' },
     USD: { worth: '2150', lead: '550' },
     EUR: { worth: '2088', lead: '612' },
   });
-  expect(
-    alternativesTo(investing(purchase), rates, { ...gold, priceOn: () => null }).gold
-  ).toBeNull();
+  expect(leadOverGold(investing(purchase), { ...gold, priceOn: () => null })).toBeNull();
 });
 
 it('ranks types by share and holdings by gain', () => {

@@ -30,7 +30,8 @@ const histories = events.map((list) => {
   let [held, date] = [new Big(0), '2026-01-01'];
   const netCash = { TRY: new Big(0), USD: new Big(0), EUR: new Big(0) };
   const trades = list.map(({ side, daysLater, soldShare, ...terms }) => {
-    date = addDays(date, daysLater);
+    // A split goes first on its day, so it begins a new one.
+    date = addDays(date, daysLater + Number(side === 'split'));
     const quantity = side === 'sell' ? held.times(soldShare).round(9).toFixed() : terms.quantity;
     const gross = new Big(quantity).times(terms.unitPrice);
     const rates = { TRY: 1, USD: terms.usdTry, EUR: terms.eurTry };
@@ -65,7 +66,8 @@ it('gives the same figures in whatever order the records are stored', () => {
     fc.property(histories, ({ book }) => {
       const reversed = { ...book, Transaction: [...book.Transaction].reverse() };
       const quotes = { 'gram-gold': 3300 };
-      expect(valued(reversed, quotes).figures).toEqual(valued(book, quotes).figures);
+      const figuresOf = (records) => JSON.stringify(valued(records, quotes).figures);
+      expect(figuresOf(reversed)).toBe(figuresOf(book));
     })
   );
 });

@@ -1,8 +1,14 @@
-import type { TransactionKind } from '@kesedar/core/portfolio';
+import type { TransactionKind, TransactionTerms } from '@kesedar/core/portfolio';
 import { router } from 'expo-router';
 
-export const openHolding = (id: string, page?: 'edit' | 'price' | 'insights') =>
+export const openHolding = (id: string, page?: 'edit' | 'price' | 'balance' | 'insights') =>
   router.navigate(page ? `/holding/${id}/${page}` : `/holding/${id}`);
 
-export const addTransaction = (holdingId: string, kind: TransactionKind) =>
-  router.navigate(`/holding/${holdingId}/transaction?kind=${kind}`);
+export type GivenTerms = Partial<
+  Pick<TransactionTerms, 'date' | 'quantity' | 'unitPrice' | 'total'>
+>;
+
+export const addTransaction = (holdingId: string, kind: TransactionKind, given?: GivenTerms) =>
+  router.navigate({ pathname: `/holding/${holdingId}/transaction`, params: { kind, ...given } });
+
+export const openFoundActions = () => router.navigate('/holding/actions');

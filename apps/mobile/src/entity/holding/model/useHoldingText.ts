@@ -1,11 +1,14 @@
-import { BANK_NAMES, instrumentOf, unitOf } from '@kesedar/core/market';
+import type { Day } from '@kesedar/core/calendar';
+import { instrumentOf, unitOf } from '@kesedar/core/market';
 import { toDecimal, type Currency, type Decimal } from '@kesedar/core/money';
 import {
-  LIRA_ID,
+  placeName,
+  type DepositTerm,
   type Figures,
   type HoldingKey,
   type Position,
   type TransactionKind,
+  type TransactionTerms,
 } from '@kesedar/core/portfolio';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,13 +16,11 @@ import { useInstrumentNames } from '~/entity/quote';
 import { useFormat } from '~/shared/format';
 import { toneOfChange } from '~/shared/theme';
 import { dotted } from '~/shared/ui';
+import { holdingDisplayOf } from './displays';
 
 const UNKNOWN = '–';
 const NAMES_LISTED = 3;
-const LIRA_KINDS: Partial<Record<TransactionKind, 'deposit' | 'withdraw'>> = {
-  buy: 'deposit',
-  sell: 'withdraw',
-};
+const RATIO_DIGITS = { decimals: 0, maxDecimals: 5 };
 
 type Figure = Decimal | null;
 
@@ -34,8 +35,15 @@ export function useHoldingText() {
   const format = useFormat();
   const namesOf = useInstrumentNames();
   return useMemo(() => {
-    const name = ({ instrumentId, bank }: HoldingKey) =>
-      dotted(namesOf(instrumentId).title, bank && (BANK_NAMES.get(bank) ?? bank));
+    const place = ({ bank }: HoldingKey) => (bank ? placeName(bank) : undefined);
+    function name(holding: HoldingKey) {
+      const { instrumentId } = holding;
+      const title =
+        holdingDisplayOf(holding).screen === 'deposit'
+          ? t('deposit.name', { currency: instrumentOf(instrumentId).symbol })
+          : namesOf(instrumentId).title;
+      return dotted(title, place(holding));
+    }
     const money = (
       value: Figure,
       currency: Currency,
@@ -51,6 +59,10 @@ export function useHoldingText() {
     };
     return {
       name,
+      place,
+      /** Its place, or its type when it has none. */
+      whereabouts: (holding: HoldingKey) => place(holding) ?? t(`groups.${holding.type}`),
+      fullName: (instrumentId: string) => namesOf(instrumentId).subtitle,
       money,
       percent,
       unit,
@@ -75,11 +87,22 @@ export function useHoldingText() {
         value === null ? UNKNOWN : format.number(value, { maxDecimals: 4 }),
       quantity: (value: Decimal, instrumentId: string) =>
         `${format.quantity(value)}\u00a0${unit(instrumentId, format.hidden ? 2 : Number(value))}`,
-      kind: (kind: TransactionKind, instrumentId: string) =>
-        t(`kinds.${(instrumentId === LIRA_ID && LIRA_KINDS[kind]) || kind}`),
+      kind: (kind: TransactionKind, holding: HoldingKey) =>
+        t(holdingDisplayOf(holding).words?.[kind] ?? `kinds.${kind}`),
+      bonus: (bonusPercent: Decimal) =>
+        t('activity.bonus', { percent: format.percent(bonusPercent, RATIO_DIGITS) }),
+      ratio: ({ divisor = '1', factor = '1' }: TransactionTerms) =>
+        `${format.number(divisor, RATIO_DIGITS)} → ${format.number(factor, RATIO_DIGITS)}`,
+      grams: (grams: Decimal) =>
+        `${format.quantity(toDecimal(grams, reaches(grams, 10) ? 1 : 2))}\u00a0${t('units.gram')}`,
+      term: ({ days, yearlyRate }: DepositTerm) =>
+        t('deposit.term', { count: days, rate: format.percent(yearlyRate, RATIO_DIGITS) }),
+      maturity: (day: Day, today: Day) =>
+        t(day > today ? 'deposit.matures' : 'deposit.matured', { day: format.nearDay(day, today) }),
       closedOn: ({ steps }: Position) => {
-        const lastSale = steps.findLast(({ transaction }) => transaction.side === 'sell');
-        return lastSale && t('closed.on', { day: format.day(lastSale.transaction.date) });
+        const last = steps.findLast(({ change }) => change < 0n)?.transaction;
+        const words = last?.toHoldingId ? 'closed.movedOn' : 'closed.on';
+        return last && t(words, { day: format.day(last.date) });
       },
       names: (holdings: readonly { holding: HoldingKey }[]) => {
         const listed = holdings.slice(0, NAMES_LISTED).map(({ holding }) => name(holding));

@@ -23,5 +23,5 @@ export function useValuation() {
 export function useRoutedHolding() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { holdings, rates } = useValuation();
-  return { valued: holdings.find(({ holding }) => holding.id === id), rates };
+  return { valued: holdings.find(({ holding }) => holding.id === id), holdings, rates };
 }

@@ -1,28 +1,12 @@
-import { addDays, type Day } from '@kesedar/core/calendar';
-import { closeOn } from '@kesedar/core/market';
+import type { Day } from '@kesedar/core/calendar';
 import { toDecimal } from '@kesedar/core/money';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useToday } from '~/shared/lib';
 import { fetchDayRates, inflationQuery } from '../api/past';
-import { useDailyCloses } from './useDailyCloses';
 import { useIsStale, useQuotes } from './useQuotes';
 
 const isFirstTry = ({ isPending, failureCount }: UseQueryResult) => isPending && failureCount === 0;
-
-/** Closes of the last five years. */
-export function usePastPrices(instrumentId: string) {
-  const { closes, loading } = useDailyCloses([
-    { instrumentId, from: addDays(useToday(), -5 * 366) },
-  ]);
-  return { loading, priceOn: (day: Day) => closeOn(closes.get(instrumentId), day) };
-}
-
-/** The close of one past day. */
-export function usePriceOn(instrumentId: string, day: Day) {
-  const { closes } = useDailyCloses(day === '' ? [] : [{ instrumentId, from: day }]);
-  return closeOn(closes.get(instrumentId), day);
-}
 
 /** The live bids for today, and the central bank's rates for a past day. */
 export function useDayRates(day: Day) {

@@ -31,7 +31,7 @@ export function useSheets() {
         return [
           { day: date },
           words.name(holding),
-          words.kind(kind, holding.instrumentId),
+          words.kind(kind, holding),
           ...[
             figure(quantity),
             figure(quantity && unitPrice),

@@ -1,15 +1,21 @@
+import { toDecimal } from '@kesedar/core/money';
 import {
-  LIRA_ID,
+  holdingIdOf,
+  isEquityHeavy,
+  isQuoted,
   purchaseTaxOf,
+  quoteOfHolding,
   RATE_NAMES,
   transactionFormSchema,
   transactionProposals,
+  unitCurrencyOf,
   type Transaction,
   type TransactionFormValues,
 } from '@kesedar/core/portfolio';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { usePositions } from '~/entity/holding';
+import { useHoldingText, usePositions } from '~/entity/holding';
+import { useQuotes } from '~/entity/quote';
 import { useProposals, useSchemaForm } from '~/shared/form';
 import { useToday } from '~/shared/lib';
 import { useDayMarket } from './useDayMarket';
@@ -23,13 +29,16 @@ export function useTransactionForm(initial: TransactionFormValues, editing?: Tra
   const [taxWanted, setTaxWanted] = useState(false);
 
   const typed = { ...initial, ...useWatch({ control: form.control }) };
-  const market = useDayMarket(typed, typed.date);
-  const marketAtFirst = useDayMarket(initial, initial.date);
-  const unquoted = !market.quoted && typed.instrumentId !== LIRA_ID;
+  const holdingId = holdingIdOf(typed);
+  const stored = context.positions.find(({ holding }) => holding.id === holdingId)?.holding;
+  const market = useDayMarket(typed, stored);
+  const marketAtFirst = useDayMarket(initial, stored);
+  const quote = quoteOfHolding(typed, useQuotes());
+  const { fullName } = useHoldingText();
   const proposals = transactionProposals({
+    ...context,
     today,
-    editing,
-    unquoted,
+    equityHeavy: isEquityHeavy(stored ?? typed, fullName),
     taxWanted,
     marketOn: (date) => (date === typed.date ? market : marketAtFirst),
   });
@@ -43,7 +52,8 @@ export function useTransactionForm(initial: TransactionFormValues, editing?: Tra
     ...fields,
     form,
     context,
-    unquoted,
+    unpriced: isQuoted(values) && !quote,
+    bidNow: quote && { amount: toDecimal(quote.bid), currency: unitCurrencyOf(values) },
     outcome: schema.safeParse(values).data?.outcome,
     tax: purchaseTaxOf(values),
     typedRates: RATE_NAMES.filter(
@@ -67,3 +77,7 @@ export function useTransactionForm(initial: TransactionFormValues, editing?: Tra
 }
 
 export type TransactionFormState = ReturnType<typeof useTransactionForm>;
+
+export interface FormPartProps {
+  state: TransactionFormState;
+}

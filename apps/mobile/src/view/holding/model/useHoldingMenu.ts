@@ -1,47 +1,57 @@
-import { isSecurity } from '@kesedar/core/market';
-import {
-  LIRA_ID,
-  planHoldingRemoval,
-  type TransactionKind,
-  type ValuedHolding,
-} from '@kesedar/core/portfolio';
+import { isQuoted, planHoldingRemoval, type ValuedHolding } from '@kesedar/core/portfolio';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { addTransaction, KIND_TILES, openHolding, useHoldingText } from '~/entity/holding';
+import {
+  addTransaction,
+  openHolding,
+  TRANSACTION_DISPLAYS,
+  useHoldingText,
+  usePositions,
+} from '~/entity/holding';
 import { goBack } from '~/shared/lib';
 import { commitWithUndo, confirmFirst, type MenuItem } from '~/shared/ui';
 
 export function useHoldingMenu({ holding, position }: ValuedHolding) {
-  const { t } = useTranslation('portfolio', { keyPrefix: 'holding' });
-  const name = useHoldingText().name(holding);
-  const { id, instrumentId } = holding;
-  const priced = instrumentId !== LIRA_ID;
+  const { t } = useTranslation('portfolio');
+  const text = useHoldingText();
+  const { id } = holding;
+  const linked = usePositions().filter(
+    (other) => other.holding.id !== id && other.linked.includes(id)
+  );
 
   async function remove() {
     const agreed = await confirmFirst({
-      title: t('deleteTitle', { name }),
-      message: t('deleteMessage', { count: position.steps.length }),
-      confirm: t('delete'),
+      title: t('holding.deleteTitle', { name: text.name(holding) }),
+      message: compact([
+        t('holding.deleteMessage', { count: position.steps.length }),
+        linked.length > 0 && t('holding.deleteUndoesMoves', { names: text.names(linked) }),
+      ]).join(' '),
+      confirm: t('holding.delete'),
     });
-    if (agreed && (await commitWithUndo((book) => planHoldingRemoval(book, id), t('deleted'))))
+    if (!agreed) return;
+    if (await commitWithUndo((book) => planHoldingRemoval(book, id), t('holding.deleted')))
       goBack();
   }
 
-  const adding = (kind: TransactionKind, label: string) => ({
-    ...KIND_TILES[kind],
-    label,
-    onPress: () => addTransaction(id, kind),
+  const additions = position.rules.transactions.map((kind) => {
+    const { icon, tone, action, inMenu } = TRANSACTION_DISPLAYS[kind];
+    return (
+      inMenu && {
+        icon,
+        tone,
+        label: t(action ?? `kinds.${kind}`),
+        onPress: () => addTransaction(id, kind),
+      }
+    );
   });
-  return compact<MenuItem | false>([
-    isSecurity(instrumentId) && adding('dividend', t('addDividend')),
-    isSecurity(instrumentId) && adding('bonus', t('addSplit')),
-    priced && adding('gift', t('addGift')),
-    priced && {
-      label: t('setPrice'),
+  return compact<MenuItem | false | undefined>([
+    ...additions,
+    isQuoted(holding) && {
+      label: t('holding.setPrice'),
       icon: 'pricetag-outline',
       onPress: () => openHolding(id, 'price'),
     },
-    { label: t('edit'), icon: 'create-outline', onPress: () => openHolding(id, 'edit') },
-    { label: t('delete'), icon: 'trash-outline', tone: 'loss', onPress: remove },
+    { label: t('holding.edit'), icon: 'create-outline', onPress: () => openHolding(id, 'edit') },
+    { label: t('holding.delete'), icon: 'trash-outline', tone: 'loss', onPress: remove },
   ]);
 }

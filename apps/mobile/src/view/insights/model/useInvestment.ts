@@ -1,24 +1,24 @@
-import {
-  dailyFlows,
-  hasKnownProfit,
-  investmentOf,
-  type ValuedHolding,
-} from '@kesedar/core/portfolio';
-import { partition } from 'es-toolkit';
+import type { Day } from '@kesedar/core/calendar';
+import { dailyFlows, freeGiftsIn, investmentOf, type ValuedHolding } from '@kesedar/core/portfolio';
 import { useMemo } from 'react';
-import { usePositions, wasBought } from '~/entity/holding';
+import { useDayValues, usePositions } from '~/entity/holding';
 
-/** The ids come as one text, so that a price refresh that counts the same holdings walks no history. */
-function useFlows(joinedIds: string) {
-  const positions = usePositions();
-  return useMemo(() => {
-    const ids = new Set(joinedIds.split(','));
-    return dailyFlows(positions.filter(({ holding }) => ids.has(holding.id)));
-  }, [positions, joinedIds]);
-}
+/** The holdings as one investment, without the units that came on a day that `reaches` refuses. */
+export function useInvestment(holdings: readonly ValuedHolding[], reaches?: (day: Day) => boolean) {
+  const all = usePositions();
+  // As one text, so that a price refresh that counts the same holdings walks no history.
+  const ids = holdings.map(({ holding }) => holding.id).join();
+  const positions = useMemo(() => {
+    const wanted = new Set(ids.split(','));
+    return all.filter(({ holding }) => wanted.has(holding.id));
+  }, [all, ids]);
 
-export function useInvestment(holdings: readonly ValuedHolding[]) {
-  const [counted, leftOut] = partition(holdings.filter(wasBought), hasKnownProfit);
-  const flows = useFlows(counted.map(({ holding }) => holding.id).join());
-  return { investment: investmentOf(counted, flows), leftOut };
+  const gifts = useMemo(() => freeGiftsIn(positions), [positions]);
+  const { valueOn } = useDayValues(gifts);
+  const giftValueOn = gifts.length > 0 ? valueOn : undefined;
+  const flows = useMemo(
+    () => dailyFlows(positions, { reaches, bidOn: (...held) => giftValueOn?.(...held)?.bid }),
+    [positions, reaches, giftValueOn]
+  );
+  return { investment: investmentOf(holdings, flows), leftOut: flows.leftOut };
 }

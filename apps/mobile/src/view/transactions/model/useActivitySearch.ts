@@ -2,17 +2,24 @@ import type { Day } from '@kesedar/core/calendar';
 import {
   activityOf,
   kindOf,
+  readActivityQuery,
   TRANSACTION_KINDS,
+  type Activity,
   type Holding,
   type TransactionKind,
 } from '@kesedar/core/portfolio';
-import { textMatcher } from '@kesedar/core/text';
 import { memoize } from 'es-toolkit';
 import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHoldingText, usePositions } from '~/entity/holding';
 import { useInstrumentNames } from '~/entity/quote';
 import { useFormat } from '~/shared/format';
+
+/** A gift is a gift, with or without its day's value. */
+function listedKindOf({ step }: Activity): TransactionKind {
+  const kind = kindOf(step.transaction);
+  return kind === 'freeGift' ? 'gift' : kind;
+}
 
 /** The transactions that match, newest first, and the kinds there are to choose from. */
 export function useActivitySearch(typed: string, kind: TransactionKind | 'all') {
@@ -24,8 +31,7 @@ export function useActivitySearch(typed: string, kind: TransactionKind | 'all') 
   const query = useDeferredValue(typed);
 
   const all = useMemo(
-    () =>
-      activityOf(positions).map((entry) => ({ ...entry, kind: kindOf(entry.step.transaction) })),
+    () => activityOf(positions).map((entry) => ({ ...entry, kind: listedKindOf(entry) })),
     [positions]
   );
   const kinds = useMemo(
@@ -45,13 +51,15 @@ export function useActivitySearch(typed: string, kind: TransactionKind | 'all') 
     const ofKind = memoize((one: TransactionKind) => t(`kinds.${one}`));
     const ofDay = memoize((day: Day) => `${format.shortDay(day)} ${format.longMonth(day)}`);
     return (entry: (typeof all)[number]) =>
-      `${ofHolding(entry.holding)} ${ofKind(entry.kind)} ${ofDay(entry.step.transaction.date)}`;
+      `${ofHolding(entry.holding)} ${ofKind(entry.kind)} ${ofDay(entry.step.transaction.date)} ${entry.step.transaction.note ?? ''}`;
   }, [t, format, text, namesOf]);
 
   const found = useMemo(() => {
-    const matches = textMatcher(query);
+    const matches = readActivityQuery(query);
     return all.filter(
-      (entry) => (kind === 'all' || entry.kind === kind) && (!query || matches(wordsOf(entry)))
+      (entry) =>
+        (kind === 'all' || entry.kind === kind) &&
+        (!query || matches(entry.step.transaction.date, wordsOf(entry)))
     );
   }, [all, kind, query, wordsOf]);
   return { found, kinds };

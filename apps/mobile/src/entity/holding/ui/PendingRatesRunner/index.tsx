@@ -1,17 +1,37 @@
 import { MINUTE_MS } from '@kesedar/core/calendar';
-import { pendingRateDays, planRateFill } from '@kesedar/core/portfolio';
+import {
+  pendingRateDays,
+  pendingValuesIn,
+  planRateFill,
+  planValueFill,
+} from '@kesedar/core/portfolio';
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { noop } from 'es-toolkit';
+import { useEffect, useMemo } from 'react';
 import { fetchDayRates, useDayRates } from '~/entity/quote';
 import { commit, useRecords } from '~/shared/db';
 import { useToday } from '~/shared/lib';
+import { useDayValues } from '../../model/useDayValues';
 
-/** Fills in the rates of transactions saved without them, as soon as they can be had. */
+function usePendingValues() {
+  const Holding = useRecords('Holding');
+  const Transaction = useRecords('Transaction');
+  const pending = useMemo(() => pendingValuesIn({ Holding, Transaction }), [Holding, Transaction]);
+  const { valueOn } = useDayValues(pending);
+  useEffect(() => {
+    // A failed write is tried again with the next prices.
+    if (pending.some(({ holding, day }) => valueOn(holding, day)))
+      commit((book) => planValueFill(book, valueOn)).catch(noop);
+  }, [pending, valueOn]);
+}
+
+/** Fills in the rates and day's values of transactions saved without them, as soon as they can be had. */
 export function PendingRatesRunner() {
   const transactions = useRecords('Transaction');
   const days = useMemo(() => pendingRateDays(transactions), [transactions]);
   const today = useToday();
   const live = useDayRates(today);
+  usePendingValues();
 
   useQuery({
     queryKey: ['pending-rates', days, today, live],

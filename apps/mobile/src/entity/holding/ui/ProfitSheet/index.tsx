@@ -1,10 +1,16 @@
 import type { Currency } from '@kesedar/core/money';
-import { explainProfit, type Valuation, type ValuedHolding } from '@kesedar/core/portfolio';
+import {
+  explainProfit,
+  isQuoted,
+  type Valuation,
+  type ValuedHolding,
+} from '@kesedar/core/portfolio';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '~/shared/format';
 import { dotted, Fact, Panel, Rule, Sheet, Text } from '~/shared/ui';
 import { toneOfFigure, useHoldingText } from '../../model/useHoldingText';
+import { SaleProceeds } from '../SaleProceeds';
 
 interface ProfitSheetProps {
   holdings: readonly ValuedHolding[];
@@ -30,7 +36,7 @@ function Working({ holdings, currency, rates }: Omit<ProfitSheetProps, 'visible'
     total,
   } = explainProfit(holdings, currency);
   const open = holdings.filter(({ closed }) => !closed);
-  const single = open.length === 1 ? open[0] : undefined;
+  const single = open.length === 1 ? open.find(({ holding }) => isQuoted(holding)) : undefined;
   const foreign = currency !== 'TRY';
   const signed = (figure: string | null) => text.money(figure, currency, { signed: true });
   return (
@@ -102,6 +108,7 @@ function Working({ holdings, currency, rates }: Omit<ProfitSheetProps, 'visible'
           {t(foreign ? 'profit.inForeign' : 'profit.inLira')}
         </Text>
       </View>
+      <SaleProceeds holdings={open} />
     </View>
   );
 }

@@ -3,24 +3,18 @@ import {
   bonusPercentOf,
   describeStep,
   hasPendingRates,
-  LIRA_ID,
+  hasPendingValue,
+  isQuoted,
   type Activity,
 } from '@kesedar/core/portfolio';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useRecord } from '~/shared/db';
 import { useFormat } from '~/shared/format';
 import type { Tone } from '~/shared/theme';
 import { dotted, Row, Tile } from '~/shared/ui';
+import { TRANSACTION_DISPLAYS, type TransactionDisplay } from '../../model/displays';
 import { toneOfFigure, useHoldingText } from '../../model/useHoldingText';
-
-export const KIND_TILES = {
-  buy: { icon: 'add', tone: 'info' },
-  sell: { icon: 'remove', tone: 'muted' },
-  gift: { icon: 'gift-outline', tone: 'gold' },
-  dividend: { icon: 'cash-outline', tone: 'gain' },
-  bonus: { icon: 'git-branch-outline', tone: 'info' },
-  split: { icon: 'git-branch-outline', tone: 'info' },
-} as const;
 
 interface TransactionRowProps extends Activity {
   currency: Currency;
@@ -28,61 +22,100 @@ interface TransactionRowProps extends Activity {
   named?: boolean;
 }
 
+interface Remark {
+  note?: string;
+  noteTone?: Tone;
+}
+
+interface Parts extends Remark {
+  headline: string;
+  detail?: string | false;
+  value?: string | false;
+}
+
 export function TransactionRow({ holding, step, currency, named }: TransactionRowProps) {
   const { t } = useTranslation('portfolio');
   const format = useFormat();
   const text = useHoldingText();
   const { transaction } = step;
-  const { side, date, quantity, usdTry, eurTry, factor = '1', divisor = '1' } = transaction;
+  const { date, quantity = '0', term, interest = '0', holdingId, toHoldingId } = transaction;
   const { kind, net, unitPrice, realised, heldAfter, uncovered } = describeStep(step);
-  const { instrumentId } = holding;
-  const isLira = instrumentId === LIRA_ID;
+  const { icon, tone, form } = TRANSACTION_DISPLAYS[kind];
+  const leaves = holdingId === holding.id;
+  const otherEnd = useRecord('Holding', leaves ? toHoldingId : holdingId);
 
-  function headline() {
-    const digits = { decimals: 0, maxDecimals: 5 };
-    if (kind === 'bonus')
-      return t('activity.bonus', { percent: format.percent(bonusPercentOf(transaction), digits) });
-    const amount =
-      kind === 'split'
-        ? `${format.number(divisor, digits)} → ${format.number(factor, digits)}`
-        : quantity && !isLira && text.quantity(quantity, instrumentId);
-    const label = text.kind(kind, instrumentId);
-    return amount ? t('activity.headline', { kind: label, amount }) : label;
-  }
+  const label = text.kind(kind, holding);
+  const headed = (amount: string) => t('activity.headline', { kind: label, amount });
+  const units = (count: string) => text.quantity(count, holding.instrumentId);
+  const amount = (figure: string) => text.brief(figure, transaction.currency);
+  const each = () => t('activity.each', { price: text.price(unitPrice, transaction.currency) });
+  const afterwards = () => ({ value: units(heldAfter), note: t('activity.heldAfter') });
+  const earned = (): Remark => ({
+    note: t('deposit.earned', { amount: text.money(interest, transaction.currency) }),
+    noteTone: toneOfFigure(interest),
+  });
 
-  function remark(): { note?: string; noteTone?: Tone } {
-    if (uncovered) return { note: t('activity.uncovered'), noteTone: 'loss' };
-    if (kind === 'gift') return {};
-    if (side === 'split') return { note: t('activity.heldAfter') };
-    if (hasPendingRates(transaction)) return { note: t('ratesPending'), noteTone: 'gold' };
-    if (side === 'sell' && !isLira) {
-      const amount = text.change(realised[currency], currency);
-      return {
-        note: t('activity.realised', { amount }),
-        noteTone: toneOfFigure(realised[currency]),
-      };
+  function result(): Remark {
+    const gain = realised[currency];
+    if (step.change < 0n && isQuoted(holding)) {
+      const note = t('activity.realised', { amount: text.change(gain, currency) });
+      return { note, noteTone: toneOfFigure(gain) };
     }
-    const [foreign, rate = 0] = currency === 'EUR' ? ['EUR', eurTry] : ['USD', usdTry];
-    return { note: t('activity.rate', { currency: foreign, rate: format.number(rate) }) };
+    const foreign = currency === 'EUR' ? 'EUR' : 'USD';
+    const rate = foreign === 'EUR' ? transaction.eurTry : transaction.usdTry;
+    return { note: rate && t('activity.rate', { currency: foreign, rate: format.number(rate) }) };
   }
 
-  const each =
-    (kind === 'buy' || kind === 'sell') &&
-    !isLira &&
-    t('activity.each', { price: text.price(unitPrice, transaction.currency) });
+  const partsBy: Record<TransactionDisplay['form'], () => Parts> = {
+    trade: () => ({
+      headline: isQuoted(holding) ? headed(units(quantity)) : label,
+      detail: isQuoted(holding) && each(),
+      value: amount(net),
+      ...result(),
+    }),
+    units: () => ({
+      headline: headed(units(quantity)),
+      ...(net !== '0' && { detail: each(), value: amount(net), ...result() }),
+      ...(transaction.valuedOn && {
+        note: t('activity.valuedOn', { day: format.day(transaction.valuedOn) }),
+      }),
+    }),
+    transfer: () => ({
+      headline: t(leaves ? 'activity.movedOut' : 'activity.movedIn', { amount: units(quantity) }),
+      detail: otherEnd && `${leaves ? '→' : '←'} ${text.whereabouts(otherEnd)}`,
+      ...afterwards(),
+    }),
+    dividend: () => ({ headline: label, value: amount(net), ...result() }),
+    bonus: () => ({ headline: text.bonus(bonusPercentOf(transaction)), ...afterwards() }),
+    split: () => ({ headline: headed(text.ratio(transaction)), ...afterwards() }),
+    term: () => ({ headline: label, detail: term && text.term(term), value: amount(net) }),
+    renewal: () => ({
+      headline: label,
+      detail: term && text.term(term),
+      value: amount(heldAfter),
+      ...earned(),
+    }),
+    payout: () => ({ headline: label, value: amount(net), ...earned() }),
+  };
+
+  function warning(): Remark | undefined {
+    if (uncovered) return { note: t('activity.uncovered'), noteTone: 'loss' };
+    if (hasPendingValue(transaction)) return { note: t('valuePending'), noteTone: 'gold' };
+    const waits = hasPendingRates(transaction) && net !== '0';
+    return waits ? { note: t('ratesPending'), noteTone: 'gold' } : undefined;
+  }
+
+  const { headline, detail, ...figures } = partsBy[form]();
   return (
     <Row
-      leading={<Tile {...KIND_TILES[kind]} />}
-      title={named ? text.name(holding) : headline()}
-      subtitle={named ? dotted(format.shortDay(date), headline()) : dotted(format.day(date), each)}
-      value={
-        side === 'split'
-          ? text.quantity(heldAfter, instrumentId)
-          : kind !== 'gift' && text.brief(net, transaction.currency)
-      }
-      {...remark()}
+      leading={<Tile icon={icon} tone={tone} />}
+      title={named ? text.name(holding) : headline}
+      fullName={transaction.note}
+      subtitle={named ? dotted(format.shortDay(date), headline) : dotted(format.day(date), detail)}
+      {...figures}
+      {...warning()}
       onPress={() =>
-        router.navigate(`/holding/${holding.id}/transaction?transactionId=${transaction.id}`)
+        router.navigate(`/holding/${holdingId}/transaction?transactionId=${transaction.id}`)
       }
     />
   );

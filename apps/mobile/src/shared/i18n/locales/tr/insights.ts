@@ -5,12 +5,13 @@ export const insights: typeof english = {
   empty: {
     title: 'Henüz ölçülecek getiri yok',
     message:
-      'Getiri için bir alış ve güncel fiyat gerekir. Hediyenin maliyeti olmadığından getirisi ölçülmez.',
+      'Getiri için maliyeti ve güncel fiyatı bilinen bir varlık gerekir. TL nakdin getirisi olmaz.',
   },
   allocation: {
     title: 'Varlık dağılımı',
     largest: 'En büyük pay: {{group}}, {{percent}}.',
   },
+  places: 'Nerede duruyor?',
   best: 'En çok kazandıranlar',
   worst: 'En az kazandıranlar',
   returns: {
@@ -21,13 +22,17 @@ export const insights: typeof english = {
       '{{day}} tarihinden beri yatırdığınız tutarın kazancı. {{days}} günden kısa sürede yıllık oran yanıltıcı olur.',
     in: '{{currency}} bazında',
     noRate: 'Kur bekleniyor',
-    gifts: 'Tamamı hediye olan varlıklar getiriye katılmaz; diğer hediyeler kazanç sayılır.',
+    counted:
+      'Hediyeler ve zaten sizde olanlar o günkü değeriyle hesaba girer. TL nakit hesaba katılmaz.',
+    together: 'Aralarında aktarım olduğu için birlikte ölçüldü: {{names}}.',
   },
   inflation: {
     title: 'Enflasyon sonrası',
     ahead: 'Enflasyonu yendiniz: paranızın alım gücü, yatırdığınız güne göre {{percent}} arttı.',
     behind:
       'Enflasyonun gerisindesiniz: paranızın alım gücü, yatırdığınız güne göre {{percent}} azaldı.',
+    level: 'Enflasyonla başa başsınız: paranızın alım gücü yatırdığınız günkü kadar.',
+    leftOut: 'Verinin başlangıcından eski alımlar burada sayılmadı: {{names}}.',
     tooSoon: 'İlk alışınızdan sonraki dönemin enflasyonu henüz açıklanmadı.',
     unknown: 'Bu tarihler için enflasyon verisine ulaşılamıyor.',
     nominal: 'Nominal kazanç',
@@ -39,6 +44,7 @@ export const insights: typeof english = {
     shared:
       'TL kazancınızda dolardaki yükselişin payı {{percent}}. Kalanı varlığın kendi getirisi.',
     onlyLift: 'Dolar bazında zarardasınız. TL’deki sonucunuzu kurdaki yükseliş yukarı çekiyor.',
+    softened: 'TL bazında zarardasınız; dolar bazında zararınız daha büyük.',
     noLift: 'Dolar kurunun TL sonucunuza bir katkısı olmadı.',
     asset: 'Varlığın getirisi',
     dollar: 'Kur etkisi',
@@ -55,6 +61,9 @@ export const insights: typeof english = {
     EUR: 'Euro',
     ahead: '{{amount}} öndesiniz',
     behind: '{{amount}} geridesiniz',
+    level: 'Başa başsınız',
+    leftOut:
+      'Altın fiyatı bilinmeyen eski alımlar, altın tutarında olduğu gibi sayıldı: {{names}}.',
     unknown: 'İşlem günlerinden birinin fiyatı bilinmiyor',
   },
 };

@@ -1,25 +1,29 @@
 import { CURRENCIES, signOf } from '@kesedar/core/money';
-import { heldOn, LIRA_ID } from '@kesedar/core/portfolio';
+import { heldOn, isQuoted, TRANSACTION_RULES } from '@kesedar/core/portfolio';
+import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useHoldingText } from '~/entity/holding';
+import { TRANSACTION_DISPLAYS, useHoldingText, type TransactionDisplay } from '~/entity/holding';
 import { ChoiceField, NumberField } from '~/shared/form';
 import { useToday } from '~/shared/lib';
-import type { TransactionFormState } from '../../model/useTransactionForm';
+import type { FormPartProps } from '../../model/useTransactionForm';
+import { OpeningFields, PayoutFields, RenewalFields } from '../DepositFields';
+import { TypeField } from '../HoldingFields';
+import { PlaceField } from '../PlaceField';
 import { WithShortcut } from '../WithShortcut';
 
 const CURRENCY_OPTIONS = CURRENCIES.map((value) => ({ value, label: value }));
 
-interface Props {
-  state: TransactionFormState;
+interface Props extends FormPartProps {
+  withCurrency: boolean;
 }
 
 function QuantityField({ state: { values, context, enter } }: Props) {
   const { t } = useTranslation(['portfolio', 'common']);
   const text = useHoldingText();
   const { kind, type, instrumentId, date } = values;
-  const held = kind === 'sell' ? heldOn(context, values, date) : '0';
-  const label = t(instrumentId === LIRA_ID ? 'form.withdrawAll' : 'form.sellAll');
+  const held = TRANSACTION_RULES[kind].flow === 'in' ? '0' : heldOn(context, values, date);
+  const label = t(kind === 'sell' && isQuoted(values) ? 'form.sellAll' : 'form.all');
   return (
     <WithShortcut
       hint={t('form.held', { quantity: text.quantity(held, instrumentId) })}
@@ -35,31 +39,37 @@ function QuantityField({ state: { values, context, enter } }: Props) {
   );
 }
 
-function MoneyField({ state, label }: Props & { label: string }) {
+function MoneyField({
+  state,
+  withCurrency,
+  ...field
+}: Props & { label: string; autoFocus?: boolean }) {
   const { t } = useTranslation('portfolio');
   return (
     <View className="flex-row gap-3">
       <NumberField
         {...state.proposed('price')}
         selectTextOnFocus
-        autoFocus={state.values.kind === 'dividend' && !state.context.editing}
-        label={label}
+        {...field}
+        unit={withCurrency ? undefined : state.values.currency}
         className="flex-1"
       />
-      <ChoiceField
-        control="sheet"
-        name="currency"
-        label={t('form.currency')}
-        options={CURRENCY_OPTIONS}
-        className="w-[108px]"
-      />
+      {withCurrency && (
+        <ChoiceField
+          control="sheet"
+          name="currency"
+          label={t('form.currency')}
+          options={CURRENCY_OPTIONS}
+          className="w-[108px]"
+        />
+      )}
     </View>
   );
 }
 
-function PriceField({ state }: Props) {
+function PriceField(props: Props) {
   const { t } = useTranslation('portfolio', { keyPrefix: 'form' });
-  const { values, isProposed, swapPrice } = state;
+  const { values, isProposed, swapPrice } = props.state;
   const isToday = values.date === useToday();
   const byTotal = values.pricedBy === 'total';
   const other = byTotal ? 'unitPrice' : 'total';
@@ -69,39 +79,74 @@ function PriceField({ state }: Props) {
     <WithShortcut
       hint={byTotal ? t('beforeFee') : source}
       shortcut={{ label: t(`enterBy.${other}`), onPress: swapPrice }}>
-      <MoneyField state={state} label={t(byTotal ? totalLabel : 'unitPrice')} />
+      <MoneyField {...props} label={t(byTotal ? totalLabel : 'unitPrice')} />
     </WithShortcut>
   );
 }
 
-/** How much, in the terms of the transaction's kind. */
-export function AmountFields({ state }: Props) {
-  const { t } = useTranslation('portfolio', { keyPrefix: 'form' });
-  const { kind, instrumentId } = state.values;
-  if (kind === 'dividend') return <MoneyField state={state} label={t('dividend')} />;
-  if (kind === 'bonus')
-    return (
-      <NumberField
-        large
-        autoFocus={!state.context.editing}
-        name="bonusPercent"
-        label={t('bonusPercent')}
-        unit="%"
-        hint={t('bonusHint')}
-      />
-    );
-  if (kind === 'split') {
-    return (
-      <View className="flex-row gap-3">
-        <NumberField large name="divisor" label={t('divisor')} className="flex-1" />
-        <NumberField large name="factor" label={t('factor')} className="flex-1" />
-      </View>
-    );
-  }
+function TradeFields(props: Props) {
   return (
     <>
-      <QuantityField state={state} />
-      {kind !== 'gift' && instrumentId !== LIRA_ID && <PriceField state={state} />}
+      <QuantityField {...props} />
+      {isQuoted(props.state.values) && <PriceField {...props} />}
     </>
   );
+}
+
+function TransferFields(props: Props) {
+  const { t } = useTranslation('portfolio', { keyPrefix: 'form' });
+  return (
+    <>
+      <QuantityField {...props} />
+      <PlaceField name="toBank" label={t('to')} />
+      <TypeField name="toType" holding={props.state.values} />
+    </>
+  );
+}
+
+function DividendFields(props: Props) {
+  const { t } = useTranslation('portfolio', { keyPrefix: 'form' });
+  return <MoneyField {...props} autoFocus={!props.state.context.editing} label={t('dividend')} />;
+}
+
+function BonusFields({ state }: Props) {
+  const { t } = useTranslation('portfolio', { keyPrefix: 'form' });
+  return (
+    <NumberField
+      large
+      autoFocus={!state.context.editing}
+      name="bonusPercent"
+      label={t('bonusPercent')}
+      unit="%"
+      hint={t('bonusHint')}
+    />
+  );
+}
+
+function SplitFields() {
+  const { t } = useTranslation('portfolio', { keyPrefix: 'form' });
+  return (
+    <View className="flex-row gap-3">
+      <NumberField large name="divisor" label={t('divisor')} className="flex-1" />
+      <NumberField large name="factor" label={t('factor')} className="flex-1" />
+    </View>
+  );
+}
+
+const FIELDS: Record<TransactionDisplay['form'], ComponentType<Props>> = {
+  trade: TradeFields,
+  units: QuantityField,
+  transfer: TransferFields,
+  dividend: DividendFields,
+  bonus: BonusFields,
+  split: SplitFields,
+  term: OpeningFields,
+  renewal: RenewalFields,
+  payout: PayoutFields,
+};
+
+/** How much, in the terms of the transaction's kind. */
+export function AmountFields(props: Props) {
+  const Fields = FIELDS[TRANSACTION_DISPLAYS[props.state.values.kind].form];
+  return <Fields {...props} />;
 }

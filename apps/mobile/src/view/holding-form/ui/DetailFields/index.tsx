@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { NumberField } from '~/shared/form';
 import { useFormat } from '~/shared/format';
 import { Text } from '~/shared/ui';
-import type { TransactionFormState } from '../../model/useTransactionForm';
+import type { FormPartProps } from '../../model/useTransactionForm';
 import { WithShortcut } from '../WithShortcut';
 
-export function FeeField({ state }: { state: TransactionFormState }) {
+export function FeeField({ state }: FormPartProps) {
   const { t } = useTranslation('portfolio', { keyPrefix: 'form' });
   const format = useFormat();
   const { values, tax, isProposed, proposed, addTax } = state;
@@ -18,13 +18,15 @@ export function FeeField({ state }: { state: TransactionFormState }) {
         {...proposed('fee')}
         label={t('fee')}
         unit={values.currency}
-        hint={isProposed('fee') ? t('taxProposed', { rate }) : undefined}
+        hint={
+          isProposed('fee') ? t(tax ? 'taxProposed' : 'withholdingProposed', { rate }) : undefined
+        }
       />
     </WithShortcut>
   );
 }
 
-export function RateFields({ state: { values, proposed } }: { state: TransactionFormState }) {
+export function RateFields({ state: { values, proposed } }: FormPartProps) {
   const { t } = useTranslation('portfolio', { keyPrefix: 'form' });
   return (
     <View className="gap-1.5">

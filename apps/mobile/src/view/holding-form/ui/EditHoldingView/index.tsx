@@ -2,7 +2,9 @@ import {
   holdingFormSchema,
   holdingFormValues,
   holdingIdOf,
+  isQuoted,
   planHoldingChange,
+  previewMerge,
   type Holding,
   type HoldingKey,
 } from '@kesedar/core/portfolio';
@@ -12,32 +14,40 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { usePositions } from '~/entity/holding';
-import { commit, useRecord } from '~/shared/db';
+import { useRecord } from '~/shared/db';
 import { FormScreen, useSchemaForm } from '~/shared/form';
-import { MissingScreen, Notice, TextLink } from '~/shared/ui';
-import { BankField, HoldingHeading, TypeField } from '../HoldingFields';
+import { commitWithUndo, MissingScreen, TextLink } from '~/shared/ui';
+import { HoldingHeading, TypeField } from '../HoldingFields';
 import { InstrumentPicker } from '../InstrumentPicker';
+import { MergePreview } from '../MergePreview';
+import { PlaceField } from '../PlaceField';
 
 function HoldingForm({ holding }: { holding: Holding }) {
   const { t } = useTranslation('portfolio');
-  const form = useSchemaForm(holdingFormSchema, holdingFormValues(holding));
-  const key = { ...holding, ...useWatch({ control: form.control }) };
+  const positions = usePositions();
+  const schema = holdingFormSchema(positions.map((position) => position.holding));
+  const form = useSchemaForm(schema, holdingFormValues(holding));
+  const typed = { ...holding, ...useWatch({ control: form.control }) };
+  const key = schema.safeParse(typed).data ?? typed;
   const [picking, setPicking] = useState(false);
   // The phone's back button and swipe return to the form too, with its edits.
   usePreventRemove(picking, () => setPicking(false));
-  const id = holdingIdOf(key);
-  const moves = id !== holding.id;
-  const taken = usePositions().some((position) => position.holding.id === id);
+  const merge = previewMerge(positions, holding, key);
 
   async function save(changed: HoldingKey) {
-    await commit((book) => planHoldingChange(book, holding, changed));
-    return moves ? () => router.dismissTo('/') : undefined;
+    if (holdingIdOf(changed) === holding.id) return undefined;
+    const saved = await commitWithUndo(
+      (book) => planHoldingChange(book, holding, changed),
+      t(merge ? 'form.merged' : 'form.changed')
+    );
+    return saved && (() => router.dismissTo('/'));
   }
 
   if (picking) {
     return (
       <InstrumentPicker
         title={t('holding.edit')}
+        quotedOnly
         initialType={key.type}
         onBack={() => setPicking(false)}
         onPick={(type, instrumentId) => {
@@ -53,11 +63,15 @@ function HoldingForm({ holding }: { holding: Holding }) {
     <FormScreen title={t('holding.edit')} form={form} onSave={save}>
       <HoldingHeading
         holding={key}
-        action={<TextLink label={t('form.change')} onPress={() => setPicking(true)} />}
+        action={
+          isQuoted(holding) && (
+            <TextLink label={t('form.change')} onPress={() => setPicking(true)} />
+          )
+        }
       />
-      <TypeField instrumentId={key.instrumentId} />
-      <BankField />
-      {moves && taken && <Notice icon="git-merge-outline" title={t('form.merges')} />}
+      <TypeField holding={key} />
+      <PlaceField />
+      {merge && <MergePreview merge={merge} into={key} />}
     </FormScreen>
   );
 }

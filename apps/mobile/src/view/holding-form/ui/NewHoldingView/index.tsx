@@ -1,12 +1,14 @@
 import {
   HOLDING_TYPES,
   holdingKeyOf,
+  holdingRulesOf,
   holdingTypeFor,
   transactionFormValues,
 } from '@kesedar/core/portfolio';
 import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { goBack, useToday } from '~/shared/lib';
+import { goBack, newId, useToday } from '~/shared/lib';
 import { showToast } from '~/shared/ui';
 import { InstrumentPicker } from '../InstrumentPicker';
 import { TransactionForm } from '../TransactionForm';
@@ -19,6 +21,7 @@ export function NewHoldingView() {
   const { type, instrumentId, bank, quantity, unitPrice, total, picked } =
     useLocalSearchParams<Partial<Record<Param, string>>>();
   const today = useToday();
+  const [serial] = useState(newId);
 
   if (!instrumentId) {
     return (
@@ -36,6 +39,8 @@ export function NewHoldingView() {
   }
   const usual = holdingKeyOf(instrumentId);
   const holding = { bank, ...usual, type: holdingTypeFor(usual.instrumentId, type) };
+  const { opening, separate } = holdingRulesOf(holding);
+  const key = separate ? { ...holding, serial } : holding;
   function leave() {
     if (picked) return router.dismissTo('/');
     showToast(t('form.added'));
@@ -44,7 +49,7 @@ export function NewHoldingView() {
   return (
     <TransactionForm
       newHolding
-      initial={transactionFormValues('buy', holding, { date: today, quantity, unitPrice, total })}
+      initial={transactionFormValues(opening, key, { date: today, quantity, unitPrice, total })}
       onSaved={leave}
     />
   );

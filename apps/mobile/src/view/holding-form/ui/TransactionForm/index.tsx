@@ -1,86 +1,82 @@
 import {
-  isAccountMetal,
-  LIRA_ID,
-  planTransactionEdit,
-  planTransactions,
+  kindsBeside,
+  planDraft,
   type Transaction,
   type TransactionDraft,
   type TransactionFormValues,
-  type TransactionKind,
 } from '@kesedar/core/portfolio';
 import { remove } from '@kesedar/core/record';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useHoldingText } from '~/entity/holding';
+import { holdingDisplayOf, TRANSACTION_DISPLAYS, useHoldingText } from '~/entity/holding';
 import { commit } from '~/shared/db';
 import { DateField, FormScreen, NumberField } from '~/shared/form';
 import { goBack, newId, useToday } from '~/shared/lib';
 import { commitWithUndo, IconButton, PillSwitch } from '~/shared/ui';
+import { useFolds } from '../../model/useFolds';
 import { useTransactionForm } from '../../model/useTransactionForm';
 import { AmountFields } from '../AmountFields';
-import { FeeField, RateFields } from '../DetailFields';
-import { BankField, HoldingHeading, TypeField } from '../HoldingFields';
+import { HoldingHeading, TypeField } from '../HoldingFields';
+import { MoreFields } from '../MoreFields';
 import { Outcome } from '../Outcome';
-
-/** The kinds that the switch on top moves between. */
-function siblingKinds({ kind, instrumentId }: TransactionFormValues, newHolding = false) {
-  if (kind === 'dividend') return [];
-  const kinds: TransactionKind[] =
-    kind === 'bonus' || kind === 'split' ? ['bonus', 'split'] : ['buy', 'sell', 'gift'];
-  return kinds.filter(
-    (one) => !(one === 'sell' && newHolding) && !(one === 'gift' && instrumentId === LIRA_ID)
-  );
-}
+import { PlaceField } from '../PlaceField';
 
 interface TransactionFormProps {
   initial: TransactionFormValues;
   editing?: Transaction;
-  /** Also asks for what makes the holding: its type, its bank and any price it lacks. */
+  /** Also asks for what makes the holding: its type, its place and any price it lacks. */
   newHolding?: boolean;
   onSaved?: () => void;
 }
 
-export function TransactionForm({ initial, editing, newHolding, onSaved }: TransactionFormProps) {
+export function TransactionForm({
+  initial,
+  editing,
+  newHolding = false,
+  onSaved,
+}: TransactionFormProps) {
   const { t } = useTranslation(['portfolio', 'common']);
   const text = useHoldingText();
   const today = useToday();
   const state = useTransactionForm(initial, editing);
-  const { form, values, context, unquoted, typedRates } = state;
-  const { kind, instrumentId, type } = values;
-  const kinds = siblingKinds(values, newHolding);
-  const bankFirst = isAccountMetal(type) || type === 'cash';
-  const asksPrice = newHolding && unquoted;
-  const addTitle = t(kind === 'dividend' ? 'holding.addDividend' : 'form.addTitle');
+  const folds = useFolds(state, newHolding);
+  const { form, values, context, outcome, bidNow, unpriced, typedRates } = state;
+  const kinds = kindsBeside(values);
+  const display = TRANSACTION_DISPLAYS[values.kind];
+  const asksPrice = newHolding && unpriced;
 
-  async function save({ holding, currentPrice, ...draft }: TransactionDraft) {
+  function title() {
+    if (editing) return t('form.editTitle');
+    if (newHolding) return t('addHolding');
+    if (kinds.length > 1) return t('form.addTitle');
+    return display.action ? t(display.action) : text.kind(values.kind, values);
+  }
+
+  async function save(draft: TransactionDraft) {
     if (!(await state.confirmPrice())) return false;
-    const terms = { ...draft.terms, ...(typedRates.length > 0 && { typedRates }) };
-    const entry = {
-      id: newId(),
-      holding,
-      terms,
-      currentPrice: asksPrice ? currentPrice : undefined,
+    const entered = {
+      ...draft,
+      terms: { ...draft.terms, ...(typedRates.length > 0 && { typedRates }) },
+      currentPrice: asksPrice ? draft.currentPrice : undefined,
     };
-    await commit((book) =>
-      editing ? [planTransactionEdit(editing, terms)] : planTransactions(book, [entry], Date.now())
-    );
+    await commit((book) => planDraft(book, entered, { newId: newId(), editing, now: Date.now() }));
     return onSaved;
   }
 
-  async function erase({ id, holdingId }: Transaction) {
-    const isLast = context.positions.some(
-      ({ holding, steps }) => holding.id === holdingId && steps.length === 1
+  async function erase({ id }: Transaction) {
+    const emptiesHolding = context.positions.some(({ steps }) =>
+      steps.every(({ transaction }) => transaction.id === id)
     );
     // Deleting gives up what was typed, so leaving need not ask.
     form.reset(form.getValues());
     if (!(await commitWithUndo([remove('Transaction', id)], t('form.deleted')))) return;
-    if (isLast) router.dismissTo('/');
+    if (emptiesHolding) router.dismissTo('/');
     else goBack();
   }
 
   return (
     <FormScreen
-      title={editing ? t('form.editTitle') : newHolding ? t('addHolding') : addTitle}
+      title={title()}
       action={
         editing && (
           <IconButton
@@ -93,33 +89,43 @@ export function TransactionForm({ initial, editing, newHolding, onSaved }: Trans
       }
       form={form}
       onSave={save}>
-      <HoldingHeading holding={values} />
+      <HoldingHeading
+        holding={values}
+        remark={
+          display.form === 'units' &&
+          bidNow &&
+          t('form.ifSold', { price: text.price(bidNow.amount, bidNow.currency) })
+        }
+      />
       {kinds.length > 1 && (
         <PillSwitch
           label={t('form.kind')}
-          options={kinds.map((value) => ({ value, label: text.kind(value, instrumentId) }))}
-          value={kind}
+          options={kinds.map((value) => ({
+            value,
+            label: t(TRANSACTION_DISPLAYS[value].choice ?? `kinds.${value}`),
+          }))}
+          value={values.kind}
           onChange={(value) => state.enter('kind', value)}
         />
       )}
-      {newHolding && <TypeField instrumentId={instrumentId} />}
-      {newHolding && bankFirst && <BankField />}
-      <AmountFields state={state} />
-      <DateField name="date" label={t('common:date')} max={today} />
+      {newHolding && <TypeField holding={values} />}
+      {newHolding && holdingDisplayOf(values).asksPlace && <PlaceField />}
+      <AmountFields state={state} withCurrency={folds.shows('currency')} />
+      <DateField
+        name="date"
+        label={display.dateLabel ? t(display.dateLabel) : t('common:date')}
+        max={today}
+      />
       {asksPrice && (
         <NumberField
-          {...state.proposed('currentPrice')}
-          label={t('form.currentPrice')}
+          name="currentPrice"
+          label={t('form.currentPriceOptional')}
           unit={initial.currency}
           hint={t('form.currentPriceHint')}
         />
       )}
-      <Outcome state={state} />
-      {newHolding && !bankFirst && <BankField />}
-      {(kind === 'buy' || kind === 'sell') && instrumentId !== LIRA_ID && (
-        <FeeField state={state} />
-      )}
-      {kind !== 'gift' && !kinds.includes('split') && <RateFields state={state} />}
+      <MoreFields state={state} folds={folds} />
+      {outcome && <Outcome state={state} outcome={outcome} />}
     </FormScreen>
   );
 }

@@ -1,4 +1,5 @@
-import { securityCodeOf, type HoldingType } from '@kesedar/core/portfolio';
+import { usStockId } from '@kesedar/core/market';
+import { holdingKeyOf, securityCodeOf, type HoldingType } from '@kesedar/core/portfolio';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCatalogue } from '~/entity/quote';
@@ -26,13 +27,14 @@ export function UnlistedCode({ query, found, onPick }: UnlistedCodeProps) {
   if (!code || catalogue.some(({ symbol }) => symbol === code)) return null;
   if (found && !wanted)
     return <TextLink label={t('ask')} onPress={() => setWanted(true)} className="self-center" />;
-  return (['stock', 'fund'] as const).map((kind) => (
+  const ids = { stock: `stock:${code}`, fund: `fund:${code}`, usStock: usStockId(code) };
+  return (['stock', 'fund', 'usStock'] as const).map((kind) => (
     <Row
       key={kind}
       leading={<Tile icon="add" />}
       title={t(kind, { code })}
       subtitle={t('hint')}
-      onPress={() => onPick(kind, `${kind}:${code}`)}
+      onPress={() => onPick(holdingKeyOf(ids[kind]).type, ids[kind])}
     />
   ));
 }

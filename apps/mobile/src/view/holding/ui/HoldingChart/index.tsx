@@ -1,5 +1,5 @@
 import { isSecurity } from '@kesedar/core/market';
-import { LIRA_ID, priceCurrencyOf, type ValuedHolding } from '@kesedar/core/portfolio';
+import type { ValuedHolding } from '@kesedar/core/portfolio';
 import { useTranslation } from 'react-i18next';
 import { EVERY_RANGE, PriceChart } from '~/entity/quote';
 import { useFormat } from '~/shared/format';
@@ -12,8 +12,7 @@ export function HoldingChart({
 }) {
   const { t } = useTranslation('portfolio');
   const { hidden } = useFormat();
-  if (holding.instrumentId === LIRA_ID) return null;
-  const average = Number(averageCost[priceCurrencyOf(holding.instrumentId)]);
+  const average = Number(averageCost[position.currency]);
   return (
     <PriceChart
       instrumentId={price?.quote?.instrumentId ?? holding.instrumentId}

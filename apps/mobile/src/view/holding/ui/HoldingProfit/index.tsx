@@ -1,10 +1,5 @@
 import type { Currency } from '@kesedar/core/money';
-import {
-  hasKnownProfit,
-  LIRA_ID,
-  type Valuation,
-  type ValuedHolding,
-} from '@kesedar/core/portfolio';
+import { fineGoldIn, hasKnownProfit, isInvested, isQuoted } from '@kesedar/core/portfolio';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,22 +9,22 @@ import {
   ProfitSheet,
   toneOfFigure,
   useHoldingText,
-  wasBought,
 } from '~/entity/holding';
 import { Fact, TextLink } from '~/shared/ui';
+import type { HoldingProps } from '../../model/props';
 
-interface HoldingProfitProps {
-  valued: ValuedHolding;
-  currency: Currency;
-  rates: Valuation['rates'];
+interface HoldingProfitProps extends HoldingProps {
+  /** A split that is not recorded would make the profit false. */
+  doubted?: boolean;
 }
 
-export function HoldingProfit({ valued, currency, rates }: HoldingProfitProps) {
+export function HoldingProfit({ valued, currency, rates, doubted }: HoldingProfitProps) {
   const { t } = useTranslation('portfolio');
   const text = useHoldingText();
   const [sheet, setSheet] = useState({ currency, visible: false });
   const { holding, closed, averageCost } = valued;
   const figures = valued.figures[currency];
+  const fineGold = fineGoldIn([valued]);
 
   function tile(tileCurrency: Currency) {
     const { unrealised, realised, percent, cost } = valued.figures[tileCurrency];
@@ -39,6 +34,7 @@ export function HoldingProfit({ valued, currency, rates }: HoldingProfitProps) {
       figure: text.change(profit, tileCurrency),
       note: cost === null ? t('ratesPending') : percent && text.percent(percent),
       tone: toneOfFigure(profit),
+      ...(doubted && { note: t('actions.doubted'), tone: 'muted' as const }),
     };
   }
   const change = (figure: 'today' | 'realised') => (
@@ -55,18 +51,19 @@ export function HoldingProfit({ valued, currency, rates }: HoldingProfitProps) {
         onPress={(tapped) => setSheet({ currency: tapped, visible: true })}
       />
       <View>
-        {!closed && holding.instrumentId !== LIRA_ID && (
+        {!closed && isQuoted(holding) && (
           <>
             <Fact
               label={t('holding.averageCost')}
               value={text.ownPrice(averageCost[currency], currency)}
             />
             <Fact label={t('holding.totalCost')} value={text.money(figures.cost, currency)} />
-            {change('today')}
+            {fineGold !== undefined && <Fact label={t('fineGold')} value={text.grams(fineGold)} />}
           </>
         )}
+        {!closed && isInvested(holding) && change('today')}
         {!closed && figures.realised !== '0' && change('realised')}
-        {wasBought(valued) && hasKnownProfit(valued) && (
+        {isInvested(holding) && hasKnownProfit(valued) && (
           <TextLink
             chevron
             label={t('insights')}

@@ -1,10 +1,10 @@
 import { bankOf, instrumentOf, isSecurity } from '@kesedar/core/market';
 import type { Currency } from '@kesedar/core/money';
-import type { ValuedHolding } from '@kesedar/core/portfolio';
+import { currentTermOf, isQuoted, type ValuedHolding } from '@kesedar/core/portfolio';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { toneOfFigure, useHoldingText } from '~/entity/holding';
-import { TrendArrow, useInstrumentNames, useIsStale, useQuoteAge } from '~/entity/quote';
+import { DayMove, toneOfFigure, useHoldingText } from '~/entity/holding';
+import { useInstrumentNames, useIsStale, useQuoteAge } from '~/entity/quote';
 import { BigAmount, dotted, Text } from '~/shared/ui';
 
 function originOf(quotedId: string | undefined) {
@@ -23,9 +23,10 @@ export function HoldingValue({ valued, currency }: { valued: ValuedHolding; curr
   const stale = useIsStale(price?.quote?.at);
   const age = useQuoteAge(price?.quote);
   const footnote = dotted(subtitle, !closed && !age?.live && age?.text);
+  const term = currentTermOf(position);
   const pricing =
     price &&
-    price.source !== 'lira' &&
+    isQuoted(holding) &&
     `${t(`holding.priceAt.${originOf(price.quote?.instrumentId)}`)} ${text.price(price.amount, price.currency)}`;
   return (
     <View>
@@ -40,8 +41,10 @@ export function HoldingValue({ valued, currency }: { valued: ValuedHolding; curr
       ) : (
         <>
           <Text tone="muted">
-            {dotted(text.quantity(quantity, holding.instrumentId), pricing)}&nbsp;
-            <TrendArrow quote={price?.quote} />
+            {term
+              ? text.term(term)
+              : dotted(text.quantity(quantity, holding.instrumentId), pricing)}
+            <DayMove dated quote={price?.quote} />
           </Text>
           <BigAmount value={text.money(value, currency)} tone={stale ? 'muted' : 'ink'} />
         </>

@@ -1,44 +1,45 @@
-import type { Valuation, ValuedHolding } from '@kesedar/core/portfolio';
-import { useMemo } from 'react';
+import { useMemo, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
-  addTransaction,
   GapNotices,
+  holdingDisplayOf,
   TransactionRow,
   useHoldingText,
   useRoutedHolding,
+  type HoldingDisplay,
 } from '~/entity/holding';
 import { refreshPrices } from '~/entity/quote';
 import { useSetting } from '~/shared/db';
-import { Band, Button, Header, List, MissingScreen, Screen, SectionTitle } from '~/shared/ui';
+import { Band, Header, List, MissingScreen, Screen, SectionTitle } from '~/shared/ui';
+import type { HoldingProps } from '../../model/props';
 import { useHoldingMenu } from '../../model/useHoldingMenu';
-import { HoldingChart } from '../HoldingChart';
-import { HoldingProfit } from '../HoldingProfit';
+import { DepositButtons, DepositHolding } from '../DepositHolding';
 import { HoldingValue } from '../HoldingValue';
+import { MarketHolding } from '../MarketHolding';
+import { MoneyHolding } from '../MoneyHolding';
+import { TradeButtons } from '../TradeButtons';
 
-function Holding({ valued, rates }: { valued: ValuedHolding; rates: Valuation['rates'] }) {
+type Part = ComponentType<HoldingProps>;
+
+const SCREENS: Record<HoldingDisplay['screen'], { Body: Part; Buttons: Part }> = {
+  market: { Body: MarketHolding, Buttons: TradeButtons },
+  money: { Body: MoneyHolding, Buttons: TradeButtons },
+  deposit: { Body: DepositHolding, Buttons: DepositButtons },
+};
+
+function Holding(props: HoldingProps) {
   const { t } = useTranslation('portfolio');
   const text = useHoldingText();
-  const currency = useSetting('displayCurrency');
-  const { holding, position, closed } = valued;
+  const { valued, currency } = props;
+  const { holding, position } = valued;
   const steps = useMemo(() => [...position.steps].reverse(), [position.steps]);
-
-  const button = (kind: 'buy' | 'sell') => ({
-    label: text.kind(kind, holding.instrumentId),
-    onPress: () => addTransaction(holding.id, kind),
-    className: 'flex-1',
-  });
+  const { Body, Buttons } = SCREENS[holdingDisplayOf(holding).screen];
   return (
     <Screen
       scroll={false}
       header={<Header title={text.name(holding)} menu={useHoldingMenu(valued)} />}
-      footer={
-        <>
-          {!closed && <Button variant="outlined" {...button('sell')} />}
-          <Button {...button('buy')} />
-        </>
-      }>
+      footer={<Buttons {...props} />}>
       <List
         data={steps}
         keyExtractor={({ transaction }) => transaction.id}
@@ -50,8 +51,7 @@ function Holding({ valued, rates }: { valued: ValuedHolding; rates: Valuation['r
           <View>
             <HoldingValue valued={valued} currency={currency} />
             <GapNotices holdings={[valued]} currency={currency} />
-            <HoldingChart valued={valued} />
-            <HoldingProfit valued={valued} currency={currency} rates={rates} />
+            <Body {...props} />
             <Band />
             <SectionTitle title={t('holding.transactions')} aside={steps.length} />
           </View>
@@ -63,5 +63,6 @@ function Holding({ valued, rates }: { valued: ValuedHolding; rates: Valuation['r
 
 export function HoldingView() {
   const { valued, rates } = useRoutedHolding();
-  return valued ? <Holding valued={valued} rates={rates} /> : <MissingScreen />;
+  const currency = useSetting('displayCurrency');
+  return valued ? <Holding {...{ valued, currency, rates }} /> : <MissingScreen />;
 }

@@ -1,25 +1,15 @@
 import type { Currency } from '@kesedar/core/money';
-import { allocationOf, type HoldingType, type Valuation } from '@kesedar/core/portfolio';
+import { allocationOf, type Valuation } from '@kesedar/core/portfolio';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DonutChart } from 'react-native-chart-kit/v2';
-import { useHoldingText } from '~/entity/holding';
+import { HOLDING_DISPLAYS, useHoldingText } from '~/entity/holding';
 import { useFormat } from '~/shared/format';
-import { usePalette, type Colour } from '~/shared/theme';
+import { usePalette } from '~/shared/theme';
 import { Band, dotted, Fact, Text } from '~/shared/ui';
 import { Topic } from '../Topic';
 
 const SIZE = 196;
-
-const COLOURS: Record<HoldingType, Colour> = {
-  'gold-physical': 'amber',
-  'gold-digital': 'gold',
-  'silver-physical': 'outline',
-  'silver-digital': 'ink',
-  stock: 'azure',
-  fund: 'action',
-  cash: 'azure-soft',
-};
 
 export function Allocation({ valuation, currency }: { valuation: Valuation; currency: Currency }) {
   const { t } = useTranslation(['insights', 'portfolio']);
@@ -31,7 +21,7 @@ export function Allocation({ valuation, currency }: { valuation: Valuation; curr
     share: Number(percent),
     percent: format.percent(percent),
     value: text.brief(figures[currency].value, currency),
-    colour: palette[COLOURS[type]],
+    colour: palette[HOLDING_DISPLAYS[type].colour],
   }));
   const [largest] = slices;
   if (!largest) return null;

@@ -1,29 +1,33 @@
-import { bestAndWorst, LIRA_ID, type Valuation, type ValuedHolding } from '@kesedar/core/portfolio';
-import { useTranslation } from 'react-i18next';
 import {
-  hasGift,
-  HoldingRow,
-  useHoldingText,
-  useRoutedHolding,
-  useValuation,
-} from '~/entity/holding';
+  bestAndWorst,
+  measurableIn,
+  type Valuation,
+  type ValuedHolding,
+} from '@kesedar/core/portfolio';
+import { useTranslation } from 'react-i18next';
+import { HoldingRow, useHoldingText, useRoutedHolding, useValuation } from '~/entity/holding';
 import { useSetting } from '~/shared/db';
 import { dotted, EmptyState, Header, MissingScreen, Notice, Screen } from '~/shared/ui';
 import { useInvestment } from '../../model/useInvestment';
 import { Allocation } from '../Allocation';
-import { Alternatives, Attribution, Inflation, Return } from '../Measures';
+import { Alternatives } from '../Alternatives';
+import { Attribution, Inflation, Return } from '../Measures';
+import { Places } from '../Places';
 import { Topic } from '../Topic';
 
-function Returns({
-  holdings,
-  rates,
-}: {
+interface ReturnsProps {
   holdings: readonly ValuedHolding[];
   rates: Valuation['rates'];
-}) {
+  footnote?: string;
+}
+
+function Returns({ holdings, rates, footnote }: ReturnsProps) {
   const { t } = useTranslation('insights');
   const text = useHoldingText();
-  const { investment, leftOut } = useInvestment(holdings);
+  const { counted, leftOut: unknown } = measurableIn(holdings);
+  const { investment, leftOut: unvalued } = useInvestment(counted);
+  const leftOut = [...unknown, ...unvalued];
+  const measured = { holdings: counted, investment, rates };
   if (investment.flows.length === 0)
     return (
       <EmptyState icon="analytics-outline" title={t('empty.title')} message={t('empty.message')} />
@@ -37,10 +41,10 @@ function Returns({
           className="mt-4"
         />
       )}
-      <Return investment={investment} gifts={holdings.some(hasGift)} />
-      <Inflation investment={investment} />
-      <Attribution investment={investment} rates={rates} />
-      <Alternatives investment={investment} rates={rates} />
+      <Return {...measured} footnote={footnote} />
+      <Inflation {...measured} />
+      <Attribution {...measured} />
+      <Alternatives {...measured} />
     </>
   );
 }
@@ -49,12 +53,16 @@ export function PortfolioInsightsView() {
   const { t } = useTranslation(['insights', 'portfolio']);
   const currency = useSetting('displayCurrency');
   const valuation = useValuation();
-  const open = valuation.open.filter(({ holding }) => holding.instrumentId !== LIRA_ID);
-  const ranked = bestAndWorst({ ...valuation, open }, currency);
+  const ranked = bestAndWorst(valuation, currency);
   return (
     <Screen header={<Header title={t('portfolio:insights')} />}>
       <Allocation valuation={valuation} currency={currency} />
-      <Returns holdings={valuation.holdings} rates={valuation.rates} />
+      <Returns
+        holdings={valuation.holdings}
+        rates={valuation.rates}
+        footnote={t('returns.counted')}
+      />
+      <Places valuation={valuation} currency={currency} />
       {ranked.best.length > 0 &&
         (['best', 'worst'] as const).map((end) => (
           <Topic key={end} title={t(end)}>
@@ -68,13 +76,17 @@ export function PortfolioInsightsView() {
 }
 
 export function HoldingInsightsView() {
-  const { t } = useTranslation('portfolio');
+  const { t } = useTranslation(['portfolio', 'insights']);
   const text = useHoldingText();
-  const { valued, rates } = useRoutedHolding();
+  const { valued, holdings, rates } = useRoutedHolding();
   if (!valued) return <MissingScreen />;
+  const linked = holdings.filter(({ position }) => position.linked === valued.position.linked);
+  const others = linked.filter((other) => other !== valued);
+  const footnote =
+    others.length > 0 ? t('insights:returns.together', { names: text.names(others) }) : undefined;
   return (
     <Screen header={<Header title={dotted(t('insights'), text.name(valued.holding))} />}>
-      <Returns holdings={[valued]} rates={rates} />
+      <Returns holdings={linked} rates={rates} footnote={footnote} />
     </Screen>
   );
 }

@@ -1,30 +1,34 @@
-import { signOf, type Decimal } from '@kesedar/core/money';
+import type { Decimal } from '@kesedar/core/money';
 import {
   afterInflation,
-  alternativesTo,
   attributionOf,
   MIN_DAYS_TO_ANNUALISE,
+  priceIndexOf,
   returnOf,
+  verdictOn,
   type Investment,
   type Valuation,
+  type ValuedHolding,
 } from '@kesedar/core/portfolio';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PerCurrencyTiles, toneOfFigure, useHoldingText } from '~/entity/holding';
-import { useInflation, usePastPrices, useQuote } from '~/entity/quote';
+import { useInflation } from '~/entity/quote';
 import { useFormat } from '~/shared/format';
 import { useToday } from '~/shared/lib';
-import { LiraBars, type LiraBar } from '../LiraBars';
+import { useInvestment } from '../../model/useInvestment';
+import { LiraBars } from '../LiraBars';
 import { Topic } from '../Topic';
 
-interface Props {
+export interface MeasureProps {
+  holdings: readonly ValuedHolding[];
   investment: Investment;
   rates: Valuation['rates'];
 }
 
-const sideOf = (lead: Decimal) => (signOf(lead) < 0 ? 'behind' : 'ahead');
-const sizeOf = (lead: Decimal) => lead.replace('-', '');
+export const sizeOf = (lead: Decimal) => lead.replace('-', '');
 
-export function Return({ investment, gifts }: Pick<Props, 'investment'> & { gifts: boolean }) {
+export function Return({ investment, footnote }: MeasureProps & { footnote?: string }) {
   const { t } = useTranslation('insights', { keyPrefix: 'returns' });
   const format = useFormat();
   const text = useHoldingText();
@@ -37,7 +41,7 @@ export function Return({ investment, gifts }: Pick<Props, 'investment'> & { gift
       first
       title={t(measure)}
       summary={t(`${measure}Why`, { day: format.day(since), days: MIN_DAYS_TO_ANNUALISE })}
-      footnote={gifts ? t('gifts') : undefined}>
+      footnote={footnote}>
       <PerCurrencyTiles
         tile={(currency) => ({
           label: t('in', { currency }),
@@ -50,19 +54,24 @@ export function Return({ investment, gifts }: Pick<Props, 'investment'> & { gift
   );
 }
 
-export function Inflation({ investment }: Pick<Props, 'investment'>) {
+export function Inflation({ holdings }: MeasureProps) {
   const { t } = useTranslation('insights', { keyPrefix: 'inflation' });
   const format = useFormat();
+  const text = useHoldingText();
   const { index, loading } = useInflation();
+  const reaches = useMemo(() => priceIndexOf(index)?.reaches, [index]);
+  const { investment, leftOut } = useInvestment(holdings, reaches);
   if (loading) return <Topic loading title={t('title')} />;
   const real = afterInflation(investment, index);
   if (!real?.percent) return <Topic title={t('title')} summary={t('unknown')} />;
-  const footnote = t('source', { month: format.longMonth(real.lastMonth) });
+  const source = t('source', { month: format.longMonth(real.lastMonth) });
+  const footnote =
+    leftOut.length > 0 ? `${source} ${t('leftOut', { names: text.names(leftOut) })}` : source;
   if (!real.measured) return <Topic title={t('title')} summary={`${t('tooSoon')} ${footnote}`} />;
   return (
     <Topic
       title={t('title')}
-      summary={t(sideOf(real.gain), { percent: format.percent(sizeOf(real.percent)) })}
+      summary={t(verdictOn(real.gain), { percent: format.percent(sizeOf(real.percent)) })}
       footnote={footnote}>
       <LiraBars
         gains
@@ -75,16 +84,14 @@ export function Inflation({ investment }: Pick<Props, 'investment'>) {
   );
 }
 
-export function Attribution({ investment, rates }: Props) {
+export function Attribution({ investment, rates }: MeasureProps) {
   const { t } = useTranslation('insights', { keyPrefix: 'attribution' });
   const format = useFormat();
   const parts = attributionOf(investment, rates);
   if (!parts) return <Topic title={t('title')} summary={t('unknown')} />;
-  const story =
-    Number(parts.dollar) < 1 ? 'noLift' : Number(parts.asset) <= -1 ? 'onlyLift' : 'shared';
   const percent = format.percent(parts.dollarPercent ?? 100);
   return (
-    <Topic title={t('title')} summary={t(story, { percent })}>
+    <Topic title={t('title')} summary={t(parts.story, { percent })}>
       <LiraBars
         gains
         bars={[
@@ -92,46 +99,6 @@ export function Attribution({ investment, rates }: Props) {
           { label: t('dollar'), amount: parts.dollar, colour: 'azure' },
         ]}
       />
-    </Topic>
-  );
-}
-
-const ALTERNATIVES = [
-  ['gold', 'amber'],
-  ['USD', 'azure'],
-  ['EUR', 'azure-soft'],
-] as const;
-
-export function Alternatives({ investment, rates }: Props) {
-  const { t } = useTranslation('insights', { keyPrefix: 'alternatives' });
-  const text = useHoldingText();
-  const { priceOn, loading } = usePastPrices('gram-gold');
-  const gold = { priceOn, now: useQuote('gram-gold')?.bid };
-  if (loading) return <Topic loading title={t('title')} />;
-  const result = alternativesTo(investment, rates, gold);
-  if (!result) return null;
-
-  const bars = ALTERNATIVES.map(([name, colour]): LiraBar => {
-    const { worth = null, lead = null } = result[name] ?? {};
-    const verdict =
-      lead === null ? t('unknown') : t(sideOf(lead), { amount: text.brief(sizeOf(lead), 'TRY') });
-    return {
-      label: t(name),
-      amount: worth,
-      colour,
-      note: { text: verdict, tone: toneOfFigure(lead) },
-    };
-  });
-  return (
-    <Topic
-      title={t('title')}
-      summary={t('summary')}
-      footnote={
-        result.takenOut === '0'
-          ? undefined
-          : t('takenOut', { amount: text.brief(result.takenOut, 'TRY') })
-      }>
-      <LiraBars bars={[{ label: t('actual'), amount: result.actual, colour: 'action' }, ...bars]} />
     </Topic>
   );
 }

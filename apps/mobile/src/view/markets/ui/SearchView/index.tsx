@@ -1,4 +1,4 @@
-import { LIRA_ID } from '@kesedar/core/portfolio';
+import { isQuotable } from '@kesedar/core/market';
 import { useTranslation } from 'react-i18next';
 import { InstrumentSearch } from '~/entity/quote';
 import { Header, Screen } from '~/shared/ui';
@@ -10,7 +10,7 @@ export function SearchView() {
     <Screen scroll={false} header={<Header title={t('search.title')} />}>
       <InstrumentSearch
         autoFocus
-        filter={({ id }) => id !== LIRA_ID}
+        filter={({ id }) => isQuotable(id)}
         onPick={({ id }) => openInstrument(id)}
       />
     </Screen>

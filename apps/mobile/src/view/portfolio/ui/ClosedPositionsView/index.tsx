@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   GapNotices,
+  HoldingTile,
   openHolding,
   toneOfFigure,
   useHoldingText,
   useValuation,
 } from '~/entity/holding';
-import { InstrumentTile } from '~/entity/quote';
 import { useSetting } from '~/shared/db';
 import { goBack } from '~/shared/lib';
 import { Band, BigAmount, Button, EmptyState, Header, List, Row, Screen, Text } from '~/shared/ui';
@@ -45,7 +45,7 @@ export function ClosedPositionsView() {
           }
           renderItem={({ item: { holding, position, figures } }) => (
             <Row
-              leading={<InstrumentTile id={holding.instrumentId} />}
+              leading={<HoldingTile holding={holding} />}
               title={text.name(holding)}
               subtitle={text.closedOn(position)}
               value={text.change(figures[currency].realised, currency)}

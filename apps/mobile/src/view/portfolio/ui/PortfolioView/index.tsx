@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { GapNotices, HoldingRow, useHoldingText, useValuation } from '~/entity/holding';
+import { GapNotices, HoldingRow, useFoundActions, useValuation } from '~/entity/holding';
 import { refreshPrices } from '~/entity/quote';
 import { changeSettings, useSetting } from '~/shared/db';
 import {
@@ -14,7 +14,6 @@ import {
   ImportOfflineNote,
   List,
   Screen,
-  SectionTitle,
   showFailure,
   Skeleton,
   TabHeader,
@@ -24,6 +23,10 @@ import {
 import { NetWorthCard } from '~/widget/net-worth';
 import { PortfolioHistory } from '~/widget/portfolio-history';
 import { Welcome } from '~/widget/welcome';
+import { useHoldingList } from '../../model/useHoldingList';
+import { FoundNotice } from '../FoundNotice';
+import { GroupTitle } from '../GroupTitle';
+import { PlaceFilter } from '../PlaceFilter';
 import { RecordLinks } from '../RecordLinks';
 import { Total } from '../Total';
 
@@ -47,12 +50,12 @@ function PortfolioHeader() {
 
 export function PortfolioView() {
   const { t } = useTranslation(['portfolio', 'common']);
-  const text = useHoldingText();
   const currency = useSetting('displayCurrency');
   const valuation = useValuation();
-  const items = useMemo(
-    () => valuation.groups.flatMap((group) => [group, ...group.holdings]),
-    [valuation]
+  const { items, ...filter } = useHoldingList(valuation);
+  const found = useFoundActions();
+  const doubted = found.flatMap(({ holding, action }) =>
+    action.kind === 'split' ? holding.id : []
   );
 
   // The total is what people open the app for, so it does not wait for the rows and debts.
@@ -87,12 +90,13 @@ export function PortfolioView() {
         getItemType={(item) => ('holding' in item ? 'holding' : 'group')}
         renderItem={({ item }) =>
           'holding' in item ? (
-            <HoldingRow valued={item} currency={currency} />
-          ) : (
-            <SectionTitle
-              title={t(`groups.${item.type}`)}
-              aside={text.brief(item.figures[currency].value, currency)}
+            <HoldingRow
+              valued={item}
+              currency={currency}
+              doubted={doubted.includes(item.holding.id)}
             />
+          ) : (
+            <GroupTitle group={item} currency={currency} />
           )
         }
         onRefresh={refreshPrices}
@@ -101,6 +105,7 @@ export function PortfolioView() {
             <Total valuation={valuation} currency={currency} />
             <ImportOfflineNote />
             <GapNotices holdings={valuation.holdings} currency={currency} />
+            <FoundNotice found={found} />
             <PortfolioHistory
               action={
                 <TextLink
@@ -111,7 +116,8 @@ export function PortfolioView() {
               }
             />
             <NetWorthCard portfolioValueTry={valuation.figures.TRY.value} />
-            <Band />
+            {items.length > 0 && <Band />}
+            <PlaceFilter {...filter} currency={currency} />
           </View>
         }
         ListFooterComponent={<RecordLinks valuation={valuation} currency={currency} />}

@@ -16,16 +16,15 @@ import {
   Touchable,
 } from '~/shared/ui';
 
-const withArrow = (profit: string) => profit.replace(/^\+/, '↑ ').replace(/^−/, '↓ ');
-
 export function Total({ valuation, currency }: { valuation: Valuation; currency: Currency }) {
   const { t } = useTranslation('portfolio');
   const text = useHoldingText();
   const { loading, live, stale, time } = usePriceStatus();
   const [explaining, setExplaining] = useState(false);
-  const { holdings, rates } = valuation;
+  const { holdings, open, rates } = valuation;
   const figures = valuation.figures[currency];
   const held = holdings.length > 0;
+  const tone = toneOfFigure(figures.unrealised);
 
   const aside = (figure: 'today' | 'realised') => (
     <Text figure tone="muted">
@@ -54,11 +53,15 @@ export function Total({ valuation, currency }: { valuation: Valuation; currency:
           accessibilityHint={t('holding.profitIn', { currency })}
           onPress={() => setExplaining(true)}
           className="-my-1 min-h-11 flex-row flex-wrap content-center items-center gap-x-2 gap-y-1 py-2">
-          <Badge
-            size="body"
-            tone={toneOfFigure(figures.unrealised)}
-            label={withArrow(text.profit(figures, currency))}
-          />
+          {open.length > 0 && (
+            <Badge
+              size="body"
+              tone={tone}
+              label={t(tone === 'loss' ? 'lossOf' : 'profitOf', {
+                amount: text.profit(figures, currency).replace(/^[+−]/, ''),
+              })}
+            />
+          )}
           {figures.today !== null && aside('today')}
           {figures.realised !== '0' && aside('realised')}
         </Touchable>

@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { ActionsView as default } from '~/view/holding';

@@ -1,0 +1,43 @@
+import { balanceFormSchema, planBalance, type ValuedHolding } from '@kesedar/core/portfolio';
+import { useTranslation } from 'react-i18next';
+import { useRoutedHolding } from '~/entity/holding';
+import { commit } from '~/shared/db';
+import { FormScreen, NumberField, useSchemaForm } from '~/shared/form';
+import { currentDay, newId } from '~/shared/lib';
+import { MissingScreen } from '~/shared/ui';
+import { HoldingHeading } from '../HoldingFields';
+
+function BalanceForm({ valued: { holding, position, quantity } }: { valued: ValuedHolding }) {
+  const { t } = useTranslation('portfolio', { keyPrefix: 'money' });
+  const form = useSchemaForm(balanceFormSchema, { balance: quantity });
+  return (
+    <FormScreen
+      title={t('setBalance')}
+      form={form}
+      onSave={({ balance }) =>
+        commit((book) =>
+          planBalance(book, holding, { id: newId(), balance, date: currentDay() }, Date.now())
+        )
+      }>
+      <HoldingHeading holding={holding} />
+      <NumberField
+        large
+        autoFocus
+        selectTextOnFocus
+        name="balance"
+        label={t('balance')}
+        unit={position.currency}
+        hint={t('balanceHint')}
+      />
+    </FormScreen>
+  );
+}
+
+export function BalanceView() {
+  const { valued } = useRoutedHolding();
+  return valued?.position.rules.pricing === 'face' ? (
+    <BalanceForm valued={valued} />
+  ) : (
+    <MissingScreen />
+  );
+}

@@ -1,0 +1,85 @@
+import { termWithholdingOf } from '@kesedar/core/portfolio';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ChoiceField, NumberField } from '~/shared/form';
+import { useFormat } from '~/shared/format';
+import { Notice } from '~/shared/ui';
+import type { FormPartProps } from '../../model/useTransactionForm';
+
+const INTEREST_USES = ['added', 'paidOut'] as const;
+
+function TermFields({ state }: FormPartProps) {
+  const { t } = useTranslation('portfolio', { keyPrefix: 'deposit' });
+  const format = useFormat();
+  const rule = state.isProposed('withholding') ? termWithholdingOf(state.values) : undefined;
+  return (
+    <>
+      <View className="flex-row gap-3">
+        <NumberField name="yearlyRate" label={t('yearlyRate')} unit="%" className="flex-1" />
+        <NumberField name="days" label={t('days')} unit={t('daysUnit')} className="flex-1" />
+      </View>
+      <NumberField
+        {...state.proposed('withholding')}
+        label={t('withholding')}
+        unit="%"
+        hint={rule && t('withholdingRule', { day: format.day(rule.from) })}
+      />
+    </>
+  );
+}
+
+export function OpeningFields({ state }: FormPartProps) {
+  const { t } = useTranslation('portfolio', { keyPrefix: 'deposit' });
+  return (
+    <>
+      <NumberField
+        large
+        autoFocus={!state.context.editing}
+        name="quantity"
+        label={t('principal')}
+        unit={state.values.currency}
+      />
+      <TermFields state={state} />
+    </>
+  );
+}
+
+export function PayoutFields({ state }: FormPartProps) {
+  const { t } = useTranslation('portfolio', { keyPrefix: 'deposit' });
+  const format = useFormat();
+  const { date, currency } = state.values;
+  const term = state.outcome?.endedTerm;
+  return (
+    <>
+      <NumberField
+        {...state.proposed('interest')}
+        selectTextOnFocus
+        label={t('interest')}
+        unit={currency}
+      />
+      {term && date < term.maturity && (
+        <Notice
+          icon="alert-circle-outline"
+          title={t('early', { day: format.day(term.maturity) })}
+          message={t('earlyWhy', { amount: format.money(term.net, currency) })}
+        />
+      )}
+    </>
+  );
+}
+
+export function RenewalFields({ state }: FormPartProps) {
+  const { t } = useTranslation('portfolio', { keyPrefix: 'deposit' });
+  return (
+    <>
+      <ChoiceField
+        control="pill"
+        name="interestUse"
+        label={t('renews')}
+        options={INTEREST_USES.map((value) => ({ value, label: t(`interestUse.${value}`) }))}
+      />
+      <PayoutFields state={state} />
+      <TermFields state={state} />
+    </>
+  );
+}

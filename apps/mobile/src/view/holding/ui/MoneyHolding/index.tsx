@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { openHolding } from '~/entity/holding';
+import { Button } from '~/shared/ui';
+import type { HoldingProps } from '../../model/props';
+import { HoldingProfit } from '../HoldingProfit';
+
+export function MoneyHolding(props: HoldingProps) {
+  const { t } = useTranslation('portfolio');
+  return (
+    <>
+      <Button
+        variant="quiet"
+        icon="create-outline"
+        label={t('money.setBalance')}
+        onPress={() => openHolding(props.valued.holding.id, 'balance')}
+        className="mt-3"
+      />
+      <HoldingProfit {...props} />
+    </>
+  );
+}

@@ -1,0 +1,15 @@
+import { groupsOf, placesIn, type Valuation } from '@kesedar/core/portfolio';
+import { useMemo, useState } from 'react';
+
+/** The groups and their holdings as one list, of every place or of the chosen one. */
+export function useHoldingList(valuation: Valuation) {
+  const [wanted, choose] = useState<string>();
+  return useMemo(() => {
+    const places = placesIn(valuation);
+    const chosen = places.find(({ place }) => place === wanted);
+    const groups = chosen ? groupsOf(chosen.holdings) : valuation.groups;
+    return { items: groups.flatMap((group) => [group, ...group.holdings]), places, chosen, choose };
+  }, [valuation, wanted]);
+}
+
+export type PlaceChoice = Omit<ReturnType<typeof useHoldingList>, 'items'>;
