@@ -1,10 +1,10 @@
 # This image has never been built or run.
-FROM node:20-slim AS build
+FROM node:24-slim AS build
 WORKDIR /source
 COPY . .
 RUN npm ci && npm pack --pack-destination /tmp
 
-FROM node:20-slim
+FROM node:24-slim
 COPY --from=build /tmp/kesedar-*.tgz /tmp/kesedar.tgz
 RUN npm install --global /tmp/kesedar.tgz && install -d -o node /data
 USER node

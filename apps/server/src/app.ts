@@ -1,5 +1,4 @@
 import helmet from '@fastify/helmet';
-import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
 import { MINUTE_MS } from '@kesedar/core/calendar';
@@ -11,9 +10,11 @@ import {
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
 import { registerAccounts } from './accounts';
+import { withSecret } from './accounts/secret';
 import type { Api, ServerContext } from './context';
 import { registerDocuments } from './documents';
 import { loggableError, replyWithError } from './http/errors';
+import { limitRates } from './http/rate-limits';
 import { serveWebApp } from './http/web-app';
 import { registerPrices } from './prices';
 
@@ -44,10 +45,8 @@ export function createApi({ settings }: ServerContext, logLevel: LogLevel = 'war
 
 export async function registerRoutes(app: Api, context: ServerContext) {
   await app.register(helmet, { contentSecurityPolicy });
-  await app.register(rateLimit, {
-    max: context.settings.REQUESTS_PER_MINUTE,
-    timeWindow: MINUTE_MS,
-  });
+  const accounts = await withSecret(context);
+  await limitRates(app, accounts);
   await app.register(swagger, {
     openapi: { info: { title: 'Kesedar API', version: '1' } },
     transform: jsonSchemaTransform,
@@ -56,6 +55,6 @@ export async function registerRoutes(app: Api, context: ServerContext) {
 
   await registerPrices(app, context);
   await registerDocuments(app, context);
-  await registerAccounts(app, context);
+  registerAccounts(app, accounts);
   await serveWebApp(app);
 }

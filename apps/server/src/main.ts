@@ -1,3 +1,4 @@
+import { inspect } from 'node:util';
 import { createApi, registerRoutes } from './app';
 import { openDatabase } from './db/open';
 import { readSettings } from './settings';
@@ -19,7 +20,13 @@ async function serve() {
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());
 }
 
-serve().catch((error: Error) => {
-  console.error(error.message);
+function describe(error: unknown): string {
+  if (!(error instanceof Error)) return inspect(error);
+  const causes: unknown[] = error instanceof AggregateError ? error.errors : [error.cause];
+  return [error.message, ...causes.filter(Boolean).map(describe)].filter(Boolean).join('\nCause: ');
+}
+
+serve().catch((error: unknown) => {
+  console.error(describe(error));
   process.exit(1);
 });

@@ -4,7 +4,7 @@ import type { Api, ServerContext } from '../context';
 import { registerSync } from '../sync';
 import { smtpMailer } from './mailer';
 import { registerAccountRoutes } from './routes';
-import { withSecret } from './secret';
+import type { AccountContext } from './secret';
 import { sessions, signInCodes, signInCounters } from './tables';
 
 async function sweepExpired({ db, now }: ServerContext) {
@@ -13,8 +13,7 @@ async function sweepExpired({ db, now }: ServerContext) {
   }
 }
 
-export async function registerAccounts(app: Api, serverContext: ServerContext) {
-  const context = await withSecret(serverContext);
+export function registerAccounts(app: Api, context: AccountContext) {
   registerAccountRoutes(app, context, smtpMailer(context.settings));
   registerSync(app, context);
 

@@ -33,6 +33,7 @@ export function readRefreshToken(context: AccountContext, token: string) {
 async function tokensFor(context: AccountContext, key: string, session: Session): Promise<Tokens> {
   const accessToken = await new SignJWT({ sid: key, jti: randomToken() })
     .setProtectedHeader({ alg: 'HS256' })
+    .setSubject(session.userId)
     .setExpirationTime(new Date(context.now() + ACCESS_LIFE_MS))
     .sign(context.secret);
   const refreshToken = refreshTokenFor(context, key, session.rotation);
@@ -88,15 +89,21 @@ export async function rotateSession(context: AccountContext, refreshToken: strin
   throw unauthorised();
 }
 
-/** The session is looked up on every request, so ending it ends its access tokens at once. */
-export async function authenticate(context: AccountContext, { headers }: FastifyRequest) {
-  const { db, secret, now } = context;
+/** The claims of a sound bearer token, whether or not its session is still open. */
+export function readAccessToken({ secret, now }: AccountContext, { headers }: FastifyRequest) {
   const token = headers.authorization?.match(/^Bearer (.+)$/i)?.[1] ?? '';
-  const { payload } = await jwtVerify<{ sid: string }>(token, secret, {
-    algorithms: ['HS256'],
-    currentDate: new Date(now()),
-  }).catch(() => Promise.reject(unauthorised()));
-  const [session] = await db.select().from(sessions).where(hasKey(context, payload.sid));
+  const options = { algorithms: ['HS256'], currentDate: new Date(now()) };
+  return jwtVerify<{ sid: string }>(token, secret, options).then(
+    ({ payload }) => payload,
+    () => undefined
+  );
+}
+
+/** The session is looked up on every request, so ending it ends its access tokens at once. */
+export async function authenticate(context: AccountContext, request: FastifyRequest) {
+  const token = await readAccessToken(context, request);
+  if (!token) throw unauthorised();
+  const [session] = await context.db.select().from(sessions).where(hasKey(context, token.sid));
   if (!session) throw unauthorised();
-  return { userId: session.userId, key: payload.sid };
+  return { userId: session.userId, key: token.sid };
 }

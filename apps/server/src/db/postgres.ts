@@ -18,5 +18,14 @@ export async function openPostgres(connectionString: string): Promise<Database> 
   } finally {
     migrator.release(true);
   }
-  return { db: drizzle(pool), close: () => pool.end() };
+
+  const db = drizzle(pool);
+  // Drizzle's own never gives the connection back when `begin` fails.
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    return drizzle(client)
+      .transaction(work, config)
+      .finally(() => client.release());
+  };
+  return { db, close: () => pool.end() };
 }
