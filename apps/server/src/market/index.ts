@@ -4,6 +4,7 @@ import { serveActions } from './actions/route';
 import { serveBatches } from './history/batch-routes';
 import { createCharts } from './history/chart';
 import { createLines } from './history/lines';
+import { createOvernightTopUp } from './history/overnight';
 import { createPublishedHistory } from './history/published';
 import { createRecorder } from './history/recorded';
 import { serveInflation } from './inflation';
@@ -36,6 +37,7 @@ export async function registerMarket(
   const published = createPublishedHistory(context, sources, HISTORY_SOURCES, board.bidOf);
   const lines = createLines(context, board);
   const recordWhenDue = createRecorder(context, board);
+  const topUpWhenDue = createOvernightTopUp(context, wanted, published);
 
   serveQuotes(app, { ...parts, firstLook: createFirstLook(quoteSources, sources, parts) });
   serveMovers(app, board);
@@ -54,6 +56,7 @@ export async function registerMarket(
       await store.catchUp();
       await wanted.save();
       await recordWhenDue();
+      await topUpWhenDue();
     },
   };
 }

@@ -12,7 +12,7 @@ export const feeds = pgTable('feeds', {
   tracks: json().$type<Track[]>().notNull(),
 });
 
-/** The stocks that phones ask for, which the one-at-a-time fallbacks then read. */
+/** The stocks and funds that phones ask for, which one-at-a-time sources then read. */
 export const wantedStocks = pgTable('wanted_stocks', {
   id: text().primaryKey(),
   askedAt: instant('asked_at').notNull(),

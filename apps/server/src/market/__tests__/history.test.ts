@@ -6,16 +6,10 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { RANGE_MS, thin, thinByAge } from '../history/ranges';
 import { closingTime } from '../time';
-import { HOSTS, losePatienceOnce, startRig } from './rig';
+import { HOSTS, losePatienceOnce, startPolled, startRig } from './rig';
 
 const SOURCES = ['truncgil/v4', 'canlidoviz', 'isyatirim/quotes', 'yahoo/history', 'tefas'];
 const spanOf = (points) => Date.parse(points.at(-1).at) - Date.parse(points[0].at);
-
-async function startPolled(sources = SOURCES, at = undefined) {
-  const rig = await startRig(sources, at);
-  await rig.tick();
-  return rig;
-}
 
 test.each([
   'gram-gold',
@@ -42,7 +36,7 @@ test.each([
 });
 
 test('a thousand users on two instances cause one request, and made-up ids cause none', async () => {
-  const rig = await startPolled();
+  const rig = await startPolled(SOURCES);
   const instances = [rig, await rig.anotherInstance()];
   const replies = await Promise.all(
     upTo(1000).map((n) => instances[n % 2].history('stock:THYAO', ['1M', '1Y', '5Y'][n % 3]))
@@ -55,7 +49,7 @@ test('a thousand users on two instances cause one request, and made-up ids cause
 });
 
 test('stored history is topped up with the last days only, and outlives its sources', async () => {
-  const rig = await startPolled();
+  const rig = await startPolled(SOURCES);
   await rig.history('gram-gold', '1Y');
   await rig.after(24 * 60);
   const toppedUp = await rig.history('gram-gold', '1Y');
@@ -68,7 +62,7 @@ test('stored history is topped up with the last days only, and outlives its sour
 });
 
 test('currency history falls back on Yahoo, also from a source in the wrong unit', async () => {
-  const rig = await startPolled();
+  const rig = await startPolled(SOURCES);
   rig.rewrite(HOSTS.charts, (text) => text.replaceAll('.', '00.'));
   const [first] = await rig.history('usd', '1Y');
   expect(first.price).toBe(rig.truth.askAt('usd', Date.parse(first.at)));
@@ -106,7 +100,7 @@ test("on a Sunday a stock's day is Friday's session", async () => {
 });
 
 test("`until` gives a past day's own close, or the one before a closed day", async () => {
-  const rig = await startPolled();
+  const rig = await startPolled(SOURCES);
   const closeOn = async (day) => (await rig.history('usd', `1W&until=${day}`)).at(-1)?.price;
   expect(await closeOn('2023-03-15')).toBe(rig.truth.askAt('usd', closingTime('2023-03-15')));
   expect(await closeOn('2023-03-19')).toBe(rig.truth.askAt('usd', closingTime('2023-03-17')));
@@ -114,7 +108,7 @@ test("`until` gives a past day's own close, or the one before a closed day", asy
 });
 
 test('a slow fill answers busy rather than hang, and is there for the retry', async () => {
-  const rig = await startPolled();
+  const rig = await startPolled(SOURCES);
   losePatienceOnce();
   expect((await rig.history('fund:AAL', '1Y')).error.code).toBe('busy');
   expect((await rig.history('fund:AAL', '1Y')).length).toBeGreaterThan(200);

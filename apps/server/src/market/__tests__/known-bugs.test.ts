@@ -2,8 +2,10 @@
 import { istanbulDay } from '@kesedar/core/calendar';
 import { round } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
+import { CONNECTION_FAILED, SourceError } from '../../outbound';
+import { tefasList } from '../sources/tefas';
 import { istanbulTime } from '../time';
-import { failing, HOSTS, startRig } from './rig';
+import { failing, HOSTS, startPolled, startRig } from './rig';
 
 describe('TEFAS', () => {
   test('a route that turns 404 leaves the last price and flags the source', async () => {
@@ -17,6 +19,44 @@ describe('TEFAS', () => {
       state: 'down',
       lastSuccess: before.at,
     });
+  });
+
+  test.each([
+    [2, [HOSTS.tefas, HOSTS.tefas, HOSTS.tefas]],
+    [3, [HOSTS.tefas, HOSTS.tefas, HOSTS.tefas, HOSTS.fonturkey]],
+  ])('the list is read in spite of %d dropped connections', async (drops, hosts) => {
+    const asked = [];
+    async function request(url) {
+      if (asked.push(new URL(url).host) <= drops) throw new SourceError(CONNECTION_FAILED);
+      return JSON.stringify({ resultList: [{ fonKodu: 'AAL', tarih: '2027-01-07', fiyat: 2.5 }] });
+    }
+    const readings = await tefasList('funds', 'YAT').read(
+      request,
+      istanbulTime('2027-01-07 11:00'),
+      []
+    );
+    expect(readings).toMatchObject([{ id: 'fund:AAL', bid: 2.5 }]);
+    expect(asked).toEqual(hosts);
+  });
+
+  test('the second host gives prices and history, and the funds keep their names', async () => {
+    const rig = await startPolled(['tefas/funds', 'tefas/history']);
+    const catalogue = await rig.get('/instruments');
+    rig.rewrite(HOSTS.tefas, failing(503));
+    await rig.after(24 * 60);
+    const { ask, close } = rig.truth.quote('fund:AAL');
+    expect(await rig.quote('fund:AAL')).toMatchObject({ last: ask, prevClose: close });
+    expect((await rig.history('fund:AAL', '1Y')).length).toBeGreaterThan(200);
+    expect(await rig.get('/instruments')).toEqual(catalogue);
+  });
+
+  test.each([403, 429])('a %d is not got round through the second host', async (status) => {
+    const rig = await startRig(['tefas/funds']);
+    rig.rewrite(HOSTS.tefas, failing(status));
+    await rig.tick();
+    expect([HOSTS.tefas, HOSTS.fonturkey].map((host) => rig.requestsTo(host).length)).toEqual([
+      1, 0,
+    ]);
   });
 
   test('the catalogue comes from the daily list, whole', async () => {

@@ -108,6 +108,25 @@ describe.skipIf(!DIR)('real recordings', () => {
     expect(await rig.quote('stock:THYAO')).toMatchObject({ last: 287.5, prevClose: 284.25 });
   });
 
+  test("Yahoo gives Apple's price at New York's close, and its split and dividend", async () => {
+    const rig = await replay(
+      'yahoo',
+      HOSTS.yahoo,
+      'yahoo/chart-AAPL-split-and-dividend.json',
+      '2025-02-20 12:00'
+    );
+    expect(await rig.quote('us:AAPL')).toMatchObject({
+      last: 244.87,
+      asOf: '2025-02-19T20:59:59.000Z',
+    });
+    expect((await rig.get('/actions?ids=us:AAPL'))[0].actions).toEqual([
+      { kind: 'split', date: '2020-08-31', isExDate: true, factor: 4, divisor: 1 },
+      { kind: 'dividend', date: '2020-11-06', gross: 0.205 },
+    ]);
+    const [{ start, prices }] = await rig.closes(['us:AAPL'], '2020-08-31');
+    expect([start, ...prices.slice(0, 2)]).toEqual(['2020-08-31', 129.04, 134.18]);
+  });
+
   test.each([
     ['2026-10-09', 49.1274],
     ['2016-03-15', 2.8852],

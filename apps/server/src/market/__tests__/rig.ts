@@ -79,6 +79,12 @@ async function startInstance(gatewayUrl, now, sourcesOn, sourcesOff = []) {
   };
 }
 
+export async function startPolled(...how) {
+  const rig = await startRig(...how);
+  await rig.tick();
+  return rig;
+}
+
 /** Only the named sources are on. Nothing is polled until the first `tick`. */
 export async function startRig(sourcesOn, startsAt = THURSDAY, exceptFeeds = []) {
   let clock = istanbulTime(startsAt);

@@ -61,9 +61,13 @@ export function valuationOf(price: GoodPrice, market?: Quote): Quote['valuation'
   }
 
   const moved = market.bid / last.gram;
-  const [bid, ask] = [round(last.bid * moved, 2), round(last.ask * moved, 2)];
-  if (Math.max(factorBetween(bid, price.bid), factorBetween(ask, price.ask)) < KEEPS_TO_MARKET)
-    return undefined;
+  const followed = { bid: round(last.bid * moved, 2), ask: round(last.ask * moved, 2) };
+  const drift = Math.max(
+    factorBetween(followed.bid, price.bid),
+    factorBetween(followed.ask, price.ask)
+  );
+  if (drift < KEEPS_TO_MARKET && isWorkingDay(istanbulDay(price.confirmedAt))) return undefined;
+  const { bid, ask } = drift < KEEPS_TO_MARKET ? price : followed;
   const asOf = Math.max(last.at, Date.parse(market.asOf ?? market.at));
   // On the third day of a feast, the move since the bank closed is not today's.
   const close = isWorkingDay(istanbulDay(asOf)) ? closeBefore(asOf, price.dealt) : undefined;

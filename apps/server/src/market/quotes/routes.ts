@@ -4,7 +4,7 @@ import { memoize, uniq } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import memoizeOne from 'memoize-one';
 import type { Api } from '../../context';
-import { isListedId, isStock, ALWAYS_QUOTED_IDS } from '../instruments';
+import { isListedId, ALWAYS_QUOTED_IDS } from '../instruments';
 import type { Board } from './board';
 import { DATA_ONLY, prepare, prepareStartingWith, sendPrepared, type Prepared } from '../prepared';
 import type { FirstLook } from './job';
@@ -23,7 +23,7 @@ interface Parts {
 /** Replies by list of ids. Every phone has its own list, so their parts are shared too. */
 function prepareReplies({ board, wanted, firstLook }: Parts) {
   const partOf = memoize((id: string) => {
-    if (isStock(id)) wanted.note(id);
+    if (isListedId(id)) wanted.note(id);
     const quote = board.quoteOf(id);
     return { json: quote ? [JSON.stringify(quote)] : [], unread: firstLook.isDue(id) ? [id] : [] };
   });

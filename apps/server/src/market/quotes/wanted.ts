@@ -5,10 +5,11 @@ import type { ServerContext } from '../../context';
 import { wantedStocks } from '../tables';
 
 const WANTED_FOR_MS = DAY_MS;
+export const REMEMBERED_FOR_MS = 14 * DAY_MS;
 const NOTE_AGAIN_AFTER_MS = 10 * MINUTE_MS;
 const MOST_WANTED = 5000;
 
-/** Which stocks anybody follows, across instances. Who asked is not kept. */
+/** Which stocks and funds anybody follows, across instances. Who asked is not kept. */
 export function createWantedStocks({ db, now }: ServerContext) {
   const notedAt = new LRUCache<string, number>({ max: MOST_WANTED });
   const unsaved = new Set<string>();
@@ -30,14 +31,14 @@ export function createWantedStocks({ db, now }: ServerContext) {
         .insert(wantedStocks)
         .values(rows)
         .onConflictDoUpdate({ target: wantedStocks.id, set: { askedAt } });
-      await db.delete(wantedStocks).where(lte(wantedStocks.askedAt, askedAt - WANTED_FOR_MS));
+      await db.delete(wantedStocks).where(lte(wantedStocks.askedAt, askedAt - REMEMBERED_FOR_MS));
     },
 
-    async list() {
+    async list(withinMs = WANTED_FOR_MS) {
       const rows = await db
         .select()
         .from(wantedStocks)
-        .where(gt(wantedStocks.askedAt, now() - WANTED_FOR_MS))
+        .where(gt(wantedStocks.askedAt, now() - withinMs))
         .orderBy(desc(wantedStocks.askedAt))
         .limit(MOST_WANTED);
       return rows.map(({ id }) => id);
