@@ -3,6 +3,7 @@ export { claimDatabase, retryOpening } from './claim';
 export { InsecurePageError, NewerDatabaseError } from './connection';
 export { loadDevice, useBook, useRecord, useRecords, useSetting, useUnreadCount } from './device';
 export * from './interruption';
+export { refigure } from './refigure';
 export { preferencesSchema, type Settings } from './settings';
 export { outbox, overruled, records, remains, visits } from './tables';
 export * from './transact';

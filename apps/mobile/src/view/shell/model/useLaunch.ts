@@ -3,12 +3,13 @@ import { once } from 'es-toolkit';
 import { useFonts } from 'expo-font';
 import { useState } from 'react';
 import { recallQuotes } from '~/entity/quote';
+import { recallRules } from '~/entity/rules';
 import { claimDatabase, loadDevice, retryOpening } from '~/shared/db';
 import { FONTS } from '~/shared/theme';
 
 const claimOnce = once(claimDatabase);
 
-/** Loads the fonts, the records and the last prices side by side. */
+/** Loads the fonts, the records and the last prices and rules side by side. */
 export function useLaunch() {
   const [fontsLoaded, fontError] = useFonts(FONTS);
   const [openElsewhere, setOpenElsewhere] = useState(false);
@@ -18,7 +19,7 @@ export function useLaunch() {
     queryFn: async () => {
       await claimOnce(() => setOpenElsewhere(true));
       setOpenElsewhere(false);
-      await Promise.all([recallQuotes(), loadDevice()]);
+      await Promise.all([recallQuotes(), recallRules(), loadDevice()]);
       return true;
     },
   });

@@ -6,15 +6,22 @@ import { useFormat } from '~/shared/format';
 import { Row } from '~/shared/ui';
 import { digitsOf } from '../../model/appearance';
 import { useInstrumentNames } from '../../model/useCatalogue';
-import { useIsStale, useQuote } from '../../model/useQuotes';
+import { useIsStale, useQuotes } from '../../model/useQuotes';
 import { InstrumentTile } from '../InstrumentTile';
 import { QuoteChange } from '../QuoteChange';
 
-export function InstrumentRow({ id, onPress }: { id: string; onPress: () => unknown }) {
+interface InstrumentRowProps {
+  id: string;
+  /** For a stock that nobody follows yet, whose price would cost the server a request. */
+  unpricedName?: string;
+  onPress: () => unknown;
+}
+
+export function InstrumentRow({ id, unpricedName, onPress }: InstrumentRowProps) {
   const format = useFormat();
   const { t } = useTranslation('markets');
-  const { title, subtitle } = useInstrumentNames()(id);
-  const quote = useQuote(id);
+  const { title, subtitle = unpricedName } = useInstrumentNames()(id);
+  const quote = useQuotes(unpricedName ? [] : [id]).get(id);
   const stale = useIsStale(quote?.at);
   return (
     <Row

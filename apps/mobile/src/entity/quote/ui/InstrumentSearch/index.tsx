@@ -1,10 +1,12 @@
 import type { Instrument } from '@kesedar/core/api';
 import { instrumentSearch, isSecurity } from '@kesedar/core/market';
+import { clsx } from 'clsx';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { List, Notice, SearchBox, Text } from '~/shared/ui';
 import { useCatalogue } from '../../model/useCatalogue';
+import { useWithUsStocks } from '../../model/useWithUsStocks';
 import { InstrumentRow } from './InstrumentRow';
 
 interface InstrumentSearchProps {
@@ -30,7 +32,8 @@ export function InstrumentSearch({
   const catalogue = useCatalogue();
   const search = useMemo(() => instrumentSearch(catalogue), [catalogue]);
   const matches = useMemo(() => (query ? search(query) : catalogue), [catalogue, search, query]);
-  const results = filter ? matches.filter((instrument) => filter(instrument, query)) : matches;
+  const { all, uncatalogued, isSearching } = useWithUsStocks(matches, query);
+  const results = filter ? all.filter((instrument) => filter(instrument, query)) : all;
 
   return (
     <View className="flex-1">
@@ -49,10 +52,19 @@ export function InstrumentSearch({
         data={results}
         keyExtractor={({ id }) => id}
         keyboardDismissMode="on-drag"
-        renderItem={({ item }) => <InstrumentRow id={item.id} onPress={() => onPick(item)} />}
+        renderItem={({ item }) => (
+          <InstrumentRow
+            id={item.id}
+            unpricedName={uncatalogued.includes(item) ? item.name : undefined}
+            onPress={() => onPick(item)}
+          />
+        )}
         ListEmptyComponent={
           catalogue.some(({ id }) => isSecurity(id)) ? (
-            <Text tone="muted" className="py-8 text-center">
+            <Text
+              tone="muted"
+              aria-hidden={isSearching}
+              className={clsx('py-8 text-center', isSearching && 'opacity-0')}>
               {t('search.none', { query })}
             </Text>
           ) : (

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { useDeferredValue } from 'react';
 import { PendingRatesRunner } from '~/entity/holding';
 import { QuoteRunner } from '~/entity/quote';
+import { RulesRunner } from '~/entity/rules';
 import { PromptHost, SheetHost, ToastHost } from '~/shared/ui';
 import { SyncRunner } from '~/widget/account';
 import { AppLock } from '~/widget/app-lock';
@@ -26,6 +27,7 @@ export function Navigation() {
           {!firstFrame && (
             <>
               <QuoteRunner />
+              <RulesRunner />
               <PendingRatesRunner />
               <ReminderRunner />
               <SyncRunner />

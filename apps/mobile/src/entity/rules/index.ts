@@ -1,0 +1,2 @@
+export { recallRules } from './api/rules';
+export { RulesRunner } from './ui/RulesRunner';
