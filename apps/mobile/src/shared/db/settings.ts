@@ -1,3 +1,4 @@
+import { sheetColumnsSchema } from '@kesedar/core/document';
 import { currencySchema } from '@kesedar/core/money';
 import { MAX_LEAD_DAYS } from '@kesedar/core/reminder';
 import { clockCorrectionSchema } from '@kesedar/core/sync';
@@ -21,6 +22,8 @@ const settingsSchema = preferencesSchema.extend({
   welcomed: z.boolean().default(false),
   unfinished: z.enum(['import', 'restore']).optional(),
   importConsented: z.boolean().default(false),
+  /** Which column is which, for the sheets whose columns the user had to name. */
+  sheetColumns: z.array(sheetColumnsSchema).default([]),
   session: z
     .object({
       userId: z.string(),

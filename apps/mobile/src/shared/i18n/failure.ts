@@ -4,7 +4,10 @@ import { i18n } from './instance';
 
 function kindOf(error: unknown) {
   if (error instanceof Refusal) return error.code;
-  if (isAxiosError(error)) return error.response?.status === 429 ? 'busy' : 'unreachable';
+  if (isAxiosError(error)) {
+    if (!error.response) return 'unreachable';
+    return error.response.status === 429 ? 'busy' : 'server';
+  }
   const cause = error instanceof Error ? error.cause : '';
   return /disk is full|SQLITE_FULL|disk I\/O|QuotaExceeded/i.test(`${error} ${cause}`)
     ? 'diskFull'

@@ -54,10 +54,12 @@ export const common = {
     unknown: 'That did not work, and nothing was changed. Try again.',
     diskFull: 'This device is out of space, so nothing was saved. Free some and try again.',
     unreachable: 'The server could not be reached. Check your connection and try again.',
+    server: 'The server ran into a problem. Try again in a moment.',
     busy: 'Too many tries. Wait a little and try again.',
     newer_record: 'That would damage a record from a newer Kesedar. Update the app first.',
     oversell: 'That would leave a sale with more than was held on its date.',
     edited_since_import: 'Edited since import; undo unavailable',
+    import_too_large: 'This document changes too many of your records at once. Import it in parts.',
   },
   errors: {
     required: 'Fill this in',

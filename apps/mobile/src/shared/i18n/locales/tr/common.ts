@@ -56,11 +56,13 @@ export const common: typeof english = {
     unknown: 'İşlem tamamlanamadı, hiçbir şey değişmedi. Tekrar deneyin.',
     diskFull: 'Cihazda yer kalmadığı için kaydedilemedi. Yer açıp tekrar deneyin.',
     unreachable: 'Sunucuya ulaşılamadı. Bağlantınızı kontrol edip tekrar deneyin.',
+    server: 'Sunucuda bir sorun oluştu. Birazdan tekrar deneyin.',
     busy: 'Çok fazla deneme yapıldı. Biraz bekleyip tekrar deneyin.',
     newer_record:
       'Bu işlem daha yeni bir Kesedar sürümüne ait bir kaydı bozar. Önce uygulamayı güncelleyin.',
     oversell: 'Bu işlemden sonra bir satış, o tarihte elinizde olan miktarı aşıyor.',
     edited_since_import: 'Yüklemeden sonra düzenlendi; geri alınamaz',
+    import_too_large: 'Bu belge aynı anda çok fazla kaydınızı değiştiriyor. Parça parça yükleyin.',
   },
   errors: {
     required: 'Bu alanı doldurun',
