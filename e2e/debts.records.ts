@@ -34,7 +34,8 @@ export const overdraft = [
       statementDay: 31,
     },
     [],
-    { id: 'draw', date: '2026-12-12' }
+    { id: 'draw', date: '2026-12-12' },
+    '2027-01-07'
   ),
   planMovement('kmh', { id: 'repaid', kind: 'payment', amount: 5_000_00, date: '2027-01-04' }),
 ];

@@ -113,7 +113,7 @@ test('the schedule of a mortgage two years old opens at its last paid instalment
 
   await chooseInMenu(page, 'Edit loan');
   await fill(page, { 'Start date': '2025-01-12' });
-  await expect(field(page, 'Reminder day')).toHaveValue('12');
+  await expect(field(page, 'Reminder day (instalments fall due)')).toHaveValue('12');
 });
 
 test('paid and corrected instalments survive new terms, a delete with Undo and a reload', async ({
@@ -159,9 +159,9 @@ test('an overdraft logs payments and draws, and never repays more than is used',
 }) => {
   await openWith(page, overdraft, '/overdraft/kmh');
   await tap(page, 'Add payment');
-  await fill(page, { Amount: '20000.01' });
+  await fill(page, { Amount: '21,000' });
   await tap(page, 'Save');
-  await see(page, 'This is more than is used on that date or after it');
+  await see(page, 'This is more than the balance and its interest on that date or after it');
   await fill(page, { Amount: '8000' });
   await tap(page, 'Save');
   await tap(page, 'Add draw');
@@ -183,7 +183,7 @@ test('the calendar lists what is overdue first, and takes each kind of payment i
   await openWith(page, [...card, ...loan(1), ...overdraft], '/debts');
   await see(page, '₺168,566.52', '₺10,593 is overdue');
   await tap(page, 'Payment calendar');
-  await see(page, 'Overdue', '18 days late', 'January 2027', '₺30,356.81');
+  await see(page, 'Overdue', '18 days late', 'January 2027', '₺30,400.15');
 
   await tap(page, /18 days late/);
   await tap(page, /^Mark as paid/);
@@ -192,7 +192,7 @@ test('the calendar lists what is overdue first, and takes each kind of payment i
   await tap(page, 'Paid the minimum ₺7,368.00');
   await see(page, '₺11,052.00');
   await tap(page, /Sun 31 Jan/);
-  await tap(page, 'Paid off the balance ₺20,000.00');
+  await tap(page, 'Paid off the balance with its interest ₺20,346.67');
   await see(page, '₺21,645.48');
 
   await tap(page, 'Back');
@@ -217,5 +217,5 @@ test('Settings says that reminders come on the phone, and lists them', async ({ 
   await tap(page, /^Remind me/);
   await tap(page, '7 days before, at 10:00');
   await tap(page, /^Coming reminders/);
-  await see(page, '13 Jan', 'Due 20 Jan · ₺10,593.48');
+  await see(page, '13 Jan', 'Instalment 3 of 12 · 20 Jan · ₺10,593.48');
 });

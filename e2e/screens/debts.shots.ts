@@ -5,7 +5,7 @@ const starting = (words) => new RegExp(`^${words}`);
 
 inEveryAppearance(
   'debts',
-  async ({ page, words: { common, debts, loans, overdrafts, reminders }, shoot }) => {
+  async ({ page, words: { common, debts, loans, overdrafts, reminders, worth }, shoot }) => {
     await page.clock.setSystemTime(NOW);
     await page.goto('/debts');
     await see(page, debts.empty.title);
@@ -48,7 +48,7 @@ inEveryAppearance(
     await see(page, loans.row.madeOf);
     await shoot('loan-instalment');
     await page.goto('/');
-    await see(page, debts.netWorth);
+    await see(page, worth.title);
     await shoot('net-worth');
     await tap(page, common.tabs.settings, 'tab');
     await tap(page, starting(reminders.coming));

@@ -3,7 +3,7 @@ import { toKurus, toLira } from '@kesedar/core/money';
 import { mapValues } from 'es-toolkit';
 import type { CaseRunner } from '../runner';
 
-interface LoanCase {
+export interface LoanCase {
   principal: string;
   monthlyRatePct: string;
   termMonths: number;
@@ -11,13 +11,15 @@ interface LoanCase {
   bsmvPct: string;
 }
 
+export const pricingOf = (given: LoanCase) => ({
+  principal: toKurus(given.principal),
+  monthlyRate: given.monthlyRatePct,
+  termMonths: given.termMonths,
+  kkdf: given.kkdfPct,
+  bsmv: given.bsmvPct,
+});
+
 export const run: CaseRunner<LoanCase> = (given) => {
-  const { instalment, rows } = amortise({
-    principal: toKurus(given.principal),
-    monthlyRate: given.monthlyRatePct,
-    termMonths: given.termMonths,
-    kkdf: given.kkdfPct,
-    bsmv: given.bsmvPct,
-  });
+  const { instalment, rows } = amortise(pricingOf(given));
   return { instalment: toLira(instalment), firstRow: rows[0] && mapValues(rows[0], toLira) };
 };

@@ -1,7 +1,9 @@
+import { assetEstimateSchema, assetSchema } from '../asset';
 import { cardSchema, cardSpendSchema, cardStatementSchema } from '../card';
 import { importBatchSchema } from '../document';
-import { instalmentSchema, loanSchema } from '../loan';
-import { overdraftDrawSchema, overdraftSchema } from '../overdraft';
+import { instalmentSchema, loanPrepaymentSchema, loanSchema } from '../loan';
+import { overdraftDrawSchema, overdraftInterestSchema, overdraftSchema } from '../overdraft';
+import { personDebtSchema, personRepaymentSchema } from '../person';
 import { holdingSchema, portfolioSnapshotSchema, transactionSchema } from '../portfolio';
 import { paymentSchema, type Entity, type FieldsOf, type RecordSchemas } from '../record';
 
@@ -14,8 +16,14 @@ export const RECORD_SCHEMAS: RecordSchemas = {
   Payment: paymentSchema,
   Loan: loanSchema,
   Instalment: instalmentSchema,
+  LoanPrepayment: loanPrepaymentSchema,
   Overdraft: overdraftSchema,
   OverdraftDraw: overdraftDrawSchema,
+  OverdraftInterest: overdraftInterestSchema,
+  PersonDebt: personDebtSchema,
+  PersonRepayment: personRepaymentSchema,
+  Asset: assetSchema,
+  AssetEstimate: assetEstimateSchema,
   ImportBatch: importBatchSchema,
   PortfolioSnapshot: portfolioSnapshotSchema,
 };
@@ -30,8 +38,14 @@ export const PARENT_FIELDS: { [E in Entity]: readonly (keyof FieldsOf<E>)[] } = 
   Payment: ['targetId'],
   Loan: [],
   Instalment: ['parentId'],
+  LoanPrepayment: ['loanId'],
   Overdraft: [],
   OverdraftDraw: ['overdraftId'],
+  OverdraftInterest: ['overdraftId'],
+  PersonDebt: [],
+  PersonRepayment: ['debtId'],
+  Asset: [],
+  AssetEstimate: ['assetId'],
   ImportBatch: [],
   PortfolioSnapshot: [],
 };

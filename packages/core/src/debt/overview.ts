@@ -1,7 +1,6 @@
 import { mapValues, partition, sumBy } from 'es-toolkit';
 import type { Book } from '../book';
 import type { Day } from '../calendar';
-import { Big, toDecimal, toLira, type Decimal, type Kurus } from '../money';
 import { duesOf, type Accounts } from './dues';
 import { isOutgoing, liraTotalOf, type UnitQuotes } from './sums';
 import { DEBT_KINDS, DEBT_SOURCES, DUE_SOURCES, type DebtKind } from './table';
@@ -41,13 +40,3 @@ export type DebtOverview = ReturnType<typeof priceDebts>;
 
 export const debtOverview = (book: Book, today: Day, quotes: UnitQuotes = new Map()) =>
   priceDebts(debtsOf(book, today), quotes);
-
-/** Portfolio − total owed, in a currency worth `liraPerUnit`. Unknown while either is unknown. */
-export const netWorth = (
-  portfolioValueTry: Decimal | null,
-  totalOwed: Kurus,
-  liraPerUnit: Big.BigSource | null | undefined
-): Decimal | null =>
-  portfolioValueTry === null || !liraPerUnit
-    ? null
-    : toDecimal(new Big(portfolioValueTry).minus(toLira(totalOwed)).div(liraPerUnit));

@@ -6,7 +6,7 @@ import type { DueOn } from './source';
  * the same due takes the next id, and leaves the first as it was.
  */
 export function paymentIdFor(
-  { debt, key }: DueOn<string, { id: string }>,
+  { debt, key }: Pick<DueOn<string, { id: string }>, 'debt' | 'key'>,
   way: string,
   recorded: readonly { id: string }[]
 ) {

@@ -1,6 +1,7 @@
 import { cardDebt } from './kinds/card';
 import { loanDebt } from './kinds/loan';
 import { overdraftDebt } from './kinds/overdraft';
+import { personDebt } from './kinds/person';
 import type { DebtSource, DueSource } from './source';
 
 /** Every kind of debt, in the order screens list them. */
@@ -8,6 +9,7 @@ const debts = {
   card: cardDebt,
   loan: loanDebt,
   overdraft: overdraftDebt,
+  person: personDebt,
 };
 
 /** The debts, and whatever else has dates without being one. */

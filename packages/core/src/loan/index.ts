@@ -1,8 +1,11 @@
-export { amortise } from './annuity';
+export { amortise, feesIn, type InstalmentParts } from './annuity';
 export * from './forms';
-export * from './payoff';
+export * from './payment-forms';
+export { fallsShort, loanPayoff } from './payoff';
+export * from './prepayment';
+export * from './printed-plan';
 export * from './proposals';
 export * from './records';
-export * from './schedule';
 export * from './repayment';
+export * from './schedule';
 export * from './writes';

@@ -1,31 +1,55 @@
-import { partition } from 'es-toolkit';
+import { partition, sumBy } from 'es-toolkit';
 import { daysBetween, type Day } from '../calendar';
-import { percentOf, taxedInterest, totalCharges } from '../money';
+import { percentOf, taxedInterest, totalCharges, type Kurus } from '../money';
 import { HOUSING_CLOSING_FEE, ruleOn } from '../regulation';
+import { deferredCharges, rowsUntilPrincipal } from './plan';
 import type { Loan } from './records';
-import { scheduleTotals, type LoanRepayment } from './repayment';
+import { scheduleTotals, type ScheduleRow } from './schedule';
 
-function closingFeeRate({ kind }: Loan, monthsLeft: number, day: Day) {
-  if (kind !== 'housing') return '0';
-  const { lowUpToMonths, low, high } = ruleOn(HOUSING_CLOSING_FEE, day);
-  return monthsLeft <= lowUpToMonths ? low : high;
+export interface OpenLoan {
+  loan: Loan;
+  rows: readonly ScheduleRow[];
+  unpaid: readonly ScheduleRow[];
+}
+
+/** The most a bank may charge on principal repaid early, and the day that ceiling dates from. */
+export function earlyFeeCeiling({ kind }: Loan, monthsLeft: number, day: Day) {
+  const { lowUpToMonths, low, high, from } = ruleOn(HOUSING_CLOSING_FEE, day);
+  const onHousing = monthsLeft <= lowUpToMonths ? low : high;
+  return { feeRate: kind === 'housing' ? onHousing : '0', feeRateFrom: from };
+}
+
+/** Interest and taxes on `balance` from the instalment `last`, or from the draw, to `day`. */
+export function chargesSince(loan: Loan, last: ScheduleRow | undefined, balance: Kurus, day: Day) {
+  const days = Math.max(0, daysBetween(last?.dueDate ?? loan.startDate, day));
+  return totalCharges(taxedInterest(loan).billDays({ balance, days }));
 }
 
 /** What closing the loan on `day` would take, and the interest and taxes that it would spare. */
-export function loanPayoff({ loan, rows, unpaid, remainingPrincipal }: LoanRepayment, day: Day) {
+export function loanPayoff({ loan, rows, unpaid }: OpenLoan, day: Day) {
   const [past, coming] = partition(rows, (row) => row.dueDate <= day);
   const late = scheduleTotals(unpaid.filter((row) => row.dueDate <= day));
   const early = scheduleTotals(unpaid.filter((row) => row.dueDate > day));
 
-  const [current] = coming;
-  const days = Math.max(0, daysBetween(past.at(-1)?.dueDate ?? loan.startDate, day));
-  const running = totalCharges(taxedInterest(loan).billDays({ balance: early.principal, days }));
-  const accrued = current && !current.paid ? Math.min(running, totalCharges(current)) : 0;
+  const last = past.at(-1);
+  const running =
+    chargesSince(loan, last, early.principal, day) +
+    deferredCharges(loan, early.principal, last, coming);
+  const toBill = rowsUntilPrincipal(coming).filter((row) => !row.paid);
+  const accrued = Math.min(running, sumBy(toBill, totalCharges));
 
+  const principal = late.principal + early.principal;
   const interest = late.cost + accrued;
   const saved = early.cost - accrued;
-  const feeRate = closingFeeRate(loan, coming.length, day);
+  const ceiling = earlyFeeCeiling(loan, coming.length, day);
   // The fee makes up for lost interest, so it never exceeds it.
-  const fee = Math.min(percentOf(early.principal, feeRate), saved);
-  return { interest, feeRate, fee, saved, total: remainingPrincipal + interest + fee };
+  const fee = Math.min(percentOf(early.principal, ceiling.feeRate), saved);
+  return { principal, interest, ...ceiling, fee, saved, total: principal + interest + fee };
 }
+
+/** A bank may let off some interest or its fee, and our figure may be a little out. No more. */
+const SHORT_OF_PRINCIPAL_PERCENT = 95;
+
+/** Whether an amount is too small to have closed a loan with this much principal left. */
+export const fallsShort = ({ amount, principal }: { amount: Kurus; principal: Kurus }) =>
+  amount < percentOf(principal, SHORT_OF_PRINCIPAL_PERCENT);

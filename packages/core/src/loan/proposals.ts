@@ -2,14 +2,19 @@ import { range } from 'es-toolkit';
 import type { z } from 'zod';
 import { dayOfMonth, type Day } from '../calendar';
 import { kurusText, type Proposals } from '../form';
-import { INTEREST_TAXES, ruleOn } from '../regulation';
-import { loanTermsForm, type loanForm } from './forms';
+import { instalmentDate, storedFirstDate } from './dates';
+import { chosenFirstDate, loanFields } from './forms';
 import type { Loan } from './records';
-import { instalmentDate } from './schedule';
+import { usualTaxes } from './taxes';
 
-type Values = z.input<ReturnType<typeof loanForm>>;
+type Values = z.input<typeof loanFields>;
 
-const datesForm = loanTermsForm.pick({ startDate: true, reminderDay: true, termMonths: true });
+const datesForm = loanFields.pick({
+  startDate: true,
+  firstDueDate: true,
+  reminderDay: true,
+  termMonths: true,
+});
 
 export const loanFormValues = (loan: Loan | undefined, today: Day): Values => ({
   kind: loan?.kind ?? 'personal',
@@ -21,25 +26,27 @@ export const loanFormValues = (loan: Loan | undefined, today: Day): Values => ({
   reminderDay: String(loan?.reminderDay ?? ''),
   kkdf: loan?.kkdf ?? '',
   bsmv: loan?.bsmv ?? '',
+  firstDueDate: (loan && chosenFirstDate(loan)) ?? '',
+  bankInstalment: kurusText(loan?.bankInstalment),
   alreadyPaid: '0',
 });
 
 function countPastInstalments(values: Values, today: Day) {
-  const dates = datesForm.safeParse(values).data;
-  return dates
-    ? range(dates.termMonths).filter((index) => instalmentDate(dates, index + 1) < today).length
-    : 0;
+  const typed = datesForm.safeParse(values).data;
+  if (!typed) return 0;
+  const dates = { ...typed, firstDueDate: storedFirstDate(typed) };
+  return range(dates.termMonths).filter((index) => instalmentDate(dates, index + 1) < today).length;
 }
 
 export function loanProposals(today: Day): Proposals<Values> {
-  const taxes = ({ kind }: Values) =>
-    kind === 'housing' ? { kkdf: '0', bsmv: '0' } : ruleOn(INTEREST_TAXES, today);
+  const taxes = ({ kind, startDate }: Values) => usualTaxes(kind, startDate || today);
   return {
-    kkdf: { from: ['kind'], value: (values) => taxes(values).kkdf },
-    bsmv: { from: ['kind'], value: (values) => taxes(values).bsmv },
+    kkdf: { from: ['kind', 'startDate'], value: (values) => taxes(values).kkdf },
+    bsmv: { from: ['kind', 'startDate'], value: (values) => taxes(values).bsmv },
     reminderDay: {
-      from: ['startDate'],
-      value: ({ startDate }) => String(dayOfMonth(startDate || today)),
+      from: ['startDate', 'firstDueDate'],
+      value: ({ startDate, firstDueDate }) =>
+        String(dayOfMonth(firstDueDate || startDate || today)),
     },
     // A saved loan's payments are records of their own.
     alreadyPaid: { from: [], value: (values) => String(countPastInstalments(values, today)) },

@@ -33,6 +33,9 @@ export const loanSchema = z.object({
   reminderDay: z.int().min(1).max(31),
   kkdf: decimalSchema,
   bsmv: decimalSchema,
+  /** Where the first period is not one month. Its interest then follows its days. */
+  firstDueDate: daySchema.optional(),
+  bankInstalment: kurusSchema.positive().optional(),
   /** The bank's whole plan, a row for each month of the term. It wins over the formula. */
   printedRows: z.array(printedRowSchema).min(1).max(MAX_LOAN_MONTHS).optional(),
 });
@@ -51,9 +54,28 @@ export const instalmentSchema = z.object({
 });
 export type Instalment = Stored<typeof instalmentSchema>;
 
+export const PREPAYMENT_EFFECTS = ['instalment', 'term'] as const;
+
+/** Principal paid ahead of the schedule. */
+export const loanPrepaymentSchema = z.object({
+  loanId: recordIdSchema,
+  date: daySchema,
+  /** How many instalments come before it. Only those after them change. */
+  after: z.int().min(0).max(MAX_LOAN_MONTHS),
+  amount: kurusSchema.positive(),
+  lowers: z.enum(PREPAYMENT_EFFECTS),
+  /** Paid with it: the interest and taxes on that amount since the last instalment, and a fee. */
+  charges: partSchema,
+  fee: partSchema,
+  /** The lowered instalment, where the bank's differs from the formula's. */
+  bankInstalment: kurusSchema.positive().optional(),
+});
+export type Prepayment = z.infer<typeof loanPrepaymentSchema> & { id: string };
+
 declare module '../record/entities' {
   interface RecordSchemas {
     Loan: typeof loanSchema;
     Instalment: typeof instalmentSchema;
+    LoanPrepayment: typeof loanPrepaymentSchema;
   }
 }

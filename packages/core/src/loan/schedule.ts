@@ -1,11 +1,12 @@
-import { addMonths, dayInMonth, monthOf, type Day } from '../calendar';
+import { sortBy, sumBy } from 'es-toolkit';
+import type { Day } from '../calendar';
 import { taxedInterest, type Kurus } from '../money';
-import { amortise, instalmentOf, type InstalmentParts } from './annuity';
-import type { Instalment, LoanTerms } from './records';
+import { feesIn, instalmentOf, type InstalmentParts } from './annuity';
+import { instalmentDate } from './dates';
+import { openingPlan, planAfter } from './plan';
+import type { Instalment, LoanTerms, Prepayment } from './records';
 
-type LoanDates = Pick<LoanTerms, 'startDate' | 'reminderDay'>;
-
-type Mark = Pick<Instalment, 'no' | 'paid' | 'amount' | 'dueDate'>;
+export type Mark = Pick<Instalment, 'no' | 'paid' | 'amount' | 'dueDate'>;
 
 export interface ScheduleRow extends InstalmentParts {
   no: number;
@@ -17,38 +18,67 @@ export interface ScheduleRow extends InstalmentParts {
   mark?: Mark;
 }
 
-export const instalmentDate = ({ startDate, reminderDay }: LoanDates, no: number) =>
-  dayInMonth(addMonths(monthOf(startDate), no), reminderDay);
+export interface PrepaidRow extends InstalmentParts {
+  prepayment: Prepayment;
+}
+
+/** Each column of the given rows, summed. `cost` is everything but the principal. */
+export function scheduleTotals(rows: readonly InstalmentParts[]) {
+  const amount = sumBy(rows, (row) => row.amount);
+  const principal = sumBy(rows, (row) => row.principal);
+  return {
+    amount,
+    principal,
+    cost: amount - principal,
+    interest: sumBy(rows, (row) => row.interest),
+    kkdf: sumBy(rows, (row) => row.kkdf),
+    bsmv: sumBy(rows, (row) => row.bsmv),
+  };
+}
 
 /**
  * A corrected amount changes that row's interest and taxes. Only where there are none to change
  * does its principal move, and the last row makes up the difference.
  */
-export function loanSchedule(terms: LoanTerms, marks: readonly Mark[] = []) {
+export function loanSchedule(
+  terms: LoanTerms,
+  marks: readonly Mark[] = [],
+  prepayments: readonly Prepayment[] = []
+) {
   const interest = taxedInterest(terms);
   const markByNo = new Map(marks.map((mark) => [mark.no, mark]));
-  const { instalment, rows: formulaRows } = amortise(terms);
-  const computedRows = terms.printedRows ?? formulaRows;
+  const rows: ScheduleRow[] = [];
+  let plan = openingPlan(terms);
   let balance = terms.principal;
 
-  const rows = computedRows.map((computed, index): ScheduleRow => {
-    const no = index + 1;
+  function addRow(planned: InstalmentParts) {
+    const no = rows.length + 1;
     const mark = markByNo.get(no);
-    const amount = mark?.amount ?? computed.amount;
+    const amount = mark?.amount ?? planned.amount;
     const principal =
-      no === terms.termMonths
+      no === plan.rows.length
         ? balance
-        : Math.min(balance, amount, interest.isFree ? amount : computed.principal);
-    const charges = mark?.amount ? interest.split(Math.max(0, amount - principal)) : computed;
+        : Math.min(balance, amount, interest.isFree && mark?.amount ? amount : planned.principal);
+    const parts = instalmentOf(
+      principal,
+      mark?.amount ? interest.split(Math.max(0, amount - principal)) : planned
+    );
+    if (!mark?.amount) parts.amount += feesIn(planned);
     balance -= principal;
-    return {
-      no,
-      dueDate: mark?.dueDate ?? terms.printedRows?.[index]?.dueDate ?? instalmentDate(terms, no),
-      balance,
-      paid: mark?.paid ?? false,
-      mark,
-      ...instalmentOf(principal, charges),
-    };
+    const dueDate = mark?.dueDate ?? instalmentDate(terms, no);
+    rows.push({ no, dueDate, balance, paid: mark?.paid ?? false, mark, ...parts });
+  }
+
+  const prepaid = sortBy(prepayments, ['after', 'date', 'id']).map((prepayment): PrepaidRow => {
+    plan.rows.slice(rows.length, prepayment.after).forEach(addRow);
+    plan = planAfter(prepayment, balance, plan, terms);
+    const parts = instalmentOf(
+      Math.min(prepayment.amount, balance),
+      interest.split(prepayment.charges)
+    );
+    balance -= parts.principal;
+    return { prepayment, ...parts, amount: parts.amount + prepayment.fee };
   });
-  return { instalment, rows };
+  plan.rows.slice(rows.length).forEach(addRow);
+  return { instalment: plan.instalment, rows, prepaid };
 }

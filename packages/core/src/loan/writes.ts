@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import { put, remove, repeatableId, type Payment, type Records, type Write } from '../record';
-import type { Instalment, LoanTerms } from './records';
+import type { Instalment, LoanTerms, Prepayment } from './records';
 import type { ScheduleRow } from './schedule';
 
 /** Changes what is set on one row and keeps the rest. */
@@ -25,6 +25,14 @@ export const planLoan = (id: string, terms: LoanTerms, alreadyPaid = 0): Write[]
   ...range(alreadyPaid).map((index) => planInstalment(id, { no: index + 1 }, { paid: true })),
 ];
 
+/** The bank draws a new plan, so figures copied from the old one leave the rows still to pay. */
+export const planPrepayment = (prepayment: Prepayment, unpaid: readonly ScheduleRow[]): Write[] => [
+  put('LoanPrepayment', prepayment),
+  ...unpaid
+    .filter(({ no, mark }) => no > prepayment.after && mark?.amount)
+    .map((row) => planInstalment(prepayment.loanId, row, { amount: undefined })),
+];
+
 /** A loan is closed for as long as this payment exists. */
 export const planLoanClosing = (loanId: string, paid: Pick<Payment, 'amount' | 'date'>): Write =>
   put('Payment', {
@@ -34,10 +42,16 @@ export const planLoanClosing = (loanId: string, paid: Pick<Payment, 'amount' | '
     targetType: 'loan',
   });
 
-export const planLoanRemoval = (book: Records<'Instalment' | 'Payment'>, id: string): Write[] => [
+export const planLoanRemoval = (
+  book: Records<'Instalment' | 'LoanPrepayment' | 'Payment'>,
+  id: string
+): Write[] => [
   remove('Loan', id),
   ...book.Instalment.filter((mark) => mark.parentId === id).map((mark) =>
     remove('Instalment', mark.id)
+  ),
+  ...book.LoanPrepayment.filter(({ loanId }) => loanId === id).map((paid) =>
+    remove('LoanPrepayment', paid.id)
   ),
   ...book.Payment.filter((paid) => paid.targetId === id).map((paid) => remove('Payment', paid.id)),
 ];

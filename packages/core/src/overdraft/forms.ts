@@ -9,17 +9,12 @@ import {
   wholeNumberField,
 } from '../form';
 import { monthlyRateField } from '../loan';
-import { MOVEMENT_KINDS, netDrawn, type Movement, type OverdraftUsage } from './usage';
+import { interestBefore, type MovementEntry } from './entry';
+import { isInterestKind, MOVEMENT_KINDS, netDrawn, overpaidBy } from './log';
+import type { OverdraftUsage } from './usage';
 
-type Line = Omit<Movement, 'id'>;
-
-/** Zero, or the furthest that the balance stood below zero at the end of any day. */
-const deepestCredit = (log: readonly Line[]) =>
-  Math.min(0, ...log.map(({ date }) => netDrawn(log.filter((line) => line.date <= date))));
-
-/** Whether a change to the log would repay, on some day, more than had been drawn by then. */
-export const overpays = (before: readonly Line[], after: readonly Line[]) =>
-  deepestCredit(after) < deepestCredit(before);
+/** The bank's interest may pass the estimate. Beyond this many times it, the amount is a slip. */
+const MOST_TIMES_ESTIMATE = 2;
 
 export const overdraftCostForm = z.object({
   used: kurusField({ allowZero: true }),
@@ -27,31 +22,39 @@ export const overdraftCostForm = z.object({
   statementDay: wholeNumberField(1, 31),
 });
 
-export const overdraftForm = overdraftCostForm
-  .extend({ bank: requiredLabelField, limit: kurusField() })
-  .refine(({ used, limit }) => used <= limit, underField('used', 'overdrafts:errors.aboveLimit'));
+/** Interest may have taken an edited one over its limit already. */
+export const overdraftForm = (today: Day, edited?: OverdraftUsage) =>
+  overdraftCostForm
+    .extend({ bank: requiredLabelField, limit: kurusField(), since: dayField({ notAfter: today }) })
+    .refine(
+      ({ used, limit }) => used <= Math.max(limit, edited?.used ?? 0),
+      underField('used', 'overdrafts:errors.aboveLimit')
+    );
 
-export function movementForm(
-  { overdraft, movements, used }: OverdraftUsage,
-  today: Day,
-  editedId?: string
-) {
-  const others = movements.filter(({ id }) => id !== editedId);
-  return z
+function entryFault(entry: MovementEntry, usage: OverdraftUsage) {
+  const { overdraft, movements, used } = usage;
+  const log = [...movements.filter(({ id }) => id !== entry.id), entry];
+  if (!isInterestKind(entry.kind) && netDrawn(log) > Math.max(overdraft.limit, used))
+    return 'aboveLimit';
+  const excess = overpaidBy(movements, log);
+  if (entry.kind !== 'payment') return excess > 0 ? 'alreadyRepaid' : undefined;
+  const { billed, accrued } = interestBefore(entry, usage);
+  return excess > MOST_TIMES_ESTIMATE * (billed.amount + accrued) ? 'aboveUsed' : undefined;
+}
+
+export const movementForm = (usage: OverdraftUsage, today: Day, id = '') =>
+  z
     .object({
       kind: z.enum(MOVEMENT_KINDS),
       amount: kurusField(),
       date: dayField({ notAfter: today }),
     })
     .superRefine((line, context) => {
-      const log = [...others, line];
-      const refuse = (reason: string) =>
+      const fault = entryFault({ ...line, id }, usage);
+      if (fault)
         context.addIssue({
           code: 'custom',
           path: ['amount'],
-          message: `overdrafts:errors.${reason}`,
+          message: `overdrafts:errors.${fault}`,
         });
-      if (netDrawn(log) > Math.max(overdraft.limit, used)) refuse('aboveLimit');
-      if (overpays(movements, log)) refuse(line.kind === 'draw' ? 'alreadyRepaid' : 'aboveUsed');
     }, onceFieldsPass);
-}

@@ -17,9 +17,18 @@ export const overdraftDrawSchema = z.object({
   date: daySchema,
 });
 
+/** Interest and taxes of one statement, paid or added to the balance. */
+export const overdraftInterestSchema = overdraftDrawSchema.extend({
+  addedToBalance: z.boolean(),
+  statementDate: daySchema,
+  /** It is the bank's own figure, so nothing of the estimate stays due. */
+  settles: z.boolean(),
+});
+
 declare module '../record/entities' {
   interface RecordSchemas {
     Overdraft: typeof overdraftSchema;
     OverdraftDraw: typeof overdraftDrawSchema;
+    OverdraftInterest: typeof overdraftInterestSchema;
   }
 }

@@ -1,14 +1,22 @@
 export { debtMenu } from './model/debtMenu';
-export { offerNewDebt, startDebt } from './model/newDebt';
+export { offerNewDebt } from './model/newDebt';
 export { RATE_DIGITS } from './model/rateDigits';
-export { sumText, totalText } from './model/sumText';
+export { sumsText, sumText, totalText } from './model/sumText';
 export { DEBT_DISPLAYS, debtPath } from './model/table';
-export { useDebtOverview, useDebts, useLoan, useNextDue, useOverdraft } from './model/useDebts';
+export {
+  useDebtOverview,
+  useDebts,
+  useLoan,
+  useNextDue,
+  useOverdraft,
+  usePersonDebt,
+} from './model/useDebts';
 export { useDueWords, type DueWords } from './model/useDueWords';
 export { useLoanName } from './model/useLoanName';
 export { usePayDue } from './model/usePayDue';
 export { AmountOffers } from './ui/AmountOffers';
 export { BalanceGauge } from './ui/BalanceGauge';
+export { DebtRows } from './ui/DebtRows';
 export { DebtTile } from './ui/DebtTile';
 export { DueNotice } from './ui/DueNotice';
 export { HeadlineNotice } from './ui/HeadlineNotice';

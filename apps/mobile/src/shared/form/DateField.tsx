@@ -1,36 +1,50 @@
 import type { Day } from '@kesedar/core/calendar';
+import clsx from 'clsx';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useFormat } from '../format';
 import { useToday } from '../lib';
-import { Icon, Text } from '../ui';
+import { Icon, IconButton, Text } from '../ui';
 import { DayPicker } from './DayPicker';
 import { fieldBoxClass, FieldFrame, type FieldProps } from './FieldFrame';
 import { useField } from './useField';
 
 interface DateFieldProps extends FieldProps {
   max?: Day;
+  /** What no date means. A field that has one can be emptied again. */
+  placeholder?: string;
   onEdit?: (day: Day) => void;
 }
 
-export function DateField({ name, max, onEdit, ...frame }: DateFieldProps) {
+export function DateField({ name, max, placeholder, onEdit, ...frame }: DateFieldProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
   const { value, error, change } = useField(name, onEdit);
-  const day = value ? format.day(value) : t('choose');
+  const day = value ? format.day(value) : (placeholder ?? t('choose'));
   return (
     <FieldFrame {...frame} error={error}>
-      <DayPicker
-        label={frame.label}
-        value={value}
-        max={max}
-        onChange={change}
-        className={fieldBoxClass(error)}>
-        <Text size="row" tone={value ? 'ink' : 'muted'} className="flex-1">
-          {value === today ? t('todayIs', { day }) : day}
-        </Text>
-        <Icon name="calendar-outline" size={20} tone="muted" />
-      </DayPicker>
+      <View className="flex-row items-center">
+        <DayPicker
+          label={frame.label}
+          value={value}
+          max={max}
+          onChange={change}
+          className={clsx(fieldBoxClass(error), 'flex-1')}>
+          <Text size="row" tone={value ? 'ink' : 'muted'} className="flex-1">
+            {value === today ? t('todayIs', { day }) : day}
+          </Text>
+          <Icon name="calendar-outline" size={20} tone="muted" />
+        </DayPicker>
+        {placeholder !== undefined && value !== '' && (
+          <IconButton
+            icon="close-circle-outline"
+            tone="muted"
+            label={t('clear')}
+            onPress={() => change('')}
+          />
+        )}
+      </View>
     </FieldFrame>
   );
 }

@@ -1,10 +1,12 @@
 export * from './ChoiceField';
 export * from './DateField';
+export * from './DeleteButton';
 export * from './FieldFrame';
 export * from './FormScreen';
 export * from './NumberField';
 export { TextField } from './TextField';
 export * from './useDiscardGuard';
+export * from './useEdited';
 export * from './useField';
 export * from './useProposals';
 export * from './useSchemaForm';

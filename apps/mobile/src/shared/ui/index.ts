@@ -20,6 +20,7 @@ export * from './Panel';
 export * from './PillSwitch';
 export * from './ProgressBar';
 export * from './Prompts';
+export * from './recordMenu';
 export * from './Row';
 export * from './Screen';
 export * from './SearchBox';

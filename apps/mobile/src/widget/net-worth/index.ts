@@ -1,1 +1,2 @@
+export { useNetWorth } from './model/useNetWorth';
 export { NetWorthCard } from './ui/NetWorthCard';

@@ -67,3 +67,34 @@ export const faultsIn = (schema, values) =>
       .reverse()
       .map(({ path, message }) => [path[0], message.split(' ')[0]])
   );
+
+export const borrowedCoins = {
+  id: 'coins',
+  person: 'Aunt',
+  direction: 'borrowed',
+  unit: 'quarter-gold',
+  amount: 5_00,
+  date: '2026-06-01',
+};
+
+/** Constructed prices. */
+export const quotes = new Map(
+  [
+    ['usd', 48, 48.1],
+    ['eur', 56.11, 56.3],
+    ['gram-gold', 7_000, 7_010],
+    ['quarter-gold', 11_450, 11_590],
+    ['stock:THYAO', 291.37, 291.37],
+  ].map(([instrumentId, bid, ask]) => [
+    instrumentId,
+    {
+      instrumentId,
+      bid,
+      ask,
+      last: bid,
+      prevClose: bid,
+      at: '2027-01-07T11:00:00.000Z',
+      source: 'test',
+    },
+  ])
+);

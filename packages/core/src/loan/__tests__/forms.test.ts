@@ -19,6 +19,8 @@ const typed = {
   ...mapValues(personalLoan, String),
   name: '',
   principal: '100000',
+  firstDueDate: '',
+  bankInstalment: '',
   alreadyPaid: '2',
 };
 const [repayment] = loanRepayments(bookOf(planLoan('loan', personalLoan, 6)));
@@ -36,6 +38,9 @@ describe('loan forms', () => {
     ['principal', '-5', 'notPositive'],
     ['monthlyRate', '45', 'debts:errors.rateTooHigh'],
     ['reminderDay', '32', 'outOfRange'],
+    ['firstDueDate', '2026-11-20', 'loans:errors.firstDate'],
+    ['bankInstalment', '1059.35', 'loans:errors.instalmentUnfit'],
+    ['bankInstalment', '105934.80', 'loans:errors.instalmentUnfit'],
     ['alreadyPaid', '13', 'loans:errors.paidAboveTerm'],
   ])('refuses %s "%s" under that field alone', (field, text, fault) => {
     expect(faultsIn(loanForm(), { ...typed, [field]: text })).toEqual({ [field]: fault });

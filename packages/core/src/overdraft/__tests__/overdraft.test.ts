@@ -24,7 +24,7 @@ const book = bookOf(
 
 describe('overdraft estimate', () => {
   it('is 43.33 a day on 20,000 at 5%, and the unrounded day times the period', () => {
-    expect(overdraftEstimate(salaryAccount, 20_000_00, today)).toEqual({
+    expect(overdraftEstimate(salaryAccount, 20_000_00, today)).toMatchObject({
       daily: 43_33,
       monthly: 1_343_33,
       periodDays: 31,
@@ -80,11 +80,13 @@ describe('overdraft log', () => {
 describe('overdraft forms', () => {
   it.each([
     ['payment', '15000', today, undefined, undefined],
-    ['payment', '15000.01', today, undefined, 'aboveUsed'],
-    ['payment', '5000.01', '2027-01-02', undefined, 'aboveUsed'],
+    ['payment', '15180', today, undefined, undefined],
+    ['payment', '15400', today, undefined, 'aboveUsed'],
+    ['payment', '5100', '2027-01-02', undefined, 'aboveUsed'],
     ['payment', '20000', '2027-01-03', '2027-01-03', undefined],
     ['draw', '35000', today, undefined, undefined],
     ['draw', '35000.01', today, undefined, 'aboveLimit'],
+    ['interestAdded', '35000.01', today, undefined, undefined],
     ['draw', '14000', '2027-01-01', 'opening', 'alreadyRepaid'],
   ])('a %s of %s on %s in place of %s: %s', (kind, amount, date, editedId, reason) => {
     const faults = faultsIn(movementForm(usageIn(book), today, editedId), {
@@ -96,8 +98,15 @@ describe('overdraft forms', () => {
   });
 
   it('refuses a balance above the limit, once there is a limit to compare with', () => {
-    const typed = { bank: 'Bank', limit: '100', used: '101', monthlyRate: '5', statementDay: '31' };
-    expect(faultsIn(overdraftForm, typed)).toEqual({ used: 'overdrafts:errors.aboveLimit' });
-    expect(faultsIn(overdraftForm, { ...typed, limit: '' })).toEqual({ limit: 'required' });
+    const typed = {
+      bank: 'Bank',
+      limit: '100',
+      used: '101',
+      monthlyRate: '5',
+      statementDay: '31',
+      since: today,
+    };
+    expect(faultsIn(overdraftForm(today), typed)).toEqual({ used: 'overdrafts:errors.aboveLimit' });
+    expect(faultsIn(overdraftForm(today), { ...typed, limit: '' })).toEqual({ limit: 'required' });
   });
 });

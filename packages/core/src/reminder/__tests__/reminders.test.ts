@@ -101,10 +101,10 @@ describe('what is reminded', () => {
     expect(daysOf(bookOf(cardWithPlan, cardPayment(400_00)), clock)).toEqual(all.slice(1));
   });
 
-  it('reminds of a missed statement before it falls due again', () => {
+  it('reminds of a missed statement, with its interest, before it falls due again', () => {
     expect(plan(bookOf(cardWithPlan), '2027-03-20T08:00')).toMatchObject([
-      { day: '2027-04-09', due: { amount: 1_200_00 } },
-      { day: '2027-04-12', due: { amount: 1_200_00 } },
+      { day: '2027-04-09', due: { amount: 1_250_27 } },
+      { day: '2027-04-12', due: { amount: 1_250_27 } },
     ]);
   });
 

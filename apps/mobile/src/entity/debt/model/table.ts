@@ -3,11 +3,13 @@ import type { DebtDisplay, DueDisplay } from './display';
 import { cardDisplay } from './kinds/card';
 import { loanDisplay } from './kinds/loan';
 import { overdraftDisplay } from './kinds/overdraft';
+import { personDisplay } from './kinds/person';
 
 export const DEBT_DISPLAYS: { [Kind in DebtKind]: DebtDisplay<Kind> } = {
   card: cardDisplay,
   loan: loanDisplay,
   overdraft: overdraftDisplay,
+  person: personDisplay,
 };
 
 const DUE_DISPLAYS: { [Kind in DueKind]: DueDisplay<Kind> } = {

@@ -19,4 +19,7 @@ export const useLoan = (id?: string) => useDebts().accounts.loan.find(({ loan })
 export const useOverdraft = (id?: string) =>
   useDebts().accounts.overdraft.find(({ overdraft }) => overdraft.id === id);
 
+export const usePersonDebt = (id?: string) =>
+  useDebts().accounts.person.find(({ debt }) => debt.id === id);
+
 export const useNextDue = (id: string) => useDebts().dues.find(({ debt }) => debt.id === id);

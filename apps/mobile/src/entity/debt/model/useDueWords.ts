@@ -1,5 +1,6 @@
 import { daysBetween, type Day } from '@kesedar/core/calendar';
 import { lastDayFor, type Due } from '@kesedar/core/debt';
+import { waitsOnComputedFeast } from '@kesedar/core/regulation';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
@@ -26,7 +27,9 @@ export function useDueWords() {
       grace(due: Due) {
         const lastDay = lastDayFor(due);
         if (due.incoming || lastDay === due.date) return undefined;
-        return t('due.acceptedUntil', { day: format.weekday(lastDay) });
+        return t(waitsOnComputedFeast(due.date) ? 'due.expectedUntil' : 'due.acceptedUntil', {
+          day: format.weekday(lastDay),
+        });
       },
     };
   }, [t, format]);

@@ -1,7 +1,18 @@
-import type { ScheduleRow } from '@kesedar/core/loan';
-
-export type InstalmentParts = Pick<ScheduleRow, 'principal' | 'interest' | 'kkdf' | 'bsmv'>;
+import { feesIn, type InstalmentParts } from '@kesedar/core/loan';
+import { compact } from 'es-toolkit';
 
 /** The parts worth listing: an untaxed instalment, such as a housing loan's, has only two. */
-export const partsOf = ({ kkdf, bsmv }: InstalmentParts): (keyof InstalmentParts)[] =>
-  kkdf + bsmv > 0 ? ['principal', 'interest', 'kkdf', 'bsmv'] : ['principal', 'interest'];
+export function partsOf(parts: InstalmentParts) {
+  const fees = feesIn(parts);
+  const amounts = { ...parts, fees, waived: fees };
+  const taxed = parts.kkdf + parts.bsmv > 0;
+  const names = compact([
+    'principal',
+    'interest',
+    taxed && 'kkdf',
+    taxed && 'bsmv',
+    fees > 0 && 'fees',
+    fees < 0 && 'waived',
+  ] as const);
+  return names.map((name) => ({ name, amount: amounts[name] }));
+}

@@ -17,7 +17,9 @@ jest.mock('expo-linking', () => ({
 
 const { phone } = Notifications;
 const scheduled = () => [...phone.scheduled.values()];
-const untilScheduled = (count) => waitFor(() => expect(scheduled()).toHaveLength(count));
+const firstReminders = () =>
+  scheduled().filter(({ identifier }) => !identifier.endsWith('/last-day'));
+const untilScheduled = (count) => waitFor(() => expect(firstReminders()).toHaveLength(count));
 
 const loan = (terms = {}) =>
   planLoan('loan', {
@@ -81,12 +83,18 @@ test('paying cancels the reminder, and Undo brings it back', async () => {
   await untilScheduled(3);
 });
 
-test('closing a loan early cancels all of its reminders', async () => {
+test('closing a loan early cancels all of its reminders, a Monday’s for Saturday too', async () => {
   await openAllowed({ url: '/loan/loan' });
   await untilScheduled(3);
+  await waitFor(() =>
+    expect(phone.scheduled.get('loan/loan/2/last-day')).toMatchObject({
+      content: { title: 'Personal loan: payment due today' },
+      trigger: { date: new Date(2027, 1, 22, 10) },
+    })
+  );
   await tap(/If I close it today/);
   await tap('Close the loan');
-  await untilScheduled(0);
+  await waitFor(() => expect(scheduled()).toEqual([]));
 });
 
 test('reminders follow records that arrive by sync, stay under 64, and go with all data', async () => {
@@ -94,7 +102,7 @@ test('reminders follow records that arrive by sync, stay under 64, and go with a
   await untilScheduled(3);
   const { versions } = stampWrites(loan({ termMonths: 120 }), [], Date.now());
   await act(() => transact((device) => device.store(versions)));
-  await untilScheduled(60);
+  await waitFor(() => expect(scheduled()).toHaveLength(60));
   await act(() => transact((device) => device.erase()));
   await untilScheduled(0);
 });

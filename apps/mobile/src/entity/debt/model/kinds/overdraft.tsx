@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { i18n } from '~/shared/i18n';
 import { Tile } from '~/shared/ui';
 import { OVERDRAFT_TILE, OverdraftRow } from '../../ui/OverdraftRow';
@@ -11,7 +12,17 @@ export const overdraftDisplay: DebtDisplay<'overdraft'> = {
   whatOf: () => i18n.t('debts:due.estimate'),
   reminderOf: (words) => i18n.t('reminders:ring.statement', words),
   pathOf: ({ debt }) => `/overdraft/${debt.id}`,
-  formsOf: ({ debt }) => [otherAmountAt(`/overdraft/${debt.id}/movement`)],
+  formsOf: ({ debt, date, usage }) =>
+    compact([
+      date <= usage.interest.running.statementDate && {
+        ...otherAmountAt(`/overdraft/${debt.id}/movement?kind=interestPaid&statement=${date}`),
+        label: i18n.t('debts:pay.bankInterest'),
+      },
+      usage.used > 0 && {
+        ...otherAmountAt(`/overdraft/${debt.id}/movement`),
+        label: i18n.t('debts:pay.partOfBalance'),
+      },
+    ]),
   rowsOf: (usages) =>
     usages.map((usage) => <OverdraftRow key={usage.overdraft.id} usage={usage} />),
 };

@@ -1,14 +1,21 @@
+import type { Hundredths } from '@kesedar/core/debt';
 import { kurusText } from '@kesedar/core/form';
-import type { Kurus } from '@kesedar/core/money';
+import { LIRA } from '@kesedar/core/market';
 import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useField } from '~/shared/form';
 import { useFormat } from '~/shared/format';
 import { Text, Touchable } from '~/shared/ui';
+import { sumText } from '../../model/sumText';
+
+interface AmountOffersProps {
+  sums: { label: string; amount: Hundredths }[];
+  unit?: string;
+}
 
 /** The usual sums to pay. A tap fills the form's amount. */
-export function AmountOffers({ sums }: { sums: { label: string; amount: Kurus }[] }) {
+export function AmountOffers({ sums, unit = LIRA.id }: AmountOffersProps) {
   const { t } = useTranslation('debts');
   const format = useFormat();
   const { value, change } = useField('amount');
@@ -33,7 +40,7 @@ export function AmountOffers({ sums }: { sums: { label: string; amount: Kurus }[
               {label}
             </Text>
             <Text figure size="row" weight="semibold" tone={chosen ? 'canvas' : 'ink'}>
-              {format.kurus(amount)}
+              {sumText({ unit, amount }, format)}
             </Text>
           </Touchable>
         );

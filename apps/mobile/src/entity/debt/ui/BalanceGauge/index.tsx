@@ -1,25 +1,35 @@
-import type { Kurus } from '@kesedar/core/money';
+import type { Hundredths } from '@kesedar/core/debt';
+import { LIRA } from '@kesedar/core/market';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '~/shared/format';
 import { BigAmount, Text } from '~/shared/ui';
+import { sumText } from '../../model/sumText';
 
 interface BalanceGaugeProps {
   label: string;
-  amount: Kurus;
+  amount: Hundredths;
+  unit?: string;
   /** The bar, and the captions under its two ends. */
   children: ReactNode;
   left: string;
   right?: string;
 }
 
-export function BalanceGauge({ label, amount, children, left, right }: BalanceGaugeProps) {
+export function BalanceGauge({
+  label,
+  amount,
+  unit = LIRA.id,
+  children,
+  left,
+  right,
+}: BalanceGaugeProps) {
   const format = useFormat();
   return (
     <View className="gap-2 py-2">
       <View accessible>
         <Text tone="muted">{label}</Text>
-        <BigAmount value={format.kurus(amount)} />
+        <BigAmount value={sumText({ unit, amount }, format)} />
       </View>
       {children}
       <View className="flex-row flex-wrap justify-between gap-x-3">

@@ -22,6 +22,16 @@ export function LoanRow({ repayment }: { repayment: LoanRepayment }) {
       <Row {...row} leading={<Tile icon="checkmark-done" />} subtitle={t('paidOff')} tone="muted" />
     );
 
+  if (loan.startDate > today)
+    return (
+      <Row
+        {...row}
+        leading={<LoanTile loan={loan} />}
+        subtitle={t('notDrawn', { day: format.nearDay(loan.startDate, today) })}
+        note={format.kurus(remainingPrincipal, { decimals: 0 })}
+      />
+    );
+
   const late = isOverdue({ kind: 'loan', date: next.dueDate }, today);
   return (
     <>
@@ -30,7 +40,7 @@ export function LoanRow({ repayment }: { repayment: LoanRepayment }) {
         leading={<LoanTile loan={loan} />}
         subtitle={
           <>
-            {t('progress', { paid: paidCount, term: loan.termMonths })}
+            {t('progress', { paid: paidCount, term: repayment.rows.length })}
             {' · '}
             <Span tone={late ? 'loss' : 'muted'}>
               {t(late ? 'late' : 'next', { day: format.shortDay(next.dueDate) })}

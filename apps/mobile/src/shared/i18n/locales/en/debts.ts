@@ -1,6 +1,6 @@
 export const debts = {
   totalOwed: 'Total owed',
-  sections: { card: 'Cards', loan: 'Loans', overdraft: 'Overdrafts' },
+  sections: { card: 'Cards', loan: 'Loans', overdraft: 'Overdrafts', person: 'People' },
   add: 'Add a debt',
   kinds: {
     card: { label: 'Credit card', hint: 'Statements, spending and instalments', add: 'Add a card' },
@@ -9,6 +9,11 @@ export const debts = {
       label: 'Overdraft',
       hint: 'A flexible account and its daily interest',
       add: 'Add an overdraft',
+    },
+    person: {
+      label: 'A person',
+      hint: 'Lira, currency or gold, borrowed or lent',
+      add: 'Add what you borrowed or lent',
     },
   },
   empty: {
@@ -32,6 +37,7 @@ export const debts = {
     late_one: '{{count}} day late',
     late_other: '{{count}} days late',
     acceptedUntil: 'The bank accepts it until {{day}}',
+    expectedUntil: 'The bank is expected to accept it until {{day}}',
     instalment: 'Instalment {{no}} of {{term}}',
     statement: 'Closed statement',
     comingStatement: 'Coming statement',
@@ -43,7 +49,13 @@ export const debts = {
     statement: 'Paid in full',
     statements: 'Paid this and the earlier statements',
     minimum: 'Paid the minimum',
-    balance: 'Paid off the balance',
+    interest: 'Paid the interest',
+    interestAdded: 'The bank added it to the balance',
+    bankInterest: 'Enter the bank’s figure',
+    balance: 'Paid off the balance with its interest',
+    partOfBalance: 'Paid part of the balance',
+    gaveBack: 'Gave it all back',
+    gotBack: 'Got it all back',
     other: 'Paid another amount',
     open: 'Open details',
     done: 'Payment recorded',
@@ -54,7 +66,6 @@ export const debts = {
     overdue: 'Overdue',
     empty: 'Card statements, loan instalments and overdraft statement days appear here.',
   },
-  netWorth: 'Net worth',
   leavesOut: 'Leaves out {{sums}}: no price yet.',
   headline: {
     overdue_one: 'Overdue · {{day}}',

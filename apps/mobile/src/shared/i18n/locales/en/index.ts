@@ -10,6 +10,8 @@ export { insights } from './insights';
 export { loans } from './loans';
 export { markets } from './markets';
 export { overdrafts } from './overdrafts';
+export { persons } from './persons';
 export { portfolio } from './portfolio';
 export { reminders } from './reminders';
 export { settings } from './settings';
+export { worth } from './worth';

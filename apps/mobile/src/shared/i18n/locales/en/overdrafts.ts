@@ -6,12 +6,18 @@ export const overdrafts = {
     title: 'Estimated interest',
     daily: 'Daily',
     monthly: 'Monthly ({{days}} days)',
+    accrued: 'Run up so far this period',
     statement: 'Next statement',
-    note: 'At {{rate}} a month plus KKDF and BSMV, if the balance stays as it is.',
+    note: 'At {{rate}} a month plus KKDF and BSMV (rates of {{day}}), if the balance stays as it is.',
   },
   log: 'Payments and draws',
   emptyLog: 'Nothing has been drawn yet. Add a draw when you use the account.',
-  kind: 'Kind',
+  forStatement: 'statement of {{day}}',
+  interestWas: {
+    label: 'The interest was',
+    interestPaid: 'Paid',
+    interestAdded: 'Added to balance',
+  },
   movements: {
     payment: {
       label: 'Payment',
@@ -20,8 +26,12 @@ export const overdrafts = {
       removed: 'Payment deleted',
     },
     draw: { label: 'Draw', add: 'Add draw', edit: 'Edit draw', removed: 'Draw deleted' },
+    interestPaid: { label: 'Interest paid' },
+    interestAdded: { label: 'Interest added' },
+    interest: { add: 'Add interest', edit: 'Edit interest', removed: 'Interest deleted' },
   },
   payAll: 'Whole balance',
+  payWithInterest: 'With its interest',
   after: 'After this',
   dailyInterest: 'Daily interest',
   remove: {
@@ -36,11 +46,13 @@ export const overdrafts = {
     bank: 'Bank or account name',
     limit: 'Limit',
     usedHint: 'A change is logged as a draw or a payment today.',
+    since: 'Used since',
+    sinceHint: 'Interest runs from this day, and payments can be entered from it.',
     statementDay: 'Statement day',
   },
   errors: {
     aboveLimit: 'This goes over the limit',
-    aboveUsed: 'This is more than is used on that date or after it',
+    aboveUsed: 'This is more than the balance and its interest on that date or after it',
     alreadyRepaid: 'Later payments would then be more than was drawn',
   },
 };

@@ -2,7 +2,12 @@ import type { debts as english } from '../en/debts';
 
 export const debts: typeof english = {
   totalOwed: 'Toplam borç',
-  sections: { card: 'Kartlar', loan: 'Krediler', overdraft: 'Ek hesaplar (KMH)' },
+  sections: {
+    card: 'Kartlar',
+    loan: 'Krediler',
+    overdraft: 'Ek hesaplar (KMH)',
+    person: 'Kişiler',
+  },
   add: 'Borç ekle',
   kinds: {
     card: { label: 'Kredi kartı', hint: 'Ekstre, harcama ve taksitler', add: 'Kart ekle' },
@@ -11,6 +16,11 @@ export const debts: typeof english = {
       label: 'Ek hesap (KMH)',
       hint: 'Kullanılan tutar ve günlük faizi',
       add: 'Ek hesap ekle',
+    },
+    person: {
+      label: 'Eş dost borcu',
+      hint: 'Alınan veya verilen TL, döviz, altın',
+      add: 'Borç veya alacak ekle',
     },
   },
   empty: {
@@ -35,6 +45,7 @@ export const debts: typeof english = {
     late_one: '{{count}} gün gecikti',
     late_other: '{{count}} gün gecikti',
     acceptedUntil: 'Tatil nedeniyle son gün: {{day}}',
+    expectedUntil: 'Bayram nedeniyle beklenen son gün: {{day}}',
     instalment: 'Taksit {{no}}/{{term}}',
     statement: 'Ekstre borcu',
     comingStatement: 'Gelecek ekstre',
@@ -46,7 +57,13 @@ export const debts: typeof english = {
     statement: 'Tamamını ödedim',
     statements: 'Önceki ekstrelerle birlikte ödedim',
     minimum: 'Asgari tutarı ödedim',
-    balance: 'Borcun tamamını kapattım',
+    interest: 'Faizi ödedim',
+    interestAdded: 'Banka faizi borca ekledi',
+    bankInterest: 'Bankanın faiz tutarını gir',
+    balance: 'Borcu faiziyle birlikte kapattım',
+    partOfBalance: 'Borcun bir kısmını ödedim',
+    gaveBack: 'Tamamını geri verdim',
+    gotBack: 'Tamamını geri aldım',
     other: 'Farklı bir tutar ödedim',
     open: 'Ayrıntıları aç',
     done: 'Ödeme kaydedildi',
@@ -57,7 +74,6 @@ export const debts: typeof english = {
     overdue: 'Geciken ödemeler',
     empty: 'Kart ekstreleri, kredi taksitleri ve ek hesap kesim günleri burada görünür.',
   },
-  netWorth: 'Net varlık',
   leavesOut: 'Fiyatı alınamadığı için {{sums}} toplama dahil değil.',
   headline: {
     overdue_one: 'Geciken ödeme · {{day}}',

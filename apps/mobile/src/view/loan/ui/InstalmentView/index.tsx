@@ -42,8 +42,8 @@ function InstalmentForm({ repayment, row }: { repayment: LoanRepayment; row: Sch
       />
       <DateField name="dueDate" label={t('row.dueDate')} />
       <Panel title={t('row.madeOf')}>
-        {partsOf(preview).map((part) => (
-          <Fact key={part} label={t(`parts.${part}`)} value={format.kurus(preview[part])} />
+        {partsOf(preview).map(({ name, amount }) => (
+          <Fact key={name} label={t(`parts.${name}`)} value={format.kurus(amount)} />
         ))}
         <Rule />
         <Fact label={t('common:amount')} value={format.kurus(preview.amount)} />

@@ -1,75 +1,81 @@
-import { daySchema } from '@kesedar/core/calendar';
+import { kurusText } from '@kesedar/core/form';
 import {
+  closingDayField,
+  fallsShort,
   loanClosingForm,
   loanPayoff,
+  loanRepayment,
   planLoanClosing,
+  prepaymentsOf,
   type LoanRepayment,
 } from '@kesedar/core/loan';
-import { useLocalSearchParams } from 'expo-router';
+import { remove } from '@kesedar/core/record';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useLoan } from '~/entity/debt';
-import { DateField, FormScreen, NumberField, useSchemaForm } from '~/shared/form';
+import { commit } from '~/shared/db';
+import { DateField, DeleteButton, FormScreen, NumberField, useSchemaForm } from '~/shared/form';
 import { useFormat } from '~/shared/format';
 import { useToday } from '~/shared/lib';
-import { BigAmount, commitWithUndo, Fact, MissingScreen, Notice, Panel, Text } from '~/shared/ui';
+import { commitWithUndo, MissingScreen } from '~/shared/ui';
+import { prepayPath } from '../../model/prepayPath';
+import { PayoffFacts } from '../PayoffFacts';
+import { askWhenShort } from '../ShortClosing';
 
 function ClosingForm({ repayment }: { repayment: LoanRepayment }) {
   const { t } = useTranslation(['loans', 'common']);
   const format = useFormat();
   const today = useToday();
-  const { loan, remainingPrincipal } = repayment;
-  const form = useSchemaForm(loanClosingForm(repayment, today), { amount: '', date: today });
-  const typedDay = useWatch({ control: form.control, name: 'date' });
-  const { total, interest, fee, feeRate, saved } = loanPayoff(
-    repayment,
-    daySchema.catch(today).parse(typedDay)
-  );
+  const { loan, marks } = repayment;
+  // The form does not turn into an edit while it slides away after a save.
+  const [isEdit] = useState(repayment.closing !== undefined);
+  const edited = isEdit ? repayment.closing?.payment : undefined;
+  const reopening = edited ? [remove('Payment', edited.id)] : [];
+  const open = loanRepayment(loan, marks, prepaymentsOf(repayment));
+  const form = useSchemaForm(loanClosingForm(open, today), {
+    amount: kurusText(edited?.amount),
+    date: edited?.date ?? today,
+  });
+  const day = closingDayField(open, today).safeParse(
+    useWatch({ control: form.control, name: 'date' })
+  ).data;
   return (
     <FormScreen
-      title={t('closing.title')}
+      title={t(day === today && !isEdit ? 'closing.title' : 'row.closing')}
+      action={edited && <DeleteButton removal={reopening} done={t('reopened')} />}
       form={form}
-      saveLabel={t('closing.confirm')}
-      onSave={(paid) => commitWithUndo([planLoanClosing(loan.id, paid)], t('closing.done'))}>
-      <View accessible>
-        <Text tone="muted">{t('closing.total')}</Text>
-        <BigAmount value={format.kurus(total)} />
-      </View>
-      <Panel>
-        <Fact label={t('remaining')} value={format.kurus(remainingPrincipal)} />
-        <Fact label={t('closing.accrued')} value={format.kurus(interest)} />
-        {fee > 0 && (
-          <Fact
-            label={t('closing.fee', { rate: format.percent(feeRate) })}
-            value={format.kurus(fee)}
-          />
-        )}
-      </Panel>
-      {saved > fee && (
-        <Notice
-          icon="sparkles-outline"
-          tone="gain"
-          title={t('closing.saved', { amount: format.kurus(saved - fee) })}
-          message={t(fee > 0 ? 'closing.savedAfterFee' : 'closing.savedHint', {
-            amount: format.kurus(saved),
-          })}
-        />
-      )}
+      saveLabel={t(isEdit ? 'common:save' : 'closing.confirm')}
+      onSave={async (paid) => {
+        const { principal, total } = loanPayoff(open, paid.date);
+        const words = { amount: format.kurus(paid.amount), total: format.kurus(total) };
+        const meant = fallsShort({ ...paid, principal }) ? await askWhenShort(words) : 'close';
+        if (meant === 'close')
+          return commitWithUndo([planLoanClosing(loan.id, paid)], t('closing.done'));
+        if (!meant) return false;
+        await commit(reopening);
+        return () => router.replace(prepayPath(loan.id, paid));
+      }}>
+      <PayoffFacts payoff={day ? loanPayoff(open, day) : undefined} />
       <NumberField
         name="amount"
         label={t('closing.amount')}
         hint={t('closing.amountHint')}
         unit="TRY"
       />
-      <DateField name="date" label={t('common:date')} max={today} />
+      <DateField
+        name="date"
+        label={t('common:date')}
+        max={today}
+        onEdit={() => form.trigger('date')}
+      />
     </FormScreen>
   );
 }
 
 export function LoanClosingView() {
-  // Held on to, so that the figures do not drop to zero while the screen slides away.
-  const [repayment] = useState(useLoan(useLocalSearchParams<{ id: string }>().id));
-  return repayment?.unpaid.length ? <ClosingForm repayment={repayment} /> : <MissingScreen />;
+  const repayment = useLoan(useLocalSearchParams<{ id: string }>().id);
+  const closable = repayment?.closing ?? repayment?.unpaid.length;
+  return repayment && closable ? <ClosingForm repayment={repayment} /> : <MissingScreen />;
 }

@@ -1,16 +1,20 @@
-import { scheduleTotals, type LoanRepayment, type LoanTerms } from '@kesedar/core/loan';
-import { rateWithTaxes } from '@kesedar/core/money';
+import { scheduleTotals, type InstalmentParts, type LoanTerms } from '@kesedar/core/loan';
+import { rateWithTaxes, type Kurus } from '@kesedar/core/money';
 import { useTranslation } from 'react-i18next';
 import { RATE_DIGITS } from '~/entity/debt';
 import { useFormat } from '~/shared/format';
 import { Fact } from '~/shared/ui';
 
-type LoanCostsProps = Pick<LoanRepayment, 'instalment' | 'rows'> & { terms: LoanTerms };
+interface LoanCostsProps {
+  terms: LoanTerms;
+  instalment: Kurus;
+  lines: readonly InstalmentParts[];
+}
 
-export function LoanCosts({ terms, instalment, rows }: LoanCostsProps) {
+export function LoanCosts({ terms, instalment, lines }: LoanCostsProps) {
   const { t } = useTranslation(['loans', 'debts']);
   const format = useFormat();
-  const { amount, cost } = scheduleTotals(rows);
+  const { amount, cost } = scheduleTotals(lines);
   const rate = format.percent(terms.monthlyRate, RATE_DIGITS);
   const taxed = format.percent(rateWithTaxes(terms), RATE_DIGITS);
   return (

@@ -6,12 +6,13 @@ import { useLoan } from '~/entity/debt';
 import { commit } from '~/shared/db';
 import { ChoiceField, DateField, FormScreen, NumberField, TextField } from '~/shared/form';
 import { goBack, newId, useToday } from '~/shared/lib';
-import { MissingScreen, Text } from '~/shared/ui';
+import { MissingScreen, Notice, Text } from '~/shared/ui';
 import { useLoanForm } from '../../model/useLoanForm';
+import { BankPlanFields } from '../BankPlanFields';
 import { LoanPreview } from '../LoanPreview';
 
 export function LoanFormView() {
-  const { t } = useTranslation(['loans', 'debts', 'cards']);
+  const { t } = useTranslation(['loans', 'debts']);
   const { id } = useLocalSearchParams<{ id?: string }>();
   const edited = useLoan(id);
   const today = useToday();
@@ -28,6 +29,14 @@ export function LoanFormView() {
         await commit(planLoan(loanId, terms, alreadyPaid));
         return edited ? goBack : () => router.replace(`/loan/${loanId}`);
       }}>
+      {edited?.loan.printedRows && (
+        <Notice
+          icon="document-text-outline"
+          tone="info"
+          title={t('form.printed')}
+          message={t('form.printedHint')}
+        />
+      )}
       <ChoiceField
         name="kind"
         control="pill"
@@ -50,7 +59,8 @@ export function LoanFormView() {
           className="flex-1"
         />
       </View>
-      <LoanPreview />
+      <LoanPreview edited={edited} />
+      <BankPlanFields />
       <DateField name="startDate" label={t('form.startDate')} hint={t('form.startHint')} />
       <NumberField
         whole
@@ -59,7 +69,7 @@ export function LoanFormView() {
         hint={t('form.reminderHint')}
       />
       {underWay && <NumberField whole {...proposed('alreadyPaid')} label={t('form.alreadyPaid')} />}
-      <TextField name="name" label={t('form.name')} placeholder={t('cards:form.optional')} />
+      <TextField name="name" label={t('form.name')} placeholder={t('form.optional')} />
       <View className="gap-1.5">
         <View className="flex-row gap-3">
           {(['kkdf', 'bsmv'] as const).map((tax) => (

@@ -1,26 +1,44 @@
-import { instalmentDate, loanSchedule, loanTermsForm } from '@kesedar/core/loan';
+import { daysBetween } from '@kesedar/core/calendar';
+import { loanForm, loanSchedule, type LoanRepayment, type LoanTerms } from '@kesedar/core/loan';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
 import { Fact, Panel, Rule, Text } from '~/shared/ui';
 import { LoanCosts } from '../LoanCosts';
 
-export function LoanPreview() {
+function PlanFacts({ terms }: { terms: LoanTerms }) {
   const { t } = useTranslation('loans');
   const format = useFormat();
-  const terms = loanTermsForm.safeParse(useWatch()).data;
+  const { instalment, rows } = loanSchedule(terms);
+  const [first, last] = [rows[0], rows.at(-1)];
+  if (!first || !last) return null;
+  return (
+    <>
+      <LoanCosts terms={terms} instalment={instalment} lines={rows} />
+      <Rule />
+      <Fact label={t('form.firstDue')} value={format.day(first.dueDate)} />
+      {terms.firstDueDate !== undefined && first.amount !== instalment && (
+        <Fact
+          label={t('form.firstAmount', { days: daysBetween(terms.startDate, first.dueDate) })}
+          value={format.kurus(first.amount)}
+        />
+      )}
+      <Fact label={t('form.lastDue')} value={format.day(last.dueDate)} />
+    </>
+  );
+}
+
+export function LoanPreview({ edited }: { edited?: LoanRepayment }) {
+  const { t } = useTranslation('loans');
+  const values = { ...useWatch(), alreadyPaid: '0' };
+  const schema = loanForm(edited);
+  // The bank's instalment is refused until its last digit, and the figures should not blink.
+  const terms =
+    schema.safeParse(values).data ?? schema.safeParse({ ...values, bankInstalment: '' }).data;
   return (
     <Panel title={t('form.preview')}>
       {terms ? (
-        <>
-          <LoanCosts terms={terms} {...loanSchedule(terms)} />
-          <Rule />
-          <Fact label={t('form.firstDue')} value={format.day(instalmentDate(terms, 1))} />
-          <Fact
-            label={t('form.lastDue')}
-            value={format.day(instalmentDate(terms, terms.termMonths))}
-          />
-        </>
+        <PlanFacts terms={terms} />
       ) : (
         <Text tone="muted" className="pb-1">
           {t('form.previewHint')}

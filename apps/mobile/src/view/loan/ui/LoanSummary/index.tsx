@@ -1,4 +1,10 @@
-import { loanPayoff, scheduleTotals, type LoanRepayment } from '@kesedar/core/loan';
+import {
+  fallsShort,
+  loanLines,
+  loanPayoff,
+  scheduleTotals,
+  type LoanRepayment,
+} from '@kesedar/core/loan';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +14,7 @@ import { useToday } from '~/shared/lib';
 import { Band, Fact, Notice, Panel, Rule, SectionTitle } from '~/shared/ui';
 import { LoanChart } from '../LoanChart';
 import { LoanCosts } from '../LoanCosts';
+import { ShortClosing } from '../ShortClosing';
 
 function NextSteps({ repayment }: { repayment: LoanRepayment }) {
   const { t } = useTranslation('loans');
@@ -18,14 +25,26 @@ function NextSteps({ repayment }: { repayment: LoanRepayment }) {
   const next = useNextDue(loan.id);
   if (!next) {
     return (
-      <Notice
-        icon="checkmark-done"
-        tone="gain"
-        title={closing ? t('closedOn', { day: format.day(closing.date) }) : t('paidOff')}
-        message={closing && t('closedWith', { amount: format.kurus(closing.amount) })}
-      />
+      <>
+        <Notice
+          icon="checkmark-done"
+          tone="gain"
+          title={closing ? t('closedOn', { day: format.day(closing.payment.date) }) : t('paidOff')}
+          message={closing && t('closedWith', { amount: format.kurus(closing.amount) })}
+        />
+        {closing && fallsShort(closing) && <ShortClosing closing={closing} />}
+      </>
     );
   }
+  if (loan.startDate > today)
+    return (
+      <Notice
+        icon="time-outline"
+        tone="info"
+        title={t('notDrawn', { day: format.day(loan.startDate) })}
+        message={t('notDrawnHint')}
+      />
+    );
   const { total, saved, fee } = loanPayoff(repayment, today);
   return (
     <>
@@ -49,7 +68,7 @@ export function LoanSummary({ repayment }: { repayment: LoanRepayment }) {
   const format = useFormat();
   const { loan, instalment, rows, unpaid, paidCount } = repayment;
   const last = unpaid.at(-1);
-  const progress = t('progress', { paid: paidCount, term: loan.termMonths });
+  const progress = t('progress', { paid: paidCount, term: rows.length });
   return (
     <>
       <View className="gap-2">
@@ -65,7 +84,7 @@ export function LoanSummary({ repayment }: { repayment: LoanRepayment }) {
       <SectionTitle title={t('chart')} />
       <LoanChart rows={rows} />
       <Panel className="mt-4">
-        <LoanCosts terms={loan} instalment={instalment} rows={rows} />
+        <LoanCosts terms={loan} instalment={instalment} lines={loanLines(repayment)} />
         <Rule />
         <Fact label={t('borrowed')} value={format.kurus(loan.principal)} />
         <Fact label={t('form.startDate')} value={format.day(loan.startDate)} />

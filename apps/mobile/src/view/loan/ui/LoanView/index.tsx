@@ -1,12 +1,13 @@
-import { planLoanRemoval, type LoanRepayment } from '@kesedar/core/loan';
+import { loanLines, planLoanRemoval, type LoanLine, type LoanRepayment } from '@kesedar/core/loan';
 import { remove } from '@kesedar/core/record';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { debtMenu, useLoan, useLoanName } from '~/entity/debt';
 import { useToday } from '~/shared/lib';
-import { commitWithUndo, Header, List, MissingScreen, Screen, TextLink } from '~/shared/ui';
+import { Button, commitWithUndo, Header, List, MissingScreen, Screen, TextLink } from '~/shared/ui';
 import { LoanSummary } from '../LoanSummary';
+import { PaymentLine } from '../PaymentLine';
 import { ScheduleLine, ScheduleTotal } from '../ScheduleLine';
 
 const FEWEST_FOLDED = 3;
@@ -15,6 +16,11 @@ const FEWEST_FOLDED = 3;
 function rowsToFold(repayment?: LoanRepayment) {
   const earlier = (repayment?.unpaid[0]?.no ?? 0) - 2;
   return earlier < FEWEST_FOLDED ? 0 : earlier;
+}
+
+function keyOf(line: LoanLine) {
+  if ('no' in line) return String(line.no);
+  return 'payment' in line ? line.payment.id : line.prepayment.id;
 }
 
 export function LoanView() {
@@ -26,20 +32,36 @@ export function LoanView() {
   const [foldable, setFoldable] = useState(rowsToFold(repayment));
   if (!repayment) return <MissingScreen />;
   const { loan, closing } = repayment;
-  const rows = repayment.rows.filter((row) => row.paid || !closing);
-  const folded = rows.slice(0, foldable).filter(({ dueDate }) => dueDate < today).length;
+  const lines = loanLines(repayment);
+  const listed = lines.filter(
+    (line) => !('no' in line && line.no <= foldable && line.paid && line.dueDate < today)
+  );
+  const folded = lines.length - listed.length;
+  const canPrepay = repayment.unpaid.length > 0 && loan.startDate <= today;
 
   const menu = debtMenu('loan', id, (book) => planLoanRemoval(book, id));
   if (closing) {
-    const onPress = () => commitWithUndo([remove('Payment', closing.id)], t('reopened'));
+    const onPress = () => commitWithUndo([remove('Payment', closing.payment.id)], t('reopened'));
     menu.unshift({ label: t('reopen'), icon: 'refresh-outline', onPress });
   }
 
   return (
-    <Screen scroll={false} header={<Header title={loanName(loan)} menu={menu} />}>
+    <Screen
+      scroll={false}
+      header={<Header title={loanName(loan)} menu={menu} />}
+      footer={
+        canPrepay && (
+          <Button
+            variant="outlined"
+            label={t('prepay.title')}
+            onPress={() => router.navigate(`/loan/${id}/prepay`)}
+            className="flex-1"
+          />
+        )
+      }>
       <List
-        data={rows.slice(folded)}
-        keyExtractor={({ no }) => String(no)}
+        data={listed}
+        keyExtractor={keyOf}
         ListHeaderComponent={
           <>
             <LoanSummary repayment={repayment} />
@@ -48,8 +70,14 @@ export function LoanView() {
             )}
           </>
         }
-        renderItem={({ item }) => <ScheduleLine loanId={id} row={item} closed={Boolean(closing)} />}
-        ListFooterComponent={<ScheduleTotal rows={rows} />}
+        renderItem={({ item }) =>
+          'no' in item ? (
+            <ScheduleLine loanId={id} row={item} closed={Boolean(closing)} />
+          ) : (
+            <PaymentLine loanId={id} row={item} />
+          )
+        }
+        ListFooterComponent={<ScheduleTotal lines={lines} />}
       />
     </Screen>
   );

@@ -1,20 +1,20 @@
-import type { Decimal } from '@kesedar/core/money';
+import type { Decimal, Kurus } from '@kesedar/core/money';
 import type { OverdraftEstimate } from '@kesedar/core/overdraft';
 import { useTranslation } from 'react-i18next';
 import { RATE_DIGITS } from '~/entity/debt';
 import { useFormat } from '~/shared/format';
 import { Fact, Panel, Rule, Text } from '~/shared/ui';
 
-export function InterestEstimate({
-  estimate,
-  rate,
-}: {
+interface InterestEstimateProps {
   estimate: OverdraftEstimate;
   rate: Decimal;
-}) {
+  accrued?: Kurus;
+}
+
+export function InterestEstimate({ estimate, rate, accrued = 0 }: InterestEstimateProps) {
   const { t } = useTranslation('overdrafts');
   const format = useFormat();
-  const { daily, monthly, periodDays, statementDate } = estimate;
+  const { daily, monthly, periodDays, statementDate, taxesFrom } = estimate;
   const tone = daily > 0 ? 'loss' : 'ink';
   return (
     <Panel title={t('estimate.title')}>
@@ -24,10 +24,14 @@ export function InterestEstimate({
         value={format.kurus(monthly)}
         tone={tone}
       />
+      {accrued > 0 && <Fact label={t('estimate.accrued')} value={format.kurus(accrued)} />}
       <Fact label={t('estimate.statement')} value={format.weekday(statementDate)} />
       <Rule />
       <Text size="caption" tone="muted">
-        {t('estimate.note', { rate: format.percent(rate, RATE_DIGITS) })}
+        {t('estimate.note', {
+          rate: format.percent(rate, RATE_DIGITS),
+          day: format.day(taxesFrom),
+        })}
       </Text>
     </Panel>
   );

@@ -1,80 +1,112 @@
+import { daySchema } from '@kesedar/core/calendar';
 import { kurusText } from '@kesedar/core/form';
 import {
+  INTEREST_KINDS,
+  isInterest,
+  isInterestKind,
+  MOVEMENT_KINDS,
   movementForm,
-  overdraftUsage,
-  overpays,
-  planMovement,
+  movementsOf,
+  planEntry,
   planMovementRemoval,
+  removalFault,
+  usageAfter,
   type Movement,
+  type MovementEntry,
+  type MovementKind,
   type OverdraftUsage,
 } from '@kesedar/core/overdraft';
+import { sumBy } from 'es-toolkit';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AmountOffers, useOverdraft } from '~/entity/debt';
 import { commit } from '~/shared/db';
-import { DateField, FormScreen, NumberField, useSchemaForm } from '~/shared/form';
+import {
+  ChoiceField,
+  DateField,
+  DeleteButton,
+  FormScreen,
+  NumberField,
+  useEdited,
+  useSchemaForm,
+} from '~/shared/form';
 import { useFormat } from '~/shared/format';
-import { goBack, newId, useToday } from '~/shared/lib';
-import { commitWithUndo, Fact, IconButton, MissingScreen, Panel } from '~/shared/ui';
+import { newId, useToday } from '~/shared/lib';
+import { Fact, MissingScreen, Panel } from '~/shared/ui';
+
+function Outcome({ entry, usage }: { entry: MovementEntry; usage: OverdraftUsage }) {
+  const { t } = useTranslation('overdrafts');
+  const format = useFormat();
+  const after = usageAfter(entry, usage, useToday());
+  const onInterest = sumBy(movementsOf(entry, usage).filter(isInterest), ({ amount }) => amount);
+  return (
+    <Panel title={t('after')}>
+      {entry.kind === 'payment' && onInterest > 0 && (
+        <Fact label={t('movements.interestPaid.label')} value={format.kurus(onInterest)} />
+      )}
+      <Fact label={t('used')} value={format.kurus(after.used)} />
+      <Fact label={t('dailyInterest')} value={format.kurus(after.estimate.daily)} />
+    </Panel>
+  );
+}
 
 interface MovementFormProps {
   usage: OverdraftUsage;
-  kind: Movement['kind'];
+  kind: MovementKind;
   edited?: Movement;
 }
 
 function MovementForm({ usage, kind, edited }: MovementFormProps) {
   const { t } = useTranslation(['overdrafts', 'common']);
-  const format = useFormat();
   const today = useToday();
-  const { overdraft, movements, used } = usage;
+  const statementDate = daySchema.safeParse(useLocalSearchParams().statement).data;
+  const { used, payoff } = usage;
   const [id] = useState(() => edited?.id ?? newId());
   const schema = movementForm(usage, today, id);
   const form = useSchemaForm(schema, {
     kind,
-    amount: edited ? kurusText(edited.amount) : '',
+    amount: kurusText(edited?.amount),
     date: edited?.date ?? today,
   });
   const typed = schema.safeParse(useWatch({ control: form.control })).data;
-  const others = movements.filter((movement) => movement.id !== id);
-  const after = typed && overdraftUsage(overdraft, [...others, { ...typed, id }], today);
-
-  async function removeMovement(movement: Movement) {
-    if (overpays(movements, others))
-      return form.setError('amount', { message: 'overdrafts:errors.alreadyRepaid' });
-    form.reset();
-    if (await commitWithUndo([planMovementRemoval(movement)], t(`movements.${kind}.removed`)))
-      goBack();
-  }
+  const subject = isInterestKind(kind) ? 'interest' : kind;
+  const fault = edited && removalFault(edited, usage);
 
   return (
     <FormScreen
-      title={t(`movements.${kind}.${edited ? 'edit' : 'add'}`)}
+      title={t(`movements.${subject}.${edited ? 'edit' : 'add'}`)}
       action={
         edited && (
-          <IconButton
-            icon="trash-outline"
-            tone="loss"
-            label={t('common:delete')}
-            onPress={() => removeMovement(edited)}
+          <DeleteButton
+            removal={[planMovementRemoval(edited)]}
+            done={t(`movements.${subject}.removed`)}
+            fault={fault && { field: 'amount', message: fault }}
           />
         )
       }
       form={form}
-      onSave={(line) => commit([planMovement(overdraft.id, { ...line, id })])}>
+      onSave={(line) => commit(planEntry({ ...line, id, statementDate }, usage))}>
+      {subject === 'interest' && (
+        <ChoiceField
+          name="kind"
+          control="pill"
+          label={t('interestWas.label')}
+          options={INTEREST_KINDS.map((value) => ({ value, label: t(`interestWas.${value}`) }))}
+        />
+      )}
       <NumberField large autoFocus={!edited} name="amount" label={t('common:amount')} unit="TRY" />
       {kind === 'payment' && !edited && (
-        <AmountOffers sums={[{ label: t('payAll'), amount: used }]} />
+        <AmountOffers
+          sums={[
+            { label: t('payAll'), amount: used },
+            { label: t('payWithInterest'), amount: payoff > used ? payoff : 0 },
+          ]}
+        />
       )}
       <DateField name="date" label={t('common:date')} max={today} />
-      {after && (
-        <Panel title={t('after')}>
-          <Fact label={t('used')} value={format.kurus(after.used)} />
-          <Fact label={t('dailyInterest')} value={format.kurus(after.estimate.daily)} />
-        </Panel>
-      )}
+      {typed && <Outcome entry={{ ...typed, id, statementDate }} usage={usage} />}
     </FormScreen>
   );
 }
@@ -86,14 +118,8 @@ export function MovementView() {
     movementId?: string;
   }>();
   const usage = useOverdraft(id);
-  // Held on to, so that the form does not change while it slides away after a delete.
-  const [edited] = useState(usage?.movements.find((movement) => movement.id === movementId));
+  const edited = useEdited(usage?.movements.find((movement) => movement.id === movementId));
   if (!usage || (movementId && !edited)) return <MissingScreen />;
-  return (
-    <MovementForm
-      usage={usage}
-      edited={edited}
-      kind={edited?.kind ?? (kind === 'draw' ? kind : 'payment')}
-    />
-  );
+  const asked = MOVEMENT_KINDS.find((known) => known === kind);
+  return <MovementForm usage={usage} edited={edited} kind={edited?.kind ?? asked ?? 'payment'} />;
 }

@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useOverdraft } from '~/entity/debt';
 import { commit } from '~/shared/db';
-import { FormScreen, NumberField, TextField, useSchemaForm } from '~/shared/form';
+import { DateField, FormScreen, NumberField, TextField, useSchemaForm } from '~/shared/form';
 import { goBack, newId, useToday } from '~/shared/lib';
 import { MissingScreen } from '~/shared/ui';
 import { InterestEstimate } from '../InterestEstimate';
@@ -31,7 +31,10 @@ export function OverdraftFormView() {
   const params = useLocalSearchParams<{ id?: string }>();
   const edited = useOverdraft(params.id);
   const today = useToday();
-  const form = useSchemaForm(overdraftForm, edited ? valuesOf(edited) : BLANK);
+  const form = useSchemaForm(overdraftForm(today, edited), {
+    ...(edited ? valuesOf(edited) : BLANK),
+    since: today,
+  });
   const typed = overdraftCostForm.safeParse(useWatch({ control: form.control })).data;
   if (params.id && !edited) return <MissingScreen />;
 
@@ -39,10 +42,10 @@ export function OverdraftFormView() {
     <FormScreen
       title={t(edited ? 'form.edit' : 'form.add')}
       form={form}
-      onSave={async (values) => {
+      onSave={async ({ since, ...values }) => {
         const id = params.id ?? newId();
-        const line = { id: newId(), date: today };
-        await commit(planOverdraft({ ...values, id }, edited?.movements ?? [], line));
+        const line = { id: newId(), date: since };
+        await commit(planOverdraft({ ...values, id }, edited?.movements ?? [], line, today));
         return edited ? goBack : () => router.replace(`/overdraft/${id}`);
       }}>
       <TextField name="bank" label={t('form.bank')} autoCapitalize="words" />
@@ -54,6 +57,9 @@ export function OverdraftFormView() {
         hint={edited && t('form.usedHint')}
         unit="TRY"
       />
+      {!edited && (
+        <DateField name="since" label={t('form.since')} hint={t('form.sinceHint')} max={today} />
+      )}
       <View className="flex-row gap-3">
         <NumberField
           name="monthlyRate"

@@ -2,9 +2,15 @@ import { planOverdraftRemoval, type OverdraftUsage } from '@kesedar/core/overdra
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BalanceGauge, debtMenu, useOverdraft } from '~/entity/debt';
+import {
+  BalanceGauge,
+  debtMenu,
+  DueNotice,
+  useNextDue,
+  useOverdraft,
+  usePayDue,
+} from '~/entity/debt';
 import { useFormat } from '~/shared/format';
-import { useToday } from '~/shared/lib';
 import {
   Band,
   Button,
@@ -12,32 +18,39 @@ import {
   List,
   MissingScreen,
   ProgressBar,
-  Row,
   Screen,
   SectionTitle,
   Text,
-  Tile,
 } from '~/shared/ui';
 import { InterestEstimate } from '../InterestEstimate';
+import { MovementRow } from '../MovementRow';
 
 function Summary({ usage }: { usage: OverdraftUsage }) {
   const { t } = useTranslation(['overdrafts', 'cards']);
   const format = useFormat();
-  const { overdraft, used, available, estimate } = usage;
+  const { overdraft, used, estimate } = usage;
+  const due = useNextDue(overdraft.id);
+  const pay = usePayDue({ offerDetails: false });
+  const room = format.kurus(Math.abs(overdraft.limit - used), { decimals: 0 });
   return (
     <>
       <View className="gap-2">
         <BalanceGauge
           label={t('used')}
           amount={used}
-          left={t('cards:available', { amount: format.kurus(available, { decimals: 0 }) })}
+          left={t(used > overdraft.limit ? 'cards:overLimit' : 'cards:available', { amount: room })}
           right={t('cards:limit', { amount: format.kurus(overdraft.limit, { decimals: 0 }) })}>
           <ProgressBar
             label={t('used')}
             parts={[{ share: used / overdraft.limit, colour: 'amber' }]}
           />
         </BalanceGauge>
-        <InterestEstimate estimate={estimate} rate={overdraft.monthlyRate} />
+        {due && <DueNotice due={due} by="what" onPress={() => pay(due)} />}
+        <InterestEstimate
+          accrued={usage.interest.accrued}
+          estimate={estimate}
+          rate={overdraft.monthlyRate}
+        />
       </View>
       <Band />
       <SectionTitle title={t('log')} />
@@ -47,8 +60,6 @@ function Summary({ usage }: { usage: OverdraftUsage }) {
 
 export function OverdraftView() {
   const { t } = useTranslation('overdrafts');
-  const format = useFormat();
-  const today = useToday();
   const { id } = useLocalSearchParams<{ id: string }>();
   const usage = useOverdraft(id);
   if (!usage) return <MissingScreen />;
@@ -60,7 +71,14 @@ export function OverdraftView() {
       header={
         <Header
           title={usage.overdraft.bank}
-          menu={debtMenu('overdraft', id, planOverdraftRemoval(usage))}
+          menu={[
+            {
+              label: t('movements.interest.add'),
+              icon: 'receipt-outline',
+              onPress: open('movement?kind=interestPaid'),
+            },
+            ...debtMenu('overdraft', id, planOverdraftRemoval(usage)),
+          ]}
         />
       }
       footer={
@@ -73,7 +91,7 @@ export function OverdraftView() {
           />
           <Button
             label={t('movements.payment.add')}
-            disabled={usage.used === 0}
+            disabled={usage.payoff === 0}
             onPress={open('movement')}
             className="flex-1"
           />
@@ -84,21 +102,9 @@ export function OverdraftView() {
         keyExtractor={(movement) => movement.id}
         ListHeaderComponent={<Summary usage={usage} />}
         ListEmptyComponent={<Text tone="muted">{t('emptyLog')}</Text>}
-        renderItem={({ item }) => {
-          const repaid = item.kind === 'payment';
-          return (
-            <Row
-              leading={
-                <Tile icon={repaid ? 'arrow-down' : 'arrow-up'} tone={repaid ? 'gain' : 'gold'} />
-              }
-              title={t(`movements.${item.kind}.label`)}
-              subtitle={format.nearDay(item.date, today)}
-              value={format.kurus(repaid ? -item.amount : item.amount)}
-              valueTone={repaid ? 'gain' : 'ink'}
-              onPress={open(`movement?movementId=${item.id}`)}
-            />
-          );
-        }}
+        renderItem={({ item }) => (
+          <MovementRow movement={item} onPress={open(`movement?movementId=${item.id}`)} />
+        )}
       />
     </Screen>
   );

@@ -1,53 +1,73 @@
-import { dueHeadline, netWorth, SOON_DAYS } from '@kesedar/core/debt';
-import type { Decimal } from '@kesedar/core/money';
+import { dueHeadline, SOON_DAYS } from '@kesedar/core/debt';
+import { toLira, type Decimal } from '@kesedar/core/money';
+import clsx from 'clsx';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { totalText, useDebtOverview } from '~/entity/debt';
-import { useQuotes } from '~/entity/quote';
+import { useValuation } from '~/entity/holding';
 import { useSetting } from '~/shared/db';
 import { useFormat } from '~/shared/format';
-import { Panel, Text } from '~/shared/ui';
+import { Icon, Text, Touchable } from '~/shared/ui';
+import { useNetWorth } from '../../model/useNetWorth';
+
+interface HalfProps {
+  label: string;
+  value: string;
+  path: string;
+  alarming?: boolean;
+  atEnd?: boolean;
+}
+
+function Half({ label, value, path, alarming, atEnd }: HalfProps) {
+  return (
+    <Touchable
+      onPress={() => router.navigate(path)}
+      className={clsx('max-w-full grow px-4 py-3', atEnd ? 'items-end' : 'items-start')}>
+      <View className="max-w-full flex-row items-center">
+        <Text size="caption" tone={alarming ? 'loss' : 'muted'} className="shrink">
+          {label}
+        </Text>
+        <Icon name="chevron-forward" size={12} tone={alarming ? 'loss' : 'muted'} />
+      </View>
+      <Text figure size="row" weight="semibold" tone={alarming ? 'loss' : 'ink'}>
+        {value}
+      </Text>
+    </Touchable>
+  );
+}
 
 export function NetWorthCard({ portfolioValueTry }: { portfolioValueTry: Decimal | null }) {
-  const { t } = useTranslation('debts');
+  const { t } = useTranslation(['debts', 'worth']);
   const format = useFormat();
-  const quotes = useQuotes();
   const currency = useSetting('displayCurrency');
+  const valuation = useValuation();
   const debts = useDebtOverview();
-  const { count, totalOwed } = debts;
-  if (count === 0) return null;
+  const { sheets, isWhole } = useNetWorth(valuation);
+  if (debts.count + valuation.holdings.length + sheets.TRY.have.parts.length === 0) return null;
 
-  const rate = currency === 'TRY' ? 1 : quotes.get(currency.toLowerCase())?.bid;
-  const worth = netWorth(portfolioValueTry, totalOwed, rate);
+  const sheet = portfolioValueTry === null ? null : sheets[currency];
   const next = dueHeadline(debts);
-  const overdue = next?.span === 'overdue';
   return (
-    <Panel className="mt-2" onPress={() => router.navigate('/debts')}>
-      <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-2">
-        <View>
-          <Text size="caption" tone="muted">
-            {t('netWorth')}
-          </Text>
-          <Text figure size="row" weight="semibold">
-            {worth === null ? '–' : format.money(worth, currency, { decimals: 0 })}
-          </Text>
-        </View>
-        {next && (
-          <View className="min-w-[45%] flex-1 items-end">
-            <Text size="caption" tone={overdue ? 'loss' : 'muted'} className="text-right">
-              {t(`headline.${next.span}`, {
-                count: next.dues.length,
-                day: format.shortDay(next.first.date),
-                days: SOON_DAYS,
-              })}
-            </Text>
-            <Text figure size="row" weight="semibold" tone={overdue ? 'loss' : 'ink'}>
-              {totalText(next, format, { decimals: 0 })}
-            </Text>
-          </View>
-        )}
-      </View>
-    </Panel>
+    <View className="mt-2 flex-row flex-wrap rounded-2xl bg-surface">
+      <Half
+        label={t(isWhole || !sheet ? 'worth:title' : 'worth:incomplete')}
+        value={sheet ? format.money(toLira(sheet.net), currency, { decimals: 0 }) : '–'}
+        path="/net-worth"
+      />
+      {next && (
+        <Half
+          atEnd
+          alarming={next.span === 'overdue'}
+          label={t(`headline.${next.span}`, {
+            count: next.dues.length,
+            day: format.shortDay(next.first.date),
+            days: SOON_DAYS,
+          })}
+          value={totalText(next, format, { decimals: 0 })}
+          path="/debts"
+        />
+      )}
+    </View>
   );
 }

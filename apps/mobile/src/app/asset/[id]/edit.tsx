@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { EditAssetView as default } from '~/view/asset';

@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { EstimateView as default } from '~/view/asset';

@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { NewAssetView as default } from '~/view/asset';

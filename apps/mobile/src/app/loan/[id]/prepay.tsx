@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { PrepaymentView as default } from '~/view/loan';

@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { NetWorthView as default } from '~/view/net-worth';

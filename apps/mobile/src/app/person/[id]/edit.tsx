@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { PersonDebtFormView as default } from '~/view/person';

@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { PersonDebtView as default } from '~/view/person';

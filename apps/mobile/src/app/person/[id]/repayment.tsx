@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { RepaymentView as default } from '~/view/person';

@@ -1,0 +1,2 @@
+export { ASSET_ICONS, assetName } from './model/display';
+export { useAssets, useRoutedAsset } from './model/useAssets';

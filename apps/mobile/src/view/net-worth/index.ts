@@ -1,0 +1,2 @@
+export { NetWorthView } from './ui/NetWorthView';
+export { WorthRecordsView } from './ui/WorthRecordsView';

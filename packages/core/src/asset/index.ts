@@ -1,0 +1,3 @@
+export * from './forms';
+export * from './records';
+export * from './value';
