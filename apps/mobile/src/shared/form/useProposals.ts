@@ -5,7 +5,8 @@ import {
   type ProposalState,
 } from '@kesedar/core/form';
 import { useEffect, useState } from 'react';
-import { useWatch, type Path, type PathValue, type UseFormReturn } from 'react-hook-form';
+import { useWatch, type Path, type PathValue } from 'react-hook-form';
+import { resetField, type SchemaForm } from './useSchemaForm';
 
 interface Options<Values> {
   /** The form opened with a saved record's values. */
@@ -15,23 +16,19 @@ interface Options<Values> {
 
 /** Keeps each field that the user has not typed in at its proposal. */
 export function useProposals<Values extends FormValues, Output>(
-  form: UseFormReturn<Values, unknown, Output>,
+  form: SchemaForm<Values, Output>,
   proposals: Proposals<Values>,
   options: Options<Values>
 ) {
   type Name = Path<Values> & keyof Values;
-  const [saved] = useState(() => (options.editing ? { ...form.getValues() } : undefined));
+  const saved = options.editing ? form.given : undefined;
   const [follows, setFollows] = useState<ProposalState<Values>['follows']>(options.follows ?? {});
   const current = useWatch({ control: form.control }) as Values;
   const { values, proposed } = applyProposals(current, proposals, { saved, follows });
 
   useEffect(() => {
     for (const name of Object.keys(proposals) as Name[]) {
-      if (values[name] === current[name]) continue;
-      // Only a registered field can be reset, and a folded one is not on screen.
-      form.register(name);
-      // As a default, so that a proposal alone is not unsaved work.
-      form.resetField(name, { defaultValue: values[name] as PathValue<Values, Name> });
+      if (values[name] !== current[name]) resetField(form, name, values[name]);
     }
   });
 
