@@ -15,7 +15,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { usePositions } from '~/entity/holding';
 import { useRecord } from '~/shared/db';
-import { FormScreen, useSchemaForm } from '~/shared/form';
+import { FormScreen, useEdited, useSchemaForm } from '~/shared/form';
 import { commitWithUndo, MissingScreen, TextLink } from '~/shared/ui';
 import { HoldingHeading, TypeField } from '../HoldingFields';
 import { InstrumentPicker } from '../InstrumentPicker';
@@ -78,7 +78,6 @@ function HoldingForm({ holding }: { holding: Holding }) {
 
 export function EditHoldingView() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  // Saving replaces the record, and the form must outlive it to leave the screen.
-  const [holding] = useState(useRecord('Holding', id));
+  const holding = useEdited(useRecord('Holding', id));
   return holding ? <HoldingForm holding={holding} /> : <MissingScreen />;
 }
