@@ -12,7 +12,8 @@ export function addDemoRibbon(app: Api) {
   const page = readFileSync(`${WEB_BUILD_DIR}/index.html`, 'utf8').replace('<body>', RIBBON);
   app.addHook('onRequest', async (request, reply) => {
     const opensApp =
-      request.routeOptions.url === '/*' && request.headers.accept?.includes('text/html');
+      request.url.startsWith('/index.html') ||
+      (request.routeOptions.url === '/*' && request.headers.accept?.includes('text/html'));
     if (opensApp) await reply.type('text/html').send(page);
   });
 }

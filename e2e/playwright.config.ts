@@ -11,6 +11,7 @@ export default defineConfig({
   use: {
     ...PHONE,
     launchOptions: CHROMIUM_LAUNCH,
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

@@ -18,6 +18,7 @@ if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== digest) {
   console.log('Building the web app. The first time takes a minute or two.');
   // The web app talks to the server that serves it, whatever address phone builds are given.
   expo(['export', '--platform', 'web'], { EXPO_PUBLIC_API_URL: '' });
+  await (await import('./service-worker')).writeServiceWorker(BUILD_DIR);
   for (const path of filesUnder(BUILD_DIR).filter((file) => /\.(js|css|wasm|[ot]tf)$/.test(file))) {
     writeFileSync(`${path}.gz`, gzipSync(readFileSync(path)));
   }

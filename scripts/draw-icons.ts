@@ -35,3 +35,5 @@ const icons = {
   }),
 };
 for (const [name, image] of Object.entries(icons)) await image.toFile(`${ASSETS}/${name}.png`);
+for (const size of [192, 512])
+  await sharp(`${ASSETS}/icon.png`).resize(size).toFile(`apps/mobile/public/icon-${size}.png`);

@@ -8,6 +8,8 @@ const [en, tr] = ['en', 'tr'].map((language) =>
   createRequire(import.meta.url)(`../../apps/mobile/src/shared/i18n/locales/${language}/index.ts`)
 );
 
+export { tr as turkish };
+
 const APPEARANCES = {
   'en-light': { words: en, use: {} },
   'tr-dark': { words: tr, use: { locale: 'tr-TR', colorScheme: 'dark' } },

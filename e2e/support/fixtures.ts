@@ -1,8 +1,8 @@
 import { test as base, expect } from '@playwright/test';
 import { startStack } from '../../dev/stack';
 
-/** The browser itself reports every failed request, and some tests make requests fail. */
-const FAILED_REQUEST = /^Failed to load resource/;
+/** Some tests make requests fail, and most do without the app's offline copy. */
+const CAUSED_BY_TEST = /^(Failed to load resource|Service Worker registration blocked)/;
 
 export const test = base.extend({
   stack: [
@@ -22,7 +22,7 @@ export const test = base.extend({
     const faults = [];
     context.on('weberror', (thrown) => faults.push(thrown.error().stack));
     context.on('console', (line) => {
-      if (/error|warning/.test(line.type()) && !FAILED_REQUEST.test(line.text()))
+      if (/error|warning/.test(line.type()) && !CAUSED_BY_TEST.test(line.text()))
         faults.push(line.text());
     });
     context.on('request', (request) => {

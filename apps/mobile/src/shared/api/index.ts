@@ -1,9 +1,10 @@
 import { errorReplySchema } from '@kesedar/core/api';
 import axios from 'axios';
 import type { z } from 'zod';
+import { serverAddress } from './address';
 
-/** The app's one way out. With no address, the web build talks to the server that served it. */
-export const api = axios.create({ baseURL: process.env.EXPO_PUBLIC_API_URL, timeout: 20_000 });
+/** The app's one way out. */
+export const api = axios.create({ baseURL: serverAddress(), timeout: 20_000 });
 
 export async function getChecked<Reply>(path: string, schema: z.ZodType<Reply>, params?: object) {
   return schema.parse((await api.get<unknown>(path, { params })).data);

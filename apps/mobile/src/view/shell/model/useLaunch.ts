@@ -6,6 +6,7 @@ import { recallQuotes } from '~/entity/quote';
 import { recallRules } from '~/entity/rules';
 import { claimDatabase, loadDevice, retryOpening } from '~/shared/db';
 import { FONTS } from '~/shared/theme';
+import { keepOfflineCopy } from './offlineCopy';
 
 const claimOnce = once(claimDatabase);
 
@@ -19,7 +20,7 @@ export function useLaunch() {
     queryFn: async () => {
       await claimOnce(() => setOpenElsewhere(true));
       setOpenElsewhere(false);
-      await Promise.all([recallQuotes(), recallRules(), loadDevice()]);
+      await Promise.all([recallQuotes(), recallRules(), loadDevice(), keepOfflineCopy()]);
       return true;
     },
   });
