@@ -1,4 +1,5 @@
 import { cardDebt } from './kinds/card';
+import { depositMaturity } from './kinds/deposit';
 import { loanDebt } from './kinds/loan';
 import { overdraftDebt } from './kinds/overdraft';
 import { personDebt } from './kinds/person';
@@ -15,6 +16,7 @@ const debts = {
 /** The debts, and whatever else has dates without being one. */
 const sources = {
   ...debts,
+  deposit: depositMaturity,
 };
 
 type Sources = typeof sources;

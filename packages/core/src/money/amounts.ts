@@ -22,9 +22,16 @@ export const UNKNOWN: Amounts = perCurrency(() => null);
 export const addOrUnknown = (a: Amount, b: Amount) => (a === null || b === null ? null : a + b);
 const subtractOrUnknown = (a: Amount, b: Amount) => (a === null || b === null ? null : a - b);
 
-export const addAmounts = (a: Amounts, b: Amounts) => perCurrency((c) => addOrUnknown(a[c], b[c]));
-export const subtractAmounts = (a: Amounts, b: Amounts) =>
-  perCurrency((c) => subtractOrUnknown(a[c], b[c]));
+// These and `convert` run for every transaction replayed, where a closure costs more than the sum.
+const pairwise =
+  (combine: typeof addOrUnknown) =>
+  (a: Amounts, b: Amounts): Amounts => ({
+    TRY: combine(a.TRY, b.TRY),
+    USD: combine(a.USD, b.USD),
+    EUR: combine(a.EUR, b.EUR),
+  });
+export const addAmounts = pairwise(addOrUnknown);
+export const subtractAmounts = pairwise(subtractOrUnknown);
 export const sumAmounts = (amounts: readonly Amounts[]) => amounts.reduce(addAmounts, NOTHING);
 
 export const amountToDecimal = (amount: Amount) =>
@@ -46,8 +53,10 @@ export function convert(amount: Fixed, from: Currency, rates: Amounts): Amounts 
   if (amount === 0n) return NOTHING;
   const fromRate = rates[from];
   const lira = fromRate && amount * fromRate;
-  return perCurrency((to) => {
-    const toRate = rates[to];
-    return to === from ? amount : lira && toRate && lira / toRate;
-  });
+  const { TRY, USD, EUR } = rates;
+  return {
+    TRY: from === 'TRY' ? amount : lira && TRY && lira / TRY,
+    USD: from === 'USD' ? amount : lira && USD && lira / USD,
+    EUR: from === 'EUR' ? amount : lira && EUR && lira / EUR,
+  };
 }

@@ -1,19 +1,20 @@
 // Bonus issues, splits, dividends and rights issues that the server found, as questions for the user.
 import type { CorporateAction } from '../api';
 import { daysBetween, type Day } from '../calendar';
-import { Big, fixedToDecimal, toDecimal, type Decimal } from '../money';
+import { Big, fixedToDecimal, ONE, toDecimal, type Decimal, type Fixed } from '../money';
 import { put, repeatableId } from '../record';
+import type { Step } from './ledger';
 import { replayWith, type PortfolioBook, type Position } from './positions';
 import { MAX_DISMISSED, type Holding, type TransactionTerms } from './records';
 import { heldOvernight } from './replay';
 import { isSameEvent } from './same-event';
-import { afterSplit, countedOn } from './transaction-kinds';
+import { afterSplit, countedOn, kindOf } from './transaction-kinds';
 import { planTransactions } from './writes';
 
 /** The server may move a capital increase this far once it has matched it to the price. */
 const REDATING_DAYS = 15;
-/** Rights can be used for about two weeks, and the issue may be dated by its registration. */
-const RIGHTS_DAYS = 30;
+/** New shares come within about two weeks, and their issue may be dated by its registration. */
+const NEW_SHARE_DAYS = 30;
 
 export interface FoundAction {
   id: string;
@@ -57,13 +58,25 @@ function isDismissed({ dismissedActions = [] }: Holding, action: CorporateAction
   });
 }
 
-const usesRights = (purchase: TransactionTerms, offered: TransactionTerms) =>
-  purchase.side === 'buy' &&
-  Math.abs(daysBetween(offered.date, purchase.date)) <= RIGHTS_DAYS &&
-  (purchase.quantity === offered.quantity || purchase.unitPrice === offered.unitPrice);
-
-const isRecorded = ({ steps }: Position, terms: TransactionTerms) =>
-  steps.some(({ transaction }) => (terms.actionId ? isSameEvent : usesRights)(transaction, terms));
+function isRecorded({ steps }: Position, terms: TransactionTerms) {
+  const held = heldOvernight(steps, terms.date);
+  const newShares = afterSplit(held, terms) - held;
+  const isNear = ({ date }: TransactionTerms) =>
+    Math.abs(daysBetween(terms.date, date)) <= NEW_SHARE_DAYS;
+  const usesRights = ({ transaction: one }: Step) =>
+    one.side === 'buy' &&
+    (one.quantity === terms.quantity || one.unitPrice === terms.unitPrice) &&
+    isNear(one);
+  // Some enter a bonus issue as a gift of the new shares, without the fraction.
+  const cameAsGift = ({ transaction: one, change }: Step) =>
+    newShares >= ONE &&
+    (change - newShares) / ONE === 0n &&
+    ['gift', 'freeGift'].includes(kindOf(one)) &&
+    isNear(one);
+  return steps.some((step) =>
+    terms.actionId ? isSameEvent(step.transaction, terms) || cameAsGift(step) : usesRights(step)
+  );
+}
 
 /**
  * The actions that fell while a position held shares and that the user has not answered, oldest

@@ -1,5 +1,4 @@
 // A time deposit's interest and maturity.
-import { sortBy } from 'es-toolkit';
 import { addDays, addMonths, dayInMonth, dayOfMonth, daysBetween, type Day } from '../calendar';
 import {
   divide,
@@ -69,13 +68,9 @@ export function depositWithholdingOf(currency: Currency, start: Day, days: numbe
   return { rate: currency === 'TRY' ? inLira : rule.foreign, from: rule.from };
 }
 
-/** When each open deposit matures and what it then holds, soonest first. */
-export const depositMaturities = (book: PortfolioBook) =>
-  sortBy(
-    positionsOf(book).flatMap((position) => {
-      const term = currentTermOf(position);
-      const { holding, currency } = position;
-      return term ? { holding, date: term.maturity, amount: term.atMaturity, currency } : [];
-    }),
-    ['date']
-  );
+export const runningDeposits = (book: PortfolioBook) =>
+  positionsOf(book).flatMap((position) => {
+    const term = currentTermOf(position);
+    return term ? [{ holding: position.holding, term }] : [];
+  });
+export type RunningDeposit = ReturnType<typeof runningDeposits>[number];

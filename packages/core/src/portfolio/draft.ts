@@ -68,15 +68,18 @@ export function previewTransaction(
   const replays = replayWith(positions, [draft]);
   const steps = replays.get(draft.holdingId)?.steps ?? [];
   const index = steps.findIndex(({ transaction }) => transaction === draft);
-  const oversoldBefore = (id: string) =>
-    positions.find((position) => position.holding.id === id)?.oversold ?? 0n;
+  const before = (id: string) => positions.find((position) => position.holding.id === id);
+  const isDropped = ({ transaction: { id, actionId } }: Step) =>
+    actionId && !steps.some(({ transaction }) => transaction.id === id);
   return {
     ...describeStep(steps[index] as Step),
     /** The deposit terms that it would end and begin. */
     endedTerm: termBegunBy(steps[index - 1]),
     term: termBegunBy(steps[index]),
+    /** The date of the same event, recorded from a found action, that it would take the place of. */
+    replaces: before(draft.holdingId)?.steps.find(isDropped)?.transaction.date,
     unmetNeed: unmetNeed(draft, steps, index),
-    oversells: [...replays].some(([id, { oversold }]) => oversold > oversoldBefore(id)),
+    oversells: [...replays].some(([id, { oversold }]) => oversold > (before(id)?.oversold ?? 0n)),
   };
 }
 

@@ -24,8 +24,8 @@ export const byReplayOrder = (a: Transaction, b: Transaction, firstDay?: Day) =>
 export function replay(transactions: readonly Transaction[]): ReadonlyMap<string, Replay> {
   const ledgers = new Map<string, Ledger>();
   function ledgerOf(holdingId: string) {
-    const ledger = ledgers.get(holdingId) ?? new Ledger();
-    ledgers.set(holdingId, ledger);
+    let ledger = ledgers.get(holdingId);
+    if (!ledger) ledgers.set(holdingId, (ledger = new Ledger()));
     return ledger;
   }
   const firstDay = transactions.reduce((first, { date }) => (date < first ? date : first), '9999');

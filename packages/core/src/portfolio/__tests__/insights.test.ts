@@ -9,10 +9,11 @@ import {
   dailyFlows,
   investmentOf,
   leadOverGold,
+  measurableIn,
   positionsOf,
   returnOf,
 } from '..';
-import { bookOf, buy, GOLD, PENDING, sell, THY, TODAY, valued } from './story';
+import { bookOf, buy, entry, GOLD, PENDING, sell, THY, TODAY, valued } from './story';
 
 const A_YEAR_AGO = addDays(TODAY, -365);
 const quotes = { 'gram-gold': 150, usd: 50, eur: 54 };
@@ -112,5 +113,57 @@ it('ranks types by share and holdings by gain', () => {
   expect(bestAndWorst(portfolio, 'TRY')).toMatchObject({
     best: [{ holding: GOLD }],
     worst: [{ holding: THY }],
+  });
+});
+
+describe('every answer', () => {
+  const index = [
+    { month: '2026-01', index: 100 },
+    { month: '2026-07', index: 115 },
+    { month: '2026-11', index: 125 },
+  ];
+  const gold = { now: 600, priceOn: (day) => (day < '2020' ? undefined : 200) };
+  const answers = (investment) => [
+    returnOf(investment, TODAY),
+    afterInflation(investment, index),
+    alternativesTo(investment, rates, leadOverGold(investment, gold)),
+  ];
+
+  it('stays when everything is sold and bought back at one price', () => {
+    const day = { date: '2026-07-01' };
+    const roundTrip = investing(purchase, sell('18', '140', day), buy('18', '140', day));
+    expect(answers(roundTrip)).toEqual(answers(investing(purchase)));
+  });
+
+  it.each([
+    ['another holding', THY],
+    ['the same holding', GOLD],
+  ])('is given for the rest when a purchase of %s is too old, which is named', (_, holding) => {
+    const book = bookOf(buy('6', '10', { holding, date: '2018-03-01' }), purchase);
+    const flows = dailyFlows(positionsOf(book), { reaches: (day) => day > '2020' });
+    const { holdings } = valued(book, { ...quotes, 'stock:THYAO': 300 });
+    expect(flows.leftOut).toMatchObject([{ holding }]);
+    expect(answers(investmentOf(holdings, flows))).toEqual(answers(investing(purchase)));
+  });
+});
+
+it('has a return even when a stored dividend is dated before the first share', () => {
+  const early = entry('dividend', { total: '300', date: '2020-01-01' });
+  expect(returnOf(investing(early, purchase), TODAY)).toMatchObject({
+    since: A_YEAR_AGO,
+    percent: { TRY: '80' },
+  });
+});
+
+it('says that the dollar holds a figure up only when that figure is a gain', () => {
+  const story = (price) => attributionOf(investing(buy('18', price)), rates).story;
+  expect(['140', '160'].map(story)).toEqual(['onlyLift', 'softened']);
+});
+
+it('measures no return on lira cash', () => {
+  const cash = buy('500', '1', { holding: { type: 'cash', instrumentId: 'try' } });
+  expect(measurableIn(valued(bookOf(purchase, cash), quotes).holdings)).toMatchObject({
+    counted: [{ holding: GOLD }],
+    leftOut: [],
   });
 });

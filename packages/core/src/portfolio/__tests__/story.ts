@@ -1,7 +1,17 @@
 import { bookOfTrades, marketOfBids, TRADING_DAY } from '../../../../../dev/portfolio/trades';
 import { applyVersions } from '../../book';
 import { toDecimal } from '../../money';
-import { assertNoOversell, positionsOf, valuePortfolio } from '..';
+import { applyProposals } from '../../form';
+import {
+  assertNoOversell,
+  holdingIdOf,
+  planDraft,
+  positionsOf,
+  transactionFormSchema,
+  transactionFormValues,
+  transactionProposals,
+  valuePortfolio,
+} from '..';
 
 export const TODAY = TRADING_DAY;
 export const NOON = Date.parse(`${TODAY}T09:00:00Z`);
@@ -16,6 +26,10 @@ export const buy = (quantity, unitPrice, rest = {}) =>
   entry('buy', { quantity, unitPrice, ...rest });
 export const sell = (quantity, unitPrice, rest = {}) =>
   entry('sell', { quantity, unitPrice, ...rest });
+export const move = (quantity, holding, destination, rest = {}) => ({
+  ...entry('transfer', { holding, quantity, toHoldingId: holdingIdOf(destination), ...rest }),
+  destination,
+});
 export const PENDING = { usdTry: undefined, eurTry: undefined };
 
 export const bookOf = (...trades) => bookOfTrades(trades);
@@ -44,3 +58,20 @@ export function saved(book, writes) {
 }
 
 export const kurus = (figure) => figure && toDecimal(figure, 2);
+
+/** The transaction form as the user leaves it, with every other field at its proposal. */
+export function submitted(book, { kind, holding, ...typed }, market = {}) {
+  const context = { positions: positionsOf(book) };
+  const marketOn = () => ({ rates: { usdTry: '40', eurTry: '45' }, ...market });
+  const { values } = applyProposals(
+    { ...transactionFormValues(kind, holding, { date: TODAY }), ...typed },
+    transactionProposals({ ...context, today: TODAY, marketOn }),
+    { follows: Object.fromEntries(Object.keys(typed).map((name) => [name, false])) }
+  );
+  return transactionFormSchema(context, TODAY).safeParse(values);
+}
+
+export const writesOf = (book, form, market) =>
+  planDraft(book, submitted(book, form, market).data, { newId: crypto.randomUUID(), now: NOON });
+
+export const entered = (book, form, market) => saved(book, writesOf(book, form, market));

@@ -10,7 +10,19 @@ import {
   planTransactions,
   positionsOf,
 } from '..';
-import { bookOf, buy, GOLD, merged, NOON, PENDING, saved, sell, THY, valued } from './story';
+import {
+  bookOf,
+  buy,
+  entered,
+  GOLD,
+  merged,
+  NOON,
+  PENDING,
+  saved,
+  sell,
+  THY,
+  valued,
+} from './story';
 
 const adding = (book, trade, now = NOON) =>
   planTransactions(book, [{ ...trade, id: `added-${book.Transaction.length}` }], now);
@@ -45,6 +57,24 @@ describe('holdings', () => {
     const book = bookOf(buy('1', '1'), sell('1', '1'), buy('3', '1', { holding: THY }));
     const after = saved(book, planHoldingRemoval(book, holdingIdOf(GOLD)));
     expect(after).toMatchObject({ Holding: [THY], Transaction: [{ quantity: '3' }] });
+  });
+
+  it('forgets a price set by hand once its last transaction is gone', () => {
+    const priced = bookOf({ ...buy('1', '100'), currentPrice: '120' });
+    const priceAfter = (book) => saved(book, adding(book, buy('1', '100'))).Holding[0].manualPrice;
+    expect(priceAfter(priced)).toMatchObject({ price: '120' });
+    expect(
+      priceAfter(saved(priced, [remove('Transaction', priced.Transaction[0].id)]))
+    ).toBeUndefined();
+  });
+
+  it('sets no price by hand for a purchase saved without a quote', () => {
+    const book = entered(bookOf(), { kind: 'buy', holding: THY, quantity: '1', price: '250' });
+    const lastNight = { bid: 300, asOf: '2027-01-06T15:00:00Z' };
+    expect(valued(book, { 'stock:THYAO': lastNight }).open[0].price).toMatchObject({
+      amount: '300',
+      source: 'quote',
+    });
   });
 
   it('replays only the holding whose transactions changed', () => {

@@ -1,6 +1,7 @@
 import type { DebtKind, DueKind, DueOf } from '@kesedar/core/debt';
 import type { DebtDisplay, DueDisplay } from './display';
 import { cardDisplay } from './kinds/card';
+import { depositDisplay } from './kinds/deposit';
 import { loanDisplay } from './kinds/loan';
 import { overdraftDisplay } from './kinds/overdraft';
 import { personDisplay } from './kinds/person';
@@ -14,6 +15,7 @@ export const DEBT_DISPLAYS: { [Kind in DebtKind]: DebtDisplay<Kind> } = {
 
 const DUE_DISPLAYS: { [Kind in DueKind]: DueDisplay<Kind> } = {
   ...DEBT_DISPLAYS,
+  deposit: depositDisplay,
 };
 
 export const displayOf = <Kind extends DueKind>(due: { kind: Kind }): DueDisplay<Kind> =>

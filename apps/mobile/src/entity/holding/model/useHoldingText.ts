@@ -3,6 +3,7 @@ import { instrumentOf, unitOf } from '@kesedar/core/market';
 import { toDecimal, type Currency, type Decimal } from '@kesedar/core/money';
 import {
   placeName,
+  unitCurrencyOf,
   type DepositTerm,
   type Figures,
   type HoldingKey,
@@ -14,6 +15,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useInstrumentNames } from '~/entity/quote';
 import { useFormat } from '~/shared/format';
+import { i18n } from '~/shared/i18n';
 import { toneOfChange } from '~/shared/theme';
 import { dotted } from '~/shared/ui';
 import { holdingDisplayOf } from './displays';
@@ -29,21 +31,21 @@ const reaches = (value: Decimal, size: number) => Math.abs(Number(value)) >= siz
 /** What rounds to nothing is neither a gain nor a loss. */
 export const toneOfFigure = (figure: Figure) => toneOfChange(toDecimal(figure ?? 0, 2));
 
+const place = ({ bank }: HoldingKey) => (bank ? placeName(bank) : undefined);
+
+export const depositName = (holding: HoldingKey) =>
+  dotted(i18n.t('portfolio:deposit.name', { currency: unitCurrencyOf(holding) }), place(holding));
+
 /** Words for holdings, and for figures that may be unknown. */
 export function useHoldingText() {
   const { t } = useTranslation('portfolio');
   const format = useFormat();
   const namesOf = useInstrumentNames();
   return useMemo(() => {
-    const place = ({ bank }: HoldingKey) => (bank ? placeName(bank) : undefined);
-    function name(holding: HoldingKey) {
-      const { instrumentId } = holding;
-      const title =
-        holdingDisplayOf(holding).screen === 'deposit'
-          ? t('deposit.name', { currency: instrumentOf(instrumentId).symbol })
-          : namesOf(instrumentId).title;
-      return dotted(title, place(holding));
-    }
+    const name = (holding: HoldingKey) =>
+      holdingDisplayOf(holding).screen === 'deposit'
+        ? depositName(holding)
+        : dotted(namesOf(holding.instrumentId).title, place(holding));
     const money = (
       value: Figure,
       currency: Currency,

@@ -10,6 +10,7 @@ import { pick } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '~/shared/format';
+import { currentTime } from '~/shared/lib';
 import { Button, commitWithUndo, dotted, Panel, Text, TextLink } from '~/shared/ui';
 import { addTransaction } from '../../model/links';
 import { useHoldingText } from '../../model/useHoldingText';
@@ -56,7 +57,10 @@ export function ActionCard({ found, named }: { found: FoundAction; named?: boole
   const { holding, action, terms, certain } = found;
 
   const record = () =>
-    commitWithUndo((book) => planActions(book, [found], Date.now()), t('recorded', { count: 1 }));
+    commitWithUndo(
+      (book) => planActions(book, [found], currentTime()),
+      t('recorded', { count: 1 })
+    );
   const enter = () =>
     addTransaction(
       holding.id,

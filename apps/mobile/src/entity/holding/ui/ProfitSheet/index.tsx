@@ -1,6 +1,7 @@
 import type { Currency } from '@kesedar/core/money';
 import {
   explainProfit,
+  isInvested,
   isQuoted,
   type Valuation,
   type ValuedHolding,
@@ -106,6 +107,9 @@ function Working({ holdings, currency, rates }: Omit<ProfitSheetProps, 'visible'
         <Fact label={t('profit.total')} value={signed(total)} tone={toneOfFigure(total)} />
         <Text size="caption" tone="muted" className="mt-2">
           {t(foreign ? 'profit.inForeign' : 'profit.inLira')}
+          {percent !== null &&
+            !open.every(({ holding }) => isInvested(holding)) &&
+            ` ${t('profit.withoutCash')}`}
         </Text>
       </View>
       <SaleProceeds holdings={open} />

@@ -17,6 +17,8 @@ export const portfolioForms = {
         'No price is known for that date. Profit and loss count from the first known one, on {{day}}.',
       pending: 'That day’s price is not known yet. Save now and it will fill in by itself.',
     },
+    replaces: 'This takes the place of the one recorded for {{day}}.',
+    otherAsset: 'A home, a car or a pension?',
     to: 'Move to',
     leftHere: 'Left here',
     moveKeeps: 'Cost and purchase dates go with it. Nothing is realised.',

@@ -127,6 +127,7 @@ export const portfolio = {
     total: 'Total profit or loss',
     inLira:
       'Value is at the price a buyer pays now, before any tax on the sale. Cost is the moving average, with fees and taxes.',
+    withoutCash: 'The percentage leaves out lira cash.',
     inForeign:
       'Each purchase is converted at the rate of its own day and the value at today’s, so the figure includes the move in the exchange rate.',
   },

@@ -20,6 +20,8 @@ export const portfolioForms: typeof english = {
       pending:
         'O günün fiyatı henüz alınamadı. Şimdi kaydedebilirsiniz; sonradan otomatik eklenir.',
     },
+    replaces: 'Bu kayıt, {{day}} tarihli olanın yerine geçer.',
+    otherAsset: 'Ev, araba veya BES mi?',
     to: 'Nereye',
     leftHere: 'Burada kalan',
     moveKeeps: 'Maliyet ve alış tarihleri de taşınır. Kâr veya zarar oluşmaz.',

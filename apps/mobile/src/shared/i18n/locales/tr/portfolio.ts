@@ -125,6 +125,7 @@ export const portfolio: typeof english = {
     total: 'Toplam kâr/zarar',
     inLira:
       'Değer, şimdi satsanız vergi öncesi elde edeceğiniz tutardır. Maliyet, masraf ve vergiler dahil ağırlıklı ortalamadır.',
+    withoutCash: 'Yüzdeye TL nakit dahil değildir.',
     inForeign:
       'Her alış kendi gününün kuruyla, değer ise bugünkü kurla çevrilir. Sonuç bu yüzden kur değişimini de içerir.',
   },

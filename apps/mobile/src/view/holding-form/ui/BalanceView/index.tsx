@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useRoutedHolding } from '~/entity/holding';
 import { commit } from '~/shared/db';
 import { FormScreen, NumberField, useSchemaForm } from '~/shared/form';
-import { currentDay, newId } from '~/shared/lib';
+import { currentDay, currentTime, newId } from '~/shared/lib';
 import { MissingScreen } from '~/shared/ui';
 import { HoldingHeading } from '../HoldingFields';
 
@@ -16,7 +16,7 @@ function BalanceForm({ valued: { holding, position, quantity } }: { valued: Valu
       form={form}
       onSave={({ balance }) =>
         commit((book) =>
-          planBalance(book, holding, { id: newId(), balance, date: currentDay() }, Date.now())
+          planBalance(book, holding, { id: newId(), balance, date: currentDay() }, currentTime())
         )
       }>
       <HoldingHeading holding={holding} />

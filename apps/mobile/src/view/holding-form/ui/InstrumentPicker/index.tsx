@@ -7,10 +7,11 @@ import {
   type HoldingType,
 } from '@kesedar/core/portfolio';
 import { union } from 'es-toolkit';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InstrumentSearch } from '~/entity/quote';
-import { Chips, Header, Screen, type HeaderProps } from '~/shared/ui';
+import { Chips, Header, Screen, TextLink, type HeaderProps } from '~/shared/ui';
 import { UnlistedCode } from '../UnlistedCode';
 
 // The chips in sight should show that there is more here than gold.
@@ -50,7 +51,19 @@ export function InstrumentPicker({
             onChange={setType}
           />
         }
-        footer={(query, found) => <UnlistedCode key={query} {...{ query, found, onPick }} />}
+        footer={(query, found) => (
+          <>
+            <UnlistedCode key={query} {...{ query, found, onPick }} />
+            {!quotedOnly && query === '' && (
+              <TextLink
+                chevron
+                label={t('form.otherAsset')}
+                onPress={() => router.navigate('/asset/new')}
+                className="self-center"
+              />
+            )}
+          </>
+        )}
       />
     </Screen>
   );

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useRoutedHolding } from '~/entity/holding';
 import { commit } from '~/shared/db';
 import { FormScreen, NumberField, useSchemaForm } from '~/shared/form';
-import { goBack } from '~/shared/lib';
+import { currentTime, goBack } from '~/shared/lib';
 import { Button, commitWithUndo, MissingScreen } from '~/shared/ui';
 import { HoldingHeading } from '../HoldingFields';
 
@@ -23,7 +23,7 @@ function ManualPriceForm({ valued: { holding, price } }: { valued: ValuedHolding
     form.reset();
     if (
       await commitWithUndo(
-        [planManualPrice(holding, undefined, Date.now())],
+        [planManualPrice(holding, undefined, currentTime())],
         t('form.priceCleared')
       )
     )
@@ -33,7 +33,7 @@ function ManualPriceForm({ valued: { holding, price } }: { valued: ValuedHolding
     <FormScreen
       title={t('holding.setPrice')}
       form={form}
-      onSave={(values) => commit([planManualPrice(holding, values.price, Date.now())])}>
+      onSave={(values) => commit([planManualPrice(holding, values.price, currentTime())])}>
       <HoldingHeading holding={holding} />
       <NumberField
         large

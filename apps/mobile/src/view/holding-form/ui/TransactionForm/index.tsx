@@ -11,8 +11,9 @@ import { useTranslation } from 'react-i18next';
 import { holdingDisplayOf, TRANSACTION_DISPLAYS, useHoldingText } from '~/entity/holding';
 import { commit } from '~/shared/db';
 import { DateField, FormScreen, NumberField } from '~/shared/form';
-import { goBack, newId, useToday } from '~/shared/lib';
-import { commitWithUndo, IconButton, PillSwitch } from '~/shared/ui';
+import { useFormat } from '~/shared/format';
+import { currentTime, goBack, newId, useToday } from '~/shared/lib';
+import { commitWithUndo, IconButton, Notice, PillSwitch } from '~/shared/ui';
 import { useFolds } from '../../model/useFolds';
 import { useTransactionForm } from '../../model/useTransactionForm';
 import { AmountFields } from '../AmountFields';
@@ -36,6 +37,7 @@ export function TransactionForm({
   onSaved,
 }: TransactionFormProps) {
   const { t } = useTranslation(['portfolio', 'common']);
+  const format = useFormat();
   const text = useHoldingText();
   const today = useToday();
   const state = useTransactionForm(initial, editing);
@@ -59,7 +61,9 @@ export function TransactionForm({
       terms: { ...draft.terms, ...(typedRates.length > 0 && { typedRates }) },
       currentPrice: asksPrice ? draft.currentPrice : undefined,
     };
-    await commit((book) => planDraft(book, entered, { newId: newId(), editing, now: Date.now() }));
+    await commit((book) =>
+      planDraft(book, entered, { newId: newId(), editing, now: currentTime() })
+    );
     return onSaved;
   }
 
@@ -125,6 +129,12 @@ export function TransactionForm({
         />
       )}
       <MoreFields state={state} folds={folds} />
+      {outcome?.replaces !== undefined && (
+        <Notice
+          icon="swap-horizontal"
+          title={t('form.replaces', { day: format.day(outcome.replaces) })}
+        />
+      )}
       {outcome && <Outcome state={state} outcome={outcome} />}
     </FormScreen>
   );

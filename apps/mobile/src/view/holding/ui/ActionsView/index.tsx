@@ -2,7 +2,7 @@ import { planActions } from '@kesedar/core/portfolio';
 import { sortBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { ActionCard, useFoundActions } from '~/entity/holding';
-import { goBack } from '~/shared/lib';
+import { currentTime, goBack } from '~/shared/lib';
 import { Button, commitWithUndo, EmptyState, Header, List, Screen, Text } from '~/shared/ui';
 
 export function ActionsView() {
@@ -14,7 +14,7 @@ export function ActionsView() {
   const header = <Header title={t('actions.title')} />;
   const recordAll = () =>
     commitWithUndo(
-      (book) => planActions(book, certain, Date.now()),
+      (book) => planActions(book, certain, currentTime()),
       t('actions.recorded', { count })
     );
 

@@ -1,5 +1,6 @@
 import { isSecurity } from '@kesedar/core/market';
 import type { ValuedHolding } from '@kesedar/core/portfolio';
+import { union } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { EVERY_RANGE, PriceChart } from '~/entity/quote';
 import { useFormat } from '~/shared/format';
@@ -18,7 +19,10 @@ export function HoldingChart({
       instrumentId={price?.quote?.instrumentId ?? holding.instrumentId}
       ranges={EVERY_RANGE}
       namesSide={!isSecurity(holding.instrumentId)}
-      trades={position.steps.map(({ transaction }) => transaction)}
+      trades={union(
+        position.steps.map(({ transaction }) => transaction),
+        position.splits
+      )}
       reference={
         average > 0 && !hidden ? { value: average, label: t('holding.averageCost') } : undefined
       }
