@@ -11,12 +11,12 @@ test('acceptance 5: 1,200 in 3 instalments shows 400 open and 800 accumulated', 
   await fill(page, {
     'Card name': 'Everyday',
     'Last 4 digits': '0821',
-    Limit: '20000',
+    Limit: '20,000',
     'Cut day': '15',
   });
   await tap(page, 'Save');
   await tap(page, 'Add spending');
-  await fill(page, { Amount: '1200', Description: 'Winter coat' });
+  await fill(page, { Amount: '1,200', Description: 'Winter coat' });
   await tap(page, '3', 'radio');
   for (const month of ['Jan', 'Feb', 'Mar'])
     await seeFact(page, `15 ${month} statement`, '₺400.00');
@@ -45,9 +45,9 @@ test('a card starts from its statement, and is paid in two steps', async ({ page
   await fill(page, {
     'Card name': 'Everyday',
     'Last 4 digits': '4821',
-    Limit: '50000',
+    Limit: '50,000',
     'Cut day': '6',
-    'Current statement’s debt': '10000',
+    'Statement debt': '10,000',
   });
   await tap(page, 'Save');
   await see(page, 'Due Sat 16 Jan', /you can pay until Mon 18 Jan/);
@@ -106,7 +106,7 @@ test('card spending and payments are edited, deleted and brought back', async ({
   );
   await tap(page, /Boots/);
   await tap(page, 'Edit');
-  await fill(page, { Amount: '1500' });
+  await fill(page, { Amount: '1,500' });
   await tap(page, 'Save');
   await seeBalances(page, '0.00', '400.00', '1,000.00');
 
@@ -126,7 +126,7 @@ test('card spending and payments are edited, deleted and brought back', async ({
 
 test('a card is edited, and deleted only after a question', async ({ page }) => {
   await openWith(page, cardWrites({ spends: [aSpend('2027-01-05', 900)] }), '/debts');
-  await tap(page, /•••• 4821/);
+  await tap(page, /^Everyday card/);
   await tap(page, 'More');
   await tap(page, 'Edit card');
   await fill(page, { Limit: '800' });
@@ -140,6 +140,49 @@ test('a card is edited, and deleted only after a question', async ({ page }) => 
   await see(page, 'Card deleted');
   await expect(text(page, 'Everyday card')).toHaveCount(0);
   await tap(page, 'Undo');
-  await tap(page, /•••• 4821/);
+  await tap(page, /^Everyday card/);
   await seeBalances(page, '0.00', '900.00', '0.00');
+});
+
+test.describe('in Turkish', () => {
+  test.use({ locale: 'tr-TR' });
+
+  test('a card moves in from its statement, with its running plans', async ({ page }) => {
+    await page.goto('/card/new');
+    await fill(page, {
+      'Kart adı': 'Maaş kartı',
+      Banka: 'Akbank',
+      'Son 4 hane': '0417',
+      'Kart limiti': '60.000',
+      'Hesap kesim tarihi': '2026-12-31',
+      'Dönem borcu': '5.000',
+      'Asgari ödeme': '1.000',
+    });
+    await see(page, 'Son gün');
+    await tap(page, 'Taksit ekle');
+    await fill(page, {
+      '1. alışveriş': 'Buzdolabı',
+      'Aylık tutar': '1.000',
+      Kaçıncı: '4',
+      Toplam: '9',
+    });
+    await tap(page, 'Başka taksit ekle');
+    await tap(page, 'Kaydet');
+    await see(page, '₺10.000,00', 'Son ödeme 11 Oca Pzt', '5/9', 'Bitiş: May 2027');
+    await page.goto('/debts');
+    await see(page, '₺5.000 · son gün 11 Oca Pzt', 'Kalan limit ₺50.000');
+  });
+
+  test('a restructured debt is owed at its principal', async ({ page }) => {
+    await openWith(page, cardWrites({ spends: [aSpend('2026-12-01', 80_000)] }), '/card/card');
+    await tap(page, 'Diğer işlemler');
+    await tap(page, 'Nakit avans veya yapılandırma');
+    await tap(page, 'Yapılandırma', 'radio');
+    await tap(page, 'Diğer', 'radio');
+    await fill(page, { Anapara: '80.000', 'Taksit sayısı': '48', 'Aylık faiz oranı': '3,11' });
+    await seeFact(page, '15 Oca ekstresi', '₺3.801,62');
+    await tap(page, 'Kaydet');
+    await see(page, '₺80.000,00', 'Ekstre borcu yok', '1/48');
+    await expect(text(page, /aşıldı/)).toHaveCount(0);
+  });
 });

@@ -10,7 +10,15 @@ import {
 } from '@kesedar/core/calendar';
 import { workingDayFrom } from '@kesedar/core/regulation';
 import { sumBy } from 'es-toolkit';
-import type { BankFigures, BankRow, BankStatement, BankTerms, BookedSale, Sale } from './papers';
+import type {
+  BankFigures,
+  BankPosition,
+  BankRow,
+  BankStatement,
+  BankTerms,
+  BookedSale,
+  Sale,
+} from './papers';
 import { interestWithTaxes, scheduleParts, type BankPart } from './plans';
 
 const SHORTEST_PERIOD_DAYS = 15;
@@ -29,6 +37,7 @@ export class CardBank {
   readonly terms: BankTerms;
   readonly statements: BankStatement[] = [];
   readonly sales: BookedSale[] = [];
+  atLastCut?: BankPosition;
 
   /** Owed on statements that have been cut. */
   private billed = 0;
@@ -197,6 +206,23 @@ export class CardBank {
     return interestOn({ statement, unpaid: this.billed, days });
   }
 
+  private position(statement: BankStatement): BankPosition {
+    const refunds = this.statements.flatMap(({ rows }) =>
+      rows.filter(({ kind }) => kind === 'refund')
+    );
+    const running = this.sales.flatMap((sale) => {
+      const plan = this.plans.get(sale.id);
+      if (!plan) return [];
+      const own = refunds.filter(({ saleId }) => saleId === sale.id && sale.kind !== 'refund');
+      const refunded = sumBy(own, (row) => -row.amount);
+      return { sale, lastPart: sale.parts - plan.queue.length, wait: plan.wait, refunded };
+    });
+    const hasArrears = this.claims
+      .slice(0, -1)
+      .some((claim) => claim.minimum > 0 || claim.dueDate >= this.today);
+    return { statement, cutDay: this.terms.cutDay, running, hasArrears };
+  }
+
   private cut(): BankStatement {
     const { today: cutDate, rows } = this;
     const { limit, daysToPay } = this.terms;
@@ -219,6 +245,7 @@ export class CardBank {
     const previousDebt = this.statements.at(-1)?.debt ?? 0;
     const statement = { cutDate, dueDate, limit, previousDebt, debt, minimum, rows };
     this.statements.push(statement);
+    this.atLastCut = this.position(statement);
     this.rows = [];
     this.nextCut = this.findCut();
     for (const sale of this.sales) this.postNextPart(sale);

@@ -2,7 +2,7 @@
 import { addDays, daysBetween, type Day } from '@kesedar/core/calendar';
 import { seededRandom } from '../seeded-random';
 import { CardBank } from './bank';
-import type { BankFigures, BankStatement, BookedSale, Sale } from './papers';
+import type { BankFigures, BankPosition, BankStatement, BookedSale, Sale } from './papers';
 
 export type BankEvent =
   | { type: 'sale'; sale: BookedSale; refundOf?: BookedSale }
@@ -17,6 +17,8 @@ export interface BankDay {
   day: Day;
   /** In order, so those before a cut are on its statement. */
   events: BankEvent[];
+  /** Only on a cut day. */
+  position?: BankPosition;
   /** At the end of the day. */
   figures: BankFigures;
 }
@@ -202,7 +204,12 @@ export function playLife(seed: number, { months = 24, without = [] }: LifeOption
       planned.push(...paymentsOf(statement, luck));
     }
     for (const [day, amount] of planned) if (day === bank.today) events.push(pay(amount));
-    days.push({ day: bank.today, events, figures: bank.figures() });
+    days.push({
+      day: bank.today,
+      events,
+      position: statement && bank.atLastCut,
+      figures: bank.figures(),
+    });
     bank.nextDay();
   }
   return { terms, days, statements: bank.statements };

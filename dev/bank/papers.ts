@@ -45,6 +45,16 @@ export interface BankStatement {
   rows: BankRow[];
 }
 
+/** How the card stood at a cut, for someone who starts tracking it from there. */
+export interface BankPosition {
+  statement: BankStatement;
+  cutDay: number;
+  /** `lastPart` is 0 while the first part is still `wait` statements beyond the next. */
+  running: { sale: BookedSale; lastPart: number; wait: number; refunded: number }[];
+  /** An earlier statement was still within its days to pay, or short of its minimum. */
+  hasArrears: boolean;
+}
+
 export interface BankFigures {
   closed: number;
   open: number;

@@ -1,4 +1,5 @@
 import { aPayment, aSpend, aStatement, cardWrites } from '../../dev/card-records';
+import { loan } from '../debts.records';
 import { fill, inEveryAppearance, openWith, see, tap } from '../support';
 
 const named = (description, fields = {}) => ({ description, ...fields });
@@ -52,8 +53,10 @@ inEveryAppearance('card', async ({ page, words: { cards, common }, shoot }) => {
   await tap(page, /Akaryakıt/);
   await shoot('card-spend-menu');
   await tap(page, cards.adjust.split);
-  await fill(page, { [cards.adjust.splitCost]: '210' });
-  await shoot('card-split');
+  await tap(page, `${cards.pricing.label}: ${cards.pricing.none.choice}`);
+  await tap(page, cards.pricing.parts.choice);
+  await fill(page, { [cards.pricing.parts.label.replace('{{part}}', '1')]: '850' });
+  await shoot('card-split', { tall: true });
 
   await page.goto('/card/card');
   await tap(page, cards.lists.statements, 'radio');
@@ -84,10 +87,12 @@ inEveryAppearance('card', async ({ page, words: { cards, common }, shoot }) => {
   await fill(page, {
     [cards.form.name]: 'Maaş kartı',
     [cards.form.limit]: '60000',
-    [cards.form.cutDay]: '17',
+    [cards.statement.cutDate]: '2026-12-31',
+    [cards.form.debt]: '5000',
   });
+  await tap(page, cards.running.first);
   await tap(page, common.save);
-  await shoot('card-new');
+  await shoot('card-new', { tall: true });
   await fill(page, { [cards.form.last4]: '0417' });
   await tap(page, common.save);
   await see(page, cards.totalDebt);
@@ -99,4 +104,59 @@ inEveryAppearance('card', async ({ page, words: { cards, common }, shoot }) => {
   await page.goto('/card/paid');
   await see(page, cards.totalDebt);
   await shoot('card-credit');
+});
+
+const HOUSEHOLD = [
+  ...cardWrites({
+    card: { name: 'Günlük kart', bank: 'Garanti BBVA', limit: 150_000_00, cutDay: 1 },
+    spends: [
+      aSpend('2026-10-14', 18_900, 9, named('Çamaşır makinesi', { id: 'washer' })),
+      aSpend('2026-11-20', 20_000, 6, { kind: 'cashAdvance', monthlyRate: '4.08', id: 'cash' }),
+      aSpend('2027-01-04', 9000, 3, named('Koltuk', { firstCut: '2027-04-01' })),
+      aSpend('2027-01-03', 15.99, 1, named('Abonelik', { currency: 'USD' })),
+    ],
+    printed: [aStatement('2027-01-01', 18_420), aStatement('2027-01-01', 120, { currency: 'USD' })],
+  }),
+  ...cardWrites({
+    card: {
+      id: 'shared',
+      name: 'Seyahat kartı',
+      bank: 'Garanti BBVA',
+      limit: 150_000_00,
+      sharesLimitWith: 'card',
+    },
+    spends: [aSpend('2026-12-03', 10_000), aSpend('2027-01-03', -800, 1, named('Bilet iadesi'))],
+    payments: [aPayment('2026-12-22', 4000)],
+  }),
+  ...cardWrites({
+    card: { id: 'late', name: 'Yedek kart', bank: 'Yapı Kredi', cutDay: 5 },
+    spends: [aSpend('2026-11-20', 12_000, 4, named('Telefon'))],
+  }),
+  ...loan(2),
+];
+
+inEveryAppearance('real cards', async ({ page, words: { cards, common }, shoot }) => {
+  await page.clock.install({ time: new Date('2027-01-07T14:00+03:00') });
+  await openWith(page, HOUSEHOLD, '/debts');
+  await see(page, cards.months.title);
+  await shoot('card-rows');
+  for (const [name, path, title, tall] of [
+    ['card-month', '/calendar?month=2027-02', cards.months.cards],
+    ['card-arrears', '/card/late', cards.totalDebt],
+    ['card-next-statement', '/card/shared/statement/2027-01', cards.statement.lines],
+    ['card-dollars', '/card/card/balance?currency=USD', cards.foreign.USD],
+    ['card-return', '/card/card/spend?refundOf=washer', cards.spend.add.refund],
+    ['card-cash-advance', '/card/card/spend?spendId=cash', cards.spend.edit, true],
+    ['card-running-plans', '/card/card/running', cards.running.title],
+    ['card-shared', '/card/card', cards.totalDebt, true],
+  ]) {
+    await page.goto(path);
+    await see(page, new RegExp(`^${title}`));
+    await shoot(name, { tall });
+  }
+  await tap(page, common.more);
+  await shoot('card-menu');
+  await page.goto('/card/shared/edit');
+  await fill(page, { [cards.form.cutDay]: '25' });
+  await shoot('card-edit', { tall: true });
 });

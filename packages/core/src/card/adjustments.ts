@@ -1,53 +1,73 @@
-import type { Kurus } from '../money';
-import { repeatableId } from '../record';
-import { movedToCut, partPeriod } from './billing';
+import { remove, repeatableId, type Payment, type Write } from '../record';
+import { listedIn, movedToCut, partPeriod, paymentPeriod } from './billing';
 import type { CardLedger } from './ledger';
 import type { CardSpend } from './records';
 
 export type SpendAdjustment = 'moveOn' | 'moveBack' | 'closeEarly' | 'reopen';
 
 /** The changes of billing that this spend allows today, each as the spend it would become. */
-export function spendAdjustments(spend: CardSpend, { calendar, openStatement }: CardLedger) {
-  const open = openStatement.period;
+export function spendAdjustments(
+  spend: CardSpend,
+  { calendar, billing, openStatement }: CardLedger
+) {
+  const { period: open, cutDate } = openStatement;
   const first = partPeriod(spend, 1, calendar);
   const last = partPeriod(spend, spend.instalments, calendar);
   const allowed: { action: SpendAdjustment; spend: CardSpend }[] = [];
   const allow = (action: SpendAdjustment, change: Partial<CardSpend>) =>
     allowed.push({ action, spend: { ...spend, ...change } });
+  if (billing.isReturned(spend)) return allowed;
 
-  if (!spend.settledParts && !spend.wholeCut && !spend.lastCut) {
+  if (!spend.settledParts && !spend.wholeCut && !spend.lastCut && !spend.takesOver) {
     if (movedToCut(spend, calendar)) allow('moveBack', { firstCut: undefined });
     else allow('moveOn', { firstCut: calendar.cutDate(first + 1) });
   }
   if (spend.lastCut) allow('reopen', { lastCut: undefined });
   else if (spend.amount > 0 && last > Math.max(first, open)) {
-    allow('closeEarly', { lastCut: openStatement.cutDate });
+    allow('closeEarly', { lastCut: cutDate, ...(first > open && { firstCut: cutDate }) });
   }
   return allowed;
 }
 
 /** Banks split a single purchase while it is on the open or the closed statement. */
-export const canSplitSpend = (spend: CardSpend, { calendar, closedStatement }: CardLedger) =>
+export const canSplitSpend = (
+  spend: CardSpend,
+  { calendar, billing, closedStatement }: CardLedger
+) =>
   spend.instalments === 1 &&
   spend.amount > 0 &&
   !spend.kind &&
+  !spend.currency &&
   !spend.settledParts &&
   !spend.wholeCut &&
+  !billing.isReturned(spend) &&
   partPeriod(spend, 1, calendar) >= closedStatement.period;
 
-/** The purchase in parts, then what the bank charges for that, in as many parts. */
+/** A purchase already billed stays on its statement, and its parts start on the open one. */
 export function splitSpend(
   spend: CardSpend,
-  { instalments, cost = 0 }: { instalments: number; cost?: Kurus },
-  { calendar, openStatement, today }: CardLedger
-): CardSpend[] {
+  instalments: number,
+  { calendar, openStatement }: CardLedger
+): CardSpend {
   const billedIn = partPeriod(spend, 1, calendar);
   const wholeCut = billedIn < openStatement.period ? calendar.cutDate(billedIn) : undefined;
   const firstCut = wholeCut ? openStatement.cutDate : spend.firstCut;
-  const plan = { ...spend, instalments, firstCut, wholeCut };
-  if (cost === 0) return [plan];
-  const { cardId, description, updatedAt } = spend;
-  const id = repeatableId('CardSpend', spend.id, 'split');
-  const terms = { amount: cost, date: today, instalments, firstCut };
-  return [plan, { id, updatedAt, cardId, description, kind: 'interest', ...terms }];
+  return { ...spend, instalments, firstCut, wholeCut };
+}
+
+/** A spend goes with its refunds, and with the record that 1.0 kept of its split's charge. */
+export function deleteSpend(spend: CardSpend, { spends }: CardLedger): Write[] {
+  const own = [spend.id, repeatableId('CardSpend', spend.id, 'split')];
+  return spends
+    .filter(({ id, refundOf }) => own.includes(id) || refundOf === spend.id)
+    .map(({ id }) => remove('CardSpend', id));
+}
+
+/** A payment of a cut date, as it would be on the other side of that cut. */
+export function paymentAdjustment(payment: Payment, { calendar }: CardLedger) {
+  const period = calendar.periodOf(payment.date);
+  if (payment.date !== calendar.cutDate(period)) return undefined;
+  return paymentPeriod(payment, calendar) === period
+    ? ({ action: 'afterCut', payment: listedIn(payment, period + 1, calendar) } as const)
+    : ({ action: 'beforeCut', payment: listedIn(payment, period, calendar) } as const);
 }

@@ -20,8 +20,10 @@ type Balances = DatedAccount & Statements & Arrears;
 export function expectedStatement(ledger: Balances) {
   const { closed, closedStatement, openStatement, currency, today } = ledger;
   const carried = today > closedStatement.payBy ? closed : 0;
-  const interest = (carried > 0 && !currency && estimateCardInterest(ledger, 0)?.total) || 0;
-  return { ...openStatement, carried, interest, amount: openStatement.amount + carried + interest };
+  const estimate = carried > 0 && !currency ? estimateCardInterest(ledger, 0) : undefined;
+  const interest = estimate?.total ?? 0;
+  const amount = openStatement.amount + carried + interest;
+  return { ...openStatement, amount, carried, interest, ratesFrom: estimate?.from };
 }
 
 /** Earliest first. With `carryOverdue`, a missed statement joins the next, as a carried one does. */

@@ -1,39 +1,53 @@
 // What a form would do, worked out from the ledger without going through the records again.
 import { sumBy } from 'es-toolkit';
-import type { Kurus } from '../money';
-import type { Payment } from '../record';
-import { chargesOf, paymentPeriod, periodTotals, principalOf, type BillingTerms } from './billing';
+import type { FieldsOf, Payment } from '../record';
+import { paymentPeriod, periodTotals, principalOf } from './billing';
 import type { Period } from './cut-calendar';
 import type { CardLedger } from './ledger';
+import { monthlyRateOf, partsOf } from './parts';
+import type { CardSpend } from './records';
+import { billingOf } from './refunds';
 
 /** The printed statement whose debt already holds whatever falls in this period. */
 const printedOver = ({ pastStatements }: CardLedger, period: Period) =>
   pastStatements.find((statement) => statement.printed && statement.period >= period);
 
-/** The statements that these spends would reach, in place of the one being edited. */
-export function previewBilling(
-  ledger: CardLedger,
-  spends: BillingTerms[],
-  replaced?: BillingTerms
-) {
-  const { calendar, available } = ledger;
-  const owed = (spend: BillingTerms): Kurus =>
-    sumBy(chargesOf(spend, calendar), (charge) =>
-      printedOver(ledger, charge.period) ? 0 : principalOf(charge)
+/** The statements that a spend would reach, in place of the one being edited. */
+export function previewBilling(ledger: CardLedger, fields: FieldsOf<'CardSpend'>, editedId = '') {
+  const { calendar, spends, today } = ledger;
+  const draft = { ...fields, id: editedId, updatedAt: `${today}T23:59:59.999Z` };
+  const purchaseId = draft.refundOf ?? editedId;
+  const before = spends.filter(({ id, refundOf }) => id === purchaseId || refundOf === purchaseId);
+  const after = [...before.filter(({ id }) => id !== editedId), draft];
+  const owed = (related: CardSpend[]) =>
+    sumBy(related.flatMap(billingOf(related, calendar).chargesOf), (charge) =>
+      printedOver(ledger, charge.period)
+        ? 0
+        : charge.period < ledger.openStatement.period
+          ? charge.amount
+          : principalOf(charge)
     );
+
+  const billing = billingOf(after, calendar);
   const parts = periodTotals();
-  for (const { period, amount, part } of spends.flatMap((spend) => chargesOf(spend, calendar))) {
+  for (const { period, amount, part } of billing.chargesOf(draft)) {
     if (typeof part === 'number') parts.add(period, amount);
   }
-  const statements = parts.periods().map((period) => ({
-    cutDate: calendar.cutDate(period),
-    amount: parts.of(period),
-    inPrintedDebt: Boolean(printedOver(ledger, period)),
-  }));
+  const isReturn =
+    draft.refundOf !== undefined && draft.instalments === 1 && billing.isReturned(draft);
   return {
-    statements,
-    settled: sumBy(spends, ({ amount }) => amount) - sumBy(statements, ({ amount }) => amount),
-    availableAfter: available - sumBy(spends, owed) + (replaced ? owed(replaced) : 0),
+    statements: parts.periods().map((period) => ({
+      cutDate: calendar.cutDate(period),
+      amount: parts.of(period),
+      inPrintedDebt: Boolean(printedOver(ledger, period)),
+    })),
+    settled: sumBy(partsOf(draft).slice(0, draft.settledParts ?? 0), (part) => part.amount),
+    /** The parts that a return leaves unbilled. */
+    cancelled: isReturn ? sumBy(parts.periods(), parts.of) - draft.amount : 0,
+    interest: sumBy(partsOf(draft), (part) => part.interest),
+    monthlyRate: monthlyRateOf(draft),
+    /** How much more of the limit is then in use. */
+    limitTaken: owed(after) - owed(before),
   };
 }
 

@@ -1,14 +1,21 @@
 import { z } from 'zod';
-import { daysBetween, type Day } from '../calendar';
-import { dayField, kurusField, kurusText, optionalField, underField } from '../form';
+import { addDays, daysBetween, type Day } from '../calendar';
+import {
+  dayField,
+  kurusField,
+  kurusText,
+  optionalField,
+  underField,
+  type Proposals,
+} from '../form';
 import type { Kurus } from '../money';
 import type { CardLedger } from './ledger';
 import type { CutStatement } from './statements';
 
-const MOST_DAYS_TO_PAY = 45;
+const MOST_PRINTED_DAYS_TO_PAY = 45;
 
-const isDueAfter = (cutDate: Day, dueDate: Day) =>
-  dueDate > cutDate && daysBetween(cutDate, dueDate) <= MOST_DAYS_TO_PAY;
+export const isDueAfter = (cutDate: Day, dueDate: Day) =>
+  dueDate > cutDate && daysBetween(cutDate, dueDate) <= MOST_PRINTED_DAYS_TO_PAY;
 
 export const minimumWithinDebt = z.refine<{ debt?: Kurus; minPayment?: Kurus }>(
   ({ debt = 0, minPayment = 0 }) => minPayment <= debt,
@@ -59,3 +66,16 @@ export const printedStatementValues = ({
   nextCutDate: printed?.nextCutDate ?? '',
   nextDueDate: printed?.nextDueDate ?? '',
 });
+
+type PrintedValues = ReturnType<typeof printedStatementValues>;
+
+/** A due date follows its cut date. */
+export function printedStatementProposals({ card }: CardLedger): Proposals<PrintedValues> {
+  const after = (cut: 'cutDate' | 'nextCutDate') => ({
+    from: [cut],
+    value: (values: PrintedValues) =>
+      dayField().safeParse(values[cut]).success && addDays(values[cut], card.dueOffsetDays),
+    wasTaken: true,
+  });
+  return { dueDate: after('cutDate'), nextDueDate: after('nextCutDate') };
+}

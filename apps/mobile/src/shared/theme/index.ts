@@ -1,3 +1,4 @@
+export * from './banks';
 export { FONTS } from './fonts';
 export type { Colour } from './palette';
 export * from './tones';

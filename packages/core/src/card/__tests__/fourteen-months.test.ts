@@ -85,7 +85,7 @@ test('a card lives fourteen months', () => {
   // November: the fridge's last 3 parts are billed together. The flight is split after the cut.
   adjust('2026-11-02', fridge, 'closeEarly');
   const november = on('2026-11-18', [7499.99, 0, 0]);
-  splitSpend(flight, { instalments: 4 }, november).forEach(save);
+  save(splitSpend(flight, 4, november));
   on('2026-11-18', [2499.99, 1250, 3750]);
   pay('2026-11-25', 2499.99);
 

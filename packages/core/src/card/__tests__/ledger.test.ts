@@ -5,7 +5,7 @@ import {
   instalmentOutlook,
   planProgress,
   spendsInListOrder,
-  splitSpend,
+  splitForm,
 } from '..';
 import { aPayment, aSpend, aStatement, ledgerOn } from './support';
 
@@ -45,12 +45,12 @@ describe('the closed statement', () => {
 
   test('splitting a spend that a printed debt holds does not count it twice', () => {
     const records = { printed: [aStatement('2027-01-15', 1500)], spends };
-    const terms = { instalments: 4, cost: 80_00 };
-    const split = splitSpend(spends[0], terms, ledgerOn('2027-01-18', records));
-    expect(ledgerOn('2027-01-18', { ...records, spends: split })).toMatchObject({
+    const terms = { instalments: '4', pricing: 'cost', cost: '80' };
+    const split = splitForm(spends[0], ledgerOn('2027-01-18', records)).parse(terms);
+    expect(ledgerOn('2027-01-18', { ...records, spends: [split] })).toMatchObject({
       closed: 500_00,
-      open: 270_00,
-      accumulated: 810_00,
+      openStatement: { amount: 270_00 },
+      totalOwed: 1500_00,
     });
   });
 });
@@ -103,7 +103,7 @@ describe('the interest estimate', () => {
   });
 
   test("the rate follows the statement's debt", () => {
-    const large = ledgerOn('2027-01-20', { spends: [aSpend('2027-01-10', 30_000)] });
+    const large = ledgerOn('2027-01-20', { spends: [aSpend('2027-01-10', 40_000)] });
     expect(estimateCardInterest(large, 29_000_00).monthlyRate).toBe('3.58');
   });
 });

@@ -12,6 +12,8 @@ import {
   previewBilling,
   previewPayment,
   spendAdjustments,
+  spendForm,
+  spendFormValues,
   splitSpend,
   statementLines,
 } from '..';
@@ -101,7 +103,7 @@ test('moving, closing and splitting change when a spend is billed, never how muc
       const before = having(target);
       const changed = spendAdjustments(target, before).map((adjustment) => adjustment.spend);
       if (canSplitSpend(target, before)) {
-        changed.push(...splitSpend(target, { instalments: 7 }, before));
+        changed.push(splitSpend(target, 7, before));
       }
       for (const each of changed) expect(net(having(each))).toBe(net(before));
     })
@@ -123,7 +125,8 @@ test('a preview shows what saving then gives', () => {
       const before = ledgerOn(TODAY, records);
       const [replaced, ...others] = records.spends;
       const spent = ledgerOn(TODAY, { ...records, spends: [...others, draft] });
-      expect(previewBilling(before, [draft], replaced).availableAfter).toBe(spent.available);
+      const { limitTaken } = previewBilling(before, draft, replaced?.id);
+      expect(before.available - limitTaken).toBe(spent.available);
 
       const { closed, open, credit } = ledgerOn(TODAY, {
         ...records,
@@ -131,5 +134,28 @@ test('a preview shows what saving then gives', () => {
       });
       expect(previewPayment(before, paid)).toMatchObject({ closed, open, credit });
     })
+  );
+});
+
+test('saving a spend unedited changes none of its charges, however it was stored', () => {
+  const maybe = (arbitrary) => fc.option(arbitrary, { nil: undefined, freq: 2 });
+  const marks = fc.record({ settled: maybe(between(0, 48)), putOff: maybe(between(-4, 4)) });
+  fc.assert(
+    fc.property(account, spend, marks, (records, plain, { settled = 0, putOff }) => {
+      fc.pre(Math.abs(plain.amount) >= plain.instalments);
+      const ledger = ledgerOn(TODAY, records);
+      const { calendar } = ledger;
+      const edited = {
+        ...plain,
+        settledParts: Math.min(settled, plain.instalments),
+        firstCut:
+          putOff === undefined
+            ? undefined
+            : calendar.cutDate(calendar.periodOf(plain.date) + putOff),
+      };
+      const saved = spendForm(ledger, { edited }).parse(spendFormValues(ledger, { edited }));
+      expect(chargesOf(saved, calendar)).toEqual(chargesOf(edited, calendar));
+    }),
+    { numRuns: 400 }
   );
 });

@@ -1,17 +1,21 @@
 import type { Month } from '@kesedar/core/calendar';
-import type { SpendKind } from '@kesedar/core/card';
+import type { CardAccount, SpendKind } from '@kesedar/core/card';
 import { router } from 'expo-router';
 
-/** Opens the screens of one card. */
-export function cardRoutes(id: string) {
+/** Opens the screens of one of a card's balances. */
+export function cardRoutes({ card: { id }, currency }: Pick<CardAccount, 'card' | 'currency'>) {
   const open = (path: string, params?: Record<string, string>) =>
-    router.navigate({ pathname: `/card/[id]${path}`, params: { id, ...params } });
+    router.navigate({
+      pathname: `/card/[id]${path}`,
+      params: { id, ...(currency && { currency }), ...params },
+    });
   return {
-    detail: () => open(''),
+    detail: () => open(currency ? '/balance' : ''),
     addSpend: (kind?: SpendKind) => open('/spend', kind && { kind }),
     editSpend: (spendId: string) => open('/spend', { spendId }),
-    refund: (refundOf: string) => open('/spend', { refundOf, kind: 'refund' }),
+    refund: (refundOf: string) => open('/spend', { refundOf }),
     split: (spendId: string) => open('/split', { spendId }),
+    addRunningPlans: () => open('/running'),
     addPayment: () => open('/payment'),
     editPayment: (paymentId: string) => open('/payment', { paymentId }),
     statement: (month: Month) => open('/statement/[month]', { month }),

@@ -62,3 +62,30 @@ test('hidden amounts stay hidden on the card and its plans', async () => {
   expect(await screen.findByText('Free of instalments in February 2027')).toBeOnTheScreen();
   expect(screen.queryByText(/₺\d|400/)).toBeNull();
 });
+
+test('a card is copied from its statement with a running plan', async () => {
+  await openApp({ url: '/card/new', now: '2027-01-20T14:00' });
+  await enter('Card name', 'Everyday');
+  await enter('Last 4 digits', '4821');
+  await enter('Limit', '20,000');
+  await pickDay('Cut date', '2027-01-15');
+  await enter('Statement debt', '5,000');
+  await tap('Add a plan');
+  await enter('Monthly amount', '1,000');
+  await enter('Part', '4');
+  await enter('of', '9');
+  await tap('Save');
+  await expectBalances('5,000.00', '1,000.00', '4,000.00');
+  expect(screen.getByText('ends Jun 2027')).toBeOnTheScreen();
+});
+
+test("a plan closed from next year's statement leads to the open one", async () => {
+  const writes = cardWrites({ spends: [aSpend('2027-01-05', 1300, 13, { description: 'Sofa' })] });
+  await openApp({ url: '/card/card', writes });
+  const bar = await screen.findByRole('button', { name: /^January 2028/ });
+  expect(bar).toHaveTextContent(/Jan\s2028/);
+  await tap(/^January 2028/);
+  await tap('13/13');
+  await tap('Close the plan early');
+  expect(await screen.findByText('Open statement so far')).toBeOnTheScreen();
+});

@@ -1,10 +1,18 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NumberField, TextField } from '~/shared/form';
-import { Text } from '~/shared/ui';
+import { CycleFields } from './CycleFields';
+import type { FieldOf } from './fieldOf';
+
+interface CardFieldsProps {
+  fieldOf?: FieldOf;
+  /** Goes between the limit and the cycle. */
+  children?: ReactNode;
+}
 
 /** What every card needs, for a form built on core's `cardForm`. */
-export function CardFields() {
+export function CardFields({ fieldOf = (name) => ({ name }), children }: CardFieldsProps) {
   const { t } = useTranslation('cards', { keyPrefix: 'form' });
   return (
     <>
@@ -19,28 +27,9 @@ export function CardFields() {
           className="flex-1"
         />
       </View>
-      <NumberField name="limit" label={t('limit')} unit="TRY" />
-      <View className="gap-1.5">
-        <View className="flex-row gap-3">
-          <NumberField
-            whole
-            name="cutDay"
-            label={t('cutDay')}
-            placeholder="1–28"
-            className="flex-1"
-          />
-          <NumberField
-            whole
-            name="dueOffsetDays"
-            label={t('dueOffset')}
-            unit={t('days')}
-            className="flex-1"
-          />
-        </View>
-        <Text size="caption" tone="muted">
-          {t('cycleHint')}
-        </Text>
-      </View>
+      <NumberField {...fieldOf('limit')} label={t('limit')} unit="TRY" />
+      {children}
+      <CycleFields fieldOf={fieldOf} />
     </>
   );
 }

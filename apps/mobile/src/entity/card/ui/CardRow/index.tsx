@@ -1,24 +1,43 @@
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
-import { Row, Tile } from '~/shared/ui';
+import { Row } from '~/shared/ui';
 import { cardRoutes } from '../../model/routes';
+import { useCardTotals } from '../../model/useCardLedgers';
+import { CardTile } from '../CardTile';
+import { NextDue } from '../NextDue';
 import type { CardProps } from '../withRoutedCard';
 
 export function CardRow({ ledger }: CardProps) {
   const { t } = useTranslation('cards');
   const format = useFormat();
-  const { card, totalOwed, available, status, openStatement } = ledger;
-  const overdue = status === 'overdue';
-  const amount = format.kurus(Math.abs(available), { decimals: 0 });
+  const whole = (amount: number) => format.kurus(amount, { decimals: 0 });
+  const { totalOwed, available, overLimit } = useCardTotals(ledger);
+  const { card, foreign, closedStatement } = ledger;
+  const { bankCurrentDebt = 0, bankDebtAt = '', bankDebtKind = 'currentDebt' } = card;
+  const owing = [ledger, ...foreign].filter(({ dues }) => dues.length > 0);
+  const bankFigure = { amount: whole(bankCurrentDebt), day: format.shortDay(bankDebtAt) };
   return (
     <Row
-      leading={<Tile icon="card-outline" tone="info" />}
+      leading={<CardTile card={card} />}
       title={card.name}
-      subtitle={t('row', { last4: card.last4, day: format.shortDay(openStatement.cutDate) })}
-      value={format.kurus(totalOwed, { decimals: 0 })}
-      note={overdue ? t('overdue') : t(available < 0 ? 'overLimit' : 'available', { amount })}
-      noteTone={overdue || available < 0 ? 'loss' : 'muted'}
-      onPress={cardRoutes(card.id).detail}
+      subtitle={
+        <>
+          {(owing.length > 0 ? owing : [ledger]).map((balance, index) => (
+            <Fragment key={index}>
+              {index > 0 && '\n'}
+              <NextDue ledger={balance} />
+            </Fragment>
+          ))}
+          {bankDebtAt >= closedStatement.cutDate && `\n${t(`row.${bankDebtKind}`, bankFigure)}`}
+        </>
+      }
+      value={whole(totalOwed)}
+      note={t(overLimit ? 'overLimit' : 'row.available', {
+        amount: whole(overLimit || Math.max(0, available)),
+      })}
+      noteTone={overLimit ? 'loss' : 'muted'}
+      onPress={cardRoutes(ledger).detail}
     />
   );
 }

@@ -1,15 +1,13 @@
 import { router } from 'expo-router';
-import { CardRow } from '~/entity/card';
+import { CardRow, CardTile } from '~/entity/card';
 import { i18n } from '~/shared/i18n';
-import { TextLink, Tile } from '~/shared/ui';
+import { TextLink } from '~/shared/ui';
 import type { DebtDisplay } from '../display';
 import { otherAmountAt } from '../otherAmount';
 
-const tile = { icon: 'card-outline', tone: 'info' } as const;
-
 export const cardDisplay: DebtDisplay<'card'> = {
-  tile,
-  tileOf: () => <Tile {...tile} />,
+  tile: { icon: 'card-outline', tone: 'info' },
+  tileOf: ({ debt }) => <CardTile card={debt} />,
   nameOf: ({ debt }) => debt.name,
   whatOf: ({ closed }) => i18n.t(closed ? 'debts:due.statement' : 'debts:due.comingStatement'),
   reminderOf: (words) => i18n.t('reminders:ring.payment', words),

@@ -4,17 +4,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { offerNewDebt, totalText, useDebtOverview, usePayDue } from '~/entity/debt';
 import { useFormat } from '~/shared/format';
-import {
-  Band,
-  Button,
-  EmptyState,
-  Header,
-  List,
-  MonthBars,
-  Screen,
-  SectionTitle,
-  Text,
-} from '~/shared/ui';
+import { Band, Button, EmptyState, Header, List, Screen, SectionTitle, Text } from '~/shared/ui';
+import { MonthlyPayments } from '~/widget/monthly-payments';
 import { DueRow } from '../DueRow';
 
 const MONTHS_SHOWN = 12;
@@ -53,10 +44,10 @@ export function CalendarView() {
         getItemType={(line) => (isGroup(line) ? 'month' : 'due')}
         ListHeaderComponent={
           <>
-            <MonthBars
-              bars={bars}
-              highlighted={bars.findIndex(({ month }) => month === from)}
-              onPress={({ month }) => router.setParams({ month })}
+            <MonthlyPayments
+              months={bars}
+              chosen={from}
+              onPress={(month) => router.setParams({ month })}
             />
             <Band />
             <Text size="caption" tone="muted" className="-mb-1 mt-3">

@@ -1,18 +1,59 @@
-import { cardForm, cardFormValues, editCard } from '@kesedar/core/card';
+import {
+  canCorrectCycle,
+  editCard,
+  editCardForm,
+  editCardValues,
+  isSameCycle,
+  limitProposal,
+} from '@kesedar/core/card';
 import { useTranslation } from 'react-i18next';
-import { CardFields, withRoutedCard } from '~/entity/card';
-import { commit } from '~/shared/db';
-import { FormScreen, TextField, useSchemaForm } from '~/shared/form';
+import { CardFields, useCardLedgers, withRoutedCard } from '~/entity/card';
+import { commit, useBook } from '~/shared/db';
+import { ChoiceField, FormScreen, TextField, useProposals, useSchemaForm } from '~/shared/form';
+import { useFormat } from '~/shared/format';
+import { Notice } from '~/shared/ui';
+import { SharedLimitField } from '../SharedLimitField';
 
-export const EditCardView = withRoutedCard(function EditCard({ ledger: { card, today } }) {
+export const EditCardView = withRoutedCard(function EditCard({ ledger }) {
   const { t } = useTranslation('cards', { keyPrefix: 'form' });
-  const form = useSchemaForm(cardForm, cardFormValues(card));
+  const format = useFormat();
+  const book = useBook();
+  const ledgers = useCardLedgers();
+  const { card } = ledger;
+  const canCorrect = canCorrectCycle(ledger, book);
+  const form = useSchemaForm(editCardForm, editCardValues(ledger, canCorrect));
+  const { values, proposed } = useProposals(
+    form,
+    { limit: limitProposal(book.Card, card) },
+    { editing: true }
+  );
+  const draft = editCardForm.safeParse(values).data;
+  const ways = editCardForm.shape.newCycle.options;
   return (
     <FormScreen
       title={t('edit')}
       form={form}
-      onSave={(entry) => commit((book) => editCard(book, card, entry, today))}>
-      <CardFields />
+      onSave={(entry) => commit(editCard(ledger, entry, ledgers).writes)}>
+      <CardFields fieldOf={proposed}>
+        <SharedLimitField others={book.Card.filter(({ id }) => id !== card.id)} />
+      </CardFields>
+      {draft && !isSameCycle(card, draft) && (
+        <>
+          {canCorrect && (
+            <ChoiceField
+              name="newCycle"
+              label={t('newCycle')}
+              options={ways.map((value) => ({ value, label: t(`${value}.label`) }))}
+            />
+          )}
+          <Notice
+            icon="calendar-outline"
+            tone="info"
+            title={t('nextCut', { day: format.shortDay(editCard(ledger, draft, ledgers).nextCut) })}
+            message={t(`${draft.newCycle}.hint`)}
+          />
+        </>
+      )}
       <TextField
         name="otherLast4"
         label={t('otherLast4')}

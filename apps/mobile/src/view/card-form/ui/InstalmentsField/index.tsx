@@ -7,14 +7,9 @@ import { Chips } from '~/shared/ui';
 const USUAL_COUNTS = ['2', '3', '6', '9'];
 const OTHER = 'other';
 
-interface InstalmentsFieldProps {
-  withSingle?: boolean;
-  onEdit?: () => void;
-}
-
-export function InstalmentsField({ withSingle, onEdit }: InstalmentsFieldProps) {
+export function InstalmentsField({ withSingle }: { withSingle?: boolean }) {
   const { t } = useTranslation('cards', { keyPrefix: 'spend' });
-  const { value, error, change } = useField('instalments', onEdit);
+  const { value, error, change } = useField('instalments');
   const counts = withSingle ? ['1', ...USUAL_COUNTS] : USUAL_COUNTS;
   const [askedForOther, setAskedForOther] = useState(false);
   const typing = askedForOther || !counts.includes(value);
@@ -46,7 +41,6 @@ export function InstalmentsField({ withSingle, onEdit }: InstalmentsFieldProps) 
           label={t('count')}
           placeholder={`2–${MAX_CARD_INSTALMENTS}`}
           autoFocus={askedForOther}
-          onEdit={onEdit}
         />
       )}
     </>

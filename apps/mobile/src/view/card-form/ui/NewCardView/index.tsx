@@ -1,59 +1,103 @@
 import {
   addCard,
-  cardForm,
-  cardFormValues,
   closedStatementDates,
-  type CardEntry,
+  cycleForm,
+  newCardForm,
+  newCardProposals,
+  newCardValues,
+  type NewCardEntry,
 } from '@kesedar/core/card';
 import { router } from 'expo-router';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { CardFields } from '~/entity/card';
+import { CardFields, useCardLedgers } from '~/entity/card';
 import { commit } from '~/shared/db';
-import { FormScreen, NumberField, useSchemaForm } from '~/shared/form';
+import {
+  ChoiceField,
+  DateField,
+  FormScreen,
+  NumberField,
+  useProposals,
+  useSchemaForm,
+} from '~/shared/form';
 import { useFormat } from '~/shared/format';
-import { newId, useToday } from '~/shared/lib';
+import { newId, useIsOnline, useToday } from '~/shared/lib';
+import { Notice } from '~/shared/ui';
+import { FormHeading } from '../FormHeading';
+import { RunningPlansField } from '../RunningPlansField';
+import { SharedLimitField } from '../SharedLimitField';
 
 export function NewCardView() {
   const { t } = useTranslation('cards');
   const format = useFormat();
   const today = useToday();
-  const form = useSchemaForm(cardForm, cardFormValues());
-  const values = useWatch({ control: form.control });
-  const cutDay = cardForm.shape.cutDay.safeParse(values.cutDay).data;
-  const dueOffsetDays = cardForm.shape.dueOffsetDays.safeParse(values.dueOffsetDays).data;
-  const closed = cutDay && dueOffsetDays && closedStatementDates({ cutDay, dueOffsetDays }, today);
+  const isOnline = useIsOnline();
+  const ledgers = useCardLedgers();
+  const cards = ledgers.map(({ card }) => card);
+  const schema = newCardForm(today);
+  const form = useSchemaForm(schema, newCardValues());
+  const { values, proposed } = useProposals(form, newCardProposals(cards), { editing: false });
+  const cycle = values.cutDate ? undefined : cycleForm.safeParse(values).data;
+  const closed = cycle && closedStatementDates(cycle, today);
   const debtHint = closed
     ? t('form.datedDebtHint', {
         cut: format.shortDay(closed.cutDate),
         due: format.shortDay(closed.dueDate),
       })
-    : t('form.debtHint');
+    : undefined;
 
-  async function save(entry: CardEntry) {
+  async function save(entry: NewCardEntry) {
     const id = newId();
-    await commit(addCard(id, entry, today));
+    await commit(addCard(entry, { id, today, newId, ledgers }));
     return () => router.replace(`/card/${id}`);
   }
 
   return (
     <FormScreen title={t('form.add')} form={form} onSave={save}>
-      <CardFields />
-      <NumberField
-        name="debt"
-        label={t('form.debt')}
-        hint={debtHint}
-        placeholder={t('form.optional')}
-        unit="TRY"
-      />
-      {Boolean(Number(values.debt) || values.minPayment) && (
+      {isOnline && (
+        <Notice
+          icon="document-attach-outline"
+          tone="info"
+          title={t('form.import')}
+          message={t('form.importHint')}
+          onPress={() => router.replace('/import')}
+        />
+      )}
+      <CardFields fieldOf={proposed}>
+        <SharedLimitField others={cards} />
+        <FormHeading title={t('form.lastStatement')} hint={t('form.lastStatementHint')} />
+        <DateField name="cutDate" label={t('statement.cutDate')} max={today} />
+        {Boolean(values.cutDate || values.dueDate) && (
+          <DateField {...proposed('dueDate')} label={t('statement.dueDate')} />
+        )}
         <NumberField
-          name="minPayment"
-          label={t('statement.minimum')}
+          name="debt"
+          label={t('form.debt')}
+          hint={debtHint}
           placeholder={t('form.optional')}
           unit="TRY"
         />
-      )}
+        {Boolean(Number(values.debt) || values.minPayment) && (
+          <>
+            <NumberField
+              name="minPayment"
+              label={t('statement.minimum')}
+              placeholder={t('form.optional')}
+              unit="TRY"
+            />
+            <ChoiceField
+              name="paid"
+              label={t('form.paid.label')}
+              options={schema.shape.paid.options.map((value) => ({
+                value,
+                label: t(`form.paid.${value}`),
+              }))}
+            />
+          </>
+        )}
+        <FormHeading title={t('form.everyMonth')} />
+      </CardFields>
+      <FormHeading title={t('running.title')} hint={t('running.hint')} />
+      <RunningPlansField />
     </FormScreen>
   );
 }

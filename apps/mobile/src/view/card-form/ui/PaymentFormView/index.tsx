@@ -1,6 +1,5 @@
-import { cardLedger, cardPaymentForm } from '@kesedar/core/card';
+import { cardLedger, cardPaymentForm, saveCardPayment, unitOf } from '@kesedar/core/card';
 import { kurusText } from '@kesedar/core/form';
-import { put } from '@kesedar/core/record';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -16,7 +15,7 @@ import { PaymentPreview } from '../PaymentPreview';
 export const PaymentFormView = withRoutedCard(function PaymentForm({ ledger }) {
   const { t } = useTranslation(['cards', 'common']);
   const { paymentId } = useLocalSearchParams<{ paymentId?: string }>();
-  const { card, today } = ledger;
+  const { currency, today } = ledger;
   const edited = ledger.payments.find(({ id }) => id === paymentId);
   const beforePaying = useMemo(() => {
     if (!paymentId) return ledger;
@@ -28,11 +27,14 @@ export const PaymentFormView = withRoutedCard(function PaymentForm({ ledger }) {
   const form = useSchemaForm(schema, {
     amount: kurusText(edited?.amount),
     date: edited?.date ?? today,
+    inLira: '',
   });
   const draft = schema.safeParse(useWatch({ control: form.control })).data;
 
-  const { closed, open, minimumLeft, closedStatement } = beforePaying;
+  const { closed, open, minimumLeft, closedStatement, toPay } = beforePaying;
+  const earlier = toPay.length > 1 ? toPay[0] : undefined;
   const sums = [
+    { label: t('payment.earlier'), amount: earlier && earlier.left < closed ? earlier.left : 0 },
     {
       label: t(closedStatement.minimumIsEstimate ? 'payment.minimumEstimate' : 'payment.minimum'),
       amount: minimumLeft < closed ? minimumLeft : 0,
@@ -46,20 +48,19 @@ export const PaymentFormView = withRoutedCard(function PaymentForm({ ledger }) {
     <FormScreen
       title={t(edited ? 'payment.edit' : 'payment.add')}
       form={form}
-      onSave={(entry) =>
-        commit([
-          put('Payment', {
-            id: newId(),
-            targetId: card.id,
-            targetType: 'card',
-            ...edited,
-            ...entry,
-          }),
-        ])
-      }>
-      <NumberField large name="amount" label={t('common:amount')} unit="TRY" />
-      <AmountOffers sums={sums} />
+      onSave={(entry) => commit(saveCardPayment(ledger, entry, edited ?? { id: newId() }))}>
+      <NumberField large name="amount" label={t('common:amount')} unit={currency ?? 'TRY'} />
+      <AmountOffers sums={sums} unit={unitOf(ledger)} />
       <DateField name="date" label={t('common:date')} max={today} />
+      {currency && !edited && (
+        <NumberField
+          name="inLira"
+          label={t('foreign.converted')}
+          hint={t('foreign.convertedHint')}
+          placeholder={t('form.optional')}
+          unit="TRY"
+        />
+      )}
       {draft && <PaymentPreview ledger={beforePaying} payment={draft} />}
     </FormScreen>
   );

@@ -1,8 +1,7 @@
 import { estimateCardInterest, previewPayment } from '@kesedar/core/card';
 import type { Payment } from '@kesedar/core/record';
 import { useTranslation } from 'react-i18next';
-import type { CardProps } from '~/entity/card';
-import { useFormat } from '~/shared/format';
+import { useCardFormat, type CardProps } from '~/entity/card';
 import { Fact, Notice, Panel, Rule, Text } from '~/shared/ui';
 
 export function PaymentPreview({
@@ -10,14 +9,14 @@ export function PaymentPreview({
   payment,
 }: CardProps & { payment: Pick<Payment, 'amount' | 'date'> }) {
   const { t } = useTranslation('cards');
-  const format = useFormat();
+  const format = useCardFormat(ledger);
   const { countedIn, closed, open, credit } = previewPayment(ledger, payment);
   if (countedIn) {
     const title = t('payment.counted', { day: format.shortDay(countedIn.cutDate) });
     return <Notice icon="information-circle-outline" tone="info" title={title} />;
   }
 
-  const estimate = estimateCardInterest(ledger, payment.amount);
+  const estimate = !ledger.currency && estimateCardInterest(ledger, payment.amount);
   if (!estimate) {
     return (
       <Panel title={t('payment.after')}>
@@ -46,7 +45,7 @@ export function PaymentPreview({
         <Fact label={t('payment.taxes')} value={format.kurus(estimate.taxes)} />
         <Fact label={t('payment.cost')} value={format.kurus(estimate.total)} tone="loss" />
         <Text size="caption" tone="muted" className="py-1">
-          {t('payment.estimate', { days: estimate.days })}
+          {t('payment.estimate', { days: estimate.days, day: format.day(estimate.from) })}
         </Text>
       </Panel>
     </>

@@ -1,39 +1,36 @@
-import { addDays, daySchema, type Day } from '@kesedar/core/calendar';
 import {
   printedStatementForm,
+  printedStatementProposals,
   printedStatementValues,
   savePrintedStatement,
 } from '@kesedar/core/card';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { BalanceSideField, withRoutedCard } from '~/entity/card';
+import { BalanceSideField, useCardFormat, withRoutedCard } from '~/entity/card';
 import { commit } from '~/shared/db';
-import { DateField, FormScreen, NumberField, useSchemaForm } from '~/shared/form';
-import { useFormat } from '~/shared/format';
+import { DateField, FormScreen, NumberField, useProposals, useSchemaForm } from '~/shared/form';
 import { Notice, TextLink } from '~/shared/ui';
 
 export const PrintedFormView = withRoutedCard(function PrintedForm({ ledger }) {
   const { t } = useTranslation('cards');
-  const format = useFormat();
+  const format = useCardFormat(ledger);
   const { month } = useLocalSearchParams<{ month?: string }>();
-  const { card, today } = ledger;
+  const { pastStatements, closedStatement } = ledger;
   // As on opening, or the statement just saved would be announced as replacing itself.
-  const [{ calendar, pastStatements, closedStatement }] = useState(ledger);
+  const [{ calendar }] = useState(ledger);
   const statement = pastStatements.find((past) => past.month === month) ?? {
     ...closedStatement,
     printed: undefined,
   };
   const edited = statement.printed;
   const form = useSchemaForm(printedStatementForm(ledger), printedStatementValues(statement));
-  const { side, cutDate } = useWatch({ control: form.control });
+  const { values, proposed } = useProposals(form, printedStatementProposals(ledger), {
+    editing: true,
+  });
+  const { side, cutDate } = values;
   const [announces, setAnnounces] = useState(Boolean(edited?.nextCutDate ?? edited?.nextDueDate));
   const replaced = cutDate ? calendar.printed(calendar.periodOfCut(cutDate)) : undefined;
-
-  const proposeDue = (name: 'dueDate' | 'nextDueDate') => (cut: Day) => {
-    if (daySchema.safeParse(cut).success) form.setValue(name, addDays(cut, card.dueOffsetDays));
-  };
 
   function toggleAnnounced() {
     form.setValue('nextCutDate', '');
@@ -51,7 +48,7 @@ export const PrintedFormView = withRoutedCard(function PrintedForm({ ledger }) {
         name="debt"
         label={t(side === 'credit' ? 'credit' : 'statement.debt')}
         hint={t('printed.debtHint')}
-        unit="TRY"
+        unit={format.unit}
       />
       <BalanceSideField onEdit={() => form.setValue('minPayment', '')} />
       {side === 'debt' && (
@@ -59,15 +56,10 @@ export const PrintedFormView = withRoutedCard(function PrintedForm({ ledger }) {
           name="minPayment"
           label={t('statement.minimum')}
           placeholder={t('form.optional')}
-          unit="TRY"
+          unit={format.unit}
         />
       )}
-      <DateField
-        name="cutDate"
-        label={t('statement.cutDate')}
-        max={today}
-        onEdit={proposeDue('dueDate')}
-      />
+      <DateField name="cutDate" label={t('statement.cutDate')} max={ledger.today} />
       {replaced && replaced.id !== edited?.id && (
         <Notice
           icon="swap-horizontal-outline"
@@ -77,15 +69,11 @@ export const PrintedFormView = withRoutedCard(function PrintedForm({ ledger }) {
           })}
         />
       )}
-      <DateField name="dueDate" label={t('statement.dueDate')} />
+      <DateField {...proposed('dueDate')} label={t('statement.dueDate')} />
       {announces && (
         <>
-          <DateField
-            name="nextCutDate"
-            label={t('printed.nextCutDate')}
-            onEdit={proposeDue('nextDueDate')}
-          />
-          <DateField name="nextDueDate" label={t('printed.nextDueDate')} />
+          <DateField name="nextCutDate" label={t('printed.nextCutDate')} />
+          <DateField {...proposed('nextDueDate')} label={t('printed.nextDueDate')} />
         </>
       )}
       <TextLink

@@ -1,16 +1,17 @@
 import {
   instalmentsField,
-  proposedSettledParts,
+  isLending,
+  predatesTracking,
   SPEND_KINDS,
   spendForm,
   spendFormValues,
+  type SpendValues,
 } from '@kesedar/core/card';
 import { put } from '@kesedar/core/record';
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { withRoutedCard } from '~/entity/card';
+import { useCardFormat, withRoutedCard } from '~/entity/card';
 import { commit } from '~/shared/db';
 import {
   ChoiceField,
@@ -24,49 +25,54 @@ import { newId } from '~/shared/lib';
 import { MissingScreen } from '~/shared/ui';
 import { BillingPreview } from '../BillingPreview';
 import { InstalmentsField } from '../InstalmentsField';
-import { SettledPartsField } from '../SettledPartsField';
+import { PlanTermsFields } from '../PlanTermsFields';
+import { PurchaseRow } from '../PurchaseRow';
+import { UnderWayFields } from '../UnderWayFields';
+
+const EARLIER: SpendValues['earlier'][] = ['paid', 'owed'];
 
 export const SpendFormView = withRoutedCard(function SpendForm({ ledger }) {
   const { t } = useTranslation(['cards', 'common']);
+  const { unit } = useCardFormat(ledger);
   const params = useLocalSearchParams<{ spendId?: string; refundOf?: string; kind?: string }>();
   const find = (id?: string) => (id ? ledger.spends.find((spend) => spend.id === id) : undefined);
   const edited = find(params.spendId);
-  const askedKind = SPEND_KINDS.find((kind) => kind === params.kind);
-  const schema = spendForm(ledger, edited);
-  const form = useSchemaForm(schema, {
-    ...spendFormValues(edited ?? { ...find(params.refundOf), date: ledger.today, settledParts: 0 }),
-    ...(askedKind && { kind: askedKind }),
-  });
-  const values = useWatch({ control: form.control });
+  const purchase = find(params.refundOf ?? edited?.refundOf);
+  const subject = { edited, purchase, kind: SPEND_KINDS.find((kind) => kind === params.kind) };
+  const schema = spendForm(ledger, subject);
+  const form = useSchemaForm(schema, spendFormValues(ledger, subject));
+  const values = useWatch({ control: form.control }) as SpendValues;
   const draft = schema.safeParse(values).data;
-  const partsOf = (text?: string) => instalmentsField.safeParse(text).data ?? 1;
-  const parts = partsOf(values.instalments);
-
-  const [settledByHand, setSettledByHand] = useState(Boolean(edited));
-  function proposeSettled() {
-    const { date, instalments } = form.getValues();
-    if (settledByHand || !date) return;
-    form.setValue('settledParts', String(proposedSettledParts(ledger, date, partsOf(instalments))));
-  }
+  const parts = instalmentsField.safeParse(values.instalments).data ?? 1;
+  const kinds = SPEND_KINDS.filter(
+    (kind) => !purchase && (edited ?? (subject.kind && isLending(kind) === isLending(subject.kind)))
+  );
 
   if (params.spendId && !edited) return <MissingScreen />;
   return (
     <FormScreen
-      title={t(edited ? 'spend.edit' : `spend.add.${values.kind ?? 'purchase'}`)}
+      title={t(edited ? 'spend.edit' : `spend.add.${values.kind}`)}
       form={form}
       onSave={(spend) => commit([put('CardSpend', { ...spend, id: edited?.id ?? newId() })])}>
-      {(edited ?? askedKind) && (
+      {purchase && <PurchaseRow ledger={ledger} purchase={purchase} />}
+      {kinds.length > 0 && (
         <ChoiceField
           name="kind"
           label={t('spend.kind')}
-          options={SPEND_KINDS.map((kind) => ({ value: kind, label: t(`kinds.${kind}`) }))}
+          hint={
+            values.kind === 'restructuring' && !values.lastPart
+              ? t('spend.restructuringHint')
+              : undefined
+          }
+          options={kinds.map((kind) => ({ value: kind, label: t(`kinds.${kind}`) }))}
         />
       )}
       <NumberField
         large
         name="amount"
-        label={t('common:amount')}
-        unit="TRY"
+        label={t(isLending(values.kind) ? 'spend.principal' : 'common:amount')}
+        hint={values.lastPart && values.pricing !== 'none' ? t('spend.principalHint') : undefined}
+        unit={unit}
         autoFocus={!values.amount}
       />
       <TextField
@@ -74,15 +80,18 @@ export const SpendFormView = withRoutedCard(function SpendForm({ ledger }) {
         label={t('spend.description')}
         placeholder={t('form.optional')}
       />
-      <DateField
-        name="date"
-        label={t('common:date')}
-        max={ledger.openStatement.cutDate}
-        onEdit={proposeSettled}
-      />
-      <InstalmentsField withSingle onEdit={proposeSettled} />
-      <SettledPartsField parts={parts} onEdit={() => setSettledByHand(true)} />
-      {draft && <BillingPreview ledger={ledger} spends={[draft]} replaced={edited} />}
+      <DateField name="date" label={t('common:date')} max={ledger.openStatement.cutDate} />
+      {!ledger.currency && <InstalmentsField withSingle />}
+      <UnderWayFields ledger={ledger} parts={parts} />
+      {!ledger.currency && <PlanTermsFields values={values} parts={parts} unit={unit} />}
+      {draft && !values.lastPart && predatesTracking(draft, ledger) && (
+        <ChoiceField
+          name="earlier"
+          label={t('spend.earlier.label')}
+          options={EARLIER.map((value) => ({ value, label: t(`spend.earlier.${value}`) }))}
+        />
+      )}
+      {draft && <BillingPreview ledger={ledger} spend={draft} editedId={edited?.id} />}
     </FormScreen>
   );
 });

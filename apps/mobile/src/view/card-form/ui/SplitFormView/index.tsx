@@ -1,4 +1,10 @@
-import { canSplitSpend, splitForm, splitSpend, type CardSpend } from '@kesedar/core/card';
+import {
+  canSplitSpend,
+  instalmentsField,
+  splitForm,
+  splitFormValues,
+  type CardSpend,
+} from '@kesedar/core/card';
 import { put } from '@kesedar/core/record';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
@@ -6,46 +12,28 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { withRoutedCard, type CardProps } from '~/entity/card';
 import { commit } from '~/shared/db';
-import { FormScreen, NumberField, useSchemaForm } from '~/shared/form';
-import { useFormat } from '~/shared/format';
-import { MissingScreen, Row, Tile } from '~/shared/ui';
+import { FormScreen, useSchemaForm } from '~/shared/form';
+import { MissingScreen } from '~/shared/ui';
 import { BillingPreview } from '../BillingPreview';
 import { InstalmentsField } from '../InstalmentsField';
+import { PricingFields } from '../PricingFields';
+import { PurchaseRow } from '../PurchaseRow';
 
 function SplitForm({ ledger, spend }: CardProps & { spend: CardSpend }) {
   const { t } = useTranslation('cards');
-  const format = useFormat();
-  const schema = splitForm(spend);
-  const form = useSchemaForm(schema, { instalments: '3', cost: '' });
-  const draft = schema.safeParse(useWatch({ control: form.control })).data;
+  const schema = splitForm(spend, ledger);
+  const form = useSchemaForm(schema, splitFormValues());
+  const values = useWatch({ control: form.control });
+  const draft = schema.safeParse(values).data;
   return (
     <FormScreen
       title={t('adjust.split')}
       form={form}
-      onSave={(terms) =>
-        commit(splitSpend(spend, terms, ledger).map((plan) => put('CardSpend', plan)))
-      }>
-      <Row
-        leading={<Tile icon="receipt-outline" />}
-        title={spend.description || t('kinds.purchase')}
-        subtitle={format.day(spend.date)}
-        value={format.kurus(spend.amount)}
-      />
+      onSave={(plan) => commit([put('CardSpend', plan)])}>
+      <PurchaseRow ledger={ledger} purchase={spend} />
       <InstalmentsField />
-      <NumberField
-        name="cost"
-        label={t('adjust.splitCost')}
-        hint={t('adjust.splitCostHint')}
-        placeholder={t('form.optional')}
-        unit="TRY"
-      />
-      {draft && (
-        <BillingPreview
-          ledger={ledger}
-          spends={splitSpend(spend, draft, ledger)}
-          replaced={spend}
-        />
-      )}
+      <PricingFields parts={instalmentsField.safeParse(values.instalments).data ?? 1} unit="TRY" />
+      {draft && <BillingPreview ledger={ledger} spend={draft} editedId={spend.id} />}
     </FormScreen>
   );
 }

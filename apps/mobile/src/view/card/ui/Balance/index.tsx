@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { CardProps } from '~/entity/card';
-import { useFormat } from '~/shared/format';
+import { useCardFormat, type CardProps } from '~/entity/card';
 import { usePalette } from '~/shared/theme';
 import { Text } from '~/shared/ui';
 
@@ -16,8 +15,9 @@ export const BALANCE_COLOURS = {
 /** One of a card's three balances, with the dot that keys it to the bar on the card's face. */
 export function Balance({ ledger, name }: CardProps & { name: (typeof BALANCES)[number] }) {
   const { t } = useTranslation('cards');
-  const format = useFormat();
+  const format = useCardFormat(ledger);
   const backgroundColor = usePalette()[BALANCE_COLOURS[name]];
+  const { open, openStatement } = ledger;
   return (
     <View className="gap-0.5">
       <View className="flex-row items-center gap-1.5">
@@ -29,6 +29,11 @@ export function Balance({ ledger, name }: CardProps & { name: (typeof BALANCES)[
       <Text figure size={name === 'closed' ? 'heading' : 'row'} weight="semibold">
         {format.kurus(ledger[name])}
       </Text>
+      {name === 'open' && openStatement.amount > open && (
+        <Text figure size="caption" tone="muted">
+          {t('interestAtCut', { amount: format.kurus(openStatement.amount - open) })}
+        </Text>
+      )}
     </View>
   );
 }

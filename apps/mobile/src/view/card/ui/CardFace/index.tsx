@@ -1,31 +1,27 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { CardProps } from '~/entity/card';
-import { ProgressBar, Text } from '~/shared/ui';
-import { useCardFormat } from '../../model/useCardFormat';
-import { BALANCES, BALANCE_COLOURS } from '../Balance';
+import { useCardFormat, useCardTotals, type CardProps } from '~/entity/card';
+import { Text } from '~/shared/ui';
+import { useLiraValue } from '../../model/useLiraValue';
+import { LimitUse } from './LimitUse';
 
 const MOST_CHARACTERS_AT_FULL_SIZE = 11;
 
 export function CardFace({ ledger }: CardProps) {
   const { t } = useTranslation('cards');
-  const format = useCardFormat();
-  const { card, totalOwed, available } = ledger;
-  const total = format.kurus(totalOwed);
-  const parts = BALANCES.map((name) => ({
-    share: ledger[name] / card.limit,
-    colour: BALANCE_COLOURS[name],
-  }));
+  const { card, currency } = ledger;
+  const total = useCardFormat(ledger).kurus(useCardTotals(ledger).totalOwed);
+  const inLira = useLiraValue(ledger);
+  const heading = currency ? card.name : card.bank;
   return (
     <View className="rounded-2xl bg-navy px-5 py-4">
-      {card.bank !== '' && (
+      {heading !== '' && (
         <Text weight="semibold" tone="on-navy" numberOfLines={1} className="mb-1">
-          {card.bank}
+          {heading}
         </Text>
       )}
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text tone="on-navy-muted">{t('totalDebt')}</Text>
-
         <Text figure tone="on-navy-muted">
           •••• {card.last4}
         </Text>
@@ -40,15 +36,13 @@ export function CardFace({ ledger }: CardProps) {
         className="mb-1.5 tracking-[-0.7px]">
         {total}
       </Text>
-      <ProgressBar label={t('limitUsed')} parts={parts} track="navy-line" />
-      <View className="mt-2 flex-row flex-wrap justify-between gap-x-3">
+      {currency ? (
         <Text figure size="caption" tone="on-navy-muted">
-          {t('available', { amount: format.brief(Math.max(0, available)) })}
+          {inLira}
         </Text>
-        <Text figure size="caption" tone="on-navy-muted">
-          {t('limit', { amount: format.brief(card.limit) })}
-        </Text>
-      </View>
+      ) : (
+        <LimitUse ledger={ledger} />
+      )}
     </View>
   );
 }

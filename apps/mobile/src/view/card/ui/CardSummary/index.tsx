@@ -1,29 +1,33 @@
+import { expectedStatement } from '@kesedar/core/card';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { cardRoutes, type CardProps } from '~/entity/card';
-import { useFormat } from '~/shared/format';
-import { MonthBars, Notice, Panel, SectionTitle } from '~/shared/ui';
+import { cardRoutes, useCardFormat, useCardTotals, type CardProps } from '~/entity/card';
+import { MonthBars, Notice, Panel, SectionTitle, Text } from '~/shared/ui';
 import { Balance } from '../Balance';
 import { BankFigure } from '../BankFigure';
 import { CardFace } from '../CardFace';
 import { ClosedStatement } from '../ClosedStatement';
+import { ForeignBalance } from '../ForeignBalance';
 
 export function CardSummary({ ledger }: CardProps) {
   const { t } = useTranslation('cards');
-  const format = useFormat();
-  const { card, available, credit, openStatement, comingStatements } = ledger;
-  const routes = cardRoutes(card.id);
-  const last = comingStatements.slice(1).pop();
+  const format = useCardFormat(ledger);
+  const { currency, credit, foreign, openStatement, comingStatements } = ledger;
+  const { overLimit } = useCardTotals(ledger);
+  const routes = cardRoutes(ledger);
+  const next = expectedStatement(ledger);
+  const later = comingStatements.slice(1);
+  const last = later[later.length - 1];
   return (
     <>
       <View className="gap-2 py-1">
         <CardFace ledger={ledger} />
-        {available < 0 && (
+        {overLimit > 0 && (
           <Notice
             icon="alert-circle-outline"
             tone="loss"
-            title={t('overLimit', { amount: format.kurus(-available) })}
+            title={t('overLimit', { amount: format.kurus(overLimit) })}
             message={t('overLimitHint')}
           />
         )}
@@ -40,19 +44,37 @@ export function CardSummary({ ledger }: CardProps) {
           <Panel onPress={() => routes.statement(openStatement.month)} className="min-w-[48%] grow">
             <Balance ledger={ledger} name="open" />
           </Panel>
-          <Panel onPress={() => router.navigate('/plans')} className="min-w-[48%] grow">
-            <Balance ledger={ledger} name="accumulated" />
-          </Panel>
+          {!currency && (
+            <Panel onPress={() => router.navigate('/plans')} className="min-w-[48%] grow">
+              <Balance ledger={ledger} name="accumulated" />
+            </Panel>
+          )}
         </View>
+        {foreign.map((balance) => (
+          <ForeignBalance key={balance.currency} ledger={balance} />
+        ))}
         <BankFigure ledger={ledger} />
       </View>
-      {last && (
+      {(last ?? next.interest > 0) && (
         <>
           <SectionTitle
             title={t('coming')}
-            aside={t('ends', { month: format.month(last.month) })}
+            aside={last && t('ends', { month: format.month(last.month) })}
           />
-          <MonthBars bars={comingStatements} onPress={({ month }) => routes.statement(month)} />
+          <MonthBars
+            bars={[next, ...later]}
+            highlighted={0}
+            onPress={({ month }) => routes.statement(month)}
+          />
+          {next.interest > 0 && (
+            <Text size="caption" tone="muted" className="mt-2">
+              {t('nextIncludes', {
+                month: format.longMonth(next.month),
+                carried: format.kurus(next.carried),
+                interest: format.kurus(next.interest),
+              })}
+            </Text>
+          )}
         </>
       )}
     </>

@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { cardRoutes, withRoutedCard, type CardProps } from '~/entity/card';
 import { Button, Drawing, Header, List, PillSwitch, Screen, Text } from '~/shared/ui';
-import { cardMenu } from '../../model/menus';
+import { cardMenu, foreignMenu } from '../../model/menus';
 import { CardSummary } from '../CardSummary';
 import { PaymentRow } from '../PaymentRow';
 import { SpendingRow } from '../SpendingRow';
@@ -38,12 +38,18 @@ export const CardView = withRoutedCard(function CardDetail({ ledger }) {
   const { t } = useTranslation('cards');
   const [tab, setTab] = useState<Tab>('spending');
   const items = useMemo(() => ITEMS[tab](ledger), [tab, ledger]);
-  const routes = cardRoutes(ledger.card.id);
+  const routes = cardRoutes(ledger);
   const tabs = TABS.map((value) => ({ value, label: t(`lists.${value}`) }));
   return (
     <Screen
       scroll={false}
-      header={<Header title={ledger.card.name} menu={cardMenu(ledger)} />}
+      header={
+        ledger.currency ? (
+          <Header title={t(`foreign.${ledger.currency}`)} menu={foreignMenu(ledger)} />
+        ) : (
+          <Header title={ledger.card.name} menu={cardMenu(ledger)} />
+        )
+      }
       footer={
         <>
           <Button

@@ -1,47 +1,56 @@
-import { estimateCardInterest, type CardLedger } from '@kesedar/core/card';
+import { expectedStatement, type CardLedger } from '@kesedar/core/card';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { cardRoutes, type CardProps } from '~/entity/card';
-import { useFormat } from '~/shared/format';
+import { cardRoutes, useCardFormat, type CardProps } from '~/entity/card';
 import { Panel, Text } from '~/shared/ui';
 import { STATUS_TONES } from '../../model/tones';
 import { Balance } from '../Balance';
 
 function useWording(ledger: CardLedger) {
   const { t } = useTranslation('cards', { keyPrefix: 'due' });
-  const format = useFormat();
-  const { status, minimumLeft, carriedOver, closedStatement, openStatement } = ledger;
-  const { dueDate, payBy, paid, minimumIsEstimate } = closedStatement;
-  if (status === 'clear') {
+  const format = useCardFormat(ledger);
+  const { carriedOver, closedStatement, openStatement } = ledger;
+  const [first, ...later] = ledger.toPay;
+  if (!first) {
     return {
-      headline: t(closedStatement.amount > 0 && paid > 0 ? 'paid' : 'nothing'),
+      headline: t(closedStatement.amount > 0 && closedStatement.paid > 0 ? 'paid' : 'nothing'),
       detail: t('nextCut', { day: format.shortDay(openStatement.cutDate) }),
       notes: [],
     };
   }
-  const text = t(paid > 0 ? 'minimumLeft' : 'minimum', { amount: format.kurus(minimumLeft) });
+  const { status, statement, left, minimumLeft } = first;
+  const { dueDate, payBy, minimumIsEstimate } = statement;
+  const isPartlyPaid = minimumLeft < statement.minimum;
+  const last = later.pop();
+  const text = t(isPartlyPaid ? 'minimumLeft' : 'minimum', { amount: format.kurus(minimumLeft) });
   const minimum = minimumIsEstimate ? t('estimated', { text }) : text;
-  const interest = status !== 'due' && estimateCardInterest(ledger, 0);
+  const { interest, ratesFrom } = expectedStatement(ledger);
   return {
     headline: t(status, { day: format.weekday(status === 'due' ? dueDate : payBy) }),
-    detail: minimumLeft === 0 && paid > 0 ? t('minimumPaid') : minimum,
+    detail: minimumLeft === 0 && isPartlyPaid ? t('minimumPaid') : minimum,
     notes: compact([
       status === 'due' && payBy > dueDate && t('payBy', { day: format.weekday(payBy) }),
-      carriedOver > 0 && t('carriedOver', { amount: format.kurus(carriedOver) }),
-      interest && t('interest', { amount: format.kurus(interest.total) }),
+      last
+        ? t('earlier', {
+            amount: format.kurus(left),
+            day: format.weekday(last.statement.dueDate),
+            minimum: format.kurus(ledger.minimumLeft),
+          })
+        : carriedOver > 0 && t('carriedOver', { amount: format.kurus(carriedOver) }),
+      ratesFrom && t('interest', { amount: format.kurus(interest), day: format.day(ratesFrom) }),
     ]),
   };
 }
 
 export function ClosedStatement({ ledger }: CardProps) {
   const { headline, detail, notes } = useWording(ledger);
-  const { card, status, closedStatement } = ledger;
+  const { status, closedStatement } = ledger;
   const tone = STATUS_TONES[status];
   return (
     <Panel
       tone={tone}
-      onPress={() => cardRoutes(card.id).statement(closedStatement.month)}
+      onPress={() => cardRoutes(ledger).statement(closedStatement.month)}
       className="gap-1">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <Balance ledger={ledger} name="closed" />

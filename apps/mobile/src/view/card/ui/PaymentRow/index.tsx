@@ -1,13 +1,12 @@
 import type { Payment } from '@kesedar/core/record';
 import { useTranslation } from 'react-i18next';
-import type { CardProps } from '~/entity/card';
-import { useFormat } from '~/shared/format';
+import { useCardFormat, type CardProps } from '~/entity/card';
 import { Row, showMenu, Tile } from '~/shared/ui';
 import { paymentMenu } from '../../model/menus';
 
 export function PaymentRow({ payment, ledger }: CardProps & { payment: Payment }) {
   const { t } = useTranslation('cards');
-  const format = useFormat();
+  const format = useCardFormat(ledger);
   return (
     <Row
       leading={<Tile icon="checkmark-outline" tone="gain" />}
@@ -15,7 +14,7 @@ export function PaymentRow({ payment, ledger }: CardProps & { payment: Payment }
       subtitle={format.nearDay(payment.date, ledger.today)}
       value={format.kurus(-payment.amount)}
       valueTone="gain"
-      onPress={() => showMenu(t('payment.title'), paymentMenu(payment))}
+      onPress={() => showMenu(t('payment.title'), paymentMenu(payment, ledger))}
     />
   );
 }

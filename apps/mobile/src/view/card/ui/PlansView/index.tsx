@@ -2,7 +2,7 @@ import { instalmentOutlook, type RunningPlan } from '@kesedar/core/card';
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCardLedgers } from '~/entity/card';
+import { useCardFormat, useCardLedgers } from '~/entity/card';
 import {
   Band,
   BigAmount,
@@ -16,7 +16,6 @@ import {
   SectionTitle,
   Text,
 } from '~/shared/ui';
-import { useCardFormat } from '../../model/useCardFormat';
 import { SpendRow } from '../SpendRow';
 
 function PlanRow({ plan, opensMonth }: { plan: RunningPlan; opensMonth: boolean }) {
@@ -44,7 +43,7 @@ export function PlansView() {
   const ledgers = useCardLedgers();
   const { plans, left, months, freeOn } = useMemo(() => instalmentOutlook(ledgers), [ledgers]);
   const [chosen, setChosen] = useState(0);
-  const load = months[chosen];
+  const load = months[chosen] ?? months[0];
   const header = <Header title={t('title')} />;
 
   if (plans.length === 0) {
@@ -87,7 +86,7 @@ export function PlansView() {
             />
             <MonthBars
               bars={months}
-              highlighted={chosen}
+              highlighted={load && months.indexOf(load)}
               onPress={(bar) => setChosen(months.indexOf(bar))}
             />
             <Band />

@@ -9,6 +9,8 @@ const TILES = {
   refund: { icon: 'return-down-back-outline', tone: 'gain' },
   fee: { icon: 'pricetag-outline', tone: 'gold' },
   interest: { icon: 'trending-up-outline', tone: 'gold' },
+  cashAdvance: { icon: 'cash-outline', tone: 'gold' },
+  restructuring: { icon: 'git-merge-outline', tone: 'gold' },
 } as const;
 
 interface SpendRowProps extends CardProps {

@@ -1,8 +1,14 @@
 import { daysBetween } from '@kesedar/core/calendar';
-import { isRunningPlan, movedToCut, planProgress, type CardSpend } from '@kesedar/core/card';
+import {
+  bearsInterest,
+  isRunningPlan,
+  movedToCut,
+  planProgress,
+  type CardSpend,
+} from '@kesedar/core/card';
+import { sumBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import type { CardProps } from '~/entity/card';
-import { useCardFormat } from '../../model/useCardFormat';
+import { useCardFormat, type CardProps } from '~/entity/card';
 import { SpendRow } from '../SpendRow';
 
 const DAYS_SHOWN_WITHOUT_YEAR = 300;
@@ -10,11 +16,13 @@ const DAYS_SHOWN_WITHOUT_YEAR = 300;
 /** A spend in the card's own list. A running plan shows its part on the open statement. */
 export function SpendingRow(props: CardProps & { spend: CardSpend }) {
   const { t } = useTranslation('cards', { keyPrefix: 'lists' });
-  const format = useCardFormat();
   const { spend, ledger } = props;
+  const format = useCardFormat(ledger);
   const { amount, instalments, settledParts = 0, lastCut } = spend;
   const recent = daysBetween(spend.date, ledger.today) < DAYS_SHOWN_WITHOUT_YEAR;
   const day = (recent ? format.shortDay : format.day)(spend.date);
+
+  const movedTo = movedToCut(spend, ledger.calendar);
 
   if (isRunningPlan(spend, ledger)) {
     const { part, partAmount, toCome } = planProgress(spend, ledger);
@@ -23,14 +31,30 @@ export function SpendingRow(props: CardProps & { spend: CardSpend }) {
       <SpendRow
         {...props}
         part={part}
-        details={[day, t('inTotal', { amount: format.brief(amount) })]}
+        details={[
+          part === 0 && movedTo ? t('starts', { day: format.shortDay(movedTo) }) : day,
+          t(bearsInterest(spend) ? 'principal' : 'inTotal', { amount: format.brief(amount) }),
+        ]}
         value={format.brief(partAmount)}
         note={toCome === 0 ? ending : t('toCome', { amount: format.brief(toCome) })}
       />
     );
   }
 
-  const movedTo = movedToCut(spend, ledger.calendar);
+  if (ledger.billing.isReturned(spend)) {
+    const billed = sumBy(ledger.billing.chargesOf(spend), (charge) => charge.amount);
+    const dropped =
+      billed > amount ? t('cancelled', { amount: format.brief(billed - amount) }) : undefined;
+    return (
+      <SpendRow
+        {...props}
+        details={[day]}
+        value={format.brief(amount < 0 ? billed : amount)}
+        note={amount < 0 ? dropped : t('returned')}
+      />
+    );
+  }
+
   const moved = movedTo && t('onStatement', { day: format.shortDay(movedTo) });
   return (
     <SpendRow

@@ -3,13 +3,12 @@ import { isCutStatement, statementOfMonth, type StatementSummary } from '@keseda
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { CardProps } from '~/entity/card';
-import { useFormat } from '~/shared/format';
+import { useCardFormat, type CardProps } from '~/entity/card';
 import { Badge, BigAmount, Fact, IconButton, Panel, Text } from '~/shared/ui';
 
 export function StatementFacts({ statement, ledger }: CardProps & { statement: StatementSummary }) {
   const { t } = useTranslation('cards');
-  const format = useFormat();
+  const format = useCardFormat(ledger);
   const { month, amount, cutDate, dueDate, payBy } = statement;
   const cut = isCutStatement(statement) ? statement : undefined;
   const uncut = statement === ledger.openStatement ? 'soFar' : 'expected';

@@ -1,18 +1,18 @@
 import { isCutStatement, statementOutcome, type StatementSummary } from '@kesedar/core/card';
 import { useTranslation } from 'react-i18next';
-import { cardRoutes, type CardProps } from '~/entity/card';
-import { useFormat } from '~/shared/format';
+import { cardRoutes, useCardFormat, type CardProps } from '~/entity/card';
 import { Row, Tile } from '~/shared/ui';
 import { STATUS_TONES } from '../../model/tones';
 
 export function StatementRow({ statement, ledger }: CardProps & { statement: StatementSummary }) {
   const { t } = useTranslation('cards', { keyPrefix: 'statement' });
-  const format = useFormat();
+  const format = useCardFormat(ledger);
   const { month, cutDate, dueDate, amount } = statement;
   const outcome = isCutStatement(statement) ? statementOutcome(statement, ledger) : undefined;
+  const left = ledger.toPay.find((owed) => owed.statement === statement)?.left ?? amount;
   const state =
-    outcome === 'due' && ledger.closed < amount
-      ? t('partlyPaid', { amount: format.kurus(ledger.closed) })
+    outcome === 'due' && left < amount
+      ? t('partlyPaid', { amount: format.kurus(left) })
       : t(`outcome.${outcome ?? 'open'}`);
   return (
     <Row
@@ -24,7 +24,7 @@ export function StatementRow({ statement, ledger }: CardProps & { statement: Sta
       value={format.kurus(amount)}
       note={(amount > 0 || !outcome) && state}
       noteTone={outcome ? STATUS_TONES[outcome] : 'info'}
-      onPress={() => cardRoutes(ledger.card.id).statement(month)}
+      onPress={() => cardRoutes(ledger).statement(month)}
     />
   );
 }

@@ -1,30 +1,19 @@
 import {
   isCutStatement,
   statementLines,
-  statementOfMonth,
+  statementNearest,
   type StatementLine,
 } from '@kesedar/core/card';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { withRoutedCard, type CardProps } from '~/entity/card';
-import { useFormat } from '~/shared/format';
-import {
-  Fact,
-  Header,
-  List,
-  MissingScreen,
-  Row,
-  Rule,
-  Screen,
-  SectionTitle,
-  Text,
-  Tile,
-} from '~/shared/ui';
+import { useCardFormat, withRoutedCard, type CardProps } from '~/entity/card';
+import { Header, List, Row, Screen, SectionTitle, Text, Tile } from '~/shared/ui';
 import { statementMenu } from '../../model/menus';
 import { PaymentRow } from '../PaymentRow';
 import { SpendRow } from '../SpendRow';
 import { StatementFacts } from '../StatementFacts';
+import { StatementTotal } from '../StatementTotal';
 
 const ICONS = {
   broughtForward: 'return-down-forward-outline',
@@ -33,7 +22,7 @@ const ICONS = {
 
 function Line({ line, ledger }: CardProps & { line: StatementLine }) {
   const { t } = useTranslation('cards', { keyPrefix: 'statement' });
-  const format = useFormat();
+  const format = useCardFormat(ledger);
   const value = format.kurus(line.amount);
   if (line.kind === 'payment') return <PaymentRow payment={line.payment} ledger={ledger} />;
   if (line.kind !== 'charge') {
@@ -46,7 +35,7 @@ function Line({ line, ledger }: CardProps & { line: StatementLine }) {
       />
     );
   }
-  const { spend, part } = line;
+  const { spend, part, interest } = line;
   const isPart = typeof part === 'number';
   return (
     <SpendRow
@@ -55,20 +44,23 @@ function Line({ line, ledger }: CardProps & { line: StatementLine }) {
       part={isPart && spend.instalments > 1 ? part : undefined}
       details={[format.nearDay(spend.date, ledger.today), !isPart && t(part)]}
       value={value}
+      note={interest > 0 ? t('ofItInterest', { amount: format.kurus(interest) }) : undefined}
     />
   );
 }
 
 export const StatementView = withRoutedCard(function Statement({ ledger }) {
   const { t } = useTranslation('cards', { keyPrefix: 'statement' });
-  const format = useFormat();
+  const format = useCardFormat(ledger);
   const { month } = useLocalSearchParams<{ month: string }>();
-  const statement = statementOfMonth(ledger, month);
-  const lines = useMemo(() => statement && statementLines(ledger, statement), [ledger, statement]);
-  if (!statement) return <MissingScreen />;
-  const menu = isCutStatement(statement) ? statementMenu(ledger.card.id, statement) : undefined;
+  // Closing or deleting a plan can take away the very statement that is being read.
+  const statement = statementNearest(ledger, month);
+  const lines = useMemo(() => statementLines(ledger, statement), [ledger, statement]);
+  const menu = isCutStatement(statement) ? statementMenu(ledger, statement) : undefined;
   return (
-    <Screen scroll={false} header={<Header title={format.longMonth(month)} menu={menu} />}>
+    <Screen
+      scroll={false}
+      header={<Header title={format.longMonth(statement.month)} menu={menu} />}>
       <List
         data={lines}
         getItemType={(line) => line.kind}
@@ -84,12 +76,7 @@ export const StatementView = withRoutedCard(function Statement({ ledger }) {
             {t('empty')}
           </Text>
         }
-        ListFooterComponent={
-          <>
-            <Rule />
-            <Fact label={t('total')} value={format.kurus(statement.amount)} />
-          </>
-        }
+        ListFooterComponent={<StatementTotal ledger={ledger} statement={statement} lines={lines} />}
       />
     </Screen>
   );

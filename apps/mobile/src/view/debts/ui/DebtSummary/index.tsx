@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { HeadlineNotice, totalText } from '~/entity/debt';
 import { useFormat } from '~/shared/format';
-import { BigAmount, MonthBars, Notice, Text } from '~/shared/ui';
+import { BigAmount, Notice, Text } from '~/shared/ui';
+import { MonthlyPayments } from '~/widget/monthly-payments';
 
 const MONTHS_SHOWN = 6;
 
@@ -27,9 +28,9 @@ export function DebtSummary({ debts }: { debts: DebtOverview }) {
       {headline ? (
         <>
           <HeadlineNotice headline={headline} />
-          <MonthBars
-            bars={comingMonths(debts, MONTHS_SHOWN)}
-            onPress={({ month }) => router.navigate(`/calendar?month=${month}`)}
+          <MonthlyPayments
+            months={comingMonths(debts, MONTHS_SHOWN)}
+            onPress={(month) => router.navigate(`/calendar?month=${month}`)}
           />
         </>
       ) : (

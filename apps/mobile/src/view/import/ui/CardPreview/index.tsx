@@ -91,7 +91,7 @@ export function CardPreview<Input extends FieldValues, Output extends Figures>({
     return () => {
       router.dismissTo('/debts');
       // Undo would take a new card away from under its own screen.
-      if (book.Card.some(({ id }) => id === card.id)) cardRoutes(card.id).detail();
+      if (book.Card.some(({ id }) => id === card.id)) cardRoutes({ card }).detail();
     };
   }
 

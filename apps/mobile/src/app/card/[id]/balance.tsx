@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { CardView as default } from '~/view/card';

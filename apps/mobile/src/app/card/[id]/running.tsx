@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { RunningPlansView as default } from '~/view/card-form';

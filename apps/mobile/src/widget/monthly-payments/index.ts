@@ -1,0 +1,1 @@
+export { MonthlyPayments } from './ui/MonthlyPayments';
