@@ -1,7 +1,7 @@
 import { istanbulDay, MINUTE_MS } from '@kesedar/core/calendar';
 import { CURRENCY_CODES, marketOf } from '@kesedar/server/market/instruments';
 import { ALTINKAYNAK_CODES } from '@kesedar/server/market/sources/altinkaynak';
-import { CANLIDOVIZ_CODES } from '@kesedar/server/market/sources/canlidoviz';
+import { CANLIDOVIZ_BANK_CODES, CANLIDOVIZ_CODES } from '@kesedar/server/market/sources/canlidoviz';
 import { TRUNCGIL_CODES } from '@kesedar/server/market/sources/truncgil';
 import { closingTime, dayFirst, isoTime } from '@kesedar/server/market/time';
 import { findKey, round } from 'es-toolkit';
@@ -91,14 +91,18 @@ function canlidovizPage({ quote, now }: SimulatedMarket) {
   return htmlPage(htmlTable(['ALIŞ', 'SATIŞ', 'DEĞİŞİM', 'GÜNCEL'], rows));
 }
 
-function canlidovizHistory({ askAt, now }: SimulatedMarket, query: URLSearchParams) {
-  const id = findKey(CANLIDOVIZ_CODES, (code) => code === query.get('itemDataId'));
-  if (!id) return { data: null, message: 'Unknown item' };
+function canlidovizHistory({ askAt, quote, now }: SimulatedMarket, query: URLSearchParams) {
+  const id = findKey(
+    { ...CANLIDOVIZ_CODES, ...CANLIDOVIZ_BANK_CODES },
+    (code) => code === query.get('itemDataId')
+  );
+  if (typeof id !== 'string') return { data: null, message: 'Unknown item' };
   const from = Date.parse(`${query.get('startDate')}Z`);
   const to = Math.min(Date.parse(`${query.get('endDate')}Z`), now());
+  const shownAt = (at: number) => (marketOf(id) === 'bank' ? quote(id, at).ask : askAt(id, at));
   const bar = (at: number) =>
     Array(4)
-      .fill(round(askAt(id, at) * (id === 'jpy' ? 100 : 1), 4))
+      .fill(round(shownAt(at) * (id === 'jpy' ? 100 : 1), 4))
       .join('|');
   return Object.fromEntries(
     query.get('period') === 'DAILY'

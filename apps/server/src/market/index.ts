@@ -34,7 +34,7 @@ export async function registerMarket(
   for (const source of quoteSources) poller.add(quoteJob(source, parts));
 
   for (const { name } of HISTORY_SOURCES) sources.declare(name);
-  const published = createPublishedHistory(context, sources, HISTORY_SOURCES, board.bidOf);
+  const published = createPublishedHistory(context, sources, HISTORY_SOURCES, board);
   const lines = createLines(context, board);
   const recordWhenDue = createRecorder(context, board);
   const topUpWhenDue = createOvernightTopUp(context, wanted, published);
@@ -50,6 +50,7 @@ export async function registerMarket(
 
   return {
     quoteOf: board.quoteOf,
+    listings: board.listings,
     historyOf: createCharts(board, published, lines),
     /** What every instance does every few seconds, whether it polls or not. */
     async keepUp() {

@@ -5,8 +5,9 @@ import { range as upTo, uniq } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { RANGE_MS, thin, thinByAge } from '../history/ranges';
+import { isOpenAt } from '../quotes/markets';
 import { closingTime } from '../time';
-import { HOSTS, losePatienceOnce, startPolled, startRig } from './rig';
+import { HOSTS, losePatienceOnce, startPolled, startRig, times } from './rig';
 
 const SOURCES = ['truncgil/v4', 'canlidoviz', 'isyatirim/quotes', 'yahoo/history', 'tefas'];
 const spanOf = (points) => Date.parse(points.at(-1).at) - Date.parse(points[0].at);
@@ -85,12 +86,26 @@ test("a bank's chart is what the server recorded, and a marked estimate before t
   const rig = await startPolled(['truncgil/v4', 'dovizcom/gold', 'canlidoviz/history']);
   const served = [];
   for (let step = 0; step < 4; step += 1) {
-    served.push((await rig.quote('bank:akbank:gold')).ask);
+    served.push((await rig.quote('bank:halkbank:gold')).ask);
     await rig.after(5);
   }
-  const points = await rig.history('bank:akbank:gold', '1D');
+  const points = await rig.history('bank:halkbank:gold', '1D');
   expect(points.slice(-5, -1).map(({ price }) => price)).toEqual(served);
   expect(points.findIndex(({ estimated }) => !estimated)).toBe(points.length - 5);
+});
+
+test("a bank's published dealing hours join its chart, unless they end at another price", async () => {
+  const rig = await startRig(['truncgil/v4', 'dovizcom/gold', 'canlidoviz/history']);
+  rig.misquote(HOSTS.dovizcom, (quote, id) => (id.includes('akbank') ? quote : times(1.01)(quote)));
+  await rig.tick();
+  const week = await rig.history('bank:akbank:gold', '1W');
+  expect(week.filter(({ estimated }) => !estimated)).toEqual(
+    week.filter(({ instrumentId, at }) => isOpenAt(instrumentId, Date.parse(at)))
+  );
+
+  const mistaken = await rig.history('bank:garanti-bbva:gold', '1W');
+  expect(mistaken.filter(({ estimated }) => !estimated)).toHaveLength(1);
+  expect((await rig.health('canlidoviz/history/banks')).problem).toContain('garanti-bbva');
 });
 
 test("on a Sunday a stock's day is Friday's session", async () => {

@@ -1,6 +1,7 @@
 import type { HistoryRange, PricePoint } from '@kesedar/core/api';
 import { DAY_MS, HOUR_MS, type Day } from '@kesedar/core/calendar';
 import { HttpError } from '../../http/errors';
+import { marketOf } from '../instruments';
 import type { Board } from '../quotes/board';
 import { isoTime, istanbulTime } from '../time';
 import { publishedIdOf, type Lines } from './lines';
@@ -31,11 +32,14 @@ export function createCharts(board: Board, published: PublishedHistory, lines: L
     if (!board.mayExist(instrumentId)) return undefined;
     const stepMs = until ? undefined : INTRADAY_STEP_MS[range];
     const grain = stepMs ? 'intraday' : 'daily';
-    const market = await finestPublished(publishedIdOf(instrumentId), grain);
+    const [market, atBank] = await Promise.all([
+      finestPublished(publishedIdOf(instrumentId), grain),
+      marketOf(instrumentId) === 'bank' ? published[grain].one(instrumentId) : undefined,
+    ]);
     if (market.length === 0 && !board.knows(instrumentId)) return undefined;
 
     const end = until ? istanbulTime(until) + DAY_MS : Infinity;
-    const line = await lines.upToNow(instrumentId, market, grain);
+    const line = await lines.upToNow(instrumentId, market, grain, atBank?.items);
     const even = lastPerStep(line, () => stepMs ?? DAY_MS).filter(({ at }) => at < end);
     return thin(within(range, even)).map((point) => ({
       instrumentId,

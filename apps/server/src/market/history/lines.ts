@@ -53,9 +53,10 @@ export function createLines({ db, now }: ServerContext, board: Board) {
   }
 
   return {
-    async upToNow(id: string, market: Point[], grain: Grain) {
+    /** `atBank` is what is published of a bank's own prices. */
+    async upToNow(id: string, market: Point[], grain: Grain, atBank: Point[] = []) {
       const { main, filler } = await seriesOf(id, market, grain);
-      const live = endingWith(board.quoteOf(id), main);
+      const live = endingWith(board.quoteOf(id), sortBy([...main, ...atBank], ['at']));
       const end = live.at(-1)?.at ?? Infinity;
       const earlier = filler.filter(({ at }) => at < end);
       return grain === 'daily' ? fillDays(live, earlier) : fillGaps(live, earlier, HOUR_MS);

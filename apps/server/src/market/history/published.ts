@@ -2,10 +2,11 @@ import { DAY_MS, HOUR_MS, istanbulDay, MINUTE_MS } from '@kesedar/core/calendar'
 import { mapValues, sortBy } from 'es-toolkit';
 import type { ServerContext } from '../../context';
 import { SourceError, type SourceRequest, type Sources } from '../../outbound';
-import { isListedId } from '../instruments';
+import { isListedId, marketOf } from '../instruments';
 import { createKeeper } from '../keeper';
 import { factorBetween, isPrice } from '../price';
-import type { PriceLookup } from '../quotes/units';
+import type { Board } from '../quotes/board';
+import { isOpenAt } from '../quotes/markets';
 import { dayEnd, workingDayBefore } from '../time';
 import { RANGE_MS, thinByAge, type Point } from './ranges';
 import { loadSeries, saveSeries } from './series-store';
@@ -45,6 +46,7 @@ const GRAINS = {
 };
 const SPIKE = 1.3;
 const OTHER_UNIT = 5;
+const SAME_BANK = { lastPoints: 10, factor: 1.001 };
 
 function isSpike({ price }: Point, index: number, points: Point[]) {
   const [before, after] = [points[index - 1]?.price, points[index + 1]?.price];
@@ -52,23 +54,33 @@ function isSpike({ price }: Point, index: number, points: Point[]) {
   return price > Math.max(before, after) * SPIKE || price < Math.min(before, after) / SPIKE;
 }
 
+/** A source's codes for banks are known second-hand, so a series has to end at the bank's live ask. */
+function dealingHoursOf(id: string, points: Point[], liveAsk?: number) {
+  if (!liveAsk || points.length === 0) return [];
+  const isLive = ({ price }: Point) => factorBetween(price, liveAsk) < SAME_BANK.factor;
+  if (!points.slice(-SAME_BANK.lastPoints).some(isLive))
+    throw new SourceError(`Not the history of ${id}`);
+  return points.filter(({ at }) => isOpenAt(id, at));
+}
+
 /** History that sources publish: fetched when first asked for, then stored and topped up. */
 export function createPublishedHistory(
   context: ServerContext,
   sources: Sources,
   historySources: HistorySource[],
-  livePriceOf: PriceLookup
+  board: Board
 ) {
   const { db, now } = context;
 
   function checked(read: Point[], { id, to }: HistoryQuery) {
     const usable = read.filter(({ at, price }) => isPrice(price) && at > 0 && at <= to);
     const points = sortBy(usable, ['at']).filter((...point) => !isSpike(...point));
-    const [latest, live] = [points.at(-1)?.price, livePriceOf(id)];
+    const [latest, live] = [points.at(-1)?.price, board.quoteOf(id)?.ask];
     if (!isListedId(id) && latest && live && factorBetween(latest, live) > OTHER_UNIT) {
       throw new SourceError('History is in another unit');
     }
-    return points.length > 0 ? points : null;
+    const trusted = marketOf(id) === 'bank' ? dealingHoursOf(id, points, live) : points;
+    return trusted.length > 0 ? trusted : null;
   }
 
   return mapValues(GRAINS, ({ keepMs, overlapMs, lastsUntil }, grain) =>

@@ -1,7 +1,7 @@
 import { DAY_MS, istanbulDay, MINUTE_MS } from '@kesedar/core/calendar';
 import { z } from 'zod';
-import { englishNumber, turkishNumber } from '../../outbound';
-import type { HistorySource } from '../history/published';
+import { englishNumber, turkishNumber, type SourceRequest } from '../../outbound';
+import type { HistoryQuery, HistorySource } from '../history/published';
 import { withoutFloatNoise } from '../price';
 import type { QuoteSource } from '../quotes/track';
 import { closingTime, isoTime, istanbulTime, lastWeekdayTime } from '../time';
@@ -14,6 +14,17 @@ export const CANLIDOVIZ_CODES: Codes = {
   azn: '75', 'gram-gold': '32', 'gram-silver': '20', 'ounce-gold': '12', 'ounce-silver': '267',
   'quarter-gold': '11', 'half-gold': '47', 'full-gold': '14', 'ata-gold': '58',
   'resat-gold': '43', 'bracelet-22k': '18', 'gold-18k': '55', 'gold-14k': '16',
+};
+
+// prettier-ignore
+export const CANLIDOVIZ_BANK_CODES: Codes = {
+  'bank:akbank:gold': '823', 'bank:akbank:silver': '1359',
+  'bank:denizbank:gold': '1038', 'bank:denizbank:silver': '1378',
+  'bank:garanti-bbva:gold': '806', 'bank:garanti-bbva:silver': '1415',
+  'bank:kuveyt-turk:gold': '826', 'bank:kuveyt-turk:silver': '827',
+  'bank:vakifbank:gold': '1037', 'bank:vakifbank:silver': '1474',
+  'bank:ziraat-bankasi:gold': '1039', 'bank:ziraat-bankasi:silver': '1283',
+  'bank:enpara:gold': '1041', 'bank:isbankasi:gold': '1040', 'bank:yapikredi:gold': '821',
 };
 
 const SITE = 'https://canlidoviz.com';
@@ -48,24 +59,35 @@ export const canlidovizPage: QuoteSource = {
 
 const barsSchema = z.record(z.string().regex(/^\d{1,11}$/), z.string());
 
+async function readBars(request: SourceRequest, { id, grain, from, to }: HistoryQuery) {
+  const code = CANLIDOVIZ_CODES[id] ?? CANLIDOVIZ_BANK_CODES[id];
+  const [start, end] = [from, to].map((at) => isoTime(at).slice(0, 19));
+  const period = grain === 'daily' ? 'DAILY' : 'OHLC';
+  const text = await request(
+    `https://a.canlidoviz.com/items/history?period=${period}&itemDataId=${code}&startDate=${start}&endDate=${end}`,
+    { headers, spacingMs: 200 }
+  );
+  const units = id === 'jpy' ? 100 : 1;
+  return Object.entries(barsSchema.parse(JSON.parse(text))).map(([seconds, bar]) => {
+    const at = Number(seconds) * 1000;
+    return {
+      at: grain === 'daily' ? closingTime(istanbulDay(at)) : at,
+      price: withoutFloatNoise(englishNumber(bar.split('|')[3]) / units),
+    };
+  });
+}
+
 export const canlidovizHistory: HistorySource = {
   name: 'canlidoviz/history',
   probeId: 'gram-gold',
   covers: (id) => id in CANLIDOVIZ_CODES,
-  async read(request, { id, grain, from, to }) {
-    const [start, end] = [from, to].map((at) => isoTime(at).slice(0, 19));
-    const period = grain === 'daily' ? 'DAILY' : 'OHLC';
-    const text = await request(
-      `https://a.canlidoviz.com/items/history?period=${period}&itemDataId=${CANLIDOVIZ_CODES[id]}&startDate=${start}&endDate=${end}`,
-      { headers, spacingMs: 200 }
-    );
-    const units = id === 'jpy' ? 100 : 1;
-    return Object.entries(barsSchema.parse(JSON.parse(text))).map(([seconds, bar]) => {
-      const at = Number(seconds) * 1000;
-      return {
-        at: grain === 'daily' ? closingTime(istanbulDay(at)) : at,
-        price: withoutFloatNoise(englishNumber(bar.split('|')[3]) / units),
-      };
-    });
-  },
+  read: readBars,
+};
+
+/** Not its daily bars, which close at midnight on the bank's widened price. */
+export const canlidovizBankHistory: HistorySource = {
+  name: 'canlidoviz/history/banks',
+  probeId: 'bank:akbank:gold',
+  covers: (id, grain) => id in CANLIDOVIZ_BANK_CODES && grain === 'intraday',
+  read: readBars,
 };

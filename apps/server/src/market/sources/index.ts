@@ -6,7 +6,7 @@ import { akbank } from './akbank';
 import { albaraka } from './albaraka';
 import { altinkaynakCurrencies, altinkaynakGold } from './altinkaynak';
 import { borsaIstanbul } from './borsa-istanbul';
-import { canlidovizHistory, canlidovizPage } from './canlidoviz';
+import { canlidovizBankHistory, canlidovizHistory, canlidovizPage } from './canlidoviz';
 import { dovizcom } from './dovizcom';
 import { dunyaKatilim } from './dunya-katilim';
 import { enpara } from './enpara';
@@ -62,6 +62,7 @@ export const createQuoteSources = (settings: Settings): QuoteSource[] => [
 /** In order of preference. */
 export const HISTORY_SOURCES: HistorySource[] = [
   canlidovizHistory,
+  canlidovizBankHistory,
   isYatirimHistory,
   yahooHistory,
   tefasHistory,
