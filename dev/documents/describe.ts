@@ -1,4 +1,4 @@
-import type { Asset, Reading, TradeEvent } from '@kesedar/core/document';
+import type { Asset, DocumentReply, Reading, TradeEvent } from '@kesedar/core/document';
 
 const words = (...parts: unknown[]) => parts.filter((part) => part !== undefined).join(' ');
 
@@ -27,7 +27,7 @@ function termsOf(event: TradeEvent) {
 }
 
 /** A reading as lines of text, the form in which a fixture states what is expected of it. */
-export const describeReading = (reading: Reading) => [
+const describeReading = (reading: Reading) => [
   words(reading.docType, reading.bank, reading.last4, ...reading.otherLast4),
   ...Object.entries(reading.fields)
     .filter(([, value]) => value !== undefined)
@@ -45,3 +45,8 @@ export const describeReading = (reading: Reading) => [
     words('warning', code, field, row, event === undefined ? event : `event ${event}`, gap, count)
   ),
 ];
+
+export const describeReply = (reply: DocumentReply) =>
+  reply.docType === 'unplacedSheet'
+    ? [words(reply.docType, ...reply.columns.map(String))]
+    : describeReading(reply);

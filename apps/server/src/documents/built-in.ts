@@ -1,16 +1,49 @@
+// The built-in reader: the issuer, the kind and the style first, and then the rows.
 import type { Day } from '@kesedar/core/calendar';
-import { checked, type Reading } from '@kesedar/core/document';
-import { readCardDocument } from './card';
-
-import { issuerOf } from './issuer';
+import { checked, type Answers, type Question, type Reading } from '@kesedar/core/document';
+import { isEqual } from 'es-toolkit';
+import { faultScore } from './checks';
+import { readerFor } from './identify';
+import { ANY_ISSUER, issuerOf, nameOf } from './issuers';
 import type { Line } from './layout/lines';
-import { readTradeDocument } from './trade';
+import { styleOf, theOtherWay } from './layout/style';
+import type { Source } from './source';
 
-/** Undefined when the lines are none of the four kinds of document. */
-export function readLines(lines: readonly Line[], today: Day): Reading | undefined {
-  const card = readCardDocument(lines, today);
-  const isSurelyCard =
-    (card?.fields.minPayment ?? card?.fields.dueDate ?? card?.fields.currentDebt) !== undefined;
-  const reading = isSurelyCard ? card : (readTradeDocument(lines) ?? card);
-  return reading && checked({ ...reading, bank: issuerOf(lines) });
+/** Undefined when the lines are none of the kinds of document. */
+export function readLines(
+  lines: readonly Line[],
+  today: Day,
+  answers: Answers = {}
+): Reading | undefined {
+  const issuer = issuerOf(lines);
+  const reader = readerFor({ lines });
+  const { style, open } = styleOf(lines, answers, issuer?.decimalMark);
+
+  function attempt(source: Source) {
+    const read = reader(source);
+    const reading = read && checked(read);
+    return { source, reading, faults: faultScore(reading) };
+  }
+
+  let best = attempt({ lines, today, habits: issuer ?? ANY_ISSUER, ...style });
+  if (issuer && best.faults > 0) {
+    // A bank may take up another's layout.
+    const other = attempt({ ...best.source, habits: ANY_ISSUER });
+    if (other.faults < best.faults) best = other;
+  }
+
+  const questions: Question[] = [];
+  for (const question of open) {
+    const other = attempt({ ...best.source, ...theOtherWay(question) });
+    if (other.faults === 0 && best.faults > 0) best = other;
+    else if (!isEqual(other.reading, best.reading) && (best.faults > 0 || other.faults === 0))
+      questions.push(question);
+  }
+  return (
+    best.reading && {
+      ...best.reading,
+      bank: issuer && nameOf(issuer),
+      questions: questions.length > 0 ? questions : undefined,
+    }
+  );
 }

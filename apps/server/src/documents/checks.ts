@@ -7,6 +7,9 @@ import {
 } from '@kesedar/core/document';
 import { sumBy } from 'es-toolkit';
 
+/** What a failed check weighs. Doubts weigh less. */
+export const FAULT = 5;
+
 const WEIGHTS: Partial<Record<ReadingWarning['code'], number>> = {
   doubtful: 1,
   parts_unknown: 1,
@@ -16,7 +19,7 @@ const WEIGHTS: Partial<Record<ReadingWarning['code'], number>> = {
 /** For choosing between two readings of one document: 0 is flawless, and more is worse. */
 export const faultScore = (reading: Reading | undefined) =>
   reading
-    ? sumBy(reading.warnings, ({ code, count = 1 }) => (WEIGHTS[code] ?? 5) * count)
+    ? sumBy(reading.warnings, ({ code, count = 1 }) => (WEIGHTS[code] ?? FAULT) * count)
     : Infinity;
 
 export const rowsAddUp = (reading: Reading) =>

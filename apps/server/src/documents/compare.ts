@@ -1,12 +1,13 @@
 // Two readings of one document: the better is kept, and wherever they differ is flagged.
 import {
   checked,
+  type LeftOutReason,
   type Reading,
   type ReadingField,
   type ReadingWarning,
 } from '@kesedar/core/document';
 import { isUndefined, omitBy } from 'es-toolkit';
-import { faultScore, rowsAddUp } from './checks';
+import { FAULT, faultScore, rowsAddUp } from './checks';
 
 type AnyRow = Reading['rows'][number];
 
@@ -29,14 +30,28 @@ function pairRows(rows: readonly AnyRow[], others: readonly AnyRow[]) {
   return { agreed, leftOver: left.map(({ row }) => row) };
 }
 
+const SET_ASIDE = new Set<LeftOutReason>(['cancelled', 'pending', 'no_amount', 'repeated']);
+
+/** The transactions that a reading takes, or leaves out for a reason that the document gives. */
+const linesExplained = (reading: Reading) =>
+  reading.rows.length +
+  (('events' in reading && reading.events?.length) || 0) +
+  (reading.leftOut ?? []).filter(({ reason }) => SET_ASIDE.has(reason)).length;
+
+/** Rows that give the printed total come first. Then a line missed counts like a failed check. */
+function beats(one: Reading, other: Reading) {
+  if (rowsAddUp(one) !== rowsAddUp(other)) return rowsAddUp(one);
+  const merit = (reading: Reading) => FAULT * linesExplained(reading) - faultScore(reading);
+  return merit(one) > merit(other);
+}
+
 export function betterOf(
   first: Reading | undefined,
   second: Reading | undefined,
   code: 'doubtful' | 'model_disagrees'
 ): Reading | undefined {
   if (!first || !second) return first ?? second;
-  const cost = (reading: Reading) => faultScore(reading) + (reading.rows.length === 0 ? 1 : 0);
-  const [kept, other] = cost(second) < cost(first) ? [second, first] : [first, second];
+  const [kept, other] = beats(second, first) ? [second, first] : [first, second];
   if (kept.docType !== other.docType) return { ...kept, warnings: [...kept.warnings, { code }] };
 
   const [own, theirs] = [kept, other].map(({ fields, last4 }) => ({ ...fields, last4 }));
@@ -67,6 +82,8 @@ export function betterOf(
   return checked({
     ...kept,
     bank: first.bank ?? second.bank,
+    questions: first.questions,
+    ...('partsDatedBy' in first && { partsDatedBy: first.partsDatedBy }),
     last4: kept.last4 ?? other.last4,
     fields: { ...other.fields, ...omitBy(kept.fields, isUndefined) },
     foreign: kept.foreign ?? other.foreign,

@@ -1,10 +1,16 @@
 import { fork, type ChildProcess } from 'node:child_process';
-import { once } from 'node:events';
+import { on } from 'node:events';
 import { dirname } from 'node:path';
 import { MINUTE_MS } from '@kesedar/core/calendar';
 import PQueue from 'p-queue';
 import { DOCUMENT_WORKER } from '../paths';
-import { DocumentRefused, type Job, type Outcome, type Result } from './job';
+import {
+  DocumentRefused,
+  type Job,
+  type OfferToModel,
+  type Outcome,
+  type WorkerMessage,
+} from './job';
 
 const LIMITS = {
   processes: 2,
@@ -52,26 +58,33 @@ export function createReaderPool(overrides: Partial<typeof LIMITS> = {}) {
     return reader.ended.aborted || reader.child.killed ? takeReader() : reader;
   }
 
-  async function run(job: Job, cancelled: AbortSignal): Promise<Outcome> {
+  async function run(job: Job, cancelled: AbortSignal, offer?: OfferToModel): Promise<Outcome> {
     if (cancelled.aborted || closing.signal.aborted) return { refusal: 'busy' };
     const reader = takeReader();
     const end = () => stop(reader);
-    const deadline = setTimeout(end, limits.deadlineMs);
-    const interruptions = [cancelled, closing.signal];
+    const deadline = AbortSignal.timeout(limits.deadlineMs);
+    const interruptions = [cancelled, closing.signal, deadline];
     for (const signal of interruptions) signal.addEventListener('abort', end);
-    const nextMessage = () => once(reader.child, 'message', { signal: reader.ended });
+    const messages = on(reader.child, 'message', { signal: reader.ended });
+    const nextMessage = async (): Promise<WorkerMessage> => (await messages.next()).value[0];
     try {
       reader.isReady ??= Boolean(await nextMessage());
       reader.child.send(job);
-      const [outcome] = await nextMessage();
+      let message = await nextMessage();
+      while ('modelPages' in message) {
+        offer?.(message.modelPages);
+        message = await nextMessage();
+      }
       reader.idleTimer = setTimeout(stop, limits.keptWarmMs, reader);
       idle.push(reader);
-      return outcome as Outcome;
+      return message;
     } catch {
       end();
-      return { refusal: closing.signal.aborted ? 'busy' : 'unreadable' };
+      if (closing.signal.aborted) return { refusal: 'busy' };
+      const crash = deadline.aborted ? 'deadline passed' : 'process ended';
+      return { refusal: 'unreadable', crash: cancelled.aborted ? undefined : crash };
     } finally {
-      clearTimeout(deadline);
+      await messages.return?.();
       for (const signal of interruptions) signal.removeEventListener('abort', end);
     }
   }
@@ -82,11 +95,11 @@ export function createReaderPool(overrides: Partial<typeof LIMITS> = {}) {
 
   return {
     assertRoom,
-    async read(job: Job, cancelled: AbortSignal): Promise<Result> {
+    async read(job: Job, cancelled: AbortSignal, offer?: OfferToModel) {
       assertRoom();
-      const outcome = await queue.add(() => run(job, cancelled));
-      if ('refusal' in outcome) throw new DocumentRefused(outcome.refusal);
-      return outcome;
+      const outcome = await queue.add(() => run(job, cancelled, offer));
+      if ('refusal' in outcome) throw new DocumentRefused(outcome.refusal, outcome.crash);
+      return outcome.reply;
     },
     close() {
       closing.abort();

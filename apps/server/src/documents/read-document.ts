@@ -1,32 +1,33 @@
 // From files to a reading. Each heavy library is loaded only when a document needs it.
+import type { DocumentReply } from '@kesedar/core/document';
 import { readLines } from './built-in';
-import { isProvedWhole } from './checks';
+import { faultScore, isProvedWhole } from './checks';
 import { betterOf } from './compare';
-import { runsOfGrid } from './extract/grid';
 import type { Picture } from './extract/picture';
-import { DocumentRefused, type Job, type Result, type UploadedFile } from './job';
+import { DocumentRefused, type Job, type OfferToModel, type UploadedFile } from './job';
 import { linesOfPages, type Run } from './layout/lines';
 import { redactedText } from './model/redact';
+import { readSheets } from './sheet';
 
 interface Page {
   runs: Run[];
   picture?: Picture;
 }
 
-const readPages = (pages: Page[], { today }: Job) =>
-  readLines(linesOfPages(pages.map(({ runs }) => runs)), today);
+const readPages = (pages: Page[], { today, answers }: Job) =>
+  readLines(linesOfPages(pages.map(({ runs }) => runs)), today, answers);
 
-async function toResult(pages: Page[], job: Job, reading = readPages(pages, job)): Promise<Result> {
-  const pictures = job.forModel ? pages.flatMap(({ picture }) => picture ?? []) : [];
-  const hasText = pages.some(({ runs }) => runs.some(({ text }) => /\p{L}{4}/u.test(text)));
-  if (!reading && !hasText && pictures.length === 0) throw new DocumentRefused('unreadable');
-  if (!job.forModel) return { reading, modelPages: [] };
+function assertSomeText(pages: Page[]): undefined {
+  if (!pages.some(({ runs }) => runs.some(({ text }) => /\p{L}{4}/u.test(text))))
+    throw new DocumentRefused('unreadable');
+}
 
+async function forModel(pages: Page[]) {
   const text = redactedText(linesOfPages(pages.map(({ runs, picture }) => (picture ? [] : runs))));
-  const jpegs = pictures.map(async (picture) =>
-    (await import('./extract/picture')).toJpeg(picture)
-  );
-  return { reading, modelPages: [...(text ? [text] : []), ...(await Promise.all(jpegs))] };
+  const jpegs = pages
+    .flatMap(({ picture }) => picture ?? [])
+    .map(async (picture) => (await import('./extract/picture')).toJpeg(picture));
+  return [...(text ? [text] : []), ...(await Promise.all(jpegs))];
 }
 
 async function readPictures(pages: Page[], at: (page: Required<Page>) => Promise<Page>) {
@@ -47,45 +48,51 @@ async function recognise(given: Page[], job: Job) {
     const pages = await readPictures(given, firstPass);
     const first = readPages(pages, job);
     const isLong = pages.filter(({ picture }) => picture).length > MAX_PICTURES_READ_TWICE;
-    if (isLong || first?.warnings.every(({ code }) => code === 'side_unsure'))
-      return toResult(pages, job, first);
-    const second = readPages(await readPictures(pages, secondPass), job);
-    return toResult(pages, job, betterOf(first, second, 'doubtful'));
+    const second =
+      isLong || faultScore(first) === 0
+        ? undefined
+        : readPages(await readPictures(pages, secondPass), job);
+    return betterOf(first, second, 'doubtful') ?? assertSomeText(pages);
   } finally {
     await forgetLastPicture();
   }
 }
 
-async function readPdf({ bytes }: UploadedFile, job: Job) {
+async function readPdf({ bytes }: UploadedFile, job: Job, offer?: OfferToModel) {
   const { withPdf } = await import('./extract/pdf');
   return withPdf(bytes, job.password, async (textPages) => {
     const reading = readPages(textPages, job);
-    if (isProvedWhole(reading)) return toResult(textPages, job, reading);
-
+    const isWhole = isProvedWhole(reading);
     const pages: Page[] = [];
     for (const { runs, pictureIfScanned } of textPages) {
-      pages.push({ runs, picture: await pictureIfScanned() });
+      pages.push({ runs, picture: isWhole ? undefined : await pictureIfScanned() });
     }
+    offer?.(await forModel(pages));
     return pages.some(({ picture }) => picture)
       ? recognise(pages, job)
-      : toResult(pages, job, reading);
+      : (reading ?? assertSomeText(pages));
   });
 }
 
-export async function readDocument(job: Job): Promise<Result> {
+const SHEET_FORMATS = {
+  sheet: () => import('./extract/workbook'),
+  html: () => import('./extract/html'),
+  csv: () => import('./extract/csv'),
+};
+
+export async function readDocument(
+  job: Job,
+  offer?: OfferToModel
+): Promise<DocumentReply | undefined> {
   const [file] = job.files;
-  if (file?.kind === 'pdf') return readPdf(file, job);
-  if (file?.kind === 'sheet' || file?.kind === 'html') {
-    const { gridsOf } = await (file.kind === 'html'
-      ? import('./extract/html')
-      : import('./extract/workbook'));
-    return toResult(
-      gridsOf(file.bytes).map((grid) => ({ runs: runsOfGrid(grid) })),
-      job
-    );
+  if (file?.kind === 'pdf') return readPdf(file, job, offer);
+  if (file && file.kind !== 'photo' && file.kind !== 'heic') {
+    const { gridsOf } = await SHEET_FORMATS[file.kind]();
+    return readSheets(gridsOf(file.bytes), job, offer);
   }
   const { decodePhoto } = await import('./extract/picture');
   const pages: Page[] = [];
   for (const photo of job.files) pages.push({ runs: [], picture: await decodePhoto(photo) });
+  offer?.(await forModel(pages));
   return recognise(pages, job);
 }

@@ -1,6 +1,8 @@
-import { MAX_DOCUMENT_BYTES, MAX_DOCUMENT_PAGES } from '@kesedar/core/document';
+import { answersSchema, MAX_DOCUMENT_BYTES, MAX_DOCUMENT_PAGES } from '@kesedar/core/document';
+import { attempt } from 'es-toolkit';
 import type { FastifyRequest } from 'fastify';
 import { fileTypeFromBuffer } from 'file-type';
+import { z } from 'zod';
 import { HttpError } from '../http/errors';
 import { DocumentRefused, type Upload, type UploadedFile } from './job';
 
@@ -9,7 +11,7 @@ export const MULTIPART_LIMITS = {
   fileSize: MAX_DOCUMENT_BYTES + 1,
   files: MAX_DOCUMENT_PAGES + 1,
   fields: 5,
-  fieldSize: 1024,
+  fieldSize: 32 * 1024,
 };
 
 /** Room for the boundaries and headers of the parts. */
@@ -24,6 +26,22 @@ const KIND_BY_TYPE: Record<string, UploadedFile['kind']> = {
   heic: 'heic',
 };
 
+/** A delimiter on some line after the first. */
+const HAS_CELLS = /[\r\n][^\r\n,;\t|]*[,;\t|]/;
+/** Control codes that are no half of a Turkish letter or of punctuation in UTF-16. */
+ 
+const NOT_TEXT = /[\x04-\x08\x0e\x0f]/;
+
+const fieldsSchema = z.object({
+  password: z.string().optional(),
+  version: z.coerce.number().int().positive().optional(),
+  answers: z
+    .string()
+    .transform((text) => attempt<unknown, Error>(() => JSON.parse(text))[1])
+    .pipe(answersSchema)
+    .optional(),
+});
+
 async function kindOf(bytes: Buffer): Promise<UploadedFile['kind'] | undefined> {
   // Telling one kind of ZIP from another means unpacking, which is left to the reading process.
   if (bytes.subarray(0, 2).toString() === 'PK') return 'sheet';
@@ -32,15 +50,22 @@ async function kindOf(bytes: Buffer): Promise<UploadedFile['kind'] | undefined> 
   if (kind) return kind;
   const opening = bytes.toString('latin1', 0, 512 * 1024).replaceAll('\0', '');
   if (opening.slice(0, 1024).includes('%PDF-')) return 'pdf';
-  if (!/<table[\s>]/i.test(opening)) return undefined;
-  return opening.includes('<Workbook') ? 'sheet' : 'html';
+  if (/<table[\s>]/i.test(opening)) return opening.includes('<Workbook') ? 'sheet' : 'html';
+  return !type && HAS_CELLS.test(opening) && !NOT_TEXT.test(opening) ? 'csv' : undefined;
 }
 
 async function collectParts(request: FastifyRequest, upload: Upload) {
   let size = 0;
   for await (const part of request.parts()) {
     if (part.type === 'field') {
-      if (part.fieldname === 'password') upload.password = String(part.value);
+      const { data } = fieldsSchema.safeParse({ [part.fieldname]: part.value });
+      if (!data)
+        throw new HttpError(
+          400,
+          'invalid_request',
+          `The field "${part.fieldname}" is not as /docs describes it.`
+        );
+      Object.assign(upload, data);
       continue;
     }
     const bytes = await part.toBuffer();
@@ -66,7 +91,7 @@ export async function receiveUpload(request: FastifyRequest, upload: Upload) {
   await collectParts(request, upload).catch((error: Error & { code?: string }) => {
     if (error.code === 'FST_REQ_FILE_TOO_LARGE') throw new DocumentRefused('too_large');
     if (error.code === 'FST_FILES_LIMIT') throw new DocumentRefused('too_many_pages');
-    throw error instanceof DocumentRefused ? error : malformed();
+    throw error instanceof DocumentRefused || error instanceof HttpError ? error : malformed();
   });
 
   const { files } = upload;

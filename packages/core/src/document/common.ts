@@ -4,7 +4,7 @@ import { daySchema } from '../calendar';
 import { last4Schema } from '../card';
 import { MAX_KURUS } from '../money';
 import { labelSchema } from '../record';
-import { questionSchema } from './questions';
+import { questionSchema, sheetSchema } from './questions';
 
 const MAX_LIRA = MAX_KURUS / 100;
 /** Negative when the bank owes the customer. */
@@ -122,5 +122,7 @@ export const common = {
   leftOut: z.array(leftOutSchema).optional(),
   /** What could be read two ways. The reading follows each question's `assumed`. */
   questions: z.array(questionSchema).optional(),
+  /** For a spreadsheet whose columns the user may name otherwise. */
+  sheet: sheetSchema.optional(),
   warnings: z.array(warningSchema),
 };

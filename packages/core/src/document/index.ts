@@ -10,11 +10,13 @@ export {
 } from './common';
 export * from './kinds';
 export * from './limits';
-export type { LoanReading, LoanRow } from './loan-reading';
+export { loanRowSchema, type LoanReading, type LoanRow } from './loan-reading';
 export * from './questions';
 export * from './records';
 export * from './sums';
 export {
+  holdingRowSchema,
+  tradeEventSchema,
   tradeRowSchema,
   type Asset,
   type HoldingListReading,

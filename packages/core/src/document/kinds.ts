@@ -7,7 +7,7 @@ import {
   statementFaults,
   statementReadingSchema,
 } from './card-reading';
-import type { ReadingWarning } from './common';
+import { isLoss, type ReadingWarning } from './common';
 import { loanFaults, loanReadingSchema } from './loan-reading';
 import { unplacedSheetSchema } from './questions';
 import {
@@ -78,8 +78,10 @@ function faultsOf<Type extends DocType>(docType: Type, reading: ReadingOf<Type>)
 
 /** The reading with the warnings of its kind's checks added. */
 export function checked<Checked extends Reading>(reading: Checked): Checked {
+  const count = reading.leftOut?.filter(isLoss).length;
+  const skipped: ReadingWarning[] = count ? [{ code: 'rows_skipped', count }] : [];
   const warnings = uniqBy(
-    [...reading.warnings, ...faultsOf<DocType>(reading.docType, reading)],
+    [...reading.warnings, ...skipped, ...faultsOf<DocType>(reading.docType, reading)],
     ({ code, field, row, event }) => [code, field, row, event].join()
   );
   return { ...reading, warnings };

@@ -6,7 +6,7 @@ import { toKurus } from '../money';
 import { amount, common, lineNumber, type ReadingWarning } from './common';
 
 /** `balance` is the principal left after this instalment. */
-const loanRowSchema = z.object({
+export const loanRowSchema = z.object({
   line: lineNumber,
   no: z.int().min(1),
   dueDate: daySchema,
@@ -30,8 +30,6 @@ export const loanReadingSchema = z.object({
 });
 export type LoanReading = z.infer<typeof loanReadingSchema>;
 
-const PLAN_NEEDS = ['principal', 'monthlyRate'] as const;
-
 /** Banks round each part of an instalment by itself. */
 const ROUNDING_KURUS = 2;
 /** A month, give or take a due date that was moved past a long holiday. */
@@ -51,10 +49,13 @@ function addsUp(row: LoanRow, owedBefore: number | undefined) {
     : !differ(amount, [principal, interest, kkdf, bsmv, charges]);
 }
 
+/** The second period is a whole month, which some banks count by its days. */
+function chargesRate([first, second]: readonly LoanRow[], monthlyRate: number | undefined) {
+  if (!monthlyRate || !first?.balance || !second?.interest || !second.principal) return true;
+  return Math.abs((100 * second.interest) / first.balance / monthlyRate - 1) < 0.15;
+}
+
 export function* loanFaults({ fields, rows }: LoanReading): Generator<ReadingWarning> {
-  for (const field of PLAN_NEEDS) {
-    if (fields[field] === undefined) yield { code: 'missing', field };
-  }
   for (const [index, row] of rows.entries()) {
     const before = rows[index - 1];
     if (!addsUp(row, before ? before.balance : fields.principal))
@@ -64,6 +65,9 @@ export function* loanFaults({ fields, rows }: LoanReading): Generator<ReadingWar
       yield { code: 'doubtful', row: index };
   }
   const [first, last] = [rows[0], rows[rows.length - 1]];
+  if (fields.principal === undefined && (first?.principal ?? first?.interest) === undefined)
+    yield { code: 'missing', field: 'principal' };
+  if (!chargesRate(rows, fields.monthlyRate)) yield { code: 'doubtful', field: 'monthlyRate' };
   if (last?.balance) yield { code: 'sum_mismatch', field: 'principal', gap: last.balance };
   if (fields.termMonths !== undefined && fields.termMonths !== last?.no)
     yield { code: 'doubtful', field: 'termMonths' };

@@ -42,13 +42,15 @@ const columnsSchema = z.array(z.enum(COLUMN_ROLES).nullable()).max(MAX_SHEET_COL
 export const sheetColumnsSchema = z.object({ id: z.string().max(64), columns: columnsSchema });
 export type SheetColumns = z.infer<typeof sheetColumnsSchema>;
 
-/** The reply for a sheet whose columns the user must name. `columns` holds the reader's guesses. */
-export const unplacedSheetSchema = sheetColumnsSchema.extend({
-  docType: z.literal('unplacedSheet'),
+/** A sheet as the user sees it when naming its columns. `columns` holds the reader's own view. */
+export const sheetSchema = sheetColumnsSchema.extend({
   /** Empty texts where the sheet has no row of headings. */
   headings: z.array(z.string()),
   samples: z.array(z.array(z.string())),
 });
+
+/** The reply for a sheet that cannot be read until its columns are named. */
+export const unplacedSheetSchema = sheetSchema.extend({ docType: z.literal('unplacedSheet') });
 export type UnplacedSheet = z.infer<typeof unplacedSheetSchema>;
 
 /** What a sheet with these columns is read as, or undefined while they are too few. */

@@ -36,7 +36,7 @@ export const tradeRowSchema = assetSchema.extend({
 });
 export type TradeRow = z.infer<typeof tradeRowSchema>;
 
-const tradeEventSchema = z.discriminatedUnion('kind', [
+export const tradeEventSchema = z.discriminatedUnion('kind', [
   /** `amount` is what reached the customer, after withholding. */
   assetSchema.extend({
     kind: z.literal('dividend'),
@@ -75,7 +75,7 @@ export const tradeFaults = ({ rows }: TradeReading) =>
   );
 
 /** `unitCost` is the average cost, where the list gives one. */
-const holdingRowSchema = assetSchema.extend({
+export const holdingRowSchema = assetSchema.extend({
   quantity,
   unitCost: amount.positive().optional(),
   currency: currencyCode,

@@ -6,7 +6,7 @@ import { renderPdf, renderSheet } from '../../../../../dev/documents/render';
 import { readFile, withoutDescriptions } from './support';
 
 describe.each(FIXTURES)('$name', ({ name, markup, expected }) => {
-  const largeEnoughToWrap = /midas|period-denizbank/.test(name) ? 7.5 : 11;
+  const largeEnoughToWrap = /midas|period-denizbank|loan/.test(name) ? 7.5 : 11;
 
   test.each([
     ['top', 0],
@@ -22,7 +22,10 @@ describe.each(FIXTURES)('$name', ({ name, markup, expected }) => {
 
   test.each([
     ['no space between rows', markup, { fontSize: largeEnoughToWrap, rowGap: 0 }],
-    ['no columns', toPlainText(markup), { fontSize: 6.5 }],
+    // Only their columns tell a broker's name from a fund's.
+    ...(/own-history|garanti-funds/.test(name)
+      ? []
+      : [['no columns', toPlainText(markup), { fontSize: 6.5 }]]),
   ])('as a PDF with %s', async (_trait, text, style) => {
     const read = await readFile('pdf', renderPdf(text, style));
     expect(withoutDescriptions(read)).toEqual(withoutDescriptions(expected));

@@ -10,7 +10,7 @@ function openPool(limits) {
   onTestFinished(pool.close);
   return (cancelled = new AbortController().signal) =>
     pool.read({ files, today: '2027-01-07', forModel: false }, cancelled).then(
-      ({ reading }) => reading.docType,
+      ({ docType }) => docType,
       ({ refusal }) => refusal
     );
 }

@@ -1,4 +1,4 @@
-import { describeReading } from '../../../../../dev/documents/describe';
+import { describeReply } from '../../../../../dev/documents/describe';
 import { readLines } from '../built-in';
 import { linesOfPages } from '../layout/lines';
 import { readDocument } from '../read-document';
@@ -21,10 +21,10 @@ export const readText = (...lines) => readLines(linesOfText(lines.join('\n')), T
 
 export const readRecognised = (...lines) => readLines(linesOfText(lines.join('\n'), 90), TODAY);
 
-export async function readFile(kind, bytes) {
+export async function readFile(kind, bytes, answers) {
   const files = [{ kind, bytes: await bytes }];
-  const { reading } = await readDocument({ files, today: TODAY, forModel: false });
-  return reading && describeReading(reading);
+  const reply = await readDocument({ files, answers, today: TODAY, forModel: false });
+  return reply && describeReply(reply);
 }
 
 export const withoutDescriptions = (lines) => lines.map((line) => line.split(' |')[0]);

@@ -105,8 +105,8 @@ describe('a gold receipt', () => {
   test.each([
     ['Altın/Gümüş İşlem Dekontu', 'Gümüş Alış', 'XAG', []],
     ['Sn. Ada Altın', 'Açıklama: Gümüş Alış', 'XAG', ['doubtful']],
-    ['DEKONT', 'Çeyrek Altın Alış', 'XAU', ['doubtful']],
-    ['DEKONT', '22 Ayar Altın Alış', 'XAU', ['doubtful']],
+    ['DEKONT', 'Çeyrek Altın ve Bilezik Alış', 'XAU', ['doubtful']],
+    ['DEKONT', 'Ons Altın Alış', 'XAU', ['doubtful']],
   ])('headed "%s" and saying "%s" is %s with warnings %j', (title, words, symbol, codes) => {
     const { rows, warnings } = readText(
       title,

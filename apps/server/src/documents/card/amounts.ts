@@ -8,11 +8,15 @@ import {
   unitIn,
   type Figure,
 } from '../layout/figures';
+import type { Habits } from '../issuers/habits';
 import type { Table } from '../layout/headers';
 import { groupWhile, type Cell } from '../layout/lines';
 import { inColumn, type PlacedLine } from '../layout/rows';
 import { withoutMarks } from './instalments';
 import { POINTS_ONLY, type CardRole } from './words';
+
+/** A table, with the habits of the bank that printed it. */
+export type CardTable = Table<CardRole> & { habits: Habits };
 
 interface Amount {
   figure: Figure;
@@ -34,9 +38,10 @@ export function withOneAmountColumn(table: Table<CardRole>): Table<CardRole> {
   return { ...table, columns };
 }
 
-function byPosition(line: PlacedLine<CardRole>, table: Table<CardRole>, role: CardRole) {
+function byPosition(line: PlacedLine<CardRole>, table: CardTable, role: CardRole) {
   const cell = inColumn([line], role);
-  const folded = withoutMarks(cell).folded.trim();
+  if (!cell.text) return undefined;
+  const folded = withoutMarks(cell, table.habits).folded.trim();
   const figures = findFigures(folded);
   const figure = /^[-+]?[\d ]+[.,]\d\d$/.test(folded)
     ? leadingFigure(folded)
@@ -56,15 +61,15 @@ function withoutLeadingPoints(figures: Figure[]) {
 }
 
 /** The numbers that end a line of plain text stand in the order of the header. */
-function byOrder(line: Cell, { columns }: Table<CardRole>): Amount | undefined {
-  const { folded } = withoutMarks(line);
+function byOrder(line: Cell, { columns, habits }: CardTable): Amount | undefined {
+  const { folded } = withoutMarks(line, habits);
   const money = findFigures(folded).filter(looksLikeMoney);
   const lira = money.filter(({ unit = LIRA }) => unit === LIRA);
   const closing = groupWhile(
     lira.length > 0 ? lira : money,
     (next, { end }) => !/[a-z]/.test(folded.slice(end, next.start))
   ).at(-1);
-  if (!closing || (closing.length === 1 && POINTS_ONLY.test(folded))) return undefined;
+  if (!closing || (closing.length === 1 && POINTS_ONLY.test(line.folded))) return undefined;
 
   const position = columns.findIndex(({ role }) => role === 'amount');
   const numbersAfter = columns
@@ -82,10 +87,12 @@ function byOrder(line: Cell, { columns }: Table<CardRole>): Amount | undefined {
   );
 }
 
-export function amountOn(line: PlacedLine<CardRole>, table: Table<CardRole>): Amount | undefined {
+export function amountOn(line: PlacedLine<CardRole>, table: CardTable): Amount | undefined {
   if (!table.positioned) return byOrder(line, table);
   const billed = byPosition(line, table, 'amount');
   if (billed && /[1-9]/.test(billed.figure.digits)) return billed;
+  const credit = byPosition(line, table, 'credit');
+  if (credit) return { ...credit, figure: { ...credit.figure, sign: 'plus' } };
   const foreign = byPosition(line, table, 'foreignAmount');
   return foreign?.currency && foreign.currency !== LIRA ? foreign : billed;
 }

@@ -52,10 +52,18 @@ function brokenNumber(lines: readonly Line[]) {
   return following.flatMap(({ folded }) => WRAPPED_END.exec(folded)?.[1] ?? []).slice(0, 1);
 }
 
-/** The last four digits of every card on the document, the main card first. */
-export function cardNumbers(lines: readonly Line[], labels: readonly Labelled<SummaryKey>[]) {
+/** The last four digits of every card on the document, the main card first. `opening` stands above the rows. */
+export function cardNumbers(
+  lines: readonly Line[],
+  labels: readonly Labelled<SummaryKey>[],
+  opening: readonly Line[]
+) {
   const labelled = valuesOf(labels, 'card', labelledNumber);
+  // Among the rows a label heads a section, which may be any card's.
+  const labelledAt = labels.find(({ key }) => key === 'card')?.values[0]?.y ?? 0;
+  const headsSection = opening.every(({ y, size }) => y + size < labelledAt);
   const [last4, ...otherLast4] = uniq([
+    ...(headsSection ? opening.flatMap(numbersIn) : []),
     ...(labelled.length > 0 ? labelled : brokenNumber(lines)),
     ...lines.flatMap((line, index) => {
       const isWrapped = line.cells.some(({ text }) => /[*#]{4}-?$/.test(text));

@@ -1,12 +1,15 @@
 // Walks the tables of a card document and collects the rows that move money.
+import type { LeftOut, LeftOutReason } from '@kesedar/core/document';
 import { takeWhile } from 'es-toolkit';
 import { LIRA, unitIn } from '../layout/figures';
-import { onOnePage } from '../layout/lines';
-import { inColumn, joinRows, rowsOf } from '../layout/rows';
-import { amountOn } from './amounts';
-import { toEntry, type CardTable, type CardTableRow, type Entry } from './entry';
+import { isTransaction } from '../layout/labels';
+import { onOnePage, type Line } from '../layout/lines';
+import { inColumn, joinRows, leaveOut, rowsOf } from '../layout/rows';
+import { amountOn, type CardTable } from './amounts';
+import { toEntry, type CardTableRow, type Entry } from './entry';
 import {
   BILLED_HEADING,
+  CARD_SECTION,
   CARRIED_OVER,
   END_OF_ROWS,
   FEE,
@@ -41,9 +44,12 @@ const earnsOnlyPoints = ({ folded, lines }: CardTableRow) =>
   POINTS_ONLY.test(folded) ||
   (/[1-9]/.test(inColumn(lines, 'points').text) && /^-?$/.test(inColumn(lines, 'amount').text));
 
+const opensSection = ({ folded }: Line) =>
+  /^[a-z]/.test(folded) && folded.search(CARD_SECTION) === 0;
+
 /** A long description can push the amount some lines below its date. */
 function wholeRows(table: CardTable) {
-  const rows = rowsOf(table, (line) => amountOn(line, table) !== undefined);
+  const rows = rowsOf(table, (line) => amountOn(line, table) !== undefined, opensSection);
   const whole: CardTableRow[] = [];
   for (let index = 0; index < rows.length; index += 1) {
     const row = rows[index] as CardTableRow;
@@ -65,13 +71,40 @@ function wholeRows(table: CardTable) {
 const opensWith = (phrase: RegExp, { folded }: CardTableRow) => folded.search(phrase) === 0;
 const headerOf = (table?: CardTable) => table?.columns.map(({ role }) => role).join();
 
+/** Why a row with an amount and no date is not taken. */
+function whyUndated({ row, wording }: Entry, isOutsideRows: boolean): LeftOutReason {
+  const hasBrokenDate = /^\d\S{4,10}$/.test(inColumn(row.lines, 'date').text);
+  const isSummary = isOutsideRows || !wording || summaryTerms(row.folded).length > 0;
+  return TOTAL.test(row.folded) || (isSummary && !hasBrokenDate)
+    ? 'not_a_transaction'
+    : 'unreadable';
+}
+
 export function readEntries(tables: CardTable[]) {
   const entries: Entry[] = [];
-  let skipped = 0;
+  const leftOut: LeftOut[] = [];
   let currency = LIRA;
   let isInSmallPrint = false;
-  /** Set under a heading whose rows bill nothing: points, pending or future transactions. */
-  let aside: { rowsSince: number } | undefined;
+  /** Set under a heading whose rows bill nothing: points, notices, pending or future transactions. */
+  let aside: { reason: LeftOutReason; rowsSince: number } | undefined;
+
+  function followHeading(row: CardTableRow, { habits: { notices = [] } }: CardTable) {
+    const isUnbilled = [UNBILLED_HEADING, ...notices].some((heading) => opensWith(heading, row));
+    if (opensWith(PENDING, row)) aside = { reason: 'pending', rowsSince: 0 };
+    else if (isUnbilled && entries.length > 0)
+      aside = { reason: 'not_a_transaction', rowsSince: 0 };
+    else if (BILLED_HEADING.test(row.folded))
+      [aside, currency] = [undefined, unitIn(row.folded) ?? LIRA];
+  }
+
+  function take(row: CardTableRow, notes: CardTableRow[], table: CardTable): Entry | LeftOutReason {
+    if (aside || PENDING.test(row.folded)) return aside?.reason ?? 'pending';
+    const entry = toEntry(row, notes, table, currency);
+    if (!entry) return earnsOnlyPoints(row) ? 'no_amount' : 'unreadable';
+    return row.date || entry.carriedOver || (!isInSmallPrint && standsWithoutDate(entry.wording))
+      ? entry
+      : whyUndated(entry, isInSmallPrint || entries.length + table.columns.length === 0);
+  }
 
   for (const table of tables) {
     const isPreamble = table.columns.length === 0 && tables.length > 1;
@@ -83,27 +116,15 @@ export function readEntries(tables: CardTable[]) {
       if (row.date || index === 0) isInSmallPrint = false;
       if (!row.date && END_OF_ROWS.test(row.folded.replace(/\(.*\)/, ''))) isInSmallPrint = true;
       if (isNote(row)) {
-        if (opensWith(PENDING, row) || (entries.length > 0 && opensWith(UNBILLED_HEADING, row))) {
-          aside = { rowsSince: 0 };
-        } else if (BILLED_HEADING.test(row.folded)) {
-          [aside, currency] = [undefined, unitIn(row.folded) ?? LIRA];
-        }
-        continue;
-      }
-      if (aside || isPreamble || PENDING.test(row.folded)) continue;
-
-      const notes = notesUnder(row, rows.slice(index + 1, index + 3));
-      const entry = toEntry(row, notes, table, currency);
-      const hasBrokenDate = /^\d\S{4,10}$/.test(inColumn(row.lines, 'date').text);
-      if (
-        entry &&
-        (row.date || entry.carriedOver || (!isInSmallPrint && standsWithoutDate(entry.wording)))
-      ) {
-        entries.push(entry);
-      } else if (entry ? hasBrokenDate && !TOTAL.test(row.folded) : !earnsOnlyPoints(row)) {
-        skipped += 1;
+        followHeading(row, table);
+      } else if (!isPreamble) {
+        const taken = take(row, notesUnder(row, rows.slice(index + 1, index + 3)), table);
+        if (typeof taken === 'string') leftOut.push(leaveOut(row, taken));
+        else entries.push(taken);
+      } else if (row.bills && row.lines.some(isTransaction) && /[a-z]{4}/.test(row.folded)) {
+        leftOut.push(leaveOut(row, aside?.reason ?? 'unreadable'));
       }
     }
   }
-  return { entries, skipped };
+  return { entries, leftOut };
 }

@@ -2,7 +2,7 @@
 import type { Kurus } from '@kesedar/core/money';
 import { MAX_LABEL_LENGTH } from '@kesedar/core/record';
 import { isFromPicture, isUnclear, lostItsComma } from '../doubt';
-import { findDates, type PrintedDate } from '../layout/dates';
+import { bareDate, findDates, type PrintedDate } from '../layout/dates';
 import {
   findFigures,
   FOREIGN_UNIT,
@@ -11,16 +11,18 @@ import {
   looksLikeMoney,
   type Sign,
 } from '../layout/figures';
-import { hasColumn, type Table } from '../layout/headers';
-import { joinCells, sliceCell } from '../layout/lines';
+import { hasColumn } from '../layout/headers';
+import { joinCells, sliceCell, type Cell } from '../layout/lines';
 import { pattern } from '../layout/phrases';
 import { inColumn, type Row } from '../layout/rows';
-import { amountOn } from './amounts';
-import { blank, instalmentOf, withoutMarks, type Instalment } from './instalments';
+import { amountOn, type CardTable } from './amounts';
+import { blank, CLOSING_PAIR, instalmentOf, withoutMarks, type Instalment } from './instalments';
 import { CARRIED_OVER, FEE, type CardRole } from './words';
 
 export interface Entry extends Instalment {
+  row: CardTableRow;
   date?: PrintedDate;
+  purchaseDay?: PrintedDate;
   description: string;
   /** The description and the row's type, folded. */
   wording: string;
@@ -34,7 +36,6 @@ export interface Entry extends Instalment {
   carriedOver: boolean;
 }
 
-export type CardTable = Table<CardRole>;
 export type CardTableRow = Row<CardRole>;
 
 const NOT_THE_MERCHANT = pattern(
@@ -46,8 +47,13 @@ function descriptionOf(row: CardTableRow, table: CardTable) {
   const whole = hasOwnColumn
     ? joinCells([inColumn(row.lines, 'date'), inColumn(row.lines, 'description')])
     : row;
-  const afterDate = sliceCell(whole, (row.date && findDates(whole.folded)[0]?.end) ?? 0);
-  const cell = blank(withoutMarks(afterDate), NOT_THE_MERCHANT);
+  const afterDate = sliceCell(
+    whole,
+    (row.date &&
+      (bareDate(inColumn(row.lines, 'date').folded) ?? findDates(whole.folded)[0])?.end) ??
+      0
+  );
+  const cell = blank(withoutMarks(afterDate, table.habits), NOT_THE_MERCHANT);
   const numbers = hasOwnColumn ? [] : findFigures(cell.folded).filter(looksLikeMoney);
   const end = numbers.find(({ start }) => /[a-z]/.test(cell.folded.slice(0, start)))?.start;
   return end === undefined ? sliceCell(cell, numbers.at(-1)?.end ?? 0) : sliceCell(cell, 0, end);
@@ -58,6 +64,25 @@ const trimmed = (text: string) =>
     .replace(/ +/g, ' ')
     .replace(/^[-*|:, ]+|[-*|:,/( ]+$/g, '')
     .slice(0, MAX_LABEL_LENGTH);
+
+/** Which part of a plan the row bills, and its description without what says so. */
+function partOf(description: Cell, rows: CardTableRow[], table: CardTable) {
+  const lines = rows.flatMap((row) => row.lines);
+  const column = table.positioned ? inColumn(lines, 'instalment').folded : undefined;
+  const isSinglePayment = column === '' && hasColumn(table, 'instalment');
+  const [closingPair] = (!isSinglePayment && description.folded.match(CLOSING_PAIR)) || [];
+  const instalment = instalmentOf(
+    { whole: joinCells(rows).folded, column, closingPair },
+    table.habits
+  );
+  const bought = instalment.part && table.habits.purchaseDay?.exec(description.text.trim())?.[0];
+  const rest = closingPair ? blank(description, CLOSING_PAIR) : description;
+  return {
+    instalment,
+    description: bought ? sliceCell(rest, rest.text.indexOf(bought) + bought.length) : rest,
+    purchaseDay: bought ? bareDate(bought) : undefined,
+  };
+}
 
 /** `notes` are the lines under the row that have neither date nor amount. */
 export function toEntry(
@@ -70,18 +95,16 @@ export function toEntry(
   const kurus = amount && kurusOf(amount.figure);
   if (!amount || kurus === undefined || amount.currency === GRAMS) return undefined;
   const own = descriptionOf(row, table);
-  const description = /[a-z]/.test(own.folded) ? own : withoutMarks(notes[0] ?? own);
+  const named = /[a-z]/.test(own.folded) ? own : withoutMarks(notes[0] ?? own, table.habits);
+  const { instalment, description, purchaseDay } = partOf(named, [row, ...notes], table);
   const wording = trimmed(`${description.folded} ${inColumn(row.lines, 'status').folded}`);
-  const lines = [row, ...notes].flatMap((part) => part.lines);
-  const instalment = instalmentOf(
-    joinCells([row, ...notes]).folded,
-    table.positioned ? inColumn(lines, 'instalment').folded : undefined
-  );
   return {
     ...instalment,
     // In a picture a slash can add a digit, and few plans run past a year.
     suspect: isFromPicture(row) && (instalment.parts ?? 0) > 12,
+    row,
     date: row.date,
+    purchaseDay,
     description: trimmed(description.text),
     wording,
     kurus,

@@ -1,13 +1,20 @@
-import type { Day } from '@kesedar/core/calendar';
 import type { CardReading, ReadingFields } from '@kesedar/core/document';
-import { pick } from 'es-toolkit';
+import { pick, sortBy } from 'es-toolkit';
+import { DocumentRefused } from '../job';
 import { findTables, hasColumn } from '../layout/headers';
 import { findLabelled } from '../layout/labels';
 import type { Line } from '../layout/lines';
+import type { Source } from '../source';
 import { withOneAmountColumn } from './amounts';
 import { cardNumbers } from './card-numbers';
 import { readCardRows } from './rows';
-import { foreignBalances, summaryCandidates, type Candidates, type CardField } from './summary';
+import {
+  foreignBalances,
+  holdsSeveralStatements,
+  summaryCandidates,
+  type Candidates,
+  type CardField,
+} from './summary';
 import { CARD_TABLE, CARD_WORD, MID_PERIOD_TITLE, STATEMENT_TITLE, summaryTerms } from './words';
 
 const FIELDS_OF: Record<CardReading['docType'], CardField[]> = {
@@ -41,11 +48,16 @@ function typeOf(found: Candidates, opening: readonly Line[]): CardReading['docTy
   return title && !saysMidPeriod && !has('currentDebt') ? 'cardStatement' : 'midPeriod';
 }
 
-export function readCardDocument(lines: readonly Line[], today: Day): CardReading | undefined {
-  const tables = findTables(lines, CARD_TABLE).map(withOneAmountColumn);
+export function readCardDocument(source: Source): CardReading | undefined {
+  const { lines, habits, dateOrder } = source;
+  const tables = findTables(lines, CARD_TABLE).map((table) => ({
+    ...withOneAmountColumn(table),
+    habits,
+  }));
+  const opening = tables[0]?.lines ?? [];
   const labels = findLabelled(lines, summaryTerms);
-  const found = summaryCandidates(labels);
-  const { isFaint, ...cards } = cardNumbers(lines, labels);
+  const found = summaryCandidates(labels, dateOrder);
+  const { isFaint, ...cards } = cardNumbers(lines, labels, opening);
 
   const isAccountList = tables.some((table) => hasColumn(table, 'balance'));
   const mentionsCard =
@@ -57,12 +69,14 @@ export function readCardDocument(lines: readonly Line[], today: Day): CardReadin
     (found.periodDebt.length > 0 && found.cutDate.length + found.dueDate.length > 0);
   if (!hasCardFigures && (isAccountList || !mentionsCard)) return undefined;
 
-  const docType = typeOf(found, tables[0]?.lines ?? []);
+  if (holdsSeveralStatements(labels, dateOrder)) throw new DocumentRefused('several_documents');
+
+  const docType = typeOf(found, opening);
   const present = FIELDS_OF[docType].filter((field) => found[field].length > 0);
   const fields: ReadingFields = Object.fromEntries(
     present.map((field) => [field, found[field][0]?.value])
   );
-  const { rows, totals, gap, ...read } = readCardRows(tables, fields, today);
+  const { rows, totals, gap, ...read } = readCardRows(tables, { ...source, docType, fields });
   const foreign = [...foreignBalances(labels), ...read.foreign];
 
   // A shop's slip also has a card, a date and a total.
@@ -84,6 +98,8 @@ export function readCardDocument(lines: readonly Line[], today: Day): CardReadin
     fields: pick(totals, FIELDS_OF[docType]),
     rows,
     foreign: foreign.length > 0 ? foreign : undefined,
+    leftOut: sortBy(read.leftOut, ['line']),
+    partsDatedBy: habits.partsDatedBy,
     warnings: [
       ...[...doubtful, ...(isFaint ? ['last4' as const] : [])].map(
         (field) => ({ code: 'doubtful', field }) as const

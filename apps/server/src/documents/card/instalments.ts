@@ -1,21 +1,16 @@
 // How banks mark an instalment, and the other notes on a row that hold numbers which are not its amount.
 import type { CardRow } from '@kesedar/core/document';
+import { memoize } from 'es-toolkit';
+import { MONEY, type Habits } from '../issuers/habits';
 import { UNIT } from '../layout/figures';
 import type { Cell } from '../layout/lines';
 import { pattern } from '../layout/phrases';
 
-const MONEY = pattern()`(?<![\d.,])\d[\d.,]{0,14}[.,]\d\d(?!\d)`;
 const PRICED = pattern()`(?:${UNIT}\.? ?)?${MONEY}(?: ?${UNIT})?`;
 const PAIR = /(?<![\d/]|\d[.,])(\d\d?) ?\/ ?(\d\d?)(?![\d/]|[.,]\d\d)/;
 const TAKSIT = /taks[il1 ]?[td][il]?(?![a-z])/;
 const OF_PURCHASE = /[il]? ?s? ?lem[il ]?n/;
 
-/** 500,00x6=3.000,00 */
-const TIMES_COUNT = pattern()`${MONEY} ?x ?(\d\d?) ?[=-] ?${MONEY}?`;
-/** 2,000.00/6-2 */
-const LEFT_COUNT_PART = pattern()`${MONEY} ?\/ ?(\d\d?)-(?:(\d\d?)(?![\d,]|\.\d|\. ?t))?`;
-/** 4x500.00, or 2.000,00 / 4 */
-const PARTS_LEFT = pattern()`(?<![\d.,])(\d\d?) ?x ?${MONEY}|${MONEY}(?: tl)? ?\/ ?(\d\d?)(?![\d.,-])`;
 /** 2. Taksit, 3.Tk */
 const NTH = pattern()`(?<!\d|\d[.,])(\d\d?) ?\. ?(?:${TAKSIT}|tk\b|(?=i?ade\b))`;
 const LAST = pattern()`\bson ${TAKSIT}`;
@@ -23,16 +18,24 @@ const LAST = pattern()`\bson ${TAKSIT}`;
 const WORDED_PAIR = pattern()`${PAIR} ?\.? ?${TAKSIT}|(?:${TAKSIT}:?|${OF_PURCHASE}) ?${PAIR}(?! ?\.? ?taks)|\(${PAIR}\)`;
 /** A pair beside the amount. Shops that never close are called 7/24. */
 const BARE_PAIR = pattern()`(?<=${PRICED} |\d try )${PAIR}(?:,0)?|(?!7\/24)${PAIR}(?:,0)?(?= -? ?(?:${PRICED}|[\d,]+ (?:tl|try)))`;
+/** A pair that ends a description, unless it is a house number. */
+export const CLOSING_PAIR = pattern('g')`(?<!\bno?[ .:]*)(?!7\/24)${PAIR} *$`;
 /** 216 taksidi, where the slash was misread */
 const GARBLED = pattern()`(?<![^ (])(?!${MONEY})\S{0,3}\d\S{0,2} ?${TAKSIT}`;
+/** In the instalment column: 216, or a count beside an amount in a manner that is not known. */
+const UNREAD_MARK = pattern()`^(?![01]$)\d[\dil]{0,4}$|${MONEY} ?[x/] ?[1-9]|[1-9] ?[x/] ?${MONEY}`;
 
 const PURCHASE_TOTAL = pattern()`${PRICED}(?:'? ?l[il]?k(?: ?${OF_PURCHASE})?| ?${OF_PURCHASE})`;
-const NAMED_AMOUNT = pattern()`(?:(?:i?s?lem tutari?|usd kars?i?li?g?i?) ?:?|(?:toplam|fz|vr\/fn|kur|oran) ?:) ?${PRICED}`;
+const NAMED_AMOUNT = pattern()`(?:(?:i?s?lem tutari?|usd kars?i?li?g?i?) ?:?|(?:toplam|fz|vr\/fn|kur|oran|ilave) ?:) ?${PRICED}`;
 const BRACKETED = /\([^()]*\d[.,][\d-][^()]*\)/;
 
-const MARKS = pattern(
-  'g'
-)`${BRACKETED}|${PURCHASE_TOTAL}|${NAMED_AMOUNT}|${TIMES_COUNT}|${LEFT_COUNT_PART}|${PARTS_LEFT}|${WORDED_PAIR}|${NTH}|${LAST}|${BARE_PAIR}`;
+const unnamed = ({ source }: RegExp) => source.replace(/\(\?<[a-z]+>/g, '(?:');
+
+const marksOf = memoize(({ partMarks = [] }: Habits) => {
+  const amounts = [BRACKETED, PURCHASE_TOTAL, NAMED_AMOUNT];
+  const marks = [...amounts, ...partMarks, WORDED_PAIR, NTH, LAST, BARE_PAIR];
+  return pattern('g')`${marks.map(unnamed).join('|')}`;
+});
 
 /** Blanks what a pattern matches, leaving everything else where it was. */
 export function blank(cell: Cell, marks: RegExp): Cell {
@@ -46,7 +49,7 @@ export function blank(cell: Cell, marks: RegExp): Cell {
   return { ...cell, text, folded };
 }
 
-export const withoutMarks = (cell: Cell) => blank(cell, MARKS);
+export const withoutMarks = (cell: Cell, habits: Habits) => blank(cell, marksOf(habits));
 
 const numbersOf = (mark: RegExp, folded: string) =>
   mark.exec(folded)?.slice(1).filter(Boolean).map(Number);
@@ -56,23 +59,35 @@ export interface Instalment extends Pick<CardRow, 'part' | 'parts'> {
   incomplete?: boolean;
 }
 
-/** `column` is the row's instalment cell, or undefined where cells cannot be told apart. */
-export function instalmentOf(folded: string, column: string | undefined): Instalment {
+interface RowText {
+  whole: string;
+  /** The instalment cell: empty without such a column, undefined where cells cannot be told apart. */
+  column?: string;
+  /** The pair that ends the description, where it can be a part. */
+  closingPair?: string;
+}
+
+export function instalmentOf(
+  { whole, column, closingPair = '' }: RowText,
+  { partMarks = [] }: Habits
+): Instalment {
+  const own: Partial<Record<string, string>> = Object.assign(
+    {},
+    ...partMarks.map((mark) => mark.exec(whole)?.groups)
+  );
   const pair =
-    numbersOf(WORDED_PAIR, folded) ??
-    (column === undefined ? numbersOf(BARE_PAIR, folded) : numbersOf(PAIR, column));
-  const [count, ownPart] =
-    numbersOf(LEFT_COUNT_PART, folded) ?? numbersOf(TIMES_COUNT, folded) ?? [];
-  const left = LAST.test(folded) ? 0 : numbersOf(PARTS_LEFT, folded)?.[0];
+    numbersOf(WORDED_PAIR, whole) ??
+    (column === undefined ? numbersOf(BARE_PAIR, whole) : numbersOf(PAIR, column)) ??
+    numbersOf(PAIR, closingPair);
+  const left = LAST.test(whole) ? 0 : Number(own.left);
 
   // Some banks print the count first, and the part is never the larger.
-  const part = pair ? Math.min(...pair) : (ownPart ?? numbersOf(NTH, folded)?.[0]);
+  const part = pair ? Math.min(...pair) : Number(own.part) || numbersOf(NTH, whole)?.[0];
   if (!part) {
-    const isMarked =
-      (count ?? left) || GARBLED.test(folded) || /^(?![01]$)\d[\dil]{0,4}$/.test(column ?? '');
+    const isMarked = own.parts || left || GARBLED.test(whole) || UNREAD_MARK.test(column ?? '');
     return isMarked ? { incomplete: true } : {};
   }
-  const parts = pair ? Math.max(...pair) : (count ?? (left === undefined ? 0 : part + left));
+  const parts = pair ? Math.max(...pair) : Number(own.parts) || part + left;
   if (parts === 1) return {};
   return parts >= part && parts < 100 ? { part, parts } : { part, incomplete: true };
 }

@@ -20,7 +20,7 @@ const isCardPayment = (wording: string) =>
   !MERCHANT.test(wording);
 
 /** Every convention in use, the likeliest for these rows first. */
-export function signConventions(entries: readonly Entry[]): CreditSigns[] {
+export function signConventions(entries: readonly Entry[], habit?: CreditSigns): CreditSigns[] {
   const [credits, charges] = partition(
     entries.filter(({ carriedOver }) => !carriedOver),
     ({ wording }) => isCardPayment(wording) || REFUND.test(wording)
@@ -30,8 +30,11 @@ export function signConventions(entries: readonly Entry[]): CreditSigns[] {
     negative(credits) === 0 &&
     negative(charges) > 0 &&
     2 * negative(charges) + Math.sign(credits.length) > charges.length;
+  const usual = habit ? [habit, ANY_SIGN] : [ANY_SIGN];
+  // A row or two say less than the issuer's habit does.
+  const isReversed = purchasesAreNegative && (!habit || entries.length > 2);
   return [
-    ...(purchasesAreNegative ? [PURCHASES_NEGATIVE, ANY_SIGN] : [ANY_SIGN, PURCHASES_NEGATIVE]),
+    ...(isReversed ? [PURCHASES_NEGATIVE, ...usual] : [...usual, PURCHASES_NEGATIVE]),
     [...ANY_SIGN, 'dash'],
     ['minus'],
   ];

@@ -1,107 +1,142 @@
 // Turns entries into the reply's rows, read in the way that agrees with the printed total.
 import { addDays, type Day } from '@kesedar/core/calendar';
 import {
+  billedAmount,
   gapToPrintedTotal,
+  isLoss,
+  type CardReading,
   type CardRow,
   type ForeignAmount,
-  type ReadingFields,
+  type LeftOut,
   type ReadingWarning,
 } from '@kesedar/core/document';
+import { toKurus } from '@kesedar/core/money';
+import { difference, sumBy } from 'es-toolkit';
 import { isFromPicture } from '../doubt';
-import { areMonthFirst, toDay } from '../layout/dates';
+import { toDay, type PrintedDate } from '../layout/dates';
 import { LIRA } from '../layout/figures';
-import type { Table } from '../layout/headers';
+import { leaveOut } from '../layout/rows';
+import type { Source } from '../source';
+import type { CardTable } from './amounts';
 import { readEntries } from './entries';
 import type { Entry } from './entry';
 import { kindReader, PURCHASES_NEGATIVE, signConventions, type CreditSigns } from './kinds';
 import { mend } from './mend';
-import type { CardRole } from './words';
+import { repeatedIn } from './overlap';
 
-function dayReader(entries: Entry[], { cutDate, asOf }: ReadingFields, today: Day) {
-  const dates = entries.flatMap(({ date }) => date ?? []);
-  const monthFirst = areMonthFirst(dates);
-  const closing =
-    cutDate ??
-    asOf ??
-    dates
-      .flatMap((date) => toDay(date, monthFirst) ?? [])
+type CardSource = Source & Pick<CardReading, 'docType' | 'fields'>;
+
+/** A date without its year is the last such day up to `latest`. */
+function dayUpTo(date: PrintedDate, latest: Day, { dateOrder }: Source) {
+  const year = Number(latest.slice(0, 4));
+  return [year, year - 1]
+    .map((candidate) => toDay({ ...date, year: candidate }, dateOrder))
+    .find((day) => day && day <= latest);
+}
+
+/** The part before this one was billed a month ago, and so on back to the purchase. */
+const latestPurchase = (billed: Day, part: number) => addDays(billed, -28 * (part - 1));
+
+function dayReader(entries: Entry[], source: CardSource) {
+  const { fields, dateOrder, today, habits } = source;
+  const end = fields.cutDate ?? fields.asOf;
+  const closing = () =>
+    end ??
+    entries
+      .flatMap(({ date }) => toDay(date, dateOrder) ?? [])
       .sort()
       .at(-1);
   return ({ date, part = 1 }: Entry) => {
-    if (!date) return closing;
-    if (date.year) return toDay(date, monthFirst);
-    const latest = addDays(cutDate ?? asOf ?? today, -28 * (part - 1));
-    const year = Number(latest.slice(0, 4));
-    return [year, year - 1]
-      .map((candidate) => toDay({ ...date, year: candidate }))
-      .find((day) => day && day <= latest);
+    if (!date) return closing();
+    if (date.year) return toDay(date, dateOrder);
+    const latest = latestPurchase(end ?? today, habits.partsDatedBy === 'billing' ? 1 : part);
+    return dayUpTo(date, latest, source);
   };
 }
 
-function settle(entries: Entry[], signs: CreditSigns, fields: ReadingFields, today: Day) {
-  const [kindOf, dayOf] = [kindReader(entries, signs), dayReader(entries, fields, today)];
+function settle(entries: Entry[], signs: CreditSigns, source: CardSource) {
+  const [kindOf, dayOf] = [kindReader(entries, signs), dayReader(entries, source)];
   const billed: { entry: Entry; row: CardRow }[] = [];
   const foreign: ForeignAmount[] = [];
+  const leftOut: LeftOut[] = [];
   let carried: number | undefined;
-  let undated = 0;
 
   for (const entry of entries) {
-    const { description, kurus, currency, part, parts } = entry;
-    const [date, kind] = [dayOf(entry), kindOf(entry)];
-    const signed = kind === 'payment' || kind === 'refund' ? 0 - kurus : kurus;
-    if (entry.carriedOver) carried ??= currency === LIRA ? signed / 100 : undefined;
-    else if (kurus === 0) continue;
-    else if (!date) undated += 1;
-    else if (currency !== LIRA) foreign.push({ currency, amount: signed / 100, date, description });
-    else billed.push({ entry, row: { date, description, amount: kurus / 100, kind, part, parts } });
+    const { description, kurus, currency, part, parts, purchaseDay } = entry;
+    const [date, kind, amount] = [dayOf(entry), kindOf(entry), kurus / 100];
+    const signed = () => billedAmount({ amount, kind }) / 100 || 0;
+    if (entry.carriedOver) carried ??= currency === LIRA ? signed() : undefined;
+    else if (kurus === 0) leftOut.push(leaveOut(entry.row, 'no_amount'));
+    else if (!date) leftOut.push(leaveOut(entry.row, 'unreadable'));
+    else if (currency !== LIRA) foreign.push({ currency, amount: signed(), date, description });
+    else {
+      const line = entry.row.lines[0]?.number;
+      const row: CardRow = { line, date, description, amount, kind, part, parts };
+      if (purchaseDay && part)
+        row.purchaseDate = dayUpTo(purchaseDay, latestPurchase(date, part - 1), source);
+      billed.push({ entry, row });
+    }
   }
-  const totals = { ...fields };
+  const rows = billed.map(({ row }) => row);
+  const totals = { ...source.fields };
   if (carried !== undefined) totals.previousBalance = carried;
   if (totals.periodSpending && signs === PURCHASES_NEGATIVE)
     totals.periodSpending = Math.abs(totals.periodSpending);
-  const rows = billed.map(({ row }) => row);
-  return { billed, rows, foreign, totals, undated, gap: gapToPrintedTotal(totals, rows) };
-}
-
-function readTables(tables: Table<CardRole>[], fields: ReadingFields, today: Day) {
-  const { entries, skipped } = readEntries(tables);
-  const conventions = signConventions(entries);
-  for (const signs of conventions) {
-    const settled = settle(entries, signs, fields, today);
-    if (!settled.gap) return { ...settled, skipped };
+  if (source.habits.carriesOverAfterPayments && totals.previousBalance !== undefined) {
+    const paid = sumBy(rows, (row) => (row.kind === 'payment' ? billedAmount(row) : 0));
+    totals.previousBalance = (toKurus(totals.previousBalance) - paid) / 100;
   }
-  const likeliest = (candidates: Entry[]) =>
-    settle(candidates, conventions[0] ?? [], fields, today);
-  const mayBeMisread = tables.some(({ lines }) => lines.some(isFromPicture));
-  return {
-    ...likeliest(mayBeMisread ? mend(entries, (tried) => likeliest(tried).gap) : entries),
-    skipped,
-  };
+  return { billed, rows, foreign, totals, leftOut, gap: gapToPrintedTotal(totals, rows) };
 }
 
-export function readCardRows(tables: Table<CardRole>[], fields: ReadingFields, today: Day) {
-  let read = readTables(tables, fields, today);
+function settleBest(entries: Entry[], source: CardSource) {
+  const conventions = signConventions(entries, source.habits.creditSigns?.[source.docType]);
+  for (const signs of conventions) {
+    const settled = settle(entries, signs, source);
+    if (!settled.gap) return settled;
+  }
+  const likeliest = (candidates: Entry[]) => settle(candidates, conventions[0] ?? [], source);
+  const mayBeMisread = source.lines.some(isFromPicture);
+  return likeliest(mayBeMisread ? mend(entries, (tried) => likeliest(tried).gap) : entries);
+}
+
+function readTables(tables: CardTable[], source: CardSource) {
+  const { entries, leftOut } = readEntries(tables);
+  const whole = settleBest(entries, source);
+  const repeated = whole.gap === 0 ? [] : repeatedIn(entries);
+  const read = repeated.length > 0 ? settleBest(difference(entries, repeated), source) : whole;
+  const twice = repeated.map(({ row }) => leaveOut(row, 'repeated'));
+  return { ...read, leftOut: [...leftOut, ...read.leftOut, ...twice] };
+}
+
+export function readCardRows(tables: CardTable[], source: CardSource) {
+  const { periodDebt } = source.fields;
+  let read = readTables(tables, source);
   if (read.gap || read.rows.length === 0) {
     // Pages without a header of their own may set their columns elsewhere.
     const inOrder = readTables(
       tables.map((table) => ({ ...table, positioned: false })),
-      fields,
-      today
+      source
     );
-    const foundNothing = read.rows.length === 0 && (read.foreign.length === 0 || fields.periodDebt);
+    const foundNothing = read.rows.length === 0 && (read.foreign.length === 0 || periodDebt);
     if (inOrder.gap === 0 || foundNothing) read = inOrder;
   }
 
   const warnings = read.billed.flatMap(({ entry, row: { kind } }, row): ReadingWarning[] => {
-    const isProved = read.gap === 0 && (kind !== 'payment' || fields.periodDebt !== undefined);
-    const dateWasInferred = entry.date ? !entry.date.year : kind !== 'fee';
+    const isProved = read.gap === 0 && (kind !== 'payment' || periodDebt !== undefined);
+    const dateWasInferred = entry.date
+      ? !entry.date.year && !source.fields.cutDate
+      : kind !== 'fee';
     const isDoubtful = entry.suspect || dateWasInferred || (entry.unclear && !isProved);
     return [
       ...(isDoubtful ? [{ code: 'doubtful', row } as const] : []),
       ...(entry.incomplete ? [{ code: 'parts_unknown', row } as const] : []),
     ];
   });
-  const count = read.skipped + read.undated;
-  if (count > 0 && read.gap !== 0) warnings.push({ code: 'rows_skipped', count });
-  return { ...read, warnings };
+  // Rows that give the printed debt leave no transaction among the other lines.
+  const isWhole = read.gap === 0 && periodDebt !== undefined;
+  const leftOut = read.leftOut.map((line): LeftOut =>
+    isWhole && isLoss(line) ? { ...line, reason: 'not_a_transaction' } : line
+  );
+  return { ...read, leftOut, warnings };
 }

@@ -1,9 +1,9 @@
 // The labelled figures and dates of a card document.
-import { daysBetween } from '@kesedar/core/calendar';
-import type { ForeignAmount, ReadingField, ReadingFields } from '@kesedar/core/document';
+import { daysBetween, type Day } from '@kesedar/core/calendar';
+import type { DateOrder, ForeignAmount, ReadingField, ReadingFields } from '@kesedar/core/document';
 import { partition, sortBy, uniqBy } from 'es-toolkit';
 import { isUnclear, lostItsComma } from '../doubt';
-import { leadingDate, toDay } from '../layout/dates';
+import { bareDate, leadingDate, toDay } from '../layout/dates';
 import {
   closeThousands,
   GRAMS,
@@ -13,7 +13,7 @@ import {
   looksLikeMoney,
 } from '../layout/figures';
 import { valuesOf, type Labelled } from '../layout/labels';
-import type { Cell } from '../layout/lines';
+import { groupWhile, onOnePage, type Cell } from '../layout/lines';
 import type { SummaryKey } from './words';
 
 interface Found<Value> {
@@ -31,10 +31,10 @@ export type Candidates = { [Field in CardField]-?: Found<NonNullable<ReadingFiel
 
 type Labels = readonly Labelled<SummaryKey>[];
 
-function parseDay(cell: Cell) {
-  const value = toDay(leadingDate(cell.folded));
+const dayParser = (order: DateOrder) => (cell: Cell) => {
+  const value = toDay(leadingDate(cell.folded) ?? bareDate(cell.folded), order);
   return value ? { value, unclear: isUnclear(cell) } : undefined;
-}
+};
 
 /** Small print sets rates by bands: "dönem borcu 30.000 TL altındaki kartlarda". */
 const THRESHOLD =
@@ -72,8 +72,7 @@ function liraOf(labels: Labels, ...keys: SummaryKey[]) {
  * "Bir sonraki" can be printed far from the label it belongs to, so the calendar has the last word
  * on which date is this period's and which the next's.
  */
-function thisAndNext(labels: Labels, key: SummaryKey, nextKey: SummaryKey, nextCut?: string) {
-  const [own, next] = [valuesOf(labels, key, parseDay), valuesOf(labels, nextKey, parseDay)];
+function thisAndNext(own: Found<Day>[], next: Found<Day>[], nextCut?: Day) {
   const all = [...own, ...next];
   const earliest = sortBy(all, ['value'])[0]?.value ?? '';
   const [later, earlier] = partition(all, ({ value }) =>
@@ -82,22 +81,24 @@ function thisAndNext(labels: Labels, key: SummaryKey, nextKey: SummaryKey, nextC
   return later.length > 0 ? ([earlier, later] as const) : ([own, next] as const);
 }
 
-export function summaryCandidates(labels: Labels): Candidates {
-  const [cutDate, nextCutDate] = thisAndNext(labels, 'cutDate', 'nextCutDate');
+export function summaryCandidates(labels: Labels, order: DateOrder): Candidates {
+  const daysOf = (key: SummaryKey) => valuesOf(labels, key, dayParser(order));
+  const [cutDate, nextCutDate] = thisAndNext(daysOf('cutDate'), daysOf('nextCutDate'));
   const [dueDate, nextDueDate] = thisAndNext(
-    labels,
-    'dueDate',
-    'nextDueDate',
+    daysOf('dueDate'),
+    daysOf('nextDueDate'),
     nextCutDate[0]?.value
   );
   const notNegative = (...keys: SummaryKey[]) =>
     liraOf(labels, ...keys).filter(({ value }) => value >= 0);
   const minPayment = notNegative('minPayment');
+  const credit = liraOf(labels, 'periodCredit').flatMap((found) =>
+    found.value ? { ...found, value: -Math.abs(found.value) } : []
+  );
+  const debt = liraOf(labels, 'periodDebt', 'accountBalance', 'statementDebt');
+  const totalDebt = minPayment.length > 0 ? liraOf(labels, 'totalDebt') : [];
   return {
-    periodDebt:
-      minPayment.length > 0
-        ? liraOf(labels, 'periodDebt', 'accountBalance', 'statementDebt', 'totalDebt')
-        : liraOf(labels, 'periodDebt', 'accountBalance', 'statementDebt'),
+    periodDebt: [debt, credit, totalDebt].find((found) => found.length > 0) ?? [],
     minPayment,
     dueDate,
     cutDate,
@@ -107,7 +108,7 @@ export function summaryCandidates(labels: Labels): Candidates {
     limit: notNegative('limit', 'totalLimit').slice(0, 1),
     currentDebt: liraOf(labels, 'currentDebt', 'totalDebt'),
     periodSpending: liraOf(labels, 'periodSpending', 'total'),
-    asOf: valuesOf(labels, 'asOf', parseDay),
+    asOf: daysOf('asOf'),
   };
 }
 
@@ -118,4 +119,22 @@ export function foreignBalances(labels: Labels): ForeignAmount[] {
     .filter(({ currency, value }) => currency !== LIRA && value !== 0)
     .map(({ currency, value }) => ({ currency, amount: value }));
   return uniqBy(balances, ({ currency }) => currency);
+}
+
+const SAME_ON_EVERY_PAGE = ['periodDebt', 'minPayment', 'cutDate', 'dueDate'] as const;
+
+/** One figure that differs between pages may be misread. Two belong to another statement. */
+export function holdsSeveralStatements(labels: Labels, order: DateOrder) {
+  const [first, ...others] = groupWhile(labels, ({ values: [cell] }, { values: [above] }) =>
+    Boolean(cell && above && onOnePage(cell, above))
+  )
+    .map((page) => summaryCandidates(page, order))
+    .filter(({ periodDebt }) => periodDebt.length > 0);
+  return others.some((other) => {
+    const differing = SAME_ON_EVERY_PAGE.filter((field) => {
+      const [own, theirs] = [first?.[field][0], other[field][0]];
+      return own && theirs && own.value !== theirs.value;
+    });
+    return differing.length > 1;
+  });
 }

@@ -1,4 +1,4 @@
-// What banks call things on a card document. Teaching the reader a new bank means adding words here.
+// What banks call things on a card document. A habit of one bank alone belongs in issuers/.
 import type { TableKind } from '../layout/headers';
 import { phrases, vocabulary } from '../layout/phrases';
 
@@ -28,6 +28,7 @@ export const summaryTerms = vocabulary({
   nextDueDate: after(NEXT, DUE),
   asOf: ['(sorgu(lama)?|rapor|döküm|düzenle(n)?me|oluşturulma|yazdırma|belge) tarihi'],
   periodDebt: DEBT,
+  periodCredit: ['(dönem|ekstre|hesap özeti) alacağı'],
   accountBalance: ['hesap bakiyesi'],
   statementDebt: STATEMENT_DEBT,
   minPayment: MINIMUM,
@@ -46,7 +47,7 @@ export const summaryTerms = vocabulary({
     'toplam (tl )?harcama( tutarı)?',
   ],
   total: ['(genel )?toplam( tutar)?'],
-  card: ['(kredi kartı|(asıl )?kart) (numarası|no)'],
+  card: ['(kredi kartı|(asıl )?kart) (türü/)?(numarası|no)'],
   /** Known so that they are not taken for the labels they contain, and to count along a strip. */
   other: [
     ...after(OTHER, [
@@ -84,7 +85,15 @@ const columnTerms = vocabulary({
     '(üye )?işyeri( adı)?',
     'description',
   ],
-  amount: ['(tl |işlem |borç |harcama )?tutar(ı)?', 'taksit tutarI', 'miktar', 'amount'],
+  amount: [
+    '(tl |işlem |borç |harcama )?tutar(ı)?',
+    'taksit tutarI',
+    'miktar',
+    'amount',
+    'borç',
+    'debit',
+  ],
+  credit: ['alacak( tutarI)?', 'credit'],
   foreignAmount: ['(usd|eur|orijinal) tutar(ı)?', 'döviz tutarI'],
   instalment: ['(kalan )?taksit( bilgisi| sayısı| no|ler)?', 'kalan( borç| tutar)?(/taksit)?'],
   points: [`(kazanılan )?${POINTS}( tutarI)?`],
@@ -111,6 +120,7 @@ export const CARD_TABLE: TableKind<CardRole> = {
   isHeader: (has) => has('date') && has('amount'),
 };
 
+export const CARD_SECTION = phrases(['((asıl|ek|sanal|dijital) )?kart (numarası|no)']);
 export const PENDING = phrases([
   'açık provizyon(lar)?',
   'bekleyen( provizyon| işlem)(ler|lar)?',
@@ -144,7 +154,7 @@ export const CARD_PAYMENT = phrases([
   'hesaptan (yapılan )?(ödeme|aktarım|virman)',
   '(kart(ı)?|ekstre) (borç |borcu )?(ödeme(si)?|tahsilatı)',
   'ödeme/(internet|mobil|şube|atm|enpara|cep|cepteteb)',
-  '(internet|mobil|şube|şubesi|şb|atm|cepteteb)/ödeme(si)?',
+  '(internet|mobil|şube|şubesi|şb|atm(den)?|cepteteb)/ödeme(si)?',
 ]);
 /** Wording that tells a payment from a refund, once the sign has shown that it is one of them. */
 export const TRANSFER =
@@ -158,7 +168,8 @@ export const FEE = phrases([
   'gecikme (cezası|bedeli)',
   'komisyon(u)?',
   'damga vergisi',
-  '(kart(ı)?|yıllık( üyelik)?|kart üyelik|avans|çekim|çekme|işlem|ekstre|aşım|taksitlendirme|erteleme|sms) (ücret(i)?|aidat(ı)?|bedeli)',
+  '(kart(ı)?|yıllık( üyelik)?|kart üyelik|avans|çekim|çekme|işlem|ekstre|aşım|taksitlendirme|erteleme|sms|bilgilendirme|yenileme|sorgulama) (ücret(i)?|aidat(ı)?|bedeli)',
+  '^üyelik (ücreti|aidatı)',
 ]);
 
 export const MID_PERIOD_TITLE = phrases(['dönem içI']);

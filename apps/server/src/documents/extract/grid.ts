@@ -1,7 +1,6 @@
 import { addDays } from '@kesedar/core/calendar';
 import { MAX_SHEET_ROWS } from '@kesedar/core/document';
 import { toDecimal } from '@kesedar/core/money';
-import { foldText } from '@kesedar/core/text';
 import { DocumentRefused } from '../job';
 import { closeThousands } from '../layout/figures';
 import type { Run } from '../layout/lines';
@@ -27,18 +26,22 @@ const asPrinted = (text: string) =>
 const SHEET_EPOCH = '1899-12-30';
 const DAY_COUNT = /^[45]\d{4}$|^[45]\d{4}[.,]\d+$/;
 
+export const isBlank = (row: readonly string[] | undefined) => !row?.some((text) => text.trim());
+
 /** Lays cells out so far apart that none is taken for the wrapped text of another. */
-export function runsOfGrid(grid: Grid): Run[] {
-  const rows = grid.filter((row) => row.some((text) => text.trim()));
+export function runsOfGrid(grid: Grid, firstRow = 1): Run[] {
+  const rows = grid.flatMap((cells, index) =>
+    isBlank(cells) ? [] : { cells, sheetRow: Math.max(1, firstRow + index) }
+  );
   if (rows.length > MAX_SHEET_ROWS) throw new DocumentRefused('too_large');
-  /** The last words seen in each column. */
-  const headings: string[] = [];
-  return rows.flatMap((cells, row) =>
+  /** Whether the last words seen in each column speak of a date. */
+  const holdsDates: boolean[] = [];
+  return rows.flatMap(({ cells, sheetRow }, row) =>
     cells.map(asPrinted).flatMap((cell, column) => {
-      if (/^\D+$/.test(cell)) headings[column] = cell;
-      const isDate = DAY_COUNT.test(cell) && foldText(headings[column] ?? '').includes('tarih');
-      const text = isDate ? addDays(SHEET_EPOCH, parseInt(cell)) : cell;
-      return { text, left: 10 * column, right: 10 * column + 9, y: 2 * row, size: 1 };
+      if (/^\D+$/.test(cell)) holdsDates[column] = /tar[iıİ]h|date/i.test(cell);
+      const text =
+        holdsDates[column] && DAY_COUNT.test(cell) ? addDays(SHEET_EPOCH, parseInt(cell)) : cell;
+      return { text, left: 10 * column, right: 10 * column + 9, y: 2 * row, size: 1, sheetRow };
     })
   );
 }

@@ -1,16 +1,14 @@
 // Some banks' ".xls" is a web page. Its cells are taken as text, as a spreadsheet reader would
 // turn 1.234,56 into 1.23456 and the instalment 2/6 into a date.
-import { isUtf8 } from 'node:buffer';
-import { loadBuffer } from 'cheerio';
+import { load } from 'cheerio';
 import type { Grid } from './grid';
+import { textOf } from './text';
 
 const BLOCKS = 'tr, h1, h2, h3, h4, h5, h6, p, div, caption';
 const MAX_SPAN = 50;
 
 export function gridsOf(bytes: Uint8Array): Grid[] {
-  const $ = loadBuffer(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), {
-    encoding: { defaultEncoding: isUtf8(bytes) ? 'utf-8' : 'windows-1254' },
-  });
+  const $ = load(textOf(bytes));
   $('script, style').remove();
   $('br').replaceWith(' ');
 

@@ -49,8 +49,11 @@ async function runsOf(page: PDFPageProxy) {
   });
 }
 
+/** A coarse scan is enlarged into blocks, whose corners turn a 7 into a 1. In pixels. */
+const SMOOTHING = 1.2;
+
 async function draw(page: PDFPageProxy): Promise<Picture> {
-  const [{ createCanvas }, { fromRgba }] = await Promise.all([
+  const [{ createCanvas }, { edit, fromRgba, toPicture }] = await Promise.all([
     import('@napi-rs/canvas'),
     import('./picture'),
   ]);
@@ -59,7 +62,8 @@ async function draw(page: PDFPageProxy): Promise<Picture> {
   await page.render({ canvas, viewport }).promise;
   page.cleanup();
   // A copy, because the canvas can be collected while its pixels are still being read.
-  return fromRgba(Buffer.from(canvas.data()), canvas);
+  const drawn = await fromRgba(Buffer.from(canvas.data()), canvas);
+  return toPicture(edit(drawn).blur(SMOOTHING));
 }
 
 /** More shapes than any ruled table has: the letters themselves are drawn. */

@@ -26,7 +26,7 @@ function textOf(cell: CellObject | undefined, date1904: boolean | undefined) {
   if (cell?.t !== 'n' || typeof cell.v !== 'number' || !Number.isFinite(cell.v))
     return cell?.t === 's' ? String(cell.v) : '';
   const date = SSF.is_date(cell.z ?? '') && SSF.parse_date_code(cell.v, { date1904 });
-  return date ? `${date.d}.${date.m}.${date.y}` : numberAsText(cell.v);
+  return date ? `${date.y}-${date.m}-${date.d}` : numberAsText(cell.v);
 }
 
 export function gridsOf(bytes: Uint8Array): Grid[] {

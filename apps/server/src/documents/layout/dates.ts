@@ -1,4 +1,5 @@
 import { daySchema, type Day } from '@kesedar/core/calendar';
+import type { DateOrder } from '@kesedar/core/document';
 import { matchesOf, pattern, spanOf, type Span } from './phrases';
 
 /** Turkish, with or without its own letters, then the short forms and English. */
@@ -50,16 +51,27 @@ export const findDates = (folded: string): PrintedDate[] =>
     };
   });
 
+export const withoutDates = (folded: string) =>
+  folded.replace(DATE, (date) => ' '.repeat(date.length));
+
 export const leadingDate = (folded: string) => findDates(folded).find(({ start }) => start === 0);
 
 /** Undefined without a year, or when no such day exists. */
-export function toDay(printed: PrintedDate | undefined, monthFirst = false): Day | undefined {
+export function toDay(printed: PrintedDate | undefined, order?: DateOrder): Day | undefined {
   if (!printed?.year) return undefined;
   const { year, month, date, swappable } = printed;
-  const parts = monthFirst && swappable ? [year, date, month] : [year, month, date];
+  const parts = order === 'monthFirst' && swappable ? [year, date, month] : [year, month, date];
   return daySchema.safeParse(parts.map((part) => String(part).padStart(2, '0')).join('-')).data;
 }
 
-/** True for a list saved with American settings: it can be read month first, and only so. */
-export const areMonthFirst = (dates: readonly PrintedDate[]) =>
-  dates.some(({ month }) => month > 12) && dates.every(({ date }) => date <= 12);
+const COMPACT = /^((?:19|20)\d\d)([01]\d)([0-3]\d)(?:[t ]?[\d:]{4,8}z?|)$/;
+const YEARLESS = /^(\d\d?)[./](\d\d?)$/;
+
+/** Digits that are a date only because they fill a column of dates: 20261207, or 07/12. */
+export function bareDate(folded: string): PrintedDate | undefined {
+  const span = { start: 0, end: folded.length };
+  const [, year, month, date] = COMPACT.exec(folded)?.map(Number) ?? [];
+  if (month && date) return { year, month, date, swappable: false, ...span };
+  const [, first, second] = YEARLESS.exec(folded)?.map(Number) ?? [];
+  return first && second ? { date: first, month: second, swappable: true, ...span } : undefined;
+}

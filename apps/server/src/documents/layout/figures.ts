@@ -1,9 +1,10 @@
+import { DECIMAL_MARKS, type DecimalMark } from '@kesedar/core/document';
 import { MAX_KURUS, toKurus, type Decimal, type Kurus } from '@kesedar/core/money';
 import { uniq } from 'es-toolkit';
 import { matchesOf, pattern, spanOf, type Span } from './phrases';
 
 export const FOREIGN_UNIT = /usd|euro?|gbp|chf|jpy|sar|aed|rub|cad|aud|sek|nok|dkk|cny|[$€£]/;
-export const UNIT = pattern()`(?<![a-z])(?:tl|try|₺|${FOREIGN_UNIT}|xau|xag|gram|gr)(?![a-z])`;
+export const UNIT = pattern()`(?<![a-z])(?:tl|try|₺|${FOREIGN_UNIT}|xau|xag|gram|gr|gms|alt(?= ?\(gr|$))(?![a-z])`;
 
 export const LIRA = 'TRY';
 export const GRAMS = 'GR';
@@ -17,6 +18,8 @@ const UNIT_CODES: Record<string, string> = {
   xau: GRAMS,
   xag: GRAMS,
   gram: GRAMS,
+  alt: GRAMS,
+  gms: GRAMS,
 };
 
 /** The first currency named in the text, as its code, or `GRAMS`. */
@@ -34,10 +37,7 @@ function meaningsOf(digits: string): Decimal[] {
   if (ONE_SEPARATOR_FOR_BOTH.test(digits)) {
     return [`${digits.slice(0, -3).replace(/\D/g, '')}.${digits.slice(-2)}`];
   }
-  return uniq([
-    ...(TURKISH.test(digits) ? [digits.replaceAll('.', '').replace(',', '.')] : []),
-    ...(ENGLISH.test(digits) ? [digits.replaceAll(',', '')] : []),
-  ]);
+  return uniq(DECIMAL_MARKS.flatMap((mark) => meaningWith({ digits }, mark) ?? []));
 }
 
 /** A dash set apart from the number may be a minus, an empty cell or part of the text before. */
@@ -52,7 +52,9 @@ export interface Figure extends Span {
   hasKurus: boolean;
 }
 
-const BEFORE = pattern()`(?:(?<![a-z\d])[-+] ?|\+)?(?:${UNIT}\.? ?[-+]?)?`;
+/** Other codes are also words that end a merchant's name, as CAD is a street. */
+const LEADING_UNIT = /(?<![a-z])(?:tl|try|usd|eur|gbp|chf|jpy|[₺$€£]|xau|xag|gram|gr)(?![a-z])/;
+const BEFORE = pattern()`(?:(?<![a-z\d])[-+] ?|\+|(?<!\d ?|tl ?)\(-\) ?)?(?:${LEADING_UNIT}\.? ?[-+]?)?`;
 const DIGITS = /(?<![\d%]|\d[.,:/]|% )\d[\d.,]{0,24}(?<=\d)(?![.,:]?\d| ?%(?! ?\d)|\/\d)/;
 const TRAILING_SIGN = /[-+](?![a-z\d])| ?\([-+]\)| [-+]$/;
 const AFTER = pattern()`${TRAILING_SIGN}?(?: ?${UNIT}(?!\.\d)(?<![₺$€£](?=\d))${TRAILING_SIGN}?)?`;
@@ -95,4 +97,13 @@ export const looksLikeMoney = ({ hasKurus, unit }: Figure) =>
 export function kurusOf({ meanings }: Figure): Kurus | undefined {
   const kurus = toKurus(meanings.find((meaning) => !meaning.includes('.')) ?? meanings[0] ?? 0);
   return kurus <= MAX_KURUS ? kurus : undefined;
+}
+
+/** What the figure means where `mark` stands before decimals, if it can be written so at all. */
+export function meaningWith(
+  { digits }: Pick<Figure, 'digits'>,
+  mark: DecimalMark
+): Decimal | undefined {
+  if (mark === '.') return ENGLISH.test(digits) ? digits.replaceAll(',', '') : undefined;
+  return TURKISH.test(digits) ? digits.replaceAll('.', '').replace(',', '.') : undefined;
 }

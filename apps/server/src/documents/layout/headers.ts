@@ -65,7 +65,9 @@ function asHeader<Role>(lines: Line[], { termsIn, isHeader }: TableKind<Role>) {
 function headerAt<Role>(lines: readonly Line[], index: number, kind: TableKind<Role>) {
   const candidates = range(MAX_HEADER_LINES, 0, -1)
     .map((height) => lines.slice(index, index + height))
-    .filter((window) => window.every(({ text }) => !/\d\d/.test(text)) && canBeOneHeader(window));
+    .filter(
+      (window) => window.every(({ text }) => !/(?<!% ?)\d\d/.test(text)) && canBeOneHeader(window)
+    );
   // Some extractors give one cell a line.
   const listed = takeWhile(
     lines.slice(index, index + MAX_LISTED_COLUMNS),

@@ -16,7 +16,7 @@ export interface Labelled<Key> {
 
 const RATE = /\(?(?:% ?|binde )\d[\d.,]*\)?/;
 /** What may come between a label and its value: marks, a translation, a rate, a unit. */
-const FILLER = pattern()`^(?:[ :;=.,|>_]|\*+(?![* ]*\d{4}(?![.,]))|\([^()\d]*\)|\/ ?[a-z][a-z' ]*|ise |${RATE}|${UNIT})*`;
+const FILLER = pattern()`^(?:[ :;=.,|>_]|\+?\*+(?![* ]*\d{4}(?![.,]))|\([^()\d]*\)|\/ ?[a-z][a-z' ]*|ise |${RATE}|${UNIT})*`;
 const OPENS_WITH_VALUE = pattern()`^[-+]? ?(?:${UNIT}\.? ?)?[\d*#•]`;
 const ENGLISH_WORD = /^(?:date|for|payment|amount|balance|debt|number)$/;
 const UNDER_STEP = 5.9;
@@ -146,12 +146,13 @@ export function findLabelled<Key>(lines: readonly Line[], termsIn: Vocabulary<Ke
         const endsCell = order === terms.length - 1;
         const tail = translationUnder(rest, stack[stack.indexOf(last) + 1]) ?? last;
         const beside = isFiller(rest) ? endsCell && cellBeside(cell, tail, near) : rest;
+        const isInSentence = term.start > 0 && !isFiller(rest);
         const value =
           beside && opensWithValue(beside)
             ? beside
             : (valueInList(lines, index) ??
               valueUnder(term, terms, last, near) ??
-              valueInNextRow(cell, line, lines[index + 1]) ??
+              (isInSentence ? undefined : valueInNextRow(cell, line, lines[index + 1])) ??
               beside);
         if (!value) continue;
         const before = sliceCell(cell, 0, term.start);

@@ -14,6 +14,8 @@ export interface Run extends Extent {
   size: number;
   /** From 0 to 100, on text that was recognised in a picture. */
   confidence?: number;
+  /** On a spreadsheet's cell: its row, counted from 1 through all the sheets. */
+  sheetRow?: number;
 }
 
 export interface Cell extends Run {
@@ -23,6 +25,8 @@ export interface Cell extends Run {
 
 export interface Line extends Cell {
   cells: Cell[];
+  /** By which the user can find it in the document. */
+  number: number;
 }
 
 const MAX_CELL_LENGTH = 400;
@@ -125,10 +129,15 @@ function toPhrase(runs: Cell[]): Cell {
 }
 
 /** The lines of one page, from the top. */
-function toLines(runs: readonly Run[]): Line[] {
+function toLines(runs: readonly Run[], top: number): Line[] {
   const cells = runs
     // Garanti fills its gaps with this word, in white.
-    .map((run) => ({ folded: '', ...run, text: tidy(run.text.replace(/bosluk/g, ' ')) }))
+    .map((run) => ({
+      folded: '',
+      ...run,
+      y: top + run.y,
+      text: tidy(run.text.replace(/bosluk/g, ' ')),
+    }))
     .filter(({ text }) => text);
   const level = groupWhile(
     sortBy(cells, ['y']),
@@ -138,7 +147,7 @@ function toLines(runs: readonly Run[]): Line[] {
     const phrases = groupWhile(sortBy(line, ['left']), continuesPhrase)
       .slice(0, MAX_CELLS_IN_LINE)
       .map(toPhrase);
-    return { cells: phrases, ...joinCells(phrases) };
+    return { cells: phrases, number: 0, sheetRow: line[0]?.sheetRow, ...joinCells(phrases) };
   });
 }
 
@@ -153,20 +162,22 @@ function withoutPageNumber(lines: Line[], bareNumber: string) {
         !(isMargin && folded.replaceAll(' ', '') === bareNumber)
     );
     if (cells.length === line.cells.length) return line;
-    return cells.length > 0 ? { cells, ...joinCells(cells) } : [];
+    return cells.length > 0 ? { ...line, cells, ...joinCells(cells) } : [];
   });
 }
 
 const PAGE_STEP = 1e6;
 
 /** The lines of a whole document, each page far below the one before. */
-export const linesOfPages = (pages: readonly Run[][]) =>
-  pages.flatMap((runs, page) =>
-    withoutPageNumber(
-      toLines(runs.map((run) => ({ ...run, y: run.y + page * PAGE_STEP }))),
-      `${page + 1}/${pages.length}`
-    )
+export function linesOfPages(pages: readonly Run[][]) {
+  const lines = pages.flatMap((runs, page) =>
+    withoutPageNumber(toLines(runs, page * PAGE_STEP), `${page + 1}/${pages.length}`)
   );
+  for (const [index, line] of lines.entries()) line.number = line.sheetRow ?? index + 1;
+  return lines;
+}
+
+export const isFromSheet = (line: Line | undefined) => line?.sheetRow !== undefined;
 
 export const onOnePage = (line: Run, above: Run) => line.y - above.y < PAGE_STEP / 2;
 

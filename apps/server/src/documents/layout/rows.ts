@@ -1,6 +1,7 @@
 // Cuts the body of a table into rows and columns.
+import type { LeftOut, LeftOutReason } from '@kesedar/core/document';
 import { maxBy, median } from 'es-toolkit';
-import { findDates, leadingDate, type PrintedDate } from './dates';
+import { bareDate, findDates, leadingDate, type PrintedDate } from './dates';
 import { leadingFigure } from './figures';
 import type { Column, Table } from './headers';
 import {
@@ -13,6 +14,8 @@ import {
   type Cell,
   type Line,
 } from './lines';
+
+const MAX_QUOTED_LENGTH = 200;
 
 interface Piece<Role> extends Column<Role> {
   /** Where its column begins, which tells two columns of one role apart. */
@@ -37,6 +40,13 @@ export const joinRows = <Role>(rows: Row<Role>[]): Row<Role> => ({
   bills: rows.some(({ bills }) => bills),
 });
 
+/** A row that was not taken, as the reply lists it. */
+export const leaveOut = ({ lines }: { lines: Line[] }, reason: LeftOutReason): LeftOut => ({
+  line: lines[0]?.number,
+  text: joinCells(lines).text.slice(0, MAX_QUOTED_LENGTH),
+  reason,
+});
+
 type WithDate<Role> = Role | 'date' | 'description';
 
 const MAX_ROW_LINES = 8;
@@ -55,7 +65,9 @@ const wordsOf = (cell: Cell) =>
 /** A header is often narrower than its column, so each takes in the cells plainly under it. */
 function widen<Role>(columns: Column<Role>[], lines: Line[]) {
   const widened = columns.map((column) => ({ ...column }));
-  for (const cell of lines.flatMap(({ cells }) => (cells.length > 2 ? cells : []))) {
+  // A footer has three cells too, set with no regard to the columns.
+  const rows = lines.filter(({ cells, text }) => cells.length > 2 && /\d[.,/-]\d/.test(text));
+  for (const cell of rows.flatMap(({ cells }) => cells)) {
     const [column, second] = widened.filter((other) => overlapOf(cell, other) > 0);
     if (!column || second) continue;
     column.left = Math.min(column.left, cell.left);
@@ -70,9 +82,10 @@ function columnOf<Role>(cell: Cell, columns: Column<WithDate<Role>>[]) {
   const after = columns.find(({ left }) => left >= cell.right);
   if (!nearest || overlapOf(cell, nearest) > 0 || !before || !after) return nearest;
   // Under no header: numbers are set to the right of their column and words to the left.
-  const followsText = before.role === 'date' || before.role === 'description';
+  const followsWords = before.role === 'description' || before.role === 'name';
+  const followsText = before.role === 'date' || followsWords;
   if (/^\d/.test(cell.text) || leadingFigure(cell.folded)) return followsText ? after : before;
-  return before.role === 'description' ? before : after;
+  return followsWords ? before : after;
 }
 
 function place<Role>({ columns, positioned, lines }: Table<WithDate<Role>>) {
@@ -107,7 +120,8 @@ function dateAt<Role>(lines: PlacedLine<WithDate<Role>>[], index: number) {
   const line = lines[index] as PlacedLine<WithDate<Role>>;
   const own = inColumn([line], 'date').folded;
   const whole = openingDate(own);
-  if (whole?.year) return whole;
+  const plain = whole ? whole.year && whole : bareDate(own);
+  if (plain) return plain;
   const following = lines.slice(index + 1, index + 4);
   const wrapped = openingDate(inColumn([line, ...following], 'date').folded);
   const date = wrapped && wrapped.start < own.length ? wrapped : openingDate(line.folded);
@@ -118,15 +132,17 @@ function dateAt<Role>(lines: PlacedLine<WithDate<Role>>[], index: number) {
 
 /**
  * Lines are one row when they stand closer than rows do. A row has one date, and one line for which
- * `bills` holds.
+ * `bills` holds. A heading is a row by itself.
  */
 export function rowsOf<Role>(
   table: Table<WithDate<Role>>,
-  bills: (line: PlacedLine<WithDate<Role>>) => boolean = () => false
+  bills: (line: PlacedLine<WithDate<Role>>) => boolean = () => false,
+  isHeading: (line: Line) => boolean = () => false
 ): Row<WithDate<Role>>[] {
   const lines = place(table).map((line, index, all) => ({
     date: dateAt(all, index),
     bills: bills(line),
+    heads: isHeading(line),
     step: line.y - (all[index - 1]?.y ?? -Infinity),
     ...line,
   }));
@@ -138,7 +154,9 @@ export function rowsOf<Role>(
 
   return groupWhile(
     lines,
-    (line, _previous, row) =>
+    (line, previous, row) =>
+      !line.heads &&
+      !previous.heads &&
       line.step < Math.min(0.9 * (rowStep || 1.5 * line.size), WRAP_STEP * line.size) &&
       row.length < MAX_ROW_LINES &&
       !row.some((other) => (other.date && line.date) || (other.bills && line.bills))

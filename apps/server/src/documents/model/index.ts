@@ -1,54 +1,64 @@
-import {
-  checked,
-  type Reading,
-  type ReadingField,
-  type ReadingWarning,
-} from '@kesedar/core/document';
-import { foldText } from '@kesedar/core/text';
+// The AI model and the built-in reader read a document at the same time.
+import type { DocumentReply, Reading } from '@kesedar/core/document';
+import type { FastifyBaseLogger } from 'fastify';
 import type { Settings } from '../../settings';
+import { faultScore, isProvedWhole } from '../checks';
 import { betterOf } from '../compare';
-import { bankNamedIn } from '../issuer';
-import type { ModelPage, Result } from '../job';
-import { findDates, toDay } from '../layout/dates';
-import { findFigures } from '../layout/figures';
+import { DocumentRefused, type ModelPage, type OfferToModel } from '../job';
 import { askModel } from './ask';
+import { kindOfFailure } from './failures';
+import { verified } from './verify';
 
-/** A model can make a figure up, so each that the text does not hold is flagged. */
-function unprinted(
-  answer: Reading,
-  builtIn: Reading | undefined,
-  pages: ModelPage[]
-): ReadingWarning[] {
-  if (!pages.every((page) => typeof page === 'string')) return [];
-  const text = foldText(pages.join('\n'));
-  const printed = new Set<unknown>([
-    ...findFigures(text).flatMap(({ meanings }) => meanings.flatMap((value) => [+value, -value])),
-    ...findDates(text).map((date) => toDay(date)),
-    ...Object.values(builtIn?.fields ?? {}),
-  ]);
-  const code = 'doubtful';
-  return [
-    ...(Object.keys(answer.fields) as ReadingField[])
-      .filter((field) => !printed.has(answer.fields[field]))
-      .map((field) => ({ code, field }) as const),
-    ...(text.includes(answer.last4 ?? '') ? [] : [{ code, field: 'last4' } as const]),
-    ...answer.rows.flatMap((read, row) =>
-      printed.has('amount' in read ? read.amount : read.quantity) ? [] : ({ code, row } as const)
-    ),
-  ];
+/** Once one reader has a flawless reading, the other has this long to give a second opinion. */
+const GRACE_MS = 4000;
+
+interface Circumstances {
+  settings: Settings;
+  log: Pick<FastifyBaseLogger, 'warn'>;
+  cancelled: AbortSignal;
+  graceMs?: number;
 }
 
-export async function readWithModel(
-  { reading, modelPages }: Result,
-  settings: Settings,
-  cancelled: AbortSignal
-): Promise<Reading | undefined> {
-  // The error is dropped unlogged, because it quotes the request and the answer.
-  const answer = await askModel(modelPages, settings, cancelled).catch(() => undefined);
-  if (!answer || answer.rows.length + Object.keys(answer.fields).length === 0) {
-    return reading && { ...reading, warnings: [...reading.warnings, { code: 'model_failed' }] };
+export async function readBeside(
+  builtIn: (signal: AbortSignal, offer: OfferToModel) => Promise<DocumentReply | undefined>,
+  { settings, log, cancelled, graceMs = GRACE_MS }: Circumstances
+): Promise<DocumentReply | undefined> {
+  const enough = new AbortController();
+  const signal = AbortSignal.any([cancelled, enough.signal]);
+  const endSoon = () => setTimeout(() => enough.abort(), graceMs).unref();
+
+  async function ask(pages: ModelPage[]) {
+    try {
+      const answer = await askModel(pages, settings, signal);
+      if (isProvedWhole(verified(answer, pages))) endSoon();
+      const isEmpty =
+        answer.rows.length + Object.keys(answer.fields).length === 0 &&
+        !('events' in answer && answer.events?.length);
+      return isEmpty ? undefined : (own?: Reading) => verified(answer, pages, own);
+    } catch (error) {
+      if (!signal.aborted) log.warn({ kind: kindOfFailure(error) }, 'The AI model failed');
+      return undefined;
+    }
   }
-  const bank = bankNamedIn(foldText(answer.bank ?? '')) ?? answer.bank;
-  const warnings = unprinted(answer, reading, modelPages);
-  return betterOf(reading, checked({ ...answer, bank, warnings }), 'model_disagrees');
+
+  let asked: ReturnType<typeof ask> | undefined;
+  try {
+    const reply = await builtIn(signal, (pages) => {
+      asked = pages.length > 0 ? ask(pages) : undefined;
+    }).catch(async (error: unknown) => {
+      const gaveUp = error instanceof DocumentRefused && error.refusal === 'unreadable';
+      if (gaveUp && (await asked)) return undefined;
+      throw error;
+    });
+    const own = reply?.docType === 'unplacedSheet' ? undefined : reply;
+    if (own?.rows.length && faultScore(own) === 0) endSoon();
+
+    const answer = (await asked)?.(own);
+    if (answer) return betterOf(own, answer, 'model_disagrees');
+    return own && !signal.aborted
+      ? { ...own, warnings: [...own.warnings, { code: 'model_failed' }] }
+      : reply;
+  } finally {
+    enough.abort();
+  }
 }

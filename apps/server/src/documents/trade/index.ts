@@ -1,34 +1,82 @@
-import type { ReadingWarning, TradeReading } from '@kesedar/core/document';
-import { pagesOf, type Line } from '../layout/lines';
+import type { Asset, LeftOut, ReadingWarning, TradeReading } from '@kesedar/core/document';
+import { uniqBy } from 'es-toolkit';
+import { hasColumn, type Table } from '../layout/headers';
+import { isFromSheet, pagesOf, type Line } from '../layout/lines';
+import { inColumn, rowsOf } from '../layout/rows';
+import type { Source } from '../source';
+import { assetOf } from './assets';
+import type { FoundEvent } from './events';
 import { readTradeList } from './list';
+import { isMetal } from './metals';
+import { nameFinder } from './names';
 import { readReceipt } from './receipt';
-import { isMetal } from './words';
+import type { FoundTrade } from './row';
+import { listsHoldings, tradeTables } from './tables';
+import { tradeTerms, type TradeKey } from './words';
 
-/** A file may hold a receipt on each page, or one receipt over two. */
-function readReceipts(lines: readonly Line[]) {
-  const receipts = pagesOf(lines).flatMap((page) => readReceipt(page) ?? []);
-  return receipts.length > 1 ? receipts : [readReceipt(lines) ?? receipts].flat();
-}
-
-export function readTradeDocument(lines: readonly Line[]): TradeReading | undefined {
-  const list = readTradeList(lines);
-  const isList = list.trades.length > 0 || list.hasTradeTable;
-  const trades = isList ? list.trades : readReceipts(lines);
-  if (!isList && trades.length === 0) return undefined;
-
+function toReading(
+  trades: FoundTrade[],
+  { today }: Source,
+  events: FoundEvent[] = [],
+  leftOut?: LeftOut[]
+): TradeReading {
   const warnings: ReadingWarning[] = [];
-  for (const [row, { doubtful, sideUnsure }] of trades.entries()) {
-    if (doubtful) warnings.push({ code: 'doubtful', row });
-    if (sideUnsure) warnings.push({ code: 'side_unsure', row });
+  for (const [row, trade] of trades.entries()) {
+    if (trade.doubtful || trade.row.date > today) warnings.push({ code: 'doubtful', row });
+    if (trade.sideUnsure) warnings.push({ code: 'side_unsure', row });
   }
-  if (isList && list.skipped > 0) warnings.push({ code: 'rows_skipped', count: list.skipped });
+  for (const [event, { doubtful }] of events.entries()) {
+    if (doubtful) warnings.push({ code: 'doubtful', event });
+  }
   const rows = trades.map(({ row }) => row);
-  const onlyMetal = rows.length > 0 && rows.every(({ symbol }) => isMetal(symbol));
+  const onlyMetal =
+    rows.length > 0 && events.length === 0 && rows.every(({ symbol }) => isMetal(symbol));
   return {
     docType: onlyMetal ? 'metalReceipt' : 'fundTx',
     otherLast4: [],
     fields: {},
     rows,
+    events: events.length > 0 ? events.map(({ event }) => event) : undefined,
+    leftOut,
     warnings,
   };
+}
+
+/** A list that names its funds may give their codes in its table of balances. */
+function addCodes(assets: Asset[], tables: Table<TradeKey>[]) {
+  const nameless = assets.filter(({ symbol }) => !symbol);
+  if (nameless.length === 0) return;
+  const coded = tables.filter(listsHoldings).flatMap((table) =>
+    rowsOf(table, (line) => /\d/.test(inColumn([line], 'quantity').text)).flatMap((row) => {
+      const symbol = assetOf(row, table)?.symbol;
+      return symbol ? { symbol, name: inColumn(row.lines, 'name').text } : [];
+    })
+  );
+  const find = nameFinder(uniqBy(coded, ({ symbol }) => symbol));
+  for (const asset of nameless) asset.symbol = find(asset.name ?? '')?.symbol ?? '';
+}
+
+export function readTrades(source: Source): TradeReading | undefined {
+  const tables = tradeTables(source.lines);
+  const { trades, events, leftOut } = readTradeList(tables, source);
+  const hasTradeTable = tables.some(
+    (table) =>
+      hasColumn(table, 'date') && hasColumn(table, 'quantity') && hasColumn(table, 'symbol')
+  );
+  if (trades.length + events.length === 0 && !hasTradeTable) return undefined;
+  addCodes([...trades.map(({ row }) => row), ...events.map(({ event }) => event)], tables);
+  return toReading(trades, source, events, leftOut);
+}
+
+const isRowOfSheet = (line: Line) =>
+  isFromSheet(line) &&
+  line.cells.filter(({ text }) => /^\W*\d/.test(text)).length > 1 &&
+  !line.cells.some(({ folded }) => tradeTerms(folded)[0]?.end === folded.length);
+
+/** A file may hold a receipt on each page, or one receipt over two. */
+export function readReceipts(source: Source): TradeReading | undefined {
+  if (source.lines.filter(isRowOfSheet).length > 1) return undefined;
+  const each = pagesOf(source.lines).flatMap((lines) => readReceipt({ ...source, lines }) ?? []);
+  const receipts = each.length > 1 ? each : [readReceipt(source) ?? each].flat();
+  return receipts.length > 0 ? toReading(receipts, source) : undefined;
 }

@@ -1,124 +1,150 @@
 // Trades in a table: a broker's statement, a bank's fund list, or rows inside an account list.
-import type { TradeRow } from '@kesedar/core/document';
-import { sumBy, takeWhile } from 'es-toolkit';
-import { areMonthFirst } from '../layout/dates';
+import type { LeftOut, LeftOutReason, TradeRow } from '@kesedar/core/document';
 import { findFigures } from '../layout/figures';
-import { findTables, hasColumn, type Table } from '../layout/headers';
-import { joinCells, WRAP_STEP, type Line } from '../layout/lines';
-import { joinRows, rowsOf, type Row } from '../layout/rows';
-import { findProduct, usesDecimalPoint } from './numbers';
-import { inWords } from './printed';
-import { readTrade, wordedSide, type FoundTrade, type ListContext } from './row';
+import { hasColumn, type Table } from '../layout/headers';
+import { isFromSheet, joinCells } from '../layout/lines';
+import { inColumn, leaveOut, type Row } from '../layout/rows';
+import type { Source } from '../source';
+import { chargeTo } from './charges';
+import { readEvent, type FoundEvent } from './events';
+import { metalAsset, metalIn } from './metals';
+import { findProduct } from './numbers';
 import {
-  CARRIED_OUT,
-  DIVIDEND,
-  EXCHANGE,
-  metalIn,
-  NOT_CARRIED_OUT,
-  ORDER,
-  ORDER_RESULT,
-  PARTLY_CARRIED_OUT,
-  TAX,
-  TRADE_TABLE,
-  type TradeKey,
-} from './words';
+  readTrade,
+  readWorded,
+  wordedSide,
+  wordingOf,
+  type FoundTrade,
+  type ListContext,
+} from './row';
+import { isTotal, listsHoldings, sectionOf, wholeRows } from './tables';
+import { rowTerms, type TradeKey } from './words';
 
-/** Some extractors give one cell a line, so a row can run this long. */
-const MAX_ROW_PARTS = 14;
-
-function withDateColumn(table: Table<TradeKey>): Table<TradeKey> {
-  const standIn =
-    !hasColumn(table, 'date') && table.columns.find(({ role }) => role === 'otherDate');
-  const columns = table.columns.map((column) =>
-    column === standIn ? { ...column, role: 'date' as const } : column
-  );
-  return { ...table, columns };
-}
-
-function continues(next: Row<TradeKey>, above: Row<TradeKey> | undefined) {
-  if (next.date || next.y - (above?.lines.at(-1)?.y ?? 0) > WRAP_STEP * next.size) return false;
-  const isCell = next.text.length < 25 || !/\d[.,]\d/.test(next.text) || inWords(next).length > 0;
-  return isCell && !/toplam|islemleri|ozeti/.test(next.folded);
-}
-
-/** Joins to each dated row the lines that follow it closely and are no row or total themselves. */
-function wholeRows(table: Table<TradeKey>) {
-  const rows = rowsOf(table);
-  const whole: Row<TradeKey>[] = [];
-  for (let index = 0; index < rows.length; index += 1) {
-    const row = rows[index] as Row<TradeKey>;
-    const following = row.date ? rows.slice(index + 1, index + MAX_ROW_PARTS) : [];
-    const parts = [row, ...takeWhile(following, (next, at) => continues(next, rows[index + at]))];
-    whole.push(joinRows(parts));
-    index += parts.length - 1;
-  }
-  return whole;
-}
-
-function looksLikeTrade(row: Row<TradeKey>, table: Table<TradeKey>) {
-  const isTradeTable = hasColumn(table, 'quantity');
-  if (!row.date) return (isTradeTable || wordedSide(row)) && findProduct(findFigures(row.folded));
-  return isTradeTable || (wordedSide(row) && (metalIn(row.folded) ?? /\bfon/.test(row.folded)));
-}
-
-/** A trade's own row may also mention its order or its tax, or a fund named after dividends. */
-function isNoTrade(row: Row<TradeKey>, table: Table<TradeKey>) {
-  const says = (words: RegExp) => words.test(row.folded);
-  return (
-    says(EXCHANGE) ||
-    (says(NOT_CARRIED_OUT) && !says(PARTLY_CARRIED_OUT)) ||
-    (says(ORDER) && !says(CARRIED_OUT)) ||
-    (says(DIVIDEND) && !wordedSide(row)) ||
-    (says(TAX) &&
-      !(hasColumn(table, 'quantity') && wordedSide(row) && findProduct(findFigures(row.folded))))
-  );
-}
-
-function readTable(rows: Row<TradeKey>[], context: ListContext) {
-  const trades: FoundTrade[] = [];
-  let skipped = 0;
+/** What the rows above say about the next one. */
+interface Trail {
+  section?: ReturnType<typeof sectionOf>;
   /** İş Bankası names the side on the order, and not again on its result. */
-  let ordered: TradeRow['side'] | undefined;
-  for (const row of rows) {
-    const isResult = ORDER_RESULT.test(row.folded);
-    if (!isResult && isNoTrade(row, context.table)) {
-      ordered = wordedSide(row) ?? ordered;
-      continue;
-    }
-    const trade =
-      row.date && readTrade(row, wordedSide(row) ?? (isResult ? ordered : undefined), context);
-    if (trade) trades.push(trade);
-    else if (looksLikeTrade(row, context.table)) skipped += 1;
-  }
-  return { trades, skipped };
+  ordered?: TradeRow['side'];
 }
 
-export function readTradeList(lines: readonly Line[]) {
-  const tables = findTables(lines, TRADE_TABLE).map(withDateColumn);
-  const title = joinCells(tables[0]?.lines.slice(0, 20) ?? []).folded;
-  const metal = /\bfon/.test(title) ? undefined : metalIn(title);
-  const inGrams = metal !== undefined && /\b(?:gr|gram|xau|xag)\b/.test(title);
-  const decimalPoint = usesDecimalPoint(lines.slice(0, 200));
-  const bodies = tables.map((table) => ({ table, rows: wholeRows(table) }));
-  const monthFirst = areMonthFirst(
-    bodies
-      .slice(tables.length > 1 ? 1 : 0)
-      .flatMap(({ rows }) => rows.flatMap(({ date }) => date ?? []))
+function whyUnread(
+  row: Row<TradeKey>,
+  table: Table<TradeKey>,
+  hasSide: boolean
+): LeftOutReason | undefined {
+  const isTradeTable = hasColumn(table, 'quantity');
+  const figures = findFigures(row.folded);
+  if (row.date) {
+    const namesAsset = metalIn(row.folded) ?? /\b(?:fon|hisse)/.test(row.folded);
+    if (isTradeTable || (hasSide && (namesAsset || findProduct(figures)))) return 'unreadable';
+    return /\d[.,]\d\d(?![.\d])/.test(row.text) ? 'cash' : undefined;
+  }
+  if (figures.length === 0 || !(isTradeTable || hasSide)) return undefined;
+  if (isTotal(row)) return 'not_a_transaction';
+  const isRow = findProduct(figures) ?? (isTradeTable && (row.lines[0]?.cells.length ?? 0) > 2);
+  if (isRow) return 'unreadable';
+  return isFromSheet(row.lines[0]) && isTradeTable ? 'not_a_transaction' : undefined;
+}
+
+/** Undefined for a heading or a note, and `charge` for a tax or fee on the trades above. */
+function judge(
+  row: Row<TradeKey>,
+  trail: Trail,
+  context: ListContext
+): FoundTrade | FoundEvent | LeftOutReason | 'charge' | undefined {
+  const { table, habits } = context;
+  const wording = wordingOf(row, table);
+  const side = wordedSide(row, wording);
+  if (!row.date) return whyUnread(row, table, side !== undefined);
+
+  const said = new Set<string | undefined>([
+    trail.section,
+    ...rowTerms(wording).map(({ key }) => key),
+  ]);
+  const isTradeTable = hasColumn(table, 'quantity');
+  if (said.has('cancelled') && !said.has('partly')) return 'cancelled';
+  if (said.has('pending') || (said.has('order') && !said.has('carriedOut'))) {
+    trail.ordered = side;
+    return 'pending';
+  }
+  if (said.has('cash')) return 'cash';
+  // A trade's own row may mention its tax.
+  const isTax = said.has('tax') && !(isTradeTable && side && findProduct(findFigures(row.folded)));
+  if (isTax || habits.feeWordings?.some((fee) => fee.test(row.folded)))
+    return said.has('dividend') ? 'unsupported' : 'charge';
+
+  // A fund may be named after dividends, and a bonus issue may be booked as a purchase.
+  const event = (['bonus', 'split', ...(side ? [] : ['dividend' as const])] as const).find((kind) =>
+    said.has(kind)
   );
-  const read = bodies.map(({ table, rows }) =>
-    readTable(rows, {
+  if (event) return readEvent(row, event, context) ?? 'unreadable';
+  if (said.has('transfer') && !side && (isTradeTable || trail.section)) return 'unsupported';
+
+  const through = (['rights', 'offering'] as const).find((way) => side !== 'sell' && said.has(way));
+  const implied = through ? 'buy' : said.has('result') ? trail.ordered : undefined;
+  return (
+    (isTradeTable ? undefined : readWorded(row, context)) ??
+    readTrade(row, { side: side ?? implied, through }, context) ??
+    whyUnread(row, table, (side ?? implied) !== undefined)
+  );
+}
+
+/** People write a date once for all the rows of its day. */
+function withDates(rows: Row<TradeKey>[]) {
+  let date: Row<TradeKey>['date'];
+  return rows.map((row) => {
+    const isDitto =
+      !row.date &&
+      isFromSheet(row.lines[0]) &&
+      !inColumn(row.lines, 'date').text &&
+      /\d/.test(inColumn(row.lines, 'quantity').text) &&
+      !isTotal(row);
+    date = isDitto ? date : row.date;
+    return { row: isDitto ? { ...row, date } : row, isDitto };
+  });
+}
+
+export function readTradeList(tables: Table<TradeKey>[], source: Source) {
+  const title = joinCells(tables[0]?.lines.slice(0, 20) ?? []).folded;
+  const metal = /\bfon/.test(title) ? undefined : metalAsset(title);
+  const inGrams = metal !== undefined && /\b(?:gr|gram|xau|xag)\b/.test(title);
+  const [trades, events, leftOut]: [FoundTrade[], FoundEvent[], LeftOut[]] = [[], [], []];
+  const trail: Trail = {};
+
+  for (const table of tables) {
+    const rows = wholeRows(table);
+    const context = {
+      ...source,
       table,
-      monthFirst,
       metal,
       countsGrams: inGrams && table !== tables[0],
-      decimalPoint,
-    })
-  );
-  return {
-    trades: read.flatMap(({ trades }) => trades),
-    skipped: sumBy(read, ({ skipped }) => skipped),
-    hasTradeTable: tables.some(
-      (table) => hasColumn(table, 'quantity') && hasColumn(table, 'symbol')
-    ),
-  };
+      isSigned:
+        !hasColumn(table, 'side') &&
+        rows.some(({ lines }) => /^-\d/.test(inColumn(lines, 'quantity').text)),
+    };
+    if (table.columns.some(({ folded }) => folded.includes('temettu'))) trail.section = 'dividend';
+    /** The trades since the day changed, for which a later row may charge. */
+    let sameDay: { day?: number; rows: TradeRow[] } = { rows: [] };
+
+    for (const { row, isDitto } of withDates(rows)) {
+      // A title is no section: an account list that is called "Hesap İşlemleri" may hold trades.
+      const section = !row.date && table !== tables[0] && sectionOf(row);
+      if (section) trail.section = section;
+      const found = section || listsHoldings(table) ? undefined : judge(row, trail, context);
+      if (!found) continue;
+      if (row.date?.date !== sameDay.day) sameDay = { day: row.date?.date, rows: [] };
+
+      if (found === 'charge') {
+        if (!chargeTo(sameDay.rows, row, context)) leftOut.push(leaveOut(row, 'cash'));
+      } else if (typeof found === 'string') {
+        leftOut.push(leaveOut(row, found));
+      } else if ('event' in found) {
+        events.push({ ...found, doubtful: found.doubtful || isDitto });
+      } else {
+        trades.push({ ...found, doubtful: found.doubtful || isDitto });
+        sameDay.rows.push(found.row);
+      }
+    }
+  }
+  return { trades, events, leftOut };
 }

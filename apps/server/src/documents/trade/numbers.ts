@@ -1,9 +1,7 @@
 // Settles what the printed numbers of one trade mean.
-import { tradeAddsUp } from '@kesedar/core/document';
+import { tradeAddsUp, type DecimalMark } from '@kesedar/core/document';
 import { Big, toDecimal, type Decimal } from '@kesedar/core/money';
-import { sumBy } from 'es-toolkit';
-import { findFigures, type Figure } from '../layout/figures';
-import type { Line } from '../layout/lines';
+import { meaningWith, type Figure } from '../layout/figures';
 
 export interface PrintedTrade {
   quantity?: Figure;
@@ -13,14 +11,6 @@ export interface PrintedTrade {
   total?: Figure;
   fees: Figure[];
 }
-
-/** Whether most of the numbers that can be read only one way have a decimal point. */
-export const usesDecimalPoint = (lines: readonly Line[]) =>
-  sumBy(
-    lines.flatMap(({ folded }) => findFigures(folded)),
-    ({ digits, meanings: [only, other] }) =>
-      other || !only?.includes('.') ? 0 : /\.\d+$/.test(digits) ? 1 : -1
-  ) > 0;
 
 type Triple = Record<'quantity' | 'unitPrice' | 'amount', Decimal>;
 
@@ -37,43 +27,79 @@ function complete({ quantity, unitPrice, amount }: Partial<Triple>): Triple[] {
   return unitPrice ? [{ quantity: per(unitPrice), unitPrice, amount }] : [];
 }
 
-/** Picks the reading under which quantity × price is the amount, or else the document's usual one. */
-export function settleNumbers(printed: PrintedTrade, isBuy: boolean, decimalPoint: boolean) {
-  const meaningsOf = (figure?: Figure) => {
-    const meanings = figure?.meanings.filter((meaning) => Number(meaning) > 0) ?? [];
-    return decimalPoint ? meanings.toReversed() : meanings;
-  };
-  // Money has no third decimal, so of two meanings the larger comes first.
-  const moneyOf = (figure?: Figure) => meaningsOf(figure).toSorted((one, other) => +other - +one);
+type Meanings = (figure: Figure) => Decimal[];
+
+/** Every trade that the figures can stand for. A printed amount may be before or after fees. */
+function* readingsOf(printed: PrintedTrade, isBuy: boolean, count: Meanings, money: Meanings) {
+  const positive = (read: Meanings, figure?: Figure) =>
+    figure ? read(figure).filter((meaning) => Number(meaning) > 0) : [];
   const orUnknown = (meanings: Decimal[]) => (meanings.length > 0 ? meanings : [undefined]);
 
-  const fee = printed.fees.reduce((sum, figure) => sum.plus(moneyOf(figure)[0] ?? 0), new Big(0));
+  const fee = printed.fees.reduce((sum, figure) => sum.plus(money(figure)[0] ?? 0), new Big(0));
   const beforeFee = (total: Decimal) => toDecimal(fee.times(isBuy ? -1 : 1).plus(total));
-  const [quantities, prices] = [meaningsOf(printed.quantity), meaningsOf(printed.unitPrice)];
-  const [gross, net] = [moneyOf(printed.amount), moneyOf(printed.total)];
-  const amounts = [...gross, ...[...net, ...gross].map(beforeFee), ...net];
+  const [gross, net] = [positive(money, printed.amount), positive(money, printed.total)];
+  for (const amount of orUnknown([...gross, ...[...net, ...gross].map(beforeFee), ...net]))
+    for (const quantity of orUnknown(positive(count, printed.quantity)))
+      for (const unitPrice of orUnknown(positive(count, printed.unitPrice)))
+        for (const triple of complete({ quantity, unitPrice, amount }))
+          yield { ...triple, fee, net, isChecked: Boolean(amount && quantity && unitPrice) };
+}
 
-  const readings = orUnknown(amounts).flatMap((amount) =>
-    orUnknown(quantities).flatMap((quantity) =>
-      orUnknown(prices).flatMap((unitPrice) => complete({ quantity, unitPrice, amount }))
-    )
+/**
+ * A row in one style comes first, the document's before the other. Some banks mix the two in a row;
+ * money then has no third decimal, so of two meanings the larger comes first.
+ */
+function* inEveryStyle(printed: PrintedTrade, isBuy: boolean, usual: DecimalMark) {
+  const { fees, ...others } = printed;
+  const figures = [...Object.values(others), ...fees].filter((figure) => figure !== undefined);
+  const isCheckable = printed.quantity && printed.unitPrice && (printed.amount ?? printed.total);
+  for (const mark of isCheckable ? ([usual, usual === ',' ? '.' : ','] as const) : [usual]) {
+    const read: Meanings = (figure) => [meaningWith(figure, mark) ?? []].flat();
+    if (figures.every((figure) => meaningWith(figure, mark)))
+      yield* readingsOf(printed, isBuy, read, read);
+  }
+  yield* readingsOf(
+    printed,
+    isBuy,
+    ({ meanings }) => (usual === '.' ? meanings.toReversed() : meanings),
+    ({ meanings }) => meanings.toSorted((one, other) => +other - +one)
   );
-  const exact = readings.find(tradeAddsUp);
-  const chosen = exact ?? readings[0];
+}
+
+/** Picks the reading under which quantity × price is the amount, or else the document's usual one. */
+export function settleNumbers(printed: PrintedTrade, isBuy: boolean, usual: DecimalMark) {
+  let chosen;
+  let addsUp = false;
+  for (const reading of inEveryStyle(printed, isBuy, usual)) {
+    addsUp = reading.isChecked && tradeAddsUp(reading);
+    if (addsUp || !chosen) chosen = reading;
+    if (addsUp || !reading.isChecked) break;
+  }
   if (!chosen) return undefined;
-  const isChecked = [quantities, prices, amounts].every(({ length }) => length > 0);
+  const [amount = 0, fee = 0] = [chosen.amount, chosen.fee].map((money) =>
+    Number(toDecimal(money, 2))
+  );
+  const charged = chosen.net.map((total) => Math.abs(Number(total) - amount));
   return {
     numbers: {
       quantity: Number(chosen.quantity),
       unitPrice: Number(chosen.unitPrice),
-      amount: Number(toDecimal(chosen.amount, 2)),
-      fee: printed.fees.length > 0 ? fee.toNumber() : undefined,
+      amount,
+      fee: printed.fees.length > 0 ? fee : undefined,
     },
-    isChecked,
-    addsUp: isChecked && exact !== undefined,
-    isAmbiguous: !isChecked && (quantities.length !== 1 || prices.length > 1),
+    isChecked: chosen.isChecked,
+    addsUp,
+    /** The fees do not lead from the amount to the printed total. */
+    feeIsOff:
+      printed.amount !== undefined &&
+      charged.length > 0 &&
+      charged.every((gap) => Math.abs(gap - fee) > 0.015),
   };
 }
+
+/** A figure that nothing checks is read in the document's style. */
+export const numberOf = (figure: Figure | undefined, usual: DecimalMark) =>
+  figure && Number(meaningWith(figure, usual) ?? figure.meanings[0]);
 
 /** With no columns to go by: the last quantity, price and amount, in that order, that multiply out. */
 export function findProduct(figures: Figure[]): PrintedTrade | undefined {
@@ -87,5 +113,5 @@ export function findProduct(figures: Figure[]): PrintedTrade | undefined {
           .map((quantity) => ({ quantity, unitPrice, amount, fees: [] }))
       )
   );
-  return triples.find((triple) => settleNumbers(triple, true, false)?.addsUp);
+  return triples.find((triple) => settleNumbers(triple, true, ',')?.addsUp);
 }

@@ -1,5 +1,5 @@
 // Where the numbers of a trade stand on its row.
-import { findDates } from '../layout/dates';
+import { withoutDates } from '../layout/dates';
 import { findFigures, GRAMS, leadingFigure, type Figure } from '../layout/figures';
 import { hasColumn, type Table } from '../layout/headers';
 import type { Cell } from '../layout/lines';
@@ -15,6 +15,10 @@ const NUMERIC = new Set<Keyed[0]>([
   'amount',
   'total',
   'fee',
+  'unitCost',
+  'totalCost',
+  'marketPrice',
+  'marketValue',
   'otherNumber',
 ]);
 
@@ -54,17 +58,25 @@ export function inWords({ folded }: Cell): Keyed[] {
   const counted = figures.find(
     ({ unit, start, end }) =>
       unit === GRAMS ||
-      (folded[start - 1] === ' ' && /^ (?:adet|pay|lot)\b(?! ?adedi|:)/.test(folded.slice(end)))
+      (folded[start - 1] === ' ' &&
+        /^ (?:adet|pay|lot)(?:x|\b)(?! ?adedi|:)/.test(folded.slice(end)))
   );
-  return counted ? [['quantity', counted], ...labelled] : labelled;
+  const times = figures.find(({ start }) =>
+    /(?:(?:adet|pay|lot) ?x|@) ?$/.test(folded.slice(0, start))
+  );
+  return counted ? [['quantity', counted], ...labelled, ['unitPrice', times]] : labelled;
 }
+
+/** Each number of a row, with the role of its column. */
+export const figuresByRole = (row: Row<TradeKey>, table: Table<TradeKey>) =>
+  table.positioned ? byPosition(row) : byOrder(withoutDates(row.folded), table);
 
 /** The ways a row can be taken, the plainest first. A metal account's amounts are grams. */
 export function printedIn(row: Row<TradeKey>, table: Table<TradeKey>, countsGrams: boolean) {
-  const afterDate = row.folded.slice(findDates(row.folded)[0]?.end);
-  const inOrder = () => byOrder(afterDate, table);
-  const inColumns = table.positioned ? byPosition(row) : inOrder();
-  const product = () => findProduct(findFigures(afterDate));
+  const afterDate = () => withoutDates(row.folded);
+  const inOrder = () => byOrder(afterDate(), table);
+  const inColumns = figuresByRole(row, table);
+  const product = () => findProduct(findFigures(afterDate()));
   if (hasColumn(table, 'quantity')) {
     return { plainest: toPrinted(inColumns), others: () => [toPrinted(inOrder()), product()] };
   }

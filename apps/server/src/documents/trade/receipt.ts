@@ -1,24 +1,18 @@
 // One trade told in labels and values: a gold or silver receipt, or a fund's.
 import { tradeRowSchema } from '@kesedar/core/document';
-import { uniq, uniqBy } from 'es-toolkit';
+import { unitOf } from '@kesedar/core/market';
+import { partition, uniq, uniqBy } from 'es-toolkit';
 import { isUnclear } from '../doubt';
 import { findDates, leadingDate, toDay } from '../layout/dates';
 import { findFigures, GRAMS, leadingFigure, LIRA } from '../layout/figures';
 import { findLabelled, valuesOf, type Labelled } from '../layout/labels';
 import { unwrap, type Cell, type Line } from '../layout/lines';
-import { settleNumbers, usesDecimalPoint, type PrintedTrade } from './numbers';
+import type { Source } from '../source';
+import { securityInText } from './assets';
+import { isMetal, metalAsset, metalIn, metalsIn, piecesIn } from './metals';
+import { settleNumbers, type PrintedTrade } from './numbers';
 import type { FoundTrade } from './row';
-import {
-  codeIn,
-  isMetal,
-  metalIn,
-  metalsIn,
-  NOT_IN_GRAMS,
-  sideFromBankWording,
-  sideIn,
-  tradeTerms,
-  type TradeKey,
-} from './words';
+import { sideFromBankWording, sideIn, tradeTerms, type TradeKey } from './words';
 
 type Labels = Labelled<TradeKey>[];
 
@@ -38,13 +32,23 @@ const figuresOf = (labels: Labels, key: TradeKey) =>
       : undefined;
   });
 
-function printedOn(labels: Labels, text: string): PrintedTrade {
+function printedOn(labels: Labels, text: string, unit?: string): PrintedTrade {
   const money = (key: TradeKey) => figuresOf(labels, key).filter(({ unit }) => unit !== GRAMS);
   const inGrams = [...figuresOf(labels, 'amount'), ...findFigures(text)].find(
     ({ unit }) => unit === GRAMS
   );
+  const counts = figuresOf(labels, 'quantity').filter((count) => (count.unit ?? GRAMS) === GRAMS);
+  const [weights, pieces] = partition(
+    counts,
+    (count) => count.unit === GRAMS || /^(?:gram|agirlik)/.test(count.label)
+  );
+  const counted = findFigures(text).find(({ end }) => text.startsWith(' adet', end));
   return {
-    quantity: figuresOf(labels, 'quantity').find(({ unit = GRAMS }) => unit === GRAMS) ?? inGrams,
+    // A coin's receipt may give its weight too, and a bracelet's its count.
+    quantity:
+      unit === 'piece'
+        ? (pieces[0] ?? counted)
+        : (weights[0] ?? (counted && inGrams) ?? pieces[0] ?? inGrams),
     unitPrice: figuresOf(labels, 'unitPrice')[0],
     amount: money('amount').find(({ label }) => label.startsWith('tl')) ?? money('amount')[0],
     total: money('total')[0],
@@ -78,39 +82,55 @@ function sideOn(labels: Labels, lines: readonly Line[], { amount, total }: Print
   };
 }
 
-export function readReceipt(lines: readonly Line[]): FoundTrade | undefined {
+function assetOn(labels: Labels, text: string) {
+  const worded = <Value>(read: (cell: Cell) => Value | undefined) =>
+    (['name', 'assetType', 'description'] as const).flatMap((key) => valuesOf(labels, key, read));
+  const [coded] = valuesOf(labels, 'symbol', (cell) => securityInText(cell, true));
+  if (/\b(?:fon|hisse)/.test(text)) {
+    const told = [...(coded ? [coded] : []), ...worded((cell) => securityInText(cell))];
+    return told.find(({ symbol }) => symbol) ?? told[0];
+  }
+  const [described] = worded(({ folded }) => metalIn(folded));
+  const metals = metalsIn(text);
+  return (
+    metalAsset(text, metals.find((metal) => metal === described) ?? metals[0]) ??
+    (coded?.symbol ? coded : undefined)
+  );
+}
+
+export function readReceipt({ lines, decimalMark, dateOrder }: Source): FoundTrade | undefined {
   if (lines.length > MAX_RECEIPT_LINES) return undefined;
   const labels = findLabelled(lines, tradeTerms);
   const text = textOf(lines);
-  const metals = metalsIn(text);
-  const [described] = valuesOf(labels, 'description', ({ folded }) => metalIn(folded));
-  const codeAfter = (key: TradeKey) => valuesOf(labels, key, (cell) => codeIn(cell.text))[0];
-  const symbol = /\bfon/.test(text)
-    ? (codeAfter('symbol') ?? codeAfter('description'))
-    : (metals.find((metal) => metal === described) ?? metals[0] ?? codeAfter('symbol'));
+  const asset = assetOn(labels, text);
+  const unit = asset?.instrumentId && unitOf(asset.instrumentId);
 
-  const printed = printedOn(labels, text);
+  const printed = printedOn(labels, text, unit);
   const { side, isProved } = sideOn(labels, lines, printed);
-  const settled = settleNumbers(printed, side === 'buy', usesDecimalPoint(lines));
+  const settled = settleNumbers(printed, side === 'buy', decimalMark);
   const [dated] = (['date', 'otherDate'] as const).flatMap((key) =>
-    valuesOf(labels, key, (cell) => (toDay(leadingDate(cell.folded)) ? cell : undefined))
+    valuesOf(labels, key, (cell) => (toDay(leadingDate(cell.folded), dateOrder) ? cell : undefined))
   );
   const { data: row } = tradeRowSchema.safeParse({
-    date: toDay(findDates(dated?.folded ?? text)[0]),
+    date: toDay(findDates(dated?.folded ?? text)[0], dateOrder),
     side: side ?? (settled?.addsUp ? 'buy' : undefined),
-    symbol,
+    ...asset,
     ...settled?.numbers,
     currency: (printed.amount ?? printed.total)?.unit ?? LIRA,
   });
   if (!row || !settled) return undefined;
 
-  const paid = printed.total?.meanings.map((total) => Math.abs(Number(total) - row.amount));
-  const feeIsOff = paid?.every((fee) => Math.abs(fee - (row.fee ?? 0)) > 0.015) ?? false;
-  const metalIsUnsure = isMetal(row.symbol) && (metals.length > 1 || NOT_IN_GRAMS.test(text));
+  const isMiscounted =
+    unit === 'piece'
+      ? !Number.isInteger(row.quantity)
+      : /\bons\b/.test(text) ||
+        (row.physical && /\badet\b/.test(text) && printed.quantity?.unit !== GRAMS);
+  const metalIsUnsure =
+    isMetal(row.symbol) && (metalsIn(text).length > 1 || piecesIn(text).length > 1 || isMiscounted);
 
   return {
     row,
     sideUnsure: isMetal(row.symbol) ? !isProved : !side,
-    doubtful: !settled.isChecked || feeIsOff || metalIsUnsure || !dated || isUnclear(dated),
+    doubtful: !settled.isChecked || settled.feeIsOff || metalIsUnsure || !dated || isUnclear(dated),
   };
 }

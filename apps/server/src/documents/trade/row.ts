@@ -1,77 +1,129 @@
 // Reads one row of a table as a trade.
-import { tradeRowSchema, type TradeRow } from '@kesedar/core/document';
+import { tradeRowSchema, type Asset, type TradeRow } from '@kesedar/core/document';
 import { isFromPicture, isUnclear } from '../doubt';
-import { findDates, toDay } from '../layout/dates';
-import { GRAMS, LIRA, unitIn } from '../layout/figures';
+import { leadingDate, toDay } from '../layout/dates';
+import { leadingFigure } from '../layout/figures';
 import { hasColumn, type Table } from '../layout/headers';
-import { sliceCell } from '../layout/lines';
+import { overlapOf } from '../layout/lines';
 import { inColumn, type Row } from '../layout/rows';
+import type { Source } from '../source';
+import { assetOf, bankOf, currencyOf } from './assets';
 import { settleNumbers, type PrintedTrade } from './numbers';
 import { printedIn } from './printed';
-import { codeIn, isMetal, metalIn, sideIn, type TradeKey } from './words';
+import { sideIn, type TradeKey } from './words';
 
 export interface FoundTrade {
   row: TradeRow;
-  sideUnsure: boolean;
-  doubtful: boolean;
+  sideUnsure?: boolean;
+  doubtful?: boolean;
 }
 
 /** What the rest of the document says about each of its rows. */
-export interface ListContext {
+export interface ListContext extends Source {
   table: Table<TradeKey>;
   /** The metal that the title names. */
-  metal?: string;
+  metal?: Asset;
   countsGrams: boolean;
-  decimalPoint: boolean;
-  monthFirst: boolean;
+  /** With no column for the side, it marks sales by a negative quantity. */
+  isSigned: boolean;
 }
 
-const LEADING_CODE = /(?<=^["'(*]*)[a-z\d]{2,6}(?![^-"')(*.,:/ ])/;
-/** A cell that goes on after its first word may hold a name instead of a code. */
-const MAY_BE_NAME = /^(?![A-Z\d]{3,6}(?:\.[EF]|) )(?!\S+ [-(])\S+ /;
+type Side = TradeRow['side'];
 
-function symbolOf(row: Row<TradeKey>, { metal }: ListContext) {
-  const own = inColumn(row.lines, 'symbol').folded;
-  const code = LEADING_CODE.exec(own)?.[0].toUpperCase();
-  if (own) return metalIn(own.slice(0, 8)) ?? code;
-  const { text, folded } = sliceCell(row, findDates(row.folded)[0]?.end ?? 0);
-  if (!/\bfon|talimat/.test(folded)) return metalIn(folded) ?? codeIn(text) ?? metal;
-  const banksOwnCode = /(?<![\d.,:] ?)\b\d{3}(?= -? ?(?!adet|pay\b|lot)[a-z])/.exec(folded)?.[0];
-  return banksOwnCode ?? codeIn(text);
-}
-
-function currencyOf(row: Row<TradeKey>, { columns, positioned }: Table<TradeKey>) {
-  const places = [
-    ...(positioned ? [inColumn(row.lines, 'currency'), inColumn(row.lines, 'amount')] : [row]),
-    ...columns.filter(({ role }) => role === 'amount' || role === 'unitPrice'),
-  ];
-  return places.map(({ folded }) => unitIn(folded)).find((unit) => unit && unit !== GRAMS) ?? LIRA;
-}
-
-const SIDE_BY_INITIAL = new Map<string, TradeRow['side']>([
+const SIDE_BY_INITIAL = new Map<string, Side>([
   ['a', 'buy'],
+  ['b', 'buy'],
   ['s', 'sell'],
 ]);
 
-export function wordedSide({ lines, folded }: Row<TradeKey>) {
-  const own = inColumn(lines, 'side').folded;
-  return SIDE_BY_INITIAL.get(own) ?? sideIn(own) ?? sideIn(folded);
+/** A fund's name, a broker's or the user's own note may hold any word. */
+const FREE_TEXT = new Set<TradeKey | undefined>(['symbol', 'name', 'bank', 'note']);
+
+/** The words in which a row says what happened. */
+export const wordingOf = ({ lines, folded }: Row<TradeKey>, { positioned }: Table<TradeKey>) =>
+  positioned
+    ? lines
+        .flatMap(({ placed }) => placed)
+        .filter((piece) => !FREE_TEXT.has(piece.role) && /[a-z]/.test(piece.folded))
+        .sort((one, other) => one.columnLeft - other.columnLeft)
+        .map((piece) => piece.folded)
+        .join(' ')
+    : folded;
+
+export function wordedSide(row: Row<TradeKey>, wording: string) {
+  const own = inColumn(row.lines, 'side').folded;
+  return SIDE_BY_INITIAL.get(own) ?? sideIn(own) ?? sideIn(wording);
 }
+
+const filled = ({ lines }: Row<TradeKey>, ...roles: TradeKey[]) =>
+  lines.flatMap(({ placed }) =>
+    placed.filter(({ role, text }) => role && roles.includes(role) && /[1-9]/.test(text))
+  );
+
+/** Some lists have a column for purchases and another for sales, or hold only purchases. */
+const sideByHeading = (row: Row<TradeKey>, { columns }: Table<TradeKey>) =>
+  [...filled(row, 'quantity'), ...filled(row, 'date')]
+    .map((piece) => sideIn(columns.find((column) => overlapOf(column, piece) > 0)?.folded ?? ''))
+    .find(Boolean);
+
+/** What trades, dividends and bonus issues have in common. */
+export const subjectOf = (row: Row<TradeKey>, { table, metal, dateOrder }: ListContext) => ({
+  line: row.lines[0]?.number,
+  date: toDay(row.date, dateOrder),
+  ...assetOf(row, table, metal),
+  bank: bankOf(row),
+  currency: currencyOf(row, table),
+});
+
+/** A trade that the issuer tells in its own set words. */
+export function readWorded(row: Row<TradeKey>, context: ListContext): FoundTrade | undefined {
+  const told = context.habits.tradeWordings
+    ?.map((wording) => wording.exec(row.folded)?.groups)
+    .find(Boolean);
+  if (!told) return undefined;
+  const [quantity, unitPrice, fee, amount] = [
+    told.quantity,
+    told.unitPrice,
+    told.fee,
+    told.amount,
+  ].map((text = '') => leadingFigure(text));
+  const printed = { quantity, unitPrice, amount, fees: fee ? [fee] : [] };
+  const { data } = tradeRowSchema.safeParse({
+    ...subjectOf({ ...row, date: leadingDate(told.date ?? '') ?? row.date }, context),
+    symbol: told.symbol?.toUpperCase(),
+    name: undefined,
+    side: told.buy ? 'buy' : 'sell',
+    ...settleNumbers(printed, Boolean(told.buy), context.decimalMark)?.numbers,
+  });
+  return data && { row: data };
+}
+
+/** A cell that should hold a number and holds something else, or two prices on one row. */
+const isMuddled = (row: Row<TradeKey>) =>
+  filled(row, 'unitPrice').length > 1 ||
+  filled(row, 'quantity').length > 1 ||
+  row.lines.some(({ placed }) =>
+    placed.some(
+      ({ role, folded }) => role === 'fee' && /\d|#/.test(folded) && !leadingFigure(folded)
+    )
+  );
 
 export function readTrade(
   row: Row<TradeKey>,
-  worded: TradeRow['side'] | undefined,
+  told: Pick<Partial<TradeRow>, 'side' | 'through'>,
   context: ListContext
 ): FoundTrade | undefined {
-  const { table, countsGrams, decimalPoint, monthFirst } = context;
-  const isSignedList =
-    hasColumn(table, 'quantity') && hasColumn(table, 'symbol') && !hasColumn(table, 'side');
-  if (!worded && !isSignedList) return undefined;
+  const { table, countsGrams, decimalMark, isSigned } = context;
+  const has = (role: TradeKey) => hasColumn(table, role);
+  const worded = told.side ?? sideByHeading(row, table);
+  const mayBeUnworded = has('quantity') && (has('symbol') || has('name')) && !has('side');
+  if (!worded && !mayBeUnworded) return undefined;
   const { plainest, others } = printedIn(row, table, countsGrams);
-  const side = worded ?? (plainest.quantity?.sign === 'minus' ? 'sell' : 'buy');
+  const isNegative = plainest.quantity?.sign === 'minus';
+  const side = worded ?? (isNegative ? 'sell' : 'buy');
 
   const settle = (printed?: PrintedTrade) =>
-    printed && settleNumbers(printed, side === 'buy', decimalPoint);
+    printed && settleNumbers(printed, side === 'buy', decimalMark);
   const plain = settle(plainest);
   const best = plain?.isChecked
     ? plain
@@ -79,11 +131,10 @@ export function readTrade(
         .map(settle)
         .find((way) => way?.addsUp) ?? plain);
   const { data } = tradeRowSchema.safeParse({
-    date: toDay(row.date, monthFirst),
+    ...subjectOf(row, context),
+    ...told,
     side,
-    symbol: symbolOf(row, context),
     ...best?.numbers,
-    currency: currencyOf(row, table),
   });
   if (!data || !best) return undefined;
 
@@ -93,12 +144,20 @@ export function readTrade(
       // In a fund's code a picture does not tell I from 1, or O from 0.
       (data.symbol.length < 5 && /[I1O0]/.test(data.symbol)) ||
       [inColumn(row.lines, 'date'), inColumn(row.lines, 'symbol')].some(isUnclear));
+  const lacksFigure =
+    !best.isChecked &&
+    (!plainest.quantity || (has('unitPrice') && (has('amount') || has('total'))));
+  const isByProductAlone = best !== plain && (!has('quantity') || has('fee'));
   const isBanksOwnCode = /^\d+$/.test(data.symbol);
-  const mayBeName = !isMetal(data.symbol) && MAY_BE_NAME.test(inColumn(row.lines, 'symbol').text);
-  const isByProductAlone = best !== plain && !hasColumn(table, 'quantity');
   return {
     row: data,
-    sideUnsure: !worded,
-    doubtful: mayBeMisread || best.isAmbiguous || isBanksOwnCode || mayBeName || isByProductAlone,
+    sideUnsure: worded ? isNegative && side === 'buy' : !isSigned,
+    doubtful:
+      mayBeMisread ||
+      lacksFigure ||
+      isByProductAlone ||
+      isBanksOwnCode ||
+      best.feeIsOff ||
+      isMuddled(row),
   };
 }

@@ -1,23 +1,36 @@
 // What banks and brokers call things on a list of trades or a receipt.
 import type { TradeRow } from '@kesedar/core/document';
-import { uniq } from 'es-toolkit';
 import type { TableKind } from '../layout/headers';
-import { phrases, vocabulary } from '../layout/phrases';
+import { vocabulary } from '../layout/phrases';
 
 /** The same words head the columns of a list and label the values of a receipt. */
 export const tradeTerms = vocabulary({
-  date: ['(işlem |gerçekleşme )?tarih(i)?(/saat(i)?)?', 'işlem zamanı', 'date'],
-  otherDate: ['valör( tarihi)?', '(düzenle(n)?me|emir|talimat|takas|dekont|belge) tarihi'],
+  date: [
+    '(işlem |gerçekleşme |alış |alım |ödeme )?tarih(i)?(/saat(i)?)?',
+    'işlem zamanı',
+    '(trade |transaction |purchase )?date',
+  ],
+  otherDate: [
+    'valör( tarihi)?',
+    '(düzenle(n)?me|emir|talimat|takas|dekont|belge|fatura|rapor|satış) tarihi',
+    'settle(ment)? date',
+  ],
   symbol: [
     '(fon|hisse|menkul( kıymet)?|kıymet|varlık|enstrüman) kod(u)?',
     'sembol',
     'kod(u)?',
     'symbol',
+    'ticker',
+    'code',
   ],
-  description: [
-    '(fon|hisse|menkul( kıymet)?|kıymet|varlık|enstrüman|ürün|maden)( adı| ünvanı| cinsi| türü)?',
-    '(işlem )?açıklama(sı)?',
+  name: [
+    '(fon|hisse( senedi)?|menkul( kıymet)?|kıymet|varlık|enstrüman|ürün|maden)( adı| ünvanı| cinsi)?',
+    '(sermaye piyasası|yatırım) aracı',
+    '(stock|fund|security|instrument|asset)( name)?',
   ],
+  description: ['(işlem )?(açıklama(sı)?|detay(ı)?)', 'description'],
+  assetType: ['(fon|kıymet|varlık|enstrüman|ürün|maden) (türü|tipi)', 'asset (type|class)'],
+  bank: ['(aracı )?kurum', 'banka', 'platform', 'hesap( adı)?', 'broker', 'account'],
   side: [
     '(işlem|emir|hareket) (tipi|türü|yönü)',
     'alış/satış',
@@ -25,75 +38,126 @@ export const tradeTerms = vocabulary({
     'al/sat',
     'işlem',
     'yön(ü)?',
+    'tÜr(ü)?',
+    'tIp',
     'side',
+    'action',
+    '(transaction )?type',
+    'buy/sell',
   ],
-  status: ['(işlem |emir )?durum(u)?'],
-  currency: ['para birimi', 'döviz( cinsi| kodu)?'],
+  status: ['(işlem |emir )?durum(u)?', 'status'],
+  currency: ['para birimi', 'döviz( cinsi| kodu)?', 'currency'],
   quantity: [
-    '(gerçekleşen |işlem |pay |altın |gümüş |döviz )?(adet|adedi|miktar(ı)?)',
+    '(gerçekleşen |işlem |pay |hisse |altın |gümüş |döviz |alış |satış )?(adet|adedi|miktar(ı)?)',
     'pay( sayısı)?',
-    'lot',
+    'lot( sayısı)?',
+    'adt',
     'nominal',
     'gram(aj)?',
+    'ağırlık',
     'quantity',
+    'qty',
+    'shares',
+    'units',
   ],
   unitPrice: [
-    '(ortalama |ort |gerçekleşen |gerçekleşme |uygulanan )?(işlem |birim( pay)? |pay |fon |gram |alış |satış |altın |gümüş |döviz )?(fiyat(ı)?|kur(u)?)',
+    '(ortalama |ort |gerçekleşen |gerçekleşme |uygulanan )?(işlem |birim( pay)? |pay |fon |gram |alış |satış |altın |gümüş )?(fiyat(ı)?(/faiz)?|kur(u)?)',
+    'döviz kuru',
     'birim pay değeri',
-    'price',
+    '(unit |purchase )?price',
   ],
   amount: [
-    '(işlem |gerçekleşen |brüt |tl |alış |satış )?tutar(ı)?',
+    '(işlem |gerçekleşen |brüt |(brüt )?temettü |tl |alış |satış )?tutar(ı)?',
     '(tl|try) karşılığı',
-    'amount',
+    '(gross )?amount',
   ],
   total: [
     '(genel )?toplam( işlem)?( tutar(ı)?)?',
-    '(net|ödenen|tahsil edilen|hesaba geçen|hesaptan çekilen) tutar',
+    '(net( temettü)?|ödenen|tahsil edilen|hesaba geçen|hesaptan çekilen) tutar(ı)?',
+    'total( amount)?',
+    'net amount',
   ],
   fee: [
-    '(işlem )?(ücret(i)?|komisyon(u)?|masraf(ı)?)( tutarI)?',
-    '(bsmv|kmv|stopaj|vergi|kambiyo( muameleleri| gider)? vergisi)( tutarI)?',
-    'fee',
+    '(işlem |toplam )?(ücret(i)?|komisyon(u)?|masraf(ı)?)( tutarI)?',
+    '(bsmv|kmv|kdv|stopaj|vergi|işçilik|kambiyo( muameleleri| gider)? vergisi)( tutarI)?',
+    'fee(s)?',
+    'commission',
+    'tax',
   ],
+  unitCost: [
+    '(ortalama |ort |birim |alış )?maliyet(i)?( fiyatı)?',
+    '(average |avg |unit )?cost( price)?',
+    '(average|avg) price',
+  ],
+  totalCost: ['toplam maliyet', 'maliyet tutarI', 'total cost', 'cost basis'],
+  marketPrice: ['(son|güncel|anlık|kapanış|piyasa) fiyat(ı)?', '(last|current|market) price'],
+  marketValue: ['(toplam |güncel |piyasa )?değer(i)?', '(market |current )?value'],
   otherNumber: [
     'emir (adedi|tutarı|fiyatı|miktarı)',
     '(kalan )?bakiye',
-    'kalan (adet|pay)',
+    'kalan( adet| pay)?',
     'kar/zarar',
-    'maliyet',
+    '(komisyon|stopaj|vergi) oranI',
+    '(usd|eur|dolar|euro) kuru',
   ],
   debited: ['(borçlu|borçlandırılan|borçlanan|çekilen|gönderen|kaynak|çıkış) hesa(p|bı)'],
   credited: ['(alacaklı|alacaklandırılan|yatırılan|alıcı|hedef|giriş) hesa(p|bı)'],
-  other: ['(işlem|emir|fiş|sıra|referans) (no|numarası)', '(işlem )?saat(i)?'],
+  note: ['not(lar|e|es)?'],
+  other: ['(işlem|emir|fiş|sıra|referans|hesap) (no|numarası)', '(işlem )?saat(i)?'],
 });
 export type TradeKey = ReturnType<typeof tradeTerms>[number]['key'];
 
 export const TRADE_TABLE: TableKind<TradeKey> = {
   termsIn: tradeTerms,
   isHeader: (has) =>
-    (has('date') || has('otherDate')) && (has('amount') || has('total') || has('quantity')),
+    has('date') || has('otherDate')
+      ? has('amount') || has('total') || has('quantity')
+      : has('quantity') && (has('symbol') || has('name')),
 };
 
-export const NOT_CARRIED_OUT = phrases([
-  'iptal( edildi)?',
-  'reddedildi',
-  'gerçekleşmedi',
-  'bekliyor',
-  'beklemede',
-  'süresi doldu',
-]);
-export const PARTLY_CARRIED_OUT = phrases(['(kısmen|kısmi) gerçekleş(ti|me)']);
-export const CARRIED_OUT = phrases(['gerçekleşti', 'tamamlandı']);
-export const EXCHANGE = phrases(['döviz (alış|alım|satış|satım)(ı)?']);
-export const DIVIDEND = phrases(['temettü']);
-export const TAX = phrases(['stopaj', 'vergisi']);
-export const ORDER = phrases(['(alış|alım|satış|satım) talimatı']);
-export const ORDER_RESULT = phrases(['talimat sonucu']);
+/** What a row can say of itself, other than its side. */
+export const rowTerms = vocabulary({
+  cancelled: [
+    'iptal( edildi)?',
+    'reddedildi',
+    'gerçekleşmedi',
+    'süresi doldu',
+    'cancel(l)?ed',
+    'rejected',
+  ],
+  pending: ['bekliyor', 'beklemede', 'pending'],
+  partly: ['(kısmen|kısmi) gerçekleş(ti|me)', 'kalan(ı)? iptal'],
+  carriedOut: ['gerçekleşti', 'tamamlandı'],
+  order: ['(alış|alım|satış|satım) talimatı'],
+  result: ['talimat sonucu'],
+  cash: [
+    'döviz (alış|alım|satış|satım)(ı)?',
+    'para (yatırma|çekme|girişi|çıkışı|transferi)',
+    'nema(landırma)?',
+    'deposit',
+    'withdrawal',
+  ],
+  tax: ['stopaj(ı)?', 'vergisi'],
+  dividend: ['temettü', 'dividend'],
+  bonus: ['bedelsIz', 'bonus issue'],
+  split: ['bölünme', 'split'],
+  rights: ['bedellI', 'rüçhan( hakkı)? kullanımı', 'rights'],
+  offering: ['halka arz', 'Ipo'],
+  transfer: ['virman', 'transfer(i)?'],
+});
 
-const BUY = /\b(?:al[il ]?s[il]?|al[il]?m[il]?|al[il]?|alma|alinan|alinmistir|buy)\b/;
+/** Headings of a broker's statement. What stands under one may have no header of its own. */
+export const sectionTerms = vocabulary({
+  trades: ['(yatırım|alım satım) işlemleri'],
+  cash: ['hesap işlemleri', 'nakit (işlemleri|hareketleri)'],
+  dividend: ['temettü (işlemleri|ödemeleri)'],
+  transfer: ['(hisse|kıymet) (transferleri|virmanları)'],
+});
+
+const BUY =
+  /\b(?:al[il ]?s[il]?|al[il]?m[il]?|al[il]?|alma|aldim|alindi|alinan|alinmistir|buy|bought|purchase)\b/;
 const SELL =
-  /\b(?:sat[il ]?s[il]?|sat[il]?m[il]?|sat[il]?|satilan|satilmistir|bozdurma|bozum|sell)\b/;
+  /\b(?:sat[il ]?s[il]?|sat[il]?m[il]?|sat[il]?|sattim|satildi|satilan|satilmistir|bozdurma|bozum|sell|sold|sale)\b/;
 
 type Side = TradeRow['side'];
 
@@ -114,35 +178,3 @@ export function sideIn(folded: string): Side | undefined {
   if (buy < 0 && sell < 0) return undefined;
   return sideFromBankWording(folded) ?? (sell < 0 || (buy >= 0 && buy < sell) ? 'buy' : 'sell');
 }
-
-/** Codes count before names. GMSTR and ALTIN.S1 are securities, and "Altın/Gümüş" is a heading. */
-export function metalsIn(folded: string) {
-  const named =
-    folded.match(/\b(?:xau|xag|gms(?!tr\b)|alt(?= ?\(gr))/g) ??
-    folded.replace(/altin ?(?:[/-]|ve) ?gumus/g, '').match(/\b(?:alt[il ]?n|gumus)\b(?!\.s1)/g);
-  return uniq(named?.map((name) => (/^(?:xag|g)/.test(name) ? 'XAG' : 'XAU')) ?? []);
-}
-
-export const metalIn = (folded: string) => metalsIn(folded)[0];
-
-/** Metal that is not counted in pure grams. */
-export const NOT_IN_GRAMS = phrases([
-  '(çeyrek|yarım|tam|ata|cumhuriyet|reşat|ziynet) altın(ı)?',
-  'bilezik',
-  'ons',
-  '(?<=(14|18|22).?)ayar',
-]);
-
-export const isMetal = (symbol: string) => symbol === 'XAU' || symbol === 'XAG';
-
-const NOT_A_CODE =
-  /^(?:FON|FONU|PAY|ADET|ADEDI|FIYAT|TRY|USD|EUR|HISSE|LOT|EMRI|LIMIT|TEFAS|BIST|SONUCU|PIYASA|ALTIN|GUMUS|GRAM|KUR|KURU|ALT|GMS)$/;
-
-/** The first word that looks like a fund or stock code. */
-export const codeIn = (text: string) =>
-  text
-    .split(/[ ()/:,-]+|\.[EF]\b/)
-    .find(
-      (word) =>
-        /^[A-Z][A-Z\d]{2,5}$/.test(word) && !NOT_A_CODE.test(word) && !sideIn(word.toLowerCase())
-    );

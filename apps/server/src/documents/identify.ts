@@ -1,0 +1,47 @@
+// Which reader a document goes to. Each needs its own evidence, and none gets what is left over.
+import type { DocType, Reading } from '@kesedar/core/document';
+import { readCardDocument } from './card';
+import { phrases } from './layout/phrases';
+import { readLoanPlan } from './loan';
+import type { Source } from './source';
+import { readReceipts, readTrades } from './trade';
+import { readHoldingList } from './trade/holdings';
+
+/** A reader gives nothing unless it finds the labels or column headings of its own kind. */
+const READERS: Record<DocType, (source: Source) => Reading | undefined> = {
+  cardStatement: readCardDocument,
+  midPeriod: readCardDocument,
+  fundTx: readTrades,
+  metalReceipt: readReceipts,
+  holdingList: readHoldingList,
+  loanPlan: readLoanPlan,
+};
+
+const CARD_DEBT = phrases([
+  '(asgari|minimum|min|en az) (ödeme|tutar(ı)?)',
+  '(dönem|ekstre|hesap özeti|güncel) (borç|borcu)',
+]);
+const DEBIT_CARD = phrases([
+  'paracard',
+  '(banka|debit|ön ödemeli) kart(ı)? (hesap|ekstre|harcama|işlem)(si|ları|leri)?',
+]);
+const PAYMENT_PLAN = phrases(['(ödeme|itfa|taksit) (planı|tablosu)', 'kalan anapara']);
+
+/** Titles and summaries stand in these. Advertisements and small print come later. */
+const OPENING_LINES = 40;
+
+function kindsShownBy({ lines }: Pick<Source, 'lines'>): DocType[] {
+  const says = (words: RegExp, within = OPENING_LINES) =>
+    lines.slice(0, within).some(({ folded }) => words.test(folded));
+  if (says(CARD_DEBT)) return ['cardStatement', 'loanPlan', 'fundTx'];
+  if (says(DEBIT_CARD, 6)) return [];
+  return says(PAYMENT_PLAN)
+    ? ['loanPlan']
+    : ['fundTx', 'holdingList', 'metalReceipt', 'loanPlan', 'midPeriod'];
+}
+
+export function readerFor(source: Pick<Source, 'lines'>) {
+  const kinds = kindsShownBy(source);
+  return (styled: Source) =>
+    kinds.reduce<Reading | undefined>((read, kind) => read ?? READERS[kind](styled), undefined);
+}

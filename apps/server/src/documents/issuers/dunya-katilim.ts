@@ -1,0 +1,7 @@
+import type { Issuer } from './habits';
+
+export const dunyaKatilim: Issuer = {
+  id: 'dunya-katilim',
+  creditSigns: { cardStatement: ['plus'] },
+  carriesOverAfterPayments: true,
+};

@@ -1,0 +1,7 @@
+import type { Issuer } from './habits';
+
+export const enpara: Issuer = {
+  id: 'enpara',
+  creditSigns: { cardStatement: ['minus', 'dash'] },
+  partsDatedBy: 'purchase',
+};

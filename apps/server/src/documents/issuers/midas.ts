@@ -1,0 +1,7 @@
+import type { Issuer } from './habits';
+
+export const midas: Issuer = {
+  id: 'Midas',
+  names: ['midas menkul', 'getmidas'],
+  decimalMark: ',',
+};

@@ -1,0 +1,7 @@
+import type { Issuer } from './habits';
+
+export const qnb: Issuer = {
+  id: 'qnb-finansbank',
+  names: ['finansbank'],
+  creditSigns: { cardStatement: ['minus'], midPeriod: ['minus'] },
+};

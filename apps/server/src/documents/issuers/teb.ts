@@ -1,0 +1,7 @@
+import type { Issuer } from './habits';
+
+export const teb: Issuer = {
+  id: 'cepteteb',
+  names: ['türk ekonomi bankası', 'cepteteb'],
+  creditSigns: { cardStatement: ['minus'] },
+};

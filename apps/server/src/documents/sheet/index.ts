@@ -1,0 +1,60 @@
+// From a workbook's sheets to a reading.
+import {
+  DOCUMENT_KINDS,
+  docTypeOfColumns,
+  isLoss,
+  type Answers,
+  type DocumentReply,
+  type Reading,
+} from '@kesedar/core/document';
+import { readLines } from '../built-in';
+import { runsOfGrid, type Grid } from '../extract/grid';
+import type { Job, OfferToModel } from '../job';
+import { linesOfPages } from '../layout/lines';
+import { redactedText } from '../model/redact';
+import { describeSheet, headingsFor, tableIn } from './columns';
+
+function runsOfSheet(grid: Grid, firstRow: number, { sheets = [] }: Answers) {
+  const table = sheets.length > 0 ? tableIn(grid) : undefined;
+  const named = sheets.find(({ id }) => id === table?.id);
+  if (!table || !named) return runsOfGrid(grid, firstRow);
+  const headings = headingsFor(named);
+  const rows = table.rows.map((row) =>
+    row.map((text, column) => (named.columns[column] ? text : ''))
+  );
+  return runsOfGrid(headings.concat(rows), firstRow + table.start - headings.length);
+}
+
+function linesOfSheets(grids: Grid[], answers: Answers = {}) {
+  let nextRow = 1;
+  return linesOfPages(
+    grids.map((grid) => {
+      nextRow += grid.length;
+      return runsOfSheet(grid, nextRow - grid.length, answers);
+    })
+  );
+}
+
+const tookNothing = (reading: Reading) =>
+  reading.rows.length + Object.keys(reading.fields).length === 0 &&
+  !('events' in reading && reading.events) &&
+  reading.leftOut?.some(isLoss);
+
+export function readSheets(
+  grids: Grid[],
+  job: Job,
+  offer?: OfferToModel
+): DocumentReply | undefined {
+  const lines = linesOfSheets(grids, job.answers);
+  const table = grids.map(tableIn).find(Boolean);
+  const named = job.answers?.sheets?.find(({ id }) => id === table?.id);
+  if (!named) offer?.([redactedText(lines)]);
+
+  const reading = readLines(lines, job.today, job.answers);
+  const sheet = table && { ...describeSheet(table), ...named };
+  if (sheet && (!reading || (tookNothing(reading) && !docTypeOfColumns(sheet.columns))))
+    return { docType: 'unplacedSheet', ...sheet };
+  const listsAssets =
+    reading && ['trade', 'holding'].includes(DOCUMENT_KINDS[reading.docType].rows);
+  return reading && (named || listsAssets) ? { ...reading, sheet } : reading;
+}

@@ -1,0 +1,11 @@
+import type { Day } from '@kesedar/core/calendar';
+import type { Habits } from './issuers/habits';
+import type { Line } from './layout/lines';
+import type { Style } from './layout/style';
+
+/** A document's lines, with what has been decided for all of them. */
+export interface Source extends Style {
+  lines: readonly Line[];
+  habits: Habits;
+  today: Day;
+}

@@ -1,0 +1,47 @@
+// A tax or commission that has a row of its own, under the trades that it is for.
+import type { TradeRow } from '@kesedar/core/document';
+import { toKurus } from '@kesedar/core/money';
+import { sumBy } from 'es-toolkit';
+import { withoutDates } from '../layout/dates';
+import { findFigures, kurusOf, looksLikeMoney } from '../layout/figures';
+import type { Row } from '../layout/rows';
+import { isMetal } from './metals';
+import { printedIn } from './printed';
+import type { ListContext } from './row';
+import type { TradeKey } from './words';
+
+/** Withholding is on the last sale, exchange tax on the last metal bought, commission on the day. */
+function chargedAmong(trades: TradeRow[], { folded }: Row<TradeKey>) {
+  if (folded.includes('stopaj')) return trades.filter(({ side }) => side === 'sell').slice(-1);
+  if (!folded.includes('vergisi')) return trades;
+  const isExchangeTax = folded.includes('kambiyo');
+  return trades
+    .filter(({ side, symbol }) => isExchangeTax && side === 'buy' && isMetal(symbol))
+    .slice(-1);
+}
+
+/** Adds the row's amount to the fees of that day's trades, by their size. False if it is for none. */
+export function chargeTo(
+  sameDay: TradeRow[],
+  row: Row<TradeKey>,
+  { table, countsGrams }: ListContext
+) {
+  const trades = chargedAmong(sameDay, row);
+  const { plainest } = printedIn(row, table, false);
+  const money = findFigures(withoutDates(row.folded)).filter(looksLikeMoney);
+  const figure =
+    plainest.amount ??
+    plainest.total ??
+    money.find(({ sign }) => sign === 'minus' || money.length === 1);
+  let charge = figure && kurusOf(figure);
+  if (!charge || countsGrams || trades.length === 0) return false;
+
+  let traded = sumBy(trades, ({ amount }) => toKurus(amount));
+  for (const trade of trades) {
+    const share = Math.round(charge * (toKurus(trade.amount) / traded));
+    trade.fee = (toKurus(trade.fee ?? 0) + share) / 100;
+    charge -= share;
+    traded -= toKurus(trade.amount);
+  }
+  return true;
+}

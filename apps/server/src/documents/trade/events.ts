@@ -1,0 +1,62 @@
+// Reads one row of a table as a dividend, a bonus issue or a split.
+import { tradeAddsUp, tradeEventSchema, type TradeEvent } from '@kesedar/core/document';
+import { toDecimal } from '@kesedar/core/money';
+import { sumBy } from 'es-toolkit';
+import { isFromPicture } from '../doubt';
+import type { Row } from '../layout/rows';
+import { numberOf, type PrintedTrade } from './numbers';
+import { printedIn } from './printed';
+import { subjectOf, type ListContext } from './row';
+import type { TradeKey } from './words';
+
+export interface FoundEvent {
+  event: TradeEvent;
+  doubtful: boolean;
+}
+
+function dividendOf(printed: PrintedTrade, { decimalMark }: ListContext) {
+  const [quantity, unitPrice, amount, total] = [
+    printed.quantity,
+    printed.unitPrice,
+    printed.amount,
+    printed.total,
+  ].map((figure) => numberOf(figure, decimalMark));
+  const tax = sumBy(printed.fees, (figure) => numberOf(figure, decimalMark) ?? 0);
+  const gives = (gross: number) =>
+    quantity && unitPrice ? tradeAddsUp({ quantity, unitPrice, amount: gross }) : undefined;
+
+  if (total)
+    return { net: total, doubtful: Math.abs((amount || total + tax) - tax - total) > 0.015 };
+  if (!amount) return { net: (quantity ?? 0) * (unitPrice ?? 0) - tax, doubtful: false };
+  if (gives(amount + tax)) return { net: amount, doubtful: false };
+  // Beside a tax, only quantity × price tells whether an amount is before or after it.
+  return { net: amount - tax, doubtful: !(gives(amount) ?? tax === 0) };
+}
+
+const PERCENT = /% ?(\d[\d,]*)|(\d[\d,]*) ?%/;
+
+export function readEvent(
+  row: Row<TradeKey>,
+  kind: TradeEvent['kind'],
+  context: ListContext
+): FoundEvent | undefined {
+  const { plainest } = printedIn(row, context.table, false);
+  function found(terms: object, doubtful: boolean) {
+    const { data: event } = tradeEventSchema.safeParse({ ...subjectOf(row, context), ...terms });
+    return event && { event, doubtful: doubtful || isFromPicture(row) };
+  }
+  if (kind === 'dividend') {
+    const { net, doubtful } = dividendOf(plainest, context);
+    const isTakenBack = (plainest.total ?? plainest.amount)?.sign === 'minus';
+    return found({ kind, amount: Number(toDecimal(net, 2)) }, doubtful || isTakenBack);
+  }
+  const quantity = numberOf(plainest.quantity, context.decimalMark);
+  // A split's quantity may be the units added, the units afterwards or the ratio.
+  if (quantity)
+    return found(
+      { kind: 'bonus', quantity },
+      kind === 'split' || plainest.quantity?.sign === 'minus'
+    );
+  const percent = Number(PERCENT.exec(row.folded)?.slice(1).join('').replace(',', '.'));
+  return found({ kind: 'split', factor: 100 + percent, divisor: 100 }, false);
+}

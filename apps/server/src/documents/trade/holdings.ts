@@ -1,0 +1,111 @@
+// A list of what is held: a code, a quantity and perhaps an average cost on each row.
+import {
+  holdingRowSchema,
+  tradeAddsUp,
+  type HoldingListReading,
+  type HoldingRow,
+  type LeftOut,
+} from '@kesedar/core/document';
+import { Big, toDecimal } from '@kesedar/core/money';
+import { isFromPicture } from '../doubt';
+import { findDates, toDay } from '../layout/dates';
+import { hasColumn, type Table } from '../layout/headers';
+import { joinCells } from '../layout/lines';
+import { inColumn, leaveOut, rowsOf, type Row } from '../layout/rows';
+import type { Source } from '../source';
+import { assetOf, bankOf, currencyOf } from './assets';
+import { numberOf } from './numbers';
+import { figuresByRole } from './printed';
+import { wordedSide, wordingOf } from './row';
+import { isTotal, listsHoldings, tradeTables } from './tables';
+import type { TradeKey } from './words';
+
+const factorBetween = (one: number, other: number) => Math.max(one / other, other / one);
+
+function costOf(row: Row<TradeKey>, table: Table<TradeKey>, { decimalMark }: Source) {
+  const figures = new Map(figuresByRole(row, table).filter(([, figure]) => figure));
+  const of = (role: TradeKey) => numberOf(figures.get(role), decimalMark) || undefined;
+  const quantity = figures.get('quantity')?.sign === 'minus' ? undefined : of('quantity');
+  if (!quantity) return {};
+  const each = (total?: number) => total && Number(toDecimal(new Big(total).div(quantity), 6));
+  const heading = (wanted: TradeKey) =>
+    table.columns.find(({ role }) => role === wanted)?.folded ?? '';
+
+  // A bare "Fiyat" may be today's price, and a bare "Maliyet" the cost of all the units.
+  const isPaid = /ort|alis|purchase/.test(heading('unitPrice'));
+  const [cost, total] = [of('unitCost') ?? (isPaid ? of('unitPrice') : undefined), of('totalCost')];
+  const today = of('marketPrice') ?? each(of('marketValue')) ?? of('unitPrice');
+  const isTotal =
+    cost &&
+    today &&
+    !total &&
+    /^(?:maliyet|cost)\b(?! fiyat| price)/.test(heading('unitCost')) &&
+    factorBetween(cost / quantity, today) < factorBetween(cost, today);
+  return {
+    quantity,
+    unitCost: (isTotal ? each(cost) : cost) ?? each(total) ?? of('unitPrice'),
+    doubtful:
+      cost && total
+        ? !tradeAddsUp({ quantity, unitPrice: cost, amount: total })
+        : Boolean(isTotal) ||
+          (!cost &&
+            !total &&
+            (['unitPrice', 'unitCost', 'totalCost'] as const).some((role) =>
+              hasColumn(table, role)
+            )),
+  };
+}
+
+export function readHoldings(tables: Table<TradeKey>[], source: Source) {
+  const held: { row: HoldingRow; doubtful?: boolean }[] = [];
+  const leftOut: LeftOut[] = [];
+  /** Rows with a date or a side are trades, under headings that are not known. */
+  let trades = 0;
+  for (const table of tables.filter(listsHoldings)) {
+    const rows = rowsOf(
+      table,
+      (line) => /\d/.test(table.positioned ? inColumn([line], 'quantity').text : line.text),
+      isTotal
+    );
+    for (const row of rows.filter(({ text }) => /\d/.test(text))) {
+      const { doubtful, ...numbers } = costOf(row, table, source);
+      const { data } = holdingRowSchema.safeParse({
+        line: row.lines[0]?.number,
+        ...assetOf(row, table),
+        ...numbers,
+        bank: bankOf(row),
+        currency: currencyOf(row, table),
+      });
+      const isNote = isTotal(row) || (!data && row.lines.every(({ cells }) => cells.length === 1));
+      if (data && !isNote) held.push({ row: data, doubtful: doubtful || isFromPicture(row) });
+      else leftOut.push(leaveOut(row, isNote ? 'not_a_transaction' : 'unreadable'));
+      if (
+        data &&
+        !isNote &&
+        (findDates(row.folded).length > 0 || wordedSide(row, wordingOf(row, table)))
+      )
+        trades += 1;
+    }
+  }
+  return { held: trades > 0 ? [] : held, leftOut };
+}
+
+export function readHoldingList(source: Source): HoldingListReading | undefined {
+  const tables = tradeTables(source.lines);
+  // A shop's receipt also lists names and quantities.
+  const isAboutAssets = (table: Table<TradeKey>) =>
+    hasColumn(table, 'unitCost') || !table.columns.some(({ folded }) => folded.includes('urun'));
+  const { held, leftOut } = readHoldings(tables.filter(isAboutAssets), source);
+  const opening = joinCells(tables[0]?.lines ?? []).folded;
+  if (held.length === 0 || opening.includes('dekont')) return undefined;
+  return {
+    docType: 'holdingList',
+    otherLast4: [],
+    fields: { asOf: toDay(findDates(opening).at(-1), source.dateOrder) },
+    rows: held.map(({ row }) => row),
+    leftOut,
+    warnings: held.flatMap(({ doubtful }, row) =>
+      doubtful ? ({ code: 'doubtful', row } as const) : []
+    ),
+  };
+}

@@ -1,0 +1,64 @@
+// Which gold or silver a text names.
+import type { Asset } from '@kesedar/core/document';
+import { uniq } from 'es-toolkit';
+import { vocabulary } from '../layout/phrases';
+
+/** Codes count before names. GMSTR and ALTIN.S1 are securities, and "Altın/Gümüş" is a heading. */
+export function metalsIn(folded: string) {
+  const named =
+    folded.match(/\b(?:xau|xag|gms(?!tr\b)|alt(?= ?\(gr))/g) ??
+    folded
+      .replace(/altin ?(?:[/-]|ve) ?gumus/g, '')
+      .match(/\b(?:alt[il ]?n[il]?|gumus|gold|silver)\b(?!\.s1)/g);
+  return uniq(named?.map((name) => (/^(?:xag|gms|gumus|silver)/.test(name) ? 'XAG' : 'XAU')) ?? []);
+}
+
+export const metalIn = (folded: string) => metalsIn(folded)[0];
+
+export const isMetal = (symbol: string) => symbol === 'XAU' || symbol === 'XAG';
+
+const COIN = '( altın(ı)?| lira| ziynet| coin)';
+
+const pieceTerms = vocabulary({
+  'quarter-gold': ['çeyrek', 'quarter coin'],
+  'half-gold': [`yarım${COIN}`, '^yarIm$', 'half coin'],
+  'full-gold': [`tam${COIN}`, 'full coin'],
+  'quarter-gold-old': ['eski( tarihli)? çeyrek'],
+  'half-gold-old': ['eski( tarihli)? yarım'],
+  'full-gold-old': ['eski( tarihli)? tam'],
+  'ata-gold': [`(ata|cumhuriyet)${COIN}`],
+  'resat-gold': [`reşat${COIN}`],
+  'gremse-gold': ['gremse'],
+});
+const BY_CARAT = new Map([
+  ['22', 'bracelet-22k'],
+  ['18', 'gold-18k'],
+  ['14', 'gold-14k'],
+]);
+
+/** The instruments of the coins and jewellery named. A coin is 22 carat too, and stays a coin. */
+export function piecesIn(folded: string): string[] {
+  const coins = pieceTerms(folded).map(({ key }) => key);
+  const isBracelet = /\bbilezi[kg]|\bbracelet/.test(folded);
+  const carats = folded.match(/\b\d\d(?= ?(?:ayar|carat))/g) ?? (isBracelet ? ['22'] : []);
+  const jewellery = carats.flatMap((carat) => BY_CARAT.get(carat) ?? []);
+  return uniq([...coins, ...(isBracelet || coins.length === 0 ? jewellery : [])]);
+}
+
+export function metalAsset(folded: string, metal = metalIn(folded)): Asset | undefined {
+  const [piece] = metal === 'XAG' ? [] : piecesIn(folded);
+  if (piece) return { symbol: 'XAU', instrumentId: piece, physical: true };
+  if (!metal) return undefined;
+  return {
+    symbol: metal,
+    instrumentId: metal === 'XAU' ? 'gram-gold' : 'gram-silver',
+    physical: /\b(?:fiziki|fiziksel|kulce|physical)\b/.test(folded) || undefined,
+  };
+}
+
+const METAL_WORD =
+  /\b(?:xau|xag|gms|alt|altini?|gumus|gold|silver|gram|gr|has|fiziki|fiziksel|physical|kulce|hesabi|eski|yeni|tarihli|ceyrek|yarim|tam|ata|lira|ziynet|cumhuriyet|resat|gremse|ayar|bilezik|quarter|half|full|coin|carat|bracelet|tl|try|\d\d(?= ?(?:ayar|carat)))\b/g;
+
+/** For a cell that holds one name. "Koza Altın" and "Altın Fonu" say more than a metal. */
+export const onlyMetalIn = (folded: string) =>
+  /[a-z\d]/.test(folded.replace(METAL_WORD, '')) ? undefined : metalAsset(folded);
