@@ -62,3 +62,16 @@ export const card = [
     instalments: 3,
   }),
 ];
+
+/** 28,060.70 a month on the 28th. One is paid, which leaves 998,839.30. */
+export const mortgage = loan(1, {
+  id: 'mortgage',
+  kind: 'housing',
+  principal: 1_000_000_00,
+  monthlyRate: '2.69',
+  termMonths: 120,
+  startDate: '2026-11-28',
+  reminderDay: 28,
+  kkdf: '0',
+  bsmv: '0',
+});

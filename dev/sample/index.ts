@@ -1,4 +1,5 @@
 import type { Day } from '@kesedar/core/calendar';
+import { sampleBelongings } from './belongings';
 import { sampleDebts } from './debts';
 import { samplePortfolio } from './portfolio';
 
@@ -8,4 +9,5 @@ export const SAMPLE_ADDRESS = 'demo@kesedar.test';
 export const sampleRecords = (today: Day, moving: boolean) => [
   ...samplePortfolio(today, moving),
   ...sampleDebts(today),
+  ...sampleBelongings(today),
 ];

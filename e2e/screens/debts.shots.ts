@@ -1,11 +1,11 @@
-import { card, loan, NOW, overdraft } from '../debts.records';
+import { card, loan, mortgage, NOW, overdraft } from '../debts.records';
 import { fill, inEveryAppearance, openWith, see, tap } from '../support';
 
 const starting = (words) => new RegExp(`^${words}`);
 
 inEveryAppearance(
   'debts',
-  async ({ page, words: { common, debts, loans, overdrafts, reminders, worth }, shoot }) => {
+  async ({ page, words: { common, debts, loans, overdrafts, reminders }, shoot }) => {
     await page.clock.setSystemTime(NOW);
     await page.goto('/debts');
     await see(page, debts.empty.title);
@@ -19,6 +19,8 @@ inEveryAppearance(
       [loans.form.startDate]: '2026-10-20',
       [loans.form.term]: '12',
     });
+    await tap(page, loans.form.matchBank);
+    await fill(page, { [loans.form.firstDueDate]: '2027-01-20' });
     await shoot('loan-form', { tall: true });
 
     await openWith(page, [...card, ...loan(2), ...overdraft], '/debts');
@@ -47,10 +49,7 @@ inEveryAppearance(
     await page.goto('/loan/loan/instalment?no=3');
     await see(page, loans.row.madeOf);
     await shoot('loan-instalment');
-    await page.goto('/');
-    await see(page, worth.title);
-    await shoot('net-worth');
-    await tap(page, common.tabs.settings, 'tab');
+    await page.goto('/settings');
     await tap(page, starting(reminders.coming));
     await shoot('reminders');
   }
@@ -76,3 +75,29 @@ inEveryAppearance('debts, long and overdue', async ({ page, words: { debts, loan
   await tap(page, starting(loans.closing.title));
   await shoot('loan-closing');
 });
+
+inEveryAppearance(
+  'debts, paid ahead',
+  async ({ page, words: { common, loans, overdrafts }, shoot }) => {
+    await page.clock.setSystemTime(NOW);
+    await openWith(page, [...mortgage, ...overdraft], '/loan/mortgage');
+    await tap(page, starting(loans.closing.title));
+    await fill(page, { [loans.closing.amount]: '200000' });
+    await tap(page, loans.closing.confirm);
+    await see(page, loans.short.title);
+    await shoot('loan-closing-short');
+    await tap(page, loans.prepay.title);
+    await see(page, loans.prepay.toPay);
+    await shoot('loan-prepayment', { tall: true });
+    await tap(page, common.save);
+    await tap(page, starting(loans.closing.title));
+    await tap(page, loans.closing.confirm);
+    await see(page, loans.remaining, loans.chart);
+    await shoot('loan-closed', { tall: true });
+
+    await page.goto('/overdraft/kmh/movement?kind=interestAdded');
+    await fill(page, { [common.amount]: '1390' });
+    await see(page, overdrafts.after);
+    await shoot('overdraft-interest');
+  }
+);

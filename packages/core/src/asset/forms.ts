@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Day } from '../calendar';
 import { dayField, kurusField, labelField, optionalField } from '../form';
-import { put, repeatableId, type Write } from '../record';
+import { put, repeatableId, type FieldsOf, type Write } from '../record';
 import { ASSET_KINDS } from './records';
 
 export const assetForm = z.object({
@@ -20,7 +20,13 @@ export const newAssetForm = (today: Day) => assetForm.extend(estimateForm(today)
 
 export const planNewAsset = (
   id: string,
-  { kind, name, value, stateShare, date }: z.output<ReturnType<typeof newAssetForm>>
+  {
+    kind,
+    name,
+    value,
+    stateShare,
+    date,
+  }: FieldsOf<'Asset'> & Omit<FieldsOf<'AssetEstimate'>, 'assetId'>
 ): Write[] => [
   put('Asset', { id, kind, name }),
   put('AssetEstimate', {
