@@ -47,7 +47,7 @@ test('the history chart is full at once and ends at the live total', async ({ pa
   await tap(page, /^Hide amounts/);
   await expect(chart).not.toHaveAccessibleName(/\$\d/);
 
-  await page.route(/\/(quotes|history)\b/, (route) => route.abort());
+  await page.route(/\/(quotes|closes)\b/, (route) => route.abort());
   await page.reload();
   await expect(chart).toBeVisible();
 });

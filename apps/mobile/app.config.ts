@@ -41,6 +41,7 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-sqlite',
+    'expo-background-task',
     // Built with Xcode 27, an app without the scene life cycle stops at launch.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-localization', { supportedLocales: ['tr', 'en'] }],
@@ -67,7 +68,7 @@ const config: ExpoConfig = {
   ],
 };
 
-// Reminders are local, so the push entitlement that expo-notifications adds is not needed.
+// Reminders and alerts are local, so the push entitlement that expo-notifications adds is not needed.
 const withoutPush: ConfigPlugin = (app) =>
   withEntitlementsPlist(app, (entitlements) => {
     delete entitlements.modResults['aps-environment'];

@@ -1,4 +1,4 @@
-import { istanbulDay } from '@kesedar/core/calendar';
+import { DAY_MS, istanbulDay } from '@kesedar/core/calendar';
 import { sampleRecords } from '../../dev/sample';
 import { control, expect, field, inEveryAppearance, openWith, see, tap } from '../support';
 import { newEmail, signInAs } from '../support/account';
@@ -37,6 +37,21 @@ inEveryAppearance('markets', async ({ page, words: { markets, common }, shoot })
   await shoot('markets-offline', { tall: true });
 });
 
+inEveryAppearance('stocks and funds', async ({ page, words: { markets }, shoot }) => {
+  await openWith(page, sampleRecords(istanbulDay(Date.now()), false), '/markets');
+  await see(page, markets.sections.stock);
+  await shoot('markets-held', { tall: true });
+  for (const kind of ['stock', 'fund']) {
+    await tap(page, markets.chips[kind], 'radio');
+    await see(page, markets.securities.gainers);
+    await shoot(`markets-${kind}s`);
+  }
+  await page.goto('/instrument/stock:FROTO');
+  await tap(page, markets.ranges['5Y'], 'radio');
+  await expect(page.getByRole('img', { name: /₺/ })).toBeVisible();
+  await shoot('instrument-split');
+});
+
 inEveryAppearance(
   'history chart',
   async ({ page, stack, words: { markets, common, history }, shoot }) => {
@@ -54,5 +69,13 @@ inEveryAppearance(
     await shoot('history-all');
     await tap(page, markets.ranges['1M'], 'radio');
     await shoot('history-month');
+
+    await page.route('**/closes', (route) => route.abort());
+    await page.route('**/sync', (route) => route.abort());
+    await page.clock.setFixedTime(Date.now() + 6 * DAY_MS);
+    await page.reload();
+    await tap(page, markets.ranges['1M'], 'radio');
+    await see(page, common.retry);
+    await shoot('history-incomplete');
   }
 );

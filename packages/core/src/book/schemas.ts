@@ -1,3 +1,4 @@
+import { priceAlertSchema } from '../alert';
 import { assetEstimateSchema, assetSchema } from '../asset';
 import { cardSchema, cardSpendSchema, cardStatementSchema } from '../card';
 import { importBatchSchema } from '../document';
@@ -24,6 +25,7 @@ export const RECORD_SCHEMAS: RecordSchemas = {
   PersonRepayment: personRepaymentSchema,
   Asset: assetSchema,
   AssetEstimate: assetEstimateSchema,
+  PriceAlert: priceAlertSchema,
   ImportBatch: importBatchSchema,
   PortfolioSnapshot: portfolioSnapshotSchema,
 };
@@ -46,6 +48,7 @@ export const PARENT_FIELDS: { [E in Entity]: readonly (keyof FieldsOf<E>)[] } = 
   PersonRepayment: ['debtId'],
   Asset: [],
   AssetEstimate: ['assetId'],
+  PriceAlert: [],
   ImportBatch: [],
   PortfolioSnapshot: [],
 };

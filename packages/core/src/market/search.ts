@@ -1,18 +1,28 @@
 import { sortBy } from 'es-toolkit';
 import type { Instrument } from '../api';
 import { foldText } from '../text';
+import { bankOf, instrumentOf, metalOf } from './instrument';
+
+type Named = Instrument & { englishName?: string };
+
+const textOf = ({ symbol, name, englishName = '' }: Named) =>
+  foldText(` ${symbol} ${name} ${englishName}`);
+
+/** A bank's metal is found only by naming the bank, or "altın" would list every bank. */
+function termsOf(entry: Named) {
+  if (!bankOf(entry.id)) return { code: foldText(entry.symbol), text: textOf(entry) };
+  const bank = foldText(` ${entry.name} ${entry.name.replaceAll(' ', '')}`);
+  return { code: '', text: bank + textOf(instrumentOf(`gram-${metalOf(entry.id)}`)), bank };
+}
 
 /**
  * Folds a catalogue once and returns its search. The exact code comes first, then codes that start
  * with the query, then names whose words do, then any other match. Ties keep the catalogue's order.
  */
-export function instrumentSearch<Entry extends Instrument & { englishName?: string }>(
-  catalogue: readonly Entry[]
-) {
+export function instrumentSearch<Entry extends Named>(catalogue: readonly Entry[]) {
   const index = catalogue.map((entry) => ({
     entry,
-    code: foldText(entry.symbol),
-    text: foldText(` ${entry.symbol} ${entry.name} ${entry.englishName ?? ''}`),
+    ...termsOf(entry),
   }));
   return (query: string) => {
     const typed = foldText(query).trim();
@@ -23,6 +33,7 @@ export function instrumentSearch<Entry extends Instrument & { englishName?: stri
     };
     const matches = index
       .filter(({ text }) => words.every((word) => text.includes(word)))
+      .filter(({ bank }) => !bank || words.some((word) => bank.includes(` ${word}`)))
       .map(({ entry, code, text }, place) => ({ entry, rank: rankOf(code, text), place }));
     return sortBy(matches, ['rank', 'place']).map(({ entry }) => entry);
   };

@@ -18,6 +18,7 @@ export const ENTITIES = [
   'PersonRepayment',
   'Asset',
   'AssetEstimate',
+  'PriceAlert',
   'ImportBatch',
   'PortfolioSnapshot',
 ] as const;

@@ -1,6 +1,7 @@
 export { fetchDayRates, historyQuery, stockActionsQuery } from './api/past';
 export { recallQuotes, refreshPrices } from './api/quotes';
 export { digitsOf, EVERY_RANGE } from './model/appearance';
+export { instrumentNames } from './model/names';
 export { useCatalogue, useInstrumentNames } from './model/useCatalogue';
 export { useDailyCloses } from './model/useDailyCloses';
 export { useDateAxis } from './model/useDateAxis';

@@ -4,3 +4,4 @@ export * from './navigation';
 export * from './presence';
 export * from './queryClient';
 export * from './useBackKey';
+export * from './useIsNarrow';

@@ -4,7 +4,7 @@ import { i18n } from '../i18n';
 import type { Message, Notifier } from './types';
 
 /** On Android the user can silence each on its own. */
-const CHANNEL_NAMES = { payments: 'reminders:channel', prices: 'markets:alerts.title' } as const;
+const CHANNEL_NAMES = { payments: 'reminders:channel', prices: 'alerts:title' } as const;
 
 // Without a handler, a reminder that rings while the app is open is not shown.
 Notifications.setNotificationHandler({

@@ -1,11 +1,11 @@
 import type { Instrument } from '@kesedar/core/api';
-import { bankOf, BUILT_IN_INSTRUMENTS, instrumentOf, isSecurity, LIRA } from '@kesedar/core/market';
-import { holdingKeyOf } from '@kesedar/core/portfolio';
+import { BUILT_IN_INSTRUMENTS, isSecurity, LIRA } from '@kesedar/core/market';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import { useFormat } from '~/shared/format';
 import { catalogueQuery } from '../api/catalogue';
 import { indexedBy } from './indexedBy';
+import { instrumentNames } from './names';
 
 const byId = indexedBy(({ id }: Instrument) => id);
 
@@ -24,12 +24,8 @@ export function useInstrumentNames() {
   const listed = byId(useQuery({ ...catalogueQuery, enabled: false }).data?.body);
   return useCallback(
     (id: string): { title: string; subtitle?: string } => {
-      const nameOf = (of: string) => {
-        const { name, englishName = name } = instrumentOf(of);
-        return language === 'tr' ? name : englishName;
-      };
-      if (isSecurity(id)) return { title: nameOf(id), subtitle: listed.get(id)?.name };
-      return { title: nameOf(id), subtitle: bankOf(id) && nameOf(holdingKeyOf(id).instrumentId) };
+      const names = instrumentNames(id, language);
+      return isSecurity(id) ? { ...names, subtitle: listed.get(id)?.name } : names;
     },
     [language, listed]
   );

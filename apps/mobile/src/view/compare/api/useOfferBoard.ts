@@ -1,10 +1,8 @@
 import { MINUTE_MS } from '@kesedar/core/calendar';
-import { offerBoardSchema, parseOfferSeriesId, type OfferBoard } from '@kesedar/core/offer';
+import type { OfferBoard } from '@kesedar/core/offer';
 import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { getChecked } from '~/shared/api';
-import { cachedQuery } from '~/shared/db';
-import { queryClient } from '~/shared/lib';
+import { offerBoardQuery } from '~/entity/offer';
 import { newestTime } from '../model/offerTimes';
 
 const WHILE_ARRIVING_MS = 5000;
@@ -18,18 +16,9 @@ const isArriving = (board: OfferBoard | undefined, tries: number) =>
     ? tries < MOST_TRIES_FOR_FIRST_OFFERS
     : Math.abs(Date.now() - newestTime(board.offers)) < 2 * WHILE_ARRIVING_MS);
 
-/** The charts are refreshed with the list, so that their lines end at the prices shown. */
-async function loadBoard() {
-  const board = await getChecked('/offers/board', offerBoardSchema);
-  void queryClient.invalidateQueries({
-    predicate: ({ queryKey }) => queryKey.some((part) => parseOfferSeriesId(String(part))),
-  });
-  return board;
-}
-
 export const useOfferBoard = () =>
   useQuery({
-    ...cachedQuery(['offers'], loadBoard),
+    ...offerBoardQuery,
     enabled: useIsFocused(),
     refetchInterval: ({ state }) =>
       isArriving(state.data, state.dataUpdateCount) ? WHILE_ARRIVING_MS : MINUTE_MS,

@@ -1,7 +1,7 @@
 import { signOf, toDecimal, type Decimal } from '@kesedar/core/money';
-import { GOLD_PRODUCTS, type ProductKey } from '@kesedar/core/offer';
-import { upperFirst } from 'es-toolkit';
+import type { ProductKey } from '@kesedar/core/offer';
 import { useTranslation } from 'react-i18next';
+import { productNames } from '~/entity/offer';
 import { useFormat } from '~/shared/format';
 
 export function useOfferWords() {
@@ -13,20 +13,7 @@ export function useOfferWords() {
     format,
     wholeLira,
     aGram: (price: Decimal) => t('perGram', { price: wholeLira(price) }),
-
-    namesOf(productKey: ProductKey) {
-      const { coin, grams } = GOLD_PRODUCTS[productKey];
-      if (coin) {
-        const inSentence = t(`coin.${coin}`);
-        return { chip: t(`coinChip.${coin}`), title: upperFirst(inSentence), inSentence };
-      }
-      const weight = { grams: format.number(grams, { decimals: 0, maxDecimals: 1 }) };
-      return {
-        chip: t('grams', weight),
-        title: t('barTitle', weight),
-        inSentence: t('bar', weight),
-      };
-    },
+    namesOf: (productKey: ProductKey) => productNames(productKey, format),
 
     /** Its side goes by the figure as shown, so that nothing reads "0% over". */
     difference(percent: Decimal) {

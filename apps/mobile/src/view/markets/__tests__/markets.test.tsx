@@ -100,3 +100,44 @@ test("a stock's chart has no step at a split, and names its dates, high and low"
   expect(chart).toHaveTextContent('8 DecToday6 Jan₺310.00₺140.00');
   expect(screen.getByText('Prices before a split are in today’s shares.')).toBeOnTheScreen();
 });
+
+test("Stocks lists favourites and the day's movers, with one request for their small charts", async () => {
+  const none = { gainers: [], losers: [] };
+  const stocks = {
+    gainers: [quote('stock:ASELS', 110, 110, 100)],
+    losers: [quote('stock:SASA', 9, 9, 10)],
+  };
+  const dayLines = jest.fn(({ params }) =>
+    params.ids.split(',').map((instrumentId) => ({ instrumentId, prices: [1, 2] }))
+  );
+  await openApp({ url: '/markets', settings: { favourites: ['stock:THYAO', 'usd'] }, replies });
+  await tap('Stocks', 'radio');
+  expect(await screen.findByText('The day’s movers could not be loaded.')).toBeOnTheScreen();
+
+  serve({ ...replies, '/movers': { stocks, funds: none }, '/day-lines': dayLines });
+  await tap('Retry');
+  expect(await screen.findByRole('button', { name: /ASELS/ })).toHaveTextContent(
+    /110\.00↑ 10\.00%/
+  );
+  expect(await screen.findByRole('button', { name: /300\.00/ })).toHaveTextContent(
+    /^THYAOTürk Hava/
+  );
+  expect(await screen.findAllByTestId('day-line', { includeHiddenElements: true })).toHaveLength(3);
+  expect(dayLines).toHaveBeenCalledTimes(1);
+});
+
+test("search finds a bank's gold, and a bank out of hours says so", async () => {
+  const night = { ...quote('bank:garanti-bbva:gold', 3000, 3600), outOfHours: true };
+  const quotes = (request) => [night, ...replies['/quotes'](request)];
+  await openApp({ url: '/markets', replies: { ...replies, '/quotes': quotes } });
+  expect(await screen.findByRole('button', { name: /Garanti/ })).toHaveTextContent(/Out of hours/);
+  expect(screen.getByRole('button', { name: /Akbank/ })).not.toHaveTextContent(/Out of hours/);
+
+  await tap('Search');
+  await enter('Search by name or code', 'altın');
+  await screen.findByText('Gram gold');
+  expect(screen.queryByText('Garanti BBVA')).toBeNull();
+  await enter('Search by name or code', 'garanti altın');
+  await tap(/Garanti BBVA/);
+  expect(await screen.findByText(/^Spreads are wider/)).toBeOnTheScreen();
+});

@@ -1,11 +1,12 @@
 import type { Instrument } from '@kesedar/core/api';
-import { instrumentSearch, isSecurity } from '@kesedar/core/market';
+import { bankOf, instrumentOf, instrumentSearch, isSecurity } from '@kesedar/core/market';
 import { clsx } from 'clsx';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { List, Notice, SearchBox, Text } from '~/shared/ui';
 import { useCatalogue } from '../../model/useCatalogue';
+import { useQuotes } from '../../model/useQuotes';
 import { useWithUsStocks } from '../../model/useWithUsStocks';
 import { InstrumentRow } from './InstrumentRow';
 
@@ -13,6 +14,8 @@ interface InstrumentSearchProps {
   onPick: (instrument: Instrument) => unknown;
   filter?: (instrument: Instrument, query: string) => boolean;
   autoFocus?: boolean;
+  /** Also finds the banks' gold and silver. */
+  banks?: boolean;
   /** Between the field and the list, until something is typed. */
   header?: ReactNode;
   footer?: (query: string, found: boolean) => ReactNode;
@@ -23,6 +26,7 @@ export function InstrumentSearch({
   onPick,
   filter,
   autoFocus,
+  banks,
   header,
   footer,
 }: InstrumentSearchProps) {
@@ -30,7 +34,13 @@ export function InstrumentSearch({
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
   const catalogue = useCatalogue();
-  const search = useMemo(() => instrumentSearch(catalogue), [catalogue]);
+  const quotes = useQuotes();
+  // As one text, so that a price refresh does not index the catalogue again.
+  const bankIds = banks ? [...quotes.keys()].filter(bankOf).sort().join() : '';
+  const search = useMemo(
+    () => instrumentSearch([...bankIds.split(',').filter(bankOf).map(instrumentOf), ...catalogue]),
+    [catalogue, bankIds]
+  );
   const matches = useMemo(() => (query ? search(query) : catalogue), [catalogue, search, query]);
   const { all, uncatalogued, isSearching } = useWithUsStocks(matches, query);
   const results = filter ? all.filter((instrument) => filter(instrument, query)) : all;

@@ -203,6 +203,7 @@ export const account = {
     Asset: 'Other assets',
     AssetEstimate: 'Estimates of value',
     ImportBatch: 'Imports',
+    PriceAlert: 'Price alerts',
     PortfolioSnapshot: 'Days of history',
   },
 };

@@ -1,4 +1,5 @@
 export { account } from './account';
+export { alerts } from './alerts';
 export { backup } from './backup';
 export { cards } from './cards';
 export { common } from './common';

@@ -13,6 +13,8 @@ export const markets = {
     metal: 'Metals',
     bazaar: 'Bazaar',
     banks: 'Banks',
+    stock: 'Stocks',
+    fund: 'Funds',
   },
   sections: {
     favourites: 'Favourites',
@@ -20,6 +22,8 @@ export const markets = {
     metal: 'Gold and silver',
     bazaar: 'Grand Bazaar',
     banks: 'Bank gold',
+    stock: 'Your stocks',
+    fund: 'Your funds',
   },
   kinds: {
     currency: 'Currency',
@@ -44,7 +48,7 @@ export const markets = {
     silver: 'Silver',
     bank: 'Bank',
     spread: 'Spread {{percent}}',
-    tax: 'Buying from a bank bears {{rate}} tax, which the last column includes. Selling bears none.',
+    tax: 'Buying from a bank bears {{rate}} tax (the rate since {{from}}), which the last column includes. Selling bears none.',
     sort: 'Sort banks',
     orders: {
       cost: 'Cheapest first',
@@ -52,6 +56,9 @@ export const markets = {
       spread: 'Narrowest spread first',
       name: 'By name',
     },
+    outOfHours: 'Out of hours',
+    outOfHoursHint:
+      'Spreads are wider outside dealing hours. Your holdings follow the market at the last in-hours spread.',
     best: 'Best',
     bestSpread: 'Best spread {{percent}}',
     none: 'No bank prices right now. They are checked again every minute.',
@@ -89,7 +96,15 @@ export const markets = {
     unpriced: 'No price is known for this right now',
     unpricedHint: 'You can still add it to your portfolio and set a price by hand.',
   },
-  alerts: { title: 'Price alerts' },
+  securities: {
+    price: 'Price',
+    held: 'In your portfolio',
+    gainers: 'Top gainers',
+    losers: 'Top losers',
+    search: { stock: 'Search all stocks', fund: 'Search all funds' },
+    noMovers: 'The day’s movers are not known yet.',
+    failed: 'The day’s movers could not be loaded.',
+  },
   converter: {
     title: 'Converter',
     side: 'Buying or selling',

@@ -199,6 +199,7 @@ export const account: typeof english = {
     Asset: 'Diğer varlıklar',
     AssetEstimate: 'Değer tahminleri',
     ImportBatch: 'Belge yüklemeleri',
+    PriceAlert: 'Fiyat alarmları',
     PortfolioSnapshot: 'Portföy geçmişi (gün)',
   },
 };

@@ -15,6 +15,8 @@ export const markets: typeof english = {
     metal: 'Maden',
     bazaar: 'Kapalıçarşı',
     banks: 'Bankalar',
+    stock: 'Hisseler',
+    fund: 'Fonlar',
   },
   sections: {
     favourites: 'Favoriler',
@@ -22,6 +24,8 @@ export const markets: typeof english = {
     metal: 'Altın ve gümüş',
     bazaar: 'Kapalıçarşı',
     banks: 'Banka altını',
+    stock: 'Hisseleriniz',
+    fund: 'Fonlarınız',
   },
   kinds: {
     currency: 'Para birimi',
@@ -47,7 +51,7 @@ export const markets: typeof english = {
     silver: 'Gümüş',
     bank: 'Banka',
     spread: 'Makas {{percent}}',
-    tax: 'Bankadan alırken ödenen {{rate}} kambiyo vergisi son sütuna dahildir. Satarken vergi yoktur.',
+    tax: 'Bankadan alırken ödenen {{rate}} kambiyo vergisi ({{from}} tarihli oran) son sütuna dahildir. Satarken vergi yoktur.',
     sort: 'Bankaları sırala',
     orders: {
       cost: 'Önce en ucuz',
@@ -55,6 +59,9 @@ export const markets: typeof english = {
       spread: 'Önce en dar makas',
       name: 'Ada göre',
     },
+    outOfHours: 'Mesai dışı',
+    outOfHoursHint:
+      'İşlem saatleri dışında makas açılır. Varlıklarınız mesai içindeki son makasla piyasayı izler.',
     best: 'En iyi',
     bestSpread: 'En dar makas {{percent}}',
     none: 'Şu an banka fiyatı yok. Dakikada bir yeniden kontrol edilir.',
@@ -92,7 +99,15 @@ export const markets: typeof english = {
     unpriced: 'Şu an fiyat bilgisi yok',
     unpricedHint: 'Yine de portföyünüze ekleyip fiyatını kendiniz girebilirsiniz.',
   },
-  alerts: { title: 'Fiyat alarmları' },
+  securities: {
+    price: 'Fiyat',
+    held: 'Portföyünüzde',
+    gainers: 'En çok yükselenler',
+    losers: 'En çok düşenler',
+    search: { stock: 'Tüm hisselerde ara', fund: 'Tüm fonlarda ara' },
+    noMovers: 'Günün yükselen ve düşenleri henüz belli değil.',
+    failed: 'Günün yükselen ve düşenleri yüklenemedi.',
+  },
   converter: {
     title: 'Çevirici',
     side: 'İşlem yönü',

@@ -1,17 +1,10 @@
-import {
-  GOLD_PRODUCTS,
-  PAYMENT_METHODS,
-  PRODUCT_KEYS,
-  type PaymentMethod,
-  type ProductKey,
-} from '@kesedar/core/offer';
+import { GOLD_PRODUCTS, PAYMENT_METHODS, PRODUCT_KEYS } from '@kesedar/core/offer';
 import { partition } from 'es-toolkit';
-import { useState } from 'react';
 import { View } from 'react-native';
-import { useIsOnline } from '~/shared/lib';
+import { useIsOnline, useIsNarrow } from '~/shared/lib';
 import { Chips, ErrorState, PillSwitch, Screen, Skeleton, TabHeader } from '~/shared/ui';
 import { useOfferBoard } from '../../api/useOfferBoard';
-import { useIsNarrow } from '../../model/useIsNarrow';
+import { useMethodChoice, useProductChoice } from '../../model/useChoice';
 import { useOfferWords } from '../../model/useOfferWords';
 import { Ranking } from '../Ranking';
 
@@ -20,8 +13,8 @@ const CHIP_ORDER = partition(PRODUCT_KEYS, (key) => Number(GOLD_PRODUCTS[key].gr
 
 export function CompareView() {
   const { t, namesOf } = useOfferWords();
-  const [productKey, setProductKey] = useState<ProductKey>('bar-1g');
-  const [method, setMethod] = useState<PaymentMethod>('transfer');
+  const [productKey, setProductKey] = useProductChoice();
+  const [method, setMethod] = useMethodChoice();
   const { data: board, error, refetch } = useOfferBoard();
   const isLive = useIsOnline() && !error;
   const isNarrow = useIsNarrow();

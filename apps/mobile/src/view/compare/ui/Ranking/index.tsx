@@ -6,6 +6,7 @@ import {
   type PaymentMethod,
   type ProductKey,
 } from '@kesedar/core/offer';
+import { AlertsOn } from '~/entity/alert';
 import { PriceChart } from '~/entity/quote';
 import { useNow, useToday } from '~/shared/lib';
 import { Band, Button, dotted, EmptyState, Notice, Text } from '~/shared/ui';
@@ -82,6 +83,7 @@ export function Ranking({ board, productKey, method, isLive, onPick, onRetry }: 
       {headline?.rank && (
         <BuyingTips offers={board.offers} cheapest={headline} method={method} onPick={onPick} />
       )}
+      <AlertsOn subject={productKey} method={method} />
       <Band />
       <SellerList rows={rows} />
       {unreachableNote}

@@ -2,8 +2,8 @@ import type { RankedOffer } from '@kesedar/core/offer';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsNarrow } from '~/shared/lib';
 import { SectionTitle, Sheet, Text } from '~/shared/ui';
-import { useIsNarrow } from '../../model/useIsNarrow';
 import { SellerDetails } from '../SellerDetails';
 import { SellerRow } from '../SellerRow';
 

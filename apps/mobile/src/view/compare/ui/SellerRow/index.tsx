@@ -1,10 +1,9 @@
 import type { RankedOffer } from '@kesedar/core/offer';
 import clsx from 'clsx';
 import { View } from 'react-native';
-import { useToday } from '~/shared/lib';
+import { useToday, useIsNarrow } from '~/shared/lib';
 import { TINT_CLASS } from '~/shared/theme';
 import { dotted, Text, Touchable } from '~/shared/ui';
-import { useIsNarrow } from '../../model/useIsNarrow';
 import { useOfferWords } from '../../model/useOfferWords';
 
 export function SellerRow({ row, onPress }: { row: RankedOffer; onPress: () => void }) {

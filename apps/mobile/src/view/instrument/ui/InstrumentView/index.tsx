@@ -3,6 +3,7 @@ import { holdingKeyOf } from '@kesedar/core/portfolio';
 import { xor } from 'es-toolkit';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { AlertsOn } from '~/entity/alert';
 import {
   PriceChart,
   EVERY_RANGE,
@@ -65,6 +66,7 @@ export function InstrumentView() {
       {quote && (
         <>
           <QuoteFacts quote={quote} />
+          <AlertsOn subject={id} />
           <Band />
           <Converter quote={quote} />
         </>

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { digitsOf, useIsStale } from '~/entity/quote';
 import { useFormat } from '~/shared/format';
 import { useToday } from '~/shared/lib';
-import { Fact, Panel, Text } from '~/shared/ui';
+import { Fact, Notice, Panel, Text } from '~/shared/ui';
 import { sourceName } from '../../model/sourceName';
 
 const SIDES = ['bid', 'ask'] as const;
@@ -21,6 +21,14 @@ export function QuoteFacts({ quote }: { quote: Quote }) {
 
   return (
     <View className="mt-3">
+      {quote.outOfHours && (
+        <Notice
+          icon="moon-outline"
+          title={t('banks.outOfHours')}
+          message={t('banks.outOfHoursHint')}
+          className="mb-3"
+        />
+      )}
       {!isSecurity(id) && (
         <>
           <View className="mb-3 flex-row gap-2">

@@ -76,6 +76,11 @@ export function BankRow({ name, quote, cost, spread, stale, best }: RankedBank) 
             })
           )}
         </Text>
+        {quote.outOfHours && !stale && (
+          <Text confined size="caption" tone="gold">
+            {t('banks.outOfHours')}
+          </Text>
+        )}
       </View>
       <View className={BANK_LAYOUT.figures}>{BANK_COLUMNS.map(figure)}</View>
     </Touchable>

@@ -1,4 +1,4 @@
-import { BANK_ORDERS, bankTable, type BankOrder, type Metal } from '@kesedar/core/market';
+import { BANK_ORDERS, bankOf, bankTable, type BankOrder, type Metal } from '@kesedar/core/market';
 import { EXCHANGE_TAX, ruleOn } from '@kesedar/core/regulation';
 import clsx from 'clsx';
 import { useState } from 'react';
@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { useQuotes } from '~/entity/quote';
 import { useFormat } from '~/shared/format';
 import { useNow, useToday } from '~/shared/lib';
-import { Icon, PillSwitch, showMenu, Text, Touchable } from '~/shared/ui';
+import { Icon, Notice, PillSwitch, showMenu, Text, Touchable } from '~/shared/ui';
 import { BANK_COLUMNS, BANK_LAYOUT, BankRow } from '../BankRow';
 import { ColumnLabel, TableTitle } from '../TableHead';
 
@@ -54,9 +54,13 @@ export function CheapestBanks({ onMore }: { onMore: () => void }) {
 export function BankTable() {
   const { t } = useTranslation('markets');
   const format = useFormat();
-  const { rate } = ruleOn(EXCHANGE_TAX, useToday());
+  const { rate, from } = ruleOn(EXCHANGE_TAX, useToday());
   const [metal, setMetal] = useState<Metal>('gold');
   const [order, setOrder] = useState<BankOrder>('cost');
+
+  const anyShut = [...useQuotes().values()].some(
+    (quote) => quote.outOfHours && bankOf(quote.instrumentId)
+  );
 
   const chooseOrder = () =>
     showMenu(
@@ -88,8 +92,16 @@ export function BankTable() {
         </Touchable>
       </View>
       <Text size="caption" tone="muted">
-        {t('banks.tax', { rate: format.percent(rate) })}
+        {t('banks.tax', { rate: format.percent(rate), from: format.day(from) })}
       </Text>
+      {anyShut && (
+        <Notice
+          icon="moon-outline"
+          title={t('banks.outOfHours')}
+          message={t('banks.outOfHoursHint')}
+          className="mt-3"
+        />
+      )}
       <Banks title={t('banks.bank')} metal={metal} order={order} />
     </>
   );

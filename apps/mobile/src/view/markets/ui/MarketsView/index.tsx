@@ -1,6 +1,6 @@
 import { BUILT_IN_INSTRUMENTS } from '@kesedar/core/market';
 import { router } from 'expo-router';
-import { Fragment, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PriceStatus, refreshPrices, usePriceStatus } from '~/entity/quote';
@@ -15,11 +15,14 @@ import {
   Skeleton,
   TabHeader,
 } from '~/shared/ui';
+import { ofKind, SECURITY_KINDS, useHeld } from '../../model/useHeld';
 import { BankTable, CheapestBanks } from '../BankTable';
-import { QuoteSection } from '../QuoteSection';
+import { QuoteLists } from '../QuoteLists';
+import { Securities } from '../Securities';
 
 const KINDS = ['currency', 'metal', 'bazaar'] as const;
-const SECTIONS = ['all', ...KINDS, 'banks'] as const;
+const SECTIONS = ['all', 'currency', 'metal', ...SECURITY_KINDS, 'bazaar', 'banks'] as const;
+type Section = (typeof SECTIONS)[number];
 
 /** What "All" shows of each kind. */
 const HIGHLIGHTS = {
@@ -27,12 +30,20 @@ const HIGHLIGHTS = {
   metal: ['gram-gold', 'gram-silver', 'ounce-gold'],
   bazaar: ['quarter-gold', 'half-gold', 'full-gold', 'bracelet-22k'],
 };
+const HELD_SHOWN = 3;
 
 export function MarketsView() {
-  const { t } = useTranslation(['markets', 'common']);
-  const [section, setSection] = useState<(typeof SECTIONS)[number]>('all');
+  const { t } = useTranslation(['markets', 'common', 'alerts']);
+  const [section, setSection] = useState<Section>('all');
   const favourites = useSetting('favourites');
   const { loading, time } = usePriceStatus();
+  const held = useHeld();
+
+  const glimpse = (kind: Exclude<Section, 'all'>, ids: string[]) => ({
+    title: t(`sections.${kind}`),
+    ids,
+    onMore: () => setSection(kind),
+  });
 
   function content() {
     if (loading) return <Skeleton rows={8} />;
@@ -48,28 +59,21 @@ export function MarketsView() {
       );
     }
     if (section === 'banks') return <BankTable />;
+    if (section === 'stock' || section === 'fund') return <Securities kind={section} />;
     if (section !== 'all') {
       const ids = BUILT_IN_INSTRUMENTS.filter(({ kind }) => kind === section).map(({ id }) => id);
-      return <QuoteSection title={t(`sections.${section}`)} ids={ids} />;
+      return <QuoteLists lists={[{ title: t(`sections.${section}`), ids }]} />;
     }
     return (
       <>
-        {favourites.length > 0 && (
-          <>
-            <QuoteSection title={t('sections.favourites')} ids={favourites} />
-            <Band />
-          </>
-        )}
-        {KINDS.map((kind) => (
-          <Fragment key={kind}>
-            <QuoteSection
-              title={t(`sections.${kind}`)}
-              ids={HIGHLIGHTS[kind]}
-              onMore={() => setSection(kind)}
-            />
-            <Band />
-          </Fragment>
-        ))}
+        <QuoteLists
+          lists={[
+            { title: t('sections.favourites'), ids: favourites },
+            ...KINDS.map((kind) => glimpse(kind, HIGHLIGHTS[kind])),
+            ...SECURITY_KINDS.map((kind) => glimpse(kind, ofKind(held, kind).slice(0, HELD_SHOWN))),
+          ]}
+        />
+        <Band />
         <CheapestBanks onMore={() => setSection('banks')} />
       </>
     );
@@ -78,6 +82,11 @@ export function MarketsView() {
   const header = (
     <>
       <TabHeader title={t('common:tabs.markets')}>
+        <IconButton
+          icon="notifications-outline"
+          label={t('alerts:title')}
+          onPress={() => router.navigate('/alerts')}
+        />
         <IconButton
           icon="search-outline"
           label={t('search.title')}

@@ -10,6 +10,7 @@ export function SearchView() {
     <Screen scroll={false} header={<Header title={t('search.title')} />}>
       <InstrumentSearch
         autoFocus
+        banks
         filter={({ id }) => isQuotable(id)}
         onPick={({ id }) => openInstrument(id)}
       />

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { useDeferredValue } from 'react';
+import { AlertRunner } from '~/entity/alert';
 import { PendingRatesRunner } from '~/entity/holding';
 import { QuoteRunner } from '~/entity/quote';
 import { RulesRunner } from '~/entity/rules';
@@ -27,6 +28,7 @@ export function Navigation() {
           {!firstFrame && (
             <>
               <QuoteRunner />
+              <AlertRunner />
               <RulesRunner />
               <PendingRatesRunner />
               <ReminderRunner />

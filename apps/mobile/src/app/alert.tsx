@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { AlertFormView as default } from '~/view/alerts';

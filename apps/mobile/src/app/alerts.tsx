@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { AlertsView as default } from '~/view/alerts';

@@ -1,0 +1,2 @@
+/** A browser runs nothing once its page is closed. */
+export async function checkInBackground(_wanted: boolean) {}

@@ -1,0 +1,2 @@
+export * from './api/board';
+export * from './model/productNames';

@@ -1,0 +1,2 @@
+export { AlertFormView } from './ui/AlertFormView';
+export { AlertsView } from './ui/AlertsView';

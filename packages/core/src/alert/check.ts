@@ -1,0 +1,67 @@
+import type { Quote } from '../api';
+import { istanbulDay } from '../calendar';
+import { changeOf, inHoursQuote, isStale } from '../market';
+import { Big, toDecimal, type Decimal } from '../money';
+import { productKeySchema, rankOffers, type SellerOffer } from '../offer';
+import { automatic, put } from '../record';
+import type { AlertTerms, PriceAlert } from './records';
+
+export interface AlertMarket {
+  quotes: ReadonlyMap<string, Quote>;
+  offers: readonly SellerOffer[];
+  now: number;
+}
+
+export interface Reading {
+  price: Decimal;
+  /** Today's move. A price from an earlier day has none. */
+  percent?: Decimal;
+  seller?: string;
+}
+
+export type Watched = Pick<AlertTerms, 'kind' | 'subject' | 'side' | 'method'>;
+
+export const productOf = (subject: string) => productKeySchema.safeParse(subject).data;
+
+/** What an alert watches, as it stands. A stale price or an old offer says nothing. */
+export function readingOf(
+  { subject, side, method = 'transfer' }: Watched,
+  { quotes, offers, now }: AlertMarket
+): Reading | undefined {
+  const product = productOf(subject);
+  if (product) {
+    const [first] = rankOffers(offers, product, method, now);
+    return first?.rank && { price: toDecimal(first.price), seller: first.offer.sellerName };
+  }
+  const known = quotes.get(subject);
+  const quote = known && inHoursQuote(known);
+  if (!quote || isStale(quote.at, now)) return undefined;
+  const isOfToday = istanbulDay(quote.asOf ?? quote.at) === istanbulDay(now);
+  return {
+    price: toDecimal(quote[side ?? 'last']),
+    percent: isOfToday ? changeOf(quote).percent : undefined,
+  };
+}
+
+export function isMet({ kind, level }: AlertTerms, reading: Reading | undefined) {
+  if (!reading) return false;
+  if (kind === 'move') return new Big(reading.percent ?? 0).abs().gte(level);
+  return new Big(reading.price)[kind === 'above' ? 'gte' : 'lte'](level);
+}
+
+export const waitingAlerts = (alerts: readonly PriceAlert[]) => alerts.filter(({ rang }) => !rang);
+
+/** The prices that the waiting alerts need. */
+export function watchedBy(alerts: readonly PriceAlert[]) {
+  const subjects = waitingAlerts(alerts).map(({ subject }) => subject);
+  return { ids: subjects.filter((id) => !productOf(id)), offers: subjects.some(productOf) };
+}
+
+/** The alerts to ring, each with the write that keeps it from ringing again. */
+export const alertsToRing = (alerts: readonly PriceAlert[], market: AlertMarket) =>
+  waitingAlerts(alerts).flatMap((alert) => {
+    const reading = readingOf(alert, market);
+    if (!reading || !isMet(alert, reading) || alert.quietOn === istanbulDay(market.now)) return [];
+    const rang = { at: new Date(market.now).toISOString(), price: reading.price };
+    return { alert, reading, write: automatic(put('PriceAlert', { ...alert, rang })) };
+  });

@@ -1,0 +1,3 @@
+export * from './check';
+export * from './form';
+export * from './records';
