@@ -69,7 +69,7 @@ function movesFor(positions: readonly Position[], holding: Holding, key: Holding
 export function planHoldingChange(book: PortfolioBook, holding: Holding, key: HoldingKey): Write[] {
   const positions = positionsOf(book);
   const positionOf = (id: string) => positions.find((position) => position.holding.id === id);
-  const moves = movesFor(positions, holding, key);
+  const moves = movesFor(positions, positionOf(holding.id)?.holding ?? holding, key);
   const amendments: Amendments = new Map();
 
   const holdingWrites = moves.flatMap(({ from, to }) => {

@@ -12,7 +12,7 @@ const DIVIDEND_DAYS = { before: 7, after: 21 };
 const ratioOf = ({ factor = '1', divisor = '1' }: TransactionTerms) =>
   Number(factor) / Number(divisor);
 
-export const haveOneRatio = (a: TransactionTerms, b: TransactionTerms) =>
+const haveOneRatio = (a: TransactionTerms, b: TransactionTerms) =>
   Math.abs(ratioOf(a) / ratioOf(b) - 1) < 0.001;
 
 export function isSameEvent(recorded: TransactionTerms, found: TransactionTerms) {

@@ -19,6 +19,7 @@ export const portfolioForms = {
     },
     replaces: 'This takes the place of the one recorded for {{day}}.',
     otherAsset: 'A home, a car or a pension?',
+    sharesThen: 'As on that day. Later bonus issues are found for you.',
     to: 'Move to',
     leftHere: 'Left here',
     moveKeeps: 'Cost and purchase dates go with it. Nothing is realised.',

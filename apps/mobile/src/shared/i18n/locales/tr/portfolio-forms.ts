@@ -22,6 +22,7 @@ export const portfolioForms: typeof english = {
     },
     replaces: 'Bu kayıt, {{day}} tarihli olanın yerine geçer.',
     otherAsset: 'Ev, araba veya BES mi?',
+    sharesThen: 'O günkü adedi girin. Sonraki bedelsizler sizin için bulunur.',
     to: 'Nereye',
     leftHere: 'Burada kalan',
     moveKeeps: 'Maliyet ve alış tarihleri de taşınır. Kâr veya zarar oluşmaz.',

@@ -1,5 +1,5 @@
 import { CURRENCIES, signOf } from '@kesedar/core/money';
-import { heldOn, isQuoted, TRANSACTION_RULES } from '@kesedar/core/portfolio';
+import { heldOn, holdingRulesOf, isQuoted, TRANSACTION_RULES } from '@kesedar/core/portfolio';
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -22,7 +22,10 @@ function QuantityField({ state: { values, context, enter } }: Props) {
   const { t } = useTranslation(['portfolio', 'common']);
   const text = useHoldingText();
   const { kind, type, instrumentId, date } = values;
-  const held = TRANSACTION_RULES[kind].flow === 'in' ? '0' : heldOn(context, values, date);
+  const comesIn = TRANSACTION_RULES[kind].flow === 'in';
+  const held = comesIn ? '0' : heldOn(context, values, date);
+  const today = useToday();
+  const mayHaveSplit = holdingRulesOf(values).corporateActions && comesIn && date < today;
   const label = t(kind === 'sell' && isQuoted(values) ? 'form.sellAll' : 'form.all');
   return (
     <WithShortcut
@@ -34,6 +37,7 @@ function QuantityField({ state: { values, context, enter } }: Props) {
         name="quantity"
         label={type === 'cash' ? t('common:amount') : t('form.quantity')}
         unit={text.unit(instrumentId)}
+        hint={mayHaveSplit ? t('form.sharesThen') : undefined}
       />
     </WithShortcut>
   );
