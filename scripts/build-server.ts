@@ -6,7 +6,9 @@ const BUILD_DIR = 'apps/server/dist';
 
 rmSync(BUILD_DIR, { recursive: true, force: true });
 await build({
-  entryPoints: ['apps/server/src/main.ts', 'apps/server/src/document-worker.ts'],
+  entryPoints: ['main', 'document-worker', 'check-model'].map(
+    (name) => `apps/server/src/${name}.ts`
+  ),
   outdir: BUILD_DIR,
   bundle: true,
   // Keeps what is imported on demand, such as each document format, out of start-up.

@@ -53,8 +53,8 @@ export async function registerRoutes(app: Api, context: ServerContext) {
   });
   await app.register(swaggerUi, { routePrefix: '/docs' });
 
-  await registerPrices(app, context);
-  await registerDocuments(app, context);
+  const { listings } = await registerPrices(app, context);
+  await registerDocuments(app, context, listings);
   registerAccounts(app, accounts);
   await serveWebApp(app);
 }

@@ -28,11 +28,12 @@ export async function servePrices(app: Api, context: ServerContext) {
     tick: () => market.keepUp().then(poller.runDue),
     abort: sources.stop,
     resign: poller.resign,
+    listings: market.listings,
   };
 }
 
 export async function registerPrices(app: Api, context: ServerContext) {
-  const { tick, abort, resign } = await servePrices(app, context);
+  const { tick, abort, resign, listings } = await servePrices(app, context);
   const logFailure = (err: unknown) => app.log.error({ err }, 'Background work failed');
   const stopTicking = repeat(TICK_MS, tick, logFailure);
   app.addHook('preClose', async () => {
@@ -40,4 +41,5 @@ export async function registerPrices(app: Api, context: ServerContext) {
     await stopTicking();
     await resign().catch(logFailure);
   });
+  return { listings };
 }

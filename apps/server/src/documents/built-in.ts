@@ -1,13 +1,22 @@
 // The built-in reader: the issuer, the kind and the style first, and then the rows.
 import type { Day } from '@kesedar/core/calendar';
-import { checked, type Answers, type Question, type Reading } from '@kesedar/core/document';
+import {
+  checked,
+  type Answers,
+  type Question,
+  type Reading,
+  type ReadingWarning,
+} from '@kesedar/core/document';
 import { isEqual } from 'es-toolkit';
 import { faultScore } from './checks';
 import { readerFor } from './identify';
-import { ANY_ISSUER, issuerOf, nameOf } from './issuers';
+import { ANY_ISSUER, issuerOf, nameOf, withOthersWordings } from './issuers';
 import type { Line } from './layout/lines';
 import { styleOf, theOtherWay } from './layout/style';
 import type { Source } from './source';
+
+const isAboutWording = ({ code }: ReadingWarning) =>
+  code === 'parts_unknown' || code === 'sum_mismatch';
 
 /** Undefined when the lines are none of the kinds of document. */
 export function readLines(
@@ -26,9 +35,8 @@ export function readLines(
   }
 
   let best = attempt({ lines, today, habits: issuer ?? ANY_ISSUER, ...style });
-  if (issuer && best.faults > 0) {
-    // A bank may take up another's layout.
-    const other = attempt({ ...best.source, habits: ANY_ISSUER });
+  if (issuer && (best.reading?.warnings.some(isAboutWording) ?? true)) {
+    const other = attempt({ ...best.source, habits: withOthersWordings(issuer) });
     if (other.faults < best.faults) best = other;
   }
 

@@ -39,7 +39,7 @@ const REQUESTS_PER_DOCUMENT = 10;
 export async function registerDocuments(
   app: Api,
   { settings, now }: ServerContext,
-  listings: () => readonly Instrument[] = () => []
+  listings: () => readonly Instrument[]
 ) {
   const pool = createReaderPool();
   app.addHook('preClose', async () => pool.close());

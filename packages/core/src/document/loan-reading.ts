@@ -56,10 +56,14 @@ function chargesRate([first, second]: readonly LoanRow[], monthlyRate: number | 
 }
 
 export function* loanFaults({ fields, rows }: LoanReading): Generator<ReadingWarning> {
+  const columns = (['principal', 'interest', 'balance'] as const).filter((column) =>
+    rows.some((row) => row[column] !== undefined)
+  );
   for (const [index, row] of rows.entries()) {
     const before = rows[index - 1];
     if (!addsUp(row, before ? before.balance : fields.principal))
       yield { code: 'amount_mismatch', row: index };
+    if (columns.some((column) => row[column] === undefined)) yield { code: 'doubtful', row: index };
     const days = before ? daysBetween(before.dueDate, row.dueDate) : DAYS_APART.least;
     if (row.no !== (before?.no ?? 0) + 1 || days < DAYS_APART.least || days > DAYS_APART.most)
       yield { code: 'doubtful', row: index };

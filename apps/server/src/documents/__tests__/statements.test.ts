@@ -132,6 +132,88 @@ test('a date without its year takes the latest possible one, flagged', () => {
   });
 });
 
+describe("an issuer's habit", () => {
+  const from = (bank, ...rows) =>
+    readText(
+      bank,
+      ...HEAD,
+      'Devir Bakiyesi 0,00',
+      'Dönem Borcu 500,00',
+      'Asgari Ödeme 100,00',
+      HEADER,
+      ...rows
+    );
+
+  test('holds for that issuer alone', () => {
+    const rows = ['16.11.2026 HESAPTAN ÖDEME +900,00', '20.11.2026 ADA GİYİM 500,00'];
+    expect(from('Dünya Katılım', ...rows)).toMatchObject({
+      fields: { previousBalance: 900 },
+      warnings: [],
+    });
+    expect(from('Akbank T.A.Ş.', ...rows).warnings).toMatchObject([{ code: 'sum_mismatch' }]);
+  });
+
+  test.each([
+    ['Akbank T.A.Ş.', 'ADA GİYİM 2.taksit 500,00 500,00x4'],
+    ['Vakıflar Bankası', 'NAKİT AVANS 2.Vade Farkı 500,00 4x500,00'],
+    ['Örnek Bank', 'ADA GİYİM 500,00x6=3.000,00 2.Taksit 500,00'],
+    ['Türk Ekonomi Bankası', 'ADA GİYİM 500,00x6=3.000,00 2.Taksit 500,00'],
+  ])('at %s, "%s" is part 2 of 6', (bank, row) => {
+    expect(from(bank, `20.10.2026 ${row}`)).toMatchObject({
+      rows: [{ amount: 500, part: 2, parts: 6 }],
+      warnings: [],
+    });
+  });
+
+  test('a legal name counts before a mention', () => {
+    expect(from('Akbank ATM’lerinden de ödeyin', 'QNB Bank A.Ş.').bank).toBe('QNB');
+  });
+});
+
+test('a street is no currency, and a credit may have a label of its own', () => {
+  const rows = ['16.11.2026 HESAPTAN ÖDEME (-) 300,00', '20.11.2026 LİMAN KAHVE LALE CAD 100,00'];
+  expect(
+    readText(...HEAD, 'Dönem Alacağınız 200,00 TL', 'Asgari Ödeme 0,00', HEADER, ...rows)
+  ).toMatchObject({
+    fields: { periodDebt: -200 },
+    rows: [{ kind: 'payment' }, { description: 'LİMAN KAHVE LALE CAD' }],
+    warnings: [],
+  });
+});
+
+test('lines that bill nothing are left out with their reasons', () => {
+  const { leftOut } = readText(
+    'Dönem İçi İşlemler',
+    HEADER,
+    '20.11.2026 ADA GİYİM 100,00',
+    '21.11.2026 BONUS KAMPANYASI 5,00',
+    '22.11.2026 ÇINAR MARKET okunmuyor',
+    'Toplam 100,00',
+    'Bekleyen İşlemler',
+    '23.11.2026 LİMAN KAHVE 90,00'
+  );
+  expect(leftOut.map(({ line, reason }) => [line, reason])).toEqual([
+    [4, 'no_amount'],
+    [5, 'unreadable'],
+    [6, 'not_a_transaction'],
+    [8, 'pending'],
+  ]);
+});
+
+test('rows that two screenshots share are taken once', () => {
+  const rows = [
+    '20.11.2026 ADA GİYİM 100,00',
+    '21.11.2026 LİMAN KAHVE 90,00',
+    '22.11.2026 KÖŞE KİTABEVİ 40,00',
+  ];
+  expect(
+    readRecognised('Dönem İçi İşlemler', HEADER, rows[0], rows[1], '---', rows[1], rows[2])
+  ).toMatchObject({
+    rows: [{ amount: 100 }, { amount: 90 }, { amount: 40 }],
+    leftOut: [{ text: rows[1], reason: 'repeated' }],
+  });
+});
+
 describe('in a picture', () => {
   const recognised = (...rows) =>
     readRecognised(...HEAD, 'Dönem Borcu 400,00', 'Asgari Ödeme 80,00', HEADER, ...rows);
@@ -203,6 +285,14 @@ test.each([
       'Tarih Açıklama Tutar Bakiye',
       '07.12.2026 Kredi kartı ödemesi -500,00 1.500,00',
     ],
+  ],
+  [
+    "a debit card's list",
+    ['Paracard Hesap Cetveli', HEAD[0], HEADER, '20.11.2026 ADA GİYİM 100,00'],
+  ],
+  [
+    "a loan's plan with no headings",
+    ['Kredi Ödeme Planı', 'Taksit', ...Array(3).fill('20.11.2026 TAKSİT 100,00')],
   ],
   [
     'an electricity bill',

@@ -6,16 +6,18 @@ import { readDocument } from '../read-document';
 const TODAY = '2027-01-07';
 
 export const linesOfText = (text, confidence) =>
-  linesOfPages([
-    text.split('\n').map((line, row) => ({
-      text: line,
-      left: 0,
-      right: 5 * line.length,
-      y: 15 * row,
-      size: 10,
-      confidence,
-    })),
-  ]);
+  linesOfPages(
+    text.split('\n---\n').map((page) =>
+      page.split('\n').map((line, row) => ({
+        text: line,
+        left: 0,
+        right: 5 * line.length,
+        y: 15 * row,
+        size: 10,
+        confidence,
+      }))
+    )
+  );
 
 export const readText = (...lines) => readLines(linesOfText(lines.join('\n')), TODAY);
 
@@ -26,6 +28,9 @@ export async function readFile(kind, bytes, answers) {
   const reply = await readDocument({ files, answers, today: TODAY, forModel: false });
   return reply && describeReply(reply);
 }
+
+export const readCsv = (text, answers) =>
+  readDocument({ files: [{ kind: 'csv', bytes: Buffer.from(text) }], answers, today: TODAY });
 
 export const withoutDescriptions = (lines) => lines.map((line) => line.split(' |')[0]);
 

@@ -135,3 +135,17 @@ test("a gold account's list counts its amounts in grams", () => {
     rows: [{ side: 'buy', quantity: 2.5, unitPrice: 6500, amount: 16250 }],
   });
 });
+
+test('a result form whose every number has three decimals is read in one style', () => {
+  expect(
+    readText(
+      'Garanti Yatırım Menkul Kıymetler A.Ş.',
+      '14.12.2026 ASELS SATIŞ 12,000 20,500 246,000 0,520'
+    )
+  ).toMatchObject({
+    rows: [
+      { side: 'sell', symbol: 'ASELS', quantity: 12, unitPrice: 20.5, amount: 246, fee: 0.52 },
+    ],
+    warnings: [],
+  });
+});

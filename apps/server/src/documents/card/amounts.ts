@@ -9,7 +9,7 @@ import {
   type Figure,
 } from '../layout/figures';
 import type { Habits } from '../issuers/habits';
-import type { Table } from '../layout/headers';
+import { hasColumn, type Table } from '../layout/headers';
 import { groupWhile, type Cell } from '../layout/lines';
 import { inColumn, type PlacedLine } from '../layout/rows';
 import { withoutMarks } from './instalments';
@@ -22,6 +22,8 @@ interface Amount {
   figure: Figure;
   cell: Cell;
   currency?: string;
+  /** The only number of its line, and small enough to belong to the points column. */
+  mayBePoints?: boolean;
 }
 
 /** Of several amount columns, the one in lira bills the card. Without units, the last does. */
@@ -60,6 +62,8 @@ function withoutLeadingPoints(figures: Figure[]) {
   return 25 * first < second ? figures.slice(1) : figures;
 }
 
+const MOST_POINTS_KURUS = 2500;
+
 /** The numbers that end a line of plain text stand in the order of the header. */
 function byOrder(line: Cell, { columns, habits }: CardTable): Amount | undefined {
   const { folded } = withoutMarks(line, habits);
@@ -82,6 +86,10 @@ function byOrder(line: Cell, { columns, habits }: CardTable): Amount | undefined
     figure && {
       figure,
       cell: line,
+      mayBePoints:
+        closing.length === 1 &&
+        hasColumn({ columns }, 'points') &&
+        (kurusOf(figure) ?? 0) < MOST_POINTS_KURUS,
       currency: figure.unit ?? unitIn(columns[position]?.folded ?? ''),
     }
   );

@@ -15,6 +15,7 @@ import {
   FEE,
   PENDING,
   POINTS_ONLY,
+  POINTS_WORD,
   summaryTerms,
   TOTAL,
   TRANSFER,
@@ -100,7 +101,8 @@ export function readEntries(tables: CardTable[]) {
   function take(row: CardTableRow, notes: CardTableRow[], table: CardTable): Entry | LeftOutReason {
     if (aside || PENDING.test(row.folded)) return aside?.reason ?? 'pending';
     const entry = toEntry(row, notes, table, currency);
-    if (!entry) return earnsOnlyPoints(row) ? 'no_amount' : 'unreadable';
+    if (!entry)
+      return earnsOnlyPoints(row) && POINTS_WORD.test(row.folded) ? 'no_amount' : 'unreadable';
     return row.date || entry.carriedOver || (!isInSmallPrint && standsWithoutDate(entry.wording))
       ? entry
       : whyUndated(entry, isInSmallPrint || entries.length + table.columns.length === 0);

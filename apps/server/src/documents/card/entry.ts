@@ -110,7 +110,8 @@ export function toEntry(
     kurus,
     sign: amount.figure.sign,
     currency: amount.currency ?? currency,
-    unclear: isUnclear(amount.cell) || lostItsComma(amount.cell, amount.figure),
+    unclear:
+      amount.mayBePoints || isUnclear(amount.cell) || lostItsComma(amount.cell, amount.figure),
     carriedOver:
       wording === 'devir' ||
       (wording.replace(/^[^a-z]+/, '').search(CARRIED_OVER) === 0 && !FEE.test(wording)),

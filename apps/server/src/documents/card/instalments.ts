@@ -84,7 +84,8 @@ export function instalmentOf(
   // Some banks print the count first, and the part is never the larger.
   const part = pair ? Math.min(...pair) : Number(own.part) || numbersOf(NTH, whole)?.[0];
   if (!part) {
-    const isMarked = own.parts || left || GARBLED.test(whole) || UNREAD_MARK.test(column ?? '');
+    const isMarked =
+      pair || own.parts || left || GARBLED.test(whole) || UNREAD_MARK.test(column ?? '');
     return isMarked ? { incomplete: true } : {};
   }
   const parts = pair ? Math.max(...pair) : Number(own.parts) || part + left;

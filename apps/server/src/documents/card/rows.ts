@@ -66,7 +66,8 @@ function settle(entries: Entry[], signs: CreditSigns, source: CardSource) {
     const [date, kind, amount] = [dayOf(entry), kindOf(entry), kurus / 100];
     const signed = () => billedAmount({ amount, kind }) / 100 || 0;
     if (entry.carriedOver) carried ??= currency === LIRA ? signed() : undefined;
-    else if (kurus === 0) leftOut.push(leaveOut(entry.row, 'no_amount'));
+    else if (kurus === 0)
+      leftOut.push(leaveOut(entry.row, entry.unclear ? 'unreadable' : 'no_amount'));
     else if (!date) leftOut.push(leaveOut(entry.row, 'unreadable'));
     else if (currency !== LIRA) foreign.push({ currency, amount: signed(), date, description });
     else {
@@ -86,7 +87,7 @@ function settle(entries: Entry[], signs: CreditSigns, source: CardSource) {
     const paid = sumBy(rows, (row) => (row.kind === 'payment' ? billedAmount(row) : 0));
     totals.previousBalance = (toKurus(totals.previousBalance) - paid) / 100;
   }
-  return { billed, rows, foreign, totals, leftOut, gap: gapToPrintedTotal(totals, rows) };
+  return { billed, rows, foreign, totals, leftOut, signs, gap: gapToPrintedTotal(totals, rows) };
 }
 
 function settleBest(entries: Entry[], source: CardSource) {
@@ -127,14 +128,18 @@ export function readCardRows(tables: CardTable[], source: CardSource) {
     const dateWasInferred = entry.date
       ? !entry.date.year && !source.fields.cutDate
       : kind !== 'fee';
-    const isDoubtful = entry.suspect || dateWasInferred || (entry.unclear && !isProved);
+    // Taking a credit for a charge can close a gap by chance.
+    const isAgainstSign = entry.sign === 'plus' && !read.signs.includes('plus');
+    const isDoubtful =
+      entry.suspect || isAgainstSign || dateWasInferred || (entry.unclear && !isProved);
     return [
       ...(isDoubtful ? [{ code: 'doubtful', row } as const] : []),
       ...(entry.incomplete ? [{ code: 'parts_unknown', row } as const] : []),
     ];
   });
   // Rows that give the printed debt leave no transaction among the other lines.
-  const isWhole = read.gap === 0 && periodDebt !== undefined;
+  const isWhole =
+    read.gap === 0 && periodDebt !== undefined && !source.habits.carriesOverAfterPayments;
   const leftOut = read.leftOut.map((line): LeftOut =>
     isWhole && isLoss(line) ? { ...line, reason: 'not_a_transaction' } : line
   );

@@ -135,6 +135,7 @@ export const UNBILLED_HEADING = phrases([
   '(gelecek|sonraki) (dönem|ay)(ler|lar)?(e ait|a ait)? (taksit|işlem)ler(i)?',
   '(bekleyen|kalan) taksitler',
 ]);
+export const POINTS_WORD = phrases([POINTS]);
 export const POINTS_ONLY = phrases([
   `${POINTS} (bedava|kampanya(sı)?|kazanım(ı)?|ilave(si)?|kullanım(ı)?|yükleme(si)?|geri alım(ı)?)`,
   `(ekstra|kazanılan|hediye) ${POINTS}`,

@@ -1,4 +1,5 @@
 import { BANK_NAMES } from '@kesedar/core/market';
+import { memoize } from 'es-toolkit';
 import { findDates } from '../layout/dates';
 import { isTransaction } from '../layout/labels';
 import { isFromSheet, type Line } from '../layout/lines';
@@ -55,6 +56,12 @@ export const ANY_ISSUER: Habits = {
   tradeWordings: KNOWN.flatMap(({ tradeWordings = [] }) => tradeWordings),
   feeWordings: KNOWN.flatMap(({ feeWordings = [] }) => feeWordings),
 };
+
+/** A bank may take up another's layout. */
+export const withOthersWordings = memoize((issuer: Issuer): Habits => ({
+  ...issuer,
+  ...ANY_ISSUER,
+}));
 
 export const nameOf = ({ id }: Issuer) => BANK_NAMES.get(id) ?? id;
 

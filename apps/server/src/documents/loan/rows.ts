@@ -74,7 +74,7 @@ export function readSchedule(tables: readonly Table<LoanRole>[], source: Source)
       const { no = rows.length + 1, dueDate, amount, ...parts } = readRow(row, table, source);
       if (row.folded.includes('toplam') || (!amount && parts.balance === undefined && !row.date)) {
         leftOut.push(leaveOut(row, 'not_a_transaction'));
-      } else if (rows.length === 0 && (no === 0 || (!amount && !parts.interest))) {
+      } else if (rows.length === 0 && parts.balance && (no === 0 || (!amount && !parts.interest))) {
         payout = { dueDate, ...parts };
       } else if (no && dueDate && amount) {
         if (isUnclear(inColumn(row.lines, 'date')))

@@ -4,6 +4,7 @@ import { toKurus } from '@kesedar/core/money';
 import { sumBy } from 'es-toolkit';
 import { withoutDates } from '../layout/dates';
 import { findFigures, kurusOf, looksLikeMoney } from '../layout/figures';
+import { hasColumn } from '../layout/headers';
 import type { Row } from '../layout/rows';
 import { isMetal } from './metals';
 import { printedIn } from './printed';
@@ -20,7 +21,7 @@ function chargedAmong(trades: TradeRow[], { folded }: Row<TradeKey>) {
     .slice(-1);
 }
 
-/** Adds the row's amount to the fees of that day's trades, by their size. False if it is for none. */
+/** Adds the row's amount to the fees of that day's trades, by their size, or says why not. */
 export function chargeTo(
   sameDay: TradeRow[],
   row: Row<TradeKey>,
@@ -32,9 +33,10 @@ export function chargeTo(
   const figure =
     plainest.amount ??
     plainest.total ??
-    money.find(({ sign }) => sign === 'minus' || money.length === 1);
+    (money.length === 1 && !hasColumn(table, 'otherNumber') ? money[0] : undefined);
   let charge = figure && kurusOf(figure);
-  if (!charge || countsGrams || trades.length === 0) return false;
+  if (countsGrams || trades.length === 0) return 'cash';
+  if (!charge) return figure?.hasKurus ? 'no_amount' : 'unreadable';
 
   let traded = sumBy(trades, ({ amount }) => toKurus(amount));
   for (const trade of trades) {
@@ -43,5 +45,5 @@ export function chargeTo(
     charge -= share;
     traded -= toKurus(trade.amount);
   }
-  return true;
+  return undefined;
 }

@@ -8,7 +8,8 @@ import {
 } from '@kesedar/core/document';
 import { Big, toDecimal } from '@kesedar/core/money';
 import { isFromPicture } from '../doubt';
-import { findDates, toDay } from '../layout/dates';
+import { findDates, toDay, withoutDates } from '../layout/dates';
+import { findFigures } from '../layout/figures';
 import { hasColumn, type Table } from '../layout/headers';
 import { joinCells } from '../layout/lines';
 import { inColumn, leaveOut, rowsOf, type Row } from '../layout/rows';
@@ -76,7 +77,10 @@ export function readHoldings(tables: Table<TradeKey>[], source: Source) {
         bank: bankOf(row),
         currency: currencyOf(row, table),
       });
-      const isNote = isTotal(row) || (!data && row.lines.every(({ cells }) => cells.length === 1));
+      const isProse =
+        row.lines.every(({ cells }) => cells.length === 1) &&
+        findFigures(withoutDates(row.folded)).length < 2;
+      const isNote = isTotal(row) || (!data && isProse);
       if (data && !isNote) held.push({ row: data, doubtful: doubtful || isFromPicture(row) });
       else leftOut.push(leaveOut(row, isNote ? 'not_a_transaction' : 'unreadable'));
       if (

@@ -135,7 +135,8 @@ export function readTradeList(tables: Table<TradeKey>[], source: Source) {
       if (row.date?.date !== sameDay.day) sameDay = { day: row.date?.date, rows: [] };
 
       if (found === 'charge') {
-        if (!chargeTo(sameDay.rows, row, context)) leftOut.push(leaveOut(row, 'cash'));
+        const reason = chargeTo(sameDay.rows, row, context);
+        if (reason) leftOut.push(leaveOut(row, reason));
       } else if (typeof found === 'string') {
         leftOut.push(leaveOut(row, found));
       } else if ('event' in found) {

@@ -76,7 +76,10 @@ export const subjectOf = (row: Row<TradeKey>, { table, metal, dateOrder }: ListC
 });
 
 /** A trade that the issuer tells in its own set words. */
-export function readWorded(row: Row<TradeKey>, context: ListContext): FoundTrade | undefined {
+export function readWorded(
+  row: Row<TradeKey>,
+  context: ListContext
+): FoundTrade | 'unreadable' | undefined {
   const told = context.habits.tradeWordings
     ?.map((wording) => wording.exec(row.folded)?.groups)
     .find(Boolean);
@@ -88,14 +91,15 @@ export function readWorded(row: Row<TradeKey>, context: ListContext): FoundTrade
     told.amount,
   ].map((text = '') => leadingFigure(text));
   const printed = { quantity, unitPrice, amount, fees: fee ? [fee] : [] };
+  const settled = settleNumbers(printed, Boolean(told.buy), context.decimalMark);
   const { data } = tradeRowSchema.safeParse({
     ...subjectOf({ ...row, date: leadingDate(told.date ?? '') ?? row.date }, context),
     symbol: told.symbol?.toUpperCase(),
     name: undefined,
     side: told.buy ? 'buy' : 'sell',
-    ...settleNumbers(printed, Boolean(told.buy), context.decimalMark)?.numbers,
+    ...settled?.numbers,
   });
-  return data && { row: data };
+  return data ? { row: data, doubtful: !settled?.isChecked } : 'unreadable';
 }
 
 /** A cell that should hold a number and holds something else, or two prices on one row. */
@@ -144,9 +148,11 @@ export function readTrade(
       // In a fund's code a picture does not tell I from 1, or O from 0.
       (data.symbol.length < 5 && /[I1O0]/.test(data.symbol)) ||
       [inColumn(row.lines, 'date'), inColumn(row.lines, 'symbol')].some(isUnclear));
+  const lacksAmount =
+    !countsGrams && (has('amount') || has('total')) && !(plainest.amount ?? plainest.total);
   const lacksFigure =
     !best.isChecked &&
-    (!plainest.quantity || (has('unitPrice') && (has('amount') || has('total'))));
+    (!plainest.quantity || lacksAmount || (has('unitPrice') && !plainest.unitPrice));
   const isByProductAlone = best !== plain && (!has('quantity') || has('fee'));
   const isBanksOwnCode = /^\d+$/.test(data.symbol);
   return {
