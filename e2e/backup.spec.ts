@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { writeBackup } from '@kesedar/core/backup';
 import { istanbulDay } from '@kesedar/core/calendar';
 import { put } from '@kesedar/core/record';
 import { sampleRecords } from '../dev/sample';
@@ -16,8 +17,9 @@ async function download(page, row) {
 const restore = (page, text) =>
   chooseFile(page, /^Restore from/, { name: 'a.json', mimeType: '', buffer: Buffer.from(text) });
 
-const recordsOn = async (page) =>
-  new Set(JSON.parse(await download(page, /^Save a backup/)).records);
+const recordsIn = (file) =>
+  new Set(JSON.parse(file).records.map(({ entity, id, data }) => ({ entity, id, data })));
+const recordsOn = async (page) => recordsIn(await download(page, /^Save a backup/));
 
 test('a backup holds every record and no token, and brings them all back', async ({
   page,
@@ -30,16 +32,18 @@ test('a backup holds every record and no token, and brings them all back', async
   expect(backup).not.toMatch(/token|backup@/i);
   expect(JSON.parse(backup).records.length).toBeGreaterThanOrEqual(RECORDS.length);
 
-  await restore(page, JSON.stringify({ ...JSON.parse(backup), records: [] }));
+  await restore(page, writeBackup([], {}, Date.now()));
   await tap(page, 'Remove newer records', 'switch');
   await tap(page, 'Restore');
   await see(page, 'Nothing recorded yet');
 
   await restore(page, backup);
   await see(page, 'Holdings', '15');
+  await tap(page, 'Undo later changes', 'switch');
+  await see(page, /reaches every device/);
   await tap(page, 'Restore');
   await see(page, 'Opens in Excel');
-  expect(await recordsOn(page)).toEqual(new Set(JSON.parse(backup).records));
+  expect(await recordsOn(page)).toEqual(recordsIn(backup));
 });
 
 test('a damaged or newer backup changes nothing', async ({ page }) => {
@@ -47,9 +51,9 @@ test('a damaged or newer backup changes nothing', async ({ page }) => {
   const backup = await download(page, /^Save a backup/);
   await restore(page, backup.slice(0, -50));
   await see(page, 'This backup is damaged. Nothing was changed.');
-  await restore(page, backup.replace('"version":1', '"version":2'));
+  await restore(page, backup.replace('"version":2', '"version":3'));
   await see(page, /^This backup is from a newer Kesedar/);
-  expect(await recordsOn(page)).toEqual(new Set(JSON.parse(backup).records));
+  expect(await recordsOn(page)).toEqual(recordsIn(backup));
 });
 
 test('closing the app during a restore leaves all of it or none', async ({ page }) => {
@@ -57,10 +61,7 @@ test('closing the app during a restore leaves all of it or none', async ({ page 
   const many = Array.from({ length: 20_000 }, (_, id) =>
     put('OverdraftDraw', { id: `${id}`, overdraftId: 'gone', amount: 1, date: '2026-01-01' })
   );
-  await restore(
-    page,
-    JSON.stringify({ ...JSON.parse(await download(page, /^Save a backup/)), records: many })
-  );
+  await restore(page, writeBackup(many, {}, Date.now()));
   await tap(page, 'Restore');
   await page.reload();
   expect([0, many.length]).toContain((await recordsOn(page)).size - RECORDS.length);
