@@ -44,11 +44,15 @@ const withoutScreens = (root: string): Plugin => ({
 
 const compile = memoize(async (root: string) => {
   const { outputFiles } = await build({
-    stdin: { contents: ENTRY.join('\n'), resolveDir: root },
+    stdin: {
+      contents: ["require('expo-sqlite').fileOnDisk = device.database;", ...ENTRY].join('\n'),
+      resolveDir: root,
+    },
     bundle: true,
     write: false,
     format: 'cjs',
     platform: 'node',
+    define: { __DEV__: 'false' },
     plugins: [withoutScreens(root)],
   });
   return compileFunction(outputFiles[0]!.text, ['module', 'require', 'Date', 'device']);
@@ -63,12 +67,19 @@ interface HeadlessApp {
   syncNow(userId: string): Promise<unknown>;
 }
 
-/** `file` is the one that the app last saved, and the one that it picks. */
+interface HeadlessDevice {
+  now: () => number;
+  /** The one that the app last saved, and the one that it picks. */
+  file?: string;
+  database?: Uint8Array;
+}
+
 export async function startHeadlessApp(
   serverUrl: string,
-  device: { now: () => number; file?: string } = { now: Date.now }
+  device: HeadlessDevice,
+  checkout = join(import.meta.dirname, '..')
 ) {
-  const root = join(import.meta.dirname, '../apps/mobile');
+  const root = join(checkout, 'apps/mobile');
   const module = { exports: {} as HeadlessApp };
   class DeviceDate extends Date {
     static override now = () => device.now();

@@ -1,6 +1,7 @@
 // The records that release 1.0 reads rightly. It drops or misreads any other while its cursor
 // moves on. These shapes describe apps that are already installed, so they never change.
 import type { RecordVersion } from '@kesedar/core/record';
+import { omit } from 'es-toolkit';
 import { z } from 'zod';
 
 const id = z.string().min(1).max(128);
@@ -120,5 +121,8 @@ const SHAPES: Record<string, z.ZodType> = {
   PortfolioSnapshot: shape({ date: day, valueTry: decimal, costTry: decimal }),
 };
 
+/** Later fields that change no figure of 1.0's. It keeps them through its own edits. */
+const HARMLESS = ['note', 'typedRates', 'equityHeavy', 'dismissedActions'];
+
 export const firstReleaseReads = ({ entity, deleted, data }: RecordVersion) =>
-  deleted || SHAPES[entity]?.safeParse(data).success === true;
+  deleted || SHAPES[entity]?.safeParse(omit(data, HARMLESS)).success === true;

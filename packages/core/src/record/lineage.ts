@@ -46,3 +46,9 @@ export interface Unsent {
 
 export type HeldVersion = RecordVersion & { unsent?: Unsent | null };
 export type QueuedVersion = RecordVersion & { unsent: Unsent };
+
+/** As an account that has never held the record is to see it. */
+export const withoutPast = ({ unsent: { edit }, ...version }: QueuedVersion): QueuedVersion => ({
+  ...version,
+  unsent: { lineage: lineageFrom(), edit: edit && { ...edit, before: null } },
+});

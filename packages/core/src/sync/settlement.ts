@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit';
-import { isEntity, readingOf } from '../book';
+import { forwardingIn, isEntity, readingOf } from '../book';
 import {
   byRecordKey,
   knowsOf,
@@ -41,6 +41,15 @@ function reportOf(loser: RecordVersion, before: RecordData | null, winner: Recor
   if (!isEntity(entity) || UNREPORTED.includes(entity) || (deleted && data.movedTo)) return;
   const change = { entity, id, before, after: liveData(loser) };
   return isLost(change, liveData(winner)) ? change : undefined;
+}
+
+/** An edit of a record that the other device moved is missing at the new place, whichever wins. */
+function leftBehind(ours: QueuedVersion, theirs: RecordVersion): RecordChange | undefined {
+  const [moved, edited] = ours.deleted ? [ours, theirs] : [theirs, ours];
+  const [id] = moved.deleted ? Object.keys(forwardingIn(moved)) : [];
+  const [before, after] = [ours.unsent.edit?.before, liveData(edited)];
+  const { entity } = ours;
+  return id && before && after && isEntity(entity) ? { entity, id, before, after } : undefined;
 }
 
 /** Our unsent version against the server's. With no `ours` in the answer, theirs stands. */
@@ -107,8 +116,10 @@ export function settlementOf(
     // The server has the last word on what it just took: it may have replaced our stamp.
     const restamped = oursIsLater && settled.has(key);
     if (ours?.unsent && !restamped) {
-      const verdict = contest({ ...ours, unsent: ours.unsent }, theirs);
-      if (verdict.lost) overruled.push(verdict.lost);
+      const queued = { ...ours, unsent: ours.unsent };
+      const verdict = contest(queued, theirs);
+      const lost = leftBehind(queued, theirs) ?? verdict.lost;
+      if (lost) overruled.push(lost);
       if (verdict.ours) {
         settled.delete(key);
         requeue.push(verdict.ours);

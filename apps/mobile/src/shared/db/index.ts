@@ -7,5 +7,5 @@ export { refigure } from './refigure';
 export { preferencesSchema, type Settings } from './settings';
 export { outbox, overruled, records, remains, visits } from './tables';
 export * from './transact';
-export { eachOf, isAmong, readHeld, readVersions, selectQueued } from './versions';
+export { eachOf, isAmong, queueVersions, readHeld, readVersions, selectQueued } from './versions';
 export { noteVisits } from './visits';

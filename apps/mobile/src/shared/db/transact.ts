@@ -6,12 +6,13 @@ import {
   type Book,
 } from '@kesedar/core/book';
 import { assertNoOversell } from '@kesedar/core/portfolio';
-import type {
-  QueuedVersion,
-  RecordChange,
-  RecordName,
-  RecordVersion,
-  Write,
+import {
+  withoutPast,
+  type QueuedVersion,
+  type RecordChange,
+  type RecordName,
+  type RecordVersion,
+  type Write,
 } from '@kesedar/core/record';
 import { currentTime } from '../lib/clock';
 import { inTurn, type DeviceDb } from './connection';
@@ -60,7 +61,9 @@ export class DeviceTransaction {
   async queue(versions: readonly QueuedVersion[]) {
     if (versions.length === 0) return;
     await this.store(versions);
-    await queueVersions(this.db, versions);
+    // With no account there is no rival edit to compare with, so no deleted field need linger.
+    const { sync } = this.settings;
+    await queueVersions(this.db, sync && !sync.closed ? versions : versions.map(withoutPast));
   }
 
   /** Versions kept exactly as given, such as those from another device. */

@@ -7,8 +7,8 @@ export const GRAMS = { type: 'gold-digital', instrumentId: 'gram-gold' };
 export const DROPPED = new Error('The connection dropped');
 
 /** The app's own code on a phone of its own, talking to the world's server. */
-export async function newPhone(world, { skew = 0 } = {}) {
-  const device = { now: () => world.time + phone.skew, file: '' };
+export async function newPhone(world, { skew = 0, database = undefined } = {}) {
+  const device = { now: () => world.time + phone.skew, file: '', database };
   const app = await startHeadlessApp(world.server.url, device);
   app.api.interceptors.request.use((request) =>
     phone.drops?.('request', request) ? Promise.reject(DROPPED) : request

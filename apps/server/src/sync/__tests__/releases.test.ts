@@ -1,9 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { holdingIdOf, planHoldingRemoval } from '@kesedar/core/portfolio';
+import { put } from '@kesedar/core/record';
 import { SYNC_PROTOCOL } from '@kesedar/core/sync';
 import { describe, expect, test } from 'vitest';
 import { setUpAccountServer } from '../../accounts/__tests__/harness';
 import { COINS, newPair, newPhone, syncAll } from './phones';
+// What the app of 1.0 sends from its kept device database.
+import RECORDED from './requests-of-1.0.json';
 
 const world = setUpAccountServer();
 const stamp = () => new Date((world.time += 1000)).toISOString();
@@ -18,14 +21,34 @@ describe('a 1.0 client', () => {
     return asVersion({ ...record, data: { ...record.data, ...fields } });
   };
 
-  test('syncs beside a newer one that uses nothing new', async () => {
+  test('syncs beside a newer one that writes nothing it would misread', async () => {
     const { a, email } = await newPair(world);
     await a.app.transact((device) => device.writeAllowingOversell(records));
     await a.buy('more', '1');
+    await a.edit('Transaction', 'more', { note: 'Wedding' });
     await a.sync();
     const { status, changes } = await world.sync(await world.signIn(email));
     expect(status).toBe(200);
     expect(changes.length).toBeGreaterThan(records.length);
+  });
+
+  test('that was refused sends its queue once it is updated, and gets the newer records', async () => {
+    world.time = Date.parse('2027-01-08T09:00:00Z');
+    const { a, email } = await newPair(world);
+    await a.act([put('Asset', { id: 'home', kind: 'home' })]);
+    await a.sync();
+    const tokens = await world.signIn(email);
+    for (const request of RECORDED)
+      expect((await world.call('/sync', request, { tokens })).status).toBe(409);
+
+    const updated = await newPhone(world, {
+      database: readFileSync('dev/released/1.0/device.sqlite'),
+    });
+    const sync = { userId: tokens.userId, email, cursor: null };
+    await updated.app.changeSettings({ session: { ...tokens, email }, sync });
+    await updated.sync();
+    expect((await updated.book()).Asset).toHaveLength(1);
+    expect((await pushAsNewer(tokens, [])).changes.slice(1)).toEqual(RECORDED[0].changes);
   });
 
   test.each([

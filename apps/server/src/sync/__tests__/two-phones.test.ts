@@ -40,6 +40,18 @@ describe.each(ORDERS)('syncing in the order %s', (order) => {
     }
   });
 
+  test('a price set by hand on a holding that the other phone moved is offered at its new place', async () => {
+    const { a, b } = await pairHolding('5', GRAMS);
+    const atBank = { ...GRAMS, bank: 'akbank' };
+    await a.act((book) => planHoldingChange(book, book.Holding[0], atBank));
+    await b.act((book) => [planManualPrice(book.Holding[0], '9000', world.time)]);
+    await inOrder(order, { a, b });
+    const told = order === 'ab' ? b : a;
+    await told.app.putBack((await told.reports())[0]);
+    const moved = (await told.book()).Holding.find(({ id }) => id === holdingIdOf(atBank));
+    expect(moved).toMatchObject({ ...atBank, manualPrice: { price: '9000' } });
+  });
+
   test('filling in rates never beats a correction', async () => {
     const { a, b } = await pairHolding('20');
     await a.edit('Transaction', 'trade', { quantity: '2' });

@@ -1,14 +1,15 @@
 // Whose the records on the device are, and what becomes of someone else's.
 import { parentIdsOf, isEntity } from '@kesedar/core/book';
-import { lineageFrom, liveData, recordKey, type HeldVersion } from '@kesedar/core/record';
+import { liveData, recordKey, withoutPast, type HeldVersion } from '@kesedar/core/record';
 import { sql } from 'drizzle-orm';
 import { compact, countBy } from 'es-toolkit';
 import {
-  outbox,
   overruled,
+  queueVersions,
   readHeld,
   records,
   remains,
+  selectQueued,
   transact,
   visits,
   type DeviceTransaction,
@@ -59,9 +60,7 @@ async function adoptRecords(device: DeviceTransaction) {
   await device.forget(await readHeld(db, sql`${records.deleted}`));
   for (const table of [remains, overruled]) await db.delete(table);
   await queueEverything(device);
-  // To this account every record is new.
-  const unrelated = sql`'$.lineage', json(${JSON.stringify(lineageFrom())}), '$.edit.before', null`;
-  await db.update(outbox).set({ unsent: sql`json_replace(unsent, ${unrelated})` });
+  await queueVersions(db, (await selectQueued(db)).map(withoutPast));
   await device.changeSettings({ sync: { userId, email, cursor: null } });
 }
 

@@ -61,6 +61,14 @@ test('a delete is soft, can be undone, and is later than what it replaces on a s
   expect(await drawsAfterRestart(app)).toMatchObject([{ id: 'one', amount: 100 }]);
 });
 
+test("nothing is left of a guest's deleted record", async () => {
+  const app = launch();
+  const restored = { ...draw('one', 7654), updatedAt: '2027-01-06T10:00:00.000Z', deleted: false };
+  await app.transact((device) => device.store([restored]));
+  await app.commit([remove('OverdraftDraw', 'one')]);
+  expect(String(await app.sql('select * from records, outbox'))).not.toContain('7654');
+});
+
 test('a refused write saves none of its records and leaves overlapping writes whole', async () => {
   const app = launch();
   const holding = put('Holding', {

@@ -18,6 +18,7 @@ const SHOWN_AS = {
   fee: 'money',
   manualPrice: 'price',
   amount: 'money',
+  value: 'money',
   limit: 'money',
   debt: 'money',
   minPayment: 'money',
@@ -50,7 +51,9 @@ export function useChangeWords(change: RecordChange) {
   function nameOf(data: RecordData = {}) {
     const holding = holdingSchema.safeParse(data).data;
     if (holding) return holdings.name(holding);
-    return [data.name, data.description, data.bank].find((name) => typeof name === 'string');
+    return [data.name, data.person, data.description, data.bank].find(
+      (name) => typeof name === 'string'
+    );
   }
 
   /** Whole numbers are hundredths, and a unit that has no sign here goes unnamed. */

@@ -90,6 +90,7 @@ export const account = {
       fee: 'Fees',
       manualPrice: 'Price set by hand',
       amount: 'Amount',
+      value: 'Value',
       limit: 'Limit',
       debt: 'Debt',
       minPayment: 'Minimum',

@@ -91,6 +91,7 @@ export const account: typeof english = {
       fee: 'Masraf',
       manualPrice: 'Elle girilen fiyat',
       amount: 'Tutar',
+      value: 'Değer',
       limit: 'Limit',
       debt: 'Borç',
       minPayment: 'Asgari tutar',

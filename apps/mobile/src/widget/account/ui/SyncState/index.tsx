@@ -1,8 +1,16 @@
 import { SYNC_LIMITS } from '@kesedar/core/sync';
 import { isAxiosError } from 'axios';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { RecordCounts, retrySync, useQueue, useSyncRound, type Account } from '~/entity/account';
+import {
+  RecordCounts,
+  retrySync,
+  useOverruled,
+  useQueue,
+  useSyncRound,
+  type Account,
+} from '~/entity/account';
 import { useFormat } from '~/shared/format';
 import { describeFailure } from '~/shared/i18n';
 import { useIsOnline, useToday } from '~/shared/lib';
@@ -23,6 +31,7 @@ export function SyncState({ account: { userId, syncedAt } }: { account: Account 
   const online = useIsOnline();
   const { isFetching, error } = useSyncRound(userId);
   const { counts = {}, waiting = 0, refused = 0, refusal } = useQueue() ?? {};
+  const lost = useOverruled().data?.length ?? 0;
   const retry = { label: t('common:retry'), onPress: () => retrySync(userId) };
 
   function stateNow() {
@@ -66,6 +75,14 @@ export function SyncState({ account: { userId, syncedAt } }: { account: Account 
           </View>
         }
       />
+      {lost > 0 && (
+        <Notice
+          icon="git-compare-outline"
+          title={t('alerts.overruled', { count: lost })}
+          onPress={() => router.navigate('/overwritten')}
+          className="my-1"
+        />
+      )}
       {problem && (
         <Notice
           icon="alert-circle-outline"
