@@ -64,7 +64,7 @@ test('acceptance 8: the same fund file again is all duplicates, and adds nothing
 }) => {
   await page.goto('/');
   await upload(page, fundsFile(5000));
-  await see(page, 'Fund transactions', '2 new', '+₺250.00 realised');
+  await see(page, 'Investment transactions', '2 new', '+₺250.00 realised');
   await tap(page, 'Confirm');
   await see(page, '₺10,000.00');
 
@@ -191,7 +191,7 @@ test('a sale with no earlier buy asks for an opening position', async ({ page })
   await upload(page, fundsFile(400));
   await see(page, 'This document sells 600 more than your records hold.');
   await tap(page, 'Confirm');
-  await fill(page, { 'Unit price': '1' });
+  await fill(page, { 'Unit cost': '1' });
   await tap(page, 'Done');
   await see(page, '3 new', '+₺850.00 realised');
   await tap(page, 'Confirm');

@@ -7,7 +7,7 @@ import {
   type StatementSummary,
 } from '@kesedar/core/card';
 import type { CardRow } from '@kesedar/core/document';
-import { holdingOfSymbol } from '@kesedar/core/import';
+import { instrumentIdOf } from '@kesedar/core/import';
 import { toLira, type Kurus } from '@kesedar/core/money';
 import {
   cardStatementPdf,
@@ -90,13 +90,13 @@ function cardDocuments(today: Day) {
 export function sampleDocuments(today: Day, moving: boolean) {
   function trade(daysAgo: number, side: 'buy' | 'sell', quantity: number, symbol: string) {
     const { date, priceOf } = tradingDay(today, daysAgo, moving);
-    const { type, instrumentId } = holdingOfSymbol(symbol);
+    const instrumentId = instrumentIdOf({ symbol });
     return {
       date,
       side,
       quantity,
       symbol,
-      unitPrice: Number(priceOf(instrumentId, type === 'fund' ? 6 : 2)),
+      unitPrice: Number(priceOf(instrumentId, instrumentId.startsWith('fund:') ? 6 : 2)),
     };
   }
   return {

@@ -2,6 +2,9 @@ import { addDays, istanbulDay } from '@kesedar/core/calendar';
 import { closedStatementDates } from '@kesedar/core/card';
 import { put } from '@kesedar/core/record';
 import { cardStatementPdf, fundTransactionsXlsx } from '../../dev/documents';
+import { fixture } from '../../dev/documents/fixtures';
+import { toGrid } from '../../dev/documents/markup';
+import { renderPdf } from '../../dev/documents/render';
 import { chooseFile, tap } from './actions';
 
 export const TODAY = istanbulDay(Date.now());
@@ -59,6 +62,24 @@ export const fundsFile = (bought) =>
       { date: addDays(TODAY, -10), side: 'sell', symbol: 'AAL', quantity: 1000, unitPrice: 2.25 },
     ])
   );
+
+export const fixtureFile = (name) =>
+  fileOf(`${name}.pdf`, renderPdf(fixture(name).markup, { fontSize: 7 }));
+
+export const csvFile = (rows) =>
+  fileOf('tablo.csv', rows.map((cells) => cells.join(';')).join('\r\n'));
+
+/** Seven rows in four accounts, then any more. */
+export const historyFile = (...rows) =>
+  csvFile([...toGrid(fixture('trades-own-history').markup), ...rows]);
+
+/** A sheet whose headings say nothing to the reader. */
+export const oddSheet = (code) =>
+  csvFile([
+    ['Neyi', 'Kaç tane', 'Kaça', 'Ne zaman'],
+    [code, '120', '291,50', '14.10.2026'],
+    [code, '30', '305,25', '18.11.2026'],
+  ]);
 
 export async function upload(page, file, { first = true } = {}) {
   await tap(page, 'Import document');

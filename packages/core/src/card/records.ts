@@ -5,7 +5,7 @@ import { importMarks, labelSchema, recordIdSchema, type Stored } from '../record
 
 export const MAX_CARD_INSTALMENTS = 48;
 export const MAX_OTHER_NUMBERS = 20;
-const MAX_EARLIER_TERMS = 100;
+export const MAX_EARLIER_TERMS = 100;
 
 export const last4Schema = z.string().regex(/^\d{4}$/);
 

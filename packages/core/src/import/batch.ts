@@ -1,5 +1,5 @@
 // An import's entry in the history. It holds what Undo needs, and no copy of the rows.
-import { isEqual, omit, pick, pickBy, sortBy, union } from 'es-toolkit';
+import { isEqual, omit, pick, sortBy, union } from 'es-toolkit';
 import type { Book } from '../book';
 import type { ImportBatch } from '../document';
 import {
@@ -8,21 +8,30 @@ import {
   nextUpdatedAt,
   put,
   recordKey,
+  Refusal,
   repeatableId,
   type RecordChange,
   type RecordData,
   type Write,
 } from '../record';
 import { SYNC_LIMITS } from '../sync';
+import type { JudgedLine } from './lines';
 
 export interface ImportPlan extends Pick<ImportBatch, 'subject' | 'targets'> {
   writes: Write[];
+  lines: readonly JudgedLine<unknown>[];
+}
+
+export interface ImportContext {
+  batchId: string;
+  now: number;
 }
 
 type RecordName = Pick<Write, 'entity' | 'id'>;
 
+/** Through JSON, as they are stored. */
 const fieldsOf = (record: RecordData) =>
-  pickBy(omit(record, ['id', 'updatedAt']), (value) => value !== undefined);
+  JSON.parse(JSON.stringify(omit(record, ['id', 'updatedAt']))) as RecordData;
 
 /** Looks up the present fields of the given records. */
 export function fieldsNow(book: Book, records: readonly RecordName[]) {
@@ -39,7 +48,11 @@ export function fieldsNow(book: Book, records: readonly RecordName[]) {
 /** Leaves out writes that would change nothing, so the same file again makes no batch. */
 export function effectiveWrites(book: Book, writes: readonly Write[]) {
   const current = fieldsNow(book, writes);
-  return writes.filter((write) => !isEqual(current(write), write.data && fieldsOf(write.data)));
+  const last = new Map(writes.map((write) => [recordKey(write), write]));
+  return [...last.values()].filter((write) => {
+    const before = current(write);
+    return before && write.data ? !isEqual(before, fieldsOf(write.data)) : before !== write.data;
+  });
 }
 
 /** Exchange rates fill in by themselves, which is no edit. The marks would only slow the hash. */
@@ -92,7 +105,7 @@ export function planBatch(
     .pop();
   const createdAt = nextUpdatedAt(now, latest);
   const batch = { id, docType, subject, targets, createdAt, ...summaryOf(id, changes) };
-  if (!canSync(batch)) throw new RangeError('import_too_large');
+  if (!canSync(batch)) throw new Refusal('import_too_large');
   return put('ImportBatch', { ...batch, status: 'applied' });
 }
 

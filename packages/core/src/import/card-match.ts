@@ -1,6 +1,6 @@
-import { clamp, compact } from 'es-toolkit';
-import { dayOfMonth, daysBetween } from '../calendar';
-import type { Card, CardCycle } from '../card';
+import { compact } from 'es-toolkit';
+import { dayOfMonth } from '../calendar';
+import { cuttingOn, cycleOfDates, type Card, type CardCycle } from '../card';
 import type { Reading, ReadingFields } from '../document';
 import { toKurus } from '../money';
 import { repeatableId } from '../record';
@@ -23,8 +23,8 @@ export const cycleOf = ({
   cutDate,
   dueDate,
 }: Pick<ReadingFields, 'cutDate' | 'dueDate'>): Partial<CardCycle> => ({
-  ...(cutDate && { cutDay: Math.min(dayOfMonth(cutDate), 28) }),
-  ...(cutDate && dueDate && { dueOffsetDays: clamp(daysBetween(cutDate, dueDate), 1, 30) }),
+  ...(cutDate && cuttingOn(dayOfMonth(cutDate))),
+  ...(cutDate && dueDate && cycleOfDates({ cutDate, dueDate })),
 });
 
 /** As much of a new card as the document tells. */

@@ -1,139 +1,124 @@
-import { union, without } from 'es-toolkit';
-import type { Book } from '../book';
-import { daysBetween, type Day } from '../calendar';
+import { differenceBy, isEqual, union, without } from 'es-toolkit';
+import { bookAfter, type Book } from '../book';
+import { localDay } from '../calendar';
 import {
+  billingOf,
   cardAccount,
   cardLedger,
-  cutCalendar,
   MAX_OTHER_NUMBERS,
-  paymentPeriod,
-  printedStatementId,
   type Card,
-  type CardAccount,
+  type CardSpend,
 } from '../card';
-import type { CardRow } from '../document';
-import type { Kurus } from '../money';
-import { put, type FieldsOf } from '../record';
-import type { ImportPlan } from './batch';
-import { judgeCardLines } from './card-lines';
-import { cycleOf } from './card-match';
-import { billedLines, type BilledRow } from './card-rows';
+import type { CardReading, CardRow } from '../document';
+import { put, type Payment, type Write } from '../record';
+import type { ImportContext } from './batch';
+import { judgeCardLines, type CardLine } from './card-lines';
+import { numbersOf } from './card-match';
+import { withPlans } from './card-rows';
 import { rowWrites } from './card-writes';
-import type { Line } from './lines';
+import { merchantOf } from './fingerprint';
+import { importMarker, type Line } from './lines';
+import { settleMissingPlans } from './plan-endings';
+import type { PlanAnswers } from './questions';
+import { statementEffect, type CardEffect, type StatementFigures } from './statement-effect';
+import { summaryEffect, type SummaryFigures } from './summary-effect';
 
-/** How long before a cut a purchase may be made and still miss that statement. */
-const POSTING_DAYS = 3;
-/** A cut moves this far for holidays and short months. Further off, the cut day is another. */
-const MOST_DRIFT_DAYS = 7;
-
-export type StatementFigures = Omit<FieldsOf<'CardStatement'>, 'cardId'> & { limit?: Kurus };
-export interface SummaryFigures {
-  asOf: Day;
-  kind: NonNullable<Card['bankDebtKind']>;
-  amount?: Kurus;
-}
-
-interface CardImport {
+export interface CardReview<Figures> {
+  reading: Pick<CardReading, 'last4' | 'otherLast4' | 'partsDatedBy' | 'foreign'>;
   /** One that is not among the records yet is created. */
   card: Card;
-  numbers: readonly string[];
-  figures: StatementFigures | SummaryFigures;
+  figures: Figures;
   lines: readonly Line<CardRow>[];
+  answers?: PlanAnswers;
 }
 
-function statementEffect(
-  { card, printed }: CardAccount,
-  { limit = card.limit, ...figures }: StatementFigures,
-  lines: CardImport['lines'],
-  batchId: string
-) {
-  const { cutDate } = figures;
-  const usual = cutCalendar(card);
-  const drift = Math.abs(daysBetween(cutDate, usual.cutDate(usual.periodOfCut(cutDate))));
-  // A statement typed in under a wrong cut day is off by as much.
-  const isNewest = printed.every(
-    (other) =>
-      daysBetween(cutDate, other.cutDate) <=
-      Math.max(other.importBatchId ? 0 : drift, MOST_DRIFT_DAYS)
-  );
-  const changed = isNewest
-    ? { ...card, limit, ...(drift > MOST_DRIFT_DAYS && cycleOf(figures)) }
-    : card;
+const listingOf = ({ row, match, replaces = match }: CardLine): [string, string][] =>
+  replaces ? [[('closes' in replaces ? replaces.closes : replaces).id, row.merchant]] : [];
 
-  const id = printedStatementId({ card: changed, printed }, cutDate);
-  const importBatchId = printed.find((other) => other.id === id)?.importBatchId ?? batchId;
-  const statement = { ...figures, id, importBatchId, cardId: card.id, updatedAt: card.updatedAt };
-  const calendar = cutCalendar(changed, [...printed.filter((other) => other.id !== id), statement]);
-  return {
-    card: changed,
-    lines: billedLines(lines, () => calendar.periodOfCut(cutDate)),
-    document: { calendar, cutDate, overrules: importBatchId === batchId },
-    writes: [put('CardStatement', statement)],
-  };
-}
-
-function summaryEffect(
-  account: CardAccount,
-  { asOf, kind, amount }: SummaryFigures,
-  lines: CardImport['lines']
-) {
-  const { card, calendar, pastStatements, closedStatement, openStatement } = cardLedger(
-    account,
-    asOf
-  );
-  const couldPostLate = (date: Day) => daysBetween(date, closedStatement.cutDate) < POSTING_DAYS;
-  // What a list shows from before the last cut was billed there, and must not be billed again.
-  const reachesBack = lines.some(
-    ({ row }) => row.kind === 'purchase' && (row.part ?? 1) === 1 && !couldPostLate(row.date)
-  );
-  const billed = billedLines(lines, ({ date, part = 1 }) =>
-    reachesBack
-      ? Math.min(calendar.periodOf(date) + part - 1, openStatement.period)
-      : openStatement.period
-  );
-
-  // With no record of the statement that it paid, a payment would be taken off the new spending.
-  function paysUntracked({ kind, date }: BilledRow) {
-    if (kind !== 'payment') return false;
-    const period = paymentPeriod({ date }, calendar) - 1;
-    const paid = pastStatements.find((statement) => statement.period === period);
-    const isKnown = paid && (paid.amount > 0 || (paid.printed && date > card.addedOn));
-    return !isKnown && !billed.some(({ row }) => row.kind !== 'payment' && row.period <= period);
-  }
-
-  const isNewest = amount !== undefined && asOf >= (card.bankDebtAt ?? asOf);
-  return {
-    card: isNewest
-      ? { ...card, bankCurrentDebt: amount, bankDebtAt: asOf, bankDebtKind: kind }
-      : card,
-    lines: billed.map((line): Line<BilledRow> =>
-      paysUntracked(line.row) ? { heldBack: 'untracked', ...line } : line
-    ),
-    document: { calendar },
-    writes: [],
-  };
-}
-
-/** What a statement or mid-period summary would change, and which of its rows are known. */
-export function planCardImport(
+function planCard(
   book: Book,
-  { card, numbers, figures, lines }: CardImport,
+  { reading, card, answers }: CardReview<unknown>,
+  effect: CardEffect,
   batchId: string
 ) {
   const account = cardAccount(book, card);
-  const effect =
-    'cutDate' in figures
-      ? statementEffect(account, figures, lines, batchId)
-      : summaryEffect(account, figures, lines);
-  const document = { ...effect.document, cardId: card.id, batchId };
-  const judged = judgeCardLines(effect.lines, account, document.calendar);
+  const { calendar, cutDate, overrules } = effect.document;
+  const planned = withPlans(effect.lines, { ...reading, ...account, calendar, answers });
+  const lines = judgeCardLines(planned.lines, account, calendar);
 
-  const others = without(union(card.otherLast4, numbers), card.last4);
+  const marksOf = importMarker([...book.CardSpend, ...book.Payment], batchId);
+  const { isReturned } = billingOf(account.spends, calendar);
+  const refunded = new Set(
+    account.spends.filter((it) => it.instalments > 1 && isReturned(it)).map(({ id }) => id)
+  );
+  const document = { ...effect.document, cardId: card.id, marksOf, refunded };
+  const others = without(union(card.otherLast4, numbersOf(reading)), card.last4);
   const writes = [
     put('Card', { ...effect.card, otherLast4: others.slice(0, MAX_OTHER_NUMBERS) }),
     ...effect.writes,
-    ...judged.flatMap((line) => rowWrites(line, document)),
+    // A plan's own part goes before the row that bills the rest of it.
+    ...[false, true].flatMap((closing) =>
+      lines
+        .filter(({ match }) => (match !== undefined && 'closes' in match) === closing)
+        .flatMap((line) => rowWrites(line, document))
+    ),
   ];
-  const plan: ImportPlan = { subject: card.name, targets: [card.id], writes };
-  return { ...plan, lines: judged };
+
+  function settled(period: number) {
+    const after = cardAccount(bookAfter(book, writes), card);
+    const fresh = differenceBy(after.spends, account.spends, ({ id }) => id);
+    const added = new Set(fresh.map(({ id }) => id));
+    const listed = new Map([
+      ...fresh.map(({ id, description }) => [id, merchantOf(description)] as const),
+      ...lines.flatMap(listingOf),
+    ]);
+    return settleMissingPlans(after, { calendar, period, listed, added, answers });
+  }
+  const missing =
+    cutDate && overrules && effect.isItemised && settled(calendar.periodOfCut(cutDate));
+  return {
+    subject: card.name,
+    targets: [card.id],
+    writes: missing ? [...writes, ...missing.writes] : writes,
+    lines,
+    questions: [...effect.questions, ...planned.questions, ...(missing ? missing.questions : [])],
+  };
+}
+
+export type CardPlan = ReturnType<typeof planCard>;
+
+/** What a statement would change, and which of its rows are known. */
+export const planStatement = (
+  book: Book,
+  review: CardReview<StatementFigures>,
+  { batchId }: ImportContext
+) => planCard(book, review, statementEffect(book, review, batchId), batchId);
+
+export const planSummary = (
+  book: Book,
+  review: CardReview<SummaryFigures>,
+  { batchId }: ImportContext
+) => planCard(book, review, summaryEffect(cardAccount(book, review.card), review), batchId);
+
+const SHOWN_FIELDS = ['description', 'date', 'amount', 'instalments', 'lastCut'] as const;
+export type Correction = Record<
+  'before' | 'after',
+  Partial<CardSpend> & Omit<Payment, `target${string}`>
+>;
+
+/** The card before and after the writes, and those of its records that they visibly change. */
+export function cardOutcome(book: Book, card: Card, writes: readonly Write[], now: number) {
+  const ledgerIn = (records: Book) => {
+    const stored = records.Card.find(({ id }) => id === card.id);
+    return cardLedger(cardAccount(records, stored ?? card), localDay(now));
+  };
+  const [before, after] = [ledgerIn(book), ledgerIn(bookAfter(book, writes))];
+  const shown = (record: Correction['before']) => SHOWN_FIELDS.map((field) => record[field]);
+  const earlier = new Map([...before.spends, ...before.payments].map((it) => [it.id, it]));
+  const corrections = [...after.spends, ...after.payments].flatMap((record): Correction[] => {
+    const old = earlier.get(record.id);
+    const isChanged = old && old !== record && !isEqual(shown(old), shown(record));
+    return isChanged ? [{ before: old, after: record }] : [];
+  });
+  return { before, after, corrections };
 }

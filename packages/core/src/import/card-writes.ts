@@ -2,25 +2,31 @@
 import type { Day } from '../calendar';
 import {
   firstSeenAtPart,
-  partAmount,
+  listedIn,
   partPeriod,
   type BillingTerms,
   type CardSpend,
   type CutCalendar,
+  type PaymentTerms,
 } from '../card';
-import { put, type Write } from '../record';
-import type { judgeCardLines } from './card-lines';
+import { put, remove, type Write } from '../record';
+import type { CardLine } from './card-lines';
 import { isWholeOf, type BilledRow } from './card-rows';
-import { aboutSameDay, confirmedBy, importedAs, type Line } from './lines';
+import { aboutSameDay, confirmedBy, type importMarker } from './lines';
+import { withPartAmount } from './plan-amounts';
 
-interface CardDocument {
+export interface CardDocument {
   cardId: string;
-  batchId: string;
+  marksOf: ReturnType<typeof importMarker>;
+  /** The purchases given back whole, whose price must stay that of their refunds. */
+  refunded: ReadonlySet<string>;
   calendar: CutCalendar;
   /** A statement's cut. Its debt counts every payment that it lists. */
   cutDate?: Day;
-  /** A statement seen for the first time overrules earlier documents on when a spend is billed. */
+  /** A statement seen for the first time overrules other documents on what a spend bills. */
   overrules?: boolean;
+  /** A later statement was imported, which has the last word on when a plan's parts fall. */
+  isOutdated?: boolean;
 }
 
 /** The terms under which the row's part falls in the row's period. */
@@ -29,12 +35,12 @@ function scheduled<Terms extends BillingTerms>(
   { plan, part = 1, period }: BilledRow,
   calendar: CutCalendar
 ): Terms {
-  const last = Math.min(part, terms.instalments);
+  const last = Math.min(plan?.to ?? part, terms.instalments);
   const from = plan?.from ?? last;
   const onTime = partPeriod(terms, from, calendar) === period;
   // A plan is pinned even so, or learning of an older cut's true date could shift all of it.
   if (onTime && terms.instalments === 1) return terms;
-  const closedEarly = onTime && from < last && last === terms.instalments;
+  const closedEarly = from < last && last === terms.instalments;
   const { firstCut } = firstSeenAtPart(closedEarly ? from : last, period, calendar);
   return { ...terms, firstCut, lastCut: closedEarly ? calendar.cutDate(period) : undefined };
 }
@@ -46,61 +52,91 @@ function termsOf(row: BilledRow, calendar: CutCalendar) {
     amount: row.billed * parts,
     instalments: parts,
     settledParts: from - 1,
+    partAmounts: undefined,
+    monthlyRate: undefined,
     firstCut: undefined,
+    lastCut: undefined,
   };
   return scheduled(terms, row, calendar);
 }
 
-/** A first part carries the remainder, so it takes that and a later one to give the true total. */
-function trueTotal({ amount, instalments }: CardSpend, { billed, part = 1 }: BilledRow) {
-  const gap = billed - partAmount(amount, instalments, part);
-  const firstIsLarger = part === 1 ? gap * billed > 0 : gap * billed < 0;
-  if (!firstIsLarger || Math.abs(gap) >= instalments) return amount;
-  const total = amount + gap * (part === 1 ? 1 : instalments - 1);
-  return partAmount(total, instalments, part) === billed ? total : amount;
-}
-
 /** A spend left on the wrong side of a printed cut would be owed twice, or not at all. */
-function reconciled(spend: CardSpend, line: Line<BilledRow>, document: CardDocument): CardSpend {
+function reconciled(spend: CardSpend, line: CardLine, document: CardDocument): CardSpend {
   const { row, fingerprint } = line;
+  const { calendar, overrules, isOutdated, cutDate } = document;
   const date = row.part === 1 || aboutSameDay(row, spend) ? row.date : spend.date;
   const confirmed = { ...spend, date, fingerprint: spend.fingerprint ?? fingerprint };
-  if (spend.lastCut || spend.wholeCut || (spend.instalments > 1 && !row.part)) return confirmed;
+  const hasEnded = spend.lastCut && row.period <= calendar.periodOfCut(spend.lastCut);
+  if (
+    hasEnded ||
+    document.refunded.has(spend.id) ||
+    spend.wholeCut ||
+    (spend.instalments > 1 && !row.part)
+  )
+    return confirmed;
 
+  const isReadAgain = spend.fingerprint === fingerprint;
   if (row.plan && row.plan.parts !== spend.instalments) {
-    const correctedByUser = spend.fingerprint === fingerprint;
-    if (correctedByUser) return spend;
-    const terms = termsOf(row, document.calendar);
+    if (isReadAgain) return spend;
+    const terms = termsOf(row, calendar);
     return { ...confirmed, ...terms, ...(isWholeOf(row, spend) && { amount: spend.amount }) };
   }
 
-  const amount = spend.importBatchId ? trueTotal(spend, row) : spend.amount;
-  if (spend.fingerprint && !document.overrules) return { ...spend, amount };
-  const settledParts =
-    spend.settledParts && Math.min(spend.settledParts, (row.plan?.from ?? row.part ?? 1) - 1);
-  return scheduled({ ...confirmed, amount, settledParts }, row, document.calendar);
+  // The same document again must not take back what the user corrected the first time.
+  if (spend.fingerprint && !overrules)
+    return cutDate || isReadAgain ? spend : withPartAmount(spend, row, calendar);
+
+  const from = row.part ?? 1;
+  const { settledParts } = spend;
+  const priced = withPartAmount(confirmed, row, calendar);
+  const isPinned = spend.fingerprint && row.plan && (isOutdated || from <= (settledParts ?? 0));
+  if (isPinned && partPeriod(spend, from, calendar) !== row.period) return priced;
+  const itemised = { ...priced, settledParts: settledParts && Math.min(settledParts, from - 1) };
+  return scheduled(itemised, row, calendar);
 }
 
-export function rowWrites(
-  line: ReturnType<typeof judgeCardLines>[number],
-  document: CardDocument
-): Write[] {
+function asListed<Paid extends PaymentTerms>(paid: Paid, row: BilledRow, document: CardDocument) {
+  const { calendar, cutDate } = document;
+  if (!cutDate) return { ...paid, date: row.date };
+  return listedIn({ ...paid, date: row.date < cutDate ? row.date : cutDate }, row.period, calendar);
+}
+
+function confirmation(line: CardLine, document: CardDocument): Write[] {
   const { row, fingerprint } = line;
-  const { cardId, batchId, calendar, cutDate = row.date } = document;
-  const paidOn = row.date < cutDate ? row.date : cutDate;
+  const known = confirmedBy(line);
+  if (!known) return [];
+  if ('closes' in known)
+    return [put('CardSpend', { ...known.closes, lastCut: document.calendar.cutDate(row.period) })];
+  if ('cardId' in known) return [put('CardSpend', reconciled(known, line, document))];
+  if (known.fingerprint && !document.overrules) return [];
+  return [put('Payment', asListed({ fingerprint, ...known }, row, document))];
+}
 
-  if (!line.included) {
-    const known = confirmedBy(line);
-    if (!known) return [];
-    if ('cardId' in known) return [put('CardSpend', reconciled(known, line, document))];
-    return known.fingerprint ? [] : [put('Payment', { ...known, fingerprint, date: paidOn })];
-  }
+export function rowWrites(line: CardLine, document: CardDocument): Write[] {
+  if (!line.included) return confirmation(line, document);
+  const { row, replaces } = line;
+  const { cardId, calendar } = document;
+  const spent = replaces && 'cardId' in replaces ? replaces : undefined;
+  const paid = replaces && 'targetId' in replaces ? replaces : undefined;
 
-  const marks = importedAs(line, batchId);
   if (row.kind === 'payment') {
-    const payment = { ...marks, amount: row.billed, date: paidOn };
-    return [put('Payment', { ...payment, targetId: cardId, targetType: 'card' })];
+    const payment = { ...(paid ?? document.marksOf(line)), amount: -row.billed, date: row.date };
+    return [
+      put('Payment', { ...asListed(payment, row, document), targetId: cardId, targetType: 'card' }),
+      ...(spent ? [remove('CardSpend', spent.id)] : []),
+    ];
   }
-  const spend = { ...marks, ...termsOf(row, calendar), cardId, description: row.description };
-  return [put('CardSpend', { ...spend, kind: row.kind === 'fee' ? 'fee' : undefined })];
+  const fields = {
+    ...(spent ?? document.marksOf(line)),
+    ...termsOf(row, calendar),
+    cardId,
+    description: row.description,
+    kind: row.kind === 'fee' ? row.kind : undefined,
+  };
+  // Earlier statements may have itemised parts before this row's.
+  const settledParts = Math.min(fields.settledParts ?? 0, spent ? (spent.settledParts ?? 0) : 99);
+  return [
+    put('CardSpend', { ...fields, settledParts }),
+    ...(paid ? [remove('Payment', paid.id)] : []),
+  ];
 }

@@ -1,11 +1,39 @@
-export * from './batch';
+export type { AssetPlan } from './asset-plan';
+export {
+  ASSET_ROW_PROPOSALS,
+  assetRowForm,
+  assetRowValues,
+  figuresOfSide,
+  LISTED_SIDES,
+} from './asset-row-form';
+export { instrumentIdOf, proposedPlace, type AssetRow } from './asset-rows';
+export {
+  effectiveWrites,
+  planBatch,
+  planBatchCleanup,
+  type ImportContext,
+  type ImportPlan,
+} from './batch';
 export * from './card-match';
-export * from './card-plan';
+export { cardOutcome, type CardPlan, type CardReview, type Correction } from './card-plan';
+export { cardRowForm, cardRowValues } from './card-row-form';
+export * from './corrections';
 export * from './figure-forms';
 export { fingerprintTexts, type DocumentRow } from './fingerprint';
-export type { JudgedLine, Line } from './lines';
-export * from './row-forms';
-export { bankMatters, holdingOfSymbol } from './trade-lines';
-export * from './trade-plan';
+export * from './kinds';
+export {
+  groupOf,
+  isAllRecorded,
+  needsCorrecting,
+  unresolvedLines,
+  type JudgedLine,
+  type Line,
+  type LineGroup,
+} from './lines';
+export * from './loan-forms';
+export { loanMatching } from './loan-plan';
+export { PLAN_CHOICES, type PlanAnswer, type PlanAnswers, type PlanQuestion } from './questions';
+export type { StatementFigures } from './statement-effect';
+export type { SummaryFigures } from './summary-effect';
 export * from './undo';
 export * from './upload';

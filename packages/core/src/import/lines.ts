@@ -1,24 +1,53 @@
-import { daysBetween, type Day } from '../calendar';
+import { range } from 'es-toolkit';
+import { DAY_MS, daysBetween, type Day } from '../calendar';
+import type { ReadingWarning } from '../document';
 import { repeatableId } from '../record';
 
-export const HAND_TYPED_LEEWAY_DAYS = 3;
+const HAND_TYPED_LEEWAY_DAYS = 3;
 
 type Duplicate = 'recorded' | 'probable';
 
-/** A document's row under review. */
-export interface Line<Row> {
+/** Why a row that is no duplicate is left out, and whether a tick may overrule that. */
+const MAY_BE_TICKED = {
+  /** It cannot be stored as it was read. */
+  faulty: false,
+  /** Its figures contradict each other. */
+  unbalanced: false,
+  /** No fund or stock is known by its name. */
+  unnamed: false,
+  /** The catalogue lacks its code. */
+  unlisted: true,
+  /** A dividend or bonus issue of something that was not held. */
+  unheld: false,
+  /** A list of holdings gives more, or less, than the records hold. */
+  moreThanHeld: true,
+  lessThanHeld: false,
+  /** A payment of a statement that is not recorded. */
+  untracked: true,
+};
+export type HeldBack = keyof typeof MAY_BE_TICKED;
+
+/** A document's row as it was read, or as the user has corrected it. */
+export interface ReadLine<Row> {
   row: Row;
-  /** Of the row as it was read, so that correcting it does not make the same file look new. */
-  fingerprint: string;
+  /** What the reader was unsure of, until the user has been through the row. */
+  doubt?: ReadingWarning['code'];
+  corrected?: boolean;
   /** The user's own word on whether to import it. */
   chosen?: boolean;
+}
+
+export interface Line<Row> extends ReadLine<Row> {
+  /** Of the row as it was read, so that correcting it does not make the same file look new. */
+  fingerprint: string;
   duplicate?: Duplicate;
-  /** Why else it is left out. A faulty row stays out until it is corrected. */
-  heldBack?: 'faulty' | 'untracked';
+  heldBack?: HeldBack;
 }
 
 export interface JudgedLine<Row, Known = unknown> extends Line<Row> {
   match?: Known;
+  /** It was imported before, and the user's correction goes into that record. */
+  replaces?: Known;
   included: boolean;
 }
 
@@ -27,56 +56,123 @@ interface KnownRecord {
   fingerprint?: string;
 }
 
-export type Matcher<Row, Known> = [Duplicate, (row: Row, record: Known) => boolean];
+/** The records that a line could repeat, likeliest first. */
+export type Matcher<Row, Known> = [Duplicate, (line: Line<Row>) => readonly Known[]];
+
+export function indexBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key) {
+  const index = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (!index.get(key)?.push(item)) index.set(key, [item]);
+  }
+  return (key: Key): readonly Item[] => index.get(key) ?? [];
+}
+
+const LEEWAY = range(-HAND_TYPED_LEEWAY_DAYS, HAND_TYPED_LEEWAY_DAYS + 1);
 
 /** People type a date from memory. Two documents of one bank agree on it. */
 export const aboutSameDay = (row: { date: Day }, { date, fingerprint }: KnownRecord) =>
   fingerprint ? date === row.date : Math.abs(daysBetween(date, row.date)) <= HAND_TYPED_LEEWAY_DAYS;
 
-/**
- * Pairs rows with records by fingerprint, then by each matcher in turn, those of one day first.
- * A record absorbs one row.
- */
+/** Finds the records of about a row's day that have a given key, without going through them all. */
+export function indexByDay<Known extends KnownRecord>(
+  records: readonly Known[],
+  keyOf: (record: Known) => string | number
+) {
+  const slot = (day: Day, key: string | number, offset = 0) =>
+    `${Date.parse(day) / DAY_MS + offset} ${key}`;
+  const find = indexBy(records, (record) => slot(record.date, keyOf(record)));
+  return (row: { date: Day }, key: string | number) =>
+    records.length === 0
+      ? []
+      : LEEWAY.flatMap((offset) => find(slot(row.date, key, offset))).filter((record) =>
+          aboutSameDay(row, record)
+        );
+}
+
+export function byFingerprint<Known extends KnownRecord>(
+  records: readonly Known[]
+): (line: Line<unknown>) => readonly Known[] {
+  const find = indexBy(records, ({ fingerprint }) => fingerprint);
+  return ({ fingerprint }) => find(fingerprint);
+}
+
+export const needsCorrecting = ({ heldBack }: Pick<Line<unknown>, 'heldBack'>) =>
+  heldBack !== undefined && !MAY_BE_TICKED[heldBack];
+
+export const isIncluded = (line: Line<unknown>) =>
+  !needsCorrecting(line) && (line.chosen ?? !(line.duplicate ?? line.heldBack));
+
+/** Pairs rows with records by each matcher in turn, those of one day first. A record absorbs one row. */
 export function judgeLines<Row extends { date: Day }, Known extends KnownRecord>(
   lines: readonly Line<Row>[],
-  records: readonly Known[],
-  matchers: readonly Matcher<Row, Known>[],
-  /** The records that a matcher could fit, where that is far fewer. */
-  candidates = records
+  matchers: readonly Matcher<Row, Known>[]
 ): JudgedLine<Row, Known>[] {
-  const free = new Set(records);
-  let judged: readonly Omit<JudgedLine<Row, Known>, 'included'>[] = lines;
-  function pair(duplicate: Duplicate, recordFor: (line: Line<Row>) => Known | undefined) {
-    judged = judged.map((line) => {
-      const match = !line.duplicate && recordFor(line);
-      return match && free.delete(match) ? { ...line, match, duplicate } : line;
-    });
-  }
-
-  const byFingerprint = new Map(records.map((record) => [record.fingerprint, record]));
-  pair('recorded', ({ fingerprint }) => byFingerprint.get(fingerprint));
-  for (const [duplicate, fits] of matchers) {
+  const matches = new Map<Line<Row>, { match: Known; duplicate: Duplicate }>();
+  const taken = new Set<Known>();
+  for (const [duplicate, candidatesOf] of matchers) {
+    const open = lines
+      .filter((line) => !line.duplicate && !matches.has(line))
+      .map((line) => ({ line, candidates: candidatesOf(line) }));
     for (const anyDay of [false, true]) {
-      pair(duplicate, ({ row }) =>
-        candidates.find(
-          (record) => (anyDay || record.date === row.date) && fits(row, record) && free.has(record)
-        )
-      );
+      for (const { line, candidates } of open) {
+        const match = candidates.find(
+          (record) => !taken.has(record) && (anyDay || record.date === line.row.date)
+        );
+        if (!match || matches.has(line)) continue;
+        taken.add(match);
+        matches.set(line, { match, duplicate });
+      }
     }
   }
-  return judged.map((line) => ({
-    ...line,
-    included: line.heldBack !== 'faulty' && (line.chosen ?? !(line.duplicate ?? line.heldBack)),
-  }));
+  return lines.map((line) => {
+    const found = matches.get(line);
+    const judged =
+      line.corrected && found?.match.fingerprint === line.fingerprint
+        ? { ...line, replaces: found.match }
+        : { ...line, ...found };
+    return { ...judged, included: isIncluded(judged) };
+  });
 }
 
 /** The record that a sound row, by being left out, is taken to be. */
-export const confirmedBy = <Known>({ match, included, heldBack }: JudgedLine<unknown, Known>) =>
-  included || heldBack === 'faulty' ? undefined : match;
+export const confirmedBy = <Known>(line: JudgedLine<unknown, Known>) =>
+  line.included || needsCorrecting(line) ? undefined : line.match;
 
-/** A row gets the same id on every device, unless the user insists on recording it again. */
-export const importedAs = ({ fingerprint, duplicate }: Line<unknown>, importBatchId: string) => ({
-  id: repeatableId(fingerprint, duplicate === 'recorded' ? importBatchId : ''),
-  fingerprint,
-  importBatchId,
-});
+/** Gives a row the same id on every device, and never that of a record which is there already. */
+export function importMarker(records: readonly { id: string }[], importBatchId: string) {
+  const taken = new Set(records.map(({ id }) => id));
+  return ({ fingerprint }: Line<unknown>) => {
+    let id = repeatableId(fingerprint, '');
+    while (taken.has(id)) id = repeatableId(id);
+    return { id, fingerprint, importBatchId };
+  };
+}
+
+export type LineGroup = 'fresh' | 'toCheck' | 'leftOut';
+
+/** Ticking a row does not move it to another group. */
+export function groupOf({ duplicate, heldBack, doubt }: Line<unknown>): LineGroup {
+  if (duplicate === 'recorded') return 'leftOut';
+  return (duplicate ?? heldBack ?? doubt) ? 'toCheck' : 'fresh';
+}
+
+/** The rows that the records would lack, though the user never chose to leave them out. */
+export const unresolvedLines = (lines: readonly JudgedLine<unknown>[]) =>
+  lines.filter((line) => !line.included && !line.duplicate && line.chosen !== false);
+
+export const isAllRecorded = (lines: readonly JudgedLine<unknown>[]) =>
+  lines.every(({ included, duplicate }) => included || duplicate);
+
+/** Each row with the first warning that points at it. */
+export function readLines<Row>(
+  rows: readonly Row[],
+  warnings: readonly ReadingWarning[],
+  list: 'row' | 'event' = 'row'
+): ReadLine<Row>[] {
+  const about = indexBy(warnings, (warning) => warning[list]);
+  return rows.map((row, index) => {
+    const codes = about(index).map(({ code }) => code);
+    return { row, doubt: codes.find((code) => code === 'unknown_code') ?? codes[0] };
+  });
+}

@@ -18,6 +18,7 @@ export * from './positions';
 export { quoteOfHolding, splitFactor, type MarketNow } from './price';
 export * from './proposals';
 export * from './records';
+export { heldOvernight } from './replay';
 export * from './refiling';
 export * from './search';
 export * from './snapshot';

@@ -1,3 +1,4 @@
+export { ColumnsView } from './ui/ColumnsView';
 export { HistoryView } from './ui/HistoryView';
 export { NewCardView } from './ui/NewCardView';
 export { PickDocumentView } from './ui/PickDocumentView';

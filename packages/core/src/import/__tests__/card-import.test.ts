@@ -123,7 +123,7 @@ test('a purchase split after its cut is given back once', () => {
 test('a card chosen by hand learns the document’s number', () => {
   const reading = { last4: '7777', otherLast4: [] };
   expect(cardsMatching([CARD], reading)).toEqual([]);
-  const { book } = importCard(bookOf(), statement('2026-12', 1), [], ['7777']);
+  const { book } = importCard(bookOf(), statement('2026-12', 1), [], { reading });
   expect(cardsMatching(book.Card, reading)).toHaveLength(1);
 });
 

@@ -2,7 +2,7 @@ import { recordsOf } from '../../backup';
 import { applyVersions, bookAfter, EMPTY_BOOK, stampWrites } from '../../book';
 import { cardLedgers } from '../../card';
 import { put } from '../../record';
-import { effectiveWrites, fingerprintTexts, planBatch, planCardImport, planTradeImport } from '..';
+import { effectiveWrites, fingerprintTexts, IMPORT_KINDS, planBatch } from '..';
 
 const NOW = Date.parse('2027-01-07T12:00:00Z');
 
@@ -34,7 +34,12 @@ function apply(before, rows, cardId, planOf) {
     cardId
   );
   const plan = planOf(
-    rows.map(({ chosen, ...row }, at) => ({ row, chosen, fingerprint: texts[at] })),
+    rows.map(({ chosen, ...row }, at) => ({
+      row,
+      chosen,
+      corrected: 'misreadAs' in row,
+      fingerprint: texts[at],
+    })),
     id
   );
   const { book, changes } = write(before, effectiveWrites(before, plan.writes));
@@ -43,13 +48,19 @@ function apply(before, rows, cardId, planOf) {
   return { ...plan, changes, batch: entry.data, book: bookAfter(book, [entry]) };
 }
 
-export const importCard = (book, figures, rows, numbers = []) =>
-  apply(book, rows, CARD.id, (lines, id) =>
-    planCardImport(book, { card: book.Card[0] ?? CARD, numbers, figures, lines }, id)
+export const importCard = (book, figures, rows, review) =>
+  apply(book, rows, CARD.id, (lines, batchId) =>
+    IMPORT_KINDS[figures.cutDate ? 'cardStatement' : 'midPeriod'].plan(
+      book,
+      { card: book.Card[0] ?? CARD, reading: { otherLast4: [] }, figures, lines, ...review },
+      { batchId, now: NOW }
+    )
   );
 
-export const importTrades = (book, rows, bank) =>
-  apply(book, rows, undefined, (lines, id) => planTradeImport(book, { bank, lines }, id, NOW));
+export const importTrades = (book, rows, place) =>
+  apply(book, rows, undefined, (lines, batchId) =>
+    IMPORT_KINDS.fundTx.plan(book, { place, lines }, { batchId, now: NOW })
+  );
 
 export const statement = (month, lira) => ({
   cutDate: `${month}-15`,

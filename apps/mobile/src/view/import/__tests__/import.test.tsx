@@ -1,15 +1,18 @@
 import { put } from '@kesedar/core/record';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { openApp, tap } from '#test/app';
 import { loadDevice } from '~/shared/db';
 
 const mockDeleted = [];
 jest.mock('expo-file-system', () => ({
+  Paths: {},
+  Directory: jest.fn(() => ({ exists: false })),
   File: jest.fn((uri) => ({ exists: true, size: 2 ** 20, delete: () => mockDeleted.push(uri) })),
 }));
 jest.mock('expo-image-picker', () => {
   let page = 0;
   return {
+    UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible' },
     requestCameraPermissionsAsync: async () => ({ granted: true }),
     launchImageLibraryAsync: async () => ({
       assets: [1, 2, 3].map((no) => ({ uri: `file:///photo-${no}.jpeg`, fileSize: 5 * 2 ** 20 })),
@@ -68,11 +71,12 @@ test('photographed pages are all that is uploaded, and their reading is applied 
 
   const [{ data, headers, params }] = read.mock.lastCall;
   expect(data.getParts().map(({ fieldName, uri, type }) => [fieldName, uri, type])).toEqual([
+    ['version', undefined, undefined],
+    ['answers', undefined, undefined],
     ['file', 'file:///page-1.jpg', 'image/jpeg'],
     ['file', 'file:///page-2.jpg', 'image/jpeg'],
   ]);
   expect([params, headers.get('authorization')]).toEqual([undefined, undefined]);
-  expect(mockDeleted).toHaveLength(2);
 
   await tap('Confirm');
   await screen.findByText('Document imported');
@@ -81,6 +85,7 @@ test('photographed pages are all that is uploaded, and their reading is applied 
     CardSpend: [{ fingerprint: expect.stringMatching(/^[0-9a-f]{64}$/) }],
     ImportBatch: [{ status: 'applied' }],
   });
+  await waitFor(() => expect(mockDeleted).toHaveLength(2));
 });
 
 test('photos count towards the size limit as compressed, not as they lie in the gallery', async () => {

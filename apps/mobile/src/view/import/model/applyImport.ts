@@ -2,6 +2,7 @@ import type { Book } from '@kesedar/core/book';
 import { effectiveWrites, planBatch, planUndo, type ImportPlan } from '@kesedar/core/import';
 import { commit, transactLong } from '~/shared/db';
 import { i18n } from '~/shared/i18n';
+import { currentTime } from '~/shared/lib';
 import { showFailure, showToast } from '~/shared/ui';
 import type { Draft } from './draft';
 
@@ -20,7 +21,7 @@ export async function applyImport(
     const plan = planOn(device.book);
     const changes = await device.write(effectiveWrites(device.book, plan.writes));
     if (changes.length === 0) return false;
-    await device.write([planBatch(device.book, { ...plan, id, docType }, changes, Date.now())]);
+    await device.write([planBatch(device.book, { ...plan, id, docType }, changes, currentTime())]);
     return true;
   });
   if (!applied) return showToast(i18n.t('imports:nothingNew'));

@@ -1,51 +1,80 @@
 import type { Card } from '@kesedar/core/card';
-import { isCardReading, isTradeReading, type Reading } from '@kesedar/core/document';
-import type { DocumentRow } from '@kesedar/core/import';
+import type { DocumentReply, Question, Reading, UnplacedSheet } from '@kesedar/core/document';
+import {
+  correctedLines,
+  linesOfReading,
+  type DocumentRow,
+  type DraftLine,
+  type PlanAnswer,
+  type PlanAnswers,
+} from '@kesedar/core/import';
+import { unionBy } from 'es-toolkit';
 import { create } from 'zustand';
-import { newId } from '~/shared/lib';
+import { discardPicked } from '~/shared/files';
+import { currentDay, currentTime, newId } from '~/shared/lib';
+import type { Upload } from '../api/readDocument';
 
-export interface DraftLine {
-  row: DocumentRow;
-  asRead: DocumentRow;
-  chosen?: boolean;
-}
-
-/** A document under review. Nothing of it is stored before Confirm. */
-export interface Draft {
+/** A reading under review. Nothing of it is stored before Confirm. */
+export interface Draft<Read extends Reading = Reading> {
   batchId: string;
-  readAt: number;
-  reading: Reading;
+  now: number;
+  reading: Read;
   lines: DraftLine[];
+  answers: PlanAnswers;
   /** The card the user chose or described, in place of the one that matches by number. */
   card?: Card;
+  /** What the form for a new row starts with. */
+  newRow?: Partial<DocumentRow>;
 }
 
-const useStore = create<{ draft?: Draft }>(() => ({}));
+/** A document from its first reply until the user leaves. Answering about it reads it again. */
+interface Review {
+  upload?: Upload;
+  sheet?: Omit<UnplacedSheet, 'docType'>;
+  questions: Question[];
+  draft?: Draft;
+}
 
-export const useDraft = () => useStore(({ draft }) => draft);
+export const useReview = create<Review>(() => ({ questions: [] }));
 
-export const startDraft = (reading: Reading) =>
-  useStore.setState({
-    draft: {
-      batchId: newId(),
-      readAt: Date.now(),
-      reading,
-      lines:
-        isCardReading(reading) || isTradeReading(reading)
-          ? reading.rows.map((row) => ({ row, asRead: row }))
-          : [],
-    },
-  });
+export const useDraft = () => useReview(({ draft }) => draft);
+
+export function showReply(upload: Upload, reply: DocumentReply) {
+  if (reply.docType === 'unplacedSheet')
+    return useReview.setState({ upload, sheet: reply, draft: undefined });
+  const lines = linesOfReading(reply, currentDay()).map((line) => ({ ...line, asRead: line.row }));
+  useReview.setState(({ questions }) => ({
+    upload,
+    sheet: reply.sheet,
+    questions: unionBy(questions, reply.questions ?? [], ({ about }) => about),
+    draft: { batchId: newId(), now: currentTime(), reading: reply, lines, answers: {} },
+  }));
+}
+
+/** Forgets the document and removes its copy, unless another has taken its place. */
+export function endReview(files = useReview.getState().upload?.files) {
+  if (useReview.getState().upload?.files !== files) return;
+  files?.forEach(discardPicked);
+  useReview.setState({ questions: [] }, true);
+}
 
 const change = (changeOf: (draft: Draft) => Partial<Draft>) =>
-  useStore.setState(({ draft }) => ({ draft: draft && { ...draft, ...changeOf(draft) } }));
+  useReview.setState(({ draft }) => ({ draft: draft && { ...draft, ...changeOf(draft) } }));
 
 export const chooseCard = (card: Card) => change(() => ({ card }));
 
-export const changeLine = (index: number, line: Partial<DraftLine>) =>
+export const answerPlan = (id: string, answer: PlanAnswer) =>
+  change(({ answers }) => ({ answers: { ...answers, [id]: answer } }));
+
+export const tickLine = (index: number, chosen: boolean) =>
   change(({ lines }) => ({
-    lines: lines.map((old, at) => (at === index ? { ...old, ...line } : old)),
+    lines: lines.map((line, at) => (at === index ? { ...line, chosen } : line)),
   }));
+
+export const correctLine = (index: number, row: DocumentRow) =>
+  change(({ lines }) => ({ lines: correctedLines(lines, index, row) }));
+
+export const startRow = (newRow: Partial<DocumentRow>) => change(() => ({ newRow }));
 
 export const addLine = (row: DocumentRow) =>
   change(({ lines }) => ({ lines: [...lines, { row, asRead: row, chosen: true }] }));

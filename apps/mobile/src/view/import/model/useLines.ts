@@ -4,16 +4,17 @@ import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { useMemo } from 'react';
 import type { Draft } from './draft';
 
+const sha256 = (text: string) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text);
+
 /** The draft's rows with their fingerprints, once those are hashed. */
-export function useLines<Row extends DocumentRow>({ lines }: Draft, cardId?: string) {
-  const texts = fingerprintTexts(
-    lines.map(({ asRead }) => asRead),
-    cardId
-  );
+export function useLines<Row extends DocumentRow>({ batchId, lines }: Draft, cardId?: string) {
   const { data: fingerprints } = useQuery({
-    queryKey: ['fingerprints', texts],
-    queryFn: () =>
-      Promise.all(texts.map((text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text))),
+    // Rows are only ever added, and each keeps the fingerprint of its reading.
+    queryKey: ['fingerprints', batchId, cardId, lines.length],
+    queryFn() {
+      const rows = lines.map(({ asRead }) => asRead);
+      return Promise.all(fingerprintTexts(rows, cardId).map(sha256));
+    },
     staleTime: 'static',
     gcTime: 0,
     throwOnError: true,

@@ -1,4 +1,4 @@
-import type { ImportBatch } from '@kesedar/core/document';
+import { DOCUMENT_KINDS, type ImportBatch } from '@kesedar/core/document';
 import { importsBuiltOn, undoOf } from '@kesedar/core/import';
 import { remove } from '@kesedar/core/record';
 import { useMemo } from 'react';
@@ -18,14 +18,14 @@ import {
   Tile,
 } from '~/shared/ui';
 import { undoImport } from '../../model/applyImport';
-import { DOCUMENT_TILES } from '../../model/tiles';
-import { useSymbolName } from '../../model/useSymbolName';
+import { DOCUMENT_DISPLAYS } from '../../model/kinds';
+import { useAssetName } from '../../model/useAssetName';
 
 export function BatchRow({ batch }: { batch: ImportBatch }) {
   const { t } = useTranslation(['imports', 'common']);
   const format = useFormat();
   const book = useBook();
-  const nameOf = useSymbolName();
+  const nameOf = useAssetName();
   const undone = batch.status === 'undone';
   const later = undone ? [] : importsBuiltOn(book, batch);
   const count = later.length;
@@ -61,17 +61,20 @@ export function BatchRow({ batch }: { batch: ImportBatch }) {
       },
     ]);
 
+  const isOfHoldings = ['trade', 'holding'].includes(DOCUMENT_KINDS[batch.docType].rows);
+  const nameOfCode = (code: string) =>
+    nameOf(/^[a-z]/.test(code) ? { instrumentId: code } : { symbol: code });
   const records = batch.count ?? batch.changes.length;
   const details = dotted(
-    batch.docType === 'metalReceipt'
-      ? batch.subject.split(', ').map(nameOf).join(', ')
-      : batch.subject,
+    isOfHoldings ? batch.subject.split(', ').map(nameOfCode).join(', ') : batch.subject,
     format.day(batch.createdAt),
     records > 0 && t('history.changes', { count: records })
   );
   return (
     <Row
-      leading={<Tile {...DOCUMENT_TILES[batch.docType]} {...(undone && { tone: 'muted' })} />}
+      leading={
+        <Tile {...DOCUMENT_DISPLAYS[batch.docType].tile} {...(undone && { tone: 'muted' })} />
+      }
       title={name}
       tone={undone ? 'muted' : 'ink'}
       subtitle={

@@ -1,69 +1,67 @@
 import type { Book } from '@kesedar/core/book';
 import type { Card } from '@kesedar/core/card';
-import type { CardRow } from '@kesedar/core/document';
-import {
-  interimFigures,
-  numbersOf,
-  planCardImport,
-  type StatementFigures,
-  type SummaryFigures,
+import { billedAmount, type CardReading, type CardRow } from '@kesedar/core/document';
+import type {
+  CardPlan,
+  CardReview,
+  ImportContext,
+  JudgedLine,
+  StatementFigures,
+  SummaryFigures,
 } from '@kesedar/core/import';
+import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWatch, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { z } from 'zod';
 import { cardRoutes } from '~/entity/card';
 import { useBook } from '~/shared/db';
 import { useFormat } from '~/shared/format';
 import { useToday } from '~/shared/lib';
-import { showMenu, TextLink } from '~/shared/ui';
-import { applyImport } from '../../model/applyImport';
-import { chooseCard, type Draft } from '../../model/draft';
+import { Band, showMenu, TextLink } from '~/shared/ui';
+import { chooseCard } from '../../model/draft';
+import type { PreviewProps } from '../../model/props';
 import { useLines } from '../../model/useLines';
-import { DocumentHead } from '../DocumentHead';
+import { CardOutcome } from '../CardOutcome';
 import { LineList } from '../LineList';
 import { PreviewScreen } from '../PreviewScreen';
 import { SumCheck } from '../SumCheck';
 
-export interface CardPreviewProps {
-  draft: Draft;
+interface CardPreviewProps<Input extends FieldValues, Figures> extends PreviewProps<CardReading> {
   card?: Card;
-}
-
-type Figures = StatementFigures | SummaryFigures;
-
-interface FormProps<Input extends FieldValues, Output> {
-  form: UseFormReturn<Input, unknown, Output>;
-  schema: z.ZodType<Output>;
+  form: UseFormReturn<Input, unknown, Figures>;
+  schema: z.ZodType<Figures>;
+  /** Plans without `figures` while one of them is missing or half typed. */
+  plan: (book: Book, review: CardReview<Figures | undefined>, context: ImportContext) => CardPlan;
   children: ReactNode;
 }
+
+type ShownLine = JudgedLine<CardRow, { date: string; description?: string }>;
 
 const describeNewCard = () => router.navigate('/import/card');
 
 /** What a statement and a mid-period summary share: the card, the rows and Confirm. */
-export function CardPreview<Input extends FieldValues, Output extends Figures>({
-  draft,
-  card,
-  form,
-  schema,
-  children,
-}: CardPreviewProps & FormProps<Input, Output>) {
+export function CardPreview<
+  Input extends FieldValues,
+  Figures extends StatementFigures | SummaryFigures,
+>({ draft, tile, card, form, schema, plan, children }: CardPreviewProps<Input, Figures>) {
   const { t } = useTranslation('imports');
   const format = useFormat();
   const today = useToday();
   const book = useBook();
   const lines = useLines<CardRow>(draft, card?.id);
   const typed = schema.safeParse(useWatch({ control: form.control })).data;
-  const { reading, batchId } = draft;
+  const { reading, answers } = draft;
 
-  const plan =
+  const planWith = (figures: Figures | undefined) =>
     card &&
     lines &&
-    ((records: Book, figures: Figures = interimFigures(reading, card, today)) =>
-      planCardImport(records, { card, numbers: numbersOf(reading), figures, lines }, batchId));
-  const judged =
-    plan?.(book, typed).lines ?? lines?.map((line) => ({ ...line, included: line.chosen ?? true }));
+    ((records: Book) => plan(records, { reading, card, figures, lines, answers }, draft));
+  const planned = planWith(typed)?.(book);
+  const judged: ShownLine[] | undefined =
+    planned?.lines ?? lines?.map((line) => ({ ...line, included: line.chosen ?? true }));
 
   const offerCards = () =>
     showMenu(t('card.which'), [
@@ -84,58 +82,60 @@ export function CardPreview<Input extends FieldValues, Output extends Figures>({
   const askForCard = book.Card.length > 0 ? offerCards : describeNewCard;
   const asking = book.Card.length > 0 ? 'card.choose' : 'card.create';
 
-  async function confirm(figures: Figures) {
+  function prepare(figures: Figures) {
     if (!card) void askForCard();
-    if (!card || !plan) return false;
-    await applyImport(draft, (records) => plan(records, figures));
-    return () => {
-      router.dismissTo('/debts');
-      // Undo would take a new card away from under its own screen.
-      if (book.Card.some(({ id }) => id === card.id)) cardRoutes({ card }).detail();
+    return planWith(figures);
+  }
+
+  function showCard() {
+    router.dismissTo('/debts');
+    // Undo would take a new card away from under its own screen.
+    if (card && book.Card.includes(card)) cardRoutes({ card }).detail();
+  }
+
+  function describe({ row, match }: ShownLine) {
+    const { date, description, kind, part, parts } = row;
+    return {
+      title: description || t(`kinds.${kind}`),
+      details: [
+        format.nearDay(date, today),
+        kind !== 'purchase' && t(`kinds.${kind}`),
+        part !== undefined && t(parts ? 'partOf' : 'part', { part, parts }),
+        match && 'closes' in match && t('closesPlan'),
+      ],
+      value: format.kurus(billedAmount(row)),
+      record: match && compact([match.description, format.shortDay(match.date)]).join(', '),
     };
   }
 
-  const describe = ({
-    row: { date, description, amount, kind, part, parts },
-  }: {
-    row: CardRow;
-  }) => ({
-    title: description || t(`kinds.${kind}`),
-    details: [
-      format.nearDay(date, today),
-      kind !== 'purchase' && t(`kinds.${kind}`),
-      part !== undefined && t(parts ? 'partOf' : 'part', { part, parts }),
-    ],
-    value: format.money(kind === 'payment' || kind === 'refund' ? -amount : amount),
-  });
-
   return (
-    <PreviewScreen draft={draft} form={form} onConfirm={confirm}>
-      <DocumentHead
-        reading={reading}
-        subject={
-          card
-            ? `${card.name} · •••• ${card.last4}`
-            : t(reading.last4 ? 'card.unknown' : 'card.which', { last4: reading.last4 })
-        }
-        action={
-          <TextLink
-            label={t(card ? 'card.change' : asking)}
-            onPress={askForCard}
-            className="justify-end"
-          />
-        }
-      />
+    <PreviewScreen
+      {...{ draft, tile, form, prepare }}
+      questions={planned?.questions}
+      onApplied={showCard}
+      subject={
+        card
+          ? `${card.name} · •••• ${card.last4}`
+          : t(reading.last4 ? 'card.unknown' : 'card.which', { last4: reading.last4 })
+      }
+      action={
+        <TextLink
+          label={t(card ? 'card.change' : asking)}
+          onPress={askForCard}
+          className="justify-end"
+        />
+      }>
       {children}
       {typed && judged && (
         <SumCheck fields={reading.fields} figures={typed} rows={judged.map(({ row }) => row)} />
       )}
-      <LineList<{ row: CardRow }>
-        title={t('spending')}
-        draft={draft}
-        lines={judged}
-        describe={describe}
-      />
+      <View className="-mt-4">
+        <Band />
+      </View>
+      <LineList title={t('spending')} draft={draft} lines={judged} describe={describe} />
+      {card && typed && planned && (
+        <CardOutcome book={book} card={card} writes={planned.writes} now={draft.now} />
+      )}
     </PreviewScreen>
   );
 }

@@ -10,14 +10,9 @@ import {
   TextField,
   useSchemaForm,
 } from '~/shared/form';
+import type { RowFormProps } from '../../model/props';
 
-interface CardRowFormProps {
-  title: string;
-  row: Partial<CardRow>;
-  onSave: (row: CardRow) => Promise<void>;
-}
-
-export function CardRowForm({ row, ...screen }: CardRowFormProps) {
+export function CardRowForm({ row, ...screen }: RowFormProps<CardRow>) {
   const { t } = useTranslation(['imports', 'common']);
   const form = useSchemaForm(cardRowForm, cardRowValues(row));
   return (

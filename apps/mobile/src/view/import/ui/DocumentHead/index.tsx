@@ -1,13 +1,16 @@
 import type { Reading } from '@kesedar/core/document';
 import { uniq } from 'es-toolkit';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
-import { dotted, Notice, Panel, Row, Tile } from '~/shared/ui';
-import { DOCUMENT_TILES } from '../../model/tiles';
+import { dotted, Notice, Panel, Row, TextLink, Tile } from '~/shared/ui';
+import { useReview } from '../../model/draft';
+import type { DocumentTile } from '../../model/props';
 
 interface DocumentHeadProps {
   reading: Reading;
+  tile: DocumentTile;
   subject: string;
   action?: ReactNode;
 }
@@ -15,14 +18,22 @@ interface DocumentHeadProps {
 /** What the document was taken for, and what the reader was unsure of. */
 export function DocumentHead({
   reading: { docType, warnings, foreign = [] },
+  tile,
   subject,
   action,
 }: DocumentHeadProps) {
   const { t } = useTranslation('imports');
   const format = useFormat();
+  const columns = useReview(({ sheet }) => sheet) && (
+    <TextLink
+      label={t('columns.link')}
+      onPress={() => router.navigate('/import/columns')}
+      className="justify-end"
+    />
+  );
   // A row's warning stands under that row, and the sum is checked afresh as rows are edited.
-  const doubts = warnings.flatMap(({ code, row, field, count }) =>
-    row !== undefined || code === 'sum_mismatch'
+  const doubts = warnings.flatMap(({ code, row, event, field, count }) =>
+    (row ?? event) !== undefined || code === 'sum_mismatch'
       ? []
       : [field && t(`fields.${field}`), t(`warnings.${code}`, { lines: count })]
           .filter(Boolean)
@@ -36,11 +47,12 @@ export function DocumentHead({
     <>
       <Panel className="-mt-2 !py-1">
         <Row
-          leading={<Tile {...DOCUMENT_TILES[docType]} />}
+          leading={<Tile {...tile} />}
           title={t(`types.${docType}`)}
           subtitle={subject}
-          trailing={action}
+          trailing={action ?? columns}
         />
+        {action && columns}
       </Panel>
       {doubts.length > 0 && (
         <Notice icon="warning-outline" title={t('compare')} message={uniq(doubts).join('\n')} />

@@ -1,84 +1,98 @@
-import type { Day } from '@kesedar/core/calendar';
-import type { JudgedLine } from '@kesedar/core/import';
-import { compact } from 'es-toolkit';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { isLoss } from '@kesedar/core/document';
+import { groupOf, type DocumentRow, type JudgedLine, type LineGroup } from '@kesedar/core/import';
+import { sortBy } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useFormat } from '~/shared/format';
-import { dotted, Checkbox, Row, SectionTitle, Skeleton, Span, TextLink, Band } from '~/shared/ui';
-import { changeLine, type Draft } from '../../model/draft';
+import { dotted, PillSwitch, SectionTitle, Skeleton, Text, TextLink } from '~/shared/ui';
+import type { Draft } from '../../model/draft';
+import { openNewRow } from '../../model/routes';
+import { LineRow, type LineWords } from '../LineRow';
 
-interface Dated {
-  date: Day;
-  description?: string;
-}
+const GROUPS = ['fresh', 'toCheck', 'leftOut'] as const;
+const FIRST_SHOWN: LineGroup[] = ['toCheck', 'fresh', 'leftOut'];
+/** Few at first, so that what comes after the rows stays within reach. */
+const FIRST_PAGE = 8;
+const PAGE = 50;
 
 interface LineListProps<Line> {
   title: string;
   draft: Draft;
-  lines?: readonly (Line & JudgedLine<Dated, Dated>)[];
-  describe: (line: Line) => {
-    title: string;
-    details: (string | false)[];
-    value: string;
-    note?: ReactNode;
-  };
+  lines?: readonly Line[];
+  describe: (line: Line) => LineWords;
+  /** What a row that the user adds starts with. */
+  newRow?: Partial<DocumentRow>;
 }
 
-export function LineList<Line>({ title, draft, lines, describe }: LineListProps<Line>) {
+/** Every line of the document, as new, to check or left out. */
+export function LineList<Line extends JudgedLine<{ line?: number }>>({
+  title,
+  draft,
+  lines,
+  describe,
+  newRow,
+}: LineListProps<Line>) {
   const { t } = useTranslation('imports');
-  const format = useFormat();
-  const fresh = lines?.filter(({ included }) => included).length ?? 0;
-  const known = lines?.filter(({ included, duplicate }) => duplicate && !included).length ?? 0;
+  const [view, setView] = useState<{ group?: LineGroup; size: number }>({ size: FIRST_PAGE });
+  if (!lines) return <Skeleton rows={Math.min(draft.lines.length, FIRST_PAGE)} />;
+
+  const lineNumber = ({ line }: { line?: number }) => line !== undefined && t('line', { line });
+  const items: Record<LineGroup, (() => ReactNode)[]> = { fresh: [], toCheck: [], leftOut: [] };
+  sortBy(draft.reading.leftOut ?? [], [(left) => !isLoss(left)]).forEach((left, index) =>
+    items.leftOut.push(() => (
+      <View key={`text ${index}`} accessible className="gap-0.5 py-2.5">
+        <Text weight="medium" tone="muted" numberOfLines={3}>
+          {left.text}
+        </Text>
+        <Text size="caption" tone={isLoss(left) ? 'gold' : 'muted'}>
+          {dotted(lineNumber(left), t(`leftOut.${left.reason}`))}
+        </Text>
+      </View>
+    ))
+  );
+  lines.forEach((line, index) => {
+    const group = groupOf(line);
+    items[group].push(() => {
+      const words = describe(line);
+      const details = [group === 'toCheck' && lineNumber(line.row), ...words.details];
+      return <LineRow key={index} {...words} details={details} line={line} index={index} />;
+    });
+  });
+
+  const filled = FIRST_SHOWN.filter((name) => items[name].length > 0);
+  const group = filled.find((name) => name === view.group) ?? filled[0] ?? 'fresh';
+  const hidden = items[group].length - view.size;
+  const fresh = lines.filter(({ included }) => included).length;
+  const known = lines.filter(({ included, duplicate }) => duplicate && !included).length;
   const tally = dotted(t('tally.fresh', { fresh }), known > 0 && t('tally.known', { known }));
-
-  /** A row the user has been through needs no more warning. */
-  const doubtAbout = (index: number) =>
-    draft.lines[index]?.row === draft.lines[index]?.asRead &&
-    draft.reading.warnings.find(({ row }) => row === index);
-
-  /** Names the record a row resembles, unless that would only repeat the row. */
-  const likeness = ({ description, date }: Dated, row: Dated) =>
-    (Boolean(description) || date !== row.date) &&
-    `\n${t('resembles', { record: compact([description, format.shortDay(date)]).join(', ') })}`;
-
   return (
-    <View className="-mt-4">
-      <Band />
-      <SectionTitle title={title} aside={lines && (lines.length > 0 ? tally : t('tally.none'))} />
-      {!lines && <Skeleton rows={draft.lines.length} />}
-      {lines?.map((line, index) => {
-        const { details, note, ...texts } = describe(line);
-        const doubt = doubtAbout(index);
-        const flag = line.duplicate ?? (!note && line.heldBack);
-        return (
-          <View key={index} className="-ml-2.5 flex-row items-center gap-1">
-            <Checkbox
-              label={t('include', texts)}
-              checked={line.included}
-              onChange={(chosen) => changeLine(index, { chosen })}
-            />
-            <View className="flex-1">
-              <Row
-                {...texts}
-                tone={line.included ? 'ink' : 'muted'}
-                subtitle={
-                  <>
-                    {dotted(...details)}
-                    {flag === 'probable' && line.match && likeness(line.match, line.row)}
-                    {doubt && <Span tone="gold">{`\n${t(`warnings.${doubt.code}`)}`}</Span>}
-                  </>
-                }
-                note={flag ? t(`flags.${flag}`) : note}
-                noteTone={flag && flag !== 'recorded' ? 'gold' : 'muted'}
-                onPress={() => router.navigate({ pathname: '/import/row', params: { index } })}
-              />
-            </View>
-          </View>
-        );
-      })}
-      <TextLink label={t('row.add')} onPress={() => router.navigate('/import/row')} />
+    <View>
+      {filled.length > 1 ? (
+        <PillSwitch
+          label={title}
+          options={GROUPS.filter((value) => filled.includes(value)).map((value) => ({
+            value,
+            label: t(`groups.${value}`, { lines: items[value].length }),
+          }))}
+          value={group}
+          onChange={(chosen) => setView({ group: chosen, size: FIRST_PAGE })}
+          className="mb-2"
+        />
+      ) : (
+        <View className="-mt-4">
+          <SectionTitle title={title} aside={lines.length > 0 ? tally : t('tally.none')} />
+        </View>
+      )}
+      {items[group].slice(0, view.size).map((draw) => draw())}
+      <View className="flex-row flex-wrap justify-between gap-x-4">
+        {hidden > 0 && (
+          <TextLink
+            label={t('showMore', { lines: Math.min(hidden, PAGE) })}
+            onPress={() => setView({ group, size: view.size + PAGE })}
+          />
+        )}
+        <TextLink label={t('row.add')} onPress={() => openNewRow(newRow)} />
+      </View>
     </View>
   );
 }

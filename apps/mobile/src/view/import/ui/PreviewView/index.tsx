@@ -1,21 +1,19 @@
-import { isCardReading } from '@kesedar/core/document';
-import { cardsMatching } from '@kesedar/core/import';
-import { useRecords } from '~/shared/db';
+import type { DocType, ReadingOf } from '@kesedar/core/document';
+import { createElement, useEffect } from 'react';
 import { MissingScreen } from '~/shared/ui';
-import { useDraft } from '../../model/draft';
-import { StatementPreview } from '../StatementPreview';
-import { SummaryPreview } from '../SummaryPreview';
-import { TradePreview } from '../TradePreview';
+import { endReview, useReview, type Draft } from '../../model/draft';
+import { DOCUMENT_DISPLAYS } from '../../model/kinds';
+import { ColumnsView } from '../ColumnsView';
+
+function previewOf<Type extends DocType>(docType: Type, draft: Draft<ReadingOf<Type>>) {
+  const { Preview, tile } = DOCUMENT_DISPLAYS[docType];
+  return createElement(Preview, { key: draft.batchId, draft, tile });
+}
 
 export function PreviewView() {
-  const draft = useDraft();
-  const cards = useRecords('Card');
-  if (!draft) return <MissingScreen />;
-  const { reading, batchId } = draft;
-  if (!isCardReading(reading)) return <TradePreview key={batchId} draft={draft} />;
-
-  const [match, rival] = cardsMatching(cards, reading);
-  const chosen = cards.find(({ id }) => id === draft.card?.id) ?? draft.card;
-  const Preview = reading.docType === 'cardStatement' ? StatementPreview : SummaryPreview;
-  return <Preview key={batchId} draft={draft} card={chosen ?? (rival ? undefined : match)} />;
+  const { draft, sheet, upload } = useReview();
+  const files = upload?.files;
+  useEffect(() => files && (() => endReview(files)), [files]);
+  if (draft) return previewOf<DocType>(draft.reading.docType, draft);
+  return sheet ? <ColumnsView /> : <MissingScreen />;
 }

@@ -1,42 +1,24 @@
-import { isCardReading, type CardRow, type TradeRow } from '@kesedar/core/document';
 import type { DocumentRow } from '@kesedar/core/import';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { MissingScreen } from '~/shared/ui';
-import { addLine, changeLine, useDraft } from '../../model/draft';
-import { CardRowForm } from '../CardRowForm';
-import { TradeRowForm } from '../TradeRowForm';
+import { addLine, correctLine, useDraft } from '../../model/draft';
+import { DOCUMENT_DISPLAYS } from '../../model/kinds';
 
-/** Edits the row at `index`, or adds one: an opening position when a `symbol` is given. */
+/** Corrects the row at `index`, or adds one. */
 export function RowView() {
   const { t } = useTranslation('imports');
-  const { index, symbol, date, quantity } = useLocalSearchParams<{
-    index?: string;
-    symbol?: string;
-    date?: string;
-    quantity?: string;
-  }>();
+  const index = Number(useLocalSearchParams<{ index?: string }>().index);
   const draft = useDraft();
   if (!draft) return <MissingScreen />;
 
-  const edited = draft.lines[Number(index)]?.row;
-  const form = {
-    title: t(edited ? 'row.edit' : symbol ? 'opening.title' : 'row.add'),
-    onSave: async (row: DocumentRow) =>
-      edited ? changeLine(Number(index), { row }) : addLine(row),
-  };
-  return isCardReading(draft.reading) ? (
-    <CardRowForm {...form} row={(edited as CardRow | undefined) ?? {}} />
-  ) : (
-    <TradeRowForm
-      {...form}
-      row={
-        (edited as TradeRow | undefined) ?? {
-          symbol,
-          date,
-          quantity: Number(quantity) || undefined,
-        }
-      }
+  const { RowForm } = DOCUMENT_DISPLAYS[draft.reading.docType];
+  const edited = draft.lines[index]?.row;
+  return (
+    <RowForm
+      title={t(edited ? 'row.edit' : 'row.add')}
+      row={edited ?? draft.newRow ?? {}}
+      onSave={async (row: DocumentRow) => (edited ? correctLine(index, row) : addLine(row))}
     />
   );
 }

@@ -2,8 +2,8 @@ import { mediaTypeOf } from '@kesedar/core/import';
 import { sumBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
-import { describeFailure } from '~/shared/i18n';
 import { Button, Notice, Panel, ProgressBar, Row, Skeleton, Tile } from '~/shared/ui';
+import { describeReadingFailure } from '../../api/readDocument';
 import type { UploadState } from '../../model/useUpload';
 import { PasswordForm } from '../PasswordForm';
 
@@ -28,7 +28,7 @@ function NextSteps({
         <Notice
           icon={locked ? 'lock-closed-outline' : 'alert-circle-outline'}
           tone={refusal === 'password_needed' ? 'gold' : 'loss'}
-          title={refusal ? t(`refusals.${refusal}`) : describeFailure(error)}
+          title={describeReadingFailure(error, refusal)}
         />
       )}
       {locked && <PasswordForm disabled={offline} onSubmit={send} />}
@@ -36,7 +36,7 @@ function NextSteps({
         <Button
           label={t(error ? 'common:retry' : 'upload.read')}
           disabled={offline}
-          onPress={send}
+          onPress={() => send()}
         />
       )}
       {photos && !refusal && (

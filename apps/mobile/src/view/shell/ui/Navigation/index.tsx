@@ -8,6 +8,7 @@ import { PromptHost, SheetHost, ToastHost } from '~/shared/ui';
 import { SyncRunner } from '~/widget/account';
 import { AppLock } from '~/widget/app-lock';
 import { ReminderRunner } from '~/widget/reminders';
+import { useImportCleanup } from '../../model/useImportCleanup';
 import { useInterruptionNotice } from '../../model/useInterruptionNotice';
 import { Preferences } from '../Preferences';
 
@@ -16,6 +17,7 @@ const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 export function Navigation() {
   useInterruptionNotice();
+  useImportCleanup();
   const firstFrame = useDeferredValue(false, true);
   return (
     <Preferences>

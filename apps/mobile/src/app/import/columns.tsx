@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { ColumnsView as default } from '~/view/import';

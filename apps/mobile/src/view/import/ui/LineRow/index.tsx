@@ -1,0 +1,62 @@
+import { needsCorrecting, type JudgedLine } from '@kesedar/core/import';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge, Checkbox, dotted, Row, Span } from '~/shared/ui';
+import { tickLine } from '../../model/draft';
+import { openRow } from '../../model/routes';
+
+export interface LineWords {
+  title: string;
+  details: (string | false | undefined)[];
+  value: string;
+  note?: ReactNode;
+  /** The record that it probably repeats. */
+  record?: string;
+}
+
+interface LineRowProps extends LineWords {
+  line: JudgedLine<unknown>;
+  index: number;
+}
+
+function flagOf(line: JudgedLine<unknown>) {
+  if (needsCorrecting(line) && line.duplicate !== 'recorded') return line.heldBack;
+  return line.duplicate ?? line.heldBack ?? (line.replaces ? 'corrects' : undefined);
+}
+
+export function LineRow({ line, index, details, note, record, ...texts }: LineRowProps) {
+  const { t } = useTranslation('imports');
+  const flag = flagOf(line);
+  const doubt = !line.heldBack && line.duplicate !== 'recorded' && line.doubt;
+  return (
+    <View className="-ml-2.5 flex-row items-center gap-1">
+      <Checkbox
+        label={t('include', texts)}
+        checked={line.included}
+        onChange={(chosen) => (needsCorrecting(line) ? openRow(index) : tickLine(index, chosen))}
+      />
+      <View className="flex-1">
+        <Row
+          {...texts}
+          tone={line.included ? 'ink' : 'muted'}
+          subtitle={
+            <>
+              {dotted(...details)}
+              {flag === 'probable' && record && `\n${t('resembles', { record })}`}
+              {doubt && <Span tone="gold">{`\n${t(`warnings.${doubt}`)}`}</Span>}
+            </>
+          }
+          note={
+            flag ? (
+              <Badge label={t(`flags.${flag}`)} tone={flag === 'recorded' ? 'muted' : 'gold'} />
+            ) : (
+              note
+            )
+          }
+          onPress={() => openRow(index)}
+        />
+      </View>
+    </View>
+  );
+}

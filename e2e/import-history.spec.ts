@@ -1,0 +1,59 @@
+import { chooseFile, fill, see, tap, test } from './support';
+import { fixtureFile, historyFile, oddSheet, upload } from './support/imports';
+
+test('a history in several accounts moves in with four taps', async ({ page }) => {
+  await page.goto('/');
+  await upload(page, historyFile());
+  await see(page, '7 lines · 4 accounts', 'EREGL · Midas', '1 trade · 1 bonus issue · 1 dividend');
+  await tap(page, 'Confirm');
+  await see(page, 'Document imported', /^200\sshares/, /Kuveyt Türk/);
+});
+
+test('the user names a sheet’s columns once', async ({ page }) => {
+  await page.goto('/');
+  await upload(page, oddSheet('THYAO'));
+  const roles = { Neyi: 'Code or name', 'Kaç tane': 'Quantity', Kaça: 'Price', 'Ne zaman': 'Date' };
+  for (const [heading, role] of Object.entries(roles)) {
+    await page.getByRole('button', { name: heading }).click();
+    await tap(page, role);
+  }
+  await tap(page, 'Read document');
+  await see(page, '2 new');
+  await tap(page, 'Confirm');
+  await see(page, 'Document imported');
+
+  await upload(page, oddSheet('ASELS'), { first: false });
+  await see(page, 'ASELS · Buy', 'Columns');
+});
+
+test.describe('in Turkish', () => {
+  test.use({ locale: 'tr-TR' });
+
+  async function send(page, file) {
+    await page.goto('/import');
+    await chooseFile(page, 'Dosya seç', await file);
+    await tap(page, 'Gönder');
+  }
+
+  test('a payment plan becomes a loan with the bank’s rows', async ({ page }) => {
+    await send(page, fixtureFile('loan-vakifbank'));
+    await see(page, '₺20.441,51');
+    await fill(page, { 'Ödenmiş taksit sayısı': '2' });
+    await see(page, '₺10.448,11');
+    await tap(page, 'Onayla');
+    await see(page, 'Belge kaydedildi', 'VakıfBank', /10\.448/);
+  });
+
+  test('a receipt’s coins can be corrected to another coin', async ({ page }) => {
+    await send(page, fixtureFile('receipt-coins'));
+    await tap(page, /^Yarım altın · Alış/);
+    await tap(page, /Yarım altın/);
+    await page.getByRole('searchbox').or(page.getByRole('textbox')).pressSequentially('ceyrek');
+    await tap(page, /Çeyrek altın/);
+    await fill(page, { Miktar: '6', 'Birim fiyat': '10.750' });
+    await tap(page, 'Tamam');
+    await see(page, 'Çeyrek altın · Alış', '₺64.500,00');
+    await tap(page, 'Onayla');
+    await see(page, 'Belge kaydedildi', 'Fiziki altın', 'Çeyrek altın');
+  });
+});

@@ -1,0 +1,138 @@
+// Which of a document's rows are recorded already, and the holding that each belongs to.
+import { memoize, uniq } from 'es-toolkit';
+import type { Book } from '../book';
+import { daysBetween, type Day } from '../calendar';
+import { parseFixed, toDecimal } from '../money';
+import { holdingIdOf, placeOf, positionsOf, type HoldingKey, type Transaction } from '../portfolio';
+import { faultOfAssetRow } from './asset-row-form';
+import { holdingOfAsset, termsOfRow, type AssetRow } from './asset-rows';
+import {
+  byFingerprint,
+  indexBy,
+  indexByDay,
+  isIncluded,
+  judgeLines,
+  type JudgedLine,
+  type Line,
+  type Matcher,
+} from './lines';
+import { heldAfter } from './openings';
+
+/** A dividend is paid, and a bonus issue registered, up to weeks after the price shows it. */
+const EVENT_LEEWAY_DAYS = 21;
+
+export interface AssetLine extends JudgedLine<AssetRow, Transaction> {
+  holding: HoldingKey;
+  holdingId: string;
+}
+
+type Filing = (row: AssetRow) => HoldingKey;
+
+/** The holding that a row names. Rows that name the same one get the same object. */
+function filingOf(book: Book, documentPlace = ''): Filing {
+  const named = new Map<string, HoldingKey>();
+  const place = memoize((name: string) => placeOf(name, book.Holding) || undefined);
+  return (row) => {
+    const bank = place(row.bank ?? documentPlace);
+    const key = [row.instrumentId, row.symbol, row.currency === 'USD', row.physical, bank].join();
+    const holding = named.get(key) ?? { ...holdingOfAsset(row), bank };
+    named.set(key, holding);
+    return holding;
+  };
+}
+
+function assetMatchers(book: Book, namedBy: Filing): Matcher<AssetRow, Transaction>[] {
+  const holdings = new Map(book.Holding.map((holding) => [holding.id, holding]));
+  function isItsHolding(row: AssetRow, { holdingId }: Transaction) {
+    const [held, named] = [holdings.get(holdingId), namedBy(row)];
+    return held?.instrumentId === named.instrumentId && isItsPlace(row, holdingId);
+  }
+  function isItsPlace(row: AssetRow, holdingId: string) {
+    const [held, named] = [holdings.get(holdingId)?.bank, namedBy(row).bank];
+    return !held || !named || held === named;
+  }
+  const fingerprinted = byFingerprint(book.Transaction);
+  const sizeOf = ({ side, quantity }: Pick<Transaction, 'side' | 'quantity'>) =>
+    `${side} ${Number(quantity)}`;
+  const tradesOf = indexByDay(book.Transaction, sizeOf);
+  const eventsOf = indexBy(
+    book.Transaction.filter(({ quantity }) => !quantity),
+    ({ holdingId }) => holdings.get(holdingId)?.instrumentId
+  );
+
+  function resembling({ row }: Line<AssetRow>) {
+    const terms = termsOfRow(row);
+    if (row.side === 'held' || row.side === 'opening') return [];
+    const alike = terms.quantity
+      ? tradesOf(row, sizeOf(terms)).filter(
+          (known) => !known.fingerprint || Number(known.unitPrice) === row.unitPrice
+        )
+      : eventsOf(namedBy(row).instrumentId).filter(
+          ({ side, date }) =>
+            side === terms.side && Math.abs(daysBetween(date, row.date)) <= EVENT_LEEWAY_DAYS
+        );
+    return alike.filter((known) => isItsHolding(row, known));
+  }
+  return [
+    ['recorded', (line) => fingerprinted(line).filter((it) => isItsPlace(line.row, it.holdingId))],
+    ['probable', resembling],
+    // An offering gives each account the same, but the user may also have moved the holding.
+    ['probable', fingerprinted],
+  ];
+}
+
+/**
+ * Rows go where the user keeps those of them that are recorded. Else they join the user's only
+ * holding of the thing, if it or the document names no place.
+ */
+function destinations(
+  book: Book,
+  lines: readonly JudgedLine<AssetRow, Transaction>[],
+  namedBy: Filing
+) {
+  const linesOf = indexBy(lines, ({ row }) => namedBy(row));
+  const named = uniq(lines.map(({ row }) => namedBy(row)));
+  return memoize((key: HoldingKey) => {
+    const isSameThing = ({ type, instrumentId }: HoldingKey) =>
+      type === key.type && instrumentId === key.instrumentId;
+    const [only, another] = book.Holding.filter(isSameThing);
+    const isOneAccount = named.every((other) => !isSameThing(other) || other.bank === key.bank);
+    const isRecordedThere = linesOf(key).some(({ match }) => match && match.holdingId === only?.id);
+    const joins = only && !another && !(only.bank && key.bank) && (isOneAccount || isRecordedThere);
+    const holding = joins ? { ...key, bank: only.bank } : key;
+    return { holding, holdingId: holdingIdOf(holding) };
+  });
+}
+
+/** A list gives all that is held, so it is measured against the holding and not its records. */
+function againstHolding(book: Book, line: AssetLine): AssetLine {
+  const position = positionsOf(book).find(({ holding }) => holding.id === line.holdingId);
+  const held = heldAfter(position, line.row.date);
+  const missing = parseFixed(toDecimal(line.row.quantity ?? 0)) - held;
+  if (held <= 0n || line.heldBack) return line;
+  const judged: AssetLine =
+    missing === 0n
+      ? { ...line, duplicate: 'recorded' }
+      : { ...line, heldBack: missing > 0n ? 'moreThanHeld' : 'lessThanHeld' };
+  return { ...judged, included: missing > 0n && isIncluded(judged) };
+}
+
+export function judgeAssetLines(
+  book: Book,
+  lines: readonly Line<AssetRow>[],
+  place: string | undefined,
+  today: Day
+): AssetLine[] {
+  const namedBy = filingOf(book, place);
+  const checked = lines.map((line): Line<AssetRow> => {
+    const doubted = line.doubt === 'unknown_code' ? 'unlisted' : undefined;
+    const fault = line.row.date > today ? 'faulty' : faultOfAssetRow(line.row);
+    return { ...line, heldBack: fault ?? doubted };
+  });
+  const judged = judgeLines(checked, assetMatchers(book, namedBy));
+  const destinationOf = destinations(book, judged, namedBy);
+  return judged.map((line) => {
+    const filed = { ...line, ...destinationOf(namedBy(line.row)) };
+    return line.row.side === 'held' ? againstHolding(book, filed) : filed;
+  });
+}
