@@ -158,6 +158,7 @@ export const sampleDebts = (today: Day) => [
       statementDay: 31,
     },
     [],
-    { id: repeatableId('sample', 'draw'), date: addDays(today, -12) }
+    { id: repeatableId('sample', 'draw'), date: addDays(today, -12) },
+    today
   ),
 ];

@@ -92,7 +92,7 @@ inEveryAppearance(
     await tap(page, common.save);
     await tap(page, starting(loans.closing.title));
     await tap(page, loans.closing.confirm);
-    await see(page, loans.remaining, loans.chart);
+    await see(page, loans.schedule);
     await shoot('loan-closed', { tall: true });
 
     await page.goto('/overdraft/kmh/movement?kind=interestAdded');

@@ -14,13 +14,17 @@ import {
 
 export type Accounts = { [Kind in DueKind]: readonly AccountOf[Kind][] };
 
-type Dated = Pick<Due, 'kind' | 'date'>;
+type Dated = Pick<Due, 'kind' | 'date' | 'incoming'>;
 
 /** The last day on which it is still in time. */
 export const lastDayFor = ({ kind, date }: Dated): Day =>
   DUE_SOURCES[kind].rollsToWorkingDay ? workingDayFrom(date) : date;
 
-export const isOverdue = (due: Dated, today: Day) => due.date < today && lastDayFor(due) < today;
+export const hasPassed = (due: Dated, today: Day) => due.date < today && lastDayFor(due) < today;
+
+/** Whether the user is late with it. */
+export const isOverdue = (due: Dated, today: Day) =>
+  hasPassed(due, today) && !due.incoming && !DUE_SOURCES[due.kind].takenByBank;
 
 export const dueKey = ({ kind, debt, key }: Due) => `${kind}/${debt.id}/${key}`;
 

@@ -20,7 +20,7 @@ const byMonth = (dues: readonly Due[], today: Day) =>
 
 /** The payment calendar: what the user is late with, then each month that has a date. */
 export function dueGroups({ dues, today, quotes }: DueList): DueGroup[] {
-  const [overdue, coming] = partition(dues, (due) => isOutgoing(due) && isOverdue(due, today));
+  const [overdue, coming] = partition(dues, (due) => isOverdue(due, today));
   const months = Object.entries(byMonth(coming, today)).map(([month, dues]) => ({ month, dues }));
   return [{ dues: overdue }, ...months]
     .filter((group) => group.dues.length > 0)

@@ -35,7 +35,9 @@ export function loanPayoff({ loan, rows, unpaid }: OpenLoan, day: Day) {
   const running =
     chargesSince(loan, last, early.principal, day) +
     deferredCharges(loan, early.principal, last, coming);
-  const toBill = rowsUntilPrincipal(coming).filter((row) => !row.paid);
+  // A long first period's interest can take several instalments to bill.
+  const billing = loan.firstDueDate ? rowsUntilPrincipal(coming) : coming.slice(0, 1);
+  const toBill = billing.filter((row) => !row.paid);
   const accrued = Math.min(running, sumBy(toBill, totalCharges));
 
   const principal = late.principal + early.principal;

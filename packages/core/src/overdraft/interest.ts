@@ -1,6 +1,6 @@
-import { range, sumBy } from 'es-toolkit';
+import { memoize, range, sumBy } from 'es-toolkit';
 import { addMonths, dayInMonth, daysBetween, monthOf, type Day } from '../calendar';
-import { taxedInterest, totalCharges, type Kurus } from '../money';
+import { taxedInterest, totalCharges, type InterestRates, type Kurus } from '../money';
 import { INTEREST_TAXES, ruleOn } from '../regulation';
 import { dayBalances, isInterest, type Movement } from './log';
 import type { Overdraft } from './records';
@@ -16,7 +16,7 @@ const later = (one: Day, other: Day) => (one > other ? one : other);
 function statementDates({ statementDay }: OverdraftTerms, today: Day) {
   const inMonth = (months: number) => dayInMonth(addMonths(monthOf(today), months), statementDay);
   const passed = inMonth(0) < today ? 1 : 0;
-  return (periodsAhead: number) => inMonth(periodsAhead + passed);
+  return memoize((periodsAhead: number) => inMonth(periodsAhead + passed));
 }
 
 /** What `used` costs with taxes, by the day and over the whole of the running period. */
@@ -46,6 +46,7 @@ export function overdraftInterest(
   today: Day
 ) {
   const statementIn = statementDates(terms, today);
+  const interestWith = memoize((taxes: Omit<InterestRates, 'monthlyRate'>) => taxedInterest({ ...taxes, monthlyRate: terms.monthlyRate }));
   const balances = dayBalances(movements);
   const lines = movements.filter(isInterest);
   const settledTo = lines
@@ -61,10 +62,7 @@ export function overdraftInterest(
       const [from, to] = [later(date, since), next < until ? next : until];
       return balance > 0 && from < to ? [{ balance, days: daysBetween(from, to) }] : [];
     });
-    const { billDays } = taxedInterest({
-      monthlyRate: terms.monthlyRate,
-      ...ruleOn(INTEREST_TAXES, statementDate),
-    });
+    const { billDays } = interestWith(ruleOn(INTEREST_TAXES, statementDate));
     const paid = lines.filter(
       (line) => line.statementDate > since && line.statementDate <= statementDate
     );

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { compact, sortBy } from 'es-toolkit';
 import { addDays, localDay, type Day } from '../calendar';
-import { dueKey, duesOf, isOverdue, lastDayFor, type Debts, type Due } from '../debt';
+import { dueKey, duesOf, hasPassed, lastDayFor, type Debts, type Due } from '../debt';
 
 export const REMINDER_TIME = '10:00';
 export const MAX_LEAD_DAYS = 7;
@@ -28,7 +28,7 @@ export function planReminders({ accounts }: Debts, leadDays: number, now: number
   const today = localDay(now);
   const firstDay = now < ringTimeOn(today) ? today : addDays(today, 1);
   const reminders = duesOf(accounts, { today, carryOverdue: true })
-    .filter((due) => !isOverdue(due, firstDay))
+    .filter((due) => !hasPassed(due, firstDay))
     .slice(0, MAX_REMINDERS)
     .flatMap((due) => {
       const id = dueKey(due);

@@ -20,6 +20,7 @@ type Way = 'interest' | 'interestAdded' | 'balance';
 
 export const overdraftDebt: DebtSource<OverdraftUsage, InterestDue, Way> = {
   rollsToWorkingDay: true,
+  takenByBank: true,
   accountsOf: overdraftUsages,
   balancesOf: ({ used }) => [inLira(used)],
 

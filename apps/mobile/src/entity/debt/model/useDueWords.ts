@@ -1,5 +1,5 @@
 import { daysBetween, type Day } from '@kesedar/core/calendar';
-import { lastDayFor, type Due } from '@kesedar/core/debt';
+import { hasPassed, lastDayFor, type Due } from '@kesedar/core/debt';
 import { waitsOnComputedFeast } from '@kesedar/core/regulation';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,8 +12,9 @@ export function useDueWords() {
   const format = useFormat();
   return useMemo(() => {
     const name = (due: Due) => displayOf(due).nameOf(due);
-    /** Once its own date has passed, it counts to the last day the bank accepts. */
+    /** Between its own date and the last day the bank accepts, it counts to that day. */
     function when(due: Due, seenOn: Day) {
+      if (hasPassed(due, seenOn)) return t('due.ago', { count: daysBetween(due.date, seenOn) });
       const days = daysBetween(seenOn, due.date < seenOn ? lastDayFor(due) : due.date);
       return t(`when.${(['today', 'tomorrow'] as const)[days] ?? 'later'}`, { days });
     }
@@ -24,9 +25,9 @@ export function useDueWords() {
       reminder: (due: Due, ringsOn: Day) =>
         displayOf(due).reminderOf({ name: name(due), when: when(due, ringsOn) }, due),
       /** Only for a payment that falls on a weekend or a holiday. */
-      grace(due: Due) {
+      grace(due: Due, seenOn: Day) {
         const lastDay = lastDayFor(due);
-        if (due.incoming || lastDay === due.date) return undefined;
+        if (due.incoming || lastDay === due.date || lastDay < seenOn) return undefined;
         return t(waitsOnComputedFeast(due.date) ? 'due.expectedUntil' : 'due.acceptedUntil', {
           day: format.weekday(lastDay),
         });

@@ -137,7 +137,7 @@ test('a tap opens the debt, from a cold start too', async () => {
   expect(phone.lastResponse).toBeNull();
 
   await untilScheduled(15);
-  expect(scheduled()[0].content.title).toBe('Bank: statement in 2 days');
+  expect(scheduled()[0].content.title).toBe('Bank: interest due in 2 days');
   act(() => phone.tap(scheduled()[0]));
   await screen.findByText('₺43.33');
 });

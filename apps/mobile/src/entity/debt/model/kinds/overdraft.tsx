@@ -10,7 +10,7 @@ export const overdraftDisplay: DebtDisplay<'overdraft'> = {
   tileOf: () => <Tile {...OVERDRAFT_TILE} />,
   nameOf: ({ debt }) => debt.bank,
   whatOf: () => i18n.t('debts:due.estimate'),
-  reminderOf: (words) => i18n.t('reminders:ring.statement', words),
+  reminderOf: (words) => i18n.t('reminders:ring.interest', words),
   pathOf: ({ debt }) => `/overdraft/${debt.id}`,
   formsOf: ({ debt, date, usage }) =>
     compact([

@@ -32,7 +32,7 @@ export function DueNotice({ due, by, lastLine, onPress }: DueNoticeProps) {
     due.minimum > 0 && due.minimum < due.amount && t('due.least', { amount: brief(due.minimum) });
   const lines = [
     dotted(words[by](due), least, format.weekday(due.date)),
-    !overdue && words.grace(due),
+    words.grace(due, today),
     lastLine,
   ];
   return (

@@ -1,7 +1,7 @@
 export const reminders = {
   title: 'Reminders',
   channel: 'Payment reminders',
-  ring: { payment: '{{name}}: payment due {{when}}', statement: '{{name}}: statement {{when}}' },
+  ring: { payment: '{{name}}: payment due {{when}}', interest: '{{name}}: interest due {{when}}' },
   failed: 'Reminders could not be set. Kesedar will try again when you next open it.',
   leadDays: 'Remind me',
   lead_zero: 'On the day, at {{time}}',

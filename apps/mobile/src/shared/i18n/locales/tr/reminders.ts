@@ -3,7 +3,7 @@ import type { reminders as english } from '../en/reminders';
 export const reminders: typeof english = {
   title: 'Hatırlatmalar',
   channel: 'Ödeme hatırlatmaları',
-  ring: { payment: '{{name}}: son ödeme {{when}}', statement: '{{name}}: hesap kesimi {{when}}' },
+  ring: { payment: '{{name}}: son ödeme {{when}}', interest: '{{name}}: faiz ödemesi {{when}}' },
   failed: 'Hatırlatmalar kurulamadı. Kesedar bir sonraki açılışta yeniden deneyecek.',
   leadDays: 'Hatırlatma zamanı',
   lead_zero: 'Aynı gün, saat {{time}}',

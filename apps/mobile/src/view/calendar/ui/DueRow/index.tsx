@@ -19,8 +19,8 @@ export function DueRow({ due, today, onPress }: DueRowProps) {
   const daysLeft = daysBetween(today, due.date);
 
   function urgency() {
-    if (overdue) return t(due.incoming ? 'due.ago' : 'due.late', { count: -daysLeft });
-    if (daysLeft < 0) return words.grace(due);
+    if (overdue) return t('due.late', { count: -daysLeft });
+    if (daysLeft < 0) return words.grace(due, today) ?? words.when(due, today);
     return daysLeft <= SOON_DAYS && words.when(due, today);
   }
 
@@ -32,7 +32,7 @@ export function DueRow({ due, today, onPress }: DueRowProps) {
       value={`${due.incoming ? '+' : ''}${sumText(due, format)}`}
       valueTone={due.incoming ? 'gain' : 'ink'}
       note={urgency()}
-      noteTone={overdue && !due.incoming ? 'loss' : 'gold'}
+      noteTone={overdue ? 'loss' : 'gold'}
       onPress={onPress}
     />
   );

@@ -28,7 +28,7 @@ export function LoanChart({ rows }: { rows: readonly ScheduleRow[] }) {
   const scale = HEIGHT / Math.max(...rows.map(({ amount }) => amount));
   const separate = rows.length <= MOST_SEPARATE_BARS;
   const gap = rows.length <= MOST_WIDE_BARS ? 'gap-1.5' : separate && 'gap-0.5';
-  const ends = rows.filter(({ no }) => no === 1 || no === rows.length);
+  const ends = rows.filter((_, index) => index === 0 || index === rows.length - 1);
   return (
     <View accessible role="img" aria-label={t('chart')} className="gap-2">
       <View className="flex-row flex-wrap gap-x-4">

@@ -1,5 +1,5 @@
-import { scheduleTotals, type InstalmentParts, type LoanTerms } from '@kesedar/core/loan';
-import { rateWithTaxes, type Kurus } from '@kesedar/core/money';
+import { feesIn, scheduleTotals, type InstalmentParts, type LoanTerms } from '@kesedar/core/loan';
+import { rateWithTaxes, totalCharges, type Kurus } from '@kesedar/core/money';
 import { useTranslation } from 'react-i18next';
 import { RATE_DIGITS } from '~/entity/debt';
 import { useFormat } from '~/shared/format';
@@ -14,14 +14,18 @@ interface LoanCostsProps {
 export function LoanCosts({ terms, instalment, lines }: LoanCostsProps) {
   const { t } = useTranslation(['loans', 'debts']);
   const format = useFormat();
-  const { amount, cost } = scheduleTotals(lines);
+  const totals = scheduleTotals(lines);
+  const fees = feesIn(totals);
   const rate = format.percent(terms.monthlyRate, RATE_DIGITS);
   const taxed = format.percent(rateWithTaxes(terms), RATE_DIGITS);
   return (
     <>
       <Fact label={t('instalment')} value={format.kurus(instalment)} />
-      <Fact label={t('totalRepayment')} value={format.kurus(amount)} />
-      <Fact label={t('cost')} value={format.kurus(cost)} />
+      <Fact label={t('totalRepayment')} value={format.kurus(totals.amount)} />
+      <Fact label={t('cost')} value={format.kurus(totalCharges(totals))} />
+      {fees !== 0 && (
+        <Fact label={t(fees > 0 ? 'parts.fees' : 'parts.waived')} value={format.kurus(fees)} />
+      )}
       <Fact
         label={t('debts:fields.monthlyRate')}
         value={rate === taxed ? rate : t('rateWithTaxes', { rate, taxed })}

@@ -60,7 +60,6 @@ export function LoanFormView() {
         />
       </View>
       <LoanPreview edited={edited} />
-      <BankPlanFields />
       <DateField name="startDate" label={t('form.startDate')} hint={t('form.startHint')} />
       <NumberField
         whole
@@ -68,6 +67,7 @@ export function LoanFormView() {
         label={t('form.reminderDay')}
         hint={t('form.reminderHint')}
       />
+      <BankPlanFields />
       {underWay && <NumberField whole {...proposed('alreadyPaid')} label={t('form.alreadyPaid')} />}
       <TextField name="name" label={t('form.name')} placeholder={t('form.optional')} />
       <View className="gap-1.5">

@@ -67,6 +67,8 @@ export function LoanSummary({ repayment }: { repayment: LoanRepayment }) {
   const { t } = useTranslation('loans');
   const format = useFormat();
   const { loan, instalment, rows, unpaid, paidCount } = repayment;
+  const lines = loanLines(repayment);
+  const charted = lines.filter((line) => 'no' in line);
   const last = unpaid.at(-1);
   const progress = t('progress', { paid: paidCount, term: rows.length });
   return (
@@ -81,10 +83,14 @@ export function LoanSummary({ repayment }: { repayment: LoanRepayment }) {
         </BalanceGauge>
         <NextSteps repayment={repayment} />
       </View>
-      <SectionTitle title={t('chart')} />
-      <LoanChart rows={rows} />
+      {charted.length > 1 && (
+        <>
+          <SectionTitle title={t('chart')} />
+          <LoanChart rows={charted} />
+        </>
+      )}
       <Panel className="mt-4">
-        <LoanCosts terms={loan} instalment={instalment} lines={loanLines(repayment)} />
+        <LoanCosts terms={loan} instalment={instalment} lines={lines} />
         <Rule />
         <Fact label={t('borrowed')} value={format.kurus(loan.principal)} />
         <Fact label={t('form.startDate')} value={format.day(loan.startDate)} />

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { offerNewDebt, sumsText } from '~/entity/debt';
 import { useHoldingText, useValuation } from '~/entity/holding';
-import { PriceStatus, refreshPrices, usePriceStatus } from '~/entity/quote';
+import { PriceStatus, refreshPrices } from '~/entity/quote';
 import { useSetting } from '~/shared/db';
 import { useFormat } from '~/shared/format';
 import {
@@ -56,7 +56,6 @@ export function NetWorthView() {
   const valuation = useValuation();
   const worth = useNetWorth(valuation);
   const chosen = useSetting('displayCurrency');
-  const { live } = usePriceStatus();
   const currency = worth.sheets[chosen] ? chosen : 'TRY';
   const sheet = worth.sheets[chosen] ?? worth.sheets.TRY;
   const leftOut = compact([
@@ -65,15 +64,15 @@ export function NetWorthView() {
   ]).join(', ');
   return (
     <Screen header={<Header title={t('title')} />} onRefresh={refreshPrices}>
-      <View className="flex-row items-center gap-2">
-        <Text confined tone="muted" className="flex-1">
-          {t('meaning')}
-        </Text>
-        <CurrencySwitch />
-      </View>
+      <Text tone="muted">{t('meaning')}</Text>
       <WorthTotal worth={worth} currency={currency} />
       <WorthBars sheet={sheet} />
-      {!live && <PriceStatus />}
+      <View className="mt-3 flex-row items-center gap-2">
+        <View className="flex-1">
+          <PriceStatus />
+        </View>
+        <CurrencySwitch />
+      </View>
       {currency !== chosen && (
         <Notice icon="time-outline" title={t('noRate', { currency: chosen })} className="mt-3" />
       )}

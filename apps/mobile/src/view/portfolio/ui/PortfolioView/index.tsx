@@ -65,7 +65,7 @@ export function PortfolioView() {
     return (
       <Screen header={<PortfolioHeader />}>
         <Total valuation={valuation} currency={currency} />
-        <NetWorthCard portfolioValueTry="0" />
+        <NetWorthCard valuation={valuation} />
         <EmptyState title={t('empty.title')} message={t('empty.message')}>
           <Button label={t('common:add')} onPress={addHolding} />
           <ImportButton wide />
@@ -115,7 +115,7 @@ export function PortfolioView() {
                 />
               }
             />
-            <NetWorthCard portfolioValueTry={valuation.figures.TRY.value} />
+            <NetWorthCard valuation={valuation} />
             {items.length > 0 && <Band />}
             <PlaceFilter {...filter} currency={currency} />
           </View>

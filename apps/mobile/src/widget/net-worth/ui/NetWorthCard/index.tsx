@@ -1,11 +1,11 @@
 import { dueHeadline, SOON_DAYS } from '@kesedar/core/debt';
-import { toLira, type Decimal } from '@kesedar/core/money';
+import { toLira } from '@kesedar/core/money';
+import type { Valuation } from '@kesedar/core/portfolio';
 import clsx from 'clsx';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { totalText, useDebtOverview } from '~/entity/debt';
-import { useValuation } from '~/entity/holding';
 import { useSetting } from '~/shared/db';
 import { useFormat } from '~/shared/format';
 import { Icon, Text, Touchable } from '~/shared/ui';
@@ -37,16 +37,15 @@ function Half({ label, value, path, alarming, atEnd }: HalfProps) {
   );
 }
 
-export function NetWorthCard({ portfolioValueTry }: { portfolioValueTry: Decimal | null }) {
+export function NetWorthCard({ valuation }: { valuation: Valuation }) {
   const { t } = useTranslation(['debts', 'worth']);
   const format = useFormat();
   const currency = useSetting('displayCurrency');
-  const valuation = useValuation();
   const debts = useDebtOverview();
   const { sheets, isWhole } = useNetWorth(valuation);
   if (debts.count + valuation.holdings.length + sheets.TRY.have.parts.length === 0) return null;
 
-  const sheet = portfolioValueTry === null ? null : sheets[currency];
+  const sheet = valuation.figures.TRY.value === null ? null : sheets[currency];
   const next = dueHeadline(debts);
   return (
     <View className="mt-2 flex-row flex-wrap rounded-2xl bg-surface">
