@@ -14,6 +14,8 @@ const LEASE_MS = MINUTE_MS;
 const LEASE_CHECK_MS = 200;
 /** A batch is asked for again while any of it is pending, so its reply need not wait long. */
 const BATCH_PATIENCE_MS = 2000;
+/** A hundred stocks' five years of closes, in about 10 MB. */
+const MOST_ITEMS_IN_MEMORY = 125_000;
 /** Leaves most of the database's connections to other requests. */
 export const FEW_AT_A_TIME = { concurrency: 4 };
 
@@ -22,17 +24,22 @@ export interface Kept<Item> {
   items: Item[];
 }
 
-export interface OnDemandSource<Item> {
+interface OnDemandSource<Item> {
   name: string;
   /** Null when the source works but has nothing trustworthy on the instrument. */
   read(request: SourceRequest, stored: Item[]): Promise<Item[] | null>;
+}
+
+interface Stored<Item> {
+  items: Item[];
+  refreshAt: number;
 }
 
 interface Shelf<Item> {
   name: string;
   /** In order of preference. */
   sourcesOf(id: string): OnDemandSource<Item>[];
-  load(id: string): Promise<{ items: Item[]; refreshAt: number } | undefined>;
+  load(id: string): Promise<Stored<Item> | undefined>;
   /** Resolves to all that is stored afterwards. */
   save(id: string, fetched: Item[], stored: Item[]): Promise<Item[]>;
 }
@@ -54,8 +61,22 @@ export function createKeeper<Item>(context: ServerContext, sources: Sources, she
   });
   const sourcesOf = (id: string) => shelf.sourcesOf(id).filter(({ name }) => sources.isOn(name));
 
+  const loaded = new LRUCache<string, Stored<Item>>({
+    maxSize: MOST_ITEMS_IN_MEMORY,
+    sizeCalculation: ({ items }) => items.length + 1,
+  });
+
+  /** No instance changes what is stored before it is due. */
+  async function load(id: string) {
+    const known = loaded.get(id);
+    if (known && known.refreshAt > now()) return known;
+    const read = await shelf.load(id);
+    loaded.set(id, read);
+    return read;
+  }
+
   async function stored(id: string): Promise<Kept<Item>> {
-    const { items = [], refreshAt = 0 } = (await shelf.load(id)) ?? {};
+    const { items = [], refreshAt = 0 } = (await load(id)) ?? {};
     if (refreshAt > now() || sourcesOf(id).length === 0) return settled(items);
     return { state: failed.has(id) ? 'failed' : 'pending', items };
   }
