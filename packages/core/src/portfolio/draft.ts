@@ -84,8 +84,8 @@ export function previewTransaction(
 }
 
 export function exchangeTaxOn(amount: Decimal, date: Day) {
-  const { rate } = ruleOn(EXCHANGE_TAX, date);
-  return { rate, amount: toDecimal(new Big(amount).times(rate).times('0.01'), 2) };
+  const { rate, from } = ruleOn(EXCHANGE_TAX, date);
+  return { rate, from, amount: toDecimal(new Big(amount).times(rate).times('0.01'), 2) };
 }
 
 const PRICE_DIGITS = 7;

@@ -30,7 +30,8 @@ export const portfolioForms = {
     mergeKept: 'The other',
     merged: 'Holdings merged',
     changed: 'Holding changed',
-    withholdingProposed: 'Estimated withholding on the gain. Type the bank’s figure if it differs.',
+    withholdingProposed:
+      'Estimated withholding on the gain, at the rate of each purchase date. Type the bank’s figure if it differs.',
     currentPriceOptional: 'Current price (optional)',
     change: 'Change',
     merges: 'You already have this holding. Saving merges the two.',
@@ -68,7 +69,7 @@ export const portfolioForms = {
     divisor: 'Old shares',
     factor: 'New shares',
     fee: 'Fee and tax (optional)',
-    taxProposed: 'The {{rate}} tax that banks collect on a purchase',
+    taxProposed: 'The {{rate}} tax that banks collect on a purchase, since {{day}}',
     addTax: 'Add the {{rate}} bank tax',
     rate: '{{currency}} rate',
     ratesKnown:

@@ -33,7 +33,8 @@ export const portfolioForms: typeof english = {
     mergeKept: 'Diğeri',
     merged: 'Varlıklar birleştirildi',
     changed: 'Varlık güncellendi',
-    withholdingProposed: 'Kazanç üzerinden tahmini stopaj. Bankanın kestiği farklıysa onu girin.',
+    withholdingProposed:
+      'Kazanç üzerinden, alış tarihindeki oranla tahmini stopaj. Bankanın kestiği farklıysa onu girin.',
     currentPriceOptional: 'Güncel fiyat (isteğe bağlı)',
     change: 'Değiştir',
     merges: 'Bu varlık portföyünüzde zaten var. Kaydederseniz ikisi birleşir.',
@@ -71,7 +72,7 @@ export const portfolioForms: typeof english = {
     divisor: 'Eski pay',
     factor: 'Yeni pay',
     fee: 'Masraf ve vergi (isteğe bağlı)',
-    taxProposed: 'Bankaların alışta kestiği {{rate}} kambiyo vergisi',
+    taxProposed: 'Bankaların alışta kestiği {{rate}} kambiyo vergisi ({{day}} tarihli oran)',
     addTax: '{{rate}} kambiyo vergisini ekle',
     rate: '{{currency}} kuru',
     ratesKnown:

@@ -11,6 +11,7 @@ export function FeeField({ state }: FormPartProps) {
   const format = useFormat();
   const { values, tax, isProposed, proposed, addTax } = state;
   const rate = tax && format.percent(tax.rate);
+  const day = tax && format.day(tax.from);
   return (
     <WithShortcut
       shortcut={values.fee === '' && tax && { label: t('addTax', { rate }), onPress: addTax }}>
@@ -19,7 +20,9 @@ export function FeeField({ state }: FormPartProps) {
         label={t('fee')}
         unit={values.currency}
         hint={
-          isProposed('fee') ? t(tax ? 'taxProposed' : 'withholdingProposed', { rate }) : undefined
+          isProposed('fee')
+            ? t(tax ? 'taxProposed' : 'withholdingProposed', { rate, day })
+            : undefined
         }
       />
     </WithShortcut>
