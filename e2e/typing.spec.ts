@@ -79,7 +79,7 @@ test('half a coin is refused, and a price far from the market is asked about', a
   await tap(page, 'Kaydet');
   await see(page, /birim fiyat ₺5,40/);
   await tap(page, portfolio.form.priceCheck.confirm);
-  await see(page, portfolio.form.added);
+  await expect(page).toHaveURL('/');
 });
 
 test('a toast lies over no control', async ({ page }) => {
@@ -87,7 +87,8 @@ test('a toast lies over no control', async ({ page }) => {
   await openWith(page, trades([GOLD, held], [THYAO, held]), urlOf(GOLD));
   await tap(page, common.more);
   await tap(page, portfolio.holding.delete);
-  await tap(page, common.delete);
+  await see(page, /silinsin mi/);
+  await tap(page, portfolio.holding.delete);
   await expect(control(page, common.undo)).toBeVisible();
   const toast = await page.getByRole('alert').boundingBox();
   const tab = await page.getByRole('tab').first().boundingBox();

@@ -19,6 +19,8 @@ export interface ProposalState<Values> {
   saved?: Values;
   /** `false` once the user has typed in a field, `true` once they have asked for its proposal. */
   follows: { [Name in keyof Values]?: boolean };
+  /** The field with the caret and the form's values when it got it. A price tick must not land there. */
+  focus?: { name: keyof Values; values: Values };
 }
 
 const isSame = (one: unknown, other: unknown) =>
@@ -31,19 +33,24 @@ const isSame = (one: unknown, other: unknown) =>
 export function applyProposals<Values extends FormValues>(
   typed: Values,
   proposals: Proposals<Values>,
-  { saved, follows }: ProposalState<Values>
+  { saved, follows, focus }: ProposalState<Values>
 ) {
   let values = typed;
   const proposed = new Set<keyof Values>();
   for (const name in proposals) {
     const proposal = proposals[name];
     if (!proposal || follows[name] === false) continue;
+    const hasInputsOf = (other: Values) =>
+      proposal.from.every((input) => isSame(values[input], other[input]));
     const keepsSaved =
       saved &&
       !follows[name] &&
-      (proposal.from.every((input) => isSame(values[input], saved[input])) ||
+      (hasInputsOf(saved) ||
         !(proposal.wasTaken ?? isSame(saved[name], proposal.value(saved) || '')));
-    const value = keepsSaved ? saved[name] : proposal.value(values) || '';
+    const kept = keepsSaved
+      ? saved
+      : focus?.name === name && hasInputsOf(focus.values) && focus.values;
+    const value = kept ? kept[name] : proposal.value(values) || '';
     values = { ...values, [name]: value };
     if (!keepsSaved && value) proposed.add(name);
   }

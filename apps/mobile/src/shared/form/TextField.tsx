@@ -12,6 +12,7 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'value'
   /** For the form's main amount. */
   large?: boolean;
   onEdit?: (value: string) => void;
+  onFocusChange?: (focused: boolean) => void;
 }
 
 interface InputBoxProps extends Omit<TextFieldProps, 'name' | 'onEdit'> {
@@ -31,6 +32,7 @@ export function InputBox({
   error,
   attach,
   onLeave,
+  onFocusChange,
   ...input
 }: InputBoxProps) {
   const [focused, setFocused] = useState(false);
@@ -40,9 +42,13 @@ export function InputBox({
         <TextInput
           ref={attach}
           aria-label={label}
-          onFocus={() => setFocused(true)}
+          onFocus={() => {
+            setFocused(true);
+            onFocusChange?.(true);
+          }}
           onBlur={() => {
             setFocused(false);
+            onFocusChange?.(false);
             onLeave();
           }}
           placeholderTextColor={usePalette().muted}

@@ -23,8 +23,9 @@ export function useProposals<Values extends FormValues, Output>(
   type Name = Path<Values> & keyof Values;
   const saved = options.editing ? form.given : undefined;
   const [follows, setFollows] = useState<ProposalState<Values>['follows']>(options.follows ?? {});
+  const [focus, setFocus] = useState<ProposalState<Values>['focus']>();
   const current = useWatch({ control: form.control }) as Values;
-  const { values, proposed } = applyProposals(current, proposals, { saved, follows });
+  const { values, proposed } = applyProposals(current, proposals, { saved, follows, focus });
 
   useEffect(() => {
     for (const name of Object.keys(proposals) as Name[]) {
@@ -32,14 +33,20 @@ export function useProposals<Values extends FormValues, Output>(
     }
   });
 
-  const setFollowing = (name: Name, following: boolean) =>
+  function setFollowing(name: Name, following: boolean) {
+    setFocus(undefined);
     setFollows((before) => ({ ...before, [name]: following }));
+  }
   return {
     values,
     isTyped: (name: Name) => follows[name] === false,
     isProposed: (name: Name) => proposed.has(name),
     /** Props for a field that follows its proposal until it is typed in. */
-    proposed: (name: Name) => ({ name, onEdit: () => setFollowing(name, false) }),
+    proposed: (name: Name) => ({
+      name,
+      onEdit: () => setFollowing(name, false),
+      onFocusChange: (focused: boolean) => setFocus(focused ? { name, values } : undefined),
+    }),
     follow: (name: Name) => setFollowing(name, true),
     /** Puts a value in a field as if the user had typed it. */
     enter(name: Name, value: string) {

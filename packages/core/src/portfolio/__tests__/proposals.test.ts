@@ -15,15 +15,18 @@ const MARKETS = {
   '2026-03-02': { bid: '5000', ask: '5000', rates: { usdTry: '43', eurTry: '50' } },
 };
 
-function filledIn(changes, { editing, follows = {} } = {}) {
+function filledIn(changes, { editing, follows = {}, focus } = {}) {
   const opened = transactionFormValues('buy', BANK_GOLD, editing ?? { date: TODAY });
   const proposals = transactionProposals({
     today: TODAY,
     editing,
     marketOn: (day) => MARKETS[day],
   });
-  return applyProposals({ ...opened, ...changes }, proposals, { saved: editing && opened, follows })
-    .values;
+  return applyProposals({ ...opened, ...changes }, proposals, {
+    saved: editing && opened,
+    follows,
+    focus,
+  }).values;
 }
 
 const saved = (terms) => ({
@@ -50,6 +53,12 @@ describe('a new purchase', () => {
       fee: '',
       usdTry: '45',
     });
+  });
+
+  it('leaves the price under the caret alone until one of its inputs changes', () => {
+    const focus = { name: 'price', values: { ...filledIn({}), price: '7070' } };
+    expect(filledIn({ price: '7070' }, { focus }).price).toBe('7070');
+    expect(filledIn({ price: '7070', date: '2026-06-01' }, { focus }).price).toBe('6000');
   });
 
   it('keeps a typed price, and works the tax and the total out from it', () => {
