@@ -29,9 +29,12 @@ test('a US ticker leads the matches, and is priced only once it is opened', asyn
   await openApp({ url: '/search', replies });
   await enter('Search by name or code', 'ko');
   await screen.findByText('Coca-Cola Company');
-  expect(screen.getAllByRole('button', { name: /^KO/ })[0]).toHaveTextContent(/Coca-Cola/);
+  expect(screen.getAllByRole('button', { name: /^KO/ })[0]).toHaveTextContent(
+    /Coca-Cola CompanyUSD$/
+  );
   expect(asked.join()).not.toContain('us:KO');
 
   await tap(/Coca-Cola/);
   expect(await screen.findAllByText('$71.50')).not.toHaveLength(0);
+  expect(screen.getByText('Coca-Cola Company')).toBeOnTheScreen();
 });

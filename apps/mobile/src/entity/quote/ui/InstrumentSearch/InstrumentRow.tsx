@@ -23,6 +23,7 @@ export function InstrumentRow({ id, unpricedName, onPress }: InstrumentRowProps)
   const { title, subtitle = unpricedName } = useInstrumentNames()(id);
   const quote = useQuotes(unpricedName ? [] : [id]).get(id);
   const stale = useIsStale(quote?.at);
+  const currency = priceCurrencyOf(id);
   return (
     <Row
       title={title}
@@ -32,8 +33,8 @@ export function InstrumentRow({ id, unpricedName, onPress }: InstrumentRowProps)
           <InstrumentTile id={id} />
         </View>
       }
-      value={quote && format.price(quote.last, priceCurrencyOf(id), digitsOf(id))}
-      valueTone={stale ? 'muted' : 'ink'}
+      value={quote ? format.price(quote.last, currency, digitsOf(id)) : unpricedName && currency}
+      valueTone={stale || !quote ? 'muted' : 'ink'}
       note={quote && <QuoteChange quote={quote} />}
       onPress={onPress}
     />

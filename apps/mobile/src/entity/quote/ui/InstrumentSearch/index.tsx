@@ -5,6 +5,7 @@ import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { List, Notice, SearchBox, Text } from '~/shared/ui';
+import { addToCatalogue } from '../../api/catalogue';
 import { useCatalogue } from '../../model/useCatalogue';
 import { useQuotes } from '../../model/useQuotes';
 import { useWithUsStocks } from '../../model/useWithUsStocks';
@@ -45,6 +46,11 @@ export function InstrumentSearch({
   const { all, uncatalogued, isSearching } = useWithUsStocks(matches, query);
   const results = filter ? all.filter((instrument) => filter(instrument, query)) : all;
 
+  function pick(instrument: Instrument) {
+    if (uncatalogued.includes(instrument)) addToCatalogue(instrument);
+    return onPick(instrument);
+  }
+
   return (
     <View className="flex-1">
       <View className="gap-2 px-6 pb-2">
@@ -66,7 +72,7 @@ export function InstrumentSearch({
           <InstrumentRow
             id={item.id}
             unpricedName={uncatalogued.includes(item) ? item.name : undefined}
-            onPress={() => onPick(item)}
+            onPress={() => pick(item)}
           />
         )}
         ListEmptyComponent={
