@@ -1,12 +1,14 @@
 import { chooseFile, fill, see, tap, test } from './support';
 import { fixtureFile, historyFile, oddSheet, upload } from './support/imports';
 
-test('a history in several accounts moves in with four taps', async ({ page }) => {
+test('a history in several accounts moves in with five taps', async ({ page }) => {
   await page.goto('/');
-  await upload(page, historyFile());
-  await see(page, '7 lines · 4 accounts', 'EREGL · Midas', '1 trade · 1 bonus issue · 1 dividend');
+  await upload(page, historyFile(['02.12.2024', 'Midas', 'ZZZZZ', 'Alış', '4', '10', '0', '40']));
+  await see(page, '8 lines · 4 accounts', 'EREGL · Midas', '1 trade · 1 bonus issue · 1 dividend');
+  await tap(page, 'Tick all unknown codes');
+  await see(page, '6 holdings');
   await tap(page, 'Confirm');
-  await see(page, 'Document imported', /^200\sshares/, /Kuveyt Türk/);
+  await see(page, 'Document imported', /^ZZZZZ/, /Kuveyt Türk/);
 });
 
 test('the user names a sheet’s columns once', async ({ page }) => {

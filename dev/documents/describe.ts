@@ -16,6 +16,7 @@ function describeRow(row: Reading['rows'][number]) {
     const paid = row.paid ? 'paid' : undefined;
     return words(row.no, row.dueDate, row.amount, '=', ...parts, 'leaves', row.balance, paid);
   }
+  if ('terms' in row) return words(row.terms.date, row.terms.side, row.holding.instrumentId);
   if (!('side' in row)) return words(row.quantity, assetOf(row), 'at', row.unitCost, row.currency);
   const terms = [row.quantity, assetOf(row), 'at', row.unitPrice, '=', row.amount, row.currency];
   return words(row.date, row.side, ...terms, row.fee ? `fee ${row.fee}` : undefined, row.through);

@@ -19,7 +19,7 @@ const TYPED = put('CardSpend', {
   instalments: 1,
 });
 
-inEveryAppearance('import', async ({ page, words: { cards, common, imports }, shoot }) => {
+inEveryAppearance('import', async ({ page, words: { common, imports }, shoot }) => {
   await openWith(page, [CARD, TYPED], '/import');
   await see(page, imports.pick.title);
   await shoot('import');
@@ -37,7 +37,7 @@ inEveryAppearance('import', async ({ page, words: { cards, common, imports }, sh
   await shoot('import-row');
   await tap(page, common.done);
   await tap(page, imports.confirm);
-  await see(page, cards.closed);
+  await page.waitForURL('/card/card');
   await tap(page, common.back);
 
   await tap(page, common.importDocument);
@@ -58,7 +58,7 @@ const PLAN = put('CardSpend', {
   date: STATEMENT.rows[0].date,
 });
 
-inEveryAppearance('import of a history', async ({ page, words: { common, imports }, shoot }) => {
+inEveryAppearance('import of a history', async ({ page, words: { imports }, shoot }) => {
   async function send(file) {
     await page.goto('/import');
     await chooseFile(page, imports.pick.file, await file);

@@ -7,8 +7,11 @@ import type { Source } from './source';
 import { readReceipts, readTrades } from './trade';
 import { readHoldingList } from './trade/holdings';
 
+/** Kesedar's own sheet is known by its cells, before any are laid out as lines. */
+type Printed = Exclude<DocType, 'ownExport'>;
+
 /** A reader gives nothing unless it finds the labels or column headings of its own kind. */
-const READERS: Record<DocType, (source: Source) => Reading | undefined> = {
+const READERS: Record<Printed, (source: Source) => Reading | undefined> = {
   cardStatement: readCardDocument,
   midPeriod: readCardDocument,
   fundTx: readTrades,
@@ -30,7 +33,7 @@ const PAYMENT_PLAN = phrases(['(ödeme|itfa|taksit) (planı|tablosu)', 'kalan an
 /** Titles and summaries stand in these. Advertisements and small print come later. */
 const OPENING_LINES = 40;
 
-function kindsShownBy({ lines }: Pick<Source, 'lines'>): DocType[] {
+function kindsShownBy({ lines }: Pick<Source, 'lines'>): Printed[] {
   const says = (words: RegExp, within = OPENING_LINES) =>
     lines.slice(0, within).some(({ folded }) => words.test(folded));
   if (says(CARD_DEBT)) return ['cardStatement', 'loanPlan', 'fundTx'];

@@ -25,6 +25,7 @@ const MESSAGES: Record<DocumentRefusal, string> = {
   unreadable: 'The file is damaged, a quote in it is never closed, or no text could be made out.',
   not_recognised:
     'This is not a card statement, mid-period summary, list of trades or holdings, loan plan, or gold or silver receipt.',
+  own_report: 'Of the sheets that Kesedar exports, only the transactions can be read.',
   several_documents: 'The pages belong to more than one statement. Send each statement by itself.',
   busy: 'Too many documents are being read. Try again shortly.',
 };
@@ -95,7 +96,8 @@ export async function registerDocuments(
         // A client that is still sending would otherwise never get to read the refusal.
         request.raw.unpipe().resume();
         if (!(error instanceof DocumentRefused)) throw error;
-        const isNew = error.refusal === 'several_documents' && isFirstVersion(upload);
+        const isNew =
+          ['several_documents', 'own_report'].includes(error.refusal) && isFirstVersion(upload);
         const code = isNew ? 'not_recognised' : error.refusal;
         throw new HttpError(DOCUMENT_REFUSALS[code], code, MESSAGES[error.refusal]);
       } finally {

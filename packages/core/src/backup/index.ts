@@ -1,3 +1,2 @@
-export * from './csv';
 export * from './file';
 export * from './restore';

@@ -8,6 +8,7 @@ export {
   type ReadingFields,
   type ReadingWarning,
 } from './common';
+export { exportedRowSchema, type ExportedRow, type ExportReading } from './export-reading';
 export * from './kinds';
 export * from './limits';
 export { loanRowSchema, type LoanReading, type LoanRow } from './loan-reading';

@@ -8,6 +8,7 @@ import {
   statementReadingSchema,
 } from './card-reading';
 import { isLoss, type ReadingWarning } from './common';
+import { exportReadingSchema } from './export-reading';
 import { loanFaults, loanReadingSchema } from './loan-reading';
 import { unplacedSheetSchema } from './questions';
 import {
@@ -24,6 +25,7 @@ export const readingSchema = z.discriminatedUnion('docType', [
   receiptReadingSchema,
   holdingListReadingSchema,
   loanReadingSchema,
+  exportReadingSchema,
 ]);
 export type Reading = z.infer<typeof readingSchema>;
 export type DocType = Reading['docType'];
@@ -43,7 +45,7 @@ export type DocumentReply = z.infer<typeof documentReplySchema>;
 interface DocumentKind<Type extends DocType> {
   schema: z.ZodType<ReadingOf<Type>>;
   /** What its rows are. Kinds with the same rows are previewed and applied alike. */
-  rows: 'card' | 'trade' | 'holding' | 'loan';
+  rows: 'card' | 'trade' | 'holding' | 'loan' | 'record';
   /** Where a reading contradicts itself or lacks something, whoever made it. */
   faults: (reading: ReadingOf<Type>) => Iterable<ReadingWarning>;
 }
@@ -56,6 +58,7 @@ export const DOCUMENT_KINDS = {
   metalReceipt: { schema: receiptReadingSchema, rows: 'trade', faults: tradeFaults },
   holdingList: { schema: holdingListReadingSchema, rows: 'holding', faults: () => [] },
   loanPlan: { schema: loanReadingSchema, rows: 'loan', faults: loanFaults },
+  ownExport: { schema: exportReadingSchema, rows: 'record', faults: () => [] },
 } as const satisfies DocumentKinds;
 
 type Rows = DocumentKind<DocType>['rows'];

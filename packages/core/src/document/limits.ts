@@ -33,6 +33,7 @@ export const DOCUMENT_REFUSALS = {
   unreadable: 422,
   not_recognised: 422,
   several_documents: 422,
+  own_report: 422,
   busy: 503,
 } as const;
 export type DocumentRefusal = keyof typeof DOCUMENT_REFUSALS;

@@ -1,9 +1,16 @@
 // Which of a document's rows are recorded already, and the holding that each belongs to.
-import { memoize, uniq } from 'es-toolkit';
+import { memoize, once, uniq } from 'es-toolkit';
 import type { Book } from '../book';
 import { daysBetween, type Day } from '../calendar';
 import { parseFixed, toDecimal } from '../money';
-import { holdingIdOf, placeOf, positionsOf, type HoldingKey, type Transaction } from '../portfolio';
+import {
+  holdingIdOf,
+  placeOf,
+  positionsOf,
+  type HoldingKey,
+  type Transaction,
+  type TransactionTerms,
+} from '../portfolio';
 import { faultOfAssetRow } from './asset-row-form';
 import { holdingOfAsset, termsOfRow, type AssetRow } from './asset-rows';
 import {
@@ -33,9 +40,12 @@ function filingOf(book: Book, documentPlace = ''): Filing {
   const named = new Map<string, HoldingKey>();
   const place = memoize((name: string) => placeOf(name, book.Holding) || undefined);
   return (row) => {
+    const { instrumentId, symbol, currency, physical, exported } = row;
     const bank = place(row.bank ?? documentPlace);
-    const key = [row.instrumentId, row.symbol, row.currency === 'USD', row.physical, bank].join();
-    const holding = named.get(key) ?? { ...holdingOfAsset(row), bank };
+    const key = JSON.stringify(
+      exported?.holding ?? [instrumentId, symbol, currency === 'USD', physical, bank]
+    );
+    const holding = named.get(key) ?? exported?.holding ?? { ...holdingOfAsset(row), bank };
     named.set(key, holding);
     return holding;
   };
@@ -73,7 +83,16 @@ function assetMatchers(book: Book, namedBy: Filing): Matcher<AssetRow, Transacti
         );
     return alike.filter((known) => isItsHolding(row, known));
   }
+  const dealOf = ({ side, date, quantity, total, unitPrice, factor }: TransactionTerms) =>
+    [side, date, ...[quantity, total ?? unitPrice, factor].map(Number)].join();
+  const recordsOf = once(() => indexBy(book.Transaction, dealOf));
+  const exportedFrom = ({ row }: Line<AssetRow>) =>
+    (row.exported ? recordsOf()(dealOf(row.exported.terms)) : []).filter(
+      ({ holdingId }) => holdingId === holdingIdOf(namedBy(row))
+    );
+
   return [
+    ['recorded', exportedFrom],
     ['recorded', (line) => fingerprinted(line).filter((it) => isItsPlace(line.row, it.holdingId))],
     ['probable', resembling],
     // An offering gives each account the same, but the user may also have moved the holding.
@@ -99,7 +118,7 @@ function destinations(
     const isOneAccount = named.every((other) => !isSameThing(other) || other.bank === key.bank);
     const isRecordedThere = linesOf(key).some(({ match }) => match && match.holdingId === only?.id);
     const joins = only && !another && !(only.bank && key.bank) && (isOneAccount || isRecordedThere);
-    const holding = joins ? { ...key, bank: only.bank } : key;
+    const holding = joins && !linesOf(key)[0]?.row.exported ? { ...key, bank: only.bank } : key;
     return { holding, holdingId: holdingIdOf(holding) };
   });
 }

@@ -1,4 +1,4 @@
-import { countBy, sortBy, uniq } from 'es-toolkit';
+import { compact, countBy, sortBy, uniq } from 'es-toolkit';
 import { bookAfter, type Book } from '../book';
 import { addDays, localDay } from '../calendar';
 import { isSecurity } from '../market';
@@ -6,6 +6,7 @@ import { Big, fixedToDecimal, toDecimal, type Decimal } from '../money';
 import {
   describeStep,
   heldOvernight,
+  kindOf,
   planTransactions,
   positionsOf,
   type NewTransaction,
@@ -63,7 +64,7 @@ function entriesOf(book: Book, lines: readonly AssetLine[], batchId: string): En
         const held = fixedToDecimal(heldAfter(positions.get(line.holdingId), row.date));
         terms.quantity = toDecimal(new Big(row.quantity ?? 0).minus(held));
       }
-      return { id, holding, terms, line };
+      return { ...row.exported, id, holding, terms, line };
     });
 }
 
@@ -111,7 +112,7 @@ function enter(book: Book, entries: readonly Entry[], now: number) {
 const confirmations = (lines: readonly AssetLine[]) =>
   lines.flatMap((line): Write[] => {
     const known = confirmedBy(line);
-    if (!known || known.fingerprint) return [];
+    if (!known || known.fingerprint || line.row.exported) return [];
     return [put('Transaction', { ...known, fingerprint: line.fingerprint })];
   });
 
@@ -129,7 +130,9 @@ function openingFor(position: Position, lines: readonly AssetLine[]): AssetRow[]
 export function planAssets(book: Book, review: AssetReview, { batchId, now }: ImportContext) {
   const judged = judgeAssetLines(book, review.lines, review.place, localDay(now));
   const entries = entriesOf(book, judged, batchId);
-  const touched = uniq(entries.map(({ line }) => line.holdingId));
+  const touched = uniq(
+    entries.flatMap(({ line, terms }) => compact([line.holdingId, terms.toHoldingId]))
+  );
   const asPrinted = enter(book, entries, now);
   // Where the printed order sells what is not held, the day's purchases must have come first.
   const isShort = touched.flatMap((id) => asPrinted.positions.get(id) ?? []).some(shortfallOf);
@@ -142,12 +145,18 @@ export function planAssets(book: Book, review: AssetReview, { batchId, now }: Im
     taken.map(({ line }) => line),
     ({ holdingId }) => holdingId
   );
-  const changed = touched.filter((id) => linesIn(id)[0]).flatMap((id) => positions.get(id) ?? []);
+  const changed = touched.flatMap((id) => positions.get(id) ?? []);
   const steps = new Map(
     changed.flatMap((it) => it.steps.map((step) => [step.transaction.id, step]))
   );
   const stepOf = new Map(taken.map(({ line, id }) => [line, steps.get(id)]));
   const before = positionsById(book);
+
+  function withFundKind(write: Write): Write {
+    const equityHeavy =
+      write.entity === 'Holding' ? linesIn(write.id)[0]?.row.exported?.equityHeavy : undefined;
+    return equityHeavy === undefined ? write : { ...write, data: { ...write.data, equityHeavy } };
+  }
 
   const confirmed = confirmations(judged);
   const concerned = judged.filter((line) => line.included || confirmedBy(line));
@@ -163,7 +172,7 @@ export function planAssets(book: Book, review: AssetReview, { batchId, now }: Im
       ...changed.map(({ holding }) => holding.id),
       ...confirmed.map(({ data }) => String(data?.holdingId)),
     ]),
-    writes: [...writes, ...confirmed],
+    writes: [...writes.map(withFundKind), ...confirmed],
     lines: judged.map((line): AssetLine & { realisedTry?: Decimal | null } => {
       if (unheld.has(line)) return { ...line, heldBack: 'unheld', included: false };
       const sale = line.row.side === 'sell' ? stepOf.get(line) : undefined;
@@ -176,7 +185,9 @@ export function planAssets(book: Book, review: AssetReview, { batchId, now }: Im
       holding,
       before: fixedToDecimal(before.get(holding.id)?.quantity ?? 0n),
       after: fixedToDecimal(quantity),
-      rows: countBy(linesIn(holding.id), ({ row }) => row.side),
+      rows: countBy(linesIn(holding.id), ({ row }) =>
+        row.exported ? kindOf(row.exported.terms) : row.side
+      ),
       replacesOpening: openings.holdingIds.has(holding.id),
     })),
   };

@@ -27,12 +27,13 @@ const FIGURES = {
   split: { divisor: quantity, factor: quantity },
   held: { quantity, unitPrice },
   opening: { quantity, unitPrice },
+  exported: {},
 } satisfies Record<AssetSide, Partial<Record<AssetFigure, z.ZodType>>>;
 
 export const figuresOfSide = (side: AssetSide) => Object.keys(FIGURES[side]) as AssetFigure[];
 
 /** The kinds that a row of a list of transactions can be corrected to. */
-export const LISTED_SIDES: readonly AssetSide[] = ['buy', 'sell', 'dividend', 'bonus', 'split'];
+export const LISTED_SIDES = ['buy', 'sell', 'dividend', 'bonus', 'split'] as const;
 
 const rowFields = (today?: Day) => {
   const shared = z.object({
@@ -99,6 +100,7 @@ export const assetRowForm = (today: Day, old: Partial<AssetRow>) =>
 const storable = rowFields();
 
 export const faultOfAssetRow = oncePerRow((row: AssetRow) => {
+  if (row.exported) return undefined;
   if (!row.instrumentId && !row.symbol) return 'unnamed';
   if (!storable.safeParse(assetRowValues(row)).success) return 'faulty';
   return addsUp(row) ? undefined : 'unbalanced';

@@ -1,15 +1,29 @@
 // The rows of a document about holdings, all in one shape, and what each would store.
 import { sortBy } from 'es-toolkit';
 import type { Day } from '../calendar';
-import type { Asset, HoldingListReading, TradeReading, TradeRow } from '../document';
-import { metalOf, usStockId } from '../market';
+import type {
+  Asset,
+  ExportedRow,
+  ExportReading,
+  HoldingListReading,
+  TradeReading,
+  TradeRow,
+} from '../document';
+import { instrumentOf, metalOf, usStockId } from '../market';
 import { Big, currencySchema, toDecimal } from '../money';
-import { holdingTypeFor, placeOf, type HoldingKey, type TransactionTerms } from '../portfolio';
+import {
+  holdingIdOf,
+  holdingTypeFor,
+  placeOf,
+  type HoldingKey,
+  type TransactionTerms,
+} from '../portfolio';
 import { readLines, type ReadLine } from './lines';
 import { oncePerRow } from './row-fields';
 
 /** `held` is a row of a list of holdings, and `opening` what a sale needs to have been held. */
-export type AssetSide = 'buy' | 'sell' | 'dividend' | 'bonus' | 'split' | 'held' | 'opening';
+export type AssetSide =
+  'buy' | 'sell' | 'dividend' | 'bonus' | 'split' | 'held' | 'opening' | 'exported';
 
 export type AssetFigure = 'quantity' | 'unitPrice' | 'amount' | 'fee' | 'divisor' | 'factor';
 
@@ -18,6 +32,8 @@ export interface AssetRow
   side: AssetSide;
   date: Day;
   currency: string;
+  /** The whole record, for a row of Kesedar's own sheet. */
+  exported?: ExportedRow;
 }
 
 const METALS = new Map([
@@ -40,9 +56,10 @@ export function holdingOfAsset(asset: Partial<AssetRow>): HoldingKey {
 
 /** The issuer keeps what a document lists, unless it is metal that the buyer took away. */
 export const proposedPlace = (
-  { bank, rows }: { bank?: string; rows: readonly Asset[] },
+  { bank, rows }: { bank?: string; rows: readonly object[] },
   holdings: readonly HoldingKey[]
-) => (bank && !rows.some(({ physical }) => physical) ? placeOf(bank, holdings) : '');
+) =>
+  bank && !rows.some((row) => 'physical' in row && row.physical) ? placeOf(bank, holdings) : '';
 
 type Terms = Omit<TransactionTerms, 'date' | 'currency'>;
 
@@ -74,6 +91,11 @@ const TERMS: Record<AssetSide, (row: AssetRow) => Terms> = {
   }),
   held: alreadyHeld,
   opening: alreadyHeld,
+  exported: ({ exported }) => ({
+    side: 'buy',
+    ...exported?.terms,
+    toHoldingId: exported?.destination && holdingIdOf(exported.destination),
+  }),
 };
 
 export const termsOfRow = oncePerRow((row: AssetRow): TransactionTerms => ({
@@ -101,3 +123,16 @@ export const holdingLinesOf = ({ rows, fields, warnings }: HoldingListReading, t
     })),
     warnings
   );
+
+export const exportedLinesOf = ({ rows }: ExportReading) =>
+  rows.map((exported): ReadLine<AssetRow> => {
+    const { line, holding, terms } = exported;
+    const { instrumentId, bank = '' } = holding;
+    const [quantity, unitPrice, amount, factor, divisor] = [
+      ...[terms.quantity, terms.unitPrice, terms.total ?? terms.interest],
+      ...[terms.factor, terms.divisor],
+    ].map((figure) => Number(figure) || undefined);
+    const asset = { line, instrumentId, symbol: instrumentOf(instrumentId).symbol, bank };
+    const figures = { quantity, unitPrice, amount, factor, divisor, currency: terms.currency };
+    return { row: { ...asset, ...figures, side: 'exported', date: terms.date, exported } };
+  });

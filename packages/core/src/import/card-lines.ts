@@ -6,6 +6,7 @@ import {
   chargesOf,
   partPeriod,
   partsOf,
+  paymentPeriod,
   principalOf,
   type CardAccount,
   type CardSpend,
@@ -108,7 +109,7 @@ function scheduleRules(calendar: CutCalendar) {
 
 function cardMatchers(
   rows: readonly BilledRow[],
-  { spends, payments }: CardAccount,
+  { card, spends, payments }: CardAccount,
   calendar: CutCalendar
 ): Matcher<BilledRow, Known>[] {
   const firstPeriod = rows.reduce((first, { period }) => Math.min(first, period), Infinity);
@@ -155,6 +156,16 @@ function cardMatchers(
   const closedBy = (row: BilledRow, candidates: Closing[]) =>
     candidates.filter(({ closes }) => billsRestOf(row, closes, calendar));
 
+  // What was paid before the card was added has a guessed date.
+  const openingPayments = payments.filter((paid) => !paid.fingerprint && paid.date <= card.addedOn);
+  const paidAtOpening = ({ row }: Line<BilledRow>) =>
+    openingPayments.filter(
+      (paid) =>
+        row.kind === 'payment' &&
+        paid.amount === -row.billed &&
+        paymentPeriod(paid, calendar) === paymentPeriod({ date: row.date }, calendar)
+    );
+
   const is = scheduleRules(calendar);
   const notFarAbove: Fits = (row, spend) => row.billed / expectedPart(row, spend) <= MOST_GROWTH;
   const isNear: Fits = (row, spend) => gapTo(row, spend) <= Math.abs(row.billed) * MOST_DRIFT;
@@ -178,6 +189,7 @@ function cardMatchers(
     ['probable', among(sameMerchant, is.isUnmarkedPart)],
     ['probable', ({ row }) => closedBy(row, unlisted)],
     ['probable', ({ row }) => (row.kind === 'payment' ? paymentsOf(row, row.billed) : [])],
+    ['probable', paidAtOpening],
   ];
 }
 

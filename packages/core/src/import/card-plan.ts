@@ -24,7 +24,7 @@ import { statementEffect, type CardEffect, type StatementFigures } from './state
 import { summaryEffect, type SummaryFigures } from './summary-effect';
 
 export interface CardReview<Figures> {
-  reading: Pick<CardReading, 'last4' | 'otherLast4' | 'partsDatedBy' | 'foreign'>;
+  reading: Pick<CardReading, 'last4' | 'otherLast4' | 'partsDatedBy'>;
   /** One that is not among the records yet is created. */
   card: Card;
   figures: Figures;

@@ -9,6 +9,10 @@ export const merchantOf = (description: string) => foldText(description).replace
 function identityOf(row: DocumentRow) {
   if ('no' in row) return [row.dueDate, row.amount, row.no];
   const { date, amount } = row;
+  if ('exported' in row && row.exported) {
+    const { holding, terms } = row.exported;
+    return [date, ...Object.values(holding), terms.side, row.quantity, row.unitPrice, amount];
+  }
   if ('symbol' in row) return [date, amount, row.symbol || row.name, row.side, row.quantity];
   // Every part of a plan is the same purchase. Without a count, each part stands alone.
   const plan = row.parts ?? -(row.part ?? 0);

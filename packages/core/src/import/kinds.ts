@@ -3,7 +3,7 @@ import type { Book } from '../book';
 import type { Day } from '../calendar';
 import type { CardReading, DocType, LoanReading, Reading, ReadingOf } from '../document';
 import { planAssets } from './asset-plan';
-import { holdingLinesOf, tradeLinesOf } from './asset-rows';
+import { exportedLinesOf, holdingLinesOf, tradeLinesOf } from './asset-rows';
 import type { ImportContext, ImportPlan } from './batch';
 import { planStatement, planSummary } from './card-plan';
 import type { DocumentRow } from './fingerprint';
@@ -28,6 +28,7 @@ export const IMPORT_KINDS = {
   metalReceipt: { linesOf: tradeLinesOf, plan: planAssets },
   holdingList: { linesOf: holdingLinesOf, plan: planAssets },
   loanPlan: { linesOf: rowsAsRead, plan: planLoanImport },
+  ownExport: { linesOf: exportedLinesOf, plan: planAssets },
 } satisfies ImportKinds;
 
 function linesOfKind<Type extends DocType>(docType: Type, reading: ReadingOf<Type>, today: Day) {

@@ -38,7 +38,7 @@ const DEADLINE_MS = MINUTE_MS;
 /** One object for every kind, since many model servers refuse a union at the top. */
 const answerSchema = DOCUMENT_KINDS.loanPlan.schema
   .extend({
-    docType: docTypeSchema,
+    docType: docTypeSchema.exclude(['ownExport']),
     rows: z.array(z.union([cardRowSchema, tradeRowSchema, holdingRowSchema, loanRowSchema])),
     events: z.array(tradeEventSchema).optional(),
   })

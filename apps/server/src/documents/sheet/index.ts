@@ -3,13 +3,15 @@ import {
   DOCUMENT_KINDS,
   docTypeOfColumns,
   isLoss,
+  MAX_SHEET_ROWS,
   type Answers,
   type DocumentReply,
   type Reading,
 } from '@kesedar/core/document';
+import { isReport, readTransactionSheet } from '@kesedar/core/export';
 import { readLines } from '../built-in';
 import { runsOfGrid, type Grid } from '../extract/grid';
-import type { Job, OfferToModel } from '../job';
+import { DocumentRefused, type Job, type OfferToModel } from '../job';
 import { linesOfPages } from '../layout/lines';
 import { redactedText } from '../model/redact';
 import { describeSheet, headingsFor, tableIn } from './columns';
@@ -45,6 +47,12 @@ export function readSheets(
   job: Job,
   offer?: OfferToModel
 ): DocumentReply | undefined {
+  // Before the offer, so that the user's own records never reach the model.
+  const own = grids.map(readTransactionSheet).find(Boolean);
+  if (own && own.rows.length > MAX_SHEET_ROWS) throw new DocumentRefused('too_large');
+  if (own) return own;
+  if (grids.some(isReport)) throw new DocumentRefused('own_report');
+
   const lines = linesOfSheets(grids, job.answers);
   const table = grids.map(tableIn).find(Boolean);
   const named = job.answers?.sheets?.find(({ id }) => id === table?.id);

@@ -2,7 +2,15 @@ import { recordsOf } from '../../backup';
 import { applyVersions, bookAfter, EMPTY_BOOK, stampWrites } from '../../book';
 import { cardLedgers } from '../../card';
 import { put } from '../../record';
-import { effectiveWrites, fingerprintTexts, IMPORT_KINDS, planBatch } from '..';
+import {
+  effectiveWrites,
+  fingerprintTexts,
+  IMPORT_KINDS,
+  loanFiguresForm,
+  loanFiguresValues,
+  loanMatching,
+  planBatch,
+} from '..';
 
 const NOW = Date.parse('2027-01-07T12:00:00Z');
 
@@ -61,6 +69,14 @@ export const importTrades = (book, rows, place) =>
   apply(book, rows, undefined, (lines, batchId) =>
     IMPORT_KINDS.fundTx.plan(book, { place, lines }, { batchId, now: NOW })
   );
+
+export function importLoan(book, reading) {
+  const values = loanFiguresValues(reading, loanMatching(book.Loan, reading), '2027-01-07');
+  const figures = loanFiguresForm(reading.rows.length).parse(values);
+  return apply(book, reading.rows, undefined, (lines) =>
+    IMPORT_KINDS.loanPlan.plan(book, { reading, figures, lines })
+  );
+}
 
 export const statement = (month, lira) => ({
   cutDate: `${month}-15`,

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { addDays } from '../../calendar';
 import { statementLines } from '../../card';
 import { put } from '../../record';
 import { importedCardId, statementFiguresForm, statementFiguresValues } from '..';
@@ -147,4 +148,23 @@ test('a card made from a document has one id on every device, and never that of 
   const id = importedCardId([], '4821');
   expect(importedCardId([CARD], '4821')).toBe(id);
   expect(importedCardId([{ ...CARD, id }], '4821')).not.toBe(id);
+});
+
+test('a payment entered with the card absorbs its row, whatever day was guessed for it', () => {
+  const paid = { id: 'paid', targetId: 'card', targetType: 'card', amount: 400_00 };
+  const book = bookOf(put('Payment', { ...paid, date: '2026-09-25' }));
+  const after = importCard(book, listOn('2026-10-02'), [payment('2026-09-17', 400)]);
+  expect(after.book.Payment).toMatchObject([{ id: 'paid', date: '2026-09-17' }]);
+});
+
+test('statements from before and after a change of cut day each keep their month', () => {
+  const cuts = ['2026-12-01', '2026-10-30', '2026-11-15', '2026-09-30'];
+  const book = cuts.reduce(
+    (held, cutDate) =>
+      importCard(held, { cutDate, dueDate: addDays(cutDate, 10), debt: 5 }, []).book,
+    bookOf(put('Card', { ...CARD, cutDay: 28, monthEnd: 30 }))
+  );
+  const { pastStatements, openStatement } = ledgerOn({ book }, '2026-12-05');
+  expect(pastStatements.map(({ printed }) => printed.cutDate)).toEqual(cuts.sort());
+  expect(openStatement.cutDate).toBe('2027-01-01');
 });

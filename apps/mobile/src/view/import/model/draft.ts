@@ -43,11 +43,18 @@ export function showReply(upload: Upload, reply: DocumentReply) {
   if (reply.docType === 'unplacedSheet')
     return useReview.setState({ upload, sheet: reply, draft: undefined });
   const lines = linesOfReading(reply, currentDay()).map((line) => ({ ...line, asRead: line.row }));
-  useReview.setState(({ questions }) => ({
+  useReview.setState(({ questions, draft }) => ({
     upload,
     sheet: reply.sheet,
     questions: unionBy(questions, reply.questions ?? [], ({ about }) => about),
-    draft: { batchId: newId(), now: currentTime(), reading: reply, lines, answers: {} },
+    draft: {
+      batchId: newId(),
+      now: currentTime(),
+      reading: reply,
+      lines,
+      answers: {},
+      card: draft?.card,
+    },
   }));
 }
 
@@ -66,10 +73,12 @@ export const chooseCard = (card: Card) => change(() => ({ card }));
 export const answerPlan = (id: string, answer: PlanAnswer) =>
   change(({ answers }) => ({ answers: { ...answers, [id]: answer } }));
 
-export const tickLine = (index: number, chosen: boolean) =>
+export function tickLines(indices: readonly number[], chosen: boolean) {
+  const ticked = new Set(indices);
   change(({ lines }) => ({
-    lines: lines.map((line, at) => (at === index ? { ...line, chosen } : line)),
+    lines: lines.map((line, index) => (ticked.has(index) ? { ...line, chosen } : line)),
   }));
+}
 
 export const correctLine = (index: number, row: DocumentRow) =>
   change(({ lines }) => ({ lines: correctedLines(lines, index, row) }));

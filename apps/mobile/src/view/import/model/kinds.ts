@@ -13,7 +13,8 @@ import type { DocumentTile, PreviewProps, RowFormProps } from './props';
 interface DocumentDisplay<Type extends DocType> {
   tile: DocumentTile;
   Preview: ComponentType<PreviewProps<ReadingOf<Type>>>;
-  RowForm: ComponentType<RowFormProps<object>>;
+  /** Absent where rows are whole records, which are edited once they are in. */
+  RowForm?: ComponentType<RowFormProps<object>>;
 }
 
 const assets = { Preview: AssetPreview, RowForm: AssetRowForm };
@@ -37,4 +38,5 @@ export const DOCUMENT_DISPLAYS: { [Type in DocType]: DocumentDisplay<Type> } = {
     Preview: LoanPreview,
     RowForm: LoanRowForm,
   },
+  ownExport: { tile: { icon: 'swap-vertical-outline', tone: 'gain' }, Preview: AssetPreview },
 };

@@ -8,12 +8,21 @@ export const backup = {
   restoreHint: 'You see what it holds first',
   unencrypted: 'These files are not encrypted. Keep them somewhere only you can open.',
   spreadsheets: 'Export as CSV',
-  sheets: { transactions: 'Transactions', spending: 'Card spending', schedules: 'Loan schedules' },
-  headings: {
-    transactions:
-      'Date;Holding;Kind;Quantity;Unit price;Fees;Net amount;Currency;USD rate;EUR rate;Held afterwards;Realised (TRY)',
-    spending: 'Date;Card;Description;Kind;Amount;Instalments',
-    schedules: 'Loan;No;Due date;Instalment;Principal;Interest;KKDF;BSMV;Principal left;State',
+  sheets: {
+    transactions: 'Transactions',
+    spending: 'Card spending',
+    statements: 'Card statements',
+    payments: 'Payments',
+    schedules: 'Loan schedules',
+    overdrafts: 'Overdrafts',
+    people: 'Debts between people',
+    assets: 'Other assets',
+  },
+  payments: {
+    card: 'Card payment',
+    overdraft: 'Overdraft payment',
+    loan: 'Loan closing',
+    prepayment: 'Loan prepayment',
   },
   states: { paid: 'Paid', unpaid: 'Unpaid', closed: 'Closed early' },
   nothingToExport: 'Nothing recorded yet',

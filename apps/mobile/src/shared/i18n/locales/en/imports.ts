@@ -4,7 +4,7 @@ export const imports = {
   pick: {
     title: 'Let Kesedar do the typing',
     message:
-      'It reads card statements, loan plans, investment transactions, lists of holdings and gold or silver receipts. You check it all first.',
+      'It reads card statements, loan plans, investment transactions, lists of holdings and gold or silver receipts. You check first.',
     file: 'Choose a file',
     camera: 'Camera',
     photos: 'Photos',
@@ -37,6 +37,8 @@ export const imports = {
     not_recognised:
       'This does not look like a card statement, a loan plan, a list of investments or a metal receipt.',
     several_documents: 'These pages belong to more than one statement. Send each by itself.',
+    own_report:
+      'Of Kesedar’s own sheets, only Transactions can be imported. Restore a backup to move everything else.',
     busy: 'The server is busy reading. Try again in a moment.',
   },
   types: {
@@ -45,6 +47,7 @@ export const imports = {
     fundTx: 'Investment transactions',
     metalReceipt: 'Gold or silver receipt',
     holdingList: 'List of holdings',
+    ownExport: 'Kesedar’s own export',
     loanPlan: 'Loan payment plan',
   },
   check: 'Check and confirm',
@@ -124,7 +127,7 @@ export const imports = {
     },
     limit: {
       title: 'Which limit is right?',
-      message: 'You set the card’s limit after this statement was cut.',
+      message: 'You saved the card after this statement.',
     },
   },
   answers: {
@@ -170,6 +173,7 @@ export const imports = {
   accounts: '{{accounts}} accounts',
   groups: { fresh: 'New {{lines}}', toCheck: 'To check {{lines}}', leftOut: 'Left out {{lines}}' },
   line: 'Line {{line}}',
+  tickUnlisted: 'Tick all unknown codes',
   showMore: 'Show {{lines}} more',
   leftOut: {
     unreadable: 'Could not be read. Add it as a row',
@@ -209,7 +213,6 @@ export const imports = {
     split: 'Split',
     rights: 'Rights issue',
     offering: 'Public offering',
-    held: 'Held',
     opening: 'Opening position',
   },
   realised: '{{amount}} realised',

@@ -13,13 +13,18 @@ export const backup: typeof english = {
   sheets: {
     transactions: 'Portföy işlemleri',
     spending: 'Kart harcamaları',
+    statements: 'Kart ekstreleri',
+    payments: 'Ödemeler',
     schedules: 'Kredi ödeme planları',
+    overdrafts: 'KMH hareketleri',
+    people: 'Kişilerle borç ve alacaklar',
+    assets: 'Diğer varlıklar',
   },
-  headings: {
-    transactions:
-      'Tarih;Varlık;İşlem;Miktar;Birim fiyat;Masraf;Net tutar;Para birimi;USD kuru;EUR kuru;Kalan miktar;Gerçekleşen K/Z (TL)',
-    spending: 'Tarih;Kart;Açıklama;Tür;Tutar;Taksit sayısı',
-    schedules: 'Kredi;No;Vade;Taksit;Anapara;Faiz;KKDF;BSMV;Kalan anapara;Durum',
+  payments: {
+    card: 'Kart ödemesi',
+    overdraft: 'KMH ödemesi',
+    loan: 'Kredi kapama',
+    prepayment: 'Kredi ara ödemesi',
   },
   states: { paid: 'Ödendi', unpaid: 'Ödenmedi', closed: 'Erken kapatıldı' },
   nothingToExport: 'Henüz kayıt yok',

@@ -39,6 +39,8 @@ export const imports: typeof english = {
       'Yazılar okunamadı. Bankanın PDF’ini veya daha net, düz çekilmiş bir fotoğraf deneyin.',
     not_recognised: 'Bu belge ekstreye, ödeme planına, yatırım listesine veya dekonta benzemiyor.',
     several_documents: 'Bu sayfalar birden fazla ekstreye ait. Her birini ayrı gönderin.',
+    own_report:
+      'Kesedar tablolarından yalnızca Portföy işlemleri yüklenebilir. Diğer kayıtları taşımak için yedekten geri yükleyin.',
     busy: 'Sunucu şu an yoğun. Birazdan tekrar deneyin.',
   },
   types: {
@@ -47,6 +49,7 @@ export const imports: typeof english = {
     fundTx: 'Yatırım işlemleri',
     metalReceipt: 'Altın veya gümüş dekontu',
     holdingList: 'Varlık listesi',
+    ownExport: 'Kesedar işlem dökümü',
     loanPlan: 'Kredi ödeme planı',
   },
   check: 'Kontrol ve onay',
@@ -125,7 +128,7 @@ export const imports: typeof english = {
     },
     limit: {
       title: 'Hangi limit doğru?',
-      message: 'Kartın limitini bu ekstre kesildikten sonra girdiniz.',
+      message: 'Kartı bu ekstre kesildikten sonra kaydettiniz.',
     },
   },
   answers: {
@@ -171,6 +174,7 @@ export const imports: typeof english = {
   accounts: '{{accounts}} hesap',
   groups: { fresh: 'Yeni {{lines}}', toCheck: 'Kontrol {{lines}}', leftOut: 'Atlanan {{lines}}' },
   line: '{{line}}. satır',
+  tickUnlisted: 'Tanınmayan kodları işaretle',
   showMore: '{{lines}} satır daha göster',
   leftOut: {
     unreadable: 'Okunamadı. Satır olarak ekleyin',
@@ -210,7 +214,6 @@ export const imports: typeof english = {
     split: 'Bölünme',
     rights: 'Bedelli',
     offering: 'Halka arz',
-    held: 'Eldeki',
     opening: 'Açılış pozisyonu',
   },
   realised: 'K/Z {{amount}}',

@@ -1,4 +1,5 @@
 import type { AssetPlan } from '@kesedar/core/import';
+import { omit, sum } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HoldingTile, useHoldingText } from '~/entity/holding';
@@ -7,6 +8,7 @@ import { dotted, Row, TextLink } from '~/shared/ui';
 import { OutcomeSection } from '../OutcomeSection';
 
 const PAGE = 40;
+const NOT_TRADES = ['bonus', 'split', 'dividend', 'opening', 'held'] as const;
 
 export function AssetOutcome({ outcome }: Pick<AssetPlan, 'outcome'>) {
   const { t } = useTranslation('imports');
@@ -25,7 +27,7 @@ export function AssetOutcome({ outcome }: Pick<AssetPlan, 'outcome'>) {
           leading={<HoldingTile holding={holding} />}
           title={words.name(holding)}
           subtitle={dotted(
-            tally('trades', (rows.buy ?? 0) + (rows.sell ?? 0)),
+            tally('trades', sum(Object.values(omit(rows, NOT_TRADES)))),
             tally('bonuses', rows.bonus),
             tally('splits', rows.split),
             tally('dividends', rows.dividend),

@@ -1,14 +1,15 @@
 import type { Book } from '@kesedar/core/book';
-import type { HoldingListReading, TradeReading } from '@kesedar/core/document';
+import type { ExportReading, HoldingListReading, TradeReading } from '@kesedar/core/document';
 import { IMPORT_KINDS, proposedPlace, type AssetPlan, type AssetRow } from '@kesedar/core/import';
 import { currencySchema } from '@kesedar/core/money';
-import { knownPlaces, placeName } from '@kesedar/core/portfolio';
+import { kindOf, knownPlaces, placeName } from '@kesedar/core/portfolio';
 import { compact, uniq, uniqBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useCallback, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { useHoldingText } from '~/entity/holding';
 import { useBook } from '~/shared/db';
 import { ChoiceField, useSchemaForm } from '~/shared/form';
 import { useFormat } from '~/shared/format';
@@ -32,6 +33,11 @@ function useLineWords() {
   const format = useFormat();
   const today = useToday();
   const nameOf = useAssetName();
+  const words = useHoldingText();
+  function kindOfRow({ side, through, exported }: AssetRow) {
+    if (exported) return words.kind(kindOf(exported.terms), exported.holding);
+    return side !== 'held' && side !== 'exported' && t(`sides.${through ?? side}`);
+  }
   return ({ row, match, realisedTry }: AssetPlan['lines'][number]): LineWords => {
     const { quantity, unitPrice, amount, fee, divisor, factor } = row;
     const currency = currencySchema.safeParse(row.currency).data;
@@ -40,12 +46,12 @@ function useLineWords() {
     const units = format.quantity(quantity ?? 0);
     const ratio = factor && `${format.quantity(divisor ?? 1)} → ${format.quantity(factor)}`;
     return {
-      title: dotted(nameOf(row), row.side !== 'held' && t(`sides.${row.through ?? row.side}`)),
+      title: dotted(nameOf(row), kindOfRow(row)),
       details: [
         format.nearDay(row.date, today),
         unitPrice !== undefined && `${units} × ${format.number(unitPrice, { maxDecimals: 6 })}`,
         Boolean(fee) && t('withFee', { fee: money(fee ?? 0) }),
-        row.bank,
+        row.bank && placeName(row.bank),
         !currency && t('otherCurrency'),
       ],
       value: amount ? money(amount) : ratio || units,
@@ -59,7 +65,10 @@ function useLineWords() {
   };
 }
 
-export function AssetPreview({ draft, tile }: PreviewProps<TradeReading | HoldingListReading>) {
+export function AssetPreview({
+  draft,
+  tile,
+}: PreviewProps<TradeReading | HoldingListReading | ExportReading>) {
   const { t } = useTranslation('imports');
   const format = useFormat();
   const today = useToday();
@@ -79,8 +88,11 @@ export function AssetPreview({ draft, tile }: PreviewProps<TradeReading | Holdin
   );
   const plan = useMemo(() => planOn(book), [planOn, book]);
 
+  const fixed = reading.docType === 'ownExport';
+  const openings = fixed ? [] : plan.missingOpenings;
+
   function prepare() {
-    const [opening] = plan.missingOpenings;
+    const [opening] = openings;
     if (opening) openNewRow(opening);
     if (opening || !lines) return undefined;
     return (records: Book) => (records === book ? plan : planOn(records));
@@ -111,7 +123,7 @@ export function AssetPreview({ draft, tile }: PreviewProps<TradeReading | Holdin
           ]}
         />
       )}
-      {plan.missingOpenings.map((opening) => (
+      {openings.map((opening) => (
         <Notice
           key={dotted(opening.instrumentId, opening.bank)}
           icon="help-circle-outline"
@@ -125,6 +137,7 @@ export function AssetPreview({ draft, tile }: PreviewProps<TradeReading | Holdin
         draft={draft}
         lines={lines && plan.lines}
         describe={describe}
+        fixed={fixed}
         newRow={reading.docType === 'holdingList' ? { side: 'held', date: today } : undefined}
       />
       <AssetOutcome outcome={plan.outcome} />

@@ -53,7 +53,7 @@ export function AssetRowForm({ row, title, onSave }: RowFormProps<AssetRow>) {
     return <InstrumentChoice printed={printed} onPick={pick} onCancel={() => setChoosing(false)} />;
   }
 
-  const isListed = LISTED_SIDES.includes(side);
+  const isListed = LISTED_SIDES.some((listed) => listed === side);
   const labelOf = (name: ReturnType<typeof figuresOfSide>[number]) => {
     if (name === 'quantity' && side === 'bonus') return t('row.received');
     return t(name === 'unitPrice' && !isListed ? 'row.unitCost' : `row.figures.${name}`);

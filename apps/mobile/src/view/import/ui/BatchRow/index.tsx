@@ -61,7 +61,7 @@ export function BatchRow({ batch }: { batch: ImportBatch }) {
       },
     ]);
 
-  const isOfHoldings = ['trade', 'holding'].includes(DOCUMENT_KINDS[batch.docType].rows);
+  const isOfHoldings = !['card', 'loan'].includes(DOCUMENT_KINDS[batch.docType].rows);
   const nameOfCode = (code: string) =>
     nameOf(/^[a-z]/.test(code) ? { instrumentId: code } : { symbol: code });
   const records = batch.count ?? batch.changes.length;

@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { dotted, PillSwitch, SectionTitle, Skeleton, Text, TextLink } from '~/shared/ui';
-import type { Draft } from '../../model/draft';
+import { tickLines, type Draft } from '../../model/draft';
 import { openNewRow } from '../../model/routes';
 import { LineRow, type LineWords } from '../LineRow';
 
@@ -20,6 +20,8 @@ interface LineListProps<Line> {
   draft: Draft;
   lines?: readonly Line[];
   describe: (line: Line) => LineWords;
+  /** Its rows can only be ticked. */
+  fixed?: boolean;
   /** What a row that the user adds starts with. */
   newRow?: Partial<DocumentRow>;
 }
@@ -30,6 +32,7 @@ export function LineList<Line extends JudgedLine<{ line?: number }>>({
   draft,
   lines,
   describe,
+  fixed,
   newRow,
 }: LineListProps<Line>) {
   const { t } = useTranslation('imports');
@@ -55,13 +58,16 @@ export function LineList<Line extends JudgedLine<{ line?: number }>>({
     items[group].push(() => {
       const words = describe(line);
       const details = [group === 'toCheck' && lineNumber(line.row), ...words.details];
-      return <LineRow key={index} {...words} details={details} line={line} index={index} />;
+      return <LineRow key={index} {...words} {...{ details, line, index, fixed }} />;
     });
   });
 
   const filled = FIRST_SHOWN.filter((name) => items[name].length > 0);
   const group = filled.find((name) => name === view.group) ?? filled[0] ?? 'fresh';
   const hidden = items[group].length - view.size;
+  const unlisted = lines.flatMap(({ heldBack, duplicate, included }, index) =>
+    heldBack === 'unlisted' && !duplicate && !included ? index : []
+  );
   const fresh = lines.filter(({ included }) => included).length;
   const known = lines.filter(({ included, duplicate }) => duplicate && !included).length;
   const tally = dotted(t('tally.fresh', { fresh }), known > 0 && t('tally.known', { known }));
@@ -85,13 +91,16 @@ export function LineList<Line extends JudgedLine<{ line?: number }>>({
       )}
       {items[group].slice(0, view.size).map((draw) => draw())}
       <View className="flex-row flex-wrap justify-between gap-x-4">
+        {group === 'toCheck' && unlisted.length > 1 && (
+          <TextLink label={t('tickUnlisted')} onPress={() => tickLines(unlisted, true)} />
+        )}
         {hidden > 0 && (
           <TextLink
             label={t('showMore', { lines: Math.min(hidden, PAGE) })}
             onPress={() => setView({ group, size: view.size + PAGE })}
           />
         )}
-        <TextLink label={t('row.add')} onPress={() => openNewRow(newRow)} />
+        {!fixed && <TextLink label={t('row.add')} onPress={() => openNewRow(newRow)} />}
       </View>
     </View>
   );

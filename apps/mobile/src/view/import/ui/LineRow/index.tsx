@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Checkbox, dotted, Row, Span } from '~/shared/ui';
-import { tickLine } from '../../model/draft';
+import { tickLines } from '../../model/draft';
 import { openRow } from '../../model/routes';
 
 export interface LineWords {
@@ -18,6 +18,7 @@ export interface LineWords {
 interface LineRowProps extends LineWords {
   line: JudgedLine<unknown>;
   index: number;
+  fixed?: boolean;
 }
 
 function flagOf(line: JudgedLine<unknown>) {
@@ -25,8 +26,9 @@ function flagOf(line: JudgedLine<unknown>) {
   return line.duplicate ?? line.heldBack ?? (line.replaces ? 'corrects' : undefined);
 }
 
-export function LineRow({ line, index, details, note, record, ...texts }: LineRowProps) {
+export function LineRow({ line, index, fixed, details, note, record, ...texts }: LineRowProps) {
   const { t } = useTranslation('imports');
+  const open = fixed ? undefined : () => openRow(index);
   const flag = flagOf(line);
   const doubt = !line.heldBack && line.duplicate !== 'recorded' && line.doubt;
   return (
@@ -34,7 +36,7 @@ export function LineRow({ line, index, details, note, record, ...texts }: LineRo
       <Checkbox
         label={t('include', texts)}
         checked={line.included}
-        onChange={(chosen) => (needsCorrecting(line) ? openRow(index) : tickLine(index, chosen))}
+        onChange={(chosen) => (open && needsCorrecting(line) ? open() : tickLines([index], chosen))}
       />
       <View className="flex-1">
         <Row
@@ -54,7 +56,7 @@ export function LineRow({ line, index, details, note, record, ...texts }: LineRo
               note
             )
           }
-          onPress={() => openRow(index)}
+          onPress={open}
         />
       </View>
     </View>

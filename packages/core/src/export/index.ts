@@ -1,0 +1,4 @@
+export * from './csv';
+export * from './read-transactions';
+export * from './sheets';
+export * from './write-transactions';
