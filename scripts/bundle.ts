@@ -33,6 +33,7 @@ function generateNativeProjects() {
   expo(['prebuild', '--no-install'], { CI: '1' }, NATIVE_DIR);
   const generated = (path: string) => readFileSync(`${NATIVE_DIR}/${path}`, 'utf8');
   assert.match(generated('android/app/src/main/AndroidManifest.xml'), /allowBackup="false"/);
+  assert.match(generated('android/app/src/main/AndroidManifest.xml'), /intent\.action\.SEND"/);
   assert.match(generated('ios/Kesedar/Info.plist'), /UIApplicationSceneManifest/);
   assert.doesNotMatch(generated('ios/Kesedar/Info.plist'), /Microphone/);
   assert.doesNotMatch(generated('ios/Kesedar/Kesedar.entitlements'), /aps-environment/);

@@ -12,6 +12,17 @@ import english from './permissions/en.json';
 
 const APPLICATION_ID = 'app.kesedar';
 
+/** Not text/plain, under which Android hands over a message or a link in place of a file. */
+const SHARED_TYPES = [
+  'application/pdf',
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  'application/vnd.ms-excel',
+  'application/octet-stream',
+  'text/csv',
+  'text/comma-separated-values',
+  'image/*',
+];
+
 const config: ExpoConfig = {
   name: 'Kesedar',
   slug: 'kesedar',
@@ -41,6 +52,20 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-sqlite',
+    [
+      'expo-sharing',
+      {
+        ios: {
+          enabled: true,
+          activationRule: { supportsFileWithMaxCount: 1, supportsImageWithMaxCount: 10 },
+        },
+        android: {
+          enabled: true,
+          singleShareMimeTypes: SHARED_TYPES,
+          multipleShareMimeTypes: ['image/*'],
+        },
+      },
+    ],
     'expo-background-task',
     // Built with Xcode 27, an app without the scene life cycle stops at launch.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],

@@ -1,4 +1,4 @@
-import { Mutex } from 'es-toolkit';
+import { Mutex, noop } from 'es-toolkit';
 import * as Notifications from 'expo-notifications';
 import { i18n } from '../i18n';
 import type { Message, Notifier } from './types';
@@ -16,12 +16,13 @@ Notifications.setNotificationHandler({
   }),
 });
 
+/** Where a channel cannot be made, the library rings on a general one. */
 async function ensureChannel(id: keyof typeof CHANNEL_NAMES) {
   if (process.env.EXPO_OS !== 'android') return;
   await Notifications.setNotificationChannelAsync(id, {
     name: i18n.t(CHANNEL_NAMES[id]),
     importance: Notifications.AndroidImportance.HIGH,
-  });
+  }).catch(noop);
 }
 
 const requestOf = ({ id, title, body, path }: Message) => ({
@@ -32,7 +33,11 @@ const requestOf = ({ id, title, body, path }: Message) => ({
 const turn = new Mutex();
 
 export const notifier: Notifier | undefined = {
-  readPermission: () => Notifications.getPermissionsAsync(),
+  async readPermission() {
+    const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+    // From Android 13 the system says "denied" before it has ever asked.
+    return { status: status === 'denied' && canAskAgain ? 'undetermined' : status, canAskAgain };
+  },
 
   async askPermission() {
     // Android 13 shows its prompt only once a channel exists.

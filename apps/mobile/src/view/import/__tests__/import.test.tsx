@@ -1,6 +1,7 @@
 import { put } from '@kesedar/core/record';
 import { screen, waitFor } from '@testing-library/react-native';
 import { openApp, tap } from '#test/app';
+import { redirectSystemPath } from '~/app/+native-intent';
 import { loadDevice } from '~/shared/db';
 
 const mockDeleted = [];
@@ -29,6 +30,18 @@ jest.mock('expo-image-picker', () => {
     }),
   };
 });
+
+jest.mock('expo-sharing', () => ({
+  getResolvedSharedPayloadsAsync: async () => [
+    {
+      contentUri: 'file:///shared/ekstre.pdf',
+      originalName: 'ekstre.pdf',
+      contentMimeType: 'application/pdf',
+      contentSize: 900,
+    },
+  ],
+  clearSharedPayloads: jest.fn(),
+}));
 
 const CARD = put('Card', {
   id: 'card',
@@ -92,4 +105,14 @@ test('photos count towards the size limit as compressed, not as they lie in the 
   await openApp({ url: '/import', writes: [CARD], replies: { '/documents': READING } });
   for (const button of ['Photos', 'Send']) await tap(button);
   expect(await screen.findByText('1 new')).toBeOnTheScreen();
+});
+
+test('a statement shared from another app opens its preview', async () => {
+  await openApp({
+    url: redirectSystemPath({ path: 'kesedar://expo-sharing' }),
+    writes: [CARD],
+    settings: { importConsented: true },
+    replies: { '/documents': READING },
+  });
+  expect(await screen.findByText('Pharmacy')).toBeOnTheScreen();
 });

@@ -174,3 +174,15 @@ if (Platform.OS === 'android') {
     );
   });
 }
+
+test('reminders are set even when their channel cannot be made', async () => {
+  Notifications.setNotificationChannelAsync.mockRejectedValue(new Error('No channels here'));
+  await openAllowed();
+  await waitFor(() => expect(scheduled()).not.toHaveLength(0));
+  Notifications.setNotificationChannelAsync.mockResolvedValue(null);
+});
+
+test('a phone that has not been asked yet is not called refusing', async () => {
+  await openApp({ url: '/settings' });
+  expect(await screen.findByText('Tap to allow')).toBeOnTheScreen();
+});

@@ -15,6 +15,7 @@ import {
   Text,
 } from '~/shared/ui';
 import { pickDocument, pickPhotos, takePhoto } from '../../api/pickers';
+import { useSharedFiles } from '../../model/useSharedFiles';
 import { useUpload } from '../../model/useUpload';
 import { UploadPanel } from '../UploadPanel';
 
@@ -22,6 +23,7 @@ export function PickDocumentView() {
   const { t } = useTranslation(['imports', 'common']);
   const offline = !useIsOnline();
   const upload = useUpload();
+  useSharedFiles(upload.chooseAndSend);
 
   const addPage = () =>
     takePhoto()
