@@ -5,6 +5,7 @@ import {
   knowsOf,
   lineageFrom,
   liveData,
+  ownFields,
   recordKey,
   type HeldVersion,
   type QueuedVersion,
@@ -19,10 +20,10 @@ export function compareWithBackup(held: readonly RecordVersion[], { records, sav
   const updated: RecordVersion[] = [];
   const changedSince: RecordVersion[] = [];
   for (const [key, { entity, id, updatedAt = savedAt, data }] of saved) {
-    const version = { entity, id, updatedAt, deleted: false, data };
+    const version = { entity, id, updatedAt, deleted: false, data: ownFields(data) };
     const ours = here.get(key);
     if (!ours) added.push(version);
-    else if (isEqual(liveData(ours), data)) continue;
+    else if (isEqual(liveData(ours), version.data)) continue;
     else if (Date.parse(updatedAt) > Date.parse(ours.updatedAt)) updated.push(version);
     else changedSince.push(version);
   }

@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import { z } from 'zod';
 import { instantSchema } from '../calendar';
 import { entitySchema } from './entities';
@@ -5,6 +6,9 @@ import { recordIdSchema } from './fields';
 
 export const recordDataSchema = z.record(z.string(), z.unknown());
 export type RecordData = z.infer<typeof recordDataSchema>;
+
+/** A writer may repeat the envelope among a record's fields, where it means nothing. */
+export const ownFields = (data: RecordData): RecordData => omit(data, ['id', 'updatedAt']);
 
 /** One state of one record, as it is stored, synced and backed up. */
 export const recordVersionSchema = z.object({

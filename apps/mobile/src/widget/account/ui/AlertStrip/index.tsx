@@ -17,7 +17,7 @@ export function AlertStrip({ icon, text, opens, trailing }: AlertStripProps) {
         onPress={() => router.navigate(opens)}
         className="min-h-11 flex-1 flex-row items-center gap-3 py-1.5 pl-6 pr-3">
         <Icon name={icon} size={20} tone="gold" />
-        <Text weight="medium" tone="gold" className="flex-1">
+        <Text size="caption" weight="semibold" tone="gold" className="flex-1">
           {text}
         </Text>
         {!trailing && <Icon name="chevron-forward" size={18} tone="gold" />}

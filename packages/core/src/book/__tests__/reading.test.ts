@@ -1,0 +1,27 @@
+import { expect, test } from 'vitest';
+import { put } from '../../record';
+import { readingOf, stampWrites } from '..';
+
+const at = '2027-01-05T10:00:00.000Z';
+const GOLD = { type: 'gold-physical', instrumentId: 'gram-gold', createdAt: at };
+const LATER_PRICE = { price: '1', at, currency: 'GBP' };
+
+test.each([
+  ['whole', 'Holding', {}],
+  ['whole', 'Holding', { id: 'gold', updatedAt: at }],
+  ['partly', 'Holding', { colour: 'red' }],
+  ['partly', 'Holding', { manualPrice: LATER_PRICE }],
+  ['none', 'Holding', { type: 'yacht' }],
+  ['none', 'constructor', {}],
+])('reads %s of a %s with %j', (reading, entity, fields) =>
+  expect(readingOf({ entity, data: { ...GOLD, ...fields } })).toBe(reading)
+);
+
+test('an edit keeps what it cannot read inside a field, and may not replace that field', () => {
+  const data = { ...GOLD, manualPrice: LATER_PRICE };
+  const stored = [{ entity: 'Holding', id: 'gold', updatedAt: at, deleted: false, data }];
+  const edit = (fields) =>
+    stampWrites([put('Holding', { ...data, id: 'gold', ...fields })], stored, 0);
+  expect(edit({ bank: 'akbank' }).versions[0].data).toEqual({ ...data, bank: 'akbank' });
+  expect(() => edit({ manualPrice: { price: '2', at } })).toThrow('newer_record');
+});
