@@ -3,6 +3,7 @@ import { addDays, type Day } from '@kesedar/core/calendar';
 import type { Card, CardAccount, CardSpend, CardStatement } from '@kesedar/core/card';
 import { toKurus } from '@kesedar/core/money';
 import { put, type Payment } from '@kesedar/core/record';
+import { omit } from 'es-toolkit';
 
 type Lira = number | string;
 
@@ -80,5 +81,5 @@ export function cardWrites(records?: Records) {
     ...spends.map((spend) => put('CardSpend', { ...spend, cardId: card.id })),
     ...payments.map((payment) => put('Payment', { ...payment, targetId: card.id })),
     ...printed.map((statement) => put('CardStatement', { ...statement, cardId: card.id })),
-  ];
+  ].map((write) => ({ ...write, data: omit(write.data ?? {}, ['updatedAt']) }));
 }

@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit';
 import type { Kurus } from '../money';
 import type { Payment } from '../record';
 import type { CutCalendar, Period } from './cut-calendar';
-import { partsOf, type Part, type PartTerms } from './parts';
+import { partAmount, partsOf, type Part, type PartTerms } from './parts';
 import type { CardSpend } from './records';
 
 export type BillingTerms = PartTerms &
@@ -19,10 +19,13 @@ export interface Charge extends Part {
 
 export const principalOf = ({ amount, interest }: Part) => amount - interest;
 
+const firstPeriod = (spend: BillingTerms, calendar: CutCalendar) =>
+  spend.firstCut ? calendar.periodOfCut(spend.firstCut) : calendar.periodOf(spend.date);
+
 /** The period that bills a part, counted from 1. */
 export function partPeriod(spend: BillingTerms, part: number, calendar: CutCalendar): Period {
-  const { date, firstCut, lastCut } = spend;
-  const first = firstCut ? calendar.periodOfCut(firstCut) : calendar.periodOf(date);
+  const { lastCut } = spend;
+  const first = firstPeriod(spend, calendar);
   const scheduled = first + part - 1;
   return lastCut ? clamp(calendar.periodOfCut(lastCut), first, scheduled) : scheduled;
 }
@@ -40,8 +43,8 @@ export const movedToCut = (spend: BillingTerms, calendar: CutCalendar) =>
 
 /** A billed amount that turns into parts comes off the statement that billed it. */
 function conversionOf(spend: BillingTerms, calendar: CutCalendar): Charge[] {
+  if (!spend.wholeCut && !spend.takesOver) return [];
   const { amount, date, wholeCut, takesOver } = spend;
-  if (!wholeCut && !takesOver) return [];
   const period = wholeCut ? calendar.periodOfCut(wholeCut) + 1 : calendar.openOn(date);
   const credit = takesOver ?? amount;
   const reversal: Charge = { period, amount: -credit, interest: 0, part: 'reversal', credit };
@@ -51,23 +54,21 @@ function conversionOf(spend: BillingTerms, calendar: CutCalendar): Charge[] {
 
 /** Oldest first. Settled parts are charged nowhere, and a part billed early bears no interest. */
 export function chargesOf(spend: BillingTerms, calendar: CutCalendar): Charge[] {
-  const { instalments, settledParts = 0 } = spend;
+  const { amount, instalments, settledParts = 0, lastCut } = spend;
   const charges = conversionOf(spend, calendar);
-  const first = partPeriod(spend, 1, calendar);
-  const last = spend.lastCut ? partPeriod(spend, instalments, calendar) : Infinity;
-  const credit = instalments === 1 ? Math.max(0, -spend.amount) : 0;
-  partsOf(spend).forEach((due, index) => {
-    if (index < settledParts) return;
-    const period = Math.min(first + index, last);
-    const interest = period < first + index ? 0 : due.interest;
-    charges.push({
-      period,
-      amount: principalOf(due) + interest,
-      interest,
-      part: index + 1,
-      credit,
-    });
-  });
+  const first = firstPeriod(spend, calendar);
+  const last = lastCut ? partPeriod(spend, instalments, calendar) : first + instalments - 1;
+  const credit = instalments === 1 && amount < 0 ? -amount : 0;
+  // Nearly every spend divides evenly, and a ledger reads thousands.
+  const own = spend.partAmounts || spend.monthlyRate ? partsOf(spend) : undefined;
+  for (let part = settledParts + 1; part <= instalments; part += 1) {
+    const due = own?.[part - 1];
+    const principal = due ? principalOf(due) : partAmount(amount, instalments, part);
+    const scheduled = first + part - 1;
+    const interest = due && scheduled <= last ? due.interest : 0;
+    const period = Math.min(scheduled, last);
+    charges.push({ period, amount: principal + interest, interest, part, credit });
+  }
   return charges;
 }
 
@@ -103,8 +104,12 @@ export function listedIn<Terms extends PaymentTerms>(
 }
 
 export function periodTotals() {
-  const totals = new Map<Period, Kurus>();
-  const of = (period: Period) => totals.get(period) ?? 0;
-  const add = (period: Period, amount: Kurus) => totals.set(period, of(period) + amount);
+  const totals = new Map<Period, { sum: Kurus }>();
+  function add(period: Period, amount: Kurus) {
+    const total = totals.get(period);
+    if (total) total.sum += amount;
+    else totals.set(period, { sum: amount });
+  }
+  const of = (period: Period) => totals.get(period)?.sum ?? 0;
   return { of, add, periods: () => [...totals.keys()] };
 }

@@ -50,8 +50,10 @@ export function cutCalendar(card: CardCycle, statements: readonly CardStatement[
 
   const cutDate = (period: Period) => known.get(period)?.cutDate ?? usualCut(period);
 
-  const dueDate = (period: Period) =>
-    known.get(period)?.dueDate ?? addDays(cutDate(period), termsIn(period).dueOffsetDays);
+  const dueDate = memoize(
+    (period: Period) =>
+      known.get(period)?.dueDate ?? addDays(cutDate(period), termsIn(period).dueOffsetDays)
+  );
 
   /** The period that bills a spend of this day: the first to cut on or after it. */
   function periodOf(day: Day): Period {

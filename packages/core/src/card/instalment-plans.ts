@@ -6,11 +6,8 @@ import type { CardSpend } from './records';
 
 const total = (charges: Charge[]) => sumBy(charges, (charge) => charge.amount);
 
-/** Whether a spend in parts still has one on the open statement or a later one. */
-export const isRunningPlan = (spend: CardSpend, { calendar, billing, openStatement }: CardLedger) =>
-  spend.instalments > Math.max(1, spend.settledParts ?? 0) &&
-  partPeriod(spend, spend.instalments, calendar) >= openStatement.period &&
-  !billing.isReturned(spend);
+export const isRunningPlan = (spend: CardSpend, { runningPlans }: CardLedger) =>
+  runningPlans.has(spend);
 
 /** How far a spend has come once the open statement is counted: part 4 of "4/9". */
 export function planProgress(spend: CardSpend, { calendar, openStatement }: CardLedger) {
@@ -43,11 +40,11 @@ function runningPlan(spend: CardSpend, ledger: CardLedger) {
   const { calendar } = ledger;
   const lastPeriod = partPeriod(spend, spend.instalments, calendar);
   return {
-    ...planProgress(spend, ledger),
     ledger,
     spend,
     lastMonth: calendar.monthOf(lastPeriod),
     lastDueDate: calendar.dueDate(lastPeriod),
+    ...planProgress(spend, ledger),
   };
 }
 
@@ -55,9 +52,7 @@ function runningPlan(spend: CardSpend, ledger: CardLedger) {
 export function instalmentOutlook(ledgers: readonly CardLedger[]) {
   const plans = sortBy(
     ledgers.flatMap((ledger) =>
-      ledger.spends
-        .filter((spend) => isRunningPlan(spend, ledger))
-        .map((spend) => runningPlan(spend, ledger))
+      [...ledger.runningPlans].map((spend) => runningPlan(spend, ledger))
     ),
     ['lastMonth', 'lastDueDate']
   );

@@ -40,15 +40,15 @@ export type Billing = ReturnType<typeof billingOf>;
 
 /** What these spends are charged, once each is read together with its refunds. */
 export function billingOf(spends: readonly CardSpend[], calendar: CutCalendar) {
-  const linked = spends.filter((spend) => spend.refundOf);
+  const linked = spends.filter((spend) => spend.amount < 0 && spend.refundOf);
   const refunds = new Map(Object.entries(groupBy(linked, (refund) => refund.refundOf ?? '')));
+  const refunded = linked.length > 0 ? spends.filter(({ id }) => refunds.has(id)) : [];
   const returned = new Map(
-    spends
-      .filter(({ id }) => refunds.has(id))
-      .flatMap((spend) => returnedCharges(spend, refunds.get(spend.id) ?? [], calendar))
+    refunded.flatMap((spend) => returnedCharges(spend, refunds.get(spend.id) ?? [], calendar))
   );
   return {
-    chargesOf: (spend: CardSpend) => returned.get(spend.id) ?? chargesOf(spend, calendar),
+    chargesOf: (spend: CardSpend) =>
+      (returned.size > 0 && returned.get(spend.id)) || chargesOf(spend, calendar),
     /** True of a purchase given back whole, and of its refunds. */
     isReturned: ({ id }: CardSpend) => returned.has(id),
   };

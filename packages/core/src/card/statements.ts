@@ -4,7 +4,7 @@ import { workingDayFrom } from '../regulation';
 import type { CardAccount } from './account';
 import { paymentPeriod, periodTotals } from './billing';
 import { type CutCalendar, type Period } from './cut-calendar';
-import type { CardStatement } from './records';
+import type { CardSpend, CardStatement } from './records';
 import type { Billing } from './refunds';
 import { minimumShare } from './terms';
 
@@ -43,27 +43,33 @@ export interface DatedAccount extends CardAccount {
   billing: Billing;
 }
 
-function sumByPeriod({ spends, payments, calendar, billing, today }: DatedAccount) {
+function sumByPeriod({ spends, payments, calendar, billing, today }: DatedAccount, open: Period) {
   const charged = periodTotals();
   const interest = periodTotals();
   const credited = periodTotals();
   const reversed = periodTotals();
   const restructured = periodTotals();
   const paid = periodTotals();
+  const runningPlans = new Set<CardSpend>();
   for (const spend of spends) {
+    const isPlan = spend.instalments > 1;
+    const isRestructured = isPlan && spend.kind === 'restructuring';
+    let lastPeriod = 0;
     for (const charge of billing.chargesOf(spend)) {
       const { period, amount, credit } = charge;
+      lastPeriod = period;
       charged.add(period, amount);
       if (charge.interest) interest.add(period, charge.interest);
       if (credit && spend.date <= today) credited.add(period, credit);
       if (charge.part === 'reversal') reversed.add(period, credit);
-      else if (spend.kind === 'restructuring') restructured.add(period, amount);
+      else if (isRestructured) restructured.add(period, amount);
     }
+    if (isPlan && lastPeriod >= open && !billing.isReturned(spend)) runningPlans.add(spend);
   }
   for (const payment of payments) {
     if (payment.date <= today) paid.add(paymentPeriod(payment, calendar), payment.amount);
   }
-  return { charged, interest, credited, reversed, restructured, paid };
+  return { charged, interest, credited, reversed, restructured, paid, runningPlans };
 }
 
 export type Statements = ReturnType<typeof drawStatements>;
@@ -72,12 +78,20 @@ export type Statements = ReturnType<typeof drawStatements>;
 export function drawStatements(account: DatedAccount) {
   const { card, currency, calendar, today } = account;
   const open = calendar.openOn(today);
-  const { charged, interest, credited, reversed, restructured, paid } = sumByPeriod(account);
+  const sums = sumByPeriod(account, open);
+  const { charged, interest, credited, reversed, restructured, paid } = sums;
 
   function summary(period: Period, broughtForward: Kurus, amount: Kurus): StatementSummary {
     const dueDate = calendar.dueDate(period);
-    const dates = { cutDate: calendar.cutDate(period), dueDate, payBy: workingDayFrom(dueDate) };
-    return { period, month: calendar.monthOf(period), ...dates, broughtForward, amount };
+    return {
+      period,
+      month: calendar.monthOf(period),
+      cutDate: calendar.cutDate(period),
+      dueDate,
+      payBy: workingDayFrom(dueDate),
+      broughtForward,
+      amount,
+    };
   }
 
   /** A restructured part, like a foreign balance, is due in full. */
@@ -135,6 +149,8 @@ export function drawStatements(account: DatedAccount) {
     /** The open period's spending less its refunds, whatever has been paid. */
     periodSpending: charged.of(open) + reversed.of(open) - interest.of(open),
     estimatedMinimum,
+    /** The spends in parts that still have one on the open statement or a later one. */
+    runningPlans: sums.runningPlans,
     closedStatement: last,
     openStatement: current,
     /** Oldest first, ending with the closed statement. */

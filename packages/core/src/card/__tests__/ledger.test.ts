@@ -1,6 +1,9 @@
+import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
+import { bookAfter, EMPTY_BOOK } from '../../book';
 import {
   bankComparison,
+  cardLedgers,
   estimateCardInterest,
   instalmentOutlook,
   planProgress,
@@ -144,4 +147,15 @@ describe('plans', () => {
     ]);
     expect(outlook).toMatchObject({ left: 13_600_00, freeOn: '2027-07-11' });
   });
+});
+
+test('cards stored by release 1.0 give the figures that it gave', () => {
+  const { records } = JSON.parse(readFileSync('dev/released/1.0/backup.json', 'utf8'));
+  const figures = ['closed', 'open', 'accumulated', 'totalOwed', 'available', 'status'];
+  const ledgers = cardLedgers(bookAfter(EMPTY_BOOK, records), '2027-01-07');
+  expect(ledgers.map((ledger) => figures.map((name) => ledger[name]))).toEqual([
+    [0, 2399_99, 16_100_00, 18_499_99, 11_500_01, 'clear'],
+    [16_485_39, 11_635_33, 26_266_63, 54_387_35, 65_612_65, 'due'],
+    [2150_00, 11_899_99, 30_113_31, 44_163_30, 35_836_70, 'carried'],
+  ]);
 });

@@ -326,7 +326,7 @@ export const cards: typeof english = {
       title: 'Kesimde beklenen',
       carried: 'Son ekstreden devreden',
       interest: 'Faiz ve vergi (tahmini)',
-      total: 'Yukarıdaki işlemlerle',
+      total: 'Toplam dönem borcu',
     },
     broughtForward: { title: 'Devreden bakiye', hint: 'Önceki dönemden' },
     notItemised: { title: 'Diğer işlemler', hint: 'Ekstre borcu ile kayıtlarınızın farkı' },

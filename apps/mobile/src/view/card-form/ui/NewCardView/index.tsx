@@ -65,7 +65,12 @@ export function NewCardView() {
       <CardFields fieldOf={proposed}>
         <SharedLimitField others={cards} />
         <FormHeading title={t('form.lastStatement')} hint={t('form.lastStatementHint')} />
-        <DateField name="cutDate" label={t('statement.cutDate')} max={today} />
+        <DateField
+          name="cutDate"
+          label={t('statement.cutDate')}
+          max={today}
+          placeholder={t('form.optional')}
+        />
         {Boolean(values.cutDate || values.dueDate) && (
           <DateField {...proposed('dueDate')} label={t('statement.dueDate')} />
         )}

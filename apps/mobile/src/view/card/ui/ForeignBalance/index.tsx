@@ -9,7 +9,6 @@ export function ForeignBalance({ ledger }: CardProps) {
   const format = useCardFormat(ledger);
   return (
     <Row
-      chevron
       leading={<Tile label={format.unit} tone="info" />}
       title={t(ledger.currency ?? 'add')}
       subtitle={<NextDue ledger={ledger} />}

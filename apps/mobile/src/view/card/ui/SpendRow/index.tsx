@@ -28,12 +28,13 @@ export function SpendRow({ spend, ledger, part, details, ...figures }: SpendRowP
   const kind = spendKindOf(spend);
   const kindName = t(`kinds.${kind}`);
   const title = spend.description || kindName;
-  const tile = part
-    ? {
-        label: `${part}/${spend.instalments}`,
-        tone: kind === 'purchase' ? ('info' as const) : TILES[kind].tone,
-      }
-    : TILES[kind];
+  const tile =
+    part !== undefined
+      ? {
+          label: `${part}/${spend.instalments}`,
+          tone: kind === 'purchase' ? ('info' as const) : TILES[kind].tone,
+        }
+      : TILES[kind];
   return (
     <Row
       {...figures}

@@ -38,17 +38,19 @@ export function MonthlyPayments({ months, chosen, onPress }: MonthlyPaymentsProp
         <Text weight="medium" className={bar ? 'w-full' : 'grow'}>
           {bar ? t('titleOf', { month: format.longMonth(bar.month) }) : t('title')}
         </Text>
-        {legend?.map(({ name, colour, amount }) => (
-          <View key={name} className="flex-row items-center gap-1.5">
-            <View
-              className="h-2.5 w-2.5 rounded-full"
-              style={{ backgroundColor: palette[colour] }}
-            />
-            <Text figure size="caption" tone={bar ? 'ink' : 'muted'}>
-              {bar ? `${t(name)} ${format.kurus(amount)}` : t(name)}
-            </Text>
-          </View>
-        ))}
+        <View className="shrink flex-row flex-wrap gap-x-3 gap-y-1">
+          {legend?.map(({ name, colour, amount }) => (
+            <View key={name} className="flex-row items-center gap-1.5">
+              <View
+                className="h-2.5 w-2.5 rounded-full"
+                style={{ backgroundColor: palette[colour] }}
+              />
+              <Text figure size="caption" tone={bar ? 'ink' : 'muted'}>
+                {bar ? `${t(name)} ${format.kurus(amount)}` : t(name)}
+              </Text>
+            </View>
+          ))}
+        </View>
       </View>
       <MonthBars
         bars={bars}
