@@ -28,15 +28,18 @@ export interface KeptCloses extends Pick<DailyCloses, 'state' | 'start' | 'price
 export const coversDay = (kept: KeptCloses | undefined, day: Day) =>
   kept?.covered !== undefined && kept.covered.from <= day && day <= kept.covered.through;
 
+/** An instrument that no source knew may be known later, and then has days to catch up on. */
+const finalSpanOf = (kept: KeptCloses | undefined) =>
+  kept?.state === 'none' ? pricedSpanOf(kept) : kept?.covered;
+
 /** What to ask the server for: everything, or the last few days of what reaches back far enough. */
 export function topUpFor(need: ClosesNeed, kept: KeptCloses | undefined): ClosesNeed {
-  if (!kept?.covered || need.from < kept.covered.from) return need;
-  return { ...need, from: addDays(kept.covered.through, -OVERLAP_DAYS) };
+  const known = finalSpanOf(kept);
+  if (!known || need.from < known.from) return need;
+  return { ...need, from: addDays(known.through, -OVERLAP_DAYS) };
 }
 
-/** A settled reply answers for every day asked. Any other, only for the days that it has. */
-function spanOf({ state, start, prices }: DailyCloses, asked: Span): Span | undefined {
-  if (state === 'ready' || state === 'none') return asked;
+function pricedSpanOf({ start, prices }: KeptCloses): Span | undefined {
   const last = lastCloseIndex(prices, prices.length);
   return last < 0 ? undefined : { from: start, through: addDays(start, last) };
 }
@@ -54,9 +57,11 @@ export function mergeCloses(
   asked: Span
 ): KeptCloses {
   const { state } = reply;
-  const span = spanOf(reply, asked);
-  if (!kept?.covered) return { state, start: reply.start, prices: reply.prices, covered: span };
-  if (!span || !touch(span, kept.covered)) return { ...kept, state };
+  // A settled reply answers for every day asked. Any other, only for the days that it has.
+  const span = state === 'ready' || state === 'none' ? asked : pricedSpanOf(reply);
+  const known = state === 'none' ? kept?.covered : finalSpanOf(kept);
+  if (!kept || !known) return { state, start: reply.start, prices: reply.prices, covered: span };
+  if (!span || !touch(span, known)) return { ...kept, state, covered: known };
 
   const start = earlier(kept.start, reply.start);
   const [keptAt, replyAt] = [daysBetween(start, kept.start), daysBetween(start, reply.start)];
@@ -65,8 +70,8 @@ export function mergeCloses(
     (_, index) => reply.prices[index - replyAt] ?? kept.prices[index - keptAt] ?? null
   );
   const covered = {
-    from: earlier(kept.covered.from, span.from),
-    through: later(kept.covered.through, span.through),
+    from: earlier(known.from, span.from),
+    through: later(known.through, span.through),
   };
   return { state, start, prices, covered };
 }

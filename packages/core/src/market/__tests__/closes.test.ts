@@ -29,6 +29,13 @@ describe('kept closes', () => {
     expect(closeOn(mergeCloses(week, reply('none', 0, []), asked(0, 31)), day(4))).toBe('5');
   });
 
+  test('an instrument that no source knew is asked for whole, and is unknown while it arrives', () => {
+    const unlisted = mergeCloses(undefined, reply('none', 0, []), asked(0, 30));
+    const arriving = mergeCloses(unlisted, reply('pending', 0, []), asked(0, 31));
+    expect([unlisted, arriving].map((kept) => coversDay(kept, day(5)))).toEqual([true, false]);
+    expect(topUpFor({ from: day(0) }, unlisted).from).toBe(day(0));
+  });
+
   test('whatever replies fail or end early, a covered day has its true close', () => {
     const truth = (index) => (index < 10 || index % 7 > 4 ? null : index);
     const lastTrade = (index) => (index < 10 ? undefined : (truth(index) ?? lastTrade(index - 1)));

@@ -31,12 +31,18 @@ const withRatio = <Split extends Ratio>(split: Split) => ({
 export function useChartPoints(id: string, range: HistoryRange, trades: readonly Trade[]) {
   const history = useQuery(historyQuery(id, range));
   const isStock = isSecurity(id) && instrumentOf(id).kind === 'stock';
-  const actions = useQuery(stockActionsQuery(isStock ? [id] : [])).data?.[0]?.actions ?? [];
+  const listed = useQuery(stockActionsQuery(isStock ? [id] : []));
+  const actions = listed.data?.[0]?.actions ?? [];
   const asTraded = withLivePoint(history.data ?? [], useQuote(id));
   const splits = joinSplits(
     actions.filter((action) => action.kind === 'split').map(withRatio),
     trades.filter(({ side }) => side === 'split').map(withRatio)
   );
   const points = withoutSplitSteps(asTraded, splits);
-  return { history, points, restated: points !== asTraded };
+  return {
+    history,
+    loading: history.isPending || listed.isLoading,
+    points,
+    restated: points !== asTraded,
+  };
 }

@@ -53,8 +53,8 @@ export function PriceChart({
   const format = useFormat();
   const today = useToday();
   const [range, setRange] = useState(initialRange);
-  const { history, points, restated } = useChartPoints(instrumentId, range, trades);
-  const { data, dataUpdatedAt, isPending, isError } = history;
+  const { history, loading, points, restated } = useChartPoints(instrumentId, range, trades);
+  const { data, dataUpdatedAt, isError } = history;
   const prices = points.map(({ price }) => price);
   const axis = useDateAxis(points.map(({ at }) => at));
   const drawable = points.length > 1;
@@ -84,7 +84,7 @@ export function PriceChart({
   }
 
   function chart() {
-    if (isPending) return <Skeleton height={HEIGHT} />;
+    if (loading) return <Skeleton height={HEIGHT} />;
     if (!data)
       return <ChartNote height={HEIGHT} message={t('chart.failed')} onRetry={refreshPrices} />;
     if (!extremes) return <ChartNote height={HEIGHT} message={little ?? t('chart.none')} />;

@@ -57,6 +57,7 @@ export const markets = {
       name: 'By name',
     },
     outOfHours: 'Out of hours',
+    allOutOfHours: 'Out of hours: spreads are wider until banks open.',
     outOfHoursHint:
       'Spreads are wider outside dealing hours. Your holdings follow the market at the last in-hours spread.',
     best: 'Best',

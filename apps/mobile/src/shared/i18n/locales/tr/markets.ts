@@ -60,6 +60,7 @@ export const markets: typeof english = {
       name: 'Ada göre',
     },
     outOfHours: 'Mesai dışı',
+    allOutOfHours: 'Mesai dışı: bankalar açılana kadar makas geniştir.',
     outOfHoursHint:
       'İşlem saatleri dışında makas açılır. Varlıklarınız mesai içindeki son makasla piyasayı izler.',
     best: 'En iyi',

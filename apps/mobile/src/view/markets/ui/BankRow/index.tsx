@@ -19,7 +19,12 @@ export const BANK_LAYOUT = {
   column: 'min-w-[73px] grow pl-1',
 };
 
-export function BankRow({ name, quote, cost, spread, stale, best }: RankedBank) {
+interface BankRowProps extends RankedBank {
+  /** Off when the table says once that every bank is out of hours. */
+  namesHours: boolean;
+}
+
+export function BankRow({ name, quote, cost, spread, stale, best, namesHours }: BankRowProps) {
   const { t } = useTranslation('markets');
   const format = useFormat();
   const tone = stale ? 'muted' : 'ink';
@@ -76,7 +81,7 @@ export function BankRow({ name, quote, cost, spread, stale, best }: RankedBank) 
             })
           )}
         </Text>
-        {quote.outOfHours && !stale && (
+        {namesHours && quote.outOfHours && !stale && (
           <Text confined size="caption" tone="gold">
             {t('banks.outOfHours')}
           </Text>

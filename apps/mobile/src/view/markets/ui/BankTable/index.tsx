@@ -1,4 +1,4 @@
-import { BANK_ORDERS, bankOf, bankTable, type BankOrder, type Metal } from '@kesedar/core/market';
+import { BANK_ORDERS, bankTable, type BankOrder, type Metal } from '@kesedar/core/market';
 import { EXCHANGE_TAX, ruleOn } from '@kesedar/core/regulation';
 import clsx from 'clsx';
 import { useState } from 'react';
@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { useQuotes } from '~/entity/quote';
 import { useFormat } from '~/shared/format';
 import { useNow, useToday } from '~/shared/lib';
-import { Icon, Notice, PillSwitch, showMenu, Text, Touchable } from '~/shared/ui';
+import { Icon, PillSwitch, showMenu, Text, Touchable } from '~/shared/ui';
 import { BANK_COLUMNS, BANK_LAYOUT, BankRow } from '../BankRow';
 import { ColumnLabel, TableTitle } from '../TableHead';
 
@@ -24,6 +24,7 @@ interface BanksProps {
 function Banks({ metal, order, limit, ...head }: BanksProps) {
   const { t } = useTranslation('markets');
   const rows = bankTable(useQuotes().values(), metal, order, useNow()).slice(0, limit);
+  const allShut = rows.length > 0 && rows.every(({ quote }) => quote.outOfHours);
   return (
     <>
       <View className={clsx('mt-1 items-center', BANK_LAYOUT.row)}>
@@ -34,8 +35,16 @@ function Banks({ metal, order, limit, ...head }: BanksProps) {
           ))}
         </View>
       </View>
+      {allShut && (
+        <View className="mb-1 flex-row items-center gap-1.5">
+          <Icon name="moon-outline" size={14} tone="gold" />
+          <Text size="caption" tone="gold" className="shrink">
+            {t('banks.allOutOfHours')}
+          </Text>
+        </View>
+      )}
       {rows.map((row) => (
-        <BankRow key={row.quote.instrumentId} {...row} />
+        <BankRow key={row.quote.instrumentId} {...row} namesHours={!allShut} />
       ))}
       {rows.length === 0 && (
         <Text tone="muted" className="py-6 text-center">
@@ -57,10 +66,6 @@ export function BankTable() {
   const { rate, from } = ruleOn(EXCHANGE_TAX, useToday());
   const [metal, setMetal] = useState<Metal>('gold');
   const [order, setOrder] = useState<BankOrder>('cost');
-
-  const anyShut = [...useQuotes().values()].some(
-    (quote) => quote.outOfHours && bankOf(quote.instrumentId)
-  );
 
   const chooseOrder = () =>
     showMenu(
@@ -94,14 +99,6 @@ export function BankTable() {
       <Text size="caption" tone="muted">
         {t('banks.tax', { rate: format.percent(rate), from: format.day(from) })}
       </Text>
-      {anyShut && (
-        <Notice
-          icon="moon-outline"
-          title={t('banks.outOfHours')}
-          message={t('banks.outOfHoursHint')}
-          className="mt-3"
-        />
-      )}
       <Banks title={t('banks.bank')} metal={metal} order={order} />
     </>
   );

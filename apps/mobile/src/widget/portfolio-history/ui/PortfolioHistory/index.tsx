@@ -13,7 +13,7 @@ export function PortfolioHistory({ action }: { action?: ReactNode }) {
   const signedIn = useSetting('session') !== undefined;
   const [range, setRange] = useState<TimelineRange>('1Y');
   return (
-    <View className="gap-1">
+    <View className={signedIn ? 'mt-2 gap-1' : undefined}>
       {signedIn && <HistoryChart range={range} />}
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         {signedIn ? (
