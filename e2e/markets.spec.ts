@@ -76,7 +76,8 @@ test('a first launch without the server explains itself and recovers on Retry', 
 
   await page.unrouteAll();
   await tap(page, 'Retry');
-  await see(page, /^Low ₺/, 'What you pay');
+  await see(page, 'What you pay');
+  await expect(page.getByRole('img', { name: /Low ₺/ })).toBeVisible();
 });
 
 test('prices refresh each minute, and an unchanged reply is a 304', async ({ page }) => {

@@ -76,6 +76,7 @@ inEveryAppearance(
     await page.reload();
     await tap(page, markets.ranges['1M'], 'radio');
     await see(page, common.retry);
-    await shoot('history-incomplete');
+    await page.mouse.move(0, 0);
+    await shoot('history-incomplete', { tall: true });
   }
 );

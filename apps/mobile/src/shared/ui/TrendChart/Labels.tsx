@@ -5,7 +5,6 @@ export const LABEL_HEIGHT = 18;
 
 /** The widest that a caption's character gets, with large text. */
 const CHARACTER_WIDTH = 8.5;
-const TICKS = 4;
 
 interface LabelProps {
   text: string;
@@ -33,8 +32,10 @@ export function Label({ text, x, top, width }: LabelProps) {
 }
 
 /** Evenly spread points to name, the first and last among them, with no name twice. */
-export function ticksOf(last: number, nameOf: (index: number) => string) {
-  const inner = range(1, TICKS - 1).map((tick) => Math.round((tick * last) / (TICKS - 1)));
+export function ticksOf(last: number, nameOf: (index: number) => string, width: number) {
+  // The first name and half of the next share a gap.
+  const gaps = 1.5 * nameOf(0).length * CHARACTER_WIDTH < width / 3 ? 3 : 2;
+  const inner = range(1, gaps).map((tick) => Math.round((tick * last) / gaps));
   const ticks = [0, last, ...inner].map((index) => ({ index, text: nameOf(index) }));
   return uniqBy(ticks, ({ text }) => text);
 }

@@ -6,7 +6,7 @@ export function Tooltip({ text, x, width }: { text: string; x: number; width: nu
   const offCentre = 2 * x - width;
   return (
     <View
-      className="absolute inset-x-0 bottom-full mb-5 justify-center"
+      className="absolute inset-x-0 bottom-full mb-2 justify-center"
       style={{ flexDirection: offCentre > 0 ? 'row' : 'row-reverse' }}>
       <View className="shrink" style={{ width: Math.abs(offCentre) }} />
       <View className="max-w-full rounded-lg bg-ink px-3 py-1">

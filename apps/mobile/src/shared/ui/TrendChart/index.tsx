@@ -84,14 +84,15 @@ export function TrendChart({
     return [{ text, top, x: side === 'left' ? 0 : width }];
   }
 
-  const ticks = axis ? ticksOf(last, axis) : [];
+  const ticks = axis ? ticksOf(last, axis, width) : [];
+  const extremes = extremesOf(values).flatMap(({ value, index, above }) => {
+    const top = yOf(value) + (above ? -room.paddingTop : 4);
+    return extreme ? { text: extreme(value), x: xOf(index), top } : [];
+  });
   const labels = [
-    ...legend(),
     ...ticks.map(({ index, text }) => ({ text, x: xOf(index), top: plotHeight + 2 })),
-    ...extremesOf(values).flatMap(({ value, index, above }) => {
-      const top = yOf(value) + (above ? -room.paddingTop : 4);
-      return extreme ? { text: extreme(value), x: xOf(index), top } : [];
-    }),
+    // The tooltip takes their place.
+    ...(picked === undefined ? [...legend(), ...extremes] : []),
   ];
 
   return (

@@ -19,7 +19,9 @@ test('the legend stands where the line is not', () => {
   expect(freestCorner([[1, 8, 8, 9]], [0, 9])).toMatchObject({ side: 'right', above: false });
 });
 
-test('the axis names both ends and repeats no name', () => {
+test('the axis names both ends, repeats no name, and names fewer where they would touch', () => {
   const months = ['Oct', 'Oct', 'Oct', 'Nov', 'Nov', 'Dec', 'Dec'];
-  expect(ticksOf(6, (index) => months[index]).map(({ index }) => index)).toEqual([0, 6, 4]);
+  const named = (width) => ticksOf(6, (index) => months[index], width).map(({ index }) => index);
+  expect(named(342)).toEqual([0, 6, 4]);
+  expect(named(100)).toEqual([0, 6, 3]);
 });
