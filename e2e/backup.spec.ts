@@ -38,7 +38,7 @@ test('a backup holds every record and no token, and brings them all back', async
   await see(page, 'Nothing recorded yet');
 
   await restore(page, backup);
-  await see(page, 'Holdings', '15');
+  await see(page, 'Holdings', '17');
   await tap(page, 'Undo later changes', 'switch');
   await see(page, /reaches every device/);
   await tap(page, 'Restore');

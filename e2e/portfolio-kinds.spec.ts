@@ -151,3 +151,21 @@ test('lira cash takes its balance', async ({ page }) => {
   await tap(page, 'Save');
   await see(page, '₺19,500.00', '₺5,500');
 });
+
+test('gold bought at the proposed close is level with gold, beside a purchase too old to compare', async ({
+  page,
+}) => {
+  const ancient = { quantity: '10', unitPrice: '2', date: '1995-03-01' };
+  await openWith(page, trades([THYAO, ancient]), '/holding/new?instrumentId=gram-gold');
+  await fill(page, { Quantity: '100', Date: '2025-01-08' });
+  await see(page, 'That day’s closing price');
+  await tap(page, 'Save');
+  await tap(page, 'Insights');
+  await see(
+    page,
+    'You are level',
+    /^Gold’s prices do not reach back to the oldest part of THYAO/,
+    'Gain after inflation',
+    /oldest part of THYAO, which is left out here\.$/
+  );
+});

@@ -12,7 +12,6 @@ type Trades = Record<number, number>;
 const HOLDINGS: [HoldingKey['type'], instrumentId: string, Trades, bank?: string][] = [
   ['gold-physical', 'quarter-gold', { 1080: 8, 760: 6, 410: 8, 126: -2, 23: 4 }],
   ['gold-physical', 'gram-gold', { 930: 10, 520: 10, 200: 10 }],
-  ['gold-physical', 'bracelet-22k', { 860: 20 }],
   ['gold-digital', 'gram-gold', { 640: 4.5, 300: 3.25, 45: 2 }, 'kuveyt-turk'],
   ['silver-digital', 'gram-silver', { 480: 250, 90: 150 }, 'garanti-bbva'],
   ['silver-physical', 'gram-silver', { 350: 100 }],
@@ -35,25 +34,58 @@ export function tradingDay(today: Day, daysAgo: number, moving: boolean) {
   return { date, priceOf };
 }
 
-/** Fifteen holdings bought over three years, at the simulated prices of those days. */
+type Terms = Partial<NewTransaction['terms']>;
+
+/** What was not bought for lira. */
+const OTHERS: [HoldingKey, daysAgo: number, Terms][] = [
+  [
+    { type: 'gold-physical', instrumentId: 'bracelet-22k' },
+    860,
+    { side: 'gift', quantity: '20', note: 'Burma bilezik' },
+  ],
+  [
+    { type: 'us-stock', instrumentId: 'us:VOO', bank: 'Midas' },
+    210,
+    { quantity: '2.5', currency: 'USD' },
+  ],
+  [
+    { type: 'deposit', instrumentId: 'try', bank: 'garanti-bbva', serial: 'sample' },
+    12,
+    {
+      side: 'open',
+      quantity: '100000',
+      unitPrice: '1',
+      term: { yearlyRate: '45', days: 32, withholding: '17.5' },
+    },
+  ],
+];
+
+const TRADES = HOLDINGS.flatMap(([type, instrumentId, trades, bank]) =>
+  Object.entries(trades).map(([daysAgo, quantity]): (typeof OTHERS)[number] => [
+    { type, instrumentId, bank },
+    Number(daysAgo),
+    { side: quantity > 0 ? 'buy' : 'sell', quantity: String(Math.abs(quantity)) },
+  ])
+);
+
+/** Holdings gathered over three years, at the simulated prices of those days. */
 export function samplePortfolio(today: Day, moving: boolean) {
-  const entries = HOLDINGS.flatMap(([type, instrumentId, trades, bank]) =>
-    Object.entries(trades).map(([daysAgo, quantity]): NewTransaction => {
-      const { date, priceOf } = tradingDay(today, Number(daysAgo), moving);
-      return {
-        id: repeatableId('sample', type, instrumentId, daysAgo),
-        holding: { type, instrumentId, bank },
-        terms: {
-          side: quantity > 0 ? 'buy' : 'sell',
-          date,
-          quantity: String(Math.abs(quantity)),
-          unitPrice: priceOf(instrumentId, type === 'fund' ? 6 : 2),
-          currency: 'TRY',
-          usdTry: priceOf('usd', 4),
-          eurTry: priceOf('eur', 4),
-        },
-      };
-    })
-  );
+  const entries = [...TRADES, ...OTHERS].map(([holding, daysAgo, terms]): NewTransaction => {
+    const { type, instrumentId } = holding;
+    const { date, priceOf } = tradingDay(today, daysAgo, moving);
+    return {
+      id: repeatableId('sample', type, instrumentId, String(daysAgo)),
+      holding,
+      terms: {
+        side: 'buy',
+        date,
+        unitPrice: terms.unitPrice ?? priceOf(instrumentId, type === 'fund' ? 6 : 2),
+        currency: 'TRY',
+        usdTry: priceOf('usd', 4),
+        eurTry: priceOf('eur', 4),
+        ...terms,
+      },
+    };
+  });
   return planTransactions(EMPTY_BOOK, entries, Date.parse(today));
 }

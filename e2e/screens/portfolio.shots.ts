@@ -2,6 +2,8 @@ import { sampleRecords } from '../../dev/sample';
 import { fill, inEveryAppearance, openWith, see, tap } from '../support';
 import { daysAgo, GOLD, THYAO, trades, urlOf } from '../support/portfolio';
 
+const chartDrawn = (page) => page.getByRole('img', { name: /₺/ }).waitFor();
+
 const starting = (words) => new RegExp(`^\\W*${words}`);
 
 inEveryAppearance('portfolio', async ({ page, words: { portfolio, insights, common }, shoot }) => {
@@ -17,7 +19,7 @@ inEveryAppearance('portfolio', async ({ page, words: { portfolio, insights, comm
   await tap(page, common.back);
 
   await tap(page, /Quarter coin|Çeyrek altın/);
-  await see(page, /(low|düşük)\s₺/i);
+  await chartDrawn(page);
   await shoot('holding');
   await tap(page, /USD.*\$/);
   await shoot('holding-profit');
@@ -66,7 +68,7 @@ inEveryAppearance('an awkward portfolio', async ({ page, words: { portfolio, com
     ]
   );
   await openWith(page, records, urlOf(THYAO));
-  await see(page, /(low|düşük)\s₺/i);
+  await chartDrawn(page);
   await shoot('holding-stock', { tall: true });
   await tap(page, common.more);
   await tap(page, portfolio.holding.addSplit);

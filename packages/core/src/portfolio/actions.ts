@@ -1,7 +1,8 @@
 // Bonus issues, splits, dividends and rights issues that the server found, as questions for the user.
+import { uniq } from 'es-toolkit';
 import type { CorporateAction } from '../api';
 import { daysBetween, type Day } from '../calendar';
-import { Big, fixedToDecimal, ONE, toDecimal, type Decimal, type Fixed } from '../money';
+import { Big, fixedToDecimal, ONE, toDecimal, type Decimal } from '../money';
 import { put, repeatableId } from '../record';
 import type { Step } from './ledger';
 import { replayWith, type PortfolioBook, type Position } from './positions';
@@ -126,10 +127,9 @@ export function unansweredActions(
 export const planActions = (book: PortfolioBook, found: readonly FoundAction[], now: number) =>
   planTransactions(book, found, now);
 
-export const planActionDismissal = ({ holding, action }: FoundAction) =>
-  put('Holding', {
-    ...holding,
-    dismissedActions: [...(holding.dismissedActions ?? []), actionIdOf(action)].slice(
-      -MAX_DISMISSED
-    ),
+export const planActionDismissal = (found: readonly FoundAction[]) =>
+  uniq(found.map(({ holding }) => holding)).map((holding) => {
+    const ids = found.flatMap((one) => (one.holding === holding ? actionIdOf(one.action) : []));
+    const dismissedActions = [...(holding.dismissedActions ?? []), ...ids].slice(-MAX_DISMISSED);
+    return put('Holding', { ...holding, dismissedActions });
   });

@@ -10,7 +10,7 @@ import {
   type Currency,
   type Fixed,
 } from '../money';
-import { DEPOSIT_WITHHOLDING, ruleOn } from '../regulation';
+import { DEPOSIT_WITHHOLDING, ruleOn, workingDayFrom } from '../regulation';
 import type { Step } from './ledger';
 import { positionsOf, type PortfolioBook } from './positions';
 import type { DepositTerm } from './records';
@@ -55,6 +55,10 @@ export function accruedUnitOn(steps: readonly Step[], day: Day) {
   const days = Math.min(term.days, daysBetween(step.transaction.date, day));
   return ONE + divide(interestAfter(step.quantity, term, days).net, step.quantity);
 }
+
+/** The term's length had it been set to end on a working day, as banks do. */
+export const extendedDaysOf = ({ start, maturity }: RunningTerm) =>
+  daysBetween(start, workingDayFrom(maturity));
 
 /** Ending a term before it matures forfeits its interest. */
 export const interestPaidOn = ({ maturity, net }: RunningTerm, day: Day) =>

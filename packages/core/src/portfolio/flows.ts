@@ -28,6 +28,8 @@ export interface DayFlow {
   date: Day;
   paidIn: Amounts;
   takenOut: Amounts;
+  /** The lira worth of gifts received less those given, which is part of the above. */
+  inKind: Fixed;
 }
 
 interface FlowOptions {
@@ -59,12 +61,12 @@ function flowsOfPool(pool: readonly Position[], options: FlowOptions) {
   const first = entries.find(({ step }) => step.change > 0n)?.step.transaction;
   const start = first ? countedOn(first) : '';
 
-  const flows: { date: Day; cash: Amounts }[] = [];
+  const flows: { date: Day; cash: Amounts; isGift: boolean }[] = [];
   let [held, share, whole] = [0n, ONE, true];
   for (const { position, step } of entries) {
     const before = held > 0n ? held : 0n;
     held += step.change;
-    const { flow } = transactionRulesOf(step.transaction);
+    const { flow, price } = transactionRulesOf(step.transaction);
     if (flow === 'none' || (flow === 'out' && (share === 0n || step.cash === NOTHING))) continue;
     // Income dated before anything was held counts from the first day that something was.
     const day = countedOn(step.transaction);
@@ -72,7 +74,9 @@ function flowsOfPool(pool: readonly Position[], options: FlowOptions) {
     const cash = cashOf(position, step, options);
     const counts = cash !== undefined && cash.TRY !== null && reaches(date);
     if (!counts && flow === 'out') return { flows: [], share: 0n, whole: false };
-    if (counts) flows.push({ date, cash: flow === 'in' ? cash : shareOfAmounts(cash, share) });
+    const isGift = price === 'dayValue' || isUnvalued(step.transaction);
+    if (counts)
+      flows.push({ date, isGift, cash: flow === 'in' ? cash : shareOfAmounts(cash, share) });
     else whole = false;
     if (flow === 'in' && !whole && step.change > 0n)
       share = divide(multiply(share, before) + (counts ? step.change : 0n), before + step.change);
@@ -88,19 +92,29 @@ const above = (sign: 1n | -1n, net: Amounts) =>
 
 /** Each day's flows are netted, so selling and buying back at one price is no flow at all. */
 export function dailyFlows(positions: readonly Position[], options: FlowOptions = {}) {
-  const netByDay = new Map<Day, Amounts>();
+  const netByDay = new Map<Day, { net: Amounts; inKind: Fixed }>();
   const shares = new Map<string, Fixed>();
   const leftOut: Position[] = [];
   for (const ids of new Set(positions.map(({ linked }) => linked))) {
     const pool = positions.filter(({ linked }) => linked === ids);
     const { flows, share, whole } = flowsOfPool(pool, options);
-    for (const { date, cash } of flows)
-      netByDay.set(date, addAmounts(netByDay.get(date) ?? NOTHING, cash));
+    for (const { date, cash, isGift } of flows) {
+      const { net = NOTHING, inKind = 0n } = netByDay.get(date) ?? {};
+      netByDay.set(date, {
+        net: addAmounts(net, cash),
+        inKind: isGift ? inKind - (cash.TRY ?? 0n) : inKind,
+      });
+    }
     for (const { holding } of pool) shares.set(holding.id, share);
     if (!whole) leftOut.push(...pool);
   }
   const days = [...netByDay]
-    .map(([date, net]): DayFlow => ({ date, paidIn: above(-1n, net), takenOut: above(1n, net) }))
+    .map(([date, { net, inKind }]): DayFlow => ({
+      date,
+      inKind,
+      paidIn: above(-1n, net),
+      takenOut: above(1n, net),
+    }))
     .filter(({ paidIn, takenOut }) => Object.values(addAmounts(paidIn, takenOut)).some(Boolean));
   return {
     /** Oldest first. */

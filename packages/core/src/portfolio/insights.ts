@@ -151,14 +151,24 @@ export function attributionOf({ gain }: Investment, rates: Valuation['rates']) {
   } as const;
 }
 
-/** How far the lira result is ahead of buying gram gold with each payment and selling it for each withdrawal. */
-export function leadOverGold(
-  { flows, value }: Investment,
-  gold: { priceOn: PriceOn; now: number | undefined }
-): Amount {
+interface GoldPrices {
+  /** What a form would propose for a purchase, a sale or a gift on that day. */
+  priceOn: (day: Day, kind: 'buy' | 'sell' | 'gift') => ReturnType<PriceOn>;
+  now: number | undefined;
+}
+
+/** How far the lira result is ahead of having bought, sold and been given gram gold instead. */
+export function leadOverGold({ flows, value }: Investment, gold: GoldPrices): Amount {
   if (!gold.now || value.TRY === null || flows.length === 0) return null;
-  const inGold = grownWith(flows, gold.priceOn, parseFixed(gold.now));
-  return inGold && value.TRY - inGold.paidIn + inGold.takenOut;
+  let grams = 0n;
+  for (const { date, paidIn, takenOut, inKind } of flows) {
+    const spent = (paidIn.TRY ?? 0n) - (takenOut.TRY ?? 0n) - inKind;
+    const traded = gold.priceOn(date, spent > 0n ? 'buy' : 'sell');
+    const given = inKind ? gold.priceOn(date, 'gift') : traded;
+    if (!traded || !given) return null;
+    grams += divide(spent, parseFixed(traded)) + divide(inKind, parseFixed(given));
+  }
+  return value.TRY - multiply(grams, parseFixed(gold.now));
 }
 
 /** What rounds to no kuruş is a tie. */

@@ -1,8 +1,16 @@
 // What the transaction form fills in, and when it doubts what was typed.
 import { istanbulDay, type Day } from '../calendar';
-import { dayField, decimalField, wholeNumberField, type Proposals } from '../form';
+import { dayField, decimalField, kurusText, wholeNumberField, type Proposals } from '../form';
 import { BANK_NAMES } from '../market';
-import { Big, fixedToDecimal, parseFixed, toDecimal, type Decimal, type LiraRates } from '../money';
+import {
+  Big,
+  fixedToDecimal,
+  parseFixed,
+  toDecimal,
+  toKurus,
+  type Decimal,
+  type LiraRates,
+} from '../money';
 import type { DayValue } from './day-values';
 import { currentTermOf, depositWithholdingOf, interestPaidOn } from './deposit';
 import { convertPrice, exchangeTaxOn, holdingBefore, type DraftContext } from './draft';
@@ -79,7 +87,7 @@ function saleWithholdingOf(values: Values, context: ProposalContext) {
   if (!quantity || !price || context.equityHeavy || values.currency !== 'TRY') return undefined;
   const { lots } = holdingBefore(context, values, values.date);
   const tax = withholdingOn(takeOldest([...lots], parseFixed(quantity)), parseFixed(price));
-  return tax?.amount ? fixedToDecimal(tax.amount) : undefined;
+  return tax?.amount ? kurusText(toKurus(fixedToDecimal(tax.amount))) : undefined;
 }
 
 /** The withholding on the deposit term in the form. */
@@ -143,7 +151,7 @@ export function transactionProposals(context: ProposalContext): Proposals<Values
       value(values) {
         if (TRANSACTION_RULES[values.kind].needs !== 'runningTerm') return undefined;
         const term = currentTermOf(holdingBefore(context, values, values.date));
-        return term && interestPaidOn(term, values.date);
+        return term && kurusText(toKurus(interestPaidOn(term, values.date)));
       },
     },
   };

@@ -1,5 +1,6 @@
 // Another type, instrument or place is another holding: the transactions move to it.
 import { uniq } from 'es-toolkit';
+import type { Day } from '../calendar';
 import { instrumentOf, isSecurity, isUsStock, usStockId } from '../market';
 import { addAmounts, fixedToDecimal, toDecimal } from '../money';
 import { put, remove, type Write } from '../record';
@@ -16,6 +17,9 @@ type Amendments = Map<string, Partial<Transaction> | null>;
 
 const splitStepsOf = ({ steps }: Position) =>
   steps.filter(({ transaction }) => transaction.side === 'split');
+
+const heldAnyOn = ({ steps }: Position, day: Day) =>
+  heldOvernight(steps, day) > 0n || steps.some(({ transaction }) => transaction.date === day);
 
 const areTwins = (a: Transaction, b: Transaction, held: bigint) =>
   a.date === b.date && !a.appliesTo && !b.appliesTo && afterSplit(held, a) === afterSplit(held, b);
@@ -44,7 +48,7 @@ function amendForMerge(
       const held = quantity - change;
       if (splitStepsOf(other).some((step) => areTwins(step.transaction, transaction, held))) {
         if (own === moved) amendments.set(transaction.id, null);
-      } else if (heldOvernight(other.steps, transaction.date) > 0n) {
+      } else if (heldAnyOn(other, transaction.date)) {
         const { appliesTo = toDecimal(fixedToDecimal(held > 0n ? held : 0n)) } = transaction;
         amendments.set(transaction.id, { actionId: undefined, appliesTo });
       }

@@ -13,10 +13,12 @@ interface DateFieldProps extends FieldProps {
   max?: Day;
   /** What no date means. A field that has one can be emptied again. */
   placeholder?: string;
+  /** Stands in for today's date. */
+  todayAs?: string;
   onEdit?: (day: Day) => void;
 }
 
-export function DateField({ name, max, placeholder, onEdit, ...frame }: DateFieldProps) {
+export function DateField({ name, max, placeholder, todayAs, onEdit, ...frame }: DateFieldProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -32,7 +34,7 @@ export function DateField({ name, max, placeholder, onEdit, ...frame }: DateFiel
           onChange={change}
           className={clsx(fieldBoxClass(error), 'flex-1')}>
           <Text size="row" tone={value ? 'ink' : 'muted'} className="flex-1">
-            {value === today ? t('todayIs', { day }) : day}
+            {value === today ? (todayAs ?? t('todayIs', { day })) : day}
           </Text>
           <Icon name="calendar-outline" size={20} tone="muted" />
         </DayPicker>

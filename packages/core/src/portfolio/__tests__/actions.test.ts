@@ -90,7 +90,7 @@ it('counts it once when devices record it under different dates, or one types it
 });
 
 it('remembers a skipped one, even when the server moves its date', () => {
-  const book = saved(held, [planActionDismissal(found(held, [BONUS])[0])]);
+  const book = saved(held, planActionDismissal(found(held, [BONUS])));
   expect(found(book, [{ ...BONUS, date: '2026-04-28' }, DIVIDEND])).toMatchObject([
     { terms: { total: '260.95' } },
   ]);

@@ -80,6 +80,11 @@ describe('a merge', () => {
 
   it.each([
     ['only the one merged had a bonus issue', [bonus(MIDAS, '1.5')], '122.5'],
+    [
+      'that was on the day of both purchases',
+      [bonus(MIDAS, '1.5', { date: '2026-01-05' })],
+      '122.5',
+    ],
     ['only the other had it', [bonus(AKBANK, '1.5')], '165'],
     ['both had it', [bonus(MIDAS, '1.5'), bonus(AKBANK, '1.5')], '172.5'],
     [

@@ -112,7 +112,7 @@ it('a transfer changes no total, whatever was paid', () => {
   );
 });
 
-it('buying gold at each day’s close is level with gold, and stays so through a sale', () => {
+it('buying gold at each day’s close is level with gold, and stays so through a gift and a sale', () => {
   fc.assert(
     fc.property(purchases, (list) => {
       const closes = new Map(
@@ -123,12 +123,16 @@ it('buying gold at each day’s close is level with gold, and stays so through a
         const date = addDays(TODAY, -daysAgo - 1);
         return buy(quantity, closes.get(date), { date });
       });
-      const book = bookOf(...trades, sell('0.001', '7100', { date: TODAY }));
+      const gift = entry('gift', { quantity: '20', unitPrice: '7000', date: TODAY });
+      const book = bookOf(...trades, gift, sell('0.001', '7100', { date: TODAY }));
       const investment = investmentOf(
         valued(book, { 'gram-gold': 7000 }).holdings,
         dailyFlows(positionsOf(book))
       );
-      const lead = leadOverGold(investment, { priceOn: (day) => closes.get(day), now: 7000 });
+      const lead = leadOverGold(investment, {
+        priceOn: (day, kind) => (kind === 'gift' ? 7000 : closes.get(day)),
+        now: 7000,
+      });
       expect(verdictOn(fixedToDecimal(lead))).toBe('level');
     })
   );

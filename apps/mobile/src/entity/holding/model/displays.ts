@@ -17,10 +17,11 @@ export interface TransactionDisplay {
   /** The fields that its form opens with. */
   form:
     'trade' | 'units' | 'transfer' | 'dividend' | 'bonus' | 'split' | 'term' | 'renewal' | 'payout';
-  /** Its words as something to do, as a choice in a form's switch, and over its date. */
+  /** Its words as something to do, as a choice in a form's switch, and for its date. */
   action?: TextKey;
   choice?: TextKey;
   dateLabel?: TextKey;
+  todayAs?: TextKey;
   /** The rest are buttons, or choices in a related kind's form. */
   inMenu?: boolean;
 }
@@ -28,7 +29,13 @@ export interface TransactionDisplay {
 export const TRANSACTION_DISPLAYS: Record<TransactionKind, TransactionDisplay> = {
   buy: { icon: 'add', tone: 'info', form: 'trade', choice: 'form.bought' },
   sell: { icon: 'remove', tone: 'muted', form: 'trade', choice: 'form.sold' },
-  owned: { icon: 'home-outline', tone: 'gold', form: 'units', dateLabel: 'form.since' },
+  owned: {
+    icon: 'home-outline',
+    tone: 'gold',
+    form: 'units',
+    dateLabel: 'form.since',
+    todayAs: 'form.fromToday',
+  },
   gift: {
     icon: 'gift-outline',
     tone: 'gold',

@@ -59,7 +59,7 @@ export function useTransactionForm(initial: TransactionFormValues, editing?: Tra
     typedRates: RATE_NAMES.filter(
       (name) => values[name] && (isTyped(name) || !proposals[name]?.wasTaken)
     ),
-    confirmPrice: usePriceCheck(values, market, editing && initial),
+    confirmPrice: usePriceCheck(values, market, initial),
     addTax() {
       setTaxWanted(true);
       follow('fee');

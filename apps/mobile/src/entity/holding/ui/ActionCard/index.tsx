@@ -76,6 +76,7 @@ export function ActionCard({ found, named }: { found: FoundAction; named?: boole
       {caution !== undefined && <Text size="caption">{caution}</Text>}
       <View className="mt-2 flex-row items-center gap-5">
         <Button
+          variant={action.kind === 'split' ? 'filled' : 'outlined'}
           label={t(certain ? 'record' : 'enter')}
           onPress={certain ? record : enter}
           className="flex-1"
@@ -83,7 +84,7 @@ export function ActionCard({ found, named }: { found: FoundAction; named?: boole
         <TextLink
           tone="ink"
           label={t('skip')}
-          onPress={() => commitWithUndo([planActionDismissal(found)], t('skipped'))}
+          onPress={() => commitWithUndo(planActionDismissal([found]), t('skipped'))}
           className="justify-center px-2"
         />
       </View>

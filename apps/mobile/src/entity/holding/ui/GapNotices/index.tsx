@@ -1,7 +1,7 @@
 import type { Currency } from '@kesedar/core/money';
-import { gapsIn, type ValuedHolding } from '@kesedar/core/portfolio';
+import { gapsIn, isQuoted, type ValuedHolding } from '@kesedar/core/portfolio';
 import { useTranslation } from 'react-i18next';
-import { usePriceStatus } from '~/entity/quote';
+import { useAwaitingQuote } from '~/entity/quote';
 import { Notice } from '~/shared/ui';
 import { openHolding } from '../../model/links';
 import { useHoldingText } from '../../model/useHoldingText';
@@ -22,8 +22,8 @@ export function GapNotices({
 }) {
   const { t } = useTranslation('portfolio');
   const text = useHoldingText();
-  const { loading } = usePriceStatus();
   const gaps = gapsIn(holdings, currency);
+  const loading = useAwaitingQuote(gaps.unpriced[0]?.holding.instrumentId ?? '');
   return NOTICES.map(({ gap, ...notice }) => {
     const [first] = gaps[gap];
     if (!first || (gap === 'unpriced' && loading)) return null;
@@ -37,7 +37,7 @@ export function GapNotices({
         {...notice}
         title={t(`gaps.${gap}`, { names: text.names(gaps[gap]) })}
         message={t(`gaps.${gap}Why`)}
-        action={gap === 'unpriced' ? setPrice : undefined}
+        action={gap === 'unpriced' && isQuoted(first.holding) ? setPrice : undefined}
         className="my-2"
       />
     );

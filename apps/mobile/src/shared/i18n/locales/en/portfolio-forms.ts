@@ -6,6 +6,7 @@ export const portfolioForms = {
     sold: 'Sold',
     aGift: 'A gift',
     since: 'Since when, if you know',
+    fromToday: 'Count from today',
     openedOn: 'Opened on',
     ifSold: '{{price}} if sold today',
     worthToday: 'Worth today',

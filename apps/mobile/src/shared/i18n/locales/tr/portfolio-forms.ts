@@ -8,6 +8,7 @@ export const portfolioForms: typeof english = {
     sold: 'Sattım',
     aGift: 'Hediye geldi',
     since: 'Ne zamandan beri (biliyorsanız)',
+    fromToday: 'Bugünden itibaren say',
     openedOn: 'Açılış tarihi',
     ifSold: 'bugün satsanız {{price}}',
     worthToday: 'Bugünkü değeri',

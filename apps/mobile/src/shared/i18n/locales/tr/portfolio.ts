@@ -207,6 +207,7 @@ export const portfolio: typeof english = {
     recordAll: 'Tümünü işle ({{count}})',
     recorded_one: 'Portföye işlendi',
     recorded_other: '{{count}} kayıt portföye işlendi',
+    skipAll: 'Tümünü geç',
     skipped: 'Geçildi',
     emptyTitle: 'Bekleyen kayıt yok',
     empty: 'Hisselerinizin bedelsizleri, bölünmeleri ve temettüleri burada görünür.',
@@ -229,6 +230,8 @@ export const portfolio: typeof english = {
     daysUnit: 'gün',
     withholding: 'Stopaj',
     withholdingRule: 'Bu vade için {{day}} tarihinden beri geçerli oran',
+    closedDay:
+      'Vade sonu tatile geliyor ({{day}}). Bankalar vadeyi genellikle {{days}} güne uzatır.',
     gross: 'Brüt faiz',
     withheld: 'Stopaj ({{rate}})',
     net: 'Net faiz',

@@ -1,9 +1,9 @@
-import { termWithholdingOf } from '@kesedar/core/portfolio';
+import { extendedDaysOf, termWithholdingOf } from '@kesedar/core/portfolio';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChoiceField, NumberField } from '~/shared/form';
 import { useFormat } from '~/shared/format';
-import { Notice } from '~/shared/ui';
+import { Notice, Text } from '~/shared/ui';
 import type { FormPartProps } from '../../model/useTransactionForm';
 
 const INTEREST_USES = ['added', 'paidOut'] as const;
@@ -12,12 +12,19 @@ function TermFields({ state }: FormPartProps) {
   const { t } = useTranslation('portfolio', { keyPrefix: 'deposit' });
   const format = useFormat();
   const rule = state.isProposed('withholding') ? termWithholdingOf(state.values) : undefined;
+  const term = state.outcome?.term;
+  const days = term && extendedDaysOf(term);
   return (
     <>
       <View className="flex-row gap-3">
         <NumberField name="yearlyRate" label={t('yearlyRate')} unit="%" className="flex-1" />
         <NumberField name="days" label={t('days')} unit={t('daysUnit')} className="flex-1" />
       </View>
+      {term && days !== term.days && (
+        <Text size="caption" tone="muted" className="-mt-2.5">
+          {t('closedDay', { day: format.weekday(term.maturity), days })}
+        </Text>
+      )}
       <NumberField
         {...state.proposed('withholding')}
         label={t('withholding')}

@@ -118,6 +118,7 @@ export function TransactionForm({
       <DateField
         name="date"
         label={display.dateLabel ? t(display.dateLabel) : t('common:date')}
+        todayAs={display.todayAs && t(display.todayAs)}
         max={today}
       />
       {asksPrice && (

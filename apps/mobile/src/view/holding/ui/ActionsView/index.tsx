@@ -1,4 +1,4 @@
-import { planActions } from '@kesedar/core/portfolio';
+import { planActionDismissal, planActions } from '@kesedar/core/portfolio';
 import { sortBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { ActionCard, useFoundActions } from '~/entity/holding';
@@ -35,13 +35,22 @@ export function ActionsView() {
       scroll={false}
       header={header}
       footer={
-        count > 1 && (
-          <Button
-            variant="outlined"
-            label={t('actions.recordAll', { count })}
-            onPress={recordAll}
-            className="flex-1"
-          />
+        found.length > 1 && (
+          <>
+            <Button
+              variant="quiet"
+              label={t('actions.skipAll')}
+              onPress={() => commitWithUndo(planActionDismissal(found), t('actions.skipped'))}
+              className="flex-1"
+            />
+            {count > 1 && (
+              <Button
+                label={t('actions.recordAll', { count })}
+                onPress={recordAll}
+                className="flex-1"
+              />
+            )}
+          </>
         )
       }>
       <List

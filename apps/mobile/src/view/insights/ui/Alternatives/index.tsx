@@ -29,7 +29,7 @@ const ALTERNATIVES = [
 function useLeadOverGold({ holdings, investment }: MeasureProps) {
   const today = useToday();
   const quote = quoteOfHolding(GOLD, useQuotes());
-  const { closes, closeOf, loading } = useDayValues([
+  const { closes, closeOf, valueOn, loading } = useDayValues([
     { holding: GOLD, day: investment.flows[0]?.date ?? today },
   ]);
   const kept = closes.get(GOLD.instrumentId);
@@ -38,8 +38,13 @@ function useLeadOverGold({ holdings, investment }: MeasureProps) {
     [kept, today]
   );
   const reached = useInvestment(holdings, reaches);
-  const priceOn = (day: Day) => (day < today ? closeOf(GOLD, day) : quote?.ask);
-  const lead = leadOverGold(reached.investment, { priceOn, now: quote?.bid });
+  const lead = leadOverGold(reached.investment, {
+    now: quote?.bid,
+    priceOn(day, kind) {
+      if (day >= today) return kind === 'buy' ? quote?.ask : quote?.bid;
+      return kind === 'gift' ? valueOn(GOLD, day)?.bid : closeOf(GOLD, day);
+    },
+  });
   return { loading, lead, leftOut: lead === null ? [] : reached.leftOut };
 }
 
