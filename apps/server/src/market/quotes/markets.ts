@@ -35,7 +35,7 @@ export const isJump = (id: string, from: number, to: number) =>
   factorBetween(from, to) > MARKETS[marketOf(id)].jump;
 
 /** Undefined on a weekend or a holiday. */
-export function sessionOn(id: string, day: Day) {
+function sessionOn(id: string, day: Day) {
   if (!isWorkingDay(day)) return undefined;
   const [opens, closes] = MARKETS[marketOf(id)].hours;
   return {

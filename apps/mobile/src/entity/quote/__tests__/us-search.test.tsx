@@ -29,9 +29,7 @@ test('a US ticker leads the matches, and is priced only once it is opened', asyn
   await openApp({ url: '/search', replies });
   await enter('Search by name or code', 'ko');
   await screen.findByText('Coca-Cola Company');
-  expect(screen.getAllByRole('button', { name: /^KO/ })[0]).toHaveTextContent(
-    /Coca-Cola CompanyUSD$/
-  );
+  expect(screen.getAllByRole('button', { name: /^KO/ })[0]).toHaveTextContent(/USDCoca-Cola/);
   expect(asked.join()).not.toContain('us:KO');
 
   await tap(/Coca-Cola/);

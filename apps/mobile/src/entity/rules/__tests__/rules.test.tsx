@@ -1,6 +1,6 @@
 import { adoptRules, MINIMUM_PAYMENT, ruleOn, ruleTable } from '@kesedar/core/regulation';
 import { screen } from '@testing-library/react-native';
-import { openApp } from '#test/app';
+import { openApp, tap } from '#test/app';
 import { queryClient } from '~/shared/lib';
 import { aSpend, cardWrites } from '../../../../../../dev/card-records';
 import { recallRules } from '..';
@@ -16,6 +16,8 @@ test("a figure on screen follows the server's newer rule, which is kept for the 
     replies: { '/rules': { ...SHIPPED, minimumPayment: [...SHIPPED.minimumPayment, RAISED] } },
   });
   expect(await screen.findAllByText(/₺350\.00/)).not.toHaveLength(0);
+  await tap('Closed statement');
+  expect(await screen.findByText(/by the rule of 10 Jan 2027/)).toBeOnTheScreen();
 
   app.unmount();
   queryClient.clear();

@@ -303,6 +303,7 @@ export const cards = {
     dueDate: 'Due date',
     payBy: 'Bank accepts until',
     minimum: 'Minimum payment',
+    minimumRule: 'The minimum is estimated by the rule of {{day}}.',
     paidAfter: 'Paid after the cut',
     left: 'Left to pay',
     partlyPaid: '{{amount}} left',

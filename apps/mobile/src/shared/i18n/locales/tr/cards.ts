@@ -300,6 +300,7 @@ export const cards: typeof english = {
     dueDate: 'Son ödeme tarihi',
     payBy: 'Tatil nedeniyle son gün',
     minimum: 'Asgari ödeme',
+    minimumRule: 'Asgari ödeme, {{day}} tarihli oranlara göre tahmin edildi.',
     paidAfter: 'Kesimden sonra ödenen',
     left: 'Kalan ekstre borcu',
     partlyPaid: 'Kalan {{amount}}',

@@ -1,5 +1,6 @@
 import { addMonths } from '@kesedar/core/calendar';
 import { isCutStatement, statementOfMonth, type StatementSummary } from '@kesedar/core/card';
+import { MINIMUM_PAYMENT, ruleOn } from '@kesedar/core/regulation';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -49,6 +50,11 @@ export function StatementFacts({ statement, ledger }: CardProps & { statement: S
           </>
         )}
       </Panel>
+      {cut?.minimumIsEstimate && cut.minimum < amount && (
+        <Text size="caption" tone="muted" className="mt-2">
+          {t('statement.minimumRule', { day: format.day(ruleOn(MINIMUM_PAYMENT, cutDate).from) })}
+        </Text>
+      )}
     </>
   );
 }
