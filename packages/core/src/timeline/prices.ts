@@ -1,7 +1,7 @@
 // What one unit of a holding was worth at the end of each past day.
 import { memoize, once, sortBy } from 'es-toolkit';
 import type { Quote } from '../api';
-import { addDays, DAY_MS, ISTANBUL_OFFSET_MS, istanbulDay, type Day } from '../calendar';
+import { DAY_MS, ISTANBUL_OFFSET_MS, istanbulDay, type Day } from '../calendar';
 import { coversDay, inHoursQuote, lastCloseIndex, type KeptCloses } from '../market';
 import { convert, divide, ONE, parseFixed, ratesOf, type Amounts, type Fixed } from '../money';
 import {
@@ -56,13 +56,14 @@ function pastBids(id: string, { closes, quotes }: MarketPast, valuedAt?: Quote) 
   // A price has at most nine decimals, so a whole number of billionths holds it exactly.
   const perBillionth = share / 1_000_000_000n;
   const kept = closes.get(id);
+  const start = kept ? dayNumber(kept.start) : 0;
   return (day: Day) => {
     if (!kept || !coversDay(kept, day)) return MISSING;
-    const index = lastCloseIndex(kept.prices, dayNumber(day) - dayNumber(kept.start));
+    const index = lastCloseIndex(kept.prices, dayNumber(day) - start);
     const close = kept.prices[index];
     if (!close) return undefined;
     const price = BigInt(Math.round(close * 1e9)) * perBillionth;
-    return { price, dayOf: () => addDays(kept.start, index) };
+    return { price, at: (start + index) * DAY_MS };
   };
 }
 
@@ -97,16 +98,19 @@ export function priceWalker(position: Position, market: MarketPast) {
   if (position.rules.pricing !== 'quote')
     return (day: Day) => ({ price: accruedUnitOn(position.steps, day), fromMarket: true });
   const bidOn = pastBids(holding.instrumentId, market, quoteOfHolding(holding, market.quotes));
+  const restated = (price: Fixed, from: Day, to: Day) =>
+    divide(
+      price,
+      splitFactor(position, (date) => date > from && date <= to)
+    );
   const ownWalker = once(() => walker(ownPrices(position), ({ at }) => at));
   return (day: Day) => {
     const bid = bidOn(day);
     if (bid === MISSING) return MISSING;
     const known = bid ?? ownWalker()(endOf(day));
     if (!known) return undefined;
-    const splitSince = (date: Day) =>
-      date <= day && date > ('at' in known ? istanbulDay(known.at) : known.dayOf());
     const price =
-      splits.length > 0 ? divide(known.price, splitFactor(position, splitSince)) : known.price;
+      splits.length > 0 ? restated(known.price, istanbulDay(known.at), day) : known.price;
     return { price, fromMarket: known === bid };
   };
 }

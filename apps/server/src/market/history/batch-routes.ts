@@ -6,7 +6,7 @@ import {
   type DailyCloses,
   type DayLine,
 } from '@kesedar/core/api';
-import { HOUR_MS, istanbulDay, type Day } from '@kesedar/core/calendar';
+import { addDays, HOUR_MS, istanbulDay, type Day } from '@kesedar/core/calendar';
 import { mapAsync, uniq, uniqBy } from 'es-toolkit';
 import type { Api } from '../../context';
 import { FEW_AT_A_TIME, type Kept } from '../keeper';
@@ -19,14 +19,15 @@ import { dayNumber, lastPerStep, within, type Point } from './ranges';
 
 const CLOSES_BODY_BYTES = 64 * 1024;
 
-function byCalendarDay(closes: Point[], from: Day) {
+/** From the close that stood on a day. */
+function since(closes: Point[], from: Day) {
   const fromEnd = dayEnd(from);
-  const points = closes.slice(
-    Math.max(
-      0,
-      closes.findLastIndex(({ at }) => at <= fromEnd)
-    )
-  );
+  const first = closes.findLastIndex(({ at }) => at <= fromEnd);
+  return closes.slice(Math.max(0, first));
+}
+
+function byCalendarDay(closes: Point[], from: Day) {
+  const points = since(closes, from);
   const [first] = points;
   if (!first) return { start: from, prices: [] };
   const prices: number[] = [];
@@ -42,14 +43,16 @@ function byCalendarDay(closes: Point[], from: Day) {
 export function serveBatches(app: Api, board: Board, published: PublishedHistory, lines: Lines) {
   const publishedIdsOf = (ids: string[]) => ids.filter(board.mayExist).map(publishedIdOf);
 
-  async function closesOf(
+  function closesOf(
     instrumentId: string,
     from: Day,
-    market: Kept<Point>
-  ): Promise<DailyCloses> {
+    market: Kept<Point>,
+    lineOf: (id: string, market: Point[]) => Point[]
+  ): DailyCloses {
     if (!board.mayExist(instrumentId))
       return { instrumentId, state: 'none', start: from, prices: [] };
-    const closes = await lines.closes(instrumentId, market.items);
+    // From the day before, since today's published price is no close yet.
+    const closes = lineOf(instrumentId, since(market.items, addDays(from, -1)));
     if (market.state === 'pending' || market.state === 'failed') {
       // Later closes of the server's own would make the days that are missing look like holidays.
       const lastKnown = dayNumber(market.items.at(-1)?.at ?? 0);
@@ -79,14 +82,11 @@ export function serveBatches(app: Api, board: Board, published: PublishedHistory
     },
     async (request, reply) => {
       const series = uniqBy(request.body.series, ({ instrumentId }) => instrumentId);
-      const marketOf = await published.daily.many(
-        publishedIdsOf(series.map(({ instrumentId }) => instrumentId))
-      );
-      const closes = await mapAsync(
-        series,
-        ({ instrumentId, from }) =>
-          closesOf(instrumentId, from, marketOf(publishedIdOf(instrumentId))),
-        FEW_AT_A_TIME
+      const ids = series.map(({ instrumentId }) => instrumentId);
+      const marketOf = await published.daily.many(publishedIdsOf(ids));
+      const lineOf = await lines.closes(ids);
+      const closes = series.map(({ instrumentId, from }) =>
+        closesOf(instrumentId, from, marketOf(publishedIdOf(instrumentId)), lineOf)
       );
       return sendJson(request, reply, closes);
     }

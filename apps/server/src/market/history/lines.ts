@@ -8,7 +8,14 @@ import { isOpenAt } from '../quotes/markets';
 import { istanbulTime } from '../time';
 import type { Grain } from './published';
 import { dayNumber, fillGaps, lastPerStep, type Point } from './ranges';
-import { endingWith, guideOf, loadRecord, premiumNow } from './recorded';
+import {
+  endingWith,
+  guideOf,
+  loadRecord,
+  loadRecords,
+  premiumNow,
+  type PriceRecord,
+} from './recorded';
 
 const ESTIMATE_DIGITS = 6;
 
@@ -34,8 +41,7 @@ export const publishedIdOf = (id: string) => guideOf(id) ?? id;
 
 /** Each line takes `market`, the published history of `publishedIdOf(id)`. */
 export function createLines({ db, now }: ServerContext, board: Board) {
-  async function seriesOf(id: string, market: Point[], grain: Grain) {
-    const record = await loadRecord(db, id);
+  function seriesOf(id: string, market: Point[], grain: Grain, record: PriceRecord) {
     const guide = guideOf(id);
     if (!guide) return { main: market, filler: record.points };
 
@@ -55,7 +61,7 @@ export function createLines({ db, now }: ServerContext, board: Board) {
   return {
     /** `atBank` is what is published of a bank's own prices. */
     async upToNow(id: string, market: Point[], grain: Grain, atBank: Point[] = []) {
-      const { main, filler } = await seriesOf(id, market, grain);
+      const { main, filler } = seriesOf(id, market, grain, await loadRecord(db, id));
       const live = endingWith(board.quoteOf(id), sortBy([...main, ...atBank], ['at']));
       const end = live.at(-1)?.at ?? Infinity;
       const earlier = filler.filter(({ at }) => at < end);
@@ -63,14 +69,17 @@ export function createLines({ db, now }: ServerContext, board: Board) {
     },
 
     /** Of days that have ended. A price from such a day that still stands today was its close. */
-    async closes(id: string, market: Point[]) {
+    async closes(ids: string[]) {
       const midnight = istanbulTime(istanbulDay(now()));
-      const { main, filler } = await seriesOf(id, market, 'daily');
-      const quote = board.quoteOf(id);
-      const stillStands = quote && Date.parse(quote.at) >= midnight;
-      return fillDays(main, stillStands ? endingWith(quote, filler) : filler).filter(
-        ({ at }) => at < midnight
-      );
+      const recordOf = await loadRecords(db, ids);
+      return (id: string, market: Point[]) => {
+        const { main, filler } = seriesOf(id, market, 'daily', recordOf(id));
+        const quote = board.quoteOf(id);
+        const stillStands = quote && Date.parse(quote.at) >= midnight;
+        return fillDays(main, stillStands ? endingWith(quote, filler) : filler).filter(
+          ({ at }) => at < midnight
+        );
+      };
     },
   };
 }

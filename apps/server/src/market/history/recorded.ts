@@ -8,7 +8,7 @@ import { gramOf, isDealt, marketOf, ALWAYS_QUOTED_IDS } from '../instruments';
 import type { Board } from '../quotes/board';
 import { isOpenAt } from '../quotes/markets';
 import { FINEST_STEP_MS, RANGE_MS, stepNumber, thinByAge, type Point } from './ranges';
-import { loadSeries, saveSeries } from './series-store';
+import { loadManySeries, saveSeries } from './series-store';
 
 /** For a dealer's or a bank's price, the instrument whose published history moves with it. */
 export function guideOf(id: string) {
@@ -42,17 +42,24 @@ export function endingWith(quote: Quote | undefined, points: Point[]) {
 
 const kindOfRecord = (id: string) => (isDealt(id) ? 'in-hours' : 'recorded');
 
-/** A record of dealing hours starts from what a round-the-clock one holds of them. */
-export async function loadRecord(
-  db: Db,
-  id: string
-): Promise<{ points: Point[]; premium?: number | null }> {
-  if (!ALWAYS_QUOTED_IDS.includes(id)) return { points: [] };
-  const record = await loadSeries(db, id, kindOfRecord(id));
-  if (record) return record;
-  const { points = [] } = (await loadSeries(db, id, 'recorded')) ?? {};
-  return { points: points.filter(({ at }) => isOpenAt(id, at)) };
+export interface PriceRecord {
+  points: Point[];
+  premium?: number | null;
 }
+
+/** In one query. A record of dealing hours starts from what a round-the-clock one holds of them. */
+export async function loadRecords(db: Db, ids: string[]) {
+  const recorded = ids.filter((id) => ALWAYS_QUOTED_IDS.includes(id));
+  const rows =
+    recorded.length > 0 ? await loadManySeries(db, recorded, ['in-hours', 'recorded']) : [];
+  return (id: string): PriceRecord => {
+    const find = (kind: string) => rows.find((row) => row.instrumentId === id && row.kind === kind);
+    const { points = [] } = find('recorded') ?? {};
+    return find(kindOfRecord(id)) ?? { points: points.filter(({ at }) => isOpenAt(id, at)) };
+  };
+}
+
+export const loadRecord = async (db: Db, id: string) => (await loadRecords(db, [id]))(id);
 
 /** Returns a task to call often. Every five minutes, on one instance, it records each quote. */
 export function createRecorder(context: ServerContext, board: Board) {

@@ -1,14 +1,17 @@
-import { and, eq } from 'drizzle-orm';
+import { and, inArray } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { priceSeries } from '../tables';
 
 type Series = typeof priceSeries.$inferInsert;
 
-export async function loadSeries(db: Db, instrumentId: string, kind: Series['kind']) {
-  const [series] = await db
+export const loadManySeries = (db: Db, ids: string[], kinds: Series['kind'][]) =>
+  db
     .select()
     .from(priceSeries)
-    .where(and(eq(priceSeries.instrumentId, instrumentId), eq(priceSeries.kind, kind)));
+    .where(and(inArray(priceSeries.instrumentId, ids), inArray(priceSeries.kind, kinds)));
+
+export async function loadSeries(db: Db, instrumentId: string, kind: Series['kind']) {
+  const [series] = await loadManySeries(db, [instrumentId], [kind]);
   return series;
 }
 
