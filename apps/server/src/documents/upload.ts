@@ -51,7 +51,9 @@ async function kindOf(bytes: Buffer): Promise<UploadedFile['kind'] | undefined> 
   const opening = bytes.toString('latin1', 0, 512 * 1024).replaceAll('\0', '');
   if (opening.slice(0, 1024).includes('%PDF-')) return 'pdf';
   if (/<table[\s>]/i.test(opening)) return opening.includes('<Workbook') ? 'sheet' : 'html';
-  return !type && HAS_CELLS.test(opening) && !NOT_TEXT.test(opening) ? 'csv' : undefined;
+  // UTF-16's byte-order mark is also how an MPEG frame begins.
+  const mayBeText = !type || type.ext === 'mp1';
+  return mayBeText && HAS_CELLS.test(opening) && !NOT_TEXT.test(opening) ? 'csv' : undefined;
 }
 
 async function collectParts(request: FastifyRequest, upload: Upload) {
