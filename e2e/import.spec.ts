@@ -205,7 +205,7 @@ test('a failed upload keeps the file for Retry, and a wrong type never leaves', 
   await page.goto('/');
   const uploads = [];
   page.on('request', (request) => request.url().endsWith('/documents') && uploads.push(request));
-  await upload(page, fileOf('notes.txt', 'hello'), { first: false });
+  await upload(page, fileOf('notes.docx', 'hello'), { first: false });
   await see(page, /^This kind of file cannot be read/);
   expect(uploads).toEqual([]);
 

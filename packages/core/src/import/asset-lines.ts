@@ -78,8 +78,11 @@ function assetMatchers(book: Book, namedBy: Filing): Matcher<AssetRow, Transacti
           (known) => !known.fingerprint || Number(known.unitPrice) === row.unitPrice
         )
       : eventsOf(namedBy(row).instrumentId).filter(
-          ({ side, date }) =>
-            side === terms.side && Math.abs(daysBetween(date, row.date)) <= EVENT_LEEWAY_DAYS
+          // A dividend that the app found gives way to the one that was really paid.
+          ({ side, date, actionId }) =>
+            !(actionId && side === 'dividend') &&
+            side === terms.side &&
+            Math.abs(daysBetween(date, row.date)) <= EVENT_LEEWAY_DAYS
         );
     return alike.filter((known) => isItsHolding(row, known));
   }

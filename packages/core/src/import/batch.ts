@@ -56,7 +56,7 @@ export function effectiveWrites(book: Book, writes: readonly Write[]) {
 }
 
 /** Exchange rates fill in by themselves, which is no edit. The marks would only slow the hash. */
-const UNHASHED = new Set(['usdTry', 'eurTry', 'importBatchId', 'fingerprint']);
+const UNHASHED = new Set(['usdTry', 'eurTry', 'id', 'importBatchId', 'fingerprint']);
 
 export const digestOf = (changes: readonly RecordChange[]) =>
   repeatableId(

@@ -2,7 +2,7 @@ import { sortBy } from 'es-toolkit';
 import type { Book } from '../book';
 import { daysBetween } from '../calendar';
 import { checked, type LoanReading, type LoanRow } from '../document';
-import { planInstalment, planLoan, termsOfPrintedPlan, type Loan } from '../loan';
+import { planInstalment, planLoan, planLoanRemoval, termsOfPrintedPlan, type Loan } from '../loan';
 import { toDecimal, toKurus } from '../money';
 import { repeatableId } from '../record';
 import type { JudgedLine, Line } from './lines';
@@ -75,14 +75,19 @@ export function planLoanImport(book: Book, review: LoanReview) {
   let id = figures.loanId || repeatableId('Loan', terms.principal, terms.startDate);
   while (!figures.loanId && book.Loan.some((loan) => loan.id === id)) id = repeatableId(id);
   const marks = book.Instalment.filter(({ parentId }) => parentId === id);
+  const old = book.Loan.find((loan) => loan.id === id);
+  // A plan drawn afresh, as after a prepayment, starts from what was left and has rows of its own.
+  const isRedrawn =
+    old && (old.termMonths !== terms.termMonths || old.principal !== terms.principal);
+  const outdated = isRedrawn ? planLoanRemoval(book, id) : [];
   const rowWrites = rows.flatMap((_, index) => {
     const no = index + 1;
-    const mark = marks.find((each) => each.no === no);
+    const mark = isRedrawn ? undefined : marks.find((each) => each.no === no);
     const paid = no <= figures.paid || Boolean(mark?.paid);
     // The plan replaces the figures that the user copied from it row by row.
     const printed = { paid, amount: undefined, dueDate: undefined };
     return paid || mark ? planInstalment(id, { no, mark }, printed) : [];
   });
-  const writes = [...planLoan(id, terms), ...rowWrites];
+  const writes = [...outdated, ...planLoan(id, terms), ...rowWrites];
   return { subject: figures.name, targets: [id], writes, lines, terms };
 }

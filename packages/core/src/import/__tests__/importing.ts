@@ -70,9 +70,9 @@ export const importTrades = (book, rows, place) =>
     IMPORT_KINDS.fundTx.plan(book, { place, lines }, { batchId, now: NOW })
   );
 
-export function importLoan(book, reading) {
+export function importLoan(book, reading, chosen) {
   const values = loanFiguresValues(reading, loanMatching(book.Loan, reading), '2027-01-07');
-  const figures = loanFiguresForm(reading.rows.length).parse(values);
+  const figures = loanFiguresForm(reading.rows.length).parse({ ...values, ...chosen });
   return apply(book, reading.rows, undefined, (lines) =>
     IMPORT_KINDS.loanPlan.plan(book, { reading, figures, lines })
   );

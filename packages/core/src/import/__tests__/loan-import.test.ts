@@ -50,3 +50,9 @@ test.each([
   const after = importLoan(EMPTY_BOOK, planOf(rows));
   expect([after.changes, flags(after).indexOf('unbalanced')]).toEqual([[], faulty]);
 });
+
+test('a plan of what is left replaces the rows of the loan that the user chose', () => {
+  const { book } = importLoan(EMPTY_BOOK, planOf(ROWS));
+  const after = importLoan(book, planOf(ROWS.slice(1)), { loanId: book.Loan[0].id });
+  expect(loanRepayments(after.book)).toMatchObject([{ remainingPrincipal: 10_448_11 }]);
+});

@@ -81,7 +81,7 @@ export const imports: typeof english = {
   },
   moreFields: 'Kesim tarihi, limit ve sonraki ekstre',
   figureKind: 'Tutar türü',
-  was: 'Kayıtlı: {{value}}',
+  was: 'Önceki: {{value}}',
   compare: 'Bunları belgeyle karşılaştırın',
   warnings: {
     missing: 'Bulunamadı',

@@ -38,20 +38,22 @@ function useLineWords() {
     if (exported) return words.kind(kindOf(exported.terms), exported.holding);
     return side !== 'held' && side !== 'exported' && t(`sides.${through ?? side}`);
   }
-  return ({ row, match, realisedTry }: AssetPlan['lines'][number]): LineWords => {
+  return ({ row, match, heldBack, realisedTry }: AssetPlan['lines'][number]): LineWords => {
     const { quantity, unitPrice, amount, fee, divisor, factor } = row;
     const currency = currencySchema.safeParse(row.currency).data;
     const money = (figure: number) =>
       currency ? format.money(figure, currency) : `${format.quantity(figure)} ${row.currency}`;
+    // Its line number and its flag take the room.
+    const isBrief = heldBack !== undefined && row.line !== undefined;
     const units = format.quantity(quantity ?? 0);
     const ratio = factor && `${format.quantity(divisor ?? 1)} → ${format.quantity(factor)}`;
     return {
       title: dotted(nameOf(row), kindOfRow(row)),
       details: [
-        format.nearDay(row.date, today),
+        !isBrief && format.nearDay(row.date, today),
         unitPrice !== undefined && `${units} × ${format.number(unitPrice, { maxDecimals: 6 })}`,
         Boolean(fee) && t('withFee', { fee: money(fee ?? 0) }),
-        row.bank && placeName(row.bank),
+        !isBrief && row.bank && placeName(row.bank),
         !currency && t('otherCurrency'),
       ],
       value: amount ? money(amount) : ratio || units,
