@@ -121,8 +121,12 @@ const SHAPES: Record<string, z.ZodType> = {
   PortfolioSnapshot: shape({ date: day, valueTry: decimal, costTry: decimal }),
 };
 
-/** Later fields that change no figure of 1.0's. It keeps them through its own edits. */
-const HARMLESS = ['note', 'typedRates', 'equityHeavy', 'dismissedActions'];
+// What came later and changes no figure of 1.0's. It keeps such fields through its own edits, and
+// fetches such kinds when it is updated.
+const HARMLESS_FIELDS = ['note', 'typedRates', 'equityHeavy', 'dismissedActions'];
+const HARMLESS_KINDS = ['PriceAlert'];
 
 export const firstReleaseReads = ({ entity, deleted, data }: RecordVersion) =>
-  deleted || SHAPES[entity]?.safeParse(omit(data, HARMLESS)).success === true;
+  deleted ||
+  HARMLESS_KINDS.includes(entity) ||
+  SHAPES[entity]?.safeParse(omit(data, HARMLESS_FIELDS)).success === true;

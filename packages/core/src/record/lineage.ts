@@ -7,7 +7,7 @@ import type { RecordData, RecordVersion } from './version';
 const EDIT_STEP_MS = 50;
 const MOST_DRAFTS = 20;
 
-export const BEFORE_ANY_VERSION = new Date(0).toISOString();
+const BEFORE_ANY_VERSION = new Date(0).toISOString();
 
 /** Always later than the version it replaces, so a slow clock still wins its own edit. */
 export const nextUpdatedAt = (now: number, replaced = BEFORE_ANY_VERSION) =>

@@ -17,7 +17,20 @@ import { COINS, GRAMS, newPair, newPhone, syncAll } from './phones';
 const world = setUpAccountServer();
 const ORDERS = ['ab', 'ba'];
 const inOrder = (order, pair) => syncAll(...[...order].map((name) => pair[name]));
-const SAVED = JSON.parse(readFileSync('dev/released/1.0/backup.json', 'utf8')).records;
+const SAVED = [
+  ...JSON.parse(readFileSync('dev/released/1.0/backup.json', 'utf8')).records,
+  put('Asset', { id: 'home', kind: 'home' }),
+  put('AssetEstimate', { id: 'estimate', assetId: 'home', date: '2027-01-05', value: 1 }),
+  put('PersonDebt', {
+    id: 'owed',
+    person: 'A',
+    direction: 'lent',
+    unit: 'try',
+    amount: 9,
+    date: '2027-01-04',
+  }),
+  put('PersonRepayment', { id: 'repaid', debtId: 'owed', amount: 1, date: '2027-01-05' }),
+];
 const RATES = new Map([['2027-01-05', { usdTry: '40', eurTry: '45' }]]);
 
 async function pairHolding(quantity, holding = COINS, options = {}) {

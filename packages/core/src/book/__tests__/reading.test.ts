@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { put } from '../../record';
-import { readingOf, stampWrites } from '..';
+import { put, recordIdSchema } from '../../record';
+import { PARENT_FIELDS, readingOf, RECORD_SCHEMAS, stampWrites } from '..';
 
 const at = '2027-01-05T10:00:00.000Z';
 const GOLD = { type: 'gold-physical', instrumentId: 'gram-gold', createdAt: at };
@@ -24,4 +24,13 @@ test('an edit keeps what it cannot read inside a field, and may not replace that
     stampWrites([put('Holding', { ...data, id: 'gold', ...fields })], stored, 0);
   expect(edit({ bank: 'akbank' }).versions[0].data).toEqual({ ...data, bank: 'akbank' });
   expect(() => edit({ manualPrice: { price: '2', at } })).toThrow('newer_record');
+});
+
+test('every required field that names another record is declared as a parent', () => {
+  const undeclared = Object.entries(RECORD_SCHEMAS).flatMap(([entity, { shape }]) =>
+    Object.keys(shape)
+      .filter((field) => field.endsWith('Id') && shape[field] === recordIdSchema)
+      .filter((field) => field !== 'instrumentId' && !PARENT_FIELDS[entity].includes(field))
+  );
+  expect(undeclared).toEqual([]);
 });
