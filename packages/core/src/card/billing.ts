@@ -54,10 +54,13 @@ function conversionOf(spend: BillingTerms, calendar: CutCalendar): Charge[] {
 
 /** Oldest first. Settled parts are charged nowhere, and a part billed early bears no interest. */
 export function chargesOf(spend: BillingTerms, calendar: CutCalendar): Charge[] {
-  const { amount, instalments, settledParts = 0, lastCut } = spend;
+  const { amount, instalments, settledParts = 0 } = spend;
   const charges = conversionOf(spend, calendar);
   const first = firstPeriod(spend, calendar);
-  const last = lastCut ? partPeriod(spend, instalments, calendar) : first + instalments - 1;
+  const last =
+    instalments > 1 && spend.lastCut
+      ? partPeriod(spend, instalments, calendar)
+      : first + instalments - 1;
   const credit = instalments === 1 && amount < 0 ? -amount : 0;
   // Nearly every spend divides evenly, and a ledger reads thousands.
   const own = spend.partAmounts || spend.monthlyRate ? partsOf(spend) : undefined;

@@ -5,7 +5,7 @@ import { estimateCardInterest } from './interest';
 import type { DatedAccount, Statements, StatementSummary } from './statements';
 
 /** A statement with something to pay. Here `amount` is what it adds to the dues before it. */
-export interface CardDue extends StatementSummary {
+export interface CardDue extends Pick<StatementSummary, 'month' | 'dueDate' | 'amount'> {
   status: 'overdue' | 'due' | 'coming';
   minimumLeft: Kurus;
   /** What pays it off today, since a payment goes to the oldest statement first. */
@@ -34,22 +34,34 @@ export function cardDues(ledger: Balances, { carryOverdue = false } = {}): CardD
     if (status === 'carried' || (status === 'overdue' && carryOverdue)) continue;
     const amount = left - toSettle;
     const minimumLeft = clamp(least - leastSoFar, 0, amount);
-    dues.push({ ...statement, status, amount, minimumLeft, toSettle: left, estimatedInterest: 0 });
+    const { month, dueDate } = statement;
+    dues.push({
+      month,
+      dueDate,
+      status,
+      amount,
+      minimumLeft,
+      toSettle: left,
+      estimatedInterest: 0,
+    });
     [toSettle, leastSoFar] = [left, Math.max(leastSoFar, least)];
   }
 
   const expected = toSettle < ledger.closed ? expectedStatement(ledger) : undefined;
-  for (const statement of ledger.comingStatements) {
-    const { amount, interest } =
-      statement.period === expected?.period ? expected : { ...statement, interest: 0 };
-    toSettle += amount - interest;
+  for (const coming of ledger.comingStatements) {
+    const next = coming.period === expected?.period ? expected : undefined;
+    const { month, dueDate, amount } = next ?? coming;
+    const estimatedInterest = next?.interest ?? 0;
+    const minimumLeft = ledger.estimatedMinimum(next ?? coming);
+    toSettle += amount - estimatedInterest;
     dues.push({
-      ...statement,
+      month,
+      dueDate,
       status: 'coming',
       amount,
-      minimumLeft: ledger.estimatedMinimum({ ...statement, amount }),
+      minimumLeft,
       toSettle,
-      estimatedInterest: interest,
+      estimatedInterest,
     });
   }
   return dues.filter(({ amount }) => amount > 0);

@@ -52,19 +52,19 @@ function sumByPeriod({ spends, payments, calendar, billing, today }: DatedAccoun
   const paid = periodTotals();
   const runningPlans = new Set<CardSpend>();
   for (const spend of spends) {
-    const isPlan = spend.instalments > 1;
+    const charges = billing.chargesOf(spend);
+    const last = charges[charges.length - 1];
+    const isPlan = typeof last?.part === 'number' && last.part > 1;
     const isRestructured = isPlan && spend.kind === 'restructuring';
-    let lastPeriod = 0;
-    for (const charge of billing.chargesOf(spend)) {
+    for (const charge of charges) {
       const { period, amount, credit } = charge;
-      lastPeriod = period;
       charged.add(period, amount);
       if (charge.interest) interest.add(period, charge.interest);
       if (credit && spend.date <= today) credited.add(period, credit);
       if (charge.part === 'reversal') reversed.add(period, credit);
       else if (isRestructured) restructured.add(period, amount);
     }
-    if (isPlan && lastPeriod >= open && !billing.isReturned(spend)) runningPlans.add(spend);
+    if (isPlan && last.period >= open && !billing.isReturned(spend)) runningPlans.add(spend);
   }
   for (const payment of payments) {
     if (payment.date <= today) paid.add(paymentPeriod(payment, calendar), payment.amount);
@@ -107,13 +107,13 @@ export function drawStatements(account: DatedAccount) {
     const recorded = broughtForward + charged.of(period) - paid.of(period);
     const statement = summary(period, broughtForward, printed?.debt ?? recorded);
     return {
-      ...statement,
       printed,
       notItemised: statement.amount - recorded,
       minimum: printed?.minPayment ?? estimatedMinimum(statement),
       minimumIsEstimate: printed?.minPayment === undefined && !currency,
       paid: paid.of(period + 1),
       unpaid: statement.amount - paid.of(period + 1) - credited.of(period + 1),
+      ...statement,
     };
   }
 

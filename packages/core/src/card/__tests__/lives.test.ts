@@ -9,11 +9,11 @@ import { cardHolder, cutDayValues } from './holder';
 
 const LIVES = Number(process.env.CARD_LIVES ?? 200);
 
-/** The holder knows a plan's interest by its rate, or by the part that the bank quoted. */
+/** The holder gives a plan's rate, or its part where that is large enough to tell one rate. */
 function pricingOf({ id, amount, parts, monthlyRate }) {
   if (!monthlyRate) return { pricing: 'none' };
   const [{ principal, interest }] = scheduleParts(amount, parts, monthlyRate);
-  return id % 2
+  return id % 2 || amount < 1000_00
     ? { pricing: 'monthlyRate', monthlyRate }
     : { pricing: 'part', part: kurusText(principal + interest) };
 }

@@ -28,7 +28,9 @@ describe('month-end cuts', () => {
     [31, ['2027-01-31', '2027-02-28', '2027-03-31', '2027-04-30']],
   ])('on day %i', (monthEnd, cuts) => {
     const records = { card: { cutDay: 28, monthEnd }, spends: [aSpend('2027-01-29', 400, 4)] };
-    expect(ledgerOn('2027-01-28', records).dues.map(({ cutDate }) => cutDate)).toEqual(cuts);
+    expect(ledgerOn('2027-01-28', records).comingStatements.map(({ cutDate }) => cutDate)).toEqual(
+      cuts
+    );
   });
 
   test.each([
