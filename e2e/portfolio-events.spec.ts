@@ -1,4 +1,3 @@
-import { closesOf } from '@kesedar/core/market';
 import { expect, field, fill, openWith, see, tap, test, text } from './support';
 import { daysAgo, GOLD, THYAO, trades, urlOf } from './support/portfolio';
 
@@ -71,7 +70,9 @@ test("a past date proposes that day's price and rates, in the chosen currency", 
 }) => {
   const day = daysAgo(45);
   const get = async (url) => (await request.get(url)).json();
-  const close = closesOf(await get(`/history?instrumentId=stock:THYAO&range=1W&until=${day}`))(day);
+  const series = [{ instrumentId: 'stock:THYAO', from: day }];
+  const [{ prices }] = await (await request.post('/closes', { data: { series } })).json();
+  const close = String(prices[0]);
   const [{ usdTry }] = await get(`/rates?dates=${day}`);
 
   await page.goto('/holding/new?instrumentId=stock:THYAO&quantity=10');

@@ -53,7 +53,7 @@ test.describe('in Turkish', () => {
     await see(page, '₺103.254,80', /^Vadesi doldu/);
 
     await page.goto('/calendar');
-    await tap(page, /Vadeli TRY hesabı/);
+    await tap(page, /Vadeli TL/);
     await tap(page, 'Yenile');
     await expect(field(page, 'Ödenen net faiz')).toHaveValue(/^3\.254,8/);
     await tap(page, 'Kaydet');
@@ -77,7 +77,7 @@ test('a bonus issue and its dividends are found, flagged and recorded', async ({
     page,
     'FROTO · 900% bonus issue',
     /Your 10\sshares became 100\sshares/,
-    /₺260\.95 for your 100\sshares/
+    /₺260\.95 after tax for your 100\sshares/
   );
   await tap(page, 'Record all 3');
   await see(page, 'Nothing to answer');

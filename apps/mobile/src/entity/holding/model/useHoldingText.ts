@@ -34,7 +34,7 @@ export const toneOfFigure = (figure: Figure) => toneOfChange(toDecimal(figure ??
 const place = ({ bank }: HoldingKey) => (bank ? placeName(bank) : undefined);
 
 export const depositName = (holding: HoldingKey) =>
-  dotted(i18n.t('portfolio:deposit.name', { currency: unitCurrencyOf(holding) }), place(holding));
+  dotted(i18n.t(`portfolio:deposit.names.${unitCurrencyOf(holding)}`), place(holding));
 
 /** Words for holdings, and for figures that may be unknown. */
 export function useHoldingText() {

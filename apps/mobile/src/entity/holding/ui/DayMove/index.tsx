@@ -24,7 +24,7 @@ export function DayMove({ quote, dated }: DayMoveProps) {
   const size = Math.abs(Number(changeOf(quote).percent));
   const move = `${arrowOf(quote)}\u00a0${format.percent(size, { maxDecimals: size < 0.1 ? 2 : 1 })}`;
   const day = istanbulDay(quote.asOf ?? quote.at);
-  const when = day < today ? format.shortDay(day) : t('movedToday');
+  const when = day < today ? `(${format.shortDay(day)})` : t('movedToday');
   return (
     <Span tone={stale ? 'muted' : toneOfChange(trendOf(quote))}>
       {dated ? ` ${move} ${when}` : ` ${move}`}

@@ -199,8 +199,8 @@ export const portfolio = {
     dateUnsure:
       'This is the day it was registered. If you traded in the 15 days before, check the date afterwards.',
     dividend: 'Dividend',
-    dividendNet: '{{each}} a share after tax: {{total}} for your {{before}}.',
-    dividendGross: '{{each}} a share: {{total}} before tax for your {{before}}.',
+    dividendNet: '{{total}} after tax for your {{before}} ({{each}} each).',
+    dividendGross: '{{total}} before tax for your {{before}} ({{each}} each).',
     rights: '{{percent}} rights issue',
     rightsEffect: 'With your {{before}} you could buy {{offered}}. Enter it only if you did.',
     record: 'Record it',
@@ -215,7 +215,7 @@ export const portfolio = {
     empty: 'Bonus issues, splits and dividends of the stocks you hold appear here.',
   },
   deposit: {
-    name: '{{currency}} time deposit',
+    names: { TRY: 'Lira deposit', USD: 'Dollar deposit', EUR: 'Euro deposit' },
     term_one: '{{count}} day at {{rate}}',
     term_other: '{{count}} days at {{rate}}',
     matures: 'Matures {{day}}',

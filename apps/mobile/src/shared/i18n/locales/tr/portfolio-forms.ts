@@ -4,7 +4,7 @@ export const portfolioForms: typeof english = {
   form: {
     type: 'Tür',
     kind: 'İşlem türü',
-    bought: 'Satın aldım',
+    bought: 'Aldım',
     sold: 'Sattım',
     aGift: 'Hediye geldi',
     since: 'Ne zamandan beri (biliyorsanız)',

@@ -197,8 +197,8 @@ export const portfolio: typeof english = {
     dateUnsure:
       'Bu, tescil tarihidir. Önceki 15 günde alım satım yaptıysanız kaydettikten sonra tarihi kontrol edin.',
     dividend: 'Temettü',
-    dividendNet: 'Lot başına net {{each}}: {{before}} için {{total}}.',
-    dividendGross: 'Lot başına brüt {{each}}: {{before}} için vergi öncesi {{total}}.',
+    dividendNet: '{{before}} için net {{total}} (lot başına {{each}}).',
+    dividendGross: '{{before}} için brüt {{total}} (lot başına {{each}}).',
     rights: '{{percent}} bedelli',
     rightsEffect: '{{before}} için {{offered}} alma hakkınız vardı. Yalnızca kullandıysanız girin.',
     record: 'Portföye işle',
@@ -213,7 +213,7 @@ export const portfolio: typeof english = {
     empty: 'Hisselerinizin bedelsizleri, bölünmeleri ve temettüleri burada görünür.',
   },
   deposit: {
-    name: 'Vadeli {{currency}} hesabı',
+    names: { TRY: 'Vadeli TL', USD: 'Vadeli dolar', EUR: 'Vadeli euro' },
     term_one: '{{count}} gün, {{rate}} faiz',
     term_other: '{{count}} gün, {{rate}} faiz',
     matures: 'Vade sonu {{day}}',
@@ -235,7 +235,7 @@ export const portfolio: typeof english = {
     gross: 'Brüt faiz',
     withheld: 'Stopaj ({{rate}})',
     net: 'Net faiz',
-    atMaturity: 'Vade sonunda ({{day}})',
+    atMaturity: '{{day}} bakiyesi',
     interest: 'Ödenen net faiz',
     earned: '{{amount}} faiz',
     renews: 'Nasıl yenilensin?',
