@@ -169,8 +169,6 @@ interface LifeOptions {
   without?: readonly Happening[];
 }
 
-export type Life = ReturnType<typeof playLife>;
-
 export function playLife(seed: number, { months = 24, without = [] }: LifeOptions = {}) {
   const luck = dice(seed);
   const terms = {
