@@ -1,0 +1,47 @@
+import { put } from '@kesedar/core/record';
+import { sortBy } from 'es-toolkit';
+import { expect, test } from 'vitest';
+import { sampleBelongings } from '../../../../../dev/sample/belongings';
+import { sampleDebts } from '../../../../../dev/sample/debts';
+import { setUpAccountServer } from '../../accounts/__tests__/harness';
+import { newPair, newPhone, syncAll } from './phones';
+
+const world = setUpAccountServer();
+const DAY = '2027-01-07';
+const KINDS = [
+  'LoanPrepayment',
+  'OverdraftInterest',
+  'PersonDebt',
+  'PersonRepayment',
+  'Asset',
+  'AssetEstimate',
+];
+
+test('prepayments, interest, people and assets reach a second phone and a backup whole', async () => {
+  const { a, b } = await newPair(world);
+  await a.act([...sampleDebts(DAY), ...sampleBelongings(DAY)]);
+  await a.act(({ Loan: [loan] }) => [
+    put('LoanPrepayment', {
+      id: 'part',
+      loanId: loan.id,
+      date: DAY,
+      after: 2,
+      amount: 10_000_00,
+      lowers: 'term',
+      charges: 0,
+      fee: 0,
+    }),
+  ]);
+  await syncAll(a, b);
+  await a.app.saveBackup();
+  const restored = await newPhone(world);
+  restored.device.file = a.device.file;
+  await restored.restore();
+
+  const [written, ...copies] = await Promise.all([a, b, restored].map((phone) => phone.book()));
+  for (const kind of KINDS) {
+    expect(written[kind], kind).not.toEqual([]);
+    for (const copy of copies)
+      expect(sortBy(copy[kind], ['id'])).toEqual(sortBy(written[kind], ['id']));
+  }
+});
