@@ -65,7 +65,8 @@ export function createBoard(
     }) || ALWAYS_QUOTED_IDS.includes(id);
 
   function hasWholeList(id: string) {
-    const lists = sources.filter((source) => source.lists === marketOf(id) && isOn(source.name));
+    const market = marketOf(id);
+    const lists = sources.filter((source) => source.lists === market && isOn(source.name));
     return lists.length > 0 && lists.every(({ name }) => store.hasAnswered(name));
   }
 
