@@ -116,6 +116,18 @@ const confirmations = (lines: readonly AssetLine[]) =>
     return [put('Transaction', { ...known, fingerprint: line.fingerprint })];
   });
 
+const MOST_CODES = 4;
+
+function subjectOf(lines: readonly AssetLine[]) {
+  const codes = uniq(
+    lines.map(({ row, holding: { instrumentId } }) =>
+      isSecurity(instrumentId) ? row.symbol : instrumentId
+    )
+  );
+  const more = codes.length > MOST_CODES ? [`+${codes.length - MOST_CODES}`] : [];
+  return [...codes.slice(0, MOST_CODES), ...more].join(', ').slice(0, MAX_LABEL_LENGTH);
+}
+
 function openingFor(position: Position, lines: readonly AssetLine[]): AssetRow[] {
   const [first] = sortBy(lines, [({ row }) => row.date]);
   const quantity = shortfallOf(position);
@@ -161,13 +173,7 @@ export function planAssets(book: Book, review: AssetReview, { batchId, now }: Im
   const confirmed = confirmations(judged);
   const concerned = judged.filter((line) => line.included || confirmedBy(line));
   return {
-    subject: uniq(
-      concerned.map(({ row, holding }) =>
-        isSecurity(holding.instrumentId) ? row.symbol : holding.instrumentId
-      )
-    )
-      .join(', ')
-      .slice(0, MAX_LABEL_LENGTH),
+    subject: subjectOf(concerned),
     targets: uniq([
       ...changed.map(({ holding }) => holding.id),
       ...confirmed.map(({ data }) => String(data?.holdingId)),

@@ -85,8 +85,8 @@ function scheduleRules(calendar: CutCalendar) {
   const hasLaterStatement = (period: Period) =>
     range(1, MOST_MONTHS_DEFERRED + 2).some((ahead) => calendar.printed(period + ahead));
   const isDeferred: Fits = (row, spend) =>
-    (row.part ?? 1) > (spend.settledParts ?? 0) + 1 &&
-    (monthsLate(row, spend) > 0 || hasLaterStatement(row.period)) &&
+    (row.part ?? 1) > Math.max(1, spend.settledParts ?? 0) &&
+    (monthsLate(row, spend) > 0 ? isOtherPartOf(row, spend) : hasLaterStatement(row.period)) &&
     Math.abs(monthsLate(row, spend)) <= MOST_MONTHS_DEFERRED;
   const typedAMonthOff: Fits = (row, spend) =>
     (row.part ?? 1) > 1 && !spend.fingerprint && Math.abs(monthsLate(row, spend)) === 1;

@@ -62,8 +62,10 @@ export function BatchRow({ batch }: { batch: ImportBatch }) {
     ]);
 
   const isOfHoldings = !['card', 'loan'].includes(DOCUMENT_KINDS[batch.docType].rows);
-  const nameOfCode = (code: string) =>
-    nameOf(/^[a-z]/.test(code) ? { instrumentId: code } : { symbol: code });
+  function nameOfCode(code: string) {
+    if (/^[a-z]/.test(code)) return nameOf({ instrumentId: code });
+    return /^XA[UG]$/.test(code) ? nameOf({ symbol: code }) : code;
+  }
   const records = batch.count ?? batch.changes.length;
   const details = dotted(
     isOfHoldings ? batch.subject.split(', ').map(nameOfCode).join(', ') : batch.subject,
