@@ -4,7 +4,7 @@ import { partPeriod, partsOf, type CardSpend, type CutCalendar, type Period } fr
 import { billedAmount, type CardReading, type CardRow } from '../document';
 import type { Kurus } from '../money';
 import { merchantOf } from './fingerprint';
-import { indexBy, type Line } from './lines';
+import { aboutSameDay, indexBy, type Line } from './lines';
 import { isStorableCardRow } from './card-row-form';
 import { asked, type PlanAnswers, type PlanQuestion } from './questions';
 
@@ -115,7 +115,11 @@ export function withPlans(
     const last = later[later.length - 1];
     if (!first || !last) return false;
     if (bearsPurchaseDate(last)) return true;
-    if (last.part !== last.parts || later.some(planOf)) return false;
+    const hasOwnPlan = (row: BilledRow) => {
+      const plan = planOf(row);
+      return plan && !(first.part === 1 && !plan.importBatchId && aboutSameDay(first, plan));
+    };
+    if (last.part !== last.parts || later.some(hasOwnPlan)) return false;
     const lastStatementIsIn = calendar.printed(first.period - 1)?.importBatchId;
     if (refunded.has(first.merchant) || lastStatementIsIn) return true;
     const id = [first.merchant, first.parts, first.billed].join();

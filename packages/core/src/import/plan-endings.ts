@@ -21,8 +21,8 @@ type Billed = Pick<BilledRow, 'billed' | 'merchant' | 'period'>;
 export const namesClosing = ({ merchant }: Billed) => /kapama|kapatma|erkenode/.test(merchant);
 
 /** Parts that no document has shown may each be off by the plan's remainder. */
-const isTotalOf = (billed: number, total: number, { instalments }: CardSpend) =>
-  Math.abs(billed - total) <= instalments ** 2;
+const isTotalOf = (billed: number, total: number, parts: number, { instalments }: CardSpend) =>
+  Math.abs(billed - total) <= parts * instalments;
 
 const couldBeOf = ({ merchant }: Billed, { importBatchId, description }: CardSpend) =>
   !importBatchId || merchant.includes(merchantOf(description));
@@ -38,7 +38,7 @@ export function billsRestOf(row: Billed, plan: CardSpend, calendar: CutCalendar)
   const rest = sumBy(later, principalOf);
   return (isNamed ? [own.amount, principalOf(own), 0] : [own.amount]).some(
     (due) =>
-      isTotalOf(row.billed, rest + due, plan) ||
+      isTotalOf(row.billed, rest + due, later.length + 1, plan) ||
       (isNamed && Math.abs(row.billed - rest - due) <= row.billed / 100)
   );
 }
@@ -46,7 +46,11 @@ export function billsRestOf(row: Billed, plan: CardSpend, calendar: CutCalendar)
 /** Whether a refund is all that a plan has billed up to and including a period. */
 function givesBack({ billed }: Billed, plan: CardSpend, through: Period, calendar: CutCalendar) {
   const parts = partsOf(plan).slice(0, Math.max(0, through - partPeriod(plan, 1, calendar) + 1));
-  return billed < 0 && parts.length > 0 && isTotalOf(-billed, sumBy(parts, principalOf), plan);
+  return (
+    billed < 0 &&
+    parts.length > 0 &&
+    isTotalOf(-billed, sumBy(parts, principalOf), parts.length, plan)
+  );
 }
 
 interface Listing {
@@ -125,7 +129,7 @@ export function settleMissingPlans(account: CardAccount, listing: Listing) {
   const writes = account.spends.flatMap((plan) => {
     if (plan.instalments === 1 || plan.lastCut || billing.isReturned(plan)) return [];
     // A later statement has listed the plan, or has had it settled.
-    if (next && !listed.has(plan.id)) return [];
+    if (next && !added.has(plan.id)) return [];
     const missingIn = listed.has(plan.id) ? added.has(plan.id) && next && periodOf(next) : period;
     const periods = billing.chargesOf(plan).map((charge) => charge.period);
     if (!periods.includes(period) || !periods.includes(period + 1)) return [];
