@@ -5,10 +5,15 @@ import { basename } from 'node:path';
 
 const FOLDER = new URL('fixtures/', import.meta.url);
 
-export function fixture(name: string) {
-  const text = readFileSync(new URL(`${name}.txt`, FOLDER), 'utf8').replaceAll('\r', '');
+function fixtureIn(folder: URL, name: string) {
+  const text = readFileSync(new URL(`${name}.txt`, folder), 'utf8').replaceAll('\r', '');
   const [markup = '', expected = ''] = text.split('\n=====\n');
   return { name, markup, expected: expected.trim().split('\n') };
 }
 
-export const FIXTURES = readdirSync(FOLDER).map((file) => fixture(basename(file, '.txt')));
+export const fixture = (name: string) => fixtureIn(FOLDER, name);
+
+export const fixturesIn = (folder: URL) =>
+  readdirSync(folder).map((file) => fixtureIn(folder, basename(file, '.txt')));
+
+export const FIXTURES = fixturesIn(FOLDER);

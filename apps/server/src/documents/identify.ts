@@ -3,7 +3,7 @@ import type { DocType, Reading } from '@kesedar/core/document';
 import { readCardDocument } from './card';
 import { phrases } from './layout/phrases';
 import { readLoanPlan } from './loan';
-import type { Source } from './source';
+import { OPENING_LINES, type Source } from './source';
 import { readReceipts, readTrades } from './trade';
 import { readHoldingList } from './trade/holdings';
 
@@ -28,16 +28,19 @@ const DEBIT_CARD = phrases([
   'paracard',
   '(banka|debit|ön ödemeli) kart(ı)? (hesap|ekstre|harcama|işlem)(si|ları|leri)?',
 ]);
+const OVERDRAFT_STATEMENT = phrases([
+  '(kredili mevduat hesabı|ek hesap|avans hesap) (hesap özeti|özeti|ekstresi)',
+]);
 const PAYMENT_PLAN = phrases(['(ödeme|itfa|taksit) (planı|tablosu)', 'kalan anapara']);
 
-/** Titles and summaries stand in these. Advertisements and small print come later. */
-const OPENING_LINES = 40;
+const TITLE_LINES = 6;
 
 function kindsShownBy({ lines }: Pick<Source, 'lines'>): Printed[] {
   const says = (words: RegExp, within = OPENING_LINES) =>
     lines.slice(0, within).some(({ folded }) => words.test(folded));
+  if (says(OVERDRAFT_STATEMENT, TITLE_LINES)) return [];
   if (says(CARD_DEBT)) return ['cardStatement', 'loanPlan', 'fundTx'];
-  if (says(DEBIT_CARD, 6)) return [];
+  if (says(DEBIT_CARD, TITLE_LINES)) return [];
   return says(PAYMENT_PLAN)
     ? ['loanPlan']
     : ['fundTx', 'holdingList', 'metalReceipt', 'loanPlan', 'midPeriod'];

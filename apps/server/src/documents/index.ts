@@ -18,7 +18,7 @@ import { MULTIPART_LIMITS, receiveUpload } from './upload';
 const MESSAGES: Record<DocumentRefusal, string> = {
   too_large: 'The document is over 10 MB, or too large once it is unpacked.',
   wrong_type:
-    'Send one PDF, XLSX, XLS or CSV file, or JPEG, PNG, WebP or HEIC photos, as multipart form data.',
+    'Send one PDF, XLSX or XLS file, a CSV with rows under its headings, or JPEG, PNG, WebP or HEIC photos, as multipart form data.',
   too_many_pages: 'The document has more than 10 pages.',
   password_needed: 'The document is locked. Send its password with it.',
   password_wrong: 'That password does not open the document.',

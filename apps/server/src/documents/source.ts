@@ -9,3 +9,6 @@ export interface Source extends Style {
   habits: Habits;
   today: Day;
 }
+
+/** Titles and summaries stand in these. Advertisements and small print come later. */
+export const OPENING_LINES = 40;

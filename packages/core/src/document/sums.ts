@@ -29,6 +29,7 @@ export function gapToPrintedTotal(
 export function tradeAddsUp(trade: Record<'quantity' | 'unitPrice' | 'amount', Big.BigSource>) {
   const quantity = new Big(trade.quantity);
   const gap = quantity.times(trade.unitPrice).minus(trade.amount).abs().minus('0.01');
+  if (gap.lte(0)) return true;
   const decimals = Math.max(2, new Big(trade.unitPrice).toFixed().split('.')[1]?.length ?? 0);
   return gap.lte(quantity.times(`5e-${decimals + 1}`)) && gap.times(1000).lte(trade.amount);
 }

@@ -3,6 +3,7 @@ import { renderEbcdicPdf } from '../../../../../dev/documents/ebcdic';
 import { fixture, FIXTURES } from '../../../../../dev/documents/fixtures';
 import { toGrid, toPlainText } from '../../../../../dev/documents/markup';
 import { renderPdf, renderSheet } from '../../../../../dev/documents/render';
+import { scoreDocuments } from '../../../../../dev/documents/score';
 import { readFile, withoutDescriptions } from './support';
 
 describe.each(FIXTURES)('$name', ({ name, markup, expected }) => {
@@ -30,6 +31,11 @@ describe.each(FIXTURES)('$name', ({ name, markup, expected }) => {
     const read = await readFile('pdf', renderPdf(text, style));
     expect(withoutDescriptions(read)).toEqual(withoutDescriptions(expected));
   });
+});
+
+test('documents that each try one trait are read exactly, with no warning', async () => {
+  const scores = await scoreDocuments('traits');
+  expect(scores).toEqual(scores.map(({ name }) => ({ name, verdict: 'exact', unexpected: [] })));
 });
 
 describe('a broken text layer', () => {

@@ -122,7 +122,7 @@ test.each([
   ],
   [['THYAO;10;281,4', 'AAL;500;3,1'], ['symbol', 'quantity', 'unitPrice'], 'holdingList'],
   [
-    ['Gün;Kod;Adet;Fiyat', '14.12.2026;AAL;500;3,1'],
+    ['Gün;Kod;Kaç;Kaça', '14.12.2026;AAL;500;3,1'],
     ['date', 'symbol', 'quantity', 'unitPrice'],
     'fundTx',
   ],

@@ -1,6 +1,8 @@
 // What printing adds to a document: page numbers, footers, small print and wrapped cells.
 import { expect, test } from 'vitest';
 import { renderPdf } from '../../../../../dev/documents/render';
+import { readLines } from '../built-in';
+import { linesOfPages } from '../layout/lines';
 import { readFile, readText } from './support';
 
 const printed = (...lines) => readFile('pdf', renderPdf(lines.join('\n')));
@@ -83,4 +85,17 @@ test('a value level with the wrapped translation of its label is found', async (
     'Son Ödeme Tarihi /Due Date for\\nPayment | \\n17/12/2026'
   );
   expect(read).toContain('dueDate 2026-12-17');
+});
+
+test('a margin note that runs into a row does not hide its date', () => {
+  const run = (text, left, y, size = 8) => ({ text, left, right: left + 4 * text.length, y, size });
+  const page = [
+    run('Dönem İçi İşlemler', 60, 20),
+    run('Belge Numarası: 12', 15, 62, 5.5),
+    run('20.11.2026 ADA GİYİM', 60, 60),
+    run('100,00', 400, 60),
+  ];
+  expect(readLines(linesOfPages([page]), '2027-01-07').rows).toMatchObject([
+    { date: '2026-11-20', amount: 100 },
+  ]);
 });

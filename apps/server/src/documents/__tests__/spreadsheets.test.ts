@@ -124,3 +124,10 @@ test.each([
   ];
   expect(await readFile('sheet', renderSheet(grid))).toContain('warning rows_skipped 1');
 });
+
+test('true numbers do not make decimals of thousands that are stored as text', async () => {
+  const grid = [...fundSheet('AAL', 2, '4,050', '8,100'), ['02.12.2026', 'Alış', 'AAL', 2, 1.5, 3]];
+  expect(await readFile('sheet', renderSheet(grid))).toContain(
+    '2026-12-01 buy 2 AAL at 4050 = 8100 TRY'
+  );
+});

@@ -13,7 +13,7 @@ import { hasColumn, type Table } from '../layout/headers';
 import { groupWhile, type Cell } from '../layout/lines';
 import { inColumn, type PlacedLine } from '../layout/rows';
 import { withoutMarks } from './instalments';
-import { POINTS_ONLY, type CardRole } from './words';
+import { MARKED_AS_CREDIT, POINTS_ONLY, type CardRole } from './words';
 
 /** A table, with the habits of the bank that printed it. */
 export type CardTable = Table<CardRole> & { habits: Habits };
@@ -52,7 +52,10 @@ function byPosition(line: PlacedLine<CardRole>, table: CardTable, role: CardRole
   if (!figure) return undefined;
   const heading = table.columns.find((column) => column.role === role)?.folded ?? '';
   const currency = figure.unit ?? unitIn(heading) ?? unitIn(inColumn([line], 'currency').folded);
-  const sign = figure.sign === 'dash' ? 'minus' : figure.sign;
+  const sign =
+    figure.sign === 'dash' || MARKED_AS_CREDIT.test(folded.slice(figure.end))
+      ? 'minus'
+      : figure.sign;
   return { figure: { ...figure, sign }, cell, currency } satisfies Amount;
 }
 

@@ -73,7 +73,8 @@ const opensWith = (phrase: RegExp, { folded }: CardTableRow) => folded.search(ph
 const headerOf = (table?: CardTable) => table?.columns.map(({ role }) => role).join();
 
 /** Why a row with an amount and no date is not taken. */
-function whyUndated({ row, wording }: Entry, isOutsideRows: boolean): LeftOutReason {
+function whyUndated({ row, wording, kurus }: Entry, isOutsideRows: boolean): LeftOutReason {
+  if (kurus === 0) return 'no_amount';
   const hasBrokenDate = /^\d\S{4,10}$/.test(inColumn(row.lines, 'date').text);
   const isSummary = isOutsideRows || !wording || summaryTerms(row.folded).length > 0;
   return TOTAL.test(row.folded) || (isSummary && !hasBrokenDate)

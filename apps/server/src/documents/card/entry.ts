@@ -40,7 +40,7 @@ export type CardTableRow = Row<CardRole>;
 
 const NOT_THE_MERCHANT = pattern(
   'g'
-)`^[-t ]*\d\d:\d\d(?::\d\d)?|\){2,}|\d{4}\*+\d{0,4}|(?<![\d.,])\d[\d.,]* ${FOREIGN_UNIT}\b|\( *\)|pes\. taksit|\banapara\b`;
+)`^[-t ]*\d\d:\d\d(?::\d\d)?|\){2,}|\d{4}\*+\d{0,4}|(?<![\d.,])\d[\d.,]* ${FOREIGN_UNIT}\b|\( *\)|\bkur: [\d.,]+|pes\. taksit|\banapara\b`;
 
 function descriptionOf(row: CardTableRow, table: CardTable) {
   const hasOwnColumn = table.positioned && hasColumn(table, 'description') && row.date;

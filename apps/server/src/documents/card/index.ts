@@ -4,7 +4,7 @@ import { DocumentRefused } from '../job';
 import { findTables, hasColumn } from '../layout/headers';
 import { findLabelled } from '../layout/labels';
 import type { Line } from '../layout/lines';
-import type { Source } from '../source';
+import { OPENING_LINES, type Source } from '../source';
 import { withOneAmountColumn } from './amounts';
 import { cardNumbers } from './card-numbers';
 import { readCardRows } from './rows';
@@ -45,7 +45,12 @@ function typeOf(found: Candidates, opening: readonly Line[]): CardReading['docTy
     const isHeadline = saysMidPeriod && opening.indexOf(title) < 3;
     return isHeadline && (has('currentDebt') || !has('minPayment')) ? 'midPeriod' : 'cardStatement';
   }
-  return title && !saysMidPeriod && !has('currentDebt') ? 'cardStatement' : 'midPeriod';
+  const namesDebt = opening
+    .slice(0, OPENING_LINES)
+    .some(({ folded }) => summaryTerms(folded).some(({ key }) => key === 'periodDebt'));
+  return (title ?? namesDebt) && !saysMidPeriod && !has('currentDebt')
+    ? 'cardStatement'
+    : 'midPeriod';
 }
 
 export function readCardDocument(source: Source): CardReading | undefined {

@@ -14,8 +14,8 @@ const OF_PURCHASE = /[il]? ?s? ?lem[il ]?n/;
 /** 2. Taksit, 3.Tk */
 const NTH = pattern()`(?<!\d|\d[.,])(\d\d?) ?\. ?(?:${TAKSIT}|tk\b|(?=i?ade\b))`;
 const LAST = pattern()`\bson ${TAKSIT}`;
-/** 2/6 taksidi, Taksit 2 / 6, (2/6) */
-const WORDED_PAIR = pattern()`${PAIR} ?\.? ?${TAKSIT}|(?:${TAKSIT}:?|${OF_PURCHASE}) ?${PAIR}(?! ?\.? ?taks)|\(${PAIR}\)`;
+/** 2/6 taksidi, Taksit 2 / 6, (2/6), 2.Taksit/6 */
+const WORDED_PAIR = pattern()`${PAIR} ?\.? ?${TAKSIT}|(?:${TAKSIT}:?|${OF_PURCHASE}) ?${PAIR}(?! ?\.? ?taks)|\(${PAIR}\)|(?<![\d/.,])(\d\d?) ?\. ?${TAKSIT} ?\/ ?(\d\d?)(?![\d.,])`;
 /** A pair beside the amount. Shops that never close are called 7/24. */
 const BARE_PAIR = pattern()`(?<=${PRICED} |\d try )${PAIR}(?:,0)?|(?!7\/24)${PAIR}(?:,0)?(?= -? ?(?:${PRICED}|[\d,]+ (?:tl|try)))`;
 /** A pair that ends a description, unless it is a house number. */
@@ -49,7 +49,9 @@ export function blank(cell: Cell, marks: RegExp): Cell {
   return { ...cell, text, folded };
 }
 
-export const withoutMarks = (cell: Cell, habits: Habits) => blank(cell, marksOf(habits));
+/** Every mark but one has a number and something more, which most cells have not. */
+export const withoutMarks = (cell: Cell, habits: Habits) =>
+  blank(cell, /^(?:\D*|[-+]?[\d.,]+)$/.test(cell.text) ? LAST : marksOf(habits));
 
 const numbersOf = (mark: RegExp, folded: string) =>
   mark.exec(folded)?.slice(1).filter(Boolean).map(Number);

@@ -96,7 +96,8 @@ function settleBest(entries: Entry[], source: CardSource) {
     const settled = settle(entries, signs, source);
     if (!settled.gap) return settled;
   }
-  const likeliest = (candidates: Entry[]) => settle(candidates, conventions[0] ?? [], source);
+  const likeliest = (candidates: Entry[]) =>
+    settle(candidates, conventions.find((signs) => signs.includes('plus')) ?? [], source);
   const mayBeMisread = source.lines.some(isFromPicture);
   return likeliest(mayBeMisread ? mend(entries, (tried) => likeliest(tried).gap) : entries);
 }

@@ -14,7 +14,7 @@ import {
 } from '../layout/figures';
 import { valuesOf, type Labelled } from '../layout/labels';
 import { groupWhile, onOnePage, type Cell } from '../layout/lines';
-import type { SummaryKey } from './words';
+import { MARKED_AS_CREDIT, type SummaryKey } from './words';
 
 interface Found<Value> {
   value: Value;
@@ -51,8 +51,7 @@ function parseMoney(cell: Cell, { unit, values }: Labelled<SummaryKey>) {
     values.some(({ folded }) => THRESHOLD.test(folded));
   const currency = figure.unit ?? unit ?? LIRA;
   if (isProse || currency === GRAMS) return undefined;
-  const isCredit =
-    figure.sign === 'plus' || figure.sign === 'minus' || /^ ?\(?(a\)|alacak)/.test(rest);
+  const isCredit = figure.sign === 'plus' || figure.sign === 'minus' || MARKED_AS_CREDIT.test(rest);
   return {
     value: (isCredit ? 0 - kurus : kurus) / 100,
     currency,
@@ -125,9 +124,11 @@ const SAME_ON_EVERY_PAGE = ['periodDebt', 'minPayment', 'cutDate', 'dueDate'] as
 
 /** One figure that differs between pages may be misread. Two belong to another statement. */
 export function holdsSeveralStatements(labels: Labels, order: DateOrder) {
-  const [first, ...others] = groupWhile(labels, ({ values: [cell] }, { values: [above] }) =>
+  const pages = groupWhile(labels, ({ values: [cell] }, { values: [above] }) =>
     Boolean(cell && above && onOnePage(cell, above))
-  )
+  );
+  if (pages.length < 2) return false;
+  const [first, ...others] = pages
     .map((page) => summaryCandidates(page, order))
     .filter(({ periodDebt }) => periodDebt.length > 0);
   return others.some((other) => {

@@ -8,16 +8,18 @@ const CUT = [
   'hesap kesim(i)?( tarihi)?',
   '(ekstre )?kesim tarihi',
   '(ekstre(nizin)?|hesap özeti) tarihi',
+  'statement date',
 ];
-const DUE = ['son ödeme( tarihi| günü)?'];
+const DUE = ['son ödeme( tarihi| günü)?', '(payment )?due date'];
 const DEBT = ['(toplam )?dönem (sonu )?(borcu|borç tutarı)', 'hesap özeti (borcu|tutarı)'];
-const STATEMENT_DEBT = ['(toplam )?ekstre (borcu|tutarı)'];
+const STATEMENT_DEBT = ['(toplam )?ekstre (borcu|tutarı)', 'statement balance'];
 const MINIMUM = [
   'ödenmesi gereken asgari',
+  'minimum payment',
   '(ödenmesi gereken )?(asgari|minimum|min|en az) ((ödeme )?tutarı(/oranı)?|ödeme)',
 ];
 const LIMIT = ['(kredi kartı|kart) limiti', 'limitiniz'];
-const NEXT = '(bir )?(sonraki|gelecek)( ay(ın)?| dönem(in)?)?';
+const NEXT = '(bir )?(sonraki|gelecek|next)( ay(ın)?| dönem(in)?)?';
 const OTHER =
   '(önceki|geçen|kalan|kullanılabilir|ek kart|ek|sanal|ödenen|gecikmiş|müşteri|avans|çekme)( dönem| ay| toplam)?';
 
@@ -36,6 +38,7 @@ export const summaryTerms = vocabulary({
     '(bir )?(önceki|geçen) (dönem |ay )?(hesap özeti |hesap |ekstre )?(borcu|borç|bakiye(si)?)',
     '(önceki (dönemden|aydan) )?(devir|devreden)( edilen)?( tutar| bakiye(si)?| borç)?',
     'bir önceki dönem',
+    'previous balance',
   ],
   limit: LIMIT,
   totalLimit: ['toplam (kart |kredi )?limit(i)?'],
@@ -148,6 +151,8 @@ export const CARRIED_OVER = phrases([
 export const END_OF_ROWS = phrases(['genel toplam', 'oran(ı|ları)']);
 export const TOTAL = phrases(['toplam(ı)?', 'oran(ı|ları)?', 'faiz ve ücretler', 'ödemeler']);
 
+/** After an amount: "(A)" or "alacak". */
+export const MARKED_AS_CREDIT = /^ ?\(?(?:a\)|alacak)/;
 /** Wording that makes a row a payment even where nothing is signed. */
 export const CARD_PAYMENT = phrases([
   'ödemeniz için',
@@ -174,5 +179,5 @@ export const FEE = phrases([
 ]);
 
 export const MID_PERIOD_TITLE = phrases(['dönem içI']);
-export const STATEMENT_TITLE = phrases(['ekstre(si)?', 'hesap özeti']);
+export const STATEMENT_TITLE = phrases(['ekstre(si)?', 'hesap özeti', 'statement']);
 export const CARD_WORD = phrases(['kart(ı|ınıza)?', 'toplu ekstre', 'dönem içI', 'taksit']);

@@ -1,7 +1,9 @@
 import { read, SSF, type CellObject } from '@e965/xlsx';
+import type { DecimalMark } from '@kesedar/core/document';
 import { sumBy } from 'es-toolkit';
 import { unzipSync, type UnzipFileInfo } from 'fflate';
 import { DocumentRefused } from '../job';
+import { decimalMarkIn } from '../layout/style';
 import { numberAsText, type Grid } from './grid';
 
 const MAX_UNPACKED_BYTES = 40 * 1024 * 1024;
@@ -21,12 +23,19 @@ function assertSmallWorkbook(zip: Uint8Array) {
 }
 
 /** True dates and numbers are written out so that they can be read in only one way. */
-function textOf(cell: CellObject | undefined, date1904: boolean | undefined) {
+function textOf(cell: CellObject | undefined, date1904: boolean | undefined, mark: DecimalMark) {
   if (cell?.t === 'e') return '#N/A';
   if (cell?.t !== 'n' || typeof cell.v !== 'number' || !Number.isFinite(cell.v))
     return cell?.t === 's' ? String(cell.v) : '';
   const date = SSF.is_date(cell.z ?? '') && SSF.parse_date_code(cell.v, { date1904 });
-  return date ? `${date.y}-${date.m}-${date.d}` : numberAsText(cell.v);
+  return date ? `${date.y}-${date.m}-${date.d}` : numberAsText(cell.v).replace(',', mark);
+}
+
+/** True numbers follow the style of those stored as text. Among them, a text like 4,050 is thousands. */
+function markOfTexts(cells: readonly (CellObject | undefined)[]): DecimalMark {
+  const texts = cells.flatMap((cell) => (cell?.t === 's' ? String(cell.v) : []));
+  const { assumed, example } = decimalMarkIn(texts.join('\n'));
+  return example?.includes(',') ? '.' : assumed;
 }
 
 export function gridsOf(bytes: Uint8Array): Grid[] {
@@ -39,9 +48,11 @@ export function gridsOf(bytes: Uint8Array): Grid[] {
     cellHTML: false,
     cellFormula: false,
   });
-  return SheetNames.filter((_name, index) => !Workbook?.Sheets?.[index]?.Hidden).map((name) =>
-    (Sheets[name]?.['!data'] ?? []).map((row) =>
-      row.map((cell) => textOf(cell, Workbook?.WBProps?.date1904))
-    )
+  const sheets = SheetNames.filter((_name, index) => !Workbook?.Sheets?.[index]?.Hidden).map(
+    (name) => Sheets[name]?.['!data'] ?? []
+  );
+  const mark = markOfTexts(sheets.flat(2));
+  return sheets.map((rows) =>
+    rows.map((row) => row.map((cell) => textOf(cell, Workbook?.WBProps?.date1904, mark)))
   );
 }

@@ -11,6 +11,7 @@ import { burgan } from './burgan';
 import { denizbank } from './denizbank';
 import { dunyaKatilim } from './dunya-katilim';
 import { enpara } from './enpara';
+import { fibabanka } from './fibabanka';
 import { garanti } from './garanti';
 import { garantiYatirim } from './garanti-yatirim';
 import { halkbank } from './halkbank';
@@ -30,6 +31,7 @@ const KNOWN: readonly Issuer[] = [
   denizbank,
   dunyaKatilim,
   enpara,
+  fibabanka,
   garanti,
   garantiYatirim,
   halkbank,
@@ -54,6 +56,7 @@ export const ANY_ISSUER: Habits = {
   partMarks: KNOWN.flatMap(({ partMarks = [] }) => partMarks),
   notices: KNOWN.flatMap(({ notices = [] }) => notices),
   tradeWordings: KNOWN.flatMap(({ tradeWordings = [] }) => tradeWordings),
+  planColumns: KNOWN.flatMap(({ planColumns = [] }) => planColumns),
   feeWordings: KNOWN.flatMap(({ feeWordings = [] }) => feeWordings),
 };
 

@@ -56,6 +56,7 @@ export interface Figure extends Span {
 const LEADING_UNIT = /(?<![a-z])(?:tl|try|usd|eur|gbp|chf|jpy|[₺$€£]|xau|xag|gram|gr)(?![a-z])/;
 const BEFORE = pattern()`(?:(?<![a-z\d])[-+] ?|\+|(?<!\d ?|tl ?)\(-\) ?)?(?:${LEADING_UNIT}\.? ?[-+]?)?`;
 const DIGITS = /(?<![\d%]|\d[.,:/]|% )\d[\d.,]{0,24}(?<=\d)(?![.,:]?\d| ?%(?! ?\d)|\/\d)/;
+const KURUS = /[.,]\d\d$/;
 const TRAILING_SIGN = /[-+](?![a-z\d])| ?\([-+]\)| [-+]$/;
 const AFTER = pattern()`${TRAILING_SIGN}?(?: ?${UNIT}(?!\.\d)(?<![₺$€£](?=\d))${TRAILING_SIGN}?)?`;
 const FIGURE = pattern('g')`(${BEFORE})(${DIGITS})(,-)?(${AFTER})`;
@@ -75,7 +76,7 @@ export const findFigures = (folded: string): Figure[] =>
         meanings: meaningsOf(noKurus ? `${digits},00` : digits),
         sign: signOf(before, after),
         unit: unitIn(`${before} ${after}`),
-        hasKurus: Boolean(noKurus) || /[.,]\d\d$/.test(digits),
+        hasKurus: Boolean(noKurus) || KURUS.test(digits),
         ...spanOf(match),
       };
     })
@@ -87,8 +88,21 @@ const SPACED_THOUSANDS = pattern()`^[-+]?\d{1,3}(?:[ ']\d{3})+(?![\d%])`;
 export const closeThousands = (text: string) =>
   text.replace(SPACED_THOUSANDS, (number) => number.replace(/[ ']/g, ''));
 
-export const leadingFigure = (folded: string) =>
-  findFigures(closeThousands(folded)).find(({ start }) => start === 0);
+export function leadingFigure(folded: string): Figure | undefined {
+  if (!/\d/.test(folded)) return undefined;
+  // Most cells of a long list are a bare number.
+  const meanings = /^[\d.,]{0,24}\d$/.test(folded) ? meaningsOf(folded) : [];
+  return meanings.length > 0
+    ? {
+        digits: folded,
+        meanings,
+        sign: 'none',
+        hasKurus: KURUS.test(folded),
+        start: 0,
+        end: folded.length,
+      }
+    : findFigures(closeThousands(folded)).find(({ start }) => start === 0);
+}
 
 export const looksLikeMoney = ({ hasKurus, unit }: Figure) =>
   unit !== GRAMS && (hasKurus || unit !== undefined);

@@ -24,6 +24,9 @@ export interface TableKind<Role> {
 const MAX_HEADER_LINES = 5;
 const MAX_LISTED_COLUMNS = 14;
 
+/** No header holds one, though it may name a rate. */
+const HAS_NUMBER = /(?<!% ?)\d\d/;
+
 const lettersIn = (folded: string) => folded.replace(/\btl\b|[^a-z]/g, '').length;
 
 function canBeOneHeader(lines: Line[]) {
@@ -63,10 +66,11 @@ function asHeader<Role>(lines: Line[], { termsIn, isHeader }: TableKind<Role>) {
 }
 
 function headerAt<Role>(lines: readonly Line[], index: number, kind: TableKind<Role>) {
+  if (HAS_NUMBER.test(lines[index]?.text ?? '')) return undefined;
   const candidates = range(MAX_HEADER_LINES, 0, -1)
     .map((height) => lines.slice(index, index + height))
     .filter(
-      (window) => window.every(({ text }) => !/(?<!% ?)\d\d/.test(text)) && canBeOneHeader(window)
+      (window) => window.every(({ text }) => !HAS_NUMBER.test(text)) && canBeOneHeader(window)
     );
   // Some extractors give one cell a line.
   const listed = takeWhile(

@@ -52,6 +52,11 @@ function cellBeside(first: Cell, last: Cell, near: Cell[]) {
   return nearest && level.find((cell) => overlapOf(cell, nearest) > 0);
 }
 
+/** The English half of a bilingual label is no second label. */
+const isTranslation = (folded: string, start: number) =>
+  /\/[a-z ]*$/.test(folded.slice(0, start)) &&
+  /^(?:statement|payment|due|minimum pay|previous|next)/.test(folded.slice(start));
+
 /** The end of a bilingual label's English half, where it has wrapped. */
 function translationUnder(rest: Cell, next: Cell | undefined) {
   const isEnglish = next?.folded.split(' ').every((word) => ENGLISH_WORD.test(word));
@@ -133,7 +138,10 @@ export function findLabelled<Key>(lines: readonly Line[], termsIn: Vocabulary<Ke
       const stack = withWrapped(cell, near);
       const { folded } = joinCells(stack);
       const terms = termsIn(folded).filter(
-        ({ start }) => start >= (taken.get(cell) ?? 0) && start < cell.text.length
+        ({ start }) =>
+          start >= (taken.get(cell) ?? 0) &&
+          start < cell.text.length &&
+          !isTranslation(folded, start)
       );
       for (const [order, term] of terms.entries()) {
         let [last, end] = [cell, term.end];

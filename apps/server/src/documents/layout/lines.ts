@@ -1,6 +1,6 @@
 // Every kind of file becomes lines of positioned cells, and the reader knows nothing else.
 import { foldText } from '@kesedar/core/text';
-import { sortBy } from 'es-toolkit';
+import { negate, sortBy } from 'es-toolkit';
 
 export interface Extent {
   left: number;
@@ -36,16 +36,20 @@ const MAX_CELLS_IN_LINE = 60;
 const WORD_GAP = 0.55;
 export const WRAP_STEP = 1.7;
 
+const PLAIN_WORD = /^[\w.,/-]{0,40}$/;
+
 const tidy = (text: string) =>
-  text
-    .slice(0, MAX_CELL_LENGTH)
-    .normalize('NFKC')
-    .replace(/[\u2010-\u2015\u2212]/g, '-')
-    .replace(/[‘’`]/g, "'")
-    .replace(/×/g, 'x')
-    .replace(/\(cid:\d+\)|[^\t\n -~¡-ɏ₺€•]/g, '')
-    .replace(/\s+/g, ' ')
-    .trim();
+  PLAIN_WORD.test(text)
+    ? text
+    : text
+        .slice(0, MAX_CELL_LENGTH)
+        .normalize('NFKC')
+        .replace(/[\u2010-\u2015\u2212]/g, '-')
+        .replace(/[‘’`]/g, "'")
+        .replace(/×/g, 'x')
+        .replace(/\(cid:\d+\)|[^\t\n -~¡-ɏ₺€•]/g, '')
+        .replace(/\s+/g, ' ')
+        .trim();
 
 export const overlapOf = (one: Extent, other: Extent) =>
   Math.min(one.right, other.right) - Math.max(one.left, other.left);
@@ -128,6 +132,13 @@ function toPhrase(runs: Cell[]): Cell {
   return Object.assign(joinCells(runs), { text, folded: foldText(text) });
 }
 
+/** A note in the margin that runs into a row, or text struck twice to look bold. */
+function isOverprint(run: Cell, index: number, line: Cell[]) {
+  const next = line[index + 1];
+  if (!next || run.confidence !== undefined || overlapOf(run, next) < run.size) return false;
+  return run.size < 0.8 * next.size || run.text === next.text;
+}
+
 /** The lines of one page, from the top. */
 function toLines(runs: readonly Run[], top: number): Line[] {
   const cells = runs
@@ -144,7 +155,7 @@ function toLines(runs: readonly Run[], top: number): Line[] {
     (cell, _previous, [first = cell]) => cell.y - first.y < 0.35 * Math.max(cell.size, first.size)
   );
   return level.map((line) => {
-    const phrases = groupWhile(sortBy(line, ['left']), continuesPhrase)
+    const phrases = groupWhile(sortBy(line, ['left']).filter(negate(isOverprint)), continuesPhrase)
       .slice(0, MAX_CELLS_IN_LINE)
       .map(toPhrase);
     return { cells: phrases, number: 0, sheetRow: line[0]?.sheetRow, ...joinCells(phrases) };

@@ -40,6 +40,8 @@ export const joinRows = <Role>(rows: Row<Role>[]): Row<Role> => ({
   bills: rows.some(({ bills }) => bills),
 });
 
+export const isTotal = ({ folded }: Pick<Cell, 'folded'>) => /\b(?:toplami?|total)\b/.test(folded);
+
 /** A row that was not taken, as the reply lists it. */
 export const leaveOut = ({ lines }: { lines: Line[] }, reason: LeftOutReason): LeftOut => ({
   line: lines[0]?.number,
@@ -53,7 +55,9 @@ const MAX_ROW_LINES = 8;
 
 export function inColumn<Role>(lines: readonly PlacedLine<Role>[], wanted: Role) {
   const cells: Piece<Role>[] = [];
-  for (const { placed } of lines) cells.push(...placed.filter(({ role }) => role === wanted));
+  for (const { placed } of lines) {
+    for (const piece of placed) if (piece.role === wanted) cells.push(piece);
+  }
   return joinCells(cells.sort((one, other) => one.columnLeft - other.columnLeft));
 }
 

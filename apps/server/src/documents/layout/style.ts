@@ -40,7 +40,7 @@ function dateOrderIn(text: string, mayBeAmerican: boolean) {
   };
 }
 
-function decimalMarkIn(text: string, habit: DecimalMark | undefined) {
+export function decimalMarkIn(text: string, habit?: DecimalMark) {
   const numbers = text.replace(ANY_DATE, '');
   const [commas = 0, points = 0] = [COMMA_FOR_DECIMALS, POINT_FOR_DECIMALS].map(
     (proof) => numbers.match(proof)?.length

@@ -5,7 +5,7 @@ import { isUnclear } from '../doubt';
 import { findDates, toDay, withoutDates } from '../layout/dates';
 import { findFigures, kurusOf, leadingFigure, type Figure } from '../layout/figures';
 import { hasColumn, type Table } from '../layout/headers';
-import { inColumn, leaveOut, rowsOf, type Row } from '../layout/rows';
+import { inColumn, isTotal, leaveOut, rowsOf, type Row } from '../layout/rows';
 import type { Source } from '../source';
 import { PAID, type LoanRole } from './words';
 
@@ -43,7 +43,8 @@ function readRow(row: Row<LoanRole>, table: Table<LoanRole>, { dateOrder }: Sour
   const all = (wanted: LoanRole) =>
     figures.flatMap(({ role, value }) => (role === wanted ? (value ?? []) : []));
   const dates = findDates(row.folded);
-  const saysWhatIsPaid = hasColumn(table, 'paidOn') || hasColumn(table, 'status');
+  const saysWhatIsPaid =
+    dates.length > 1 || hasColumn(table, 'paidOn') || hasColumn(table, 'status');
   return {
     line: row.lines[0]?.number,
     no: all('no').find(Number.isInteger),
@@ -72,7 +73,7 @@ export function readSchedule(tables: readonly Table<LoanRole>[], source: Source)
       ({ text }) => /\d[.,]\d/.test(text) || /\d \d/.test(text)
     )) {
       const { no = rows.length + 1, dueDate, amount, ...parts } = readRow(row, table, source);
-      if (row.folded.includes('toplam') || (!amount && parts.balance === undefined && !row.date)) {
+      if (isTotal(row) || (!amount && parts.balance === undefined && !row.date)) {
         leftOut.push(leaveOut(row, 'not_a_transaction'));
       } else if (rows.length === 0 && parts.balance && (no === 0 || (!amount && !parts.interest))) {
         payout = { dueDate, ...parts };

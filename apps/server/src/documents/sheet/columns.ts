@@ -10,8 +10,8 @@ import {
 import { foldText } from '@kesedar/core/text';
 import { range } from 'es-toolkit';
 import { isBlank, type Grid } from '../extract/grid';
-import { leadingDate } from '../layout/dates';
-import { sideIn, tradeTerms, type TradeKey } from '../trade/words';
+import { LOOKS } from '../trade/columns';
+import { tradeTerms, type TradeKey } from '../trade/words';
 
 const ROWS_SEARCHED = 100;
 const SAMPLE_ROWS = 3;
@@ -44,20 +44,19 @@ const KNOWN_AS: Partial<Record<ColumnRole, TradeKey[]>> = {
   amount: ['totalCost', 'amount', 'total'],
 };
 
-const LOOKS: Partial<Record<ColumnRole, (text: string) => unknown>> = {
-  date: (text) => leadingDate(foldText(text)),
-  side: (text) => sideIn(foldText(text)),
-  symbol: (text) => /^(?!TRY|USD|EUR)[A-Z][A-Z\d]{2,4}$/.test(text),
-};
+const looksLike = (role: ColumnRole, text = '') =>
+  role in LOOKS && LOOKS[role as keyof typeof LOOKS]({ text, folded: foldText(text) });
 
 function guessColumns(headings: string[], samples: string[][]) {
-  const keys = headings.map((heading) => tradeTerms(foldText(heading))[0]?.key);
+  const keys = headings.map(
+    (heading): TradeKey | undefined => tradeTerms(foldText(heading))[0]?.key
+  );
   const columns: SheetColumns['columns'] = headings.map(() => null);
   for (const role of COLUMN_ROLES) {
     const column = [
       ...(KNOWN_AS[role] ?? [role]).map((key) => keys.indexOf(key)),
       columns.findIndex(
-        (taken, at) => !taken && samples.every((cells) => LOOKS[role]?.(cells[at] ?? ''))
+        (taken, at) => !taken && samples.every((cells) => looksLike(role, cells[at]))
       ),
     ].find((at) => at >= 0);
     if (column !== undefined) columns[column] = role;

@@ -43,7 +43,7 @@ function assetInCell({ text, folded }: Cell): Asset | undefined {
 }
 
 const NOT_A_CODE =
-  /^(?:fonu?|try|tl|usd|eur|emri|limit|piyasa|tefas|bist|yatirim|senedi|nakit|odemesi|al|ve|kar|zarar|durdur)$/;
+  /^(?:fonu?|try|tl|usd|eur|emri|limit|piyasa|tefas|bist|yatirim|senedi|nakit|odemesi|al|ve|x|kar|zarar|durdur)$/;
 
 /** The words of a row that are no date, number, side, status or label. */
 function ownWords({ text, folded }: Cell) {
@@ -75,7 +75,7 @@ export function securityInText(cell: Cell, comesFirst = false): Asset | undefine
   return words.length > 0 ? named(words.map(({ text }) => text).join(' ')) : undefined;
 }
 
-const BANKS_OWN_CODE = /(?<![\d.,:] ?)\b\d{3}(?= -? ?(?!adet|pay\b|lot)[a-z])/;
+const BANKS_OWN_CODE = /(?<![\d.,:] ?)\b\d{3}(?= -? ?(?!adet|pay\b|lot)[a-z]{2})/;
 
 /** `metal` is the one that the document's title names. */
 export function assetOf(row: Row<TradeKey>, table: Table<TradeKey>, metal?: Asset) {
@@ -83,10 +83,9 @@ export function assetOf(row: Row<TradeKey>, table: Table<TradeKey>, metal?: Asse
     const coded = assetInCell(inColumn(row.lines, 'symbol'));
     return coded?.symbol ? coded : (assetInCell(inColumn(row.lines, 'name')) ?? coded);
   }
-  const told =
-    table.positioned && hasColumn(table, 'description')
-      ? inColumn(row.lines, 'description')
-      : sliceCell(row, findDates(row.folded)[0]?.end ?? 0);
+  const told = table.positioned
+    ? inColumn(row.lines, hasColumn(table, 'description') ? 'description' : 'side')
+    : sliceCell(row, findDates(row.folded)[0]?.end ?? 0);
   const security = securityInText(told, hasColumn(table, 'symbol'));
   if (!/\bfon|talimat|\bhisse/.test(row.folded))
     return metalAsset(row.folded) ?? (security?.symbol ? security : (metal ?? security));

@@ -30,10 +30,12 @@ export function chargeTo(
   const trades = chargedAmong(sameDay, row);
   const { plainest } = printedIn(row, table, false);
   const money = findFigures(withoutDates(row.folded)).filter(looksLikeMoney);
-  const figure =
-    plainest.amount ??
-    plainest.total ??
-    (money.length === 1 && !hasColumn(table, 'otherNumber') ? money[0] : undefined);
+  // With no column of amounts, it is the debit before the balance, or else the row's only sum.
+  const [unplaced] =
+    money.length === 1 && !hasColumn(table, 'otherNumber')
+      ? money
+      : money.slice(-2, -1).filter(({ sign }) => sign === 'minus');
+  const figure = plainest.amount ?? plainest.total ?? unplaced;
   let charge = figure && kurusOf(figure);
   if (countsGrams || trades.length === 0) return 'cash';
   if (!charge) return figure?.hasKurus ? 'no_amount' : 'unreadable';

@@ -12,13 +12,14 @@ import { findDates, toDay, withoutDates } from '../layout/dates';
 import { findFigures } from '../layout/figures';
 import { hasColumn, type Table } from '../layout/headers';
 import { joinCells } from '../layout/lines';
-import { inColumn, leaveOut, rowsOf, type Row } from '../layout/rows';
+import { isTotal, leaveOut, type Row } from '../layout/rows';
 import type { Source } from '../source';
 import { assetOf, bankOf, currencyOf } from './assets';
+import { listsHoldings } from './columns';
 import { numberOf } from './numbers';
 import { figuresByRole } from './printed';
 import { wordedSide, wordingOf } from './row';
-import { isTotal, listsHoldings, tradeTables } from './tables';
+import { rowsWithQuantity, tradeTables } from './tables';
 import type { TradeKey } from './words';
 
 const factorBetween = (one: number, other: number) => Math.max(one / other, other / one);
@@ -57,18 +58,13 @@ function costOf(row: Row<TradeKey>, table: Table<TradeKey>, { decimalMark }: Sou
   };
 }
 
-export function readHoldings(tables: Table<TradeKey>[], source: Source) {
+function readHoldings(tables: Table<TradeKey>[], source: Source) {
   const held: { row: HoldingRow; doubtful?: boolean }[] = [];
   const leftOut: LeftOut[] = [];
   /** Rows with a date or a side are trades, under headings that are not known. */
   let trades = 0;
   for (const table of tables.filter(listsHoldings)) {
-    const rows = rowsOf(
-      table,
-      (line) => /\d/.test(table.positioned ? inColumn([line], 'quantity').text : line.text),
-      isTotal
-    );
-    for (const row of rows.filter(({ text }) => /\d/.test(text))) {
+    for (const row of rowsWithQuantity(table).filter(({ text }) => /\d/.test(text))) {
       const { doubtful, ...numbers } = costOf(row, table, source);
       const { data } = holdingRowSchema.safeParse({
         line: row.lines[0]?.number,
@@ -94,13 +90,17 @@ export function readHoldings(tables: Table<TradeKey>[], source: Source) {
   return { held: trades > 0 ? [] : held, leftOut };
 }
 
+/** An invoice or a payslip also lists codes and quantities. */
+const OF_INVESTMENTS =
+  /\b(?:hisse|fon|menkul|sembol|portfoy|varlik|yatirim|lot\b|maliyet|symbol|ticker|shares|portfolio|cost\b)/;
+
 export function readHoldingList(source: Source): HoldingListReading | undefined {
   const tables = tradeTables(source.lines);
-  // A shop's receipt also lists names and quantities.
-  const isAboutAssets = (table: Table<TradeKey>) =>
-    hasColumn(table, 'unitCost') || !table.columns.some(({ folded }) => folded.includes('urun'));
-  const { held, leftOut } = readHoldings(tables.filter(isAboutAssets), source);
   const opening = joinCells(tables[0]?.lines ?? []).folded;
+  const { held, leftOut } = readHoldings(
+    tables.filter(({ columns }) => OF_INVESTMENTS.test(`${opening} ${joinCells(columns).folded}`)),
+    source
+  );
   if (held.length === 0 || opening.includes('dekont')) return undefined;
   return {
     docType: 'holdingList',

@@ -2,16 +2,18 @@ import type { Asset, LeftOut, ReadingWarning, TradeReading } from '@kesedar/core
 import { uniqBy } from 'es-toolkit';
 import { hasColumn, type Table } from '../layout/headers';
 import { isFromSheet, pagesOf, type Line } from '../layout/lines';
-import { inColumn, rowsOf } from '../layout/rows';
+import { inColumn } from '../layout/rows';
 import type { Source } from '../source';
 import { assetOf } from './assets';
+import { listsHoldings } from './columns';
 import type { FoundEvent } from './events';
+import { readInvoice } from './invoice';
 import { readTradeList } from './list';
 import { isMetal } from './metals';
 import { nameFinder } from './names';
 import { readReceipt } from './receipt';
 import type { FoundTrade } from './row';
-import { listsHoldings, tradeTables } from './tables';
+import { rowsWithQuantity, tradeTables } from './tables';
 import { tradeTerms, type TradeKey } from './words';
 
 function toReading(
@@ -47,7 +49,7 @@ function addCodes(assets: Asset[], tables: Table<TradeKey>[]) {
   const nameless = assets.filter(({ symbol }) => !symbol);
   if (nameless.length === 0) return;
   const coded = tables.filter(listsHoldings).flatMap((table) =>
-    rowsOf(table, (line) => /\d/.test(inColumn([line], 'quantity').text)).flatMap((row) => {
+    rowsWithQuantity(table).flatMap((row) => {
       const symbol = assetOf(row, table)?.symbol;
       return symbol ? { symbol, name: inColumn(row.lines, 'name').text } : [];
     })
@@ -75,6 +77,8 @@ const isRowOfSheet = (line: Line) =>
 
 /** A file may hold a receipt on each page, or one receipt over two. */
 export function readReceipts(source: Source): TradeReading | undefined {
+  const invoice = readInvoice(source);
+  if (invoice) return toReading(invoice.trades, source, [], invoice.leftOut);
   if (source.lines.filter(isRowOfSheet).length > 1) return undefined;
   const each = pagesOf(source.lines).flatMap((lines) => readReceipt({ ...source, lines }) ?? []);
   const receipts = each.length > 1 ? each : [readReceipt(source) ?? each].flat();

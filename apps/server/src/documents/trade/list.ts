@@ -1,11 +1,13 @@
 // Trades in a table: a broker's statement, a bank's fund list, or rows inside an account list.
 import type { LeftOut, LeftOutReason, TradeRow } from '@kesedar/core/document';
+import { sortBy } from 'es-toolkit';
 import { findFigures } from '../layout/figures';
 import { hasColumn, type Table } from '../layout/headers';
 import { isFromSheet, joinCells } from '../layout/lines';
-import { inColumn, leaveOut, type Row } from '../layout/rows';
+import { inColumn, isTotal, leaveOut, type Row } from '../layout/rows';
 import type { Source } from '../source';
 import { chargeTo } from './charges';
+import { bySide, listsHoldings } from './columns';
 import { readEvent, type FoundEvent } from './events';
 import { metalAsset, metalIn } from './metals';
 import { findProduct } from './numbers';
@@ -17,7 +19,7 @@ import {
   type FoundTrade,
   type ListContext,
 } from './row';
-import { isTotal, listsHoldings, sectionOf, wholeRows } from './tables';
+import { sectionOf, wholeRows } from './tables';
 import { rowTerms, type TradeKey } from './words';
 
 /** What the rows above say about the next one. */
@@ -36,7 +38,7 @@ function whyUnread(
   const figures = findFigures(row.folded);
   if (row.date) {
     const namesAsset = metalIn(row.folded) ?? /\b(?:fon|hisse)/.test(row.folded);
-    if (isTradeTable || (hasSide && (namesAsset || findProduct(figures)))) return 'unreadable';
+    if (isTradeTable || (hasSide && namesAsset) || findProduct(figures)) return 'unreadable';
     return /\d[.,]\d\d(?![.\d])/.test(row.text) ? 'cash' : undefined;
   }
   if (figures.length === 0 || !(isTradeTable || hasSide)) return undefined;
@@ -53,6 +55,7 @@ function judge(
   context: ListContext
 ): FoundTrade | FoundEvent | LeftOutReason | 'charge' | undefined {
   const { table, habits } = context;
+  if (listsHoldings(table)) return /\d/.test(row.text) ? 'not_a_transaction' : undefined;
   const wording = wordingOf(row, table);
   const side = wordedSide(row, wording);
   if (!row.date) return whyUnread(row, table, side !== undefined);
@@ -67,7 +70,8 @@ function judge(
     trail.ordered = side;
     return 'pending';
   }
-  if (said.has('cash')) return 'cash';
+  const namesAsset = isTradeTable && side && /[a-z]/.test(inColumn(row.lines, 'symbol').folded);
+  if (trail.section === 'cash' || (said.has('cash') && !namesAsset)) return 'cash';
   // A trade's own row may mention its tax.
   const isTax = said.has('tax') && !(isTradeTable && side && findProduct(findFigures(row.folded)));
   if (isTax || habits.feeWordings?.some((fee) => fee.test(row.folded)))
@@ -87,6 +91,17 @@ function judge(
     readTrade(row, { side: side ?? implied, through }, context) ??
     whyUnread(row, table, (side ?? implied) !== undefined)
   );
+}
+
+/** In a table read once for each side, a row with no price at all is reported under the purchases. */
+const hasTradeOf = (side: TradeRow['side'], { lines }: Row<TradeKey>) =>
+  /[1-9]/.test(inColumn(lines, 'unitPrice').text) ||
+  (side === 'buy' && !/[1-9]/.test(inColumn(lines, 'otherSide').text));
+
+function sectionByColumns(table: Table<TradeKey>) {
+  const sum = table.columns.find(({ role }) => role === 'amount' || role === 'total');
+  if (sum?.folded.includes('temettu') && !hasColumn(table, 'side')) return 'dividend';
+  return hasColumn(table, 'side') && hasColumn(table, 'unitPrice') ? 'trades' : undefined;
 }
 
 /** People write a date once for all the rows of its day. */
@@ -111,8 +126,8 @@ export function readTradeList(tables: Table<TradeKey>[], source: Source) {
   const [trades, events, leftOut]: [FoundTrade[], FoundEvent[], LeftOut[]] = [[], [], []];
   const trail: Trail = {};
 
-  for (const table of tables) {
-    const rows = wholeRows(table);
+  for (const table of tables.flatMap(bySide)) {
+    const rows = wholeRows(table).filter((row) => !table.side || hasTradeOf(table.side, row));
     const context = {
       ...source,
       table,
@@ -122,7 +137,7 @@ export function readTradeList(tables: Table<TradeKey>[], source: Source) {
         !hasColumn(table, 'side') &&
         rows.some(({ lines }) => /^-\d/.test(inColumn(lines, 'quantity').text)),
     };
-    if (table.columns.some(({ folded }) => folded.includes('temettu'))) trail.section = 'dividend';
+    trail.section = sectionByColumns(table) ?? trail.section;
     /** The trades since the day changed, for which a later row may charge. */
     let sameDay: { day?: number; rows: TradeRow[] } = { rows: [] };
 
@@ -130,7 +145,7 @@ export function readTradeList(tables: Table<TradeKey>[], source: Source) {
       // A title is no section: an account list that is called "Hesap İşlemleri" may hold trades.
       const section = !row.date && table !== tables[0] && sectionOf(row);
       if (section) trail.section = section;
-      const found = section || listsHoldings(table) ? undefined : judge(row, trail, context);
+      const found = section ? undefined : judge(row, trail, context);
       if (!found) continue;
       if (row.date?.date !== sameDay.day) sameDay = { day: row.date?.date, rows: [] };
 
@@ -147,5 +162,5 @@ export function readTradeList(tables: Table<TradeKey>[], source: Source) {
       }
     }
   }
-  return { trades, events, leftOut };
+  return { trades: sortBy(trades, [({ row }) => row.line]), events, leftOut };
 }

@@ -20,7 +20,13 @@ export const isMetal = (symbol: string) => symbol === 'XAU' || symbol === 'XAG';
 const COIN = '( altın(ı)?| lira| ziynet| coin)';
 
 const pieceTerms = vocabulary({
-  'quarter-gold': ['çeyrek', 'quarter coin'],
+  'quarter-gold': [
+    `çeyrek${COIN}`,
+    'çeyrek (alış|satış|alım)(ı)?',
+    '(adet|yeni( tarihli)?) çeyrek',
+    '^çeyrek$',
+    'quarter coin',
+  ],
   'half-gold': [`yarım${COIN}`, '^yarIm$', 'half coin'],
   'full-gold': [`tam${COIN}`, 'full coin'],
   'quarter-gold-old': ['eski( tarihli)? çeyrek'],

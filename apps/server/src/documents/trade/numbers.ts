@@ -38,7 +38,8 @@ function* readingsOf(printed: PrintedTrade, isBuy: boolean, count: Meanings, mon
   const fee = printed.fees.reduce((sum, figure) => sum.plus(money(figure)[0] ?? 0), new Big(0));
   const beforeFee = (total: Decimal) => toDecimal(fee.times(isBuy ? -1 : 1).plus(total));
   const [gross, net] = [positive(money, printed.amount), positive(money, printed.total)];
-  for (const amount of orUnknown([...gross, ...[...net, ...gross].map(beforeFee), ...net]))
+  const lessFees = printed.fees.length > 0 ? [...net, ...gross].map(beforeFee) : [];
+  for (const amount of orUnknown([...gross, ...lessFees, ...net]))
     for (const quantity of orUnknown(positive(count, printed.quantity)))
       for (const unitPrice of orUnknown(positive(count, printed.unitPrice)))
         for (const triple of complete({ quantity, unitPrice, amount }))

@@ -36,7 +36,9 @@ function toPrinted(figures: Keyed[]): PrintedTrade {
 
 const byPosition = ({ lines }: Row<TradeKey>) =>
   lines.flatMap(({ placed }) =>
-    placed.map(({ role, folded }): Keyed => [role, leadingFigure(folded)])
+    placed
+      .filter(({ role }) => NUMERIC.has(role))
+      .map(({ role, folded }): Keyed => [role, leadingFigure(folded)])
   );
 
 /** In plain text the row ends with one number, or a dash, for each numeric column. */
@@ -59,10 +61,10 @@ export function inWords({ folded }: Cell): Keyed[] {
     ({ unit, start, end }) =>
       unit === GRAMS ||
       (folded[start - 1] === ' ' &&
-        /^ (?:adet|pay|lot)(?:x|\b)(?! ?adedi|:)/.test(folded.slice(end)))
+        /^ (?:(?:adet|pay|lot)(?:x|\b)(?! ?adedi|:)|[x@] ?\d)/.test(folded.slice(end)))
   );
   const times = figures.find(({ start }) =>
-    /(?:(?:adet|pay|lot) ?x|@) ?$/.test(folded.slice(0, start))
+    /(?:(?:adet|pay|lot|\d) ?x|@) ?$/.test(folded.slice(0, start))
   );
   return counted ? [['quantity', counted], ...labelled, ['unitPrice', times]] : labelled;
 }

@@ -118,7 +118,9 @@ export function readReceipt({ lines, decimalMark, dateOrder }: Source): FoundTra
     ...settled?.numbers,
     currency: (printed.amount ?? printed.total)?.unit ?? LIRA,
   });
-  if (!row || !settled) return undefined;
+  // A tariff or a firm can be called gold too, and has neither grams nor a rate.
+  const isUnweighed = unit === 'gram' && !printed.unitPrice && printed.quantity?.unit !== GRAMS;
+  if (!row || !settled || isUnweighed) return undefined;
 
   const isMiscounted =
     unit === 'piece'

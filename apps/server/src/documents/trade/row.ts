@@ -62,7 +62,7 @@ const filled = ({ lines }: Row<TradeKey>, ...roles: TradeKey[]) =>
 
 /** Some lists have a column for purchases and another for sales, or hold only purchases. */
 const sideByHeading = (row: Row<TradeKey>, { columns }: Table<TradeKey>) =>
-  [...filled(row, 'quantity'), ...filled(row, 'date')]
+  [...filled(row, 'quantity'), ...filled(row, 'unitPrice'), ...filled(row, 'date')]
     .map((piece) => sideIn(columns.find((column) => overlapOf(column, piece) > 0)?.folded ?? ''))
     .find(Boolean);
 
@@ -119,7 +119,7 @@ export function readTrade(
 ): FoundTrade | undefined {
   const { table, countsGrams, decimalMark, isSigned } = context;
   const has = (role: TradeKey) => hasColumn(table, role);
-  const worded = told.side ?? sideByHeading(row, table);
+  const worded = told.side ?? (has('side') || isSigned ? undefined : sideByHeading(row, table));
   const mayBeUnworded = has('quantity') && (has('symbol') || has('name')) && !has('side');
   if (!worded && !mayBeUnworded) return undefined;
   const { plainest, others } = printedIn(row, table, countsGrams);

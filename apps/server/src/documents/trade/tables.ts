@@ -1,35 +1,17 @@
 // The tables of a document of trades or holdings, cut into whole rows.
 import { takeWhile } from 'es-toolkit';
-import { findTables, hasColumn, type Table } from '../layout/headers';
+import { findTables, type Table } from '../layout/headers';
 import { WRAP_STEP, type Line } from '../layout/lines';
-import { joinRows, rowsOf, type Row } from '../layout/rows';
+import { inColumn, isTotal, joinRows, rowsOf, type Row } from '../layout/rows';
+import { withSettledColumns } from './columns';
 import { inWords } from './printed';
 import { sectionTerms, TRADE_TABLE, type TradeKey } from './words';
 
 /** Some extractors give one cell a line, so a row can run this long. */
 const MAX_ROW_PARTS = 14;
 
-/** Without a column for `role`, the first one for `standIn` does its work. */
-function withColumn(table: Table<TradeKey>, role: TradeKey, standIn: TradeKey): Table<TradeKey> {
-  const found = !hasColumn(table, role) && table.columns.find((column) => column.role === standIn);
-  const columns = table.columns.map((column) => (column === found ? { ...column, role } : column));
-  return { ...table, columns };
-}
-
-/** A table of what is held has no dates. */
-export const listsHoldings = (table: Table<TradeKey>) =>
-  table.columns.length > 0 && !hasColumn(table, 'date');
-
 export const tradeTables = (lines: readonly Line[]) =>
-  findTables(lines, TRADE_TABLE)
-    .map((table) => withColumn(table, 'date', 'otherDate'))
-    .map((table) =>
-      listsHoldings(table)
-        ? table
-        : withColumn(withColumn(table, 'unitPrice', 'unitCost'), 'amount', 'totalCost')
-    );
-
-export const isTotal = ({ folded }: Pick<Line, 'folded'>) => /\b(?:toplami?|total)\b/.test(folded);
+  findTables(lines, TRADE_TABLE).map(withSettledColumns);
 
 export const sectionOf = ({ folded }: Pick<Line, 'folded'>) =>
   /^[a-z]/.test(folded) ? sectionTerms(folded).find(({ start }) => start === 0)?.key : undefined;
@@ -53,3 +35,11 @@ export function wholeRows(table: Table<TradeKey>) {
   }
   return whole;
 }
+
+/** With no dates to go by, a row is what stands around one quantity. */
+export const rowsWithQuantity = (table: Table<TradeKey>) =>
+  rowsOf(
+    table,
+    (line) => /\d/.test(table.positioned ? inColumn([line], 'quantity').text : line.text),
+    isTotal
+  );

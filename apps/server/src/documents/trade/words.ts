@@ -16,7 +16,7 @@ export const tradeTerms = vocabulary({
     'settle(ment)? date',
   ],
   symbol: [
-    '(fon|hisse|menkul( kıymet)?|kıymet|varlık|enstrüman) kod(u)?',
+    '(fon|hisse|pay|borsa|menkul( kıymet)?|kıymet|varlık|enstrüman) kod(u)?',
     'sembol',
     'kod(u)?',
     'symbol',
@@ -24,8 +24,10 @@ export const tradeTerms = vocabulary({
     'code',
   ],
   name: [
-    '(fon|hisse( senedi)?|menkul( kıymet)?|kıymet|varlık|enstrüman|ürün|maden)( adı| ünvanı| cinsi)?',
+    '(fon|hisse( senedi)?|menkul( kıymet)?|kıymet|varlık|enstrüman|şirket|ürün|maden)( adı| ünvanı| cinsi)?',
     '(sermaye piyasası|yatırım) aracı',
+    'mal/hizmet',
+    'cins(i)?',
     '(stock|fund|security|instrument|asset)( name)?',
   ],
   description: ['(işlem )?(açıklama(sı)?|detay(ı)?)', 'description'],
@@ -69,19 +71,22 @@ export const tradeTerms = vocabulary({
   amount: [
     '(işlem |gerçekleşen |brüt |(brüt )?temettü |tl |alış |satış )?tutar(ı)?',
     '(tl|try) karşılığı',
+    '(işlem )?hac(im|mi)',
+    'mal/hizmet tutarI',
     '(gross )?amount',
+    'proceeds',
   ],
   total: [
     '(genel )?toplam( işlem)?( tutar(ı)?)?',
-    '(net( temettü)?|ödenen|tahsil edilen|hesaba geçen|hesaptan çekilen) tutar(ı)?',
+    '(net( temettü)?|ödenen|ödenecek|tahsil edilen|hesaba geçen|hesaptan çekilen) tutar(ı)?',
     'total( amount)?',
     'net amount',
   ],
   fee: [
-    '(işlem |toplam )?(ücret(i)?|komisyon(u)?|masraf(ı)?)( tutarI)?',
+    '(işlem |toplam )?(ücret(i)?|komisyon(u)?|kurtaj|masraf(ı)?)( tutarI)?',
     '(bsmv|kmv|kdv|stopaj|vergi|işçilik|kambiyo( muameleleri| gider)? vergisi)( tutarI)?',
     'fee(s)?',
-    'commission',
+    'comm(ission)?(s)?(/fee)?',
     'tax',
   ],
   unitCost: [
@@ -102,16 +107,17 @@ export const tradeTerms = vocabulary({
   ],
   debited: ['(borçlu|borçlandırılan|borçlanan|çekilen|gönderen|kaynak|çıkış) hesa(p|bı)'],
   credited: ['(alacaklı|alacaklandırılan|yatırılan|alıcı|hedef|giriş) hesa(p|bı)'],
-  note: ['not(lar|e|es)?'],
+  ledger: ['borç', 'alacak'],
+  note: ['not(lar|e|es)?', 'yorum', 'comment(s)?'],
   other: ['(işlem|emir|fiş|sıra|referans|hesap) (no|numarası)', '(işlem )?saat(i)?'],
 });
-export type TradeKey = ReturnType<typeof tradeTerms>[number]['key'];
+export type TradeKey = ReturnType<typeof tradeTerms>[number]['key'] | 'otherSide';
 
 export const TRADE_TABLE: TableKind<TradeKey> = {
   termsIn: tradeTerms,
   isHeader: (has) =>
     has('date') || has('otherDate')
-      ? has('amount') || has('total') || has('quantity')
+      ? has('amount') || has('total') || has('ledger') || has('quantity')
       : has('quantity') && (has('symbol') || has('name')),
 };
 
