@@ -15,11 +15,14 @@ const stepOf = (decimals: number) => POWERS[SCALE - decimals] as Fixed;
 
 export const ONE = stepOf(0);
 
+/** A double holds 15 digits exactly, and reading through one is the faster way. */
+const integerOf = (digits: string) => BigInt(digits.length <= 15 ? Number(digits) : digits);
+
 export function parseFixed(value: Decimal | number): Fixed {
   const text = typeof value === 'number' ? toDecimal(value) : value;
   const point = text.indexOf('.');
-  if (point < 0) return BigInt(text) * ONE;
-  return BigInt(text.slice(0, point) + text.slice(point + 1)) * stepOf(text.length - point - 1);
+  if (point < 0) return integerOf(text) * ONE;
+  return integerOf(text.slice(0, point) + text.slice(point + 1)) * stepOf(text.length - point - 1);
 }
 
 export const multiply = (a: Fixed, b: Fixed): Fixed => (a * b) / ONE;

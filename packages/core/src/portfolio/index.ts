@@ -11,7 +11,6 @@ export * from './holding-forms';
 export * from './holding-keys';
 export * from './holding-kinds';
 export * from './insights';
-export type { Step } from './ledger';
 export * from './pending';
 export * from './places';
 export * from './positions';
@@ -29,7 +28,6 @@ export {
   hasPendingValue,
   kindOf,
   TRANSACTION_RULES,
-  transactionRulesOf,
 } from './transaction-kinds';
 export * from './valuation';
 export type { ValuedHolding } from './valued-holding';

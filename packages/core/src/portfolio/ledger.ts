@@ -25,26 +25,27 @@ export interface Step {
   realised: Amounts;
 }
 
-/** Units on their way into or out of a holding. */
-interface Parcel {
-  quantity: Fixed;
-  cost: Amounts;
-  lots: readonly Lot[];
-}
-
 /** One holding while it is replayed: a moving average in each currency. */
 export class Ledger {
   /** Oldest first. */
   readonly steps: Step[] = [];
   /** Those that its units went through, here or where they came from. */
   readonly splits: Transaction[] = [];
-  /** Oldest first. */
+  /** Oldest first, and true only after `settleLots`. */
   lots: Lot[] = [];
   quantity = 0n;
   cost = NOTHING;
   realised = NOTHING;
   /** How many units left without being held. */
   oversold = 0n;
+  /** Units that have left but are still in `lots`. Taking them out together saves a division a sale. */
+  private unsettled = 0n;
+
+  settleLots() {
+    const gone = takeOldest(this.lots, this.unsettled);
+    this.unsettled = 0n;
+    return gone;
+  }
 
   acquire({ date }: Transaction, quantity: Fixed, cost: Amounts) {
     this.quantity += quantity;
@@ -52,24 +53,25 @@ export class Ledger {
     this.lots.push({ date, quantity, liraCost: cost.TRY });
   }
 
-  /** Takes in units that another holding released, with their cost and purchase dates. */
-  receive({ quantity, cost, lots }: Parcel) {
-    this.quantity += quantity;
-    this.cost = addAmounts(this.cost, cost);
-    this.lots = sortBy([...this.lots, ...lots], ['date']);
+  /** Moves units to another holding, with their cost and purchase dates. */
+  moveTo(other: Ledger, quantity: Fixed) {
+    this.settleLots();
+    other.settleLots();
+    other.quantity += quantity;
+    other.cost = addAmounts(other.cost, this.release(quantity));
+    other.lots = sortBy([...other.lots, ...this.settleLots()], ['date']);
   }
 
-  /** Gives up units at the average cost. */
-  release(quantity: Fixed): Parcel {
+  /** Gives up units and gives what they cost at the average. */
+  release(quantity: Fixed): Amounts {
     const held = this.quantity > 0n ? this.quantity : 0n;
     const before = this.cost;
-    const lots = takeOldest(this.lots, quantity);
     this.quantity -= quantity;
     if (quantity >= held) {
       this.oversold += quantity - held;
       this.cost = NOTHING;
-      this.lots = [];
-      return { quantity, cost: before, lots };
+      this.unsettled += held;
+      return before;
     }
     const { TRY, USD, EUR } = before;
     const cost = {
@@ -78,11 +80,13 @@ export class Ledger {
       EUR: EUR && (EUR * quantity) / held,
     };
     this.cost = subtractAmounts(before, cost);
-    return { quantity, cost, lots };
+    this.unsettled += quantity;
+    return cost;
   }
 
   /** The same cost and purchases, counted in more or fewer units. */
   recount(quantity: Fixed) {
+    this.settleLots();
     const before = this.quantity;
     this.quantity = roundFixed(quantity, MAX_DECIMALS);
     if (before > 0n)

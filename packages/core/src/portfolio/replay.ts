@@ -32,6 +32,7 @@ export function replay(transactions: readonly Transaction[]): ReadonlyMap<string
   const ordered = withoutRepeats(transactions).sort((a, b) => byReplayOrder(a, b, firstDay));
   for (const transaction of ordered)
     transactionRulesOf(transaction).apply(transaction, ledgerOf(transaction.holdingId), ledgerOf);
+  for (const ledger of ledgers.values()) ledger.settleLots();
   return ledgers;
 }
 

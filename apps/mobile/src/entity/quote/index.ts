@@ -1,6 +1,6 @@
 export { fetchDayRates, historyQuery, stockActionsQuery } from './api/past';
 export { recallQuotes, refreshPrices } from './api/quotes';
-export { digitsOf, EVERY_RANGE } from './model/appearance';
+export { arrowOf, digitsOf, EVERY_RANGE } from './model/appearance';
 export { instrumentNames } from './model/names';
 export { useCatalogue, useInstrumentNames } from './model/useCatalogue';
 export { useDailyCloses } from './model/useDailyCloses';
@@ -14,4 +14,3 @@ export { PriceChart } from './ui/PriceChart';
 export { PriceStatus } from './ui/PriceStatus';
 export { QuoteChange } from './ui/QuoteChange';
 export { QuoteRunner } from './ui/QuoteRunner';
-export { arrowOf, TrendArrow } from './ui/TrendArrow';

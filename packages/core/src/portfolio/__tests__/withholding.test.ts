@@ -1,3 +1,5 @@
+import { sortBy, sumBy } from 'es-toolkit';
+import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { isEquityHeavy, saleProceedsOf } from '..';
 import { bookOf, buy, move, sell, submitted, valued } from './story';
@@ -55,4 +57,47 @@ it('is proposed on a sale, for the units sold', () => {
     terms: { fee: '135' },
     outcome: { net: '7065' },
   });
+});
+
+it('equals a queue of single units, through any buys, sales and transfers', () => {
+  const RATES = {
+    '2024-03-01': 0,
+    '2024-06-01': 7.5,
+    '2024-12-01': 10,
+    '2025-03-01': 15,
+    '2025-09-01': 17.5,
+  };
+  const places = [FUND, { ...FUND, bank: 'akbank' }];
+  const events = fc.array(
+    fc.record({
+      what: fc.constantFrom('buy', 'buy', 'sell', 'move'),
+      date: fc.constantFrom(...Object.keys(RATES)),
+      place: fc.nat(1),
+      count: fc.integer({ min: 1, max: 30 }),
+      price: fc.constantFrom(1, 2.6, 4),
+    }),
+    { maxLength: 20, size: 'max' }
+  );
+  fc.assert(
+    fc.property(events, (list) => {
+      const queues = [[], []];
+      const trades = sortBy(list, ['date']).flatMap(({ what, date, place, count, price }) => {
+        const where = { holding: places[place], date };
+        if (what === 'buy') {
+          queues[place].push(...Array(count).fill({ date, price }));
+          return buy(String(count), String(price), where);
+        }
+        const units = queues[place].splice(0, count);
+        if (units.length === 0) return [];
+        if (what === 'sell') return sell(String(units.length), '3', where);
+        queues[1 - place] = sortBy([...queues[1 - place], ...units], ['date']);
+        return move(String(units.length), places[place], places[1 - place], { date });
+      });
+      const tax = sumBy(
+        queues.flat(),
+        ({ date, price }) => (Math.max(0, 3 - price) * RATES[date]) / 100
+      );
+      expect(Number(proceeds(bookOf(...trades))?.withholding ?? 0)).toBeCloseTo(tax, 6);
+    })
+  );
 });

@@ -41,7 +41,7 @@ export const split: TransactionRules = {
     ledger.splits.push(transaction);
     // A reverse split can round a speck down to nothing, and its cost is then lost.
     if (ledger.quantity !== 0n) return ledger.record(transaction);
-    ledger.record(transaction, NOTHING, subtractAmounts(NOTHING, ledger.release(0n).cost));
+    ledger.record(transaction, NOTHING, subtractAmounts(NOTHING, ledger.release(0n)));
   },
 };
 

@@ -63,8 +63,8 @@ export const close: TransactionRules = {
     .extend({ interest: interestField })
     .transform((fields) => ({ ...fields, side: 'close' as const })),
   apply(transaction, ledger) {
-    const { quantity, cost } = ledger.release(principalIn(ledger));
-    const proceeds = atDayRates(quantity + interestOf(transaction), transaction);
-    ledger.record(transaction, proceeds, subtractAmounts(proceeds, cost));
+    const principal = principalIn(ledger);
+    const proceeds = atDayRates(principal + interestOf(transaction), transaction);
+    ledger.record(transaction, proceeds, subtractAmounts(proceeds, ledger.release(principal)));
   },
 };

@@ -17,7 +17,7 @@ export const acquiringAt = (costOf: Pricing) => (transaction: Transaction, ledge
 export const releasingAt = (proceedsOf: Pricing) => (transaction: Transaction, ledger: Ledger) => {
   const units = unitsOf(transaction);
   const proceeds = proceedsOf(transaction, units);
-  ledger.record(transaction, proceeds, subtractAmounts(proceeds, ledger.release(units).cost));
+  ledger.record(transaction, proceeds, subtractAmounts(proceeds, ledger.release(units)));
 };
 
 const tradeFields = (side: 'buy' | 'sell') =>

@@ -27,7 +27,7 @@ export const transfer: TransactionRules = {
   apply(transaction, source, ledgerOf) {
     const destination = ledgerOf(transaction.toHoldingId ?? transaction.holdingId);
     if (destination === source) return source.record(transaction);
-    destination.receive(source.release(unitsOf(transaction)));
+    source.moveTo(destination, unitsOf(transaction));
     destination.splits.push(...differenceBy(source.splits, destination.splits, ({ date }) => date));
     source.record(transaction);
     destination.record(transaction);

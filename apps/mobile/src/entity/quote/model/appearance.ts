@@ -1,4 +1,5 @@
-import { bankOf, instrumentOf, metalOf, unitOf } from '@kesedar/core/market';
+import type { Quote } from '@kesedar/core/api';
+import { bankOf, instrumentOf, metalOf, trendOf, unitOf } from '@kesedar/core/market';
 import type { Tint } from '~/shared/theme';
 import type { ChartTone, IconName } from '~/shared/ui';
 
@@ -29,5 +30,7 @@ const DECIMALS = { money: 4, gram: 2, ounce: 2, piece: 0, share: 2, unit: 6 };
 
 /** As many decimals as that market quotes. */
 export const digitsOf = (id: string) => ({ decimals: DECIMALS[unitOf(id)] });
+
+export const arrowOf = (quote: Quote) => ['↓', '', '↑'][trendOf(quote) + 1];
 
 export const EVERY_RANGE = ['1D', '1W', '1M', '1Y', '5Y'] as const;

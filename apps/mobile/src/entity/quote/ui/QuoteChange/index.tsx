@@ -8,7 +8,7 @@ import { useToday } from '~/shared/lib';
 import { toneOfChange } from '~/shared/theme';
 import { Span } from '~/shared/ui';
 import { useIsStale } from '../../model/useQuotes';
-import { arrowOf } from '../TrendArrow';
+import { arrowOf } from '../../model/appearance';
 
 /** Goes inside a Text: "↑ 0.74%", with the day of an earlier close, or else a stale price's time. */
 export function QuoteChange({ quote }: { quote: Quote }) {
