@@ -66,8 +66,7 @@ export const fundsFile = (bought) =>
 export const fixtureFile = (name) =>
   fileOf(`${name}.pdf`, renderPdf(fixture(name).markup, { fontSize: 7 }));
 
-export const csvFile = (rows) =>
-  fileOf('tablo.csv', rows.map((cells) => cells.join(';')).join('\r\n'));
+const csvFile = (rows) => fileOf('tablo.csv', rows.map((cells) => cells.join(';')).join('\r\n'));
 
 /** Seven rows in four accounts, then any more. */
 export const historyFile = (...rows) =>

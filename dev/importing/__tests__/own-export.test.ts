@@ -103,6 +103,7 @@ test('the constructed portfolio has every kind of holding and transaction', () =
 test.each([
   ['in English', Buffer.from(toCsv(sheetIn('en')))],
   ['in Turkish', Buffer.from(toCsv(sheetIn('tr')))],
+  ['with grouped thousands', Buffer.from(toCsv(sheetIn('tr')).replace(';22146;', ';22.146;'))],
   ['as UTF-16', Buffer.from(toCsv(sheetIn('tr')), 'utf16le')],
   ['as a workbook', renderSheet(sheetIn('tr').map((cells) => cells.map(asExcelHas)))],
 ])('saved %s, it gives an empty app the same figures and adds nothing twice', async (_, bytes) => {

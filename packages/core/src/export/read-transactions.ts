@@ -43,13 +43,18 @@ function dayOf(text: string | undefined) {
   return parts?.map((part) => part.padStart(2, '0')).join('-');
 }
 
+const PLAIN_NUMBER = /^\d{1,20}\.?\d{0,20}$|^\d\.?\d{0,20}e[-+]?\d\d?$/i;
+
+/** Excel may have grouped the thousands, or written a small number with a power. */
+function figureOf(text: string | undefined, hasDecimalCommas: boolean) {
+  if (!text) return undefined;
+  const isGrouped = hasDecimalCommas && /^[1-9]\d{0,2}\./.test(text);
+  const plain = (isGrouped ? text.replace(/\.(?=\d{3}\b)/g, '') : text).replace(',', '.');
+  return PLAIN_NUMBER.test(plain) ? toDecimal(plain) : plain;
+}
+
 function rowOf(cell: (column: Column) => string | undefined, hasDecimalCommas: boolean) {
-  function figure(column: Column) {
-    const text = cell(column);
-    const isGrouped = hasDecimalCommas && /^[1-9]\d{0,2}(\.\d{3})+(,|$)/.test(text ?? '');
-    const plain = (isGrouped ? text?.replaceAll('.', '') : text)?.replace(',', '.');
-    return plain && /^\d+\.?\d*(e[-+]?\d\d?)?$/i.test(plain) ? toDecimal(plain) : plain;
-  }
+  const figure = (column: Column) => figureOf(cell(column), hasDecimalCommas);
   const kind = keyOf(KINDS, cell('kind'));
   if (!kind || !NEEDS[kind].every((columns) => columns.some(cell))) return undefined;
 

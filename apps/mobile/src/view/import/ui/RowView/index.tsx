@@ -10,8 +10,9 @@ export function RowView() {
   const { t } = useTranslation('imports');
   const index = Number(useLocalSearchParams<{ index?: string }>().index);
   const draft = useDraft();
-  const RowForm = draft && DOCUMENT_DISPLAYS[draft.reading.docType].RowForm;
-  if (!draft || !RowForm) return <MissingScreen />;
+  if (!draft) return <MissingScreen />;
+  const { RowForm } = DOCUMENT_DISPLAYS[draft.reading.docType];
+  if (!RowForm) return <MissingScreen />;
 
   const edited = draft.lines[index]?.row;
   return (
