@@ -7,6 +7,7 @@ import { overdraftDrawSchema, overdraftInterestSchema, overdraftSchema } from '.
 import { personDebtSchema, personRepaymentSchema } from '../person';
 import { holdingSchema, portfolioSnapshotSchema, transactionSchema } from '../portfolio';
 import { paymentSchema, type Entity, type FieldsOf, type RecordSchemas } from '../record';
+import { moneyInHandSchema, regularChangeSchema, regularSchema } from '../regular';
 
 export const RECORD_SCHEMAS: RecordSchemas = {
   Holding: holdingSchema,
@@ -25,6 +26,9 @@ export const RECORD_SCHEMAS: RecordSchemas = {
   PersonRepayment: personRepaymentSchema,
   Asset: assetSchema,
   AssetEstimate: assetEstimateSchema,
+  Regular: regularSchema,
+  RegularChange: regularChangeSchema,
+  MoneyInHand: moneyInHandSchema,
   PriceAlert: priceAlertSchema,
   ImportBatch: importBatchSchema,
   PortfolioSnapshot: portfolioSnapshotSchema,
@@ -48,6 +52,9 @@ export const PARENT_FIELDS: { [E in Entity]: readonly (keyof FieldsOf<E>)[] } = 
   PersonRepayment: ['debtId'],
   Asset: [],
   AssetEstimate: ['assetId'],
+  Regular: [],
+  RegularChange: ['regularId'],
+  MoneyInHand: [],
   PriceAlert: [],
   ImportBatch: [],
   PortfolioSnapshot: [],

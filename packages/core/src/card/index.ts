@@ -1,5 +1,6 @@
 export * from './account';
 export * from './adjustments';
+export * from './ahead';
 export * from './arrears';
 export * from './billing';
 export * from './card-form';

@@ -2,17 +2,33 @@ import { clamp } from 'es-toolkit';
 import { daysBetween } from '../calendar';
 import { taxedInterest, type Kurus } from '../money';
 import { CARD_INTEREST, INTEREST_TAXES, ruleOn } from '../regulation';
-import type { Statements } from './statements';
+import type { StatementSummary } from './statements';
+
+interface Carrying {
+  closed: Kurus;
+  minimumLeft: Kurus;
+  closedStatement: Pick<StatementSummary, 'cutDate' | 'payBy' | 'amount'>;
+  openStatement: Pick<StatementSummary, 'cutDate'>;
+}
+
+/** The highest rates that a statement of this size may bear, and the day they date from. */
+export function cardInterestTier({
+  cutDate,
+  amount,
+}: Pick<StatementSummary, 'cutDate' | 'amount'>) {
+  const { tiers, from } = ruleOn(CARD_INTEREST, cutDate);
+  const tier = tiers.find(({ upToDebt = Infinity }) => amount <= upToDebt);
+  return tier && { contractual: tier.contractual, late: tier.late, from };
+}
 
 /**
  * What the next statement would add, at the legal ceiling, if only this much more were paid.
  * The unpaid part accrues from cut to cut; an unpaid minimum bears the late rate once it is late.
  */
-export function estimateCardInterest(ledger: Statements & { minimumLeft: Kurus }, paying: Kurus) {
+export function estimateCardInterest(ledger: Carrying, paying: Kurus) {
   const { closed, minimumLeft, closedStatement, openStatement } = ledger;
-  const { cutDate, payBy, amount } = closedStatement;
-  const { tiers, from } = ruleOn(CARD_INTEREST, cutDate);
-  const tier = tiers.find(({ upToDebt = Infinity }) => amount <= upToDebt);
+  const { cutDate, payBy } = closedStatement;
+  const tier = cardInterestTier(closedStatement);
   const unpaid = closed - paying;
   if (!tier || unpaid <= 0) return undefined;
 
@@ -31,7 +47,7 @@ export function estimateCardInterest(ledger: Statements & { minimumLeft: Kurus }
     unpaid,
     belowMinimum,
     monthlyRate: tier.contractual,
-    from,
+    from: tier.from,
     days,
     interest,
     taxes,

@@ -35,16 +35,24 @@ export function bearsInterest(spend: PartTerms) {
   return spend.amount > 0 && (given ? sum(given) > spend.amount : Boolean(spend.monthlyRate));
 }
 
-/** The monthly percentage, before taxes, at which these parts repay the principal. */
-function impliedRate({ amount, date }: PartTerms, parts: readonly Kurus[]): Decimal {
+/** What monthly parts are worth a month before the first, at a rate given as a fraction. */
+export const presentValue = (parts: readonly Kurus[], rate: number) =>
+  parts.reduceRight((later, part) => (later + part) / (1 + rate), 0);
+
+/** The monthly rate, as a fraction, at which these parts repay an amount. It is never below zero. */
+export function rateOfParts(amount: Kurus, parts: readonly Kurus[]) {
   let [low, high] = [0, sum(parts) / amount];
   for (let step = 0; step < HALVINGS; step += 1) {
     const rate = (low + high) / 2;
-    const worth = parts.reduceRight((later, part) => (later + part) / (1 + rate), 0);
-    [low, high] = worth > amount ? [rate, high] : [low, rate];
+    [low, high] = presentValue(parts, rate) > amount ? [rate, high] : [low, rate];
   }
+  return low;
+}
+
+/** The monthly percentage, before taxes, at which these parts repay the principal. */
+function impliedRate({ amount, date }: PartTerms, parts: readonly Kurus[]): Decimal {
   const { kkdf, bsmv } = ruleOn(INTEREST_TAXES, date);
-  return toDecimal((low * 100 * 100) / (100 + Number(kkdf) + Number(bsmv)));
+  return toDecimal((rateOfParts(amount, parts) * 100 * 100) / (100 + Number(kkdf) + Number(bsmv)));
 }
 
 /** The rate of a plan that bears interest, as banks quote it. */

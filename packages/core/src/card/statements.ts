@@ -95,7 +95,11 @@ export function drawStatements(account: DatedAccount) {
   }
 
   /** A restructured part, like a foreign balance, is due in full. */
-  function estimatedMinimum({ period, cutDate, amount }: StatementSummary) {
+  function estimatedMinimum({
+    period,
+    cutDate,
+    amount,
+  }: Pick<StatementSummary, 'period' | 'cutDate' | 'amount'>) {
     const debt = Math.max(0, amount);
     const inFull = currency ? debt : Math.min(debt, restructured.of(period));
     const { limit } = calendar.earlierTermsIn(period) ?? card;

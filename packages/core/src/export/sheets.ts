@@ -27,6 +27,10 @@ const REPORTS = {
   ],
   people: ['Date;Person;Kind;Amount;Unit;Due date;Note', 'Tarih;Kişi;Tür;Miktar;Birim;Vade;Not'],
   assets: ['Date;Asset;Kind;Value;State’s share', 'Tarih;Varlık;Tür;Değer;Devlet katkısı'],
+  regulars: [
+    'Name;Kind;Amount;Date;Day of the month;Month of the year;Until;Card',
+    'Ad;Tür;Tutar;Tarih;Ayın günü;Yılın ayı;Bitiş;Kart',
+  ],
 } as const satisfies Words<string>;
 
 export type ReportName = keyof typeof REPORTS;
@@ -50,6 +54,9 @@ const SHEET_OF: Record<Entity, SheetName | null> = {
   PersonRepayment: 'people',
   Asset: 'assets',
   AssetEstimate: 'assets',
+  Regular: 'regulars',
+  RegularChange: 'regulars',
+  MoneyInHand: 'regulars',
   PriceAlert: null,
   ImportBatch: null,
   PortfolioSnapshot: null,

@@ -1,7 +1,8 @@
-export { amortise, feesIn, type InstalmentParts } from './annuity';
+export { amortise, feesIn, type InstalmentParts, type RepaymentPlan } from './annuity';
 export * from './forms';
 export * from './payment-forms';
-export { fallsShort, loanPayoff } from './payoff';
+export { earlyFeeCeiling, fallsShort, loanPayoff } from './payoff';
+export { planAfter } from './plan';
 export * from './prepayment';
 export * from './printed-plan';
 export * from './proposals';

@@ -3,7 +3,7 @@ import { sortBy, uniq } from 'es-toolkit';
 import { fixedToDecimal, multiply, parseFixed, roundFixed, type Fixed } from '../money';
 import { FUND_WITHHOLDING, ruleOn } from '../regulation';
 import { foldText } from '../text';
-import type { Lot } from './lots';
+import { takeOldest, type Lot } from './lots';
 import type { Holding } from './records';
 import type { ValuedHolding } from './valued-holding';
 
@@ -28,6 +28,10 @@ export function withholdingOn(lots: readonly Lot[], liraPrice: Fixed) {
   const tax = sum(taxed.map(({ gain, rule }) => multiply(gain, parseFixed(rule.rate))));
   return { amount: roundFixed(tax / 100n, 2), rates: taxed.map(({ rule }) => rule) };
 }
+
+/** A sale of some of the units takes the oldest. */
+export const withholdingOnPart = (lots: readonly Lot[], units: Fixed, liraPrice: Fixed) =>
+  withholdingOn(takeOldest([...lots], units), liraPrice);
 
 /** What selling all of these today would bring in lira, when any of them is a fund with a price. */
 export function saleProceedsOf(holdings: readonly ValuedHolding[], nameOf: NameOf) {

@@ -1,3 +1,4 @@
+import { dayInMonth } from '@kesedar/core/calendar';
 import { valuedAssets } from '@kesedar/core/asset';
 import { cardLedgers, partsOf, spendKindOf } from '@kesedar/core/card';
 import {
@@ -130,6 +131,26 @@ export function useSheets() {
           ...[amountCell(value), amountCell(stateShare)],
         ])
       ),
+    regulars: () => [
+      ...sortBy(book.Regular, ['day']).flatMap(
+        ({ id, name, kind, amount, day, monthOfYear, until, cardId }) => [
+          [
+            ...[name, t(`regulars.${kind}`), amountCell(amount), undefined, day, monthOfYear],
+            ...[dayCell(until), book.Card.find((card) => card.id === cardId)?.name],
+          ],
+          ...book.RegularChange.filter(({ regularId }) => regularId === id).map((change) => [
+            ...[name, t('regulars.change'), amountCell(change.amount)],
+            dayCell(dayInMonth(change.month, day)),
+          ]),
+        ]
+      ),
+      ...book.MoneyInHand.map(({ amount, date }) => [
+        undefined,
+        t('regulars.inHand'),
+        amountCell(amount),
+        dayCell(date),
+      ]),
+    ],
   };
 
   return (name: SheetName) =>

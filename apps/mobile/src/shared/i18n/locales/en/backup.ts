@@ -17,7 +17,9 @@ export const backup = {
     overdrafts: 'Overdrafts',
     people: 'Debts between people',
     assets: 'Other assets',
+    regulars: 'Income and bills',
   },
+  regulars: { income: 'Income', bill: 'Bill', change: 'One month', inHand: 'Money in hand' },
   payments: {
     card: 'Card payment',
     overdraft: 'Overdraft payment',

@@ -19,7 +19,9 @@ export const backup: typeof english = {
     overdrafts: 'KMH hareketleri',
     people: 'Kişilerle borç ve alacaklar',
     assets: 'Diğer varlıklar',
+    regulars: 'Gelir ve giderler',
   },
+  regulars: { income: 'Gelir', bill: 'Gider', change: 'Tek ay', inHand: 'Eldeki para' },
   payments: {
     card: 'Kart ödemesi',
     overdraft: 'KMH ödemesi',

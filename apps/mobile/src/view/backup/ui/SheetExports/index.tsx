@@ -15,6 +15,7 @@ const ICONS: Record<SheetName, IconName> = {
   overdrafts: 'wallet-outline',
   people: 'people-outline',
   assets: 'home-outline',
+  regulars: 'repeat-outline',
 };
 
 /** The sheets that have something in them. */

@@ -1,0 +1,80 @@
+import type { Day } from '../calendar';
+import {
+  firstStatementAhead,
+  statementAfter,
+  type CardHabit,
+  type CardLedger,
+  type Period,
+} from '../card';
+import type { Due } from '../debt';
+import { LIRA } from '../market';
+import type { Kurus } from '../money';
+import type { expectedSpending } from './expected';
+
+interface StatementPayment {
+  due: Due;
+  amount: Kurus;
+  /** The bills on this statement that no spend stands for yet. */
+  expected: Kurus;
+  /** What the next statement adds for the part left unpaid. */
+  interest?: Kurus;
+}
+
+interface CardAhead {
+  ledger: CardLedger;
+  /** Its lira dues, as the calendar lists them. */
+  dues: readonly Due[];
+  expected: ReturnType<typeof expectedSpending>;
+  until: Day;
+}
+
+/** The calendar's own due, or one for a statement that the records alone leave empty. */
+function dueIn(period: Period, { ledger, dues }: CardAhead): Due {
+  const key = ledger.calendar.monthOf(period);
+  return (
+    dues.find((due) => due.key === key) ?? {
+      kind: 'card',
+      debt: ledger.card,
+      key,
+      date: ledger.calendar.dueDate(period),
+      unit: LIRA.id,
+      amount: 0,
+      minimum: 0,
+      toSettle: 0,
+      closed: period < ledger.openStatement.period,
+      currency: undefined,
+    }
+  );
+}
+
+function inFull(card: CardAhead): StatementPayment[] {
+  const bills = new Map(card.dues.map((due) => [due, 0]));
+  for (const period of card.expected.periods())
+    bills.set(dueIn(period, card), card.expected.of(period));
+  return [...bills].map(([due, expected]) => ({ due, amount: due.amount + expected, expected }));
+}
+
+function minimums(card: CardAhead): StatementPayment[] {
+  const { ledger, expected, until } = card;
+  const payments: StatementPayment[] = [];
+  const first = firstStatementAhead(ledger, expected.of(ledger.closedStatement.period));
+  for (let statement = first; statement.dueDate <= until;) {
+    const { period, minimum, dueDate } = statement;
+    const next = statementAfter(ledger, statement, minimum, expected.of);
+    // What is carried already bears its interest whatever is paid from here on.
+    const isChoice = statement !== first || ledger.status !== 'carried';
+    payments.push({
+      due: { ...dueIn(period, card), date: dueDate },
+      amount: minimum,
+      expected: expected.of(period),
+      interest: isChoice ? next.interest : 0,
+    });
+    statement = next;
+  }
+  return payments;
+}
+
+export const STATEMENT_PAYMENTS: Record<CardHabit, typeof inFull> = {
+  full: inFull,
+  minimum: minimums,
+};

@@ -1,0 +1,80 @@
+import { groupBy, partition } from 'es-toolkit';
+import type { Book } from '../book';
+import { addDays, type Day } from '../calendar';
+import type { CardHabit } from '../card';
+import { DUE_SOURCES, liraValueOf, type DebtOverview, type Due, type Sum } from '../debt';
+import type { Kurus } from '../money';
+import { occurrencesOf, type MoneyInHand, type Regular } from '../regular';
+import { STATEMENT_PAYMENTS } from './cards';
+import { expectedSpending } from './expected';
+import { movedSince } from './in-hand';
+
+/** Money that comes in on a day or, below zero, goes out. */
+export type Flow = { date: Day; amount: Kurus; interest?: Kurus } & (
+  { regular: Regular; due?: undefined } | { due: Due; expected?: Kurus; regular?: undefined }
+);
+
+/** A bill can wait this long on a statement that is still to be paid. */
+const LONGEST_ON_CARD_DAYS = 70;
+
+/** Everything to come up to a day, in no order, and what the records have moved already. */
+export function flowsOf(
+  book: Book,
+  debts: DebtOverview,
+  hand: MoneyInHand,
+  habit: CardHabit,
+  until: Day
+) {
+  const { today, quotes, accounts } = debts;
+  const unpriced: Sum[] = [];
+  function signed(sum: Sum) {
+    const value = liraValueOf(sum, quotes);
+    if (value === null) unpriced.push(sum);
+    return sum.incoming ? (value ?? 0) : 0 - (value ?? 0);
+  }
+
+  const [charged, direct] = partition(book.Regular, ({ cardId }) =>
+    book.Card.some(({ id }) => id === cardId)
+  );
+  const occurrences = (Regular: Regular[], from: Day) =>
+    occurrencesOf({ Regular, RegularChange: book.RegularChange }, from, until);
+  const flows = occurrences(direct, addDays(hand.date, 1)).map(
+    ({ regular, date, amount }): Flow => ({
+      regular,
+      date,
+      amount: regular.kind === 'income' ? amount : 0 - amount,
+    })
+  );
+
+  const dayToPay = ({ date }: Due) => (date < today ? today : date);
+  const [statements, others] = partition(
+    debts.dues.filter(({ date }) => date <= until),
+    (due) => due.kind === 'card' && !due.currency
+  );
+  for (const due of others) {
+    const wasTaken = DUE_SOURCES[due.kind].takenByBank && due.date < hand.date;
+    const isLateToCome = due.kind === 'person' && due.incoming && due.date < today;
+    const amount = wasTaken || isLateToCome ? 0 : signed(due);
+    if (amount) flows.push({ due, date: dayToPay(due), amount });
+  }
+
+  const duesByCard = groupBy(statements, ({ debt }) => debt.id);
+  const bills = groupBy(
+    occurrences(charged, addDays(today, -LONGEST_ON_CARD_DAYS)),
+    ({ regular }) => regular.cardId ?? ''
+  );
+  for (const ledger of accounts.card) {
+    const { id } = ledger.card;
+    const card = {
+      ledger,
+      until,
+      dues: duesByCard[id] ?? [],
+      expected: expectedSpending(ledger, bills[id] ?? []),
+    };
+    for (const { due, amount, expected, interest } of STATEMENT_PAYMENTS[habit](card)) {
+      if ((amount || interest) && due.date <= until)
+        flows.push({ due, date: dayToPay(due), amount: 0 - amount, expected, interest });
+    }
+  }
+  return { flows, moved: movedSince(hand, book, accounts.loan).map(signed), unpriced };
+}

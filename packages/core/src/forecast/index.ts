@@ -1,0 +1,3 @@
+export type { Flow } from './flows';
+export * from './forecast';
+export { liraCashOf, planMoneyInHand } from './in-hand';

@@ -1,0 +1,118 @@
+import { sumBy } from 'es-toolkit';
+import {
+  bearsInterest,
+  cardInterestTier,
+  firstStatementAhead,
+  monthlyRateOf,
+  periodTotals,
+  principalOf,
+  statementAfter,
+  type CardHabit,
+  type CardLedger,
+  type CardSpend,
+  type Charge,
+  type Period,
+} from '../../card';
+import type { Day } from '../../calendar';
+import { rateWithTaxes, type Kurus } from '../../money';
+import { INTEREST_TAXES, ruleOn } from '../../regulation';
+import { NOTHING_PAID, type PayoffDebt, type Repaying } from '../debt';
+
+const taxedRate = (day: Day, monthlyRate = '0') =>
+  rateWithTaxes({ monthlyRate, ...ruleOn(INTEREST_TAXES, day) });
+
+/** Only a statement's own debt takes more, so an interest-free part is never paid early. */
+function repayStatements(
+  ledger: CardLedger,
+  habit: CardHabit,
+  added: (period: Period) => Kurus
+): Repaying {
+  const lastPeriod = ledger.closedStatement.period + ledger.comingStatements.length;
+  let statement = firstStatementAhead(ledger);
+  // What is carried has had its day, and is asked for again with the next statement.
+  let paid = ledger.status === 'carried' || statement.left === 0 ? 0 : undefined;
+  return {
+    nextDate() {
+      if (paid === undefined) return statement.dueDate;
+      const goesOn = paid < statement.left || statement.period < lastPeriod;
+      return goesOn ? ledger.calendar.dueDate(statement.period + 1) : undefined;
+    },
+    payNext() {
+      if (paid !== undefined) statement = statementAfter(ledger, statement, paid, added);
+      paid = habit === 'full' ? statement.left : statement.minimum;
+      return { amount: paid, cost: statement.interest };
+    },
+    payMore(most) {
+      const amount = Math.min(most, statement.left - (paid ?? 0));
+      paid = (paid ?? 0) + amount;
+      return { amount, cost: 0 };
+    },
+  };
+}
+
+/** Closing a plan spares the interest of every part but the one already running. */
+function closing(parts: readonly Charge[]) {
+  const cost = parts[0]?.interest ?? 0;
+  return { amount: sumBy(parts, principalOf) + cost, cost };
+}
+
+function financedPlan(
+  { card, calendar }: CardLedger,
+  spend: CardSpend,
+  parts: Charge[]
+): PayoffDebt {
+  const toClose = closing(parts).amount;
+  return {
+    id: spend.id,
+    kind: 'card',
+    accountId: card.id,
+    name: spend.description ? `${card.name} · ${spend.description}` : card.name,
+    balance: sumBy(parts, principalOf),
+    rate: taxedRate(spend.date, monthlyRateOf(spend)),
+    toClose,
+    wholeOnly: true,
+    savedBy: () => sumBy(parts, ({ amount }) => amount) - toClose,
+    start() {
+      const left = [...parts];
+      return {
+        nextDate: () => left[0] && calendar.dueDate(left[0].period),
+        payNext: () => closing(left.splice(0, 1)),
+        payMore: (most) => (most < closing(left).amount ? NOTHING_PAID : closing(left.splice(0))),
+      };
+    },
+  };
+}
+
+/** It bears interest already, so it is taken to be paid by its minimums. */
+export const isCarrying = ({ status, carriedOver, toPay }: CardLedger) =>
+  status === 'carried' || status === 'overdue' || (carriedOver > 0 && toPay.length === 1);
+
+/** A card's statements, and each plan on it that bears interest of its own. */
+export function cardDebts(ledger: CardLedger, usualHabit: CardHabit): PayoffDebt[] {
+  const { card, billing, closed, closedStatement, openStatement, today } = ledger;
+  if (ledger.totalOwed === 0) return [];
+
+  const apart = periodTotals();
+  const plans = ledger.spends.filter(bearsInterest).flatMap((spend) => {
+    const parts = billing
+      .chargesOf(spend)
+      .filter(({ period, part }) => period >= openStatement.period && typeof part === 'number');
+    for (const { period, amount } of parts) apart.add(period, -amount);
+    return parts.length > 0 ? financedPlan(ledger, spend, parts) : [];
+  });
+
+  const habit = isCarrying(ledger) ? 'minimum' : usualHabit;
+  const balance = closed || Math.max(0, openStatement.amount + apart.of(openStatement.period));
+  const tier = cardInterestTier(closed ? closedStatement : openStatement);
+  const statements: PayoffDebt = {
+    id: card.id,
+    kind: 'card',
+    accountId: card.id,
+    name: card.name,
+    balance,
+    rate: habit === 'full' ? '0' : taxedRate(today, tier?.contractual),
+    toClose: balance,
+    start: () => repayStatements(ledger, habit, apart.of),
+  };
+  return [statements, ...plans];
+}

@@ -1,0 +1,3 @@
+export * from './forms';
+export * from './occurrences';
+export * from './records';
