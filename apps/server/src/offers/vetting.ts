@@ -35,11 +35,14 @@ export function ownLink(link: string, pageUrl: string) {
 }
 
 /** The offer in a listing, if it is a known product, in stock, plausibly priced and on the seller's site. */
-export function vetListing(listing: Listing, sighting: Sighting): SellerOffer | undefined {
+export function vetListing(
+  listing: Listing,
+  sighting: Sighting,
+  match = matchTitle(listing.title)
+): SellerOffer | undefined {
   const { seller, pageUrl, at, gramPrice } = sighting;
-  const match = !listing.soldOut && matchTitle(listing.title);
   const url = ownLink(listing.link ?? '', pageUrl);
-  if (!match || !url) return undefined;
+  if (!match || !url || listing.soldOut) return undefined;
 
   const believed = priceCheck(match.productKey, gramPrice);
   const prices = [believed(listing.transferPrice), believed(listing.cardPrice)];

@@ -29,11 +29,12 @@ interface Visit {
 function judge(listings: Listing[], sighting: Sighting, before: Standings = {}) {
   const standings: Standings = {};
   const vetted = listings.flatMap((listing) => {
-    if (!matchTitle(listing.title)) return [];
+    const match = matchTitle(listing.title);
+    if (!match) return [];
     const key = standingKeyOf(listing);
     standings[key] = standingAfter(before[key], sighting.at, sighting.gramPrice);
     const { since, frozen } = standings[key];
-    const offer = vetListing(listing, frozen ? { ...sighting, at: since } : sighting);
+    const offer = vetListing(listing, frozen ? { ...sighting, at: since } : sighting, match);
     return offer ? { ...offer, frozen } : [];
   });
   return { offers: contenders(vetted, sighting.at), standings };

@@ -18,14 +18,14 @@ import { cachedQuery } from '~/shared/db';
 /** The server says it is busy while it fetches a history for the first time. */
 const MOST_TRIES_WHILE_BUSY = 6;
 
-export function historyQuery(instrumentId: string, range: HistoryRange, until?: Day) {
+export function historyQuery(instrumentId: string, range: HistoryRange) {
   const freshFor = range === '1D' ? 5 * MINUTE_MS : HOUR_MS;
   const load = () =>
-    getChecked('/history', pricePointSchema.array(), { instrumentId, range, until }).catch(
+    getChecked('/history', pricePointSchema.array(), { instrumentId, range }).catch(
       (error: unknown) => (errorCodeOf(error) === 'not_found' ? [] : Promise.reject(error))
     );
   return queryOptions({
-    ...cachedQuery(['history', instrumentId, range, until ?? 'now'], load),
+    ...cachedQuery(['history', instrumentId, range], load),
     staleTime: freshFor,
     refetchInterval: freshFor,
     retry: (tries, error) => errorCodeOf(error) === 'busy' && tries < MOST_TRIES_WHILE_BUSY,
