@@ -69,3 +69,10 @@ export const STATEMENT_READING = {
   },
   rows: STATEMENT.rows,
 };
+
+export const HEAD = [
+  'Kart No 5400 00** **** 1234',
+  'Hesap Kesim Tarihi 07.12.2026',
+  'Son Ödeme Tarihi 17.12.2026',
+];
+export const HEADER = 'İşlem Tarihi Açıklama Tutar Puan';
