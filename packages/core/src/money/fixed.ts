@@ -25,6 +25,11 @@ export function parseFixed(value: Decimal | number): Fixed {
   return integerOf(text.slice(0, point) + text.slice(point + 1)) * stepOf(text.length - point - 1);
 }
 
+export const BILLIONTH = stepOf(MAX_DECIMALS);
+
+/** Exact for a price or a rate, which has at most nine decimals and is under a million. */
+export const billionthsIn = (value: number) => BigInt(Math.round(value * 1e9));
+
 export const multiply = (a: Fixed, b: Fixed): Fixed => (a * b) / ONE;
 
 export const divide = (a: Fixed, b: Fixed): Fixed => (a * ONE) / b;

@@ -2,7 +2,16 @@
 import type { Quote } from '../api';
 import { addDays, ISTANBUL_OFFSET_MS, istanbulDay, type Day } from '../calendar';
 import { bankInstrumentId, inHoursQuote } from '../market';
-import { divide, multiply, ONE, parseFixed, type Amounts, type Fixed } from '../money';
+import {
+  BILLIONTH,
+  billionthsIn,
+  divide,
+  multiply,
+  ONE,
+  parseFixed,
+  type Amounts,
+  type Fixed,
+} from '../money';
 import { accruedUnitOn } from './deposit';
 import { holdingRulesOf, type HoldingRules } from './holding-kinds';
 import type { Position } from './positions';
@@ -31,10 +40,7 @@ export function quoteOfHolding(holding: HoldingKey, quotes: MarketNow['quotes'])
   return quote && inHoursQuote(quote);
 }
 
-const BILLIONTH = ONE / 1_000_000_000n;
-
-/** A quoted price has at most nine decimals, so a whole number of billionths holds it exactly. */
-const quoted = (price: number) => BigInt(Math.round(price * 1e9)) * BILLIONTH;
+const quoted = (price: number) => billionthsIn(price) * BILLIONTH;
 
 const timeOf = (quote: Quote) => quote.asOf ?? quote.at;
 

@@ -3,7 +3,16 @@ import { memoize, once, sortBy } from 'es-toolkit';
 import type { Quote } from '../api';
 import { DAY_MS, ISTANBUL_OFFSET_MS, istanbulDay, type Day } from '../calendar';
 import { coversDay, inHoursQuote, lastCloseIndex, type KeptCloses } from '../market';
-import { convert, divide, ONE, parseFixed, ratesOf, type Amounts, type Fixed } from '../money';
+import {
+  billionthsIn,
+  convert,
+  divide,
+  ONE,
+  parseFixed,
+  ratesOf,
+  type Amounts,
+  type Fixed,
+} from '../money';
 import {
   accruedUnitOn,
   grossOf,
@@ -53,7 +62,6 @@ function pastBids(id: string, { closes, quotes }: MarketPast, valuedAt?: Quote) 
         parseFixed(inHoursQuote(charted).last)
       )
     : ONE;
-  // A price has at most nine decimals, so a whole number of billionths holds it exactly.
   const perBillionth = share / 1_000_000_000n;
   const kept = closes.get(id);
   const start = kept ? dayNumber(kept.start) : 0;
@@ -62,7 +70,7 @@ function pastBids(id: string, { closes, quotes }: MarketPast, valuedAt?: Quote) 
     const index = lastCloseIndex(kept.prices, dayNumber(day) - start);
     const close = kept.prices[index];
     if (!close) return undefined;
-    const price = BigInt(Math.round(close * 1e9)) * perBillionth;
+    const price = billionthsIn(close) * perBillionth;
     return { price, at: (start + index) * DAY_MS };
   };
 }

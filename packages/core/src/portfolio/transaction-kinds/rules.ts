@@ -1,7 +1,14 @@
 // What a kind of transaction has to say about itself, and the parts that kinds share.
 import { z } from 'zod';
 import { decimalField, optionalField } from '../../form';
-import { convert, currencySchema, multiply, parseFixed, ratesOf, type Fixed } from '../../money';
+import {
+  billionthsIn,
+  convert,
+  currencySchema,
+  multiply,
+  parseFixed,
+  type Fixed,
+} from '../../money';
 import type { Ledger } from '../ledger';
 import type { Transaction, TransactionTerms } from '../records';
 
@@ -38,6 +45,14 @@ export const grossOf = (terms: TransactionTerms, units = unitsOf(terms)) =>
 
 export const feeOf = ({ fee }: TransactionTerms) => (fee ? parseFixed(fee) : 0n);
 
+// Only the rates' ratios count, and dividing by a number that fits one word is much faster.
+const rateOf = (rate: string | undefined) => (rate ? billionthsIn(Number(rate)) : null);
+const LIRA_RATE = rateOf('1');
+
 /** An amount in the transaction's currency, in each currency at the rates of its day. */
 export const atDayRates = (amount: Fixed, terms: TransactionTerms) =>
-  convert(amount, terms.currency, ratesOf(terms));
+  convert(amount, terms.currency, {
+    TRY: LIRA_RATE,
+    USD: rateOf(terms.usdTry),
+    EUR: rateOf(terms.eurTry),
+  });
