@@ -16,6 +16,10 @@ export const nextUpdatedAt = (now: number, replaced = BEFORE_ANY_VERSION) =>
 export const automaticUpdatedAt = (replaced = BEFORE_ANY_VERSION) =>
   new Date(Date.parse(replaced) + 1).toISOString();
 
+/** Whether two stamps can be those of one edit to several records. */
+export const areOneAct = (one = '', other = '') =>
+  Math.abs(Date.parse(one) - Date.parse(other)) <= EDIT_STEP_MS;
+
 export const lineageSchema = z.object({
   base: instantSchema.describe("The `updatedAt` of the server's version that the writer had."),
   drafts: z.array(instantSchema).max(MOST_DRAFTS).describe('Those of its own versions since.'),
