@@ -13,7 +13,7 @@ export const loginRequestSchema = z.object({
   language: languageSchema.optional().describe('The language of the mail.'),
 });
 
-export const refreshRequestSchema = z.object({ refreshToken: z.string().max(256) });
+export const refreshRequestSchema = z.object({ refreshToken: z.string() });
 
 export const tokensSchema = z.object({
   userId: z.string(),
