@@ -128,7 +128,7 @@ export function settlementOf(
       }
     } else if (oursIsLater && !restamped) continue;
     if (!ours || oursIsLater || supersedes(theirs, ours)) store.push(theirs);
-    settled.set(key, theirs);
+    if (ours) settled.set(key, theirs);
     remember(theirs, liveData(ours));
   }
 

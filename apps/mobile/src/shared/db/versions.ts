@@ -8,9 +8,9 @@ import type {
   RecordName,
   RecordVersion,
 } from '@kesedar/core/record';
-import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
-import { mapValues, omit } from 'es-toolkit';
+import { mapValues } from 'es-toolkit';
 import type { DeviceDb } from './connection';
 import { outbox, records } from './tables';
 
@@ -43,30 +43,40 @@ export async function readBook(db: DeviceDb) {
   return book as unknown as Book;
 }
 
-const VERSION = omit(getTableColumns(records), ['unread']);
-const HELD = { ...VERSION, unsent: outbox.unsent };
+// One column, since the driver's work is by the cell.
+const HELD = {
+  version:
+    sql`'{"entity":' || json_quote(${records.entity}) || ',"id":' || json_quote(${records.id})
+    || ',"updatedAt":"' || ${records.updatedAt} || '","deleted":' || iif(deleted, 'true', 'false')
+    || ',"data":' || data || ',"unsent":' || ifnull(unsent, 'null') || '}'`.mapWith(JSON.parse),
+};
+const versionsIn = async <Version>(rows: PromiseLike<{ version: unknown }[]>) =>
+  (await rows).map(({ version }) => version as Version);
 const isQueuedAs = and(eq(records.entity, outbox.entity), eq(records.id, outbox.id));
 
-export const readUnread = (db: DeviceDb): Promise<RecordVersion[]> =>
-  db
-    .select(VERSION)
-    .from(records)
-    .where(sql`unread = 1`);
+export const readHeld = (db: DeviceDb, condition?: SQL) =>
+  versionsIn<HeldVersion>(
+    db.select(HELD).from(records).leftJoin(outbox, isQueuedAs).where(condition)
+  );
 
-export const readHeld = (db: DeviceDb, condition?: SQL): Promise<HeldVersion[]> =>
-  db.select(HELD).from(records).leftJoin(outbox, isQueuedAs).where(condition);
+export const readUnread = (db: DeviceDb) => readHeld(db, sql`unread = 1`);
 
 export const readVersions = (db: DeviceDb, names: readonly RecordName[]) =>
   readHeld(db, isAmong(records, names));
 
+const NO_LIMIT = -1;
+
 /** In the order in which they were queued. */
-export const selectQueued = (db: DeviceDb, condition?: SQL) =>
-  db
-    .select(HELD)
-    .from(outbox)
-    .innerJoin(records, isQueuedAs)
-    .where(condition)
-    .orderBy(sql`${outbox}.rowid`);
+export const selectQueued = (db: DeviceDb, condition?: SQL, limit = NO_LIMIT) =>
+  versionsIn<QueuedVersion>(
+    db
+      .select(HELD)
+      .from(outbox)
+      .innerJoin(records, isQueuedAs)
+      .where(condition)
+      .orderBy(sql`${outbox}.rowid`)
+      .limit(limit)
+  );
 
 export async function storeVersions(
   db: DeviceDb,

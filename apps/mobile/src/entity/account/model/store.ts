@@ -60,7 +60,7 @@ export function syncStoreOf(userId: string): SyncStore {
     waiting: (limit) =>
       transact(async (device) => ({
         cursor: stateOf(device).cursor,
-        versions: await selectQueued(device.db, isNull(outbox.refusal)).limit(limit),
+        versions: await selectQueued(device.db, isNull(outbox.refusal), limit),
       })),
 
     settle: (touched, decide) =>
