@@ -1,5 +1,5 @@
 export { useAlertMarket } from './model/useAlertMarket';
-export { useAlertWords } from './model/words';
+export { alertWords, useAlertWords } from './model/words';
 export * from './ui/AlertRow';
 export * from './ui/AlertRunner';
 export * from './ui/AlertsOn';

@@ -10,4 +10,5 @@ export const ASSET_ICONS: Record<AssetKind, IconName> = {
 };
 
 /** One left unnamed goes by its kind. */
-export const assetName = ({ name, kind }: Asset) => name || i18n.t(`worth:asset.names.${kind}`);
+export const assetName = ({ name, kind }: Pick<Asset, 'name' | 'kind'>) =>
+  name || i18n.t(`worth:asset.names.${kind}`);

@@ -1,9 +1,9 @@
-import type { Loan } from '@kesedar/core/loan';
+import type { LoanTerms } from '@kesedar/core/loan';
 import { useTranslation } from 'react-i18next';
 import { i18n } from '~/shared/i18n';
 
 /** A loan left unnamed goes by its kind. */
-export const loanName = ({ name, kind }: Loan) => name || i18n.t(`loans:names.${kind}`);
+export const loanName = ({ name, kind }: LoanTerms) => name || i18n.t(`loans:names.${kind}`);
 
 /** The same, for a component that has to follow a change of language. */
 export function useLoanName() {

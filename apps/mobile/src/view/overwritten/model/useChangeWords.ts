@@ -1,14 +1,13 @@
 import { parentIdsOf } from '@kesedar/core/book';
 import { currencySchema } from '@kesedar/core/money';
-import { holdingSchema } from '@kesedar/core/portfolio';
 import type { RecordChange, RecordData } from '@kesedar/core/record';
 import { differingFields, lostFields, recordsById } from '@kesedar/core/sync';
 import { isPlainObject } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { useHoldingText } from '~/entity/holding';
 import { useBook } from '~/shared/db';
 import { useFormat } from '~/shared/format';
 import { dotted } from '~/shared/ui';
+import { useRecordName } from './useRecordName';
 
 /** How the fields that many kinds share are shown. The rest are only said to differ. */
 const SHOWN_AS = {
@@ -17,8 +16,10 @@ const SHOWN_AS = {
   total: 'money',
   fee: 'money',
   manualPrice: 'price',
+  level: 'price',
   amount: 'money',
   value: 'money',
+  stateShare: 'money',
   limit: 'money',
   debt: 'money',
   minPayment: 'money',
@@ -41,20 +42,12 @@ const isShown = (field: string): field is Shown => field in SHOWN_AS;
 export function useChangeWords(change: RecordChange) {
   const { t } = useTranslation('account');
   const format = useFormat();
-  const holdings = useHoldingText();
+  const nameOf = useRecordName();
   const records = recordsById(useBook());
   const { entity, id, before, after } = change;
   const current = records.get(id);
   const record = current ?? after ?? before ?? {};
   const parent = records.get(parentIdsOf(entity, record)[0] ?? '');
-
-  function nameOf(data: RecordData = {}) {
-    const holding = holdingSchema.safeParse(data).data;
-    if (holding) return holdings.name(holding);
-    return [data.name, data.person, data.description, data.bank].find(
-      (name) => typeof name === 'string'
-    );
-  }
 
   /** Whole numbers are hundredths, and a unit that has no sign here goes unnamed. */
   function moneyOf(value: unknown, data: RecordData) {

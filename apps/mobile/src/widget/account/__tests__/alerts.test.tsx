@@ -10,15 +10,18 @@ const LATER = { id: 'mine', updatedAt: '2027-01-08T10:00:00.000Z', deleted: fals
 
 const see = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 
-const openWithServerHolding = (changes, owner = { userId: 'deniz', email }) =>
+const openWithServerHolding = (
+  changes,
+  { owner = { userId: 'deniz', email }, mine = put('Overdraft', { id: 'mine', ...FIELDS }) } = {}
+) =>
   openApp({
-    writes: [put('Overdraft', { id: 'mine', ...FIELDS })],
+    writes: [mine],
     settings: { session, sync: { ...owner, cursor: '1' } },
     replies: { '/sync': { cursor: '2', changes, more: false, refused: [], reset: false } },
   });
 
 test('paused sync shows on the Portfolio tab, and leads to the question', async () => {
-  await openWithServerHolding([], { userId: 'other', email: 'other@example.test' });
+  await openWithServerHolding([], { owner: { userId: 'other', email: 'other@example.test' } });
   await tap('Sync is paused');
   await see('other@example.test');
 });
@@ -39,3 +42,22 @@ test('an edit that lost is shown beside what stands, and can be put back', async
   await see('Nothing to decide');
   await waitFor(async () => expect((await loadDevice()).book.Overdraft).toMatchObject([FIELDS]));
 });
+
+test.each([
+  [
+    'PriceAlert',
+    { kind: 'above', subject: 'gram-gold', level: '9100' },
+    { level: '9200' },
+    [/^Gram gold/, /^Alert level \(now 9,200/],
+  ],
+  ['Asset', { kind: 'pension', countsStateShare: true }, { countsStateShare: false }, [/^Pension/]],
+])(
+  'an overwritten %s goes by the name that its own screen gives it',
+  async (entity, fields, theirs, texts) => {
+    await openWithServerHolding([{ ...LATER, entity, data: { ...fields, ...theirs } }], {
+      mine: put(entity, { id: 'mine', ...fields }),
+    });
+    await tap('1 change was overwritten');
+    for (const text of texts) await see(text);
+  }
+);

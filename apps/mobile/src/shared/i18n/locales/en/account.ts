@@ -71,7 +71,7 @@ export const account = {
     noneHint: 'When two devices change the same record, the change that loses waits here.',
     edit: 'This change was overwritten',
     editOfDeleted: 'Changed on one device, deleted on another',
-    deletion: 'Deleted on one device, still used on another',
+    deletion: 'Deleted on one device, but back because another still used it',
     instead: '{{field}} (now {{value}})',
     empty: 'none',
     otherDetails: 'Other details',
@@ -89,8 +89,10 @@ export const account = {
       total: 'Total',
       fee: 'Fees',
       manualPrice: 'Price set by hand',
+      level: 'Alert level',
       amount: 'Amount',
       value: 'Value',
+      stateShare: 'The state’s share',
       limit: 'Limit',
       debt: 'Debt',
       minPayment: 'Minimum',
@@ -160,21 +162,21 @@ export const account = {
     guest: {
       title: 'Delete all data?',
       message:
-        'Every holding, card, loan and overdraft goes from this phone, with its history, imports and reminders. The server has no copy, so this cannot be undone.\n\nYour settings and backup files stay.',
+        'Every holding, asset, card, debt and alert goes from this phone, with its history, imports and reminders. The server has no copy, so this cannot be undone.\n\nYour settings and backup files stay.',
       confirm: 'Delete everything',
       done: 'All data deleted',
     },
     phone: {
       title: 'Delete from this phone?',
       message:
-        'Every holding, card, loan and overdraft goes from this phone, with its history, imports and reminders. Nothing is deleted from the server or your other devices, and only what an account still holds can come back.\n\nYour settings and backup files stay.',
+        'Every holding, asset, card, debt and alert goes from this phone, with its history, imports and reminders. Nothing is deleted from the server or your other devices, and only what an account still holds can come back.\n\nYour settings and backup files stay.',
       confirm: 'Delete from this phone',
       done: 'Data deleted from this phone',
     },
     everywhere: {
       title: 'Delete from everywhere?',
       message:
-        'Every holding, card, loan and overdraft goes from this phone, the server and your other devices, with its history, imports and reminders. This cannot be undone.\n\nYour account, settings and backup files stay.',
+        'Every holding, asset, card, debt and alert goes from this phone, the server and your other devices, with its history, imports and reminders. This cannot be undone.\n\nYour account, settings and backup files stay.',
       confirm: 'Delete everywhere',
       done: 'Deleted. Other devices follow as they sync.',
     },

@@ -72,7 +72,7 @@ export const account: typeof english = {
     noneHint: 'Aynı kayıt iki cihazda değiştirilirse geçersiz kalan değişiklik burada bekler.',
     edit: 'Bu değişikliğin üzerine yazıldı',
     editOfDeleted: 'Bir cihazda değiştirildi, diğerinde silindi',
-    deletion: 'Bir cihazda silindi, diğerinde kullanıldı',
+    deletion: 'Bir cihazda silindi; diğerinde kullanıldığı için geri geldi',
     instead: '{{field}} (şu an {{value}})',
     empty: 'boş',
     otherDetails: 'Diğer bilgiler',
@@ -90,8 +90,10 @@ export const account: typeof english = {
       total: 'Toplam',
       fee: 'Masraf',
       manualPrice: 'Elle girilen fiyat',
+      level: 'Alarm seviyesi',
       amount: 'Tutar',
       value: 'Değer',
+      stateShare: 'Devlet katkısı',
       limit: 'Limit',
       debt: 'Borç',
       minPayment: 'Asgari tutar',
@@ -156,21 +158,21 @@ export const account: typeof english = {
     guest: {
       title: 'Tüm veriler silinsin mi?',
       message:
-        'Tüm varlık, kart, kredi ve KMH kayıtları; hareketleri, belge geçmişi ve hatırlatmalarıyla birlikte bu telefondan silinir. Sunucuda kopyası olmadığı için geri alınamaz.\n\nAyarlarınız ve yedek dosyalarınız kalır.',
+        'Tüm varlık, kart, borç ve alarm kayıtları; hareketleri, belge geçmişi ve hatırlatmalarıyla birlikte bu telefondan silinir. Sunucuda kopyası olmadığı için geri alınamaz.\n\nAyarlarınız ve yedek dosyalarınız kalır.',
       confirm: 'Hepsini sil',
       done: 'Tüm veriler silindi',
     },
     phone: {
       title: 'Bu telefondan silinsin mi?',
       message:
-        'Tüm varlık, kart, kredi ve KMH kayıtları; hareketleri, belge geçmişi ve hatırlatmalarıyla birlikte bu telefondan silinir. Sunucudan ve diğer cihazlarınızdan hiçbir şey silinmez; yalnızca hesapta duran kayıtlar geri getirilebilir.\n\nAyarlarınız ve yedek dosyalarınız kalır.',
+        'Tüm varlık, kart, borç ve alarm kayıtları; hareketleri, belge geçmişi ve hatırlatmalarıyla birlikte bu telefondan silinir. Sunucudan ve diğer cihazlarınızdan hiçbir şey silinmez; yalnızca hesapta duran kayıtlar geri getirilebilir.\n\nAyarlarınız ve yedek dosyalarınız kalır.',
       confirm: 'Bu telefondan sil',
       done: 'Veriler bu telefondan silindi',
     },
     everywhere: {
       title: 'Her yerden silinsin mi?',
       message:
-        'Tüm varlık, kart, kredi ve KMH kayıtları; hareketleri, belge geçmişi ve hatırlatmalarıyla birlikte bu telefondan, sunucudan ve diğer cihazlarınızdan silinir. Bu işlem geri alınamaz.\n\nHesabınız, ayarlarınız ve yedek dosyalarınız kalır.',
+        'Tüm varlık, kart, borç ve alarm kayıtları; hareketleri, belge geçmişi ve hatırlatmalarıyla birlikte bu telefondan, sunucudan ve diğer cihazlarınızdan silinir. Bu işlem geri alınamaz.\n\nHesabınız, ayarlarınız ve yedek dosyalarınız kalır.',
       confirm: 'Her yerden sil',
       done: 'Silindi. Diğer cihazlardan da eşitlendikçe silinecek.',
     },

@@ -1,19 +1,22 @@
 import type { Backup, compareWithBackup, RestoreChoice } from '@kesedar/core/backup';
-import { compact, countBy, omit } from 'es-toolkit';
+import { compact, countBy, pick } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RecordCounts } from '~/entity/account';
 import { useSetting } from '~/shared/db';
 import { Button, Notice, Row, Text, Toggle } from '~/shared/ui';
 
-/** Kinds that would only make the list long. */
-const UNLISTED = [
-  'CardStatement',
-  'Payment',
-  'Instalment',
-  'OverdraftDraw',
-  'ImportBatch',
-  'PortfolioSnapshot',
+/** Enough to know the file by. Payments and the like would only make the list long. */
+const LISTED = [
+  'Holding',
+  'Transaction',
+  'Card',
+  'CardSpend',
+  'Loan',
+  'Overdraft',
+  'PersonDebt',
+  'Asset',
+  'PriceAlert',
 ];
 
 interface RestorePreviewProps {
@@ -40,7 +43,7 @@ export function RestorePreview({ backup, difference, onConfirm }: RestorePreview
   ]);
   return (
     <>
-      <RecordCounts counts={omit(held, UNLISTED)} />
+      <RecordCounts counts={pick(held, LISTED)} />
       <Text tone="muted" className="mt-3">
         {outcomes.join(' ') || t('unchanged')}
       </Text>
