@@ -7,14 +7,24 @@ import {
   monthOf,
   type Day,
 } from '@kesedar/core/calendar';
-import { cardLedgers } from '@kesedar/core/card';
+import { cardLedgers, cuttingOn } from '@kesedar/core/card';
 import { planLoan, type LoanTerms } from '@kesedar/core/loan';
 import { toKurus } from '@kesedar/core/money';
 import { planOverdraft } from '@kesedar/core/overdraft';
 import { put, repeatableId, type FieldsOf, type Write } from '@kesedar/core/record';
 
-type Spend = [daysAgo: number, description: string, lira: number, instalments?: number];
-type CardTerms = Pick<FieldsOf<'Card'>, 'name' | 'bank' | 'last4' | 'limit' | 'cutDay'>;
+type SpendTerms = Pick<FieldsOf<'CardSpend'>, 'currency' | 'kind' | 'monthlyRate'>;
+type Spend = [
+  daysAgo: number,
+  description: string,
+  price: number,
+  instalments?: number,
+  terms?: SpendTerms,
+];
+type CardTerms = Pick<
+  FieldsOf<'Card'>,
+  'name' | 'bank' | 'last4' | 'limit' | 'cutDay' | 'monthEnd'
+>;
 
 export const EVERYDAY_LAST4 = '4821';
 
@@ -43,12 +53,14 @@ const CARDS: [CardTerms, Spend[]][] = [
     { name: 'Seyahat kartı', bank: 'Yapı Kredi', last4: '9034', limit: 80_000_00, cutDay: 15 },
     [
       [150, 'Yaz tatili', 42_000, 9],
+      [70, 'Kombi tamiri', 12_000, 6, { kind: 'cashAdvance', monthlyRate: '4.08' }],
       [40, 'Uçak bileti', 9640, 3],
       [6, 'Restoran', 1870],
+      [5, 'Otel', 184.5, 1, { currency: 'USD' }],
     ],
   ],
   [
-    { name: 'Abonelikler', bank: 'Enpara', last4: '1177', limit: 30_000_00, cutDay: 25 },
+    { name: 'Abonelikler', bank: 'Enpara', last4: '1177', limit: 30_000_00, ...cuttingOn(31) },
     [
       [120, 'Dizüstü bilgisayar', 27_600, 12],
       [20, 'İnternet', 649],
@@ -70,19 +82,20 @@ function sampleCard(terms: CardTerms, spends: Spend[], today: Day) {
   const addedOn = addDays(today, -180);
   const writes: Write[] = [
     put('Card', { ...terms, id: cardId, otherLast4: [], dueOffsetDays: 10, addedOn }),
-    ...spends.map(([daysAgo, description, lira, instalments = 1]) =>
+    ...spends.map(([daysAgo, description, price, instalments = 1, spendTerms]) =>
       put('CardSpend', {
         id: repeatableId(cardId, daysAgo, description),
         cardId,
         date: addDays(today, -daysAgo),
         description,
-        amount: toKurus(lira),
+        amount: toKurus(price),
         instalments,
+        ...spendTerms,
       })
     ),
   ];
   for (let month = monthOf(addedOn); ; month = addMonths(month, 1)) {
-    const date = addDays(dayInMonth(month, terms.cutDay), 10);
+    const date = addDays(dayInMonth(month, terms.monthEnd ?? terms.cutDay), 10);
     if (date >= today) return writes;
     const book = bookAfter(EMPTY_BOOK, writes);
     const amount = cardLedgers(book, date)[0]?.closed;
