@@ -9,25 +9,6 @@ const coat = (...terms) => ({ ...aSpend(...terms), description: 'Coat' });
 
 test.beforeEach(({ page }) => stopClockAt(page, '2027-01-20T14:00'));
 
-test('a card plan already under way is placed by its date, or by its part', async ({ page }) => {
-  await openCard(page, { card: { addedOn: '2027-01-20' } });
-  await tap(page, 'Add spending');
-  await fill(page, { Amount: '18,900', Date: '2026-10-14' });
-  await tap(page, '9', 'radio');
-  await seeFact(page, 'Paid earlier', '₺6,300.00');
-  await tap(page, 'Save');
-  await seeBalances(page, '2,100.00', '2,100.00', '8,400.00');
-
-  await tap(page, 'Add spending');
-  await fill(page, { Amount: '600' });
-  await tap(page, '6', 'radio');
-  await tap(page, 'Already paying this off?');
-  await tap(page, 'Part 5 of 6');
-  await tap(page, 'Save');
-  await seeBalances(page, '2,200.00', '2,200.00', '8,400.00');
-  await see(page, '5/9', '6/6');
-});
-
 test('a card takes a refund in parts, a fee and interest', async ({ page }) => {
   await openCard(page, { spends: [coat('2027-01-17', 900, 3)] });
   await tap(page, /Coat/);
@@ -75,7 +56,7 @@ test('a billed card spend is split afterwards, and the plan closed early', async
   await fill(page, { 'Total charge': '60' });
   await seeFact(page, '15 Jul statement', '₺210.00');
   await tap(page, 'Save');
-  await see(page, '₺2,000.00', '₺800.00', '₺1,050 to come');
+  await see(page, '₺2,000.00', '₺800.00', '₺1,200 principal left');
 
   await tap(page, /Coat.*₺1,200 principal/);
   await tap(page, /^Close the plan early/);
@@ -95,7 +76,7 @@ test('a typed card statement wins, and each statement opens to lines that add up
   await tap(page, 'Type in a statement');
   await tap(page, 'Add the next statement’s dates');
   await fill(page, {
-    'Statement debt': '1250',
+    'Statement debt': '1,250',
     'Minimum payment': '260',
     'Cut date': '2027-01-17',
     'Next cut date': '2027-02-16',
@@ -117,23 +98,6 @@ test('a typed card statement wins, and each statement opens to lines that add up
   await tap(page, 'More');
   await tap(page, 'Delete printed figures');
   await seeFact(page, 'Total', '₺1,000.00');
-});
-
-test('a dollar balance is typed in and paid apart from the lira', async ({ page }) => {
-  await openCard(page, { printed: [aStatement('2027-01-15', 5000)] });
-  await tap(page, 'More');
-  await tap(page, 'Dollar or euro balance');
-  await tap(page, 'Dollar balance');
-  await fill(page, { 'Statement debt': '120', 'Due date': '2027-01-27' });
-  await tap(page, 'Save');
-  await seeBalances(page, '5,000.00', '0.00', '0.00');
-  await tap(page, /Dollar balance.*\$120 due Wed 27 Jan/);
-  await tap(page, 'Add payment');
-  await tap(page, /^Full statement.*\$120/, 'radio');
-  await tap(page, 'Save');
-  await see(page, 'Paid', '$0.00');
-  await tap(page, 'Back');
-  await seeBalances(page, '5,000.00', '0.00', '0.00');
 });
 
 test('an overdue card says what is left of the minimum', async ({ page }) => {

@@ -147,7 +147,6 @@ inEveryAppearance('real cards', async ({ page, words: { cards, common }, shoot }
     ['card-dollars', '/card/card/balance?currency=USD', cards.foreign.USD],
     ['card-return', '/card/card/spend?refundOf=washer', cards.spend.add.refund],
     ['card-cash-advance', '/card/card/spend?spendId=cash', cards.spend.edit, true],
-    ['card-running-plans', '/card/card/running', cards.running.title],
     ['card-shared', '/card/card', cards.totalDebt, true],
   ]) {
     await page.goto(path);
@@ -156,6 +155,11 @@ inEveryAppearance('real cards', async ({ page, words: { cards, common }, shoot }
   }
   await tap(page, common.more);
   await shoot('card-menu');
+  await tap(page, cards.running.add);
+  await tap(page, cards.running.withInterest);
+  await tap(page, cards.running.financed.restructuring);
+  await tap(page, cards.running.another);
+  await shoot('card-running-plans', { tall: true });
   await page.goto('/card/shared/edit');
   await fill(page, { [cards.form.cutDay]: '25' });
   await shoot('card-edit', { tall: true });

@@ -13,6 +13,8 @@ export interface CardAccount {
   spends: readonly CardSpend[];
   payments: readonly Payment[];
   printed: readonly CardStatement[];
+  /** On a foreign balance, the lira statements. Their dates hold where it has none of its own. */
+  printedInLira?: readonly CardStatement[];
 }
 
 export type CardBook = Records<'Card' | 'CardSpend' | 'CardStatement' | 'Payment'>;

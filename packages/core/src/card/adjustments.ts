@@ -1,5 +1,6 @@
 import { remove, repeatableId, type Payment, type Write } from '../record';
 import { listedIn, movedToCut, partPeriod, paymentPeriod } from './billing';
+import { findConversion } from './conversions';
 import type { CardLedger } from './ledger';
 import type { CardSpend } from './records';
 
@@ -56,11 +57,13 @@ export function splitSpend(
 }
 
 /** A spend goes with its refunds, and with the record that 1.0 kept of its split's charge. */
-export function deleteSpend(spend: CardSpend, { spends }: CardLedger): Write[] {
+export function deleteSpend(spend: CardSpend, ledger: CardLedger): Write[] {
   const own = [spend.id, repeatableId('CardSpend', spend.id, 'split')];
-  return spends
+  const spends = ledger.spends
     .filter(({ id, refundOf }) => own.includes(id) || refundOf === spend.id)
     .map(({ id }) => remove('CardSpend', id));
+  const converted = findConversion(ledger, spend.id)?.payment;
+  return converted ? [...spends, remove('Payment', converted.id)] : spends;
 }
 
 /** A payment of a cut date, as it would be on the other side of that cut. */

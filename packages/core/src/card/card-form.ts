@@ -91,7 +91,7 @@ export const newCardForm = (today: Day) =>
       minPayment: optionalField(kurusField({ allowZero: true })),
       /** How much of the debt has been paid since the cut. */
       paid: z.enum(['nothing', 'minimum', 'all']),
-      ...runningPlansForm.shape,
+      ...runningPlansForm(today).shape,
     })
     .check(minimumWithinDebt)
     .refine(

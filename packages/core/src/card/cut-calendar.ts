@@ -7,10 +7,16 @@ export type Period = number;
 
 export type CardCycle = Pick<Card, 'cutDay' | 'monthEnd' | 'dueOffsetDays' | 'earlierTerms'>;
 
+type PeriodDates = Record<'cutDate' | 'dueDate', (period: Period) => Day>;
+
 export type CutCalendar = ReturnType<typeof cutCalendar>;
 
 /** When each period of a card cuts and falls due. Printed dates win, then announced ones. */
-export function cutCalendar(card: CardCycle, statements: readonly CardStatement[] = []) {
+export function cutCalendar(
+  card: CardCycle,
+  statements: readonly CardStatement[] = [],
+  fallback?: PeriodDates
+) {
   const { earlierTerms = [] } = card;
   const skipped = earlierTerms.flatMap(({ until, skippedMonths = 0 }) =>
     range(skippedMonths).map((after) => monthIndex(until) + 1 + after)
@@ -48,12 +54,15 @@ export function cutCalendar(card: CardCycle, statements: readonly CardStatement[
     if (announced > period) known.set(announced, { cutDate: nextCutDate, dueDate: nextDueDate });
   }
 
-  const cutDate = (period: Period) => known.get(period)?.cutDate ?? usualCut(period);
+  const cutDate = (period: Period) =>
+    known.get(period)?.cutDate ?? fallback?.cutDate(period) ?? usualCut(period);
 
-  const dueDate = memoize(
-    (period: Period) =>
-      known.get(period)?.dueDate ?? addDays(cutDate(period), termsIn(period).dueOffsetDays)
-  );
+  const expectedDue = (period: Period) =>
+    fallback?.cutDate(period) === cutDate(period)
+      ? fallback.dueDate(period)
+      : addDays(cutDate(period), termsIn(period).dueOffsetDays);
+
+  const dueDate = memoize((period: Period) => known.get(period)?.dueDate ?? expectedDue(period));
 
   /** The period that bills a spend of this day: the first to cut on or after it. */
   function periodOf(day: Day): Period {

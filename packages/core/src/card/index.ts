@@ -5,6 +5,7 @@ export * from './arrears';
 export * from './billing';
 export * from './card-form';
 export * from './card-writes';
+export * from './conversions';
 export * from './cut-calendar';
 export * from './dues';
 export * from './instalment-plans';

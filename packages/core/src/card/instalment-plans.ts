@@ -1,6 +1,6 @@
 import { range, sortBy, sumBy } from 'es-toolkit';
 import { monthAt, monthIndex } from '../calendar';
-import { chargesOf, partPeriod, periodTotals, type Charge } from './billing';
+import { chargesOf, partPeriod, periodTotals, principalOf, type Charge } from './billing';
 import type { CardLedger } from './ledger';
 import type { CardSpend } from './records';
 
@@ -22,6 +22,8 @@ export function planProgress(spend: CardSpend, { calendar, openStatement }: Card
     partAmount: total(unbilled.filter(({ period }) => period === unbilled[0]?.period)),
     toCome: total(later),
     left: total(unbilled),
+    /** What `left` counts at in the card's debt. */
+    principalLeft: sumBy(unbilled, principalOf),
   };
 }
 
@@ -67,6 +69,7 @@ export function instalmentOutlook(ledgers: readonly CardLedger[]) {
   return {
     plans,
     left: sumBy(plans, (plan) => plan.left),
+    principalLeft: sumBy(plans, (plan) => plan.principalLeft),
     months: span.map((period) => ({ month: monthAt(period), amount: load.of(period) })),
     /** The day the last instalment falls due. A refund in parts keeps nobody in debt. */
     freeOn: plans

@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit';
 import { daysBetween } from '../calendar';
 import { taxedInterest, type Kurus } from '../money';
 import { CARD_INTEREST, INTEREST_TAXES, ruleOn } from '../regulation';
-import type { StatementSummary } from './statements';
+import type { DatedAccount, Statements, StatementSummary } from './statements';
 
 interface Carrying {
   closed: Kurus;
@@ -53,4 +53,20 @@ export function estimateCardInterest(ledger: Carrying, paying: Kurus) {
     taxes,
     total,
   };
+}
+
+/** The interest that the bank will have put on the closed statement, while no record holds it. */
+export function unrecordedInterest(ledger: DatedAccount & Statements) {
+  const { currency, spends, pastStatements, closedStatement } = ledger;
+  const before = pastStatements[pastStatements.length - 2];
+  if (currency || closedStatement.printed || !before || before.payBy >= closedStatement.cutDate)
+    return undefined;
+  if (spends.some(({ kind, date }) => kind === 'interest' && date > before.payBy)) return undefined;
+  const atThatCut = {
+    closed: before.unpaid,
+    minimumLeft: clamp(before.minimum - before.paid, 0, before.unpaid),
+    closedStatement: before,
+    openStatement: closedStatement,
+  };
+  return estimateCardInterest(atThatCut, 0)?.total || undefined;
 }

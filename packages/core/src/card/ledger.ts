@@ -11,6 +11,7 @@ import {
   type CardBook,
 } from './account';
 import { arrearsOf, type Arrears } from './arrears';
+import { conversionsBetween, type Converting } from './conversions';
 import { cutCalendar } from './cut-calendar';
 import { cardDues, type CardDue } from './dues';
 import type { Card } from './records';
@@ -18,7 +19,7 @@ import { billingOf } from './refunds';
 import { drawStatements, type DatedAccount, type Statements } from './statements';
 
 /** Everything that a card's records in one currency come to on a day. */
-export interface CardLedger extends DatedAccount, Statements, Arrears {
+export interface CardLedger extends DatedAccount, Statements, Arrears, Converting {
   totalOwed: Kurus;
   dues: CardDue[];
   /** Its own, or that of the card it draws on. */
@@ -38,10 +39,20 @@ export const limitUsed = ({ closed, open, accumulated, credit }: Statements) =>
 
 /** One balance on its own. `cardLedgers` also relates it to the others. */
 export function cardLedger(account: CardAccount, today: Day): CardLedger {
-  const { card, currency, spends, payments, printed } = account;
-  const calendar = cutCalendar(card, printed);
+  const { card, currency, spends, payments, printed, printedInLira } = account;
+  const calendar = cutCalendar(card, printed, printedInLira && cutCalendar(card, printedInLira));
   const billing = billingOf(spends, calendar);
-  const dated = { card, currency, spends, payments, printed, today, calendar, billing };
+  const dated = {
+    card,
+    currency,
+    spends,
+    payments,
+    printed,
+    printedInLira,
+    today,
+    calendar,
+    billing,
+  };
   const statements = drawStatements(dated);
   const balances = { ...dated, ...statements, ...arrearsOf(statements, today) };
   return {
@@ -53,6 +64,7 @@ export function cardLedger(account: CardAccount, today: Day): CardLedger {
     sharedWith: [],
     alsoOnLimit: [],
     foreign: [],
+    conversions: [],
   };
 }
 
@@ -73,10 +85,16 @@ function withSharedLimit(ledger: CardLedger, all: readonly CardLedger[]): CardLe
 }
 
 function withForeignBalances(book: CardBook, card: Card, today: Day): CardLedger {
-  const foreign = FOREIGN_CURRENCIES.map((currency) => cardAccount(book, card, currency))
-    .filter(hasRecords)
-    .map((account) => cardLedger(account, today));
-  return { ...cardLedger(cardAccount(book, card), today), foreign };
+  const inLira = cardAccount(book, card);
+  const foreign = FOREIGN_CURRENCIES.map((code) => cardAccount(book, card, code)).filter(
+    hasRecords
+  );
+  const conversions = conversionsBetween(inLira, foreign);
+  const ledgerOf = (account: CardAccount) => ({ ...cardLedger(account, today), conversions });
+  return {
+    ...ledgerOf(inLira),
+    foreign: foreign.map((account) => ledgerOf({ ...account, printedInLira: inLira.printed })),
+  };
 }
 
 const ledgersOf = memoizeOne(
@@ -98,10 +116,10 @@ export const cardLedgers = (book: CardBook, today: Day) =>
 
 /** A card's balance in a currency, which is empty until it has a record. */
 export function balanceIn(ledger: CardLedger, currency: CardAccount['currency']) {
-  const { card, today, foreign } = ledger;
+  const { card, today, foreign, printed: printedInLira } = ledger;
   return (
     [ledger, ...foreign].find((balance) => balance.currency === currency) ??
-    cardLedger({ card, currency, spends: [], payments: [], printed: [] }, today)
+    cardLedger({ card, currency, spends: [], payments: [], printed: [], printedInLira }, today)
   );
 }
 

@@ -10,6 +10,7 @@ import {
 } from '../form';
 import type { Kurus } from '../money';
 import type { CardLedger } from './ledger';
+import type { CardStatement } from './records';
 import type { CutStatement } from './statements';
 
 const MOST_PRINTED_DAYS_TO_PAY = 45;
@@ -69,13 +70,16 @@ export const printedStatementValues = ({
 
 type PrintedValues = ReturnType<typeof printedStatementValues>;
 
-/** A due date follows its cut date. */
-export function printedStatementProposals({ card }: CardLedger): Proposals<PrintedValues> {
+/** A due date follows its cut date, unless it was saved as another day than the usual one. */
+export function printedStatementProposals(
+  { card }: CardLedger,
+  edited?: CardStatement
+): Proposals<PrintedValues> {
   const after = (cut: 'cutDate' | 'nextCutDate') => ({
     from: [cut],
     value: (values: PrintedValues) =>
       dayField().safeParse(values[cut]).success && addDays(values[cut], card.dueOffsetDays),
-    wasTaken: true,
+    wasTaken: edited ? undefined : true,
   });
   return { dueDate: after('cutDate'), nextDueDate: after('nextCutDate') };
 }

@@ -11,6 +11,7 @@ import {
   statementLines,
   statementNearest,
   statementOutcome,
+  unrecordedInterest,
 } from '..';
 import { cardHolder } from './holder';
 import { aSpend, aStatement, ledgerOn } from './support';
@@ -267,6 +268,18 @@ test("after the minimum, next month's figure has the estimated interest and the 
     totalOwed: 8000_00,
     dues: [{ amount: 8330_99, estimatedInterest: 330_99, toSettle: 8000_00 }],
   });
+});
+
+test.each([
+  ['its statement', (holder) => holder.typeStatement({ debt: '8335' })],
+  ['the interest', (holder) => holder.spend({ kind: 'interest', amount: '335' })],
+])('past the cut that estimate is still named, until %s is typed in', (_, record) => {
+  const holder = newCard('2027-01-28', { debt: '10000', paid: 'minimum' });
+  expect(unrecordedInterest(holder.ledger())).toBeUndefined();
+  holder.wakeOn('2027-02-16');
+  expect(unrecordedInterest(holder.ledger())).toBe(330_99);
+  record(holder);
+  expect(unrecordedInterest(holder.ledger())).toBeUndefined();
 });
 
 test("closing a plan from a later statement's page leads to the statement that takes it", () => {

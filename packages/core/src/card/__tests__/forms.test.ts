@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { applyProposals } from '../../form';
 import {
   addCard,
   BLANK_RUNNING_PLAN,
@@ -7,6 +8,7 @@ import {
   newCardForm,
   newCardValues,
   printedStatementForm,
+  printedStatementProposals,
   printedStatementValues,
   savePrintedStatement,
   spendForm,
@@ -126,6 +128,17 @@ describe('the printed statement form', () => {
     ['nextDueDate', '2027-02-10'],
   ])('refuses %s "%s"', (name, text) => {
     expect(faultyFields(form, { ...values, [name]: text })).toEqual([name]);
+  });
+
+  test.each([
+    ['2027-01-25', '2027-01-26'],
+    ['2027-01-28', '2027-01-28'],
+  ])('correcting the cut date turns a saved due date of %s into %s', (dueDate, after) => {
+    const edited = aStatement('2027-01-15', 500, { dueDate });
+    const saved = { ...values, dueDate };
+    const typed = { ...saved, cutDate: '2027-01-16' };
+    const proposals = printedStatementProposals(ledger, edited);
+    expect(applyProposals(typed, proposals, { saved, follows: {} }).values.dueDate).toBe(after);
   });
 
   test('a statement in credit is a negative debt', () => {

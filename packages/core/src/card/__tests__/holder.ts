@@ -2,6 +2,7 @@
 import { applyVersions, EMPTY_BOOK, stampWrites } from '../../book';
 import {
   addCard,
+  BLANK_RUNNING_PLAN,
   cardFormValues,
   cardLedgers,
   cardPaymentForm,
@@ -58,9 +59,14 @@ export function cardHolder(firstDay) {
     commit,
     newId,
     wakeOn: (day) => void (today = day),
-    addCard(typed, id = 'card') {
+    addCard({ plans = [], ...typed }, id = 'card') {
       const usual = { name: id, last4: '4821', limit: '50000', cutDay: '15' };
-      const entry = newCardForm(today).parse({ ...newCardValues(), ...usual, ...typed });
+      const entry = newCardForm(today).parse({
+        ...newCardValues(),
+        ...usual,
+        ...typed,
+        plans: plans.map((plan) => ({ ...BLANK_RUNNING_PLAN, ...plan })),
+      });
       commit(addCard(entry, { id, today, newId, ledgers: ledgers() }));
     },
     editCard(typed, id = 'card') {

@@ -9,7 +9,11 @@ import {
   balanceIn,
   cardLedgers,
   cardTotals,
+  cardPaymentValues,
   deleteCard,
+  deleteCardPayment,
+  deleteSpend,
+  instalmentOutlook,
   newCardProposals,
   newCardValues,
   partsOf,
@@ -77,6 +81,31 @@ describe('plans that bear interest', () => {
       expect(holder.ledger().dues).toMatchObject([{ amount: 74_765_50 + 2325_21 + 2 * 348_78 }]);
     }
   );
+
+  const LISTED = { amount: '3801.62', part: '8', parts: '48', financed: 'restructuring' };
+
+  test('one copied from the statement with its principal is owed at that, also after an edit', () => {
+    const holder = cardHolder('2027-01-28');
+    const plans = [{ ...LISTED, principal: '80000' }];
+    holder.addCard({ limit: '60000', debt: '3801.62', paid: 'all', plans });
+    const expected = { totalOwed: 74_765_50, overLimit: 0 };
+    expect(cardTotals(holder.ledger(), NO_QUOTES)).toMatchObject(expected);
+    holder.edit(holder.ledger().spends[0].id, { description: 'Old debt' });
+    expect(cardTotals(holder.ledger(), NO_QUOTES)).toMatchObject(expected);
+    expect(instalmentOutlook([holder.ledger()])).toMatchObject({
+      left: 40 * 3801_62,
+      principalLeft: 74_765_50,
+    });
+  });
+
+  test.each([
+    ['', 'required'],
+    ['800000', 'belowPrincipal'],
+    ['8000', 'tooDear'],
+  ])('a copied plan with a principal of "%s" is refused', (principal, error) => {
+    const plans = [{ ...LISTED, principal }];
+    expect(() => cardHolder('2027-01-28').addCard({ plans })).toThrow(error);
+  });
 
   test.each(['80000', '78500', '0'])('a restructuring replaces a recorded debt of %s', (debt) => {
     const holder = cardHolder('2027-01-28');
@@ -160,12 +189,45 @@ describe('a dollar balance', () => {
     });
   });
 
-  test('turned into lira, moves to the open statement', () => {
+  test("takes the lira statement's dates where it has none of its own", () => {
+    const writes = cardWrites({
+      printed: [aStatement('2027-01-17', 5000, { dueDate: '2027-01-29' })],
+      spends: [aSpend('2027-01-16', 30, 1, { currency })],
+    });
+    const [inLira] = cardLedgers(bookAfter(EMPTY_BOOK, writes), '2027-01-20');
+    expect(inLira.foreign[0].dues).toMatchObject([{ amount: 30_00, dueDate: '2027-01-29' }]);
+    expect(balanceIn(inLira, 'EUR').closedStatement.dueDate).toBe('2027-01-29');
+  });
+
+  describe('turned into lira', () => {
     const entry = { amount: 100_00, date: '2027-01-20', inLira: 5100_00 };
-    const writes = saveCardPayment(balanceIn(ledger, currency), entry, { id: 'paid' });
-    expect(cardLedgers(bookAfter(book, writes), '2027-01-20')).toMatchObject([
-      { closed: 5000_00, open: 5100_00, foreign: [{ totalOwed: 0 }] },
-    ]);
+    const converted = bookAfter(
+      book,
+      saveCardPayment(balanceIn(ledger, currency), entry, { id: 'paid' })
+    );
+    const [inLira] = cardLedgers(converted, '2027-01-20');
+    const [dollars] = inLira.foreign;
+    const payment = dollars.payments.find(({ id }) => id === 'paid');
+    function owedAfter(writes) {
+      const [{ open, foreign }] = cardLedgers(bookAfter(converted, writes), '2027-01-20');
+      return [open, foreign[0].totalOwed];
+    }
+
+    test('moves to the open statement', () => {
+      expect(inLira).toMatchObject({ closed: 5000_00, open: 5100_00, foreign: [{ totalOwed: 0 }] });
+    });
+
+    test('is corrected on both sides at once', () => {
+      const edit = (change) => saveCardPayment(dollars, { ...entry, ...change }, payment);
+      expect(cardPaymentValues(dollars, payment).inLira).toBe('5100');
+      expect(owedAfter(edit({ amount: 60_00, inLira: 3060_00 }))).toEqual([3060_00, 40_00]);
+      expect(owedAfter(edit({ inLira: undefined }))).toEqual([0, 0]);
+    });
+
+    test('is owed once again, and only once, when either half is deleted', () => {
+      expect(owedAfter(deleteCardPayment(payment, dollars))).toEqual([0, 100_00]);
+      expect(owedAfter(deleteSpend(inLira.spends[0], inLira))).toEqual([0, 100_00]);
+    });
   });
 
   test('goes with its card', () => {

@@ -79,6 +79,19 @@ test('a card is copied from its statement with a running plan', async () => {
   expect(screen.getByText('ends Jun 2027')).toBeOnTheScreen();
 });
 
+test("a card that joins another's limit takes it, whatever was typed before", async () => {
+  await openApp({ url: '/card/new', writes: cardWrites({ spends: [aSpend('2027-01-05', 8000)] }) });
+  await enter('Card name', 'Travel');
+  await enter('Last 4 digits', '9034');
+  await enter('Limit', '20,000');
+  await enter('Cut day', '15');
+  await tap('Shared with another card?');
+  await tap('Everyday card');
+  await screen.findByDisplayValue('50,000');
+  await tap('Save');
+  expect(await screen.findByText('₺42,000 available')).toBeOnTheScreen();
+});
+
 test("a plan closed from next year's statement leads to the open one", async () => {
   const writes = cardWrites({ spends: [aSpend('2027-01-05', 1300, 13, { description: 'Sofa' })] });
   await openApp({ url: '/card/card', writes });

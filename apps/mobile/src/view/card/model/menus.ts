@@ -2,6 +2,7 @@ import {
   canSplitSpend,
   deleteBalance,
   deleteCard,
+  deleteCardPayment,
   deleteSpend,
   FOREIGN_CURRENCIES,
   paymentAdjustment,
@@ -116,6 +117,9 @@ export function paymentMenu(payment: Payment, ledger: CardLedger) {
   return compact([
     item('create-outline', t('common:edit'), () => cardRoutes(ledger).editPayment(payment.id)),
     moved && adjustment(moved.action, put('Payment', moved.payment)),
-    deletion(t('common:delete'), undoable([remove('Payment', payment.id)], t('payment.deleted'))),
+    deletion(
+      t('common:delete'),
+      undoable(deleteCardPayment(payment, ledger), t('payment.deleted'))
+    ),
   ]);
 }

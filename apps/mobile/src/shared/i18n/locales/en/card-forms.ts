@@ -25,7 +25,7 @@ export const cardForms = {
     monthEnds: { none: 'Day 1 to 28', on29: '29th', on30: '30th', on31: 'Last day' },
     shares: 'Shared with another card?',
     sharesWith: 'Shares its limit with',
-    sharesHint: 'Spending on either card lowers what is available on both.',
+    sharesHint: 'The limit above is that of both cards. Spending on either uses it up.',
     ownLimit: 'No other card',
     newCycle: 'Why the change?',
     change: { label: 'The bank changed it', hint: 'Earlier statements keep their dates.' },
@@ -39,7 +39,7 @@ export const cardForms = {
   running: {
     add: 'Add running instalments',
     title: 'Running instalments',
-    hint: 'Copy each instalment line of that statement, such as ₺1,000 and 4/9.',
+    hint: 'Copy each instalment line of the last statement, such as ₺1,000 and 4/9.',
     datedHint: 'Copy each instalment line of your {{day}} statement, such as ₺1,000 and 4/9.',
     name: 'Plan {{no}}',
     nameExample: 'Washing machine',
@@ -50,6 +50,13 @@ export const cardForms = {
     first: 'Add a plan',
     another: 'Add another plan',
     left: 'Still to be billed',
+    withInterest: 'Does it bear interest?',
+    interestFree: 'No interest',
+    financed: {
+      purchase: 'Purchase with interest',
+      cashAdvance: 'Cash advance',
+      restructuring: 'Restructuring',
+    },
   },
   spend: {
     add: {

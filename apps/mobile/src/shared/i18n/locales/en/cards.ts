@@ -28,6 +28,8 @@ export const cards = {
   ends: 'ends {{month}}',
   sharedWith: 'Limit shared with {{cards}}',
   interestAtCut: '+{{amount}} interest',
+  unrecordedInterest: 'About {{amount}} of interest is missing',
+  unrecordedInterestHint: 'Debt was carried over. Type in the statement to match the bank.',
   nextIncludes:
     '{{month}} includes {{carried}} carried over and an estimated {{interest}} in interest.',
   months: {
@@ -47,7 +49,7 @@ export const cards = {
   },
   due: {
     due: 'Due {{day}}',
-    carried: 'Was due {{day}}',
+    carried: 'Carries over',
     overdue: 'Overdue since {{day}}',
     paid: 'Paid',
     nothing: 'Nothing to pay',
@@ -58,7 +60,7 @@ export const cards = {
     estimated: '{{text}} (estimate)',
     payBy: 'Banks are closed on the due date, so you can pay until {{day}}.',
     earlier:
-      '{{amount}} of this is from an earlier statement. The latest is due {{day}}, with a minimum of {{minimum}}.',
+      '{{amount}} of this is from an earlier statement. The one after it is due {{day}}, with a minimum of {{minimum}}.',
     interest:
       'Left unpaid, this adds an estimated {{amount}} in interest and taxes, at the ceiling of {{day}}.',
     carriedOver: 'Includes {{amount}} carried over from earlier statements.',
@@ -81,7 +83,7 @@ export const cards = {
       payments: 'No payments yet. Each one comes off the closed statement first.',
     },
     inTotal: '{{amount}} in total',
-    principal: '{{amount}} principal',
+    principalLeft: '{{amount}} principal left',
     starts: 'Starts {{day}}',
     returned: 'Returned',
     cancelled: '{{amount}} cancelled',
@@ -218,6 +220,7 @@ export const cards = {
   plans: {
     title: 'Instalment plans',
     left: 'Left to bill on all cards',
+    ofIt: '{{principal}} principal, {{interest}} interest and taxes',
     free: 'Free of instalments in {{month}}',
     lastDue: 'The last one is due {{day}}.',
     load: 'Monthly load',

@@ -32,7 +32,8 @@ export const cardForms: typeof english = {
     monthEnds: { none: '1–28 arası', on29: '29’u', on30: '30’u', on31: 'Son gün' },
     shares: 'Limit başka kartla ortak mı?',
     sharesWith: 'Limiti ortak olan kart',
-    sharesHint: 'Birindeki harcama ikisinin de kullanılabilir limitini azaltır.',
+    sharesHint:
+      'Yukarıdaki limit iki kart için de geçerlidir; ikisinin harcamaları da ondan düşer.',
     ownLimit: 'Ortak değil',
     newCycle: 'Neden değişti?',
     change: { label: 'Bankada değişti', hint: 'Önceki ekstrelerin tarihleri değişmez.' },
@@ -43,7 +44,7 @@ export const cardForms: typeof english = {
   running: {
     add: 'Devam eden taksitleri ekle',
     title: 'Devam eden taksitler',
-    hint: 'O ekstredeki taksit satırlarını aynen yazın: örneğin ₺1.000 ve 4/9.',
+    hint: 'Son ekstredeki taksitleri aynen yazın: ₺1.000 ve 4/9 gibi.',
     datedHint: '{{day}} ekstrenizdeki taksit satırlarını aynen yazın: örneğin ₺1.000 ve 4/9.',
     name: '{{no}}. alışveriş',
     nameExample: 'Çamaşır makinesi',
@@ -53,7 +54,14 @@ export const cardForms: typeof english = {
     remove: '{{no}}. alışverişi kaldır',
     first: 'Taksit ekle',
     another: 'Başka taksit ekle',
-    left: 'Gelecek taksitler',
+    left: 'Kalan taksitlerin toplamı',
+    withInterest: 'Faizli mi?',
+    interestFree: 'Faizsiz',
+    financed: {
+      purchase: 'Faizli alışveriş',
+      cashAdvance: 'Taksitli nakit avans',
+      restructuring: 'Yapılandırma',
+    },
   },
   spend: {
     add: {

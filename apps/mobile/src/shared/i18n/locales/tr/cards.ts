@@ -29,6 +29,8 @@ export const cards: typeof english = {
   ends: 'Bitiş: {{month}}',
   sharedWith: 'Ortak limit: {{cards}}',
   interestAtCut: '+{{amount}} faiz',
+  unrecordedInterest: 'Tahmini {{amount}} faiz dahil değil',
+  unrecordedInterestHint: 'Devreden borca faiz işler. Kesin tutar için ekstre bilgilerini girin.',
   nextIncludes: '{{month}} tutarına devreden {{carried}} ve tahmini {{interest}} faiz dahildir.',
   months: {
     title: 'Aylık ödemeler',
@@ -47,7 +49,7 @@ export const cards: typeof english = {
   },
   due: {
     due: 'Son ödeme {{day}}',
-    carried: 'Son ödeme {{day}} (geçti)',
+    carried: 'Devrediyor',
     overdue: 'Gecikmede · {{day}}',
     paid: 'Ödendi',
     nothing: 'Ekstre borcu yok',
@@ -58,7 +60,7 @@ export const cards: typeof english = {
     estimated: '{{text}} (tahmini)',
     payBy: 'Son ödeme tarihi tatile denk geliyor; {{day}} gününe kadar ödeyebilirsiniz.',
     earlier:
-      'Bunun {{amount}} kadarı önceki ekstreden. Yeni ekstrenin son ödeme tarihi {{day}}, asgarisi {{minimum}}.',
+      'Bunun {{amount}} kadarı önceki ekstreden. Onu izleyen ekstrenin son ödeme tarihi {{day}}, asgarisi {{minimum}}.',
     interest: 'Ödenmezse tahmini {{amount}} faiz ve vergi yansır ({{day}} tarihli azami oranla).',
     carriedOver: 'Önceki dönemden devreden {{amount}} dahildir.',
   },
@@ -80,7 +82,7 @@ export const cards: typeof english = {
       payments: 'Henüz ödeme yok. Ödemeler önce ekstre borcundan düşülür.',
     },
     inTotal: 'toplam {{amount}}',
-    principal: 'anapara {{amount}}',
+    principalLeft: 'Kalan anapara {{amount}}',
     starts: 'İlk taksit {{day}}',
     returned: 'İade edildi',
     cancelled: '{{amount}} iptal edildi',
@@ -216,6 +218,7 @@ export const cards: typeof english = {
   plans: {
     title: 'Taksitlerim',
     left: 'Tüm kartlarda kalan taksitler',
+    ofIt: '{{principal}} anapara, {{interest}} faiz ve vergi',
     free: 'Taksitlerin bitişi: {{month}}',
     lastDue: 'Son taksitin ödeme tarihi {{day}}.',
     load: 'Aylık taksit yükü',

@@ -22,7 +22,7 @@ export const EditCardView = withRoutedCard(function EditCard({ ledger }) {
   const { card } = ledger;
   const canCorrect = canCorrectCycle(ledger, book);
   const form = useSchemaForm(editCardForm, editCardValues(ledger, canCorrect));
-  const { values, proposed } = useProposals(
+  const { values, proposed, follow } = useProposals(
     form,
     { limit: limitProposal(book.Card, card) },
     { editing: true }
@@ -35,7 +35,10 @@ export const EditCardView = withRoutedCard(function EditCard({ ledger }) {
       form={form}
       onSave={(entry) => commit(editCard(ledger, entry, ledgers).writes)}>
       <CardFields fieldOf={proposed}>
-        <SharedLimitField others={book.Card.filter(({ id }) => id !== card.id)} />
+        <SharedLimitField
+          others={book.Card.filter(({ id }) => id !== card.id)}
+          onJoin={() => follow('limit')}
+        />
       </CardFields>
       {draft && !isSameCycle(card, draft) && (
         <>

@@ -35,7 +35,9 @@ export function NewCardView() {
   const cards = ledgers.map(({ card }) => card);
   const schema = newCardForm(today);
   const form = useSchemaForm(schema, newCardValues());
-  const { values, proposed } = useProposals(form, newCardProposals(cards), { editing: false });
+  const { values, proposed, follow } = useProposals(form, newCardProposals(cards), {
+    editing: false,
+  });
   const cycle = values.cutDate ? undefined : cycleForm.safeParse(values).data;
   const closed = cycle && closedStatementDates(cycle, today);
   const debtHint = closed
@@ -63,7 +65,7 @@ export function NewCardView() {
         />
       )}
       <CardFields fieldOf={proposed}>
-        <SharedLimitField others={cards} />
+        <SharedLimitField others={cards} onJoin={() => follow('limit')} />
         <FormHeading title={t('form.lastStatement')} hint={t('form.lastStatementHint')} />
         <DateField
           name="cutDate"

@@ -1,5 +1,10 @@
-import { cardLedger, cardPaymentForm, saveCardPayment, unitOf } from '@kesedar/core/card';
-import { kurusText } from '@kesedar/core/form';
+import {
+  cardLedger,
+  cardPaymentForm,
+  cardPaymentValues,
+  saveCardPayment,
+  unitOf,
+} from '@kesedar/core/card';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -24,11 +29,7 @@ export const PaymentFormView = withRoutedCard(function PaymentForm({ ledger }) {
   }, [ledger, paymentId]);
 
   const schema = cardPaymentForm(today);
-  const form = useSchemaForm(schema, {
-    amount: kurusText(edited?.amount),
-    date: edited?.date ?? today,
-    inLira: '',
-  });
+  const form = useSchemaForm(schema, cardPaymentValues(ledger, edited));
   const draft = schema.safeParse(useWatch({ control: form.control })).data;
 
   const { closed, open, minimumLeft, closedStatement, toPay } = beforePaying;
@@ -52,7 +53,7 @@ export const PaymentFormView = withRoutedCard(function PaymentForm({ ledger }) {
       <NumberField large name="amount" label={t('common:amount')} unit={currency ?? 'TRY'} />
       <AmountOffers sums={sums} unit={unitOf(ledger)} />
       <DateField name="date" label={t('common:date')} max={today} />
-      {currency && !edited && (
+      {currency && (
         <NumberField
           name="inLira"
           label={t('foreign.converted')}

@@ -16,7 +16,7 @@ export const PrintedFormView = withRoutedCard(function PrintedForm({ ledger }) {
   const { t } = useTranslation('cards');
   const format = useCardFormat(ledger);
   const { month } = useLocalSearchParams<{ month?: string }>();
-  const { pastStatements, closedStatement } = ledger;
+  const { currency, pastStatements, closedStatement } = ledger;
   // As on opening, or the statement just saved would be announced as replacing itself.
   const [{ calendar }] = useState(ledger);
   const statement = pastStatements.find((past) => past.month === month) ?? {
@@ -25,7 +25,7 @@ export const PrintedFormView = withRoutedCard(function PrintedForm({ ledger }) {
   };
   const edited = statement.printed;
   const form = useSchemaForm(printedStatementForm(ledger), printedStatementValues(statement));
-  const { values, proposed } = useProposals(form, printedStatementProposals(ledger), {
+  const { values, proposed } = useProposals(form, printedStatementProposals(ledger, edited), {
     editing: true,
   });
   const { side, cutDate } = values;
@@ -40,7 +40,7 @@ export const PrintedFormView = withRoutedCard(function PrintedForm({ ledger }) {
 
   return (
     <FormScreen
-      title={t(edited ? 'printed.edit' : 'printed.type')}
+      title={t(edited ? 'printed.edit' : currency ? `foreign.${currency}` : 'printed.type')}
       form={form}
       onSave={(entry) => commit(savePrintedStatement(ledger, entry, edited))}>
       <NumberField

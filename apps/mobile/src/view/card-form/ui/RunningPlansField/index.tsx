@@ -4,14 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NumberField, TextField } from '~/shared/form';
 import { useFormat } from '~/shared/format';
+import { useToday } from '~/shared/lib';
 import { Button, Fact, IconButton, Panel } from '~/shared/ui';
+import { InterestFields } from './InterestFields';
 
 /** The quick list: each plan as its line on the statement reads. */
 export function RunningPlansField() {
   const { t } = useTranslation('cards', { keyPrefix: 'running' });
   const format = useFormat();
   const { fields, append, remove } = useFieldArray({ name: 'plans' });
-  const left = leftOfPlans(runningPlansForm.safeParse(useWatch()).data?.plans ?? []);
+  const left = leftOfPlans(runningPlansForm(useToday()).safeParse(useWatch()).data?.plans ?? []);
   return (
     <>
       {fields.map(({ id }, index) => (
@@ -55,6 +57,7 @@ export function RunningPlansField() {
               />
             </View>
           </View>
+          <InterestFields row={`plans.${index}`} />
         </Panel>
       ))}
       {left > 0 && <Fact label={t('left')} value={format.kurus(left)} />}

@@ -13,7 +13,7 @@ const ONE_BLANK_ROW = { plans: [BLANK_RUNNING_PLAN] };
 export const RunningPlansView = withRoutedCard(function RunningPlans({ ledger }) {
   const { t } = useTranslation('cards', { keyPrefix: 'running' });
   const day = useFormat().shortDay(ledger.closedStatement.cutDate);
-  const form = useSchemaForm(runningPlansForm, ONE_BLANK_ROW);
+  const form = useSchemaForm(runningPlansForm(ledger.today), ONE_BLANK_ROW);
   return (
     <FormScreen
       title={t('title')}

@@ -47,6 +47,19 @@ export const SpendFormView = withRoutedCard(function SpendForm({ ledger }) {
   const kinds = SPEND_KINDS.filter(
     (kind) => !purchase && (edited ?? (subject.kind && isLending(kind) === isLending(subject.kind)))
   );
+  const kindField = kinds.length > 0 && (
+    <ChoiceField
+      name="kind"
+      control={edited ? 'sheet' : 'chips'}
+      label={t('spend.kind')}
+      hint={
+        values.kind === 'restructuring' && !values.lastPart
+          ? t('spend.restructuringHint')
+          : undefined
+      }
+      options={kinds.map((kind) => ({ value: kind, label: t(`kinds.${kind}`) }))}
+    />
+  );
 
   if (params.spendId && !edited) return <MissingScreen />;
   return (
@@ -55,18 +68,7 @@ export const SpendFormView = withRoutedCard(function SpendForm({ ledger }) {
       form={form}
       onSave={(spend) => commit([put('CardSpend', { ...spend, id: edited?.id ?? newId() })])}>
       {purchase && <PurchaseRow ledger={ledger} purchase={purchase} />}
-      {kinds.length > 0 && (
-        <ChoiceField
-          name="kind"
-          label={t('spend.kind')}
-          hint={
-            values.kind === 'restructuring' && !values.lastPart
-              ? t('spend.restructuringHint')
-              : undefined
-          }
-          options={kinds.map((kind) => ({ value: kind, label: t(`kinds.${kind}`) }))}
-        />
-      )}
+      {!edited && kindField}
       <NumberField
         large
         name="amount"
@@ -81,6 +83,7 @@ export const SpendFormView = withRoutedCard(function SpendForm({ ledger }) {
         placeholder={t('form.optional')}
       />
       <DateField name="date" label={t('common:date')} max={ledger.openStatement.cutDate} />
+      {edited && kindField}
       {!ledger.currency && <InstalmentsField withSingle />}
       <UnderWayFields ledger={ledger} parts={parts} />
       {!ledger.currency && <PlanTermsFields values={values} parts={parts} unit={unit} />}

@@ -4,40 +4,30 @@ import { useTranslation } from 'react-i18next';
 import type { CardProps } from '~/entity/card';
 import { ChoiceField, useField } from '~/shared/form';
 import { useFormat } from '~/shared/format';
-import { showMenu, TextLink } from '~/shared/ui';
+import { FoldedChoice } from '../FoldedChoice';
 
 const AMOUNTS: SpendValues['amountIs'][] = ['whole', 'part'];
 
-/** Which part the last statement billed. It stays a link until one is chosen. */
+/** Which part the last statement billed. */
 export function UnderWayFields({ ledger, parts }: CardProps & { parts: number }) {
   const { t } = useTranslation('cards', { keyPrefix: 'spend' });
-  const { value, change } = useField('lastPart');
+  const format = useFormat();
+  const isUnderWay = useField('lastPart').value !== '';
   const isFree = useField('pricing').value === 'none';
-  const label = t('lastPart', { day: useFormat().shortDay(ledger.closedStatement.cutDate) });
   const options = range(1, parts + 1).map((part) => ({
     value: String(part),
     label: t('part', { part, parts }),
   }));
-  if (!value) {
-    const items = options.map((option) => ({
-      label: option.label,
-      onPress: () => change(option.value),
-    }));
-    return (
-      parts > 1 && (
-        <TextLink label={t('underWay')} onPress={() => showMenu(label, items)} className="-my-2" />
-      )
-    );
-  }
   return (
     <>
-      <ChoiceField
+      <FoldedChoice
         name="lastPart"
-        control="sheet"
-        label={label}
-        options={[{ value: '', label: t('byDate') }, ...options]}
+        question={t('underWay')}
+        label={t('lastPart', { day: format.shortDay(ledger.closedStatement.cutDate) })}
+        noneLabel={t('byDate')}
+        options={parts > 1 ? options : []}
       />
-      {isFree && (
+      {isUnderWay && isFree && (
         <ChoiceField
           name="amountIs"
           label={t('amountIs.label')}

@@ -1,4 +1,4 @@
-import { expectedStatement } from '@kesedar/core/card';
+import { expectedStatement, unrecordedInterest } from '@kesedar/core/card';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,6 +17,7 @@ export function CardSummary({ ledger }: CardProps) {
   const { overLimit } = useCardTotals(ledger);
   const routes = cardRoutes(ledger);
   const next = expectedStatement(ledger);
+  const interest = unrecordedInterest(ledger);
   const later = comingStatements.slice(1);
   const last = later[later.length - 1];
   return (
@@ -40,6 +41,15 @@ export function CardSummary({ ledger }: CardProps) {
           />
         )}
         <ClosedStatement ledger={ledger} />
+        {interest !== undefined && (
+          <Notice
+            icon="trending-up-outline"
+            tone="info"
+            title={t('unrecordedInterest', { amount: format.kurus(interest) })}
+            message={t('unrecordedInterestHint')}
+            onPress={() => routes.typeStatement()}
+          />
+        )}
         <View className="flex-row flex-wrap gap-2">
           <Panel onPress={() => routes.statement(openStatement.month)} className="min-w-[48%] grow">
             <Balance ledger={ledger} name="open" />

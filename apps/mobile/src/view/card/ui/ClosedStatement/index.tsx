@@ -11,7 +11,7 @@ function useWording(ledger: CardLedger) {
   const { t } = useTranslation('cards', { keyPrefix: 'due' });
   const format = useCardFormat(ledger);
   const { carriedOver, closedStatement, openStatement } = ledger;
-  const [first, ...later] = ledger.toPay;
+  const [first, next] = ledger.toPay;
   if (!first) {
     return {
       headline: t(closedStatement.amount > 0 && closedStatement.paid > 0 ? 'paid' : 'nothing'),
@@ -22,7 +22,6 @@ function useWording(ledger: CardLedger) {
   const { status, statement, left, minimumLeft } = first;
   const { dueDate, payBy, minimumIsEstimate } = statement;
   const isPartlyPaid = minimumLeft < statement.minimum;
-  const last = later.pop();
   const text = t(isPartlyPaid ? 'minimumLeft' : 'minimum', { amount: format.kurus(minimumLeft) });
   const minimum = minimumIsEstimate ? t('estimated', { text }) : text;
   const { interest, ratesFrom } = expectedStatement(ledger);
@@ -31,11 +30,11 @@ function useWording(ledger: CardLedger) {
     detail: minimumLeft === 0 && isPartlyPaid ? t('minimumPaid') : minimum,
     notes: compact([
       status === 'due' && payBy > dueDate && t('payBy', { day: format.weekday(payBy) }),
-      last
+      next
         ? t('earlier', {
             amount: format.kurus(left),
-            day: format.weekday(last.statement.dueDate),
-            minimum: format.kurus(ledger.minimumLeft),
+            day: format.weekday(next.statement.dueDate),
+            minimum: format.kurus(next.minimumLeft),
           })
         : carriedOver > 0 && t('carriedOver', { amount: format.kurus(carriedOver) }),
       ratesFrom && t('interest', { amount: format.kurus(interest), day: format.day(ratesFrom) }),

@@ -1,3 +1,4 @@
+import { findConversion } from '@kesedar/core/card';
 import type { Payment } from '@kesedar/core/record';
 import { useTranslation } from 'react-i18next';
 import { useCardFormat, type CardProps } from '~/entity/card';
@@ -7,14 +8,15 @@ import { paymentMenu } from '../../model/menus';
 export function PaymentRow({ payment, ledger }: CardProps & { payment: Payment }) {
   const { t } = useTranslation('cards');
   const format = useCardFormat(ledger);
+  const title = t(findConversion(ledger, payment.id) ? 'foreign.converted' : 'payment.title');
   return (
     <Row
       leading={<Tile icon="checkmark-outline" tone="gain" />}
-      title={t('payment.title')}
+      title={title}
       subtitle={format.nearDay(payment.date, ledger.today)}
       value={format.kurus(-payment.amount)}
       valueTone="gain"
-      onPress={() => showMenu(t('payment.title'), paymentMenu(payment, ledger))}
+      onPress={() => showMenu(title, paymentMenu(payment, ledger))}
     />
   );
 }

@@ -41,7 +41,10 @@ export function PlansView() {
   const { t } = useTranslation('cards', { keyPrefix: 'plans' });
   const format = useCardFormat();
   const ledgers = useCardLedgers();
-  const { plans, left, months, freeOn } = useMemo(() => instalmentOutlook(ledgers), [ledgers]);
+  const { plans, left, principalLeft, months, freeOn } = useMemo(
+    () => instalmentOutlook(ledgers),
+    [ledgers]
+  );
   const [chosen, setChosen] = useState(0);
   const load = months[chosen] ?? months[0];
   const header = <Header title={t('title')} />;
@@ -71,6 +74,14 @@ export function PlansView() {
           <>
             <Text tone="muted">{t('left')}</Text>
             <BigAmount value={format.kurus(left)} />
+            {left > principalLeft && (
+              <Text figure size="caption" tone="muted">
+                {t('ofIt', {
+                  principal: format.kurus(principalLeft),
+                  interest: format.kurus(left - principalLeft),
+                })}
+              </Text>
+            )}
             {freeOn !== undefined && (
               <Notice
                 icon="flag-outline"

@@ -25,18 +25,22 @@ export function SpendingRow(props: CardProps & { spend: CardSpend }) {
   const movedTo = movedToCut(spend, ledger.calendar);
 
   if (isRunningPlan(spend, ledger)) {
-    const { part, partAmount, toCome } = planProgress(spend, ledger);
+    const { part, partAmount, toCome, principalLeft } = planProgress(spend, ledger);
     const ending = t(lastCut ? 'closedEarly' : 'lastPart');
+    const isFinanced = bearsInterest(spend);
+    const rest = isFinanced
+      ? t('principalLeft', { amount: format.kurus(principalLeft, { decimals: 0 }) })
+      : t('toCome', { amount: format.brief(toCome) });
     return (
       <SpendRow
         {...props}
         part={part}
         details={[
           part === 0 && movedTo ? t('starts', { day: format.shortDay(movedTo) }) : day,
-          t(bearsInterest(spend) ? 'principal' : 'inTotal', { amount: format.brief(amount) }),
+          isFinanced ? format.brief(amount) : t('inTotal', { amount: format.brief(amount) }),
         ]}
         value={format.brief(partAmount)}
-        note={toCome === 0 ? ending : t('toCome', { amount: format.brief(toCome) })}
+        note={toCome === 0 ? ending : rest}
       />
     );
   }
