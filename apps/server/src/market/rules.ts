@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@kesedar/core/calendar';
-import { CARD_INTEREST, ruleOn, ruleTable, ruleTableSchema } from '@kesedar/core/regulation';
+import { ruleTable, ruleTableSchema } from '@kesedar/core/regulation';
 import { gte, sql } from 'drizzle-orm';
 import { sortBy, uniqBy } from 'es-toolkit';
 import type { Api, ServerContext } from '../context';
@@ -7,13 +7,6 @@ import type { Poller } from '../outbound';
 import { sendJson } from './prepared';
 import { tcmbCards } from './sources/tcmb-cards';
 import { cardCeilings } from './tables';
-
-/** The central bank's rows give each tier's rates, but not the debt at which the tier ends. */
-const withTierLimits = ({ from, rates }: typeof cardCeilings.$inferSelect) => ({
-  from,
-  ...rates,
-  tiers: ruleOn(CARD_INTEREST, from).tiers.map((tier, nth) => ({ ...tier, ...rates.tiers[nth] })),
-});
 
 export function serveRules(app: Api, { db, now }: ServerContext, poller: Poller) {
   poller.add({
@@ -37,13 +30,13 @@ export function serveRules(app: Api, { db, now }: ServerContext, poller: Poller)
     },
     async (request, reply) => {
       const table = ruleTable();
-      const tiersKnownFrom = table.cardInterest[0]?.from ?? '';
+      const tiersKnownFrom = table.cardTiers[0]?.from ?? '';
       const read = await db
         .select()
         .from(cardCeilings)
         .where(gte(cardCeilings.from, tiersKnownFrom));
       const months = uniqBy(
-        [...read.map(withTierLimits), ...table.cardInterest],
+        [...read.map(({ from, rates }) => ({ from, ...rates })), ...table.cardInterest],
         ({ from }) => from
       );
       return sendJson(request, reply, { ...table, cardInterest: sortBy(months, ['from']) });

@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit';
 import { daysBetween } from '../calendar';
 import { taxedInterest, type Kurus } from '../money';
-import { CARD_INTEREST, INTEREST_TAXES, ruleOn } from '../regulation';
+import { CARD_INTEREST, CARD_TIERS, INTEREST_TAXES, ruleOn } from '../regulation';
 import type { DatedAccount, Statements, StatementSummary } from './statements';
 
 interface Carrying {
@@ -17,8 +17,9 @@ export function cardInterestTier({
   amount,
 }: Pick<StatementSummary, 'cutDate' | 'amount'>) {
   const { tiers, from } = ruleOn(CARD_INTEREST, cutDate);
-  const tier = tiers.find(({ upToDebt = Infinity }) => amount <= upToDebt);
-  return tier && { contractual: tier.contractual, late: tier.late, from };
+  const passed = ruleOn(CARD_TIERS, cutDate).upToDebts.filter((end) => amount > end);
+  const tier = tiers[passed.length];
+  return tier && { ...tier, from };
 }
 
 /**

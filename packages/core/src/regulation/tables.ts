@@ -34,12 +34,21 @@ export const MINIMUM_PAYMENT = datedRule(
 const ceiling = z.object({ contractual: percent, late: percent });
 
 /**
- * Monthly ceilings on card interest before tax. Purchases go by the statement's debt, and the last
- * tier has no end. `cash` is for cash advances and overdrafts, `foreign` for foreign currency.
+ * The statement debt at which each tier of card interest but the last ends. Kept apart from the
+ * rates, so that a month which an older server has read cannot bring back older tiers.
+ */
+export const CARD_TIERS = datedRule({ upToDebts: kurusSchema.array() }, [
+  { from: '2026-01-01', upToDebts: [29_999_99, 180_000_00] },
+  { from: '2027-01-01', upToDebts: [39_999_99, 200_000_00] },
+]);
+
+/**
+ * Monthly ceilings on card interest before tax. Purchases go by `CARD_TIERS`. `cash` is for cash
+ * advances and overdrafts, `foreign` for foreign currency.
  */
 export const CARD_INTEREST = datedRule(
   {
-    tiers: ceiling.extend({ upToDebt: kurusSchema.optional() }).array().nonempty(),
+    tiers: ceiling.array().nonempty(),
     cash: ceiling,
     foreign: ceiling.optional(),
   },
@@ -47,8 +56,8 @@ export const CARD_INTEREST = datedRule(
     {
       from: '2026-01-01',
       tiers: [
-        { upToDebt: 29_999_99, contractual: '3.25', late: '3.55' },
-        { upToDebt: 180_000_00, contractual: '3.75', late: '4.05' },
+        { contractual: '3.25', late: '3.55' },
+        { contractual: '3.75', late: '4.05' },
         { contractual: '4.25', late: '4.55' },
       ],
       cash: { contractual: '4.25', late: '4.55' },
@@ -56,8 +65,8 @@ export const CARD_INTEREST = datedRule(
     {
       from: '2026-12-01',
       tiers: [
-        { upToDebt: 29_999_99, contractual: '3.08', late: '3.38' },
-        { upToDebt: 180_000_00, contractual: '3.58', late: '3.88' },
+        { contractual: '3.08', late: '3.38' },
+        { contractual: '3.58', late: '3.88' },
         { contractual: '4.08', late: '4.38' },
       ],
       cash: { contractual: '4.08', late: '4.38' },
@@ -65,8 +74,8 @@ export const CARD_INTEREST = datedRule(
     {
       from: '2027-01-01',
       tiers: [
-        { upToDebt: 39_999_99, contractual: '3.08', late: '3.38' },
-        { upToDebt: 200_000_00, contractual: '3.58', late: '3.88' },
+        { contractual: '3.08', late: '3.38' },
+        { contractual: '3.58', late: '3.88' },
         { contractual: '4.08', late: '4.38' },
       ],
       cash: { contractual: '4.08', late: '4.38' },
@@ -114,6 +123,7 @@ export const RULES = {
   interestTaxes: INTEREST_TAXES,
   exchangeTax: EXCHANGE_TAX,
   minimumPayment: MINIMUM_PAYMENT,
+  cardTiers: CARD_TIERS,
   cardInterest: CARD_INTEREST,
   housingClosingFee: HOUSING_CLOSING_FEE,
   fundWithholding: FUND_WITHHOLDING,

@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import { afterEach, expect, test } from 'vitest';
 import { anAccount, aStatement } from '../../../../../dev/card-records';
 import { addDays, addMonths, monthOf } from '../../calendar';
-import { cardLedger, estimateCardInterest } from '../../card';
+import { cardInterestTier, cardLedger, estimateCardInterest } from '../../card';
 import { MAX_LOAN_MONTHS } from '../../loan';
 import {
   adoptRules,
@@ -53,6 +53,20 @@ test("an older server's table adds only what comes after the app's own", () => {
   ];
   adoptRules({ revised: '2020-06-01', exchangeTax });
   expect(['2020-06-01', '2027-01-07', '2030-01-01'].map(taxOn)).toEqual(['1', '0.2', '2']);
+});
+
+test("an older server's new month of ceilings goes by the app's newer tiers", () => {
+  const tiers = ['2.9', '3.4', '3.9'].map((contractual) => ({ contractual, late: '4.5' }));
+  adoptRules({
+    revised: '2026-06-01',
+    cardTiers: SHIPPED.cardTiers.slice(0, 1),
+    cardInterest: [{ from: '2031-02-01', tiers, cash: tiers[2] }],
+  });
+  expect(cardInterestTier({ cutDate: '2031-02-15', amount: 35_000_00 })).toEqual({
+    contractual: '2.9',
+    late: '4.5',
+    from: '2031-02-01',
+  });
 });
 
 test.each([
