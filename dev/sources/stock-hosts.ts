@@ -1,7 +1,7 @@
 import type { CorporateAction } from '@kesedar/core/api';
 import { addDays, istanbulDay, MINUTE_MS } from '@kesedar/core/calendar';
-import { instrumentOf, isUsStock } from '@kesedar/core/market';
-import { CURRENCY_CODES, isStock } from '@kesedar/server/market/instruments';
+import { instrumentOf, isStock, isUsStock } from '@kesedar/core/market';
+import { CURRENCY_CODES } from '@kesedar/server/market/instruments';
 import { isYatirimCode } from '@kesedar/server/market/sources/is-yatirim';
 import { yahooSymbol } from '@kesedar/server/market/sources/yahoo';
 import { closingTime, dayEnd, dayFirst, istanbulTime } from '@kesedar/server/market/time';

@@ -23,9 +23,6 @@ export const symbolOf = (id: string) => id.slice(id.indexOf(':') + 1).toUpperCas
 
 export const isListedId = (id: string) => /^(stock|fund|us):[A-Z0-9][A-Z0-9.]{0,8}$/.test(id);
 
-/** In Istanbul or in the US. */
-export const isStock = (id: string) => ['stock', 'us'].includes(marketOf(id));
-
 /** A bank's or a dealer's own price, which is wider outside dealing hours. */
 export const isDealt = (id: string) => ['bank', 'bazaar'].includes(marketOf(id));
 

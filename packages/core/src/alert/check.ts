@@ -1,16 +1,11 @@
-import type { Quote } from '../api';
 import { istanbulDay } from '../calendar';
-import { changeOf, inHoursQuote, isStale } from '../market';
+import { changeOf, inHoursQuote, isStale, isStock } from '../market';
 import { Big, toDecimal, type Decimal } from '../money';
-import { productKeySchema, rankOffers, type SellerOffer } from '../offer';
+import { productKeySchema, rankOffers } from '../offer';
 import { automatic, put } from '../record';
+import { eitherWay, hasIncreaseToday, inTodaysShares } from './increases';
+import type { AlertMarket } from './market';
 import type { AlertTerms, PriceAlert } from './records';
-
-export interface AlertMarket {
-  quotes: ReadonlyMap<string, Quote>;
-  offers: readonly SellerOffer[];
-  now: number;
-}
 
 export interface Reading {
   price: Decimal;
@@ -26,8 +21,9 @@ export const productOf = (subject: string) => productKeySchema.safeParse(subject
 /** What an alert watches, as it stands. A stale price or an old offer says nothing. */
 export function readingOf(
   { subject, side, method = 'transfer' }: Watched,
-  { quotes, offers, now }: AlertMarket
+  market: AlertMarket
 ): Reading | undefined {
+  const { quotes, offers, now } = market;
   const product = productOf(subject);
   if (product) {
     const [first] = rankOffers(offers, product, method, now);
@@ -39,7 +35,7 @@ export function readingOf(
   const isOfToday = istanbulDay(quote.asOf ?? quote.at) === istanbulDay(now);
   return {
     price: toDecimal(quote[side ?? 'last']),
-    percent: isOfToday ? changeOf(quote).percent : undefined,
+    percent: isOfToday && !hasIncreaseToday(subject, market) ? changeOf(quote).percent : undefined,
   };
 }
 
@@ -54,14 +50,20 @@ export const waitingAlerts = (alerts: readonly PriceAlert[]) => alerts.filter(({
 /** The prices that the waiting alerts need. */
 export function watchedBy(alerts: readonly PriceAlert[]) {
   const subjects = waitingAlerts(alerts).map(({ subject }) => subject);
-  return { ids: subjects.filter((id) => !productOf(id)), offers: subjects.some(productOf) };
+  return {
+    ids: subjects.filter((id) => !productOf(id)),
+    stocks: subjects.filter(isStock),
+    offers: subjects.some(productOf),
+  };
 }
 
 /** The alerts to ring, each with the write that keeps it from ringing again. */
 export const alertsToRing = (alerts: readonly PriceAlert[], market: AlertMarket) =>
-  waitingAlerts(alerts).flatMap((alert) => {
-    const reading = readingOf(alert, market);
-    if (!reading || !isMet(alert, reading) || alert.quietOn === istanbulDay(market.now)) return [];
+  waitingAlerts(alerts).flatMap((asSet) => {
+    const reading = readingOf(asSet, market);
+    if (!reading || asSet.quietOn === istanbulDay(market.now)) return [];
+    if (!eitherWay(asSet, market).every((terms) => isMet(terms, reading))) return [];
+    const alert = inTodaysShares(asSet, market);
     const rang = { at: new Date(market.now).toISOString(), price: reading.price };
     return { alert, reading, write: automatic(put('PriceAlert', { ...alert, rang })) };
   });

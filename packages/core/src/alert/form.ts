@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { istanbulDay } from '../calendar';
 import { decimalField, underField } from '../form';
-import { isSecurity } from '../market';
+import { isSecurity, isStock } from '../market';
 import { Big, toDecimal, type Decimal } from '../money';
 import { PAYMENT_METHODS } from '../offer';
-import { isMet, readingOf, type AlertMarket, type Watched } from './check';
+import { isMet, readingOf, type Watched } from './check';
+import { tradingDayOf, type AlertMarket } from './market';
 import { priceAlertSchema, QUOTE_SIDES, type AlertTerms } from './records';
 
 const LARGEST_MOVE = 100;
@@ -32,7 +33,12 @@ export const watchedIn = (
 /** A price that has been reached already is refused. A move that has waits for another day. */
 export const alertFormSchema = (subject: string, market: AlertMarket) =>
   fields
-    .transform((values): AlertTerms => ({ ...watchedIn(subject, values), level: values.level }))
+    .transform((values): AlertTerms => ({
+      ...watchedIn(subject, values),
+      level: values.level,
+      sharesOf:
+        isStock(subject) && values.kind !== 'move' ? tradingDayOf(subject, market) : undefined,
+    }))
     .refine(
       ({ kind, level }) => kind !== 'move' || Number(level) <= LARGEST_MOVE,
       underField('level', 'tooLarge')

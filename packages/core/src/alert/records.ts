@@ -13,6 +13,8 @@ export const priceAlertSchema = z.object({
   subject: z.string().min(1).max(80),
   /** A price, or for a move a percentage. */
   level: positiveDecimalSchema,
+  /** The trading day in whose shares a stock's level is stated. */
+  sharesOf: daySchema.optional(),
   /** Absent for a single price. */
   side: z.enum(QUOTE_SIDES).optional(),
   method: z.enum(PAYMENT_METHODS).optional(),

@@ -22,6 +22,9 @@ export const usStockId = (ticker: string) => `us:${ticker}`;
 
 export const isUsStock = (id: string) => id.startsWith('us:');
 
+/** In Istanbul or in the US. */
+export const isStock = (id: string) => /^(stock|us):/.test(id);
+
 export const metalOf = (id: string): Metal => (id.endsWith('silver') ? 'silver' : 'gold');
 
 export const bankOf = (id: string) => /^bank:(.+):(?:gold|silver)$/.exec(id)?.[1];

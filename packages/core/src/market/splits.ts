@@ -1,10 +1,25 @@
-// Restates a price history in today's shares, so that a split is no step in it.
-import { minBy } from 'es-toolkit';
-import type { PricePoint } from '../api';
+// Restates prices in today's shares, so that a split is no step in them.
+import { minBy, sumBy } from 'es-toolkit';
+import type { CorporateAction, PricePoint } from '../api';
 import { addDays, daysBetween, istanbulDay, type Day } from '../calendar';
 
 /** A capital increase may be dated at its registration, or by a user from memory. */
-const DATE_DOUBT_DAYS = 15;
+export const DATE_DOUBT_DAYS = 15;
+
+/** New shares are most often sold at their nominal price. */
+const RIGHTS_PRICE = 1;
+
+type Undated<Action> = Action extends unknown ? Omit<Action, 'date'> : never;
+export type ActionTerms = Undated<CorporateAction>;
+
+/** What a share is worth once these increases, all of one day, have been made. */
+export function dilutedPrice(price: number, increases: readonly ActionTerms[]) {
+  const bought = sumBy(increases, (action) => (action.kind === 'rights' ? action.ratio : 0));
+  const given = sumBy(increases, (action) =>
+    action.kind === 'split' ? action.factor / action.divisor - 1 : 0
+  );
+  return (price + bought * RIGHTS_PRICE) / (1 + bought + given);
+}
 
 export interface Split {
   date: Day;

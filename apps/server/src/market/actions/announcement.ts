@@ -1,11 +1,9 @@
-import type { CorporateAction } from '@kesedar/core/api';
 import type { Day } from '@kesedar/core/calendar';
+import type { ActionTerms } from '@kesedar/core/market';
 import type { SourceRequest } from '../../outbound';
 
-type MaybeUndated<Action> = Action extends unknown ? Omit<Action, 'date'> & { date?: Day } : never;
-
 /** An action as its source gives it. One that is decided but not yet scheduled has no date. */
-export type Announcement = MaybeUndated<CorporateAction>;
+export type Announcement = ActionTerms & { date?: Day };
 
 export interface ActionSource {
   name: string;

@@ -1,7 +1,8 @@
 // A capital increase is often dated by its registration, days after the shares and the price changed.
 import type { CorporateAction } from '@kesedar/core/api';
 import { addDays, istanbulDay, type Day } from '@kesedar/core/calendar';
-import { groupBy, minBy, partition, sortBy, sumBy, uniqBy } from 'es-toolkit';
+import { dilutedPrice } from '@kesedar/core/market';
+import { groupBy, minBy, partition, sortBy, uniqBy } from 'es-toolkit';
 import type { Point } from '../history/ranges';
 import { factorBetween } from '../price';
 import type { Announcement } from './announcement';
@@ -9,8 +10,6 @@ import type { Announcement } from './announcement';
 const SEARCHED_DAYS = { before: 15, after: 5 };
 /** The daily limit of 10%, with room for the price's rounding. */
 const ORDINARY_MOVE = 1.115;
-/** New shares are most often sold at their nominal price. */
-const RIGHTS_PRICE = 1;
 
 /** The days on which the price fell by more than trading allows. */
 const stepsIn = (closes: Point[]) =>
@@ -18,15 +17,6 @@ const stepsIn = (closes: Point[]) =>
     const before = closes[index - 1]?.price ?? price;
     return before / price > ORDINARY_MOVE ? { day: istanbulDay(at), before, price } : [];
   });
-
-/** What a share is worth once these increases, all of one day, have been made. */
-function dilutedPrice(price: number, increases: Announcement[]) {
-  const bought = sumBy(increases, (action) => (action.kind === 'rights' ? action.ratio : 0));
-  const given = sumBy(increases, (action) =>
-    action.kind === 'split' ? action.factor / action.divisor - 1 : 0
-  );
-  return (price + bought * RIGHTS_PRICE) / (1 + bought + given);
-}
 
 /** Dates each increase by the step it made in the price. An undated one is left out until it has. */
 export function withExDates(

@@ -1,12 +1,12 @@
 import { idsQuerySchema, stockActionsSchema, type StockActions } from '@kesedar/core/api';
 import { HOUR_MS, istanbulDay } from '@kesedar/core/calendar';
+import { isStock } from '@kesedar/core/market';
 import { eq } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 import type { Api, ServerContext } from '../../context';
 import type { Sources } from '../../outbound';
 import type { PublishedHistory } from '../history/published';
 import { endingWith } from '../history/recorded';
-import { isStock } from '../instruments';
 import { createKeeper } from '../keeper';
 import { DATA_ONLY, sendJson } from '../prepared';
 import type { Board } from '../quotes/board';

@@ -1,10 +1,10 @@
 import { ISTANBUL_OFFSET_MS, istanbulDay, type Day } from '@kesedar/core/calendar';
-import { instrumentOf, isUsStock } from '@kesedar/core/market';
+import { instrumentOf, isStock, isUsStock } from '@kesedar/core/market';
 import { z } from 'zod';
 import { SourceError, type SourceRequest } from '../../outbound';
 import type { ActionSource, Announcement } from '../actions/announcement';
 import type { HistorySource } from '../history/published';
-import { isStock, marketOf, symbolOf } from '../instruments';
+import { marketOf, symbolOf } from '../instruments';
 import { factorBetween, isPrice, withoutFloatNoise } from '../price';
 import { closingTime, dayEnd } from '../time';
 import { GOLD_CERTIFICATE } from './borsa-istanbul';

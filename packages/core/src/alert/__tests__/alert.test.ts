@@ -14,6 +14,7 @@ const marketOf = (quote = {}, offers = []) => ({
     ['gram-gold', { bid: 98, ask: 102, last: 102, prevClose: 100, at: ago(1), ...quote }],
   ]),
   offers,
+  stocks: [],
   now: NOW,
 });
 const alertOf = (kind, level, rest) => ({ id: 'a', subject: 'gram-gold', kind, level, ...rest });
@@ -60,6 +61,7 @@ test('an offer alert goes by the cheapest current price for its way of paying', 
   expect(rings(under('card'), market)).toBe(false);
   expect(watchedBy([under('card'), alertOf('move', '1', { rang: {} })])).toEqual({
     ids: [],
+    stocks: [],
     offers: true,
   });
 });

@@ -13,6 +13,7 @@ import { languageFor } from '~/shared/i18n';
 import { currentTime } from '~/shared/lib';
 import { notifier } from '~/shared/notifications';
 import { takeRings } from '../model/ring';
+import { latestStockActions } from './stockActions';
 
 const TASK = 'price-alerts';
 
@@ -25,14 +26,15 @@ async function checkAlerts() {
   const { book, settings } = await loadDevice();
   const watched = watchedBy(book.PriceAlert);
   const ids = watched.ids.filter(isSecurity).join() || undefined;
-  const [listed, board] = await Promise.all([
+  const [listed, board, stocks] = await Promise.all([
     getChecked('/quotes', quoteSchema.array(), { ids }),
     watched.offers ? fetchOfferBoard() : { offers: [] },
+    latestStockActions(watched.stocks),
   ]);
   const quotes = new Map(listed.map((quote) => [quote.instrumentId, quote]));
   const format = createFormat(languageFor(settings.language, getLocales()), settings.amountsHidden);
   for (const message of await takeRings(
-    { quotes, offers: board.offers, now: currentTime() },
+    { quotes, offers: board.offers, stocks, now: currentTime() },
     format
   ))
     await notifier?.ringAlert(message);

@@ -1,9 +1,17 @@
-import { alertsToRing, type AlertMarket, type PriceAlert, type Reading } from '@kesedar/core/alert';
+import {
+  alertsToRing,
+  watchedBy,
+  type AlertMarket,
+  type PriceAlert,
+  type Reading,
+} from '@kesedar/core/alert';
+import { isStock } from '@kesedar/core/market';
 import { loadDevice, transact } from '~/shared/db';
 import type { Format } from '~/shared/format';
 import { i18n } from '~/shared/i18n';
 import type { Message } from '~/shared/notifications';
 import { dotted } from '~/shared/ui';
+import { latestStockActions } from '../api/stockActions';
 import { alertWords } from './words';
 
 function messageOf(
@@ -27,11 +35,20 @@ function messageOf(
 }
 
 /** Marks the alerts that have come true as rung, and gives what to say. No two callers get the same one. */
-export async function takeRings(market: AlertMarket, format: Format) {
-  if (alertsToRing((await loadDevice()).book.PriceAlert, market).length === 0) return [];
-  return transact(async (device) => {
+export const takeRings = (market: AlertMarket, format: Format) =>
+  transact(async (device) => {
     const rings = alertsToRing(device.book.PriceAlert, market);
     await device.write(rings.map(({ write }) => write));
     return rings.map(({ alert, reading }) => messageOf(alert, reading, format));
   });
+
+/** For prices that are newer than the list of splits: a stock rings only on a fresh list. */
+export async function takeConfirmedRings(market: AlertMarket, format: Format) {
+  const alerts = (await loadDevice()).book.PriceAlert;
+  const due = alertsToRing(alerts, market);
+  if (due.length === 0) return [];
+  const stocks = due.some(({ alert }) => isStock(alert.subject))
+    ? await latestStockActions(watchedBy(alerts).stocks)
+    : market.stocks;
+  return takeRings({ ...market, stocks }, format);
 }

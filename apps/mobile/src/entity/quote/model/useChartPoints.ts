@@ -1,12 +1,6 @@
 import type { HistoryRange } from '@kesedar/core/api';
 import type { Day } from '@kesedar/core/calendar';
-import {
-  instrumentOf,
-  isSecurity,
-  joinSplits,
-  withLivePoint,
-  withoutSplitSteps,
-} from '@kesedar/core/market';
+import { isStock, joinSplits, withLivePoint, withoutSplitSteps } from '@kesedar/core/market';
 import type { Decimal } from '@kesedar/core/money';
 import { useQuery } from '@tanstack/react-query';
 import { historyQuery, stockActionsQuery } from '../api/past';
@@ -30,8 +24,7 @@ const withRatio = <Split extends Ratio>(split: Split) => ({
 /** A range's prices up to the live one, in today's shares. */
 export function useChartPoints(id: string, range: HistoryRange, trades: readonly Trade[]) {
   const history = useQuery(historyQuery(id, range));
-  const isStock = isSecurity(id) && instrumentOf(id).kind === 'stock';
-  const listed = useQuery(stockActionsQuery(isStock ? [id] : []));
+  const listed = useQuery(stockActionsQuery(isStock(id) ? [id] : []));
   const actions = listed.data?.[0]?.actions ?? [];
   const asTraded = withLivePoint(history.data ?? [], useQuote(id));
   const splits = joinSplits(

@@ -134,3 +134,39 @@ test('the background task rings with no screen, in the chosen language, once', a
   await Promise.all([run(), run()]);
   expect(rung()).toMatchObject([{ content: { title: 'THYAO bugün %3 değişti' } }]);
 });
+
+describe('after a stock splits in three', () => {
+  const onStock = (kind, level) =>
+    alert({ subject: 'stock:THYAO', kind, level, sharesOf: '2026-01-02' });
+  const split = { kind: 'split', date: '2026-01-05', isExDate: true, factor: 3, divisor: 1 };
+  const stockAt = (price, actions) => ({
+    ...marketAt(price),
+    '/actions': () => [{ instrumentId: 'stock:THYAO', state: 'ready', actions }],
+  });
+
+  test('the level follows, though the price is heard before the split', async () => {
+    allow();
+    await openApp({ url: '/alerts', writes: [onStock('below', '270')], replies: stockAt(300, []) });
+    await see('10% to go');
+    serve(stockAt(100, [split]));
+    await pass(2);
+    await see('Falls to ₺90.00 · ₺270.00 before the new shares');
+    expect(rung()).toEqual([]);
+    await tap(/Falls to ₺90/);
+    expect(await screen.findByDisplayValue('90')).toBeOnTheScreen();
+
+    serve(stockAt(89, [split]));
+    await pass(2);
+    await waitFor(() => expect(rung()).toHaveLength(1));
+    expect(rung()[0].content.title).toBe('THYAO fell to ₺90.00');
+  });
+
+  test('the background task goes by the new level', async () => {
+    await resetDevice();
+    await commit([onStock('above', '330')]);
+    allow();
+    serve(stockAt(111, [split]));
+    await tasks.get('price-alerts')();
+    expect(rung()).toMatchObject([{ content: { title: 'THYAO rose to ₺110.00' } }]);
+  });
+});

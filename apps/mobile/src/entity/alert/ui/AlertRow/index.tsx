@@ -1,4 +1,4 @@
-import { percentToLevel, readingOf, type PriceAlert } from '@kesedar/core/alert';
+import { inTodaysShares, percentToLevel, readingOf, type PriceAlert } from '@kesedar/core/alert';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
@@ -15,14 +15,17 @@ const ICONS = {
 } as const;
 
 /** `named` is for a list of several instruments' alerts. */
-export function AlertRow({ alert, named }: { alert: PriceAlert; named?: boolean }) {
+export function AlertRow({ alert: asSet, named }: { alert: PriceAlert; named?: boolean }) {
   const { t } = useTranslation('alerts');
   const format = useFormat();
   const today = useToday();
+  const market = useAlertMarket();
+  const alert = inTodaysShares(asSet, market);
   const { id, kind, subject, level, rang } = alert;
   const words = useAlertWords(subject);
-  const reading = readingOf(alert, useAlertMarket());
+  const reading = readingOf(alert, market);
   const condition = t(`condition.${kind}`, { level: words.level(alert) });
+  const basis = alert === asSet ? words.basis(alert) : t('restated', { level: words.level(asSet) });
 
   function standing() {
     if (rang) return t('rangAt', { time: format.moment(rang.at, today) });
@@ -37,11 +40,11 @@ export function AlertRow({ alert, named }: { alert: PriceAlert; named?: boolean 
   const text = named
     ? {
         title: words.name,
-        subtitle: dotted(condition, words.basis(alert)),
+        subtitle: dotted(condition, basis),
         value: price && words.price(price),
         note: standing(),
       }
-    : { title: condition, subtitle: dotted(words.basis(alert), standing()), chevron: true };
+    : { title: condition, subtitle: dotted(basis, standing()), chevron: true };
   return (
     <Row
       {...text}

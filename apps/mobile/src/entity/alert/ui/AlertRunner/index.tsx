@@ -10,7 +10,7 @@ import { i18n } from '~/shared/i18n';
 import { notifier, permissionQuery, type Message } from '~/shared/notifications';
 import { showFailure, showToast } from '~/shared/ui';
 import { checkInBackground } from '../../api/background';
-import { takeRings } from '../../model/ring';
+import { takeConfirmedRings } from '../../model/ring';
 import { useAlertMarket } from '../../model/useAlertMarket';
 
 /** As notifications, or inside the app where there can be none. */
@@ -37,7 +37,7 @@ export function AlertRunner() {
   useQuery({ ...offerBoardQuery, enabled: watched.offers, refetchInterval: 5 * MINUTE_MS });
 
   useEffect(() => {
-    takeRings(market, format).then(announce).catch(showFailure);
+    takeConfirmedRings(market, format).then(announce).catch(showFailure);
   }, [alerts, market, format]);
 
   const granted = useQuery(permissionQuery).data?.status === 'granted';

@@ -17,6 +17,7 @@ export const alerts = {
     offer: 'Cheapest falls to {{level}}',
   },
   basis: { ask: 'Sell price', bid: 'Buy price', transfer: 'By transfer', card: 'By card' },
+  restated: '{{level}} before the new shares',
   now: 'Now {{price}}',
   today: '{{move}} today',
   away: '{{percent}} to go',

@@ -19,6 +19,7 @@ export const alerts: typeof english = {
     offer: 'En ucuzu {{level}} ve altı',
   },
   basis: { ask: 'Satış fiyatı', bid: 'Alış fiyatı', transfer: 'Havale ile', card: 'Kartla' },
+  restated: 'Bölünme öncesi {{level}}',
   now: 'Şu an {{price}}',
   today: 'Bugün {{move}}',
   away: '{{percent}} kaldı',

@@ -1,5 +1,6 @@
 import {
   alertFormSchema,
+  inTodaysShares,
   percentToLevel,
   QUOTE_ALERT_KINDS,
   QUOTE_SIDES,
@@ -29,7 +30,7 @@ export function AlertForm({ alert }: { alert: AlertTerms & { id?: string } }) {
   const market = useAlertMarket([subject]);
   const form = useSchemaForm(alertFormSchema(subject, market), {
     kind: alert.kind,
-    level: alert.level,
+    level: inTodaysShares(alert, market).level,
     side: alert.side ?? 'ask',
     method: alert.method ?? 'transfer',
   });
