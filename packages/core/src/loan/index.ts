@@ -9,4 +9,5 @@ export * from './proposals';
 export * from './records';
 export * from './repayment';
 export * from './schedule';
+export * from './taxes';
 export * from './writes';

@@ -4,6 +4,6 @@ import type { LoanKind } from './records';
 
 /** The taxes of the day a loan is drawn stay for its whole life. A first home bears none. */
 export function usualTaxes(kind: LoanKind, startDate: Day) {
-  const { kkdf, bsmv } = ruleOn(INTEREST_TAXES, startDate);
-  return kind === 'housing' ? { kkdf: '0', bsmv: '0' } : { kkdf, bsmv };
+  const rule = ruleOn(INTEREST_TAXES, startDate);
+  return kind === 'housing' ? { ...rule, kkdf: '0', bsmv: '0' } : rule;
 }

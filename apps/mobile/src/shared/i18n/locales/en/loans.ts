@@ -74,8 +74,8 @@ export const loans = {
     printedHint:
       'A new principal, term, instalment or instalment date replaces it with a computed one.',
     alreadyPaid: 'Instalments already paid',
-    taxHint:
-      'Taxes on the interest. They differ on older loans and second homes: see your bank’s plan.',
+    taxHint: 'Taxes on the interest: {{kkdf}} and {{bsmv}} for this start date, by the rule of {{day}}.',
+    homeTaxHint: 'A first home bears neither tax. By the rule of 28 Dec 2023, a second home bears BSMV: see your bank’s plan.',
     name: 'Loan name',
     preview: 'What you will pay',
     previewHint: 'Enter the principal, rate and term to see the instalment.',

@@ -74,8 +74,8 @@ export const loans: typeof english = {
     printed: 'Bu kredi bankanın ödeme planını izliyor',
     printedHint: 'Anapara, vade, taksit tutarı veya tarihi değişirse plan yeniden hesaplanır.',
     alreadyPaid: 'Ödenmiş taksit sayısı',
-    taxHint:
-      'Faiz üzerinden alınır. Eski kredilerde ve ikinci konutta farklıdır; ödeme planınıza bakın.',
+    taxHint: 'Faiz üzerinden alınır. Kullanım tarihinde geçerli olan {{day}} tarihli oranlar: {{kkdf}} ve {{bsmv}}.',
+    homeTaxHint: 'İlk konutta vergi alınmaz. İkinci konutta 28 Ara 2023’ten beri BSMV alınır; ödeme planınıza bakın.',
     name: 'Kredi adı',
     preview: 'Ne kadar ödeyeceksiniz?',
     previewHint: 'Taksiti görmek için anapara, faiz ve vadeyi girin.',

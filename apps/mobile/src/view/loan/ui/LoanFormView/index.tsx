@@ -6,10 +6,11 @@ import { useLoan } from '~/entity/debt';
 import { commit } from '~/shared/db';
 import { ChoiceField, DateField, FormScreen, NumberField, TextField } from '~/shared/form';
 import { goBack, newId, useToday } from '~/shared/lib';
-import { MissingScreen, Notice, Text } from '~/shared/ui';
+import { MissingScreen, Notice } from '~/shared/ui';
 import { useLoanForm } from '../../model/useLoanForm';
 import { BankPlanFields } from '../BankPlanFields';
 import { LoanPreview } from '../LoanPreview';
+import { TaxFields } from '../TaxFields';
 
 export function LoanFormView() {
   const { t } = useTranslation(['loans', 'debts']);
@@ -70,22 +71,7 @@ export function LoanFormView() {
       <BankPlanFields />
       {underWay && <NumberField whole {...proposed('alreadyPaid')} label={t('form.alreadyPaid')} />}
       <TextField name="name" label={t('form.name')} placeholder={t('form.optional')} />
-      <View className="gap-1.5">
-        <View className="flex-row gap-3">
-          {(['kkdf', 'bsmv'] as const).map((tax) => (
-            <NumberField
-              key={tax}
-              {...proposed(tax)}
-              label={t(`parts.${tax}`)}
-              unit="%"
-              className="flex-1"
-            />
-          ))}
-        </View>
-        <Text size="caption" tone="muted">
-          {t('form.taxHint')}
-        </Text>
-      </View>
+      <TaxFields values={values} proposed={proposed} />
     </FormScreen>
   );
 }
