@@ -22,7 +22,7 @@ test('acceptance 4: 100,000 at 3% over 12 months gives twelve equal instalments 
 }) => {
   await page.setViewportSize({ width: 390, height: 2200 });
   await startDebt(page, /^Loan/);
-  await fill(page, { Principal: '100000', 'Monthly rate': '3', Term: '12' });
+  await fill(page, { Principal: '100,000', 'Monthly rate': '3', Term: '12' });
   await see(page, '₺10,593.48', '₺127,121.76', '₺27,121.76', '3% (3.9% with taxes)');
   await tap(page, 'Save');
 
@@ -43,8 +43,8 @@ test('acceptance 6: an overdraft with 20,000 used at 5% costs 43.33 a day', asyn
   await startDebt(page, /^Overdraft/);
   await fill(page, {
     'Bank or account name': 'Salary account',
-    Limit: '50000',
-    'Used balance': '20000',
+    Limit: '50,000',
+    'Used balance': '20,000',
     'Monthly rate': '5',
   });
   await see(page, '₺43.33');
@@ -73,7 +73,7 @@ test('a housing loan under way proposes what is paid, and closes early with its 
   await tap(page, 'Housing', 'radio');
   await expect(field(page, 'Instalments already paid')).toHaveCount(0);
   await fill(page, {
-    Principal: '1000000',
+    Principal: '1,000,000',
     'Monthly rate': '2.69',
     Term: '120',
     'Start date': '2026-11-28',
@@ -99,7 +99,7 @@ test('the schedule of a mortgage two years old opens at its last paid instalment
   await startDebt(page, /^Loan/);
   await tap(page, 'Housing', 'radio');
   await fill(page, {
-    Principal: '1500000',
+    Principal: '1,500,000',
     'Monthly rate': '2.69',
     Term: '120',
     'Start date': '2025-01-20',
@@ -125,7 +125,7 @@ test('paid and corrected instalments survive new terms, a delete with Undo and a
   await tap(page, 'Instalment 2 paid', 'checkbox');
   await see(page, '2 of 12 paid', '₺86,352.00');
   await tap(page, /^20 Nov 2026/);
-  await fill(page, { 'The bank’s figure': '11893.48' });
+  await fill(page, { 'The bank’s figure': '11,893.48' });
   await see(page, '₺4,000.00', '₺600.00');
   await tap(page, 'Save');
   await see(page, 'Bank’s figure', '₺128,421.76');
@@ -162,10 +162,10 @@ test('an overdraft logs payments and draws, and never repays more than is used',
   await fill(page, { Amount: '21,000' });
   await tap(page, 'Save');
   await see(page, 'This is more than the balance and its interest on that date or after it');
-  await fill(page, { Amount: '8000' });
+  await fill(page, { Amount: '8,000' });
   await tap(page, 'Save');
   await tap(page, 'Add draw');
-  await fill(page, { Amount: '3000' });
+  await fill(page, { Amount: '3,000' });
   await tap(page, 'Save');
   await see(page, '₺35,000 available', '₺15,000.00', '₺32.50');
 

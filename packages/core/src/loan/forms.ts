@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { z } from 'zod';
 import { daysBetween } from '../calendar';
 import {
@@ -14,8 +15,8 @@ import type { RepaymentPlan } from './annuity';
 import { storedFirstDate, usualFirstDate } from './dates';
 import { openingPlan } from './plan';
 import { LOAN_KINDS, MAX_LOAN_MONTHS, type Loan, type LoanTerms } from './records';
-import type { LoanRepayment } from './repayment';
-import { scheduleTotals } from './schedule';
+import { prepaymentsOf, type LoanRepayment } from './repayment';
+import { endsInPrepayment, loanSchedule, scheduleTotals } from './schedule';
 
 /** Far above any bank's monthly rate, and below most yearly ones typed by mistake. */
 const MAX_MONTHLY_RATE = 20;
@@ -78,12 +79,18 @@ function hasFirstPeriod({ startDate, firstDueDate }: LoanTerms) {
   return typeof days !== 'number' || (days > 0 && days <= MAX_FIRST_PERIOD_DAYS);
 }
 
-/** The term must reach the last payment, of a new loan and of an edited one alike. */
+/** The terms must leave room for every payment, of a new loan and of an edited one alike. */
 export function loanForm(edited?: LoanRepayment) {
   const lastPaid = edited?.rows.filter((row) => row.paid).at(-1)?.no ?? 0;
-  const lastPrepaid = edited?.prepaid.at(-1)?.prepayment.after ?? 0;
+  const prepayments = edited ? prepaymentsOf(edited) : [];
+  const lastPrepaid = prepayments.at(-1)?.after ?? 0;
+  const datedPayments = compact([...prepayments, edited?.closing?.payment]);
   return loanFields
     .extend({
+      startDate: loanFields.shape.startDate.refine(
+        (day) => datedPayments.every(({ date }) => date >= day),
+        'loans:errors.afterPayment'
+      ),
       termMonths: loanFields.shape.termMonths
         .refine(
           (term) => term >= lastPaid,
@@ -97,6 +104,10 @@ export function loanForm(edited?: LoanRepayment) {
     )
     .refine(hasFirstPeriod, underField('firstDueDate', 'loans:errors.firstDate'))
     .transform((typed) => termsOf(typed, edited?.loan))
+    .refine(
+      (terms) => !endsInPrepayment(loanSchedule(terms, edited?.marks, prepayments)),
+      underField('principal', 'loans:errors.belowPrepaid')
+    )
     .refine(
       (terms) =>
         !terms.bankInstalment ||

@@ -15,7 +15,7 @@ import { loanPayoff } from './payoff';
 import { previewPrepayment } from './prepayment';
 import { PREPAYMENT_EFFECTS, type Loan } from './records';
 import { prepaymentsOf, type LoanRepayment } from './repayment';
-import type { ScheduleRow } from './schedule';
+import { endsInPrepayment, type ScheduleRow } from './schedule';
 
 const dayOfLoan = (loan: Loan, notAfter?: Day) =>
   dayField({ notAfter }).refine((day) => day >= loan.startDate, 'loans:errors.beforeStart');
@@ -65,8 +65,7 @@ export const prepaymentForm = (repayment: LoanRepayment, id: string, today: Day)
       const refuse = (field: string, reason: string) =>
         context.addIssue({ code: 'custom', path: [field], message: `loans:errors.${reason}` });
       const { prepayment, result, without } = previewPrepayment(repayment, { ...entry, id }, today);
-      if (result.prepaid.some((row) => row.prepayment.after >= result.rows.length))
-        return refuse('amount', 'wholeBalance');
+      if (endsInPrepayment(result)) return refuse('amount', 'wholeBalance');
       if (result.paidCount < without.paidCount) refuse('amount', 'dropsPaid');
       if (!prepayment.bankInstalment) return undefined;
       const computed = previewPrepayment(

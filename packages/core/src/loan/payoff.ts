@@ -28,8 +28,8 @@ export function chargesSince(loan: Loan, last: ScheduleRow | undefined, balance:
 /** What closing the loan on `day` would take, and the interest and taxes that it would spare. */
 export function loanPayoff({ loan, rows, unpaid }: OpenLoan, day: Day) {
   const [past, coming] = partition(rows, (row) => row.dueDate <= day);
-  const late = scheduleTotals(unpaid.filter((row) => row.dueDate <= day));
-  const early = scheduleTotals(unpaid.filter((row) => row.dueDate > day));
+  const [due, notDue] = partition(unpaid, (row) => row.dueDate <= day);
+  const [late, early] = [scheduleTotals(due), scheduleTotals(notDue)];
 
   const last = past.at(-1);
   const running =
@@ -46,7 +46,8 @@ export function loanPayoff({ loan, rows, unpaid }: OpenLoan, day: Day) {
   const ceiling = earlyFeeCeiling(loan, coming.length, day);
   // The fee makes up for lost interest, so it never exceeds it.
   const fee = Math.min(percentOf(early.principal, ceiling.feeRate), saved);
-  return { principal, interest, ...ceiling, fee, saved, total: principal + interest + fee };
+  const total = principal + interest + fee;
+  return { principal, interest, ...ceiling, fee, saved, total, dueCount: due.length };
 }
 
 /** A bank may let off some interest or its fee, and our figure may be a little out. No more. */

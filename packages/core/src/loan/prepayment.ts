@@ -4,6 +4,7 @@ import { percentOf, totalCharges, type Kurus } from '../money';
 import { chargesSince, earlyFeeCeiling } from './payoff';
 import type { Prepayment } from './records';
 import { loanRepayment, prepaymentsOf, type LoanRepayment } from './repayment';
+import type { Mark } from './schedule';
 
 /** What the user says of a prepayment. Without a fee it bears the most the bank may charge. */
 export type PrepaymentEntry = Pick<
@@ -16,6 +17,10 @@ function instalmentsBefore({ rows }: LoanRepayment, date: Day, today: Day) {
   const first = rows.findIndex(({ dueDate, paid }) => dueDate > date && !(paid && dueDate > today));
   return first < 0 ? rows.length : first;
 }
+
+/** The bank draws a new plan, so a figure copied from the old one leaves a row still to pay. */
+export const isOutdatedBy = ({ after }: Prepayment, mark?: Mark) =>
+  mark?.amount !== undefined && !mark.paid && mark.no > after;
 
 /** The record that an entry makes, new or edited, and the loan with and without it. */
 export function previewPrepayment(repayment: LoanRepayment, entry: PrepaymentEntry, today: Day) {
@@ -39,7 +44,10 @@ export function previewPrepayment(repayment: LoanRepayment, entry: PrepaymentEnt
     fee: 0,
     bankInstalment,
   };
-  const result = loanRepayment(loan, marks, [...others, draft]);
+  const marksAfter = marks.map((mark) =>
+    isOutdatedBy(draft, mark) ? { ...mark, amount: undefined } : mark
+  );
+  const result = loanRepayment(loan, marksAfter, [...others, draft]);
 
   const saved = Math.max(
     0,

@@ -1,5 +1,5 @@
 import { compact, groupBy, sortBy, sumBy } from 'es-toolkit';
-import { taxedInterest, type Kurus } from '../money';
+import { percentOf, taxedInterest, type Kurus } from '../money';
 import type { Payment, Records } from '../record';
 import { instalmentOf, type InstalmentParts } from './annuity';
 import { loanPayoff, type OpenLoan } from './payoff';
@@ -91,4 +91,14 @@ export const prepaymentsOf = ({ prepaid }: LoanRepayment) =>
 export function correctedRow(repayment: LoanRepayment, row: ScheduleRow, amount?: Kurus) {
   const marks = [...repayment.marks, { ...row, amount }];
   return loanSchedule(repayment.loan, marks, prepaymentsOf(repayment)).rows[row.no - 1] ?? row;
+}
+
+/** Insurance and a few late days add less than this to an instalment. */
+const MOST_ABOVE_INSTALMENT_PERCENT = 25;
+
+/** What an amount holds beyond its row, where that is too much to be the bank's correction. */
+export function extraIn(repayment: LoanRepayment, row: ScheduleRow, amount: Kurus): Kurus {
+  const planned = correctedRow(repayment, row).amount;
+  const extra = amount - planned;
+  return row.balance > 0 && extra > percentOf(planned, MOST_ABOVE_INSTALMENT_PERCENT) ? extra : 0;
 }

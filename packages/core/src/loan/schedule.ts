@@ -82,3 +82,7 @@ export function loanSchedule(
   plan.rows.slice(rows.length).forEach(addRow);
   return { instalment: plan.instalment, rows, prepaid };
 }
+
+/** Whether a prepayment took all the principal and left no instalment after it. */
+export const endsInPrepayment = ({ rows, prepaid }: ReturnType<typeof loanSchedule>) =>
+  prepaid.some(({ prepayment }) => prepayment.after >= rows.length);

@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 import { put, remove, repeatableId, type Payment, type Records, type Write } from '../record';
+import { isOutdatedBy } from './prepayment';
 import type { Instalment, LoanTerms, Prepayment } from './records';
 import type { ScheduleRow } from './schedule';
 
@@ -25,11 +26,10 @@ export const planLoan = (id: string, terms: LoanTerms, alreadyPaid = 0): Write[]
   ...range(alreadyPaid).map((index) => planInstalment(id, { no: index + 1 }, { paid: true })),
 ];
 
-/** The bank draws a new plan, so figures copied from the old one leave the rows still to pay. */
 export const planPrepayment = (prepayment: Prepayment, unpaid: readonly ScheduleRow[]): Write[] => [
   put('LoanPrepayment', prepayment),
   ...unpaid
-    .filter(({ no, mark }) => no > prepayment.after && mark?.amount)
+    .filter(({ mark }) => isOutdatedBy(prepayment, mark))
     .map((row) => planInstalment(prepayment.loanId, row, { amount: undefined })),
 ];
 

@@ -46,6 +46,15 @@ describe('the first period', () => {
     expect(amountsIn(rows.slice(1))).toEqual([10_593_48]);
   });
 
+  it.each([
+    ['2027-03-30', '1', ['2027-05-01', '2027-06-01']],
+    ['2027-03-01', '28', ['2027-03-28', '2027-04-28']],
+    ['2027-02-28', '31', ['2027-03-31', '2027-04-30']],
+  ])('ending on %s is followed, on day %s, by about a month', (firstDueDate, reminderDay, next) => {
+    const { rows } = repaymentIn(enteredLoan({ firstDueDate, reminderDay }));
+    expect(rows.slice(1, 3).map(({ dueDate }) => dueDate)).toEqual(next);
+  });
+
   it('is as short as the user says', () => {
     const { rows } = repaymentIn(
       enteredLoan({ startDate: '2026-12-30', firstDueDate: '2027-01-01' })

@@ -1,6 +1,7 @@
 import { mapValues } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 import {
+  extraIn,
   instalmentForm,
   loanClosingForm,
   loanForm,
@@ -10,6 +11,7 @@ import {
 } from '..';
 import { applyProposals } from '../../form';
 import { bookOf, faultsIn, personalLoan } from '../../debt/__tests__/books';
+import { prepaid, repaymentIn } from './support';
 
 const proposedFor = (values, today) =>
   applyProposals(values, loanProposals(today), { follows: { reminderDay: !values.reminderDay } })
@@ -50,6 +52,24 @@ describe('loan forms', () => {
     const withTerm = (termMonths) => faultsIn(loanForm(repayment), { ...typed, termMonths });
     expect(withTerm('5')).toEqual({ termMonths: 'loans:errors.termBelowPaid' });
     expect(withTerm('6')).toEqual({});
+  });
+
+  it('refuses a principal or a start that leaves no room for a prepayment', () => {
+    const book = prepaid(bookOf(planLoan('loan', personalLoan, 1)), {
+      amount: '20000',
+      date: '2027-01-07',
+    });
+    const faultsWith = (change) => faultsIn(loanForm(repaymentIn(book)), { ...typed, ...change });
+    expect(faultsWith({ principal: '10000' })).toEqual({ principal: 'loans:errors.belowPrepaid' });
+    expect(faultsWith({ startDate: '2027-01-08' })).toEqual({
+      startDate: 'loans:errors.afterPayment',
+    });
+    expect(faultsWith({ principal: '30000' })).toEqual({});
+  });
+
+  it('tells a bank’s correction from an extra payment', () => {
+    const extraOf = (amount) => extraIn(repayment, repayment.rows[6], amount);
+    expect([9_000_00, 11_893_48, 30_593_48].map(extraOf)).toEqual([0, 0, 20_000_00]);
   });
 
   it('proposes as paid the instalments before today, up to the term', () => {

@@ -92,6 +92,16 @@ describe('paying off part', () => {
     expect(new Set(unpaid.map(({ amount }) => amount))).toEqual(new Set([22_450_00]));
   });
 
+  it('previews the saving and the fee without the figures that it will drop', () => {
+    const copied = repaymentIn(mortgage).unpaid.map((row) =>
+      planInstalment('loan', row, { amount: row.amount })
+    );
+    expect(previewOf(written(mortgage, copied), part)).toMatchObject({
+      saved: previewOf(mortgage, part).saved,
+      highestFee: 4_000_00,
+    });
+  });
+
   it('replaces itself when edited, and goes with the loan', () => {
     const edited = prepaid(prepaid(mortgage, part), { ...part, amount: '100000' });
     expect(repaymentIn(edited).remainingPrincipal).toBe(898_839_30);

@@ -13,7 +13,7 @@ export const loans = {
   next: 'next {{day}}',
   late: 'overdue since {{day}}',
   perMonth: '{{amount}} a month',
-  ends: 'ends {{month}}',
+  ends: 'Ends {{month}}',
   notDrawn: 'To be drawn on {{day}}',
   notDrawnHint: 'Until then it is not part of what you owe.',
   paidOff: 'Paid off',
@@ -69,13 +69,16 @@ export const loans = {
     firstDueHint: 'The first period’s interest follows its days. The term counts instalments.',
     firstAmount: 'With {{days}} days’ interest',
     bankInstalment: 'The bank’s instalment',
-    bankInstalmentHint: 'The monthly amount on your payment plan.',
+    bankInstalmentHint:
+      'The monthly amount on your plan. Enter it if the bank spread a deferral over all instalments.',
     printed: 'This loan follows the bank’s printed plan',
     printedHint:
       'A new principal, term, instalment or instalment date replaces it with a computed one.',
     alreadyPaid: 'Instalments already paid',
-    taxHint: 'Taxes on the interest: {{kkdf}} and {{bsmv}} for this start date, by the rule of {{day}}.',
-    homeTaxHint: 'A first home bears neither tax. By the rule of 28 Dec 2023, a second home bears BSMV: see your bank’s plan.',
+    taxHint:
+      'Taxes on the interest: {{kkdf}} and {{bsmv}} for this start date, by the rule of {{day}}.',
+    homeTaxHint:
+      'A first home bears neither tax. By the rule of 28 Dec 2023, a second home bears BSMV: see your bank’s plan.',
     name: 'Loan name',
     preview: 'What you will pay',
     previewHint: 'Enter the principal, rate and term to see the instalment.',
@@ -88,6 +91,9 @@ export const loans = {
     summary: 'Pay about {{total}}, save {{saved}}',
     accrued: 'Interest and taxes so far',
     fee: 'Early closing fee, up to {{rate}}',
+    includesDue_one: 'Includes an instalment that has fallen due',
+    includesDue_other: 'Includes {{count}} instalments that have fallen due',
+    markFirst: 'Mark what you have already paid in the schedule first.',
     saved: 'You save {{amount}}',
     savedHint: 'in interest and taxes that have not yet accrued.',
     savedAfterFee:
@@ -100,9 +106,15 @@ export const loans = {
   short: {
     title: 'Did you pay off only a part?',
     message: '{{amount}} is well short of the {{total}} that closes this loan.',
-    close: 'The bank closed it for this',
+    keep: 'The bank closed it for this',
     recorded: 'The principal left was {{principal}}.',
     record: 'Record it as a prepayment',
+  },
+  extra: {
+    title: 'Did you pay extra?',
+    message:
+      'This is {{amount}} more than the instalment of {{total}}. Saved here, that counts as interest and does not lower your debt.',
+    keep: 'It is the bank’s instalment',
   },
   prepay: {
     title: 'Pay off part',
@@ -129,6 +141,8 @@ export const loans = {
     instalmentUnfit: 'This does not fit the principal, rate, taxes and term',
     firstDate: 'Choose a day after the start, within 13 months',
     termBelowPrepaid: 'The term cannot end before a prepayment',
+    belowPrepaid: 'Your prepayments would leave nothing of this principal',
+    afterPayment: 'A payment on this loan was made before this day',
     beforeStart: 'This is before the loan started',
     termBelowPaid: 'Instalment {{no}} is paid, so the term cannot be shorter',
     paidAboveTerm: 'This is more than the term',

@@ -70,12 +70,15 @@ export const loans: typeof english = {
     firstDueHint: 'İlk dönemin faizi gün sayısına göre işler. Vade, taksit sayısıdır.',
     firstAmount: '{{days}} günlük faiziyle',
     bankInstalment: 'Bankanın taksit tutarı',
-    bankInstalmentHint: 'Ödeme planınızdaki aylık tutar.',
+    bankInstalmentHint:
+      'Ödeme planınızdaki aylık tutar. Erteleme faizi tüm taksitlere yayıldıysa mutlaka girin.',
     printed: 'Bu kredi bankanın ödeme planını izliyor',
     printedHint: 'Anapara, vade, taksit tutarı veya tarihi değişirse plan yeniden hesaplanır.',
     alreadyPaid: 'Ödenmiş taksit sayısı',
-    taxHint: 'Faiz üzerinden alınır. Kullanım tarihinde geçerli olan {{day}} tarihli oranlar: {{kkdf}} ve {{bsmv}}.',
-    homeTaxHint: 'İlk konutta vergi alınmaz. İkinci konutta 28 Ara 2023’ten beri BSMV alınır; ödeme planınıza bakın.',
+    taxHint:
+      'Faiz üzerinden alınır. Kullanım tarihinde geçerli olan {{day}} tarihli oranlar: {{kkdf}} ve {{bsmv}}.',
+    homeTaxHint:
+      'İlk konutta vergi alınmaz. İkinci konutta 28 Ara 2023’ten beri BSMV alınır; ödeme planınıza bakın.',
     name: 'Kredi adı',
     preview: 'Ne kadar ödeyeceksiniz?',
     previewHint: 'Taksiti görmek için anapara, faiz ve vadeyi girin.',
@@ -88,6 +91,9 @@ export const loans: typeof english = {
     summary: 'Yaklaşık {{total}} ödersiniz; tasarrufunuz {{saved}} olur',
     accrued: 'İşlemiş faiz ve vergiler',
     fee: 'Erken ödeme tazminatı, en çok {{rate}}',
+    includesDue_one: 'Vadesi gelmiş bir taksit dahil',
+    includesDue_other: 'Vadesi gelmiş {{count}} taksit dahil',
+    markFirst: 'Ödediyseniz önce ödeme planında işaretleyin.',
     saved: '{{amount}} tasarruf edersiniz',
     savedHint: 'Henüz işlememiş faiz ve vergileri ödemezsiniz.',
     savedAfterFee:
@@ -100,9 +106,15 @@ export const loans: typeof english = {
   short: {
     title: 'Ara ödeme mi yaptınız?',
     message: 'Kapama tutarı yaklaşık {{total}}. Girdiğiniz {{amount}} bunun çok altında.',
-    close: 'Banka bu tutarla kapattı',
+    keep: 'Banka bu tutarla kapattı',
     recorded: 'Kalan anapara {{principal}} idi.',
     record: 'Ara ödeme olarak kaydet',
+  },
+  extra: {
+    title: 'Fazladan mı ödediniz?',
+    message:
+      'Bu tutar, {{total}} olan taksitten {{amount}} fazla. Buraya kaydederseniz fark faiz sayılır, borcunuz azalmaz.',
+    keep: 'Bankanın taksiti bu',
   },
   prepay: {
     title: 'Ara ödeme yap',
@@ -130,6 +142,8 @@ export const loans: typeof english = {
     instalmentUnfit: 'Bu tutar anapara, faiz, vergi ve vadeyle uyuşmuyor',
     firstDate: 'Kullanım tarihinden sonraki 13 ay içinde bir gün seçin',
     termBelowPrepaid: 'Vade, ara ödemeden önce bitemez',
+    belowPrepaid: 'Ara ödemeleriniz bu anaparayı aşıyor',
+    afterPayment: 'Bu tarihten önce yapılmış bir ödeme var',
     beforeStart: 'Kullanım tarihinden önce olamaz',
     termBelowPaid: '{{no}}. taksit ödendiği için vade daha kısa olamaz',
     paidAboveTerm: 'Vadeden fazla olamaz',

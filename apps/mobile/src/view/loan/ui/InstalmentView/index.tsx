@@ -1,25 +1,31 @@
 import { kurusText } from '@kesedar/core/form';
 import {
   correctedRow,
+  extraIn,
   instalmentForm,
   planInstalment,
   type LoanRepayment,
   type ScheduleRow,
 } from '@kesedar/core/loan';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLoan } from '~/entity/debt';
 import { commit } from '~/shared/db';
 import { DateField, FormScreen, NumberField, useSchemaForm } from '~/shared/form';
 import { useFormat } from '~/shared/format';
+import { useToday } from '~/shared/lib';
 import { Fact, MissingScreen, Panel, Rule } from '~/shared/ui';
 import { partsOf } from '../../model/parts';
+import { prepayPath } from '../../model/prepayPath';
+import { askIfPrepayment } from '../PrepaymentQuestion';
 
 function InstalmentForm({ repayment, row }: { repayment: LoanRepayment; row: ScheduleRow }) {
   const { t } = useTranslation(['loans', 'common']);
   const format = useFormat();
-  const schema = instalmentForm(repayment.loan, row);
+  const today = useToday();
+  const { loan } = repayment;
+  const schema = instalmentForm(loan, row);
   const form = useSchemaForm(schema, {
     amount: row.mark?.amount ? kurusText(row.mark.amount) : '',
     dueDate: row.dueDate,
@@ -30,9 +36,19 @@ function InstalmentForm({ repayment, row }: { repayment: LoanRepayment; row: Sch
     <FormScreen
       title={t('row.title', { no: row.no })}
       form={form}
-      onSave={({ amount, dueDate }) =>
-        commit([planInstalment(repayment.loan.id, row, { amount, dueDate })])
-      }>
+      onSave={async ({ amount, dueDate }) => {
+        const correct = (amount?: number) =>
+          commit([planInstalment(loan.id, row, { amount, dueDate })]);
+        const extra = amount && extraIn(repayment, row, amount);
+        if (!amount || !extra) return correct(amount);
+        const words = { amount: format.kurus(extra), total: format.kurus(amount - extra) };
+        const meant = await askIfPrepayment('extra', words);
+        if (meant === 'keep') return correct(amount);
+        if (!meant) return false;
+        await correct();
+        const [date = today] = [dueDate ?? row.dueDate, today].sort();
+        return () => router.replace(prepayPath(loan.id, { amount: extra, date }));
+      }}>
       <NumberField
         large
         name="amount"

@@ -22,7 +22,7 @@ import { useToday } from '~/shared/lib';
 import { commitWithUndo, MissingScreen } from '~/shared/ui';
 import { prepayPath } from '../../model/prepayPath';
 import { PayoffFacts } from '../PayoffFacts';
-import { askWhenShort } from '../ShortClosing';
+import { askIfPrepayment } from '../PrepaymentQuestion';
 
 function ClosingForm({ repayment }: { repayment: LoanRepayment }) {
   const { t } = useTranslation(['loans', 'common']);
@@ -50,8 +50,10 @@ function ClosingForm({ repayment }: { repayment: LoanRepayment }) {
       onSave={async (paid) => {
         const { principal, total } = loanPayoff(open, paid.date);
         const words = { amount: format.kurus(paid.amount), total: format.kurus(total) };
-        const meant = fallsShort({ ...paid, principal }) ? await askWhenShort(words) : 'close';
-        if (meant === 'close')
+        const meant = fallsShort({ ...paid, principal })
+          ? await askIfPrepayment('short', words)
+          : 'keep';
+        if (meant === 'keep')
           return commitWithUndo([planLoanClosing(loan.id, paid)], t('closing.done'));
         if (!meant) return false;
         await commit(reopening);

@@ -1,23 +1,33 @@
 import { daysBetween } from '@kesedar/core/calendar';
-import { loanForm, loanSchedule, type LoanRepayment, type LoanTerms } from '@kesedar/core/loan';
+import {
+  loanForm,
+  loanSchedule,
+  prepaymentsOf,
+  type LoanRepayment,
+  type LoanTerms,
+} from '@kesedar/core/loan';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
 import { Fact, Panel, Rule, Text } from '~/shared/ui';
 import { LoanCosts } from '../LoanCosts';
 
-function PlanFacts({ terms }: { terms: LoanTerms }) {
+function PlanFacts({ terms, edited }: { terms: LoanTerms; edited?: LoanRepayment }) {
   const { t } = useTranslation('loans');
   const format = useFormat();
-  const { instalment, rows } = loanSchedule(terms);
+  const { instalment, rows, prepaid } = loanSchedule(
+    terms,
+    edited?.marks,
+    edited && prepaymentsOf(edited)
+  );
   const [first, last] = [rows[0], rows.at(-1)];
   if (!first || !last) return null;
   return (
     <>
-      <LoanCosts terms={terms} instalment={instalment} lines={rows} />
+      <LoanCosts terms={terms} instalment={instalment} lines={[...rows, ...prepaid]} />
       <Rule />
       <Fact label={t('form.firstDue')} value={format.day(first.dueDate)} />
-      {terms.firstDueDate !== undefined && first.amount !== instalment && (
+      {terms.firstDueDate !== undefined && first.amount !== (rows[1]?.amount ?? instalment) && (
         <Fact
           label={t('form.firstAmount', { days: daysBetween(terms.startDate, first.dueDate) })}
           value={format.kurus(first.amount)}
@@ -38,7 +48,7 @@ export function LoanPreview({ edited }: { edited?: LoanRepayment }) {
   return (
     <Panel title={t('form.preview')}>
       {terms ? (
-        <PlanFacts terms={terms} />
+        <PlanFacts terms={terms} edited={edited} />
       ) : (
         <Text tone="muted" className="pb-1">
           {t('form.previewHint')}

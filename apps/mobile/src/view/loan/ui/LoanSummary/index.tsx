@@ -66,7 +66,7 @@ function NextSteps({ repayment }: { repayment: LoanRepayment }) {
 export function LoanSummary({ repayment }: { repayment: LoanRepayment }) {
   const { t } = useTranslation('loans');
   const format = useFormat();
-  const { loan, instalment, rows, unpaid, paidCount } = repayment;
+  const { loan, instalment, rows, unpaid, paidCount, closing } = repayment;
   const lines = loanLines(repayment);
   const charted = lines.filter((line) => 'no' in line);
   const last = unpaid.at(-1);
@@ -77,7 +77,7 @@ export function LoanSummary({ repayment }: { repayment: LoanRepayment }) {
         <BalanceGauge
           label={t('remaining')}
           amount={repayment.remainingPrincipal}
-          left={progress}
+          left={closing ? t('paidOff') : progress}
           right={last && t('ends', { month: format.month(last.dueDate) })}>
           <LoanProgress repayment={repayment} />
         </BalanceGauge>
@@ -94,10 +94,12 @@ export function LoanSummary({ repayment }: { repayment: LoanRepayment }) {
         <Rule />
         <Fact label={t('borrowed')} value={format.kurus(loan.principal)} />
         <Fact label={t('form.startDate')} value={format.day(loan.startDate)} />
-        <Fact label={t('leftToPay')} value={format.kurus(scheduleTotals(unpaid).amount)} />
+        {last && (
+          <Fact label={t('leftToPay')} value={format.kurus(scheduleTotals(unpaid).amount)} />
+        )}
       </Panel>
       <Band />
-      <SectionTitle title={t('schedule')} aside={progress} />
+      <SectionTitle title={t('schedule')} aside={!closing && progress} />
     </>
   );
 }

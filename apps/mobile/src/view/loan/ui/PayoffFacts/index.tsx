@@ -6,7 +6,7 @@ import { BigAmount, Fact, Notice, Panel, Text } from '~/shared/ui';
 
 type Payoff = ReturnType<typeof loanPayoff>;
 
-function Working({ principal, interest, fee, feeRate, feeRateFrom, saved }: Payoff) {
+function Working({ principal, interest, fee, feeRate, feeRateFrom, saved, dueCount }: Payoff) {
   const { t } = useTranslation('loans');
   const format = useFormat();
   return (
@@ -21,6 +21,13 @@ function Working({ principal, interest, fee, feeRate, feeRateFrom, saved }: Payo
           />
         )}
       </Panel>
+      {dueCount > 0 && (
+        <Notice
+          icon="alert-circle-outline"
+          title={t('closing.includesDue', { count: dueCount })}
+          message={t('closing.markFirst')}
+        />
+      )}
       {saved > fee && (
         <Notice
           icon="sparkles-outline"
