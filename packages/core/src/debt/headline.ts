@@ -1,19 +1,24 @@
 import { partition } from 'es-toolkit';
 import { addDays } from '../calendar';
-import { isOverdue } from './dues';
+import { hasPassed, isOverdue } from './dues';
 import type { DueList } from './months';
 import { isOutgoing, liraTotalOf } from './sums';
 
 export const SOON_DAYS = 7;
 
-/** Everything overdue, else everything due within a week, else all that falls on the next date. */
+/**
+ * Everything overdue, else everything due within a week, else all that falls on the next date.
+ * Interest that the bank has already taken leads only when nothing is left to come.
+ */
 export function dueHeadline({ dues: listed, today, quotes }: DueList) {
-  const [overdue, coming] = partition(listed.filter(isOutgoing), (due) => isOverdue(due, today));
+  const [passed, coming] = partition(listed.filter(isOutgoing), (due) => hasPassed(due, today));
+  const [overdue, taken] = partition(passed, (due) => isOverdue(due, today));
+  const left = coming.length > 0 ? coming : taken;
   const weekEnd = addDays(today, SOON_DAYS);
   const spans = {
     overdue,
     soon: coming.filter(({ date }) => date <= weekEnd),
-    next: coming.filter(({ date }) => date === coming[0]?.date),
+    next: left.filter(({ date }) => date === left[0]?.date),
   };
   const span =
     (['overdue', 'soon'] as const).find((span) => spans[span].length > 0) ?? ('next' as const);

@@ -21,6 +21,18 @@ export function debtsOf(book: Book, today: Day) {
 
 export type Debts = ReturnType<typeof debtsOf>;
 
+/** The accounts of one kind on which the user owes something, or is owed it. */
+export const openAccounts = <Kind extends DebtKind>(
+  { accounts, today }: Debts,
+  kind: Kind,
+  { incoming }: { incoming: boolean }
+) =>
+  accounts[kind].filter((account) =>
+    DEBT_SOURCES[kind]
+      .balancesOf(account, today)
+      .some((sum) => sum.amount > 0 && isOutgoing(sum) !== incoming)
+  );
+
 /** Adds what the balances come to in lira at these prices. */
 export function priceDebts(debts: Debts, quotes: UnitQuotes) {
   const [outgoing, incoming] = partition(Object.values(debts.balances).flat(), isOutgoing);

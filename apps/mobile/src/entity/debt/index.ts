@@ -2,7 +2,7 @@ export { debtMenu } from './model/debtMenu';
 export { offerNewDebt } from './model/newDebt';
 export { RATE_DIGITS } from './model/rateDigits';
 export { sumsText, sumText, totalText } from './model/sumText';
-export { DEBT_DISPLAYS, debtPath } from './model/table';
+export { DEBT_DISPLAYS, debtPath, debtSummary } from './model/table';
 export {
   useDebtOverview,
   useDebts,

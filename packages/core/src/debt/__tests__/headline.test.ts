@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { addDays } from '../../calendar';
 import { planLoan } from '../../loan';
-import { planOverdraft } from '../../overdraft';
+import { planMovement, planOverdraft } from '../../overdraft';
 import { put } from '../../record';
 import { planReminders } from '../../reminder';
 import {
@@ -60,8 +60,25 @@ describe('the headline', () => {
   it('lets no unrecorded overdraft interest pass for overdue and hide a statement', () => {
     expect(headlineOn('2027-01-10', cardWithPlan, overdraft({ statementDay: 8 }))).toMatchObject({
       span: 'soon',
-      total: 130_00 + 400_00,
+      total: 400_00,
     });
+  });
+
+  it('lets no interest that the bank has taken hide a later instalment', () => {
+    const writes = [loanOn('a', 25), overdraft({ statementDay: 8 })];
+    expect(headlineOn('2027-01-12', ...writes)).toMatchObject({ span: 'next', total: 10_593_48 });
+    expect(headlineOn('2027-01-26', ...writes)).toMatchObject({ span: 'overdue', alsoSoon: 0 });
+  });
+
+  it('keeps that interest when nothing else is to come', () => {
+    const repaid = { id: 'all', kind: 'payment', amount: 20_000_00, date: '2027-01-06' };
+    expect(
+      headlineOn(
+        '2027-01-12',
+        overdraft({ statementDay: 8 }),
+        planMovement(salaryAccount.id, repaid)
+      )
+    ).toMatchObject({ total: 43_33 });
   });
 
   it('sums the next date when the week is free', () => {
@@ -122,10 +139,11 @@ describe('in any household', () => {
         const coming = groups
           .filter(({ month }) => month)
           .flatMap(({ dues }) => dues.filter(({ incoming }) => !incoming));
-        const until = [addDays(today, 7), coming[0]?.date ?? ''].sort()[1];
+        const ahead = coming.filter((due) => lastDayFor(due) >= today);
+        const until = [addDays(today, 7), ahead[0]?.date ?? ''].sort()[1];
         const headline = dueHeadline(overview);
         expect(headline?.dues ?? []).toEqual(
-          late?.dues ?? coming.filter(({ date }) => date <= until)
+          late?.dues ?? (ahead.length > 0 ? ahead : coming).filter(({ date }) => date <= until)
         );
         expect(headline?.least ?? 0).toBeLessThanOrEqual(late?.total ?? headline?.total ?? 0);
         expect(sumBy(comingMonths(overview, 24), ({ amount }) => amount)).toBe(
@@ -140,7 +158,7 @@ describe('in any household', () => {
           !due.incoming && !late?.dues.some(({ kind }) => kind === 'card' && due.kind === kind);
         const listed = (dues) =>
           uniq(dues.filter(comparable).map((due) => `${dueKey(due)} ${due.amount}`)).sort();
-        expect(listed(reminded)).toEqual(listed(coming.filter((due) => lastDayFor(due) >= today)));
+        expect(listed(reminded)).toEqual(listed(ahead));
       })
     );
   });

@@ -1,5 +1,6 @@
 import type { AccountOf, DebtKind, DueKind, DueOf } from '@kesedar/core/debt';
 import type { ReactNode } from 'react';
+import type { Format } from '~/shared/format';
 import type { Tint } from '~/shared/theme';
 import type { IconName, MenuItem } from '~/shared/ui';
 
@@ -27,6 +28,8 @@ export interface DueDisplay<Kind extends DueKind> {
  */
 export interface DebtDisplay<Kind extends DebtKind> extends DueDisplay<Kind> {
   tile: KindTile;
+  /** A few words under its row of Net worth. */
+  summaryOf: (accounts: readonly AccountOf[Kind][], format: Format) => string;
   /** Its section of the Debts tab. */
   rowsOf: (accounts: readonly AccountOf[Kind][]) => ReactNode;
 }

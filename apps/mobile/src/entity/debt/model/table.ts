@@ -1,4 +1,11 @@
-import type { DebtKind, DueKind, DueOf } from '@kesedar/core/debt';
+import {
+  openAccounts,
+  type DebtKind,
+  type Debts,
+  type DueKind,
+  type DueOf,
+} from '@kesedar/core/debt';
+import type { Format } from '~/shared/format';
 import type { DebtDisplay, DueDisplay } from './display';
 import { cardDisplay } from './kinds/card';
 import { depositDisplay } from './kinds/deposit';
@@ -22,3 +29,9 @@ export const displayOf = <Kind extends DueKind>(due: { kind: Kind }): DueDisplay
   DUE_DISPLAYS[due.kind];
 
 export const debtPath = (due: DueOf[DueKind]) => displayOf(due).pathOf(due);
+
+export const debtSummary = <Kind extends DebtKind>(
+  debts: Debts,
+  side: { kind: Kind; incoming: boolean },
+  format: Format
+) => DEBT_DISPLAYS[side.kind].summaryOf(openAccounts(debts, side.kind, side), format);

@@ -31,7 +31,7 @@ test('offline, net worth names the coins it leaves out, and leads to a debt whos
   await screen.findByText('₺880,000.00');
   expect(screen.getByText('Leaves out 5 quarter coins: no price yet.')).toBeTruthy();
 
-  await tap(/People/);
+  await tap(/2 people/);
   await tap(/Neighbour/);
   await screen.findByText('₺20,000 due tomorrow');
   await tap(/Borrowed/);

@@ -13,6 +13,7 @@ export const cardDisplay: DebtDisplay<'card'> = {
   reminderOf: (words) => i18n.t('reminders:ring.payment', words),
   pathOf: ({ debt }) => `/card/${debt.id}`,
   formsOf: ({ debt }) => [otherAmountAt(`/card/${debt.id}/payment`)],
+  summaryOf: (ledgers) => i18n.t('debts:counts.card', { count: ledgers.length }),
   rowsOf: (ledgers) => (
     <>
       {ledgers.map((ledger) => (

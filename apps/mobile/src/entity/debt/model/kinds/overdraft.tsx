@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact, sumBy } from 'es-toolkit';
 import { i18n } from '~/shared/i18n';
 import { Tile } from '~/shared/ui';
 import { OVERDRAFT_TILE, OverdraftRow } from '../../ui/OverdraftRow';
@@ -23,6 +23,10 @@ export const overdraftDisplay: DebtDisplay<'overdraft'> = {
         label: i18n.t('debts:pay.partOfBalance'),
       },
     ]),
+  summaryOf: (usages, format) =>
+    i18n.t('overdrafts:perDay', {
+      amount: format.kurus(sumBy(usages, ({ estimate }) => estimate.daily)),
+    }),
   rowsOf: (usages) =>
     usages.map((usage) => <OverdraftRow key={usage.overdraft.id} usage={usage} />),
 };

@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import { i18n } from '~/shared/i18n';
 import { Tile } from '~/shared/ui';
 import { PERSON_TILE, PersonRow } from '../../ui/PersonRow';
@@ -17,5 +18,9 @@ export const personDisplay: DebtDisplay<'person'> = {
       label: i18n.t(`persons:${debt.direction}.part`),
     },
   ],
+  summaryOf(ledgers) {
+    const names = uniq(ledgers.map(({ debt }) => debt.person));
+    return i18n.t('debts:counts.person', { count: names.length, name: names[0] });
+  },
   rowsOf: (ledgers) => ledgers.map((ledger) => <PersonRow key={ledger.debt.id} ledger={ledger} />),
 };

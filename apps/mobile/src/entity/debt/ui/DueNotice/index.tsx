@@ -1,4 +1,5 @@
-import { isOverdue, type Due } from '@kesedar/core/debt';
+import type { Day } from '@kesedar/core/calendar';
+import { hasPassed, isOverdue, type Due } from '@kesedar/core/debt';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
@@ -11,6 +12,13 @@ export const urgencyOf = (overdue: boolean) =>
   overdue
     ? ({ icon: 'alert-circle-outline', tone: 'loss' } as const)
     : ({ icon: 'alarm-outline', tone: 'gold' } as const);
+
+function titleOf(due: Due, today: Day) {
+  if (isOverdue(due, today)) return 'overdue';
+  if (hasPassed(due, today)) return due.incoming ? 'awaited' : 'taken';
+  if (due.incoming) return 'incoming';
+  return due.estimated ? 'about' : 'coming';
+}
 
 interface DueNoticeProps {
   due: Due;
@@ -25,9 +33,7 @@ export function DueNotice({ due, by, lastLine, onPress }: DueNoticeProps) {
   const format = useFormat();
   const words = useDueWords();
   const today = useToday();
-  const overdue = isOverdue(due, today);
   const brief = (amount: number) => sumText({ unit: due.unit, amount }, format, { decimals: 0 });
-  const coming = due.estimated ? 'due.about' : 'due.coming';
   const least =
     due.minimum > 0 && due.minimum < due.amount && t('due.least', { amount: brief(due.minimum) });
   const lines = [
@@ -37,8 +43,8 @@ export function DueNotice({ due, by, lastLine, onPress }: DueNoticeProps) {
   ];
   return (
     <Notice
-      {...urgencyOf(overdue)}
-      title={t(overdue ? 'due.overdue' : coming, {
+      {...urgencyOf(isOverdue(due, today))}
+      title={t(`due.${titleOf(due, today)}`, {
         amount: brief(due.amount),
         when: words.when(due, today),
       })}

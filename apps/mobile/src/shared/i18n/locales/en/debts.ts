@@ -1,6 +1,12 @@
 export const debts = {
   totalOwed: 'Total owed',
   sections: { card: 'Cards', loan: 'Loans', overdraft: 'Overdrafts', person: 'People' },
+  counts: {
+    card_one: '{{count}} card',
+    card_other: '{{count}} cards',
+    person_one: '{{name}}',
+    person_other: '{{count}} people',
+  },
   add: 'Add a debt',
   kinds: {
     card: { label: 'Credit card', hint: 'Statements, spending and instalments', add: 'Add a card' },
@@ -24,6 +30,9 @@ export const debts = {
   due: {
     coming: '{{amount}} due {{when}}',
     about: 'About {{amount}} due {{when}}',
+    taken: 'About {{amount}} was charged {{when}}',
+    incoming: '{{amount}} due to you {{when}}',
+    awaited: '{{amount}} was due to you {{when}}',
     soon: '{{amount}} due in the next {{days}} days',
     alsoSoon: '{{amount}} more is due in the next {{days}} days',
     payments_one: '{{count}} payment',

@@ -1,5 +1,6 @@
 export const overdrafts = {
   terms: '{{rate}} a month · statement {{day}}',
+  unrecorded: 'Record the interest of {{day}}',
   perDay: '{{amount}} a day',
   used: 'Used balance',
   estimate: {

@@ -8,6 +8,12 @@ export const debts: typeof english = {
     overdraft: 'Ek hesaplar (KMH)',
     person: 'Kişiler',
   },
+  counts: {
+    card_one: '{{count}} kart',
+    card_other: '{{count}} kart',
+    person_one: '{{name}}',
+    person_other: '{{count}} kişi',
+  },
   add: 'Borç ekle',
   kinds: {
     card: { label: 'Kredi kartı', hint: 'Ekstre, harcama ve taksitler', add: 'Kart ekle' },
@@ -32,6 +38,9 @@ export const debts: typeof english = {
   due: {
     coming: 'Ödeme {{when}}: {{amount}}',
     about: 'Ödeme {{when}}: yaklaşık {{amount}}',
+    taken: 'Banka {{when}} yaklaşık {{amount}} işletti',
+    incoming: 'Tahsilat {{when}}: {{amount}}',
+    awaited: 'Vadesi {{when}} doldu: {{amount}}',
     soon: '{{days}} gün içinde {{amount}} ödenecek',
     alsoSoon: '{{days}} gün içinde {{amount}} daha ödenecek',
     payments_one: '{{count}} ödeme',

@@ -2,6 +2,7 @@ import type { overdrafts as english } from '../en/overdrafts';
 
 export const overdrafts: typeof english = {
   terms: 'Aylık {{rate}} · kesim {{day}}',
+  unrecorded: '{{day}} faizini kaydedin',
   perDay: 'Günde {{amount}}',
   used: 'Kullanılan tutar',
   estimate: {
