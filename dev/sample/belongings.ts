@@ -13,6 +13,7 @@ export const sampleBelongings = (today: Day) => [
     value: 3_850_000_00,
     date: addDays(today, -65),
   }),
+  ...planNewAsset(idOf('car'), { kind: 'car', value: 920_000_00, date: addDays(today, -40) }),
   ...planNewAsset(idOf('pension'), {
     kind: 'pension',
     value: 148_300_00,
@@ -33,5 +34,14 @@ export const sampleBelongings = (today: Day) => [
     debtId: idOf('coins'),
     amount: 2_00,
     date: addDays(today, -45),
+  }),
+  put('PersonDebt', {
+    id: idOf('lent'),
+    person: 'Kardeşim',
+    direction: 'lent',
+    unit: 'usd',
+    amount: 500_00,
+    date: addDays(today, -70),
+    dueDate: addDays(today, 50),
   }),
 ];

@@ -12,6 +12,7 @@ import { planLoan, type LoanTerms } from '@kesedar/core/loan';
 import { toKurus } from '@kesedar/core/money';
 import { planOverdraft } from '@kesedar/core/overdraft';
 import { put, repeatableId, type FieldsOf, type Write } from '@kesedar/core/record';
+import { sampleCarLoan } from './car-loan';
 
 type SpendTerms = Pick<FieldsOf<'CardSpend'>, 'currency' | 'kind' | 'monthlyRate'>;
 type Spend = [
@@ -161,6 +162,7 @@ export const sampleDebts = (today: Day) => [
     3,
     today
   ),
+  ...sampleCarLoan(today),
   ...planOverdraft(
     {
       id: repeatableId('sample', 'overdraft'),

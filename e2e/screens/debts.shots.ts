@@ -49,6 +49,10 @@ inEveryAppearance(
     await page.goto('/loan/loan/instalment?no=3');
     await see(page, loans.row.madeOf);
     await shoot('loan-instalment');
+    await fill(page, { [loans.row.amount]: '30000' });
+    await tap(page, common.save);
+    await see(page, loans.extra.title);
+    await shoot('loan-instalment-extra');
     await page.goto('/settings');
     await tap(page, starting(reminders.coming));
     await shoot('reminders');
