@@ -8,7 +8,7 @@ import { filesUnder } from './files';
 const BUNDLES_DIR = resolve('.cache/bundles');
 const NATIVE_DIR = resolve('.cache/native');
 const SHIPPED =
-  /\/node_modules\/|\/(apps\/mobile|packages\/core)\/(src|assets)\/|\/global\.css$|^\/?\W*(polyfill|shim|__prelude)/;
+  /\/node_modules\/|\/(apps\/mobile|packages\/core)\/(src|assets)\/|\/apps\/mobile\/(index\.ts|global\.css)$|^\/?\W*(polyfill|shim|__prelude)/;
 
 function buildHermesBundles() {
   expo(['export', '-p', 'android', '-p', 'ios', '--source-maps', '--output-dir', BUNDLES_DIR], {
