@@ -38,8 +38,8 @@ const describeReading = (reading: Reading) => [
   ...(('events' in reading && reading.events) || []).map((event) =>
     words(event.date, event.kind, assetOf(event), termsOf(event))
   ),
-  ...(reading.foreign ?? []).map(({ amount, currency, date }) =>
-    words('foreign', amount, currency, date)
+  ...(reading.foreign ?? []).map(({ amount, currency, date, kind }) =>
+    words('foreign', amount, currency, date, kind)
   ),
   ...(reading.questions ?? []).map(({ about, example }) => words('question', about, example)),
   ...reading.warnings.map(({ code, field, row, event, gap, count }) =>

@@ -47,6 +47,7 @@ export function forFirstVersion(reply: DocumentReply): Reading | undefined {
   const doubtful = { code: 'doubtful' } as const;
   return {
     ...reading,
+    foreign: reading.foreign?.filter(({ amount }) => amount !== 0),
     warnings: [
       ...reading.warnings.map((warning) =>
         warning.code === 'unknown_code' ? { ...warning, ...doubtful } : warning

@@ -1,7 +1,14 @@
 import { z } from 'zod';
 import { daySchema, daysBetween } from '../calendar';
 import { labelSchema } from '../record';
-import { amount, common, lineNumber, type ReadingField, type ReadingWarning } from './common';
+import {
+  amount,
+  cardRowKind,
+  common,
+  lineNumber,
+  type ReadingField,
+  type ReadingWarning,
+} from './common';
 import { gapToPrintedTotal } from './sums';
 
 const partNumber = z.int().min(1).max(99);
@@ -12,7 +19,7 @@ export const cardRowSchema = z.object({
   date: daySchema,
   description: labelSchema,
   amount: amount.positive(),
-  kind: z.enum(['purchase', 'refund', 'payment', 'fee']),
+  kind: cardRowKind,
   part: partNumber.optional(),
   parts: partNumber.optional(),
   /** For a part that bears its billing date and prints its purchase's date as well. */

@@ -102,12 +102,15 @@ export type LeftOutReason = LeftOut['reason'];
 /** Whether the user's records lack something for want of this line. */
 export const isLoss = ({ reason }: LeftOut) => reason === 'unreadable' || reason === 'unsupported';
 
+export const cardRowKind = z.enum(['purchase', 'refund', 'payment', 'fee']);
+
 /** A balance, or with `date` a row, billed in another currency. It is in no lira figure. */
 const foreignAmountSchema = z.object({
   currency: currencyCode,
   amount: balance,
   date: daySchema.optional(),
   description: labelSchema.optional(),
+  kind: cardRowKind.optional(),
 });
 export type ForeignAmount = z.infer<typeof foreignAmountSchema>;
 

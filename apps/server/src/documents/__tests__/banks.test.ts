@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { renderEbcdicPdf } from '../../../../../dev/documents/ebcdic';
 import { fixture, FIXTURES } from '../../../../../dev/documents/fixtures';
@@ -32,6 +33,17 @@ describe.each(FIXTURES)('$name', ({ name, markup, expected }) => {
     expect(withoutDescriptions(read)).toEqual(withoutDescriptions(expected));
   });
 });
+
+test.each(FIXTURES.filter(({ name }) => /^(statement|export|receipt)/.test(name)))(
+  '$name reads alike with its values before their labels',
+  async ({ markup, expected }) => {
+    const grid = toGrid(markup);
+    const width = Math.max(...grid.map((cells) => cells.length));
+    const reversed = grid.map((cells) => range(width).map((at) => cells[width - 1 - at] ?? ''));
+    const read = await readFile('sheet', renderSheet(reversed));
+    expect(withoutDescriptions(read)).toEqual(withoutDescriptions(expected));
+  }
+);
 
 test('documents that each try one trait are read exactly, with no warning', async () => {
   const scores = await scoreDocuments('traits');

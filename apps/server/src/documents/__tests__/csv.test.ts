@@ -132,3 +132,46 @@ test.each([
   const reading = await readCsv(csv(...lines), { sheets: [{ id: asked.id, columns }] });
   expect([reading.docType, reading.rows.at(-1).line]).toEqual([docType, 2]);
 });
+
+test('what is booked under a share’s code and is no trade of it is left out', async () => {
+  const wordings = [
+    'Rüçhan Satış',
+    'VİOP Alış',
+    'Alış İadesi',
+    'Halka Arz İade',
+    'Halka Arz Talep',
+  ];
+  const { rows, leftOut } = await readCsv(
+    [HEADER, ...['Alış', ...wordings].map((it) => `03.02.2025;THYAO;${it};50;12;0;600`)].join('\n')
+  );
+  expect(rows).toHaveLength(1);
+  expect(leftOut.map(({ reason }) => reason)).toEqual([...Array(4).fill('unsupported'), 'pending']);
+});
+
+test('a fee in lira on a trade in dollars is doubted', async () => {
+  const { warnings } = await readCsv(
+    'Tarih;Sembol;İşlem;Adet;Fiyat ($);Komisyon (TL)\n03.02.2025;AAPL;Alış;2;228,00;54,00'
+  );
+  expect(warnings).toEqual([{ code: 'doubtful', row: 0 }]);
+});
+
+test.each([
+  ['Altın', '2 ons', '', 'gram-gold', 62.2069536, 'sure'],
+  ['Gümüş', '1', 'kg', 'gram-silver', 1000, 'sure'],
+  ['Altın', '3 çeyrek', '', 'quarter-gold', 3, 'sure'],
+  ['Altın', '3', 'çeyrek', 'quarter-gold', 3, 'sure'],
+  ['Gram altın', '5 adet', '', 'gram-gold', 5, 'sure'],
+  ['10 gr külçe altın', '20 gr', '', 'gram-gold', 20, 'sure'],
+  ['995 gram altın', '2', '', undefined, 2, 'sure'],
+  ['Bilezik', '2 adet', '', 'bracelet-22k', 2, 'doubtful'],
+  ['5 gr külçe altın', '5', '', 'gram-gold', 5, 'doubtful'],
+  ['Çeyrek altın', '3,5 gr', '', 'quarter-gold', 3.5, 'doubtful'],
+  ['Yarım Ata altın', '1', '', 'ata-gold', 1, 'doubtful'],
+])('%s, %s %s is %s × %d, %s', async (name, count, unit, instrumentId, quantity, verdict) => {
+  const { rows, warnings } = await readCsv(
+    `Tarih;Varlık;İşlem;Miktar;Birim;Tutar\n03.02.2025;${name};Alış;${count};${unit};42.000,00`
+  );
+  const [row] = rows;
+  expect([row.instrumentId, row.quantity, row.amount]).toEqual([instrumentId, quantity, 42_000]);
+  expect(warnings[0]?.code ?? 'sure').toBe(verdict);
+});

@@ -69,7 +69,8 @@ function settle(entries: Entry[], signs: CreditSigns, source: CardSource) {
     else if (kurus === 0)
       leftOut.push(leaveOut(entry.row, entry.unclear ? 'unreadable' : 'no_amount'));
     else if (!date) leftOut.push(leaveOut(entry.row, 'unreadable'));
-    else if (currency !== LIRA) foreign.push({ currency, amount: signed(), date, description });
+    else if (currency !== LIRA)
+      foreign.push({ currency, amount: signed(), date, description, kind });
     else {
       const line = entry.row.lines[0]?.number;
       const row: CardRow = { line, date, description, amount, kind, part, parts };

@@ -111,11 +111,16 @@ export function summaryCandidates(labels: Labels, order: DateOrder): Candidates 
   };
 }
 
+/** A balance of zero is kept, since it ends an earlier debt. */
 export function foreignBalances(labels: Labels): ForeignAmount[] {
   const keys = ['periodDebt', 'accountBalance', 'statementDebt', 'currentDebt'] as const;
+  const inEachCurrency = labels.flatMap((label) => [
+    label,
+    ...label.alongside.map((cell) => ({ ...label, unit: undefined, values: [cell] })),
+  ]);
   const balances = keys
-    .flatMap((key) => valuesOf(labels, key, parseMoney))
-    .filter(({ currency, value }) => currency !== LIRA && value !== 0)
+    .flatMap((key) => valuesOf(inEachCurrency, key, parseMoney))
+    .filter(({ currency }) => currency !== LIRA)
     .map(({ currency, value }) => ({ currency, amount: value }));
   return uniqBy(balances, ({ currency }) => currency);
 }

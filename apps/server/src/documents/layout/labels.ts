@@ -1,5 +1,5 @@
 // Finds known labels and the text that stands beside or under each.
-import { minBy, sortBy } from 'es-toolkit';
+import { minBy, sortBy, takeWhile } from 'es-toolkit';
 import { findDates, leadingDate } from './dates';
 import { findFigures, UNIT, unitIn } from './figures';
 import { joinCells, overlapOf, sliceCell, WRAP_STEP, type Cell, type Line } from './lines';
@@ -12,6 +12,8 @@ export interface Labelled<Key> {
   unit?: string;
   /** The value as far as its line goes, then with the lines it may have wrapped onto. */
   values: Cell[];
+  /** Further values on the label's line, such as the same figure in other currencies. */
+  alongside: Cell[];
 }
 
 const RATE = /\(?(?:% ?|binde )\d[\d.,]*\)?/;
@@ -20,6 +22,8 @@ const FILLER = pattern()`^(?:[ :;=.,|>_]|\+?\*+(?![* ]*\d{4}(?![.,]))|\([^()\d]*
 const OPENS_WITH_VALUE = pattern()`^[-+]? ?(?:${UNIT}\.? ?)?[\d*#•]`;
 const ENGLISH_WORD = /^(?:date|for|payment|amount|balance|debt|number)$/;
 const UNDER_STEP = 5.9;
+/** Two labels with their values. A longer line is a table's row. */
+const MOST_PAIRED_CELLS = 4;
 
 const fillerOf = ({ folded }: Cell) => FILLER.exec(folded)?.[0] ?? '';
 const afterFiller = (cell: Cell) => sliceCell(cell, fillerOf(cell).length);
@@ -126,7 +130,29 @@ function valueInList(lines: readonly Line[], index: number) {
   return values > 1 && values >= labels ? ahead[values] : undefined;
 }
 
-export function findLabelled<Key>(lines: readonly Line[], termsIn: Vocabulary<Key>) {
+const mirrored = (line: Line): Line => ({
+  ...line,
+  cells: line.cells.map((cell) => ({ ...cell, left: -cell.right, right: -cell.left })).reverse(),
+});
+
+/** Whether labels stand before their values or after them is decided once for the document. */
+function withLabelsFirst<Key>(lines: readonly Line[], termsIn: Vocabulary<Key>) {
+  const isPair = (label?: Cell, value?: Cell) =>
+    label &&
+    value &&
+    !/\d/.test(label.text) &&
+    opensWithValue(value) &&
+    termsIn(label.folded)[0]?.start === 0;
+  const short = lines.filter(
+    (line) => line.cells.length <= MOST_PAIRED_CELLS && !isTransaction(line)
+  );
+  const after = short.filter(({ cells }) => isPair(cells.at(-1), cells.at(-2)));
+  const before = () => short.filter(({ cells }) => isPair(cells[0], cells[1]));
+  return after.length > 1 && after.length > 2 * before().length ? lines.map(mirrored) : lines;
+}
+
+export function findLabelled<Key>(printed: readonly Line[], termsIn: Vocabulary<Key>) {
+  const lines = withLabelsFirst(printed, termsIn);
   const found: Labelled<Key>[] = [];
   /** How much of a cell is the wrapped tail of a label that began above it. */
   const taken = new Map<Cell, number>();
@@ -171,6 +197,10 @@ export function findLabelled<Key>(lines: readonly Line[], termsIn: Vocabulary<Ke
             `${fillerOf(rest)} ${fillerOf(value)} ${isFiller(before) ? before.folded : ''}`
           ),
           values: [value, joinCells(withWrapped(value, near))].map(afterFiller),
+          alongside: takeWhile(
+            line.cells.filter(({ left }) => value === beside && left > value.right),
+            opensWithValue
+          ),
         });
       }
     }

@@ -20,6 +20,7 @@ import { numberOf } from './numbers';
 import { figuresByRole } from './printed';
 import { wordedSide, wordingOf } from './row';
 import { rowsWithQuantity, tradeTables } from './tables';
+import { weighed } from './weights';
 import type { TradeKey } from './words';
 
 const factorBetween = (one: number, other: number) => Math.max(one / other, other / one);
@@ -77,14 +78,16 @@ function readHoldings(tables: Table<TradeKey>[], source: Source) {
         row.lines.every(({ cells }) => cells.length === 1) &&
         findFigures(withoutDates(row.folded)).length < 2;
       const isNote = isTotal(row) || (!data && isProse);
-      if (data && !isNote) held.push({ row: data, doubtful: doubtful || isFromPicture(row) });
-      else leftOut.push(leaveOut(row, isNote ? 'not_a_transaction' : 'unreadable'));
-      if (
-        data &&
-        !isNote &&
-        (findDates(row.folded).length > 0 || wordedSide(row, wordingOf(row, table)))
-      )
-        trades += 1;
+      if (!data || isNote) {
+        leftOut.push(leaveOut(row, isNote ? 'not_a_transaction' : 'unreadable'));
+        continue;
+      }
+      const inUnits = weighed(data, row, table);
+      held.push({
+        row: { ...inUnits.held, unitCost: data.unitCost && inUnits.priceOf(data.unitCost) },
+        doubtful: doubtful || inUnits.doubtful || isFromPicture(row),
+      });
+      if (findDates(row.folded).length > 0 || wordedSide(row, wordingOf(row, table))) trades += 1;
     }
   }
   return { held: trades > 0 ? [] : held, leftOut };

@@ -1,6 +1,5 @@
 // A jeweller's invoice: one date, and a row for each kind of coin or piece.
 import type { LeftOut } from '@kesedar/core/document';
-import { unitOf } from '@kesedar/core/market';
 import { findDates } from '../layout/dates';
 import { hasColumn } from '../layout/headers';
 import { joinCells } from '../layout/lines';
@@ -28,19 +27,13 @@ export function readInvoice(source: Source) {
     for (const row of rowsWithQuantity(table).filter(({ bills }) => bills)) {
       // A tariff or a paint can be called gold too.
       const named = metalAsset(row.folded);
-      const metal = named?.physical ? named : onlyMetalIn(inColumn(row.lines, 'name').folded);
+      const name = inColumn(row.lines, 'name').folded;
+      const metal = named?.physical ? named : onlyMetalIn(name);
       const context = { ...source, table, metal, countsGrams: false, isSigned: false };
-      const trade = metal && readTrade({ ...row, date }, { side }, context);
-      if (!trade) {
-        leftOut.push(leaveOut(row, 'unreadable'));
-        continue;
-      }
-      const countsPieces =
-        unitOf(metal.instrumentId ?? '') === 'gram' && /\badet\b/.test(row.folded);
-      trades.push({
-        row: { ...trade.row, ...metal, name: undefined, physical: true },
-        doubtful: trade.doubtful || countsPieces,
-      });
+      const told = { ...metal, name: undefined, physical: true, side } as const;
+      const trade = metal && readTrade({ ...row, date }, told, context);
+      if (trade) trades.push(trade);
+      else leftOut.push(leaveOut(row, 'unreadable'));
     }
   }
   return trades.length > 0 ? { trades, leftOut } : undefined;

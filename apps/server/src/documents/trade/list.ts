@@ -72,6 +72,7 @@ function judge(
   }
   const namesAsset = isTradeTable && side && /[a-z]/.test(inColumn(row.lines, 'symbol').folded);
   if (trail.section === 'cash' || (said.has('cash') && !namesAsset)) return 'cash';
+  if (said.has('lookalike') && isTradeTable) return 'unsupported';
   // A trade's own row may mention its tax.
   const isTax = said.has('tax') && !(isTradeTable && side && findProduct(findFigures(row.folded)));
   if (isTax || habits.feeWordings?.some((fee) => fee.test(row.folded)))

@@ -32,8 +32,8 @@ const pieceTerms = vocabulary({
   'quarter-gold-old': ['eski( tarihli)? çeyrek'],
   'half-gold-old': ['eski( tarihli)? yarım'],
   'full-gold-old': ['eski( tarihli)? tam'],
-  'ata-gold': [`(ata|cumhuriyet)${COIN}`],
-  'resat-gold': [`reşat${COIN}`],
+  'ata-gold': [`(ata|cumhuriyet)${COIN}`, '^cumhuriyet$'],
+  'resat-gold': [`reşat${COIN}`, '^reşat$'],
   'gremse-gold': ['gremse'],
 });
 const BY_CARAT = new Map([
@@ -41,6 +41,10 @@ const BY_CARAT = new Map([
   ['18', 'gold-18k'],
   ['14', 'gold-14k'],
 ]);
+
+/** Ata and Reşat coins come in five sizes, of which only the whole one is priced. */
+export const namesUnlistedSize = (folded: string) =>
+  /\b(?:ata|resat|cumhuriyet)\b/.test(folded) && /\b(?:ceyrek|yarim|besli)\b|bucuk/.test(folded);
 
 /** The instruments of the coins and jewellery named. A coin is 22 carat too, and stays a coin. */
 export function piecesIn(folded: string): string[] {
@@ -63,8 +67,23 @@ export function metalAsset(folded: string, metal = metalIn(folded)): Asset | und
 }
 
 const METAL_WORD =
-  /\b(?:xau|xag|gms|alt|altini?|gumus|gold|silver|gram|gr|has|fiziki|fiziksel|physical|kulce|hesabi|eski|yeni|tarihli|ceyrek|yarim|tam|ata|lira|ziynet|cumhuriyet|resat|gremse|ayar|bilezik|quarter|half|full|coin|carat|bracelet|tl|try|\d\d(?= ?(?:ayar|carat)))\b/g;
+  /\b(?:xau|xag|gms|alt|altini?|gumus|gold|silver|gram|gr|has|fiziki|fiziksel|physical|kulce|hesabi|eski|yeni|tarihli|ceyrek|yarim|tam|ata|lira|ziynet|cumhuriyet|resat|gremse|ayar|bilezik|kolye|kupe|yuzuk|kunye|zincir|quarter|half|full|coin|carat|bracelet|tl|try|\d\d(?= ?(?:ayar|carat)))\b/g;
+
+/** 995 and 999,9 are finenesses. */
+const WEIGHT =
+  /(?<![\w.,])(?!(?:0[.,])?9\d\d)(\d{1,4}(?:[.,]\d\d?|)|yarim|ceyrek) ?(?:gr|gram|gramlik)\b/;
+const WORDED_WEIGHTS = new Map([
+  ['yarim', 0.5],
+  ['ceyrek', 0.25],
+]);
+
+export function gramsNamedIn(folded: string) {
+  const weight = WEIGHT.exec(folded)?.[1];
+  return weight ? (WORDED_WEIGHTS.get(weight) ?? Number(weight.replace(',', '.'))) : undefined;
+}
 
 /** For a cell that holds one name. "Koza Altın" and "Altın Fonu" say more than a metal. */
 export const onlyMetalIn = (folded: string) =>
-  /[a-z\d]/.test(folded.replace(METAL_WORD, '')) ? undefined : metalAsset(folded);
+  /[a-z\d]/.test(folded.replace(WEIGHT, '').replace(METAL_WORD, ''))
+    ? undefined
+    : metalAsset(folded);

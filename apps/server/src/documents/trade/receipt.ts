@@ -9,7 +9,7 @@ import { findLabelled, valuesOf, type Labelled } from '../layout/labels';
 import { unwrap, type Cell, type Line } from '../layout/lines';
 import type { Source } from '../source';
 import { securityInText } from './assets';
-import { isMetal, metalAsset, metalIn, metalsIn, piecesIn } from './metals';
+import { isMetal, metalAsset, metalIn, metalsIn, namesUnlistedSize, piecesIn } from './metals';
 import { settleNumbers, type PrintedTrade } from './numbers';
 import type { FoundTrade } from './row';
 import { sideFromBankWording, sideIn, tradeTerms, type TradeKey } from './words';
@@ -124,7 +124,7 @@ export function readReceipt({ lines, decimalMark, dateOrder }: Source): FoundTra
 
   const isMiscounted =
     unit === 'piece'
-      ? !Number.isInteger(row.quantity)
+      ? !Number.isInteger(row.quantity) || lines.some(({ folded }) => namesUnlistedSize(folded))
       : /\bons\b/.test(text) ||
         (row.physical && /\badet\b/.test(text) && printed.quantity?.unit !== GRAMS);
   const metalIsUnsure =

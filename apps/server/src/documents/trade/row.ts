@@ -2,7 +2,7 @@
 import { tradeRowSchema, type Asset, type TradeRow } from '@kesedar/core/document';
 import { isFromPicture, isUnclear } from '../doubt';
 import { leadingDate, toDay } from '../layout/dates';
-import { leadingFigure } from '../layout/figures';
+import { GRAMS, leadingFigure, unitIn } from '../layout/figures';
 import { hasColumn, type Table } from '../layout/headers';
 import { overlapOf } from '../layout/lines';
 import { inColumn, type Row } from '../layout/rows';
@@ -10,6 +10,7 @@ import type { Source } from '../source';
 import { assetOf, bankOf, currencyOf } from './assets';
 import { settleNumbers, type PrintedTrade } from './numbers';
 import { printedIn } from './printed';
+import { weighed } from './weights';
 import { sideIn, type TradeKey } from './words';
 
 export interface FoundTrade {
@@ -112,9 +113,21 @@ const isMuddled = (row: Row<TradeKey>) =>
     )
   );
 
+/** A broker at home may charge lira for a trade in dollars. */
+const hasFeeInOtherCurrency = (
+  row: Row<TradeKey>,
+  { columns }: Table<TradeKey>,
+  currency: string
+) =>
+  filled(row, 'fee').some((fee) => {
+    const heading = columns.find((column) => overlapOf(column, fee) > 0);
+    const unit = unitIn(`${fee.folded} ${heading?.folded ?? ''}`);
+    return unit && unit !== GRAMS && unit !== currency;
+  });
+
 export function readTrade(
   row: Row<TradeKey>,
-  told: Pick<Partial<TradeRow>, 'side' | 'through'>,
+  told: Pick<Partial<TradeRow>, 'side' | 'through' | keyof Asset>,
   context: ListContext
 ): FoundTrade | undefined {
   const { table, countsGrams, decimalMark, isSigned } = context;
@@ -155,15 +168,18 @@ export function readTrade(
     (!plainest.quantity || lacksAmount || (has('unitPrice') && !plainest.unitPrice));
   const isByProductAlone = best !== plain && (!has('quantity') || has('fee'));
   const isBanksOwnCode = /^\d+$/.test(data.symbol);
+  const { held, priceOf, doubtful: mayBeMiscounted } = weighed(data, row, table);
   return {
-    row: data,
+    row: { ...held, unitPrice: priceOf(data.unitPrice) },
     sideUnsure: worded ? isNegative && side === 'buy' : !isSigned,
     doubtful:
       mayBeMisread ||
+      mayBeMiscounted ||
       lacksFigure ||
       isByProductAlone ||
       isBanksOwnCode ||
       best.feeIsOff ||
+      hasFeeInOtherCurrency(row, table, data.currency) ||
       isMuddled(row),
   };
 }

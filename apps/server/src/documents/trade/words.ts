@@ -134,7 +134,7 @@ export const rowTerms = vocabulary({
   pending: ['bekliyor', 'beklemede', 'pending'],
   partly: ['(kısmen|kısmi) gerçekleş(ti|me)', 'kalan(ı)? iptal'],
   carriedOut: ['gerçekleşti', 'tamamlandı'],
-  order: ['(alış|alım|satış|satım) talimatı'],
+  order: ['(alış|alım|satış|satım) talimatı', 'halka arz tale(p|bi)'],
   result: ['talimat sonucu'],
   cash: [
     'döviz (alış|alım|satış|satım)(ı)?',
@@ -150,6 +150,15 @@ export const rowTerms = vocabulary({
   rights: ['bedellI', 'rüçhan( hakkı)? kullanımı', 'rights'],
   offering: ['halka arz', 'Ipo'],
   transfer: ['virman', 'transfer(i)?'],
+  /** Booked under a share's code with a side, and no trade of that share. */
+  lookalike: [
+    'rüçhan( hakkı| kuponu)? (alış|alım|satış|satım)(ı)?',
+    'vIop',
+    'varant',
+    'opsiyon',
+    'ödünç',
+    'Iade(si)?',
+  ],
 });
 
 /** Headings of a broker's statement. What stands under one may have no header of its own. */
@@ -167,8 +176,12 @@ const SELL =
 
 type Side = TradeRow['side'];
 
-/** A bank that sells "to the customer" words the trade from its own side. */
+const JEWELLERS_SLIP = /\b(?:kuyum|sarraf).{0,80}\b(alis|satis) (?:fis|fatura|belge)/s;
+
+/** A bank that sells "to the customer" words the trade from its own side, as a jeweller's slip does. */
 export function sideFromBankWording(folded: string): Side | undefined {
+  const slip = JEWELLERS_SLIP.exec(folded);
+  if (slip) return slip[1] === 'satis' ? 'buy' : 'sell';
   if (/m[us ]{0,2}teriye\b.{0,40}\bsat|banka(?:mizca|mizin|nin)\b.{0,30}\bsat/.test(folded))
     return 'buy';
   return /m[us ]{0,2}teriden\b.{0,40}\bali?[sm]|banka(?:mizca|mizin|nin)\b.{0,30}\bali[sm]/.test(
