@@ -78,10 +78,11 @@ export function useSheets() {
         ])
       ),
     statements: () =>
-      balances().flatMap(({ card, pastStatements, currency = 'TRY' }) =>
+      balances().flatMap(({ card, limit, pastStatements, currency }) =>
         pastStatements.map(({ cutDate, dueDate, amount, minimum }) => [
-          ...[card.name, card.last4, amountCell(card.limit), dayCell(cutDate), dayCell(dueDate)],
-          ...[amountCell(amount), amountCell(minimum), currency],
+          ...[card.name, card.last4, currency ? undefined : amountCell(limit)],
+          ...[dayCell(cutDate), dayCell(dueDate), amountCell(amount), amountCell(minimum)],
+          currency ?? 'TRY',
         ])
       ),
     payments,
@@ -121,7 +122,11 @@ export function useSheets() {
         ];
         return [
           [...rowOf(debt, t(`persons:${debt.direction}.label`)), dayCell(debt.dueDate), debt.note],
-          ...byDate(repayments).map((paid) => rowOf(paid, t('persons:repayment.label'))),
+          ...byDate(repayments).map((paid) => [
+            ...rowOf(paid, t('persons:repayment.label')),
+            undefined,
+            undefined,
+          ]),
         ];
       }),
     assets: () =>
