@@ -1,4 +1,5 @@
 import { chooseFile, fill, see, tap, test } from './support';
+import { seeFact, stopClockAt } from './support/cards';
 import { fixtureFile, historyFile, oddSheet, upload } from './support/imports';
 
 test('a history in several accounts moves in with five taps', async ({ page }) => {
@@ -44,6 +45,27 @@ test.describe('in Turkish', () => {
     await see(page, '₺10.448,11');
     await tap(page, 'Onayla');
     await see(page, 'Belge kaydedildi', 'VakıfBank', /10\.448/);
+  });
+
+  test('a statement’s dollars become the card’s dollar balance, until it is undone', async ({
+    page,
+  }) => {
+    await stopClockAt(page, '2026-12-10T12:00');
+    await send(page, fixtureFile('statement-ziraat'));
+    await tap(page, 'Yeni kart');
+    await tap(page, 'Tamam');
+    await see(page, 'Satırların toplamı dönem borcuyla aynı', '3 yeni', 'NORTH BOOKS');
+    await seeFact(page, 'Dolar borcu', '$25,00');
+    await tap(page, 'Onayla');
+    await tap(page, /^Ziraat Bankası/);
+    await see(page, 'Dolar borcu', '$25,00');
+
+    await page.goto('/import/history');
+    await see(page, 'Ara 2026 ekstresi');
+    await tap(page, 'Geri al');
+    await see(page, 'Geri alındı');
+    await page.goto('/backup');
+    await see(page, 'Henüz kayıt yok');
   });
 
   test('a receipt’s coins can be corrected to another coin', async ({ page }) => {

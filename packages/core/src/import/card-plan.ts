@@ -1,15 +1,18 @@
-import { differenceBy, isEqual, union, without } from 'es-toolkit';
+import { differenceBy, isEqual, sortBy, union, without } from 'es-toolkit';
 import { bookAfter, type Book } from '../book';
 import { localDay } from '../calendar';
 import {
   billingOf,
   cardAccount,
   cardLedger,
+  FOREIGN_CURRENCIES,
   MAX_OTHER_NUMBERS,
   type Card,
+  type CardLedger,
   type CardSpend,
+  type ForeignCurrency,
 } from '../card';
-import type { CardReading, CardRow } from '../document';
+import type { CardReading } from '../document';
 import { put, type Payment, type Write } from '../record';
 import type { ImportContext } from './batch';
 import { judgeCardLines, type CardLine } from './card-lines';
@@ -17,6 +20,8 @@ import { numbersOf } from './card-match';
 import { withPlans } from './card-rows';
 import { rowWrites } from './card-writes';
 import { merchantOf } from './fingerprint';
+import { planForeignBalances } from './foreign-plan';
+import type { ListedCardRow } from './foreign-rows';
 import { importMarker, type Line } from './lines';
 import { settleMissingPlans } from './plan-endings';
 import type { PlanAnswers } from './questions';
@@ -24,11 +29,11 @@ import { statementEffect, type CardEffect, type StatementFigures } from './state
 import { summaryEffect, type SummaryFigures } from './summary-effect';
 
 export interface CardReview<Figures> {
-  reading: Pick<CardReading, 'last4' | 'otherLast4' | 'partsDatedBy'>;
+  reading: Pick<CardReading, 'last4' | 'otherLast4' | 'partsDatedBy' | 'foreign'>;
   /** One that is not among the records yet is created. */
   card: Card;
   figures: Figures;
-  lines: readonly Line<CardRow>[];
+  lines: readonly Line<ListedCardRow>[];
   answers?: PlanAnswers;
 }
 
@@ -88,11 +93,23 @@ function planCard(
 export type CardPlan = ReturnType<typeof planCard>;
 
 /** What a statement would change, and which of its rows are known. */
-export const planStatement = (
+export function planStatement(
   book: Book,
   review: CardReview<StatementFigures>,
   { batchId }: ImportContext
-) => planCard(book, review, statementEffect(book, review, batchId), batchId);
+): CardPlan {
+  const inLira = { ...review, lines: review.lines.filter(({ row }) => !row.currency) };
+  const effect = statementEffect(cardAccount(book, review.card), inLira, batchId);
+  const plan = planCard(book, inLira, effect, batchId);
+  const balances = [plan, ...planForeignBalances(book, { ...review, card: effect.card }, batchId)];
+  const places = new Map(review.lines.map(({ fingerprint }, place) => [fingerprint, place]));
+  const judged = balances.flatMap(({ lines }) => lines);
+  return {
+    ...plan,
+    writes: balances.flatMap(({ writes }) => writes),
+    lines: sortBy(judged, [({ fingerprint }) => places.get(fingerprint)]),
+  };
+}
 
 export const planSummary = (
   book: Book,
@@ -110,12 +127,16 @@ export type Correction = Record<
 export function cardOutcome(book: Book, card: Card, writes: readonly Write[], now: number) {
   const ledgerIn = (records: Book) => {
     const stored = records.Card.find(({ id }) => id === card.id);
-    return cardLedger(cardAccount(records, stored ?? card), localDay(now));
+    const balanceIn = (currency?: ForeignCurrency) =>
+      cardLedger(cardAccount(records, stored ?? card, currency), localDay(now));
+    return { ...balanceIn(), foreign: FOREIGN_CURRENCIES.map(balanceIn) };
   };
   const [before, after] = [ledgerIn(book), ledgerIn(bookAfter(book, writes))];
   const shown = (record: Correction['before']) => SHOWN_FIELDS.map((field) => record[field]);
-  const earlier = new Map([...before.spends, ...before.payments].map((it) => [it.id, it]));
-  const corrections = [...after.spends, ...after.payments].flatMap((record): Correction[] => {
+  const recordsOf = (ledger: CardLedger) =>
+    [ledger, ...ledger.foreign].flatMap(({ spends, payments }) => [...spends, ...payments]);
+  const earlier = new Map(recordsOf(before).map((it) => [it.id, it]));
+  const corrections = recordsOf(after).flatMap((record): Correction[] => {
     const old = earlier.get(record.id);
     const isChanged = old && old !== record && !isEqual(shown(old), shown(record));
     return isChanged ? [{ before: old, after: record }] : [];

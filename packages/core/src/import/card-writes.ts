@@ -7,6 +7,7 @@ import {
   type BillingTerms,
   type CardSpend,
   type CutCalendar,
+  type ForeignCurrency,
   type PaymentTerms,
 } from '../card';
 import { put, remove, type Write } from '../record';
@@ -17,9 +18,11 @@ import { withPartAmount } from './plan-amounts';
 
 export interface CardDocument {
   cardId: string;
+  /** Absent for lira. */
+  currency?: ForeignCurrency;
   marksOf: ReturnType<typeof importMarker>;
   /** The purchases given back whole, whose price must stay that of their refunds. */
-  refunded: ReadonlySet<string>;
+  refunded?: ReadonlySet<string>;
   calendar: CutCalendar;
   /** A statement's cut. Its debt counts every payment that it lists. */
   cutDate?: Day;
@@ -69,7 +72,7 @@ function reconciled(spend: CardSpend, line: CardLine, document: CardDocument): C
   const hasEnded = spend.lastCut && row.period <= calendar.periodOfCut(spend.lastCut);
   if (
     hasEnded ||
-    document.refunded.has(spend.id) ||
+    document.refunded?.has(spend.id) ||
     spend.wholeCut ||
     (spend.instalments > 1 && !row.part)
   )
@@ -115,14 +118,19 @@ function confirmation(line: CardLine, document: CardDocument): Write[] {
 export function rowWrites(line: CardLine, document: CardDocument): Write[] {
   if (!line.included) return confirmation(line, document);
   const { row, replaces } = line;
-  const { cardId, calendar } = document;
+  const { cardId, currency, calendar } = document;
   const spent = replaces && 'cardId' in replaces ? replaces : undefined;
   const paid = replaces && 'targetId' in replaces ? replaces : undefined;
 
   if (row.kind === 'payment') {
     const payment = { ...(paid ?? document.marksOf(line)), amount: -row.billed, date: row.date };
     return [
-      put('Payment', { ...asListed(payment, row, document), targetId: cardId, targetType: 'card' }),
+      put('Payment', {
+        ...asListed(payment, row, document),
+        currency,
+        targetId: cardId,
+        targetType: 'card',
+      }),
       ...(spent ? [remove('CardSpend', spent.id)] : []),
     ];
   }
@@ -130,6 +138,7 @@ export function rowWrites(line: CardLine, document: CardDocument): Write[] {
     ...(spent ?? document.marksOf(line)),
     ...termsOf(row, calendar),
     cardId,
+    currency,
     description: row.description,
     kind: row.kind === 'fee' ? row.kind : undefined,
   };

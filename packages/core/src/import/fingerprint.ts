@@ -1,8 +1,9 @@
-import type { CardRow, LoanRow } from '../document';
+import type { LoanRow } from '../document';
 import { foldText } from '../text';
 import type { AssetRow } from './asset-rows';
+import type { ListedCardRow } from './foreign-rows';
 
-export type DocumentRow = CardRow | AssetRow | LoanRow;
+export type DocumentRow = ListedCardRow | AssetRow | LoanRow;
 
 export const merchantOf = (description: string) => foldText(description).replace(/[^a-z0-9]/g, '');
 
@@ -16,7 +17,13 @@ function identityOf(row: DocumentRow) {
   if ('symbol' in row) return [date, amount, row.symbol || row.name, row.side, row.quantity];
   // Every part of a plan is the same purchase. Without a count, each part stands alone.
   const plan = row.parts ?? -(row.part ?? 0);
-  return [date, amount, merchantOf(row.description), row.kind === 'refund', plan];
+  return [
+    date,
+    `${amount}${row.currency ?? ''}`,
+    merchantOf(row.description),
+    row.kind === 'refund',
+    plan,
+  ];
 }
 
 /** The text to hash for each row. Identical rows are numbered, so two equal purchases stay two. */

@@ -20,6 +20,7 @@ export { cardRowForm, cardRowValues } from './card-row-form';
 export * from './corrections';
 export * from './figure-forms';
 export { fingerprintTexts, type DocumentRow } from './fingerprint';
+export { foreignPartsOf, type ListedCardRow } from './foreign-rows';
 export * from './kinds';
 export {
   groupOf,

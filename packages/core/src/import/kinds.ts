@@ -7,6 +7,7 @@ import { exportedLinesOf, holdingLinesOf, tradeLinesOf } from './asset-rows';
 import type { ImportContext, ImportPlan } from './batch';
 import { planStatement, planSummary } from './card-plan';
 import type { DocumentRow } from './fingerprint';
+import { foreignPartsOf } from './foreign-rows';
 import { readLines, type ReadLine } from './lines';
 import { planLoanImport } from './loan-plan';
 
@@ -18,8 +19,8 @@ interface ImportKind<Type extends DocType> {
 }
 type ImportKinds = { [Type in DocType]: ImportKind<Type> };
 
-const rowsAsRead = ({ rows, warnings }: CardReading | LoanReading) =>
-  readLines<DocumentRow>(rows, warnings);
+const rowsAsRead = (reading: CardReading | LoanReading) =>
+  readLines<DocumentRow>([...reading.rows, ...foreignPartsOf(reading).rows], reading.warnings);
 
 export const IMPORT_KINDS = {
   cardStatement: { linesOf: rowsAsRead, plan: planStatement },

@@ -1,5 +1,5 @@
 // What a statement says apart from its rows.
-import { cardAccount, cutCalendar, printedStatementId, type Card, type CardBook } from '../card';
+import { cutCalendar, printedStatementId, type Card, type CardAccount } from '../card';
 import { put, type FieldsOf, type Write } from '../record';
 import type { CardReview } from './card-plan';
 import { billedLines, type BilledRow } from './card-rows';
@@ -20,26 +20,38 @@ export interface CardEffect {
   isItemised?: boolean;
 }
 
-export function statementEffect(
-  book: CardBook,
-  review: CardReview<StatementFigures>,
+/** The statement of one of a card's balances, with the rows that it bills. */
+export function printedEffect(
+  account: CardAccount,
+  figures: StatementFigures,
+  lines: CardReview<StatementFigures>['lines'],
   batchId: string
-): CardEffect {
-  const { figures, lines } = review;
+) {
+  const { card, currency, printed } = account;
   const { cutDate } = figures;
-  const account = cardAccount(book, review.card);
-  const { printed } = account;
-  const { card, questions, isOutdated } = termsEffect(account, figures, review.answers);
-
-  const id = printedStatementId({ card, printed }, cutDate);
+  const id = printedStatementId(account, cutDate);
   const importBatchId = printed.find((other) => other.id === id)?.importBatchId ?? batchId;
-  const statement = { ...figures, id, importBatchId, cardId: card.id, updatedAt: card.updatedAt };
+  const marks = { id, importBatchId, updatedAt: card.updatedAt };
+  const statement = { ...figures, ...marks, cardId: card.id, currency };
   const calendar = cutCalendar(card, [...printed.filter((other) => other.id !== id), statement]);
   return {
-    card,
     lines: billedLines(lines, () => calendar.periodOfCut(cutDate)),
-    document: { calendar, cutDate, overrules: importBatchId === batchId, isOutdated },
+    document: { calendar, cutDate, overrules: importBatchId === batchId },
     writes: [put('CardStatement', statement)],
+  };
+}
+
+export function statementEffect(
+  account: CardAccount,
+  { figures, lines, answers }: CardReview<StatementFigures>,
+  batchId: string
+): CardEffect {
+  const { card, questions, isOutdated } = termsEffect(account, figures, answers);
+  const effect = printedEffect({ ...account, card }, figures, lines, batchId);
+  return {
+    ...effect,
+    card,
+    document: { ...effect.document, isOutdated },
     questions,
     isItemised: lines.length > 0,
   };

@@ -181,6 +181,7 @@ export const imports = {
   undone: 'Import undone',
   history: {
     title: 'Import history',
+    statementOf: '{{month}} statement',
     changes_one: '{{count}} record',
     changes_other: '{{count}} records',
     undone: 'Undone',

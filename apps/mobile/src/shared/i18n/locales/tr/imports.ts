@@ -181,6 +181,7 @@ export const imports: typeof english = {
   undone: 'Yükleme geri alındı',
   history: {
     title: 'Yükleme geçmişi',
+    statementOf: '{{month}} ekstresi',
     changes_one: '{{count}} kayıt',
     changes_other: '{{count}} kayıt',
     undone: 'Geri alındı',

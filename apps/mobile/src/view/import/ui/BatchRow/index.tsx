@@ -35,10 +35,16 @@ export function BatchRow({ batch }: { batch: ImportBatch }) {
     [book, batch, count]
   );
 
+  /** A card's statements are often imported on one day, and only their months tell them apart. */
+  function titleOf({ id, docType }: ImportBatch) {
+    const statement = book.CardStatement.find((it) => it.importBatchId === id && !it.currency);
+    return statement
+      ? t('history.statementOf', { month: format.month(statement.cutDate) })
+      : t(`types.${docType}`);
+  }
+
   async function undo() {
-    const others = later.map(({ docType, createdAt }) =>
-      dotted(t(`types.${docType}`), format.day(createdAt))
-    );
+    const others = later.map((other) => dotted(titleOf(other), format.day(other.createdAt)));
     const agreed =
       count === 0 ||
       (await confirmFirst({
@@ -49,7 +55,7 @@ export function BatchRow({ batch }: { batch: ImportBatch }) {
     if (agreed) await undoImport(batch.id, count);
   }
 
-  const name = t(`types.${batch.docType}`);
+  const name = titleOf(batch);
   const offerRemoval = () =>
     showMenu(name, [
       {

@@ -1,6 +1,7 @@
 import type { Book } from '@kesedar/core/book';
 import type { Card, CardLedger } from '@kesedar/core/card';
 import { cardOutcome, type Correction } from '@kesedar/core/import';
+import { toLira } from '@kesedar/core/money';
 import type { Write } from '@kesedar/core/record';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,12 +20,16 @@ const BALANCES = ['closed', 'open', 'accumulated', 'totalOwed'] as const;
 
 /** The card's balances after the import, and every setting and record that it changes. */
 export function CardOutcome({ book, card, writes, now }: CardOutcomeProps) {
-  const { t } = useTranslation('imports');
+  const { t } = useTranslation(['imports', 'cards']);
   const format = useFormat();
   const { before, after, corrections } = cardOutcome(book, card, writes, now);
 
   const factsOf = ({ card: terms, ...ledger }: CardLedger) => [
     ...BALANCES.map((name) => [t(`after.${name}`), format.kurus(ledger[name])]),
+    ...ledger.foreign.map(({ currency, totalOwed }) => [
+      t(`cards:foreign.${currency ?? 'add'}`),
+      format.money(toLira(totalOwed), currency),
+    ]),
     [t('fields.limit'), format.kurus(terms.limit)],
     [t('after.cutDay'), String(terms.monthEnd ?? terms.cutDay)],
     [t('after.daysToPay'), String(terms.dueOffsetDays)],

@@ -1,14 +1,16 @@
 import type { Book } from '@kesedar/core/book';
 import type { Card } from '@kesedar/core/card';
-import { billedAmount, type CardReading, type CardRow } from '@kesedar/core/document';
+import { billedAmount, type CardReading } from '@kesedar/core/document';
 import type {
   CardPlan,
   CardReview,
   ImportContext,
   JudgedLine,
+  ListedCardRow,
   StatementFigures,
   SummaryFigures,
 } from '@kesedar/core/import';
+import { toLira } from '@kesedar/core/money';
 import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -38,7 +40,7 @@ interface CardPreviewProps<Input extends FieldValues, Figures> extends PreviewPr
   children: ReactNode;
 }
 
-type ShownLine = JudgedLine<CardRow, { date: string; description?: string }>;
+type ShownLine = JudgedLine<ListedCardRow, { date: string; description?: string }>;
 
 const describeNewCard = () => router.navigate('/import/card');
 
@@ -51,7 +53,7 @@ export function CardPreview<
   const format = useFormat();
   const today = useToday();
   const book = useBook();
-  const lines = useLines<CardRow>(draft, card?.id);
+  const lines = useLines<ListedCardRow>(draft, card?.id);
   const typed = schema.safeParse(useWatch({ control: form.control })).data;
   const { reading, answers } = draft;
 
@@ -62,6 +64,7 @@ export function CardPreview<
   const planned = planWith(typed)?.(book);
   const judged: ShownLine[] | undefined =
     planned?.lines ?? lines?.map((line) => ({ ...line, included: line.chosen ?? true }));
+  const liraRows = judged?.map(({ row }) => row).filter(({ currency }) => !currency);
 
   const offerCards = () =>
     showMenu(t('card.which'), [
@@ -103,7 +106,7 @@ export function CardPreview<
         part !== undefined && t(parts ? 'partOf' : 'part', { part, parts }),
         match && 'closes' in match && t('closesPlan'),
       ],
-      value: format.kurus(billedAmount(row)),
+      value: format.money(toLira(billedAmount(row)), row.currency),
       record: match && compact([match.description, format.shortDay(match.date)]).join(', '),
     };
   }
@@ -126,9 +129,7 @@ export function CardPreview<
         />
       }>
       {children}
-      {typed && judged && (
-        <SumCheck fields={reading.fields} figures={typed} rows={judged.map(({ row }) => row)} />
-      )}
+      {typed && liraRows && <SumCheck fields={reading.fields} figures={typed} rows={liraRows} />}
       <View className="-mt-4">
         <Band />
       </View>

@@ -1,5 +1,4 @@
-import type { CardRow } from '@kesedar/core/document';
-import { cardRowForm, cardRowValues } from '@kesedar/core/import';
+import { cardRowForm, cardRowValues, type ListedCardRow } from '@kesedar/core/import';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -12,7 +11,7 @@ import {
 } from '~/shared/form';
 import type { RowFormProps } from '../../model/props';
 
-export function CardRowForm({ row, ...screen }: RowFormProps<CardRow>) {
+export function CardRowForm({ row, ...screen }: RowFormProps<ListedCardRow>) {
   const { t } = useTranslation(['imports', 'common']);
   const form = useSchemaForm(cardRowForm, cardRowValues(row));
   return (
@@ -21,7 +20,7 @@ export function CardRowForm({ row, ...screen }: RowFormProps<CardRow>) {
         large
         name="amount"
         label={t('common:amount')}
-        unit="TRY"
+        unit={row.currency ?? 'TRY'}
         hint={t('row.billedHint')}
       />
       <TextField name="description" label={t('row.description')} />

@@ -1,4 +1,5 @@
 import type { Reading } from '@kesedar/core/document';
+import { foreignPartsOf } from '@kesedar/core/import';
 import { uniq } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -16,14 +17,10 @@ interface DocumentHeadProps {
 }
 
 /** What the document was taken for, and what the reader was unsure of. */
-export function DocumentHead({
-  reading: { docType, warnings, foreign = [] },
-  tile,
-  subject,
-  action,
-}: DocumentHeadProps) {
+export function DocumentHead({ reading, tile, subject, action }: DocumentHeadProps) {
   const { t } = useTranslation('imports');
   const format = useFormat();
+  const { docType, warnings } = reading;
   const columns = useReview(({ sheet }) => sheet) && (
     <TextLink
       label={t('columns.link')}
@@ -39,7 +36,7 @@ export function DocumentHead({
           .filter(Boolean)
           .join(': ')
   );
-  const foreignAmounts = foreign.map(
+  const foreignAmounts = foreignPartsOf(reading).untaken.map(
     ({ amount, currency }) =>
       `${format.hidden ? format.quantity(amount) : format.number(amount)} ${currency}`
   );
@@ -57,7 +54,7 @@ export function DocumentHead({
       {doubts.length > 0 && (
         <Notice icon="warning-outline" title={t('compare')} message={uniq(doubts).join('\n')} />
       )}
-      {foreign.length > 0 && (
+      {foreignAmounts.length > 0 && (
         <Notice
           icon="globe-outline"
           tone="info"
