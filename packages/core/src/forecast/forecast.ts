@@ -11,15 +11,19 @@ export const DAYS_AHEAD = 31;
 /** Daily spending is not recorded, so money in hand counted longer ago than this is asked again. */
 const FRESH_DAYS = 14;
 
-export interface ForecastLine {
-  flow: Flow;
+type Dated = Pick<Flow, 'date' | 'amount'>;
+
+const lastDayFrom = (today: Day) => dayInMonth(addMonths(today, FORECAST_MONTHS - 1), 31);
+
+export interface ForecastLine<Moved extends Dated = Flow> {
+  flow: Moved;
   balance: Kurus;
 }
 
 /** Within a day, what comes in is there for what goes out. */
-function runningBalance(start: Kurus, flows: readonly Flow[]) {
+function runningBalance<Moved extends Dated>(start: Kurus, flows: readonly Moved[]) {
   const byDate = groupBy(flows, ({ date }) => date);
-  const lines: ForecastLine[] = [];
+  const lines: ForecastLine<Moved>[] = [];
   let balance = start;
   for (const date of Object.keys(byDate).sort()) {
     for (const flow of byDate[date]?.sort((a, b) => b.amount - a.amount) ?? []) {
@@ -29,12 +33,12 @@ function runningBalance(start: Kurus, flows: readonly Flow[]) {
   return lines;
 }
 
-const lowestOf = (opening: { date: Day; balance: Kurus }, lines: readonly ForecastLine[]) =>
-  lines.reduce(
-    (lowest, { flow, balance }) =>
-      balance < lowest.balance ? { date: flow.date, balance } : lowest,
-    opening
-  );
+/** The lowest that any day ends on, from the opening day. */
+function lowestOf(opening: { date: Day; balance: Kurus }, lines: readonly ForecastLine<Dated>[]) {
+  return [opening, ...lines.map(({ flow: { date }, balance }) => ({ date, balance }))]
+    .filter(({ date }, index, all) => date !== all[index + 1]?.date)
+    .reduce((lowest, day) => (day.balance < lowest.balance ? day : lowest));
+}
 
 const interestIn = (lines: readonly ForecastLine[]) =>
   sumBy(lines, ({ flow }) => flow.interest ?? 0);
@@ -45,7 +49,10 @@ function monthsOf(start: Kurus, lines: readonly ForecastLine[], today: Day) {
   return range(FORECAST_MONTHS).map((ahead) => {
     const month = addMonths(today, ahead);
     const own = byMonth[month] ?? [];
-    const lowest = Math.min(end, ...own.map(({ balance }) => balance));
+    const lowest = lowestOf(
+      { date: ahead ? dayInMonth(month, 1) : today, balance: end },
+      own
+    ).balance;
     end = own.at(-1)?.balance ?? end;
     return { month, lowest, end };
   });
@@ -57,8 +64,7 @@ export function forecastOf(book: Book, debts: DebtOverview, habit: CardHabit) {
   if (!hand || !book.Regular.some(({ kind }) => kind === 'income')) return undefined;
 
   const { today } = debts;
-  const until = dayInMonth(addMonths(today, FORECAST_MONTHS - 1), 31);
-  const { flows, moved, unpriced } = flowsOf(book, debts, hand, habit, until);
+  const { flows, moved, unpriced } = flowsOf(book, debts, hand, habit, lastDayFrom(today));
   const [past, coming] = partition(flows, ({ date }) => date < today);
   const start = hand.amount + sum(moved) + sumBy(past, ({ amount }) => amount);
   const lines = runningBalance(start, coming);
@@ -77,6 +83,8 @@ export function forecastOf(book: Book, debts: DebtOverview, habit: CardHabit) {
     lines,
     months: monthsOf(start, lines, today),
     nextIncome,
+    /** The day of the next income or, with none to come, a month on. */
+    horizon,
     /** Before the next income. Above zero, it is what is free to spend. */
     lowest: lowestOf({ date: today, balance: start }, before),
     /** What the card debt left unpaid costs: that before the next income, and that of all months. */
@@ -94,30 +102,20 @@ export function stretchOf({ start, lines }: Forecast, from: Day, to: Day) {
     const date = addDays(from, passed);
     return { date, balance: lines.findLast(({ flow }) => flow.date <= date)?.balance ?? start };
   });
-  return { days, lines: lines.filter(({ flow }) => flow.date >= from && flow.date <= to) };
+  return {
+    days,
+    lines: lines.filter(({ flow }) => flow.date >= from && flow.date <= to),
+    lowest: Math.min(...days.map(({ balance }) => balance)),
+  };
 }
 
 /** The lowest point of the twelve months, were these payments made as well. */
-export function lowestWith(
-  { start, lines, today }: Forecast,
-  payments: readonly { date: Day; amount: Kurus }[]
-) {
-  const byDate = groupBy(
-    [
-      { date: today, amount: start },
-      ...lines.map(({ flow }) => flow),
-      ...payments.map(({ date, amount }) => ({ date, amount: -amount })),
-    ],
-    ({ date }) => date
+export function lowestWith({ start, lines, today }: Forecast, payments: readonly Dated[]) {
+  const more = payments
+    .filter(({ date }) => date <= lastDayFrom(today))
+    .map(({ date, amount }) => ({ date, amount: -amount }));
+  return lowestOf(
+    { date: today, balance: start },
+    runningBalance(start, [...lines.map(({ flow }) => flow), ...more])
   );
-  const end = addMonths(today, FORECAST_MONTHS);
-  let balance = 0;
-  return Object.keys(byDate)
-    .filter((date) => date < end)
-    .sort()
-    .map((date) => ({
-      date,
-      balance: (balance += sumBy(byDate[date] ?? [], ({ amount }) => amount)),
-    }))
-    .reduce((lowest, day) => (day.balance < lowest.balance ? day : lowest));
 }

@@ -18,6 +18,7 @@ import type { RunningDeposit } from '../portfolio';
 
 /** Above any deposit's monthly rate, and below most yearly ones typed by mistake. */
 const MOST_EARNED = 15;
+const ONE_LIRA = 1_00;
 const MONTH_DAYS = 365 / 12;
 
 export const purchaseForm = z.object({
@@ -32,12 +33,15 @@ export type Purchase = z.output<typeof purchaseForm>;
 /** The first instalment is taken to be paid a month after the purchase. */
 export function comparePurchase({ cashPrice, part, instalments, earns = '0' }: Purchase) {
   const parts = range(instalments).map(() => part);
+  const advantage = cashPrice - Math.round(presentValue(parts, Number(earns) / 100));
+  const cheaper = advantage > 0 ? 'instalments' : 'cash';
   return {
     total: part * instalments,
     monthlyRate: toDecimal(rateOfParts(cashPrice, parts) * 100, 4),
     /** What instalments save in today's money. Below zero, cash does. */
-    advantage: cashPrice - Math.round(presentValue(parts, Number(earns) / 100)),
-  };
+    advantage,
+    winner: Math.abs(advantage) < ONE_LIRA ? 'neither' : cheaper,
+  } as const;
 }
 
 /** What the lira deposits earn in a month after withholding, each weighed by its size. */

@@ -5,5 +5,6 @@ export { BalanceSideField } from './ui/BalanceSideField';
 export { CardFields } from './ui/CardFields';
 export { CardRow } from './ui/CardRow';
 export { CardTile } from './ui/CardTile';
+export { InstalmentsField } from './ui/InstalmentsField';
 export { NextDue } from './ui/NextDue';
 export { withRoutedCard, type CardProps } from './ui/withRoutedCard';

@@ -8,5 +8,6 @@ export { TextField } from './TextField';
 export * from './useDiscardGuard';
 export * from './useEdited';
 export * from './useField';
+export * from './useLiveErrors';
 export * from './useProposals';
 export * from './useSchemaForm';

@@ -23,6 +23,8 @@ export function dateFormats(language: Language) {
     weekday: as(language === 'tr' ? 'D MMM ddd' : 'ddd D MMM'),
     /** Jan */
     shortMonth: as('MMM'),
+    /** January */
+    monthName: as('MMMM'),
     /** Jan 2027 */
     month: as('MMM YYYY'),
     /** January 2027 */

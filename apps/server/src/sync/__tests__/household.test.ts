@@ -3,6 +3,7 @@ import { sortBy } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { sampleBelongings } from '../../../../../dev/sample/belongings';
 import { sampleDebts } from '../../../../../dev/sample/debts';
+import { withPlanning } from '../../../../../dev/sample/planning';
 import { setUpAccountServer } from '../../accounts/__tests__/harness';
 import { newPair, newPhone, syncAll } from './phones';
 
@@ -15,11 +16,14 @@ const KINDS = [
   'PersonRepayment',
   'Asset',
   'AssetEstimate',
+  'Regular',
+  'RegularChange',
+  'MoneyInHand',
 ];
 
-test('prepayments, interest, people and assets reach a second phone and a backup whole', async () => {
+test('prepayments, interest, people, assets and bills reach a second phone and a backup whole', async () => {
   const { a, b } = await newPair(world);
-  await a.act([...sampleDebts(DAY), ...sampleBelongings(DAY)]);
+  await a.act(withPlanning(DAY, [...sampleDebts(DAY), ...sampleBelongings(DAY)]));
   await a.act(({ Loan: [loan] }) => [
     put('LoanPrepayment', {
       id: 'part',

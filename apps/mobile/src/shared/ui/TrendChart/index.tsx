@@ -10,7 +10,13 @@ import { extremesOf, fitScale, freestCorner, type Series } from './scale';
 import { Tooltip } from './Tooltip';
 import { useScrub } from './useScrub';
 
-const COLOURS = { green: 'action', amber: 'amber', blue: 'azure', grey: 'muted' } as const;
+const COLOURS = {
+  green: 'action',
+  amber: 'amber',
+  blue: 'azure',
+  grey: 'muted',
+  red: 'loss',
+} as const;
 export type ChartTone = keyof typeof COLOURS;
 
 /** Room round the plot for a dot on its edge. */

@@ -12,6 +12,7 @@ export { loans } from './loans';
 export { markets } from './markets';
 export { overdrafts } from './overdrafts';
 export { persons } from './persons';
+export { planning } from './planning';
 export { portfolio } from './portfolio';
 export { reminders } from './reminders';
 export { settings } from './settings';

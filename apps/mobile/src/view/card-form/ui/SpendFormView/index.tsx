@@ -8,10 +8,11 @@ import {
   type SpendValues,
 } from '@kesedar/core/card';
 import { put } from '@kesedar/core/record';
+import { pick } from 'es-toolkit';
 import { useLocalSearchParams } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useCardFormat, withRoutedCard } from '~/entity/card';
+import { InstalmentsField, useCardFormat, withRoutedCard } from '~/entity/card';
 import { commit } from '~/shared/db';
 import {
   ChoiceField,
@@ -24,23 +25,29 @@ import {
 import { newId } from '~/shared/lib';
 import { MissingScreen } from '~/shared/ui';
 import { BillingPreview } from '../BillingPreview';
-import { InstalmentsField } from '../InstalmentsField';
 import { PlanTermsFields } from '../PlanTermsFields';
 import { PurchaseRow } from '../PurchaseRow';
 import { UnderWayFields } from '../UnderWayFields';
 
+const COUNTS = ['1', '2', '3', '6', '9'];
 const EARLIER: SpendValues['earlier'][] = ['paid', 'owed'];
 
 export const SpendFormView = withRoutedCard(function SpendForm({ ledger }) {
   const { t } = useTranslation(['cards', 'common']);
   const { unit } = useCardFormat(ledger);
-  const params = useLocalSearchParams<{ spendId?: string; refundOf?: string; kind?: string }>();
+  const params =
+    useLocalSearchParams<
+      Partial<Record<'spendId' | 'refundOf' | 'kind' | 'amount' | 'instalments', string>>
+    >();
   const find = (id?: string) => (id ? ledger.spends.find((spend) => spend.id === id) : undefined);
   const edited = find(params.spendId);
   const purchase = find(params.refundOf ?? edited?.refundOf);
   const subject = { edited, purchase, kind: SPEND_KINDS.find((kind) => kind === params.kind) };
   const schema = spendForm(ledger, subject);
-  const form = useSchemaForm(schema, spendFormValues(ledger, subject));
+  const form = useSchemaForm(schema, {
+    ...spendFormValues(ledger, subject),
+    ...pick(params, ['amount', 'instalments']),
+  });
   const values = useWatch({ control: form.control }) as SpendValues;
   const draft = schema.safeParse(values).data;
   const parts = instalmentsField.safeParse(values.instalments).data ?? 1;
@@ -84,7 +91,7 @@ export const SpendFormView = withRoutedCard(function SpendForm({ ledger }) {
       />
       <DateField name="date" label={t('common:date')} max={ledger.openStatement.cutDate} />
       {edited && kindField}
-      {!ledger.currency && <InstalmentsField withSingle />}
+      {!ledger.currency && <InstalmentsField counts={COUNTS} />}
       <UnderWayFields ledger={ledger} parts={parts} />
       {!ledger.currency && <PlanTermsFields values={values} parts={parts} unit={unit} />}
       {draft && !values.lastPart && predatesTracking(draft, ledger) && (

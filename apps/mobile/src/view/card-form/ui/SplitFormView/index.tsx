@@ -10,12 +10,11 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { withRoutedCard, type CardProps } from '~/entity/card';
+import { InstalmentsField, withRoutedCard, type CardProps } from '~/entity/card';
 import { commit } from '~/shared/db';
 import { FormScreen, useSchemaForm } from '~/shared/form';
 import { MissingScreen } from '~/shared/ui';
 import { BillingPreview } from '../BillingPreview';
-import { InstalmentsField } from '../InstalmentsField';
 import { PricingFields } from '../PricingFields';
 import { PurchaseRow } from '../PurchaseRow';
 

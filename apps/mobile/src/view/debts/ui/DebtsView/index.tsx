@@ -13,6 +13,7 @@ import {
 } from '~/shared/ui';
 import { DebtLists } from '../DebtLists';
 import { DebtSummary } from '../DebtSummary';
+import { PlanningTiles } from '../PlanningTiles';
 
 export function DebtsView() {
   const { t } = useTranslation(['debts', 'common']);
@@ -31,18 +32,22 @@ export function DebtsView() {
         </TabHeader>
       }>
       {debts.count === 0 ? (
-        <EmptyState
-          icon="card-outline"
-          tone="info"
-          title={t('empty.title')}
-          message={t('empty.message')}>
-          <Button label={t('add')} onPress={offerNewDebt} />
-          <ImportButton wide />
-        </EmptyState>
+        <>
+          <EmptyState
+            icon="card-outline"
+            tone="info"
+            title={t('empty.title')}
+            message={t('empty.message')}>
+            <Button label={t('add')} onPress={offerNewDebt} />
+            <ImportButton wide />
+          </EmptyState>
+          <PlanningTiles />
+        </>
       ) : (
         <>
           <ImportOfflineNote />
           <DebtSummary debts={debts} />
+          <PlanningTiles />
           <Band />
           <DebtLists debts={debts} />
         </>

@@ -7,10 +7,9 @@ import { Chips } from '~/shared/ui';
 const USUAL_COUNTS = ['2', '3', '6', '9'];
 const OTHER = 'other';
 
-export function InstalmentsField({ withSingle }: { withSingle?: boolean }) {
+export function InstalmentsField({ counts = USUAL_COUNTS }: { counts?: readonly string[] }) {
   const { t } = useTranslation('cards', { keyPrefix: 'spend' });
   const { value, error, change } = useField('instalments');
-  const counts = withSingle ? ['1', ...USUAL_COUNTS] : USUAL_COUNTS;
   const [askedForOther, setAskedForOther] = useState(false);
   const typing = askedForOther || !counts.includes(value);
   const options = [

@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { MonthChangeView as default } from '~/view/month-ahead';

@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { PurchaseView as default } from '~/view/purchase';

@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '~/shared/ui';
+
+export function Assumptions({ of }: { of: 'ahead' | 'payoff' | 'purchase' }) {
+  const { t } = useTranslation('planning');
+  return (
+    <View className="mt-4 gap-1">
+      <Text role="heading" size="caption" weight="semibold" tone="muted">
+        {t('assumes')}
+      </Text>
+      <Text size="caption" tone="muted">
+        {t(`${of}.assumptions`)}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,1 @@
+export { DebtFreeView } from './ui/DebtFreeView';

@@ -1,0 +1,1 @@
+export { PurchaseView } from './ui/PurchaseView';
