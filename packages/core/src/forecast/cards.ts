@@ -9,13 +9,14 @@ import {
 import type { Due } from '../debt';
 import { LIRA } from '../market';
 import type { Kurus } from '../money';
+import type { Occurrence } from '../regular';
 import type { expectedSpending } from './expected';
 
 interface StatementPayment {
   due: Due;
   amount: Kurus;
   /** The bills on this statement that no spend stands for yet. */
-  expected: Kurus;
+  bills?: Occurrence[];
   /** What the next statement adds for the part left unpaid. */
   interest?: Kurus;
 }
@@ -48,10 +49,15 @@ function dueIn(period: Period, { ledger, dues }: CardAhead): Due {
 }
 
 function inFull(card: CardAhead): StatementPayment[] {
-  const bills = new Map(card.dues.map((due) => [due, 0]));
-  for (const period of card.expected.periods())
-    bills.set(dueIn(period, card), card.expected.of(period));
-  return [...bills].map(([due, expected]) => ({ due, amount: due.amount + expected, expected }));
+  const { dues, expected } = card;
+  const payments = new Map<Due, StatementPayment>(
+    dues.map((due) => [due, { due, amount: due.amount }])
+  );
+  for (const [period, bills] of Object.entries(expected.bills)) {
+    const due = dueIn(Number(period), card);
+    payments.set(due, { due, bills, amount: due.amount + expected.of(Number(period)) });
+  }
+  return [...payments.values()];
 }
 
 function minimums(card: CardAhead): StatementPayment[] {
@@ -66,7 +72,7 @@ function minimums(card: CardAhead): StatementPayment[] {
     payments.push({
       due: { ...dueIn(period, card), date: dueDate },
       amount: minimum,
-      expected: expected.of(period),
+      bills: expected.bills[period],
       interest: isChoice ? next.interest : 0,
     });
     statement = next;

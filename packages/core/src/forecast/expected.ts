@@ -1,5 +1,5 @@
 // Bills charged to a card, for as long as no recorded spend stands for them.
-import { minBy, sortBy } from 'es-toolkit';
+import { groupBy, minBy, sortBy } from 'es-toolkit';
 import { addDays, daysBetween } from '../calendar';
 import { limitUsed, periodTotals, type CardLedger, type CardSpend } from '../card';
 import type { Occurrence } from '../regular';
@@ -55,15 +55,16 @@ export function expectedSpending(ledger: CardLedger, bills: readonly Occurrence[
   const isKnown = Boolean(printed) || paid > 0 || today > payBy;
   const knownUntil = calendar.cutDate(isKnown ? period : period - 1);
   const coming = sortBy(
-    bills.filter(({ date, amount }) => date > knownUntil && amount > 0),
+    bills.filter(({ date }) => date > knownUntil),
     ['date']
   );
 
+  const awaited = [...unmatched(coming, ledger)];
   const expected = periodTotals();
   let credit = Math.max(0, -limitUsed(ledger));
-  for (const { date, amount } of unmatched(coming, ledger)) {
+  for (const { date, amount } of awaited) {
     if (amount > credit) expected.add(calendar.periodOf(date), amount - credit);
     credit = Math.max(0, credit - amount);
   }
-  return expected;
+  return { ...expected, bills: groupBy(awaited, ({ date }) => calendar.periodOf(date)) };
 }

@@ -4,14 +4,14 @@ import { addDays, type Day } from '../calendar';
 import type { CardHabit } from '../card';
 import { DUE_SOURCES, liraValueOf, type DebtOverview, type Due, type Sum } from '../debt';
 import type { Kurus } from '../money';
-import { occurrencesOf, type MoneyInHand, type Regular } from '../regular';
+import { occurrencesOf, type MoneyInHand, type Occurrence, type Regular } from '../regular';
 import { STATEMENT_PAYMENTS } from './cards';
 import { expectedSpending } from './expected';
 import { movedSince } from './in-hand';
 
 /** Money that comes in on a day or, below zero, goes out. */
 export type Flow = { date: Day; amount: Kurus; interest?: Kurus } & (
-  { regular: Regular; due?: undefined } | { due: Due; expected?: Kurus; regular?: undefined }
+  { regular: Regular; due?: undefined } | { due: Due; bills?: Occurrence[]; regular?: undefined }
 );
 
 /** A bill can wait this long on a statement that is still to be paid. */
@@ -71,9 +71,9 @@ export function flowsOf(
       dues: duesByCard[id] ?? [],
       expected: expectedSpending(ledger, bills[id] ?? []),
     };
-    for (const { due, amount, expected, interest } of STATEMENT_PAYMENTS[habit](card)) {
-      if ((amount || interest) && due.date <= until)
-        flows.push({ due, date: dayToPay(due), amount: 0 - amount, expected, interest });
+    for (const { due, amount, bills, interest } of STATEMENT_PAYMENTS[habit](card)) {
+      if ((amount || interest || bills) && due.date <= until)
+        flows.push({ due, date: dayToPay(due), amount: 0 - amount, bills, interest });
     }
   }
   return { flows, moved: movedSince(hand, book, accounts.loan).map(signed), unpriced };

@@ -38,7 +38,7 @@ export const planning = {
     yearly: 'Every year',
     skipped: 'Skipped this time',
     changed: 'Changed for this month',
-    expected: 'with {{amount}} of bills expected',
+    expected: 'Expected on this statement',
     left: '{{amount}} left',
     short: '{{amount}} short',
     atLeast: 'lowest {{amount}}',

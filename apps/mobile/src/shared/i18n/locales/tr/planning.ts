@@ -39,7 +39,7 @@ export const planning: typeof english = {
     yearly: 'Her yıl',
     skipped: 'Bu kez atlandı',
     changed: 'Bu aya özel tutar',
-    expected: '{{amount}} beklenen gider dahil',
+    expected: 'Bu ekstrede bekleniyor',
     left: '{{amount}} kalır',
     short: '{{amount}} açık',
     atLeast: 'en az {{amount}}',

@@ -19,6 +19,7 @@ import {
   useProposals,
   useSchemaForm,
 } from '~/shared/form';
+import { useFormat } from '~/shared/format';
 import { Band, SectionTitle } from '~/shared/ui';
 import { FallingChart } from '../FallingChart';
 import { PlanChoice } from '../PlanChoice';
@@ -26,10 +27,11 @@ import { PlanMonths } from '../PlanMonths';
 
 export function PayingMore({ present }: { present: PresentCourse }) {
   const { t } = useTranslation('planning', { keyPrefix: 'more' });
+  const { hidden } = useFormat();
   const form = useSchemaForm(extraForm, { amount: '', times: 'monthly' });
   const { values, proposed } = useProposals(
     form,
-    { amount: { from: [], value: () => kurusText(modestExtra(present)) } },
+    { amount: { from: [], value: () => !hidden && kurusText(modestExtra(present)) } },
     { editing: false }
   );
   const amount = useDeferredValue(values.amount);

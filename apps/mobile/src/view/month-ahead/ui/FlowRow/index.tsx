@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { debtPath, useDueWords, usePayDue } from '~/entity/debt';
 import { useRoundLira } from '~/entity/forecast';
 import { useFormat } from '~/shared/format';
-import { dotted, Row } from '~/shared/ui';
+import { dotted, Row, Text, Touchable } from '~/shared/ui';
 import { useOccurrenceMenu } from '../../model/useOccurrenceMenu';
 import { DayTile } from '../DayTile';
 
@@ -27,25 +27,37 @@ export function FlowRow({ flow, balance }: ForecastLine) {
       onPress: () => openMenu({ regular, date: flow.date, amount }),
     };
   }
-  const ofDue = (due: Due, expected = 0) => ({
+  const ofDue = (due: Due) => ({
     title: words.name(due),
-    subtitle: dotted(
-      words.what(due),
-      due.date < flow.date && words.when(due, flow.date),
-      expected > 0 && t('expected', { amount: lira(expected) })
-    ),
+    subtitle: dotted(words.what(due), due.date < flow.date && words.when(due, flow.date)),
     onPress: () => (due.amount > 0 ? pay(due) : router.navigate(debtPath(due))),
   });
 
   return (
-    <Row
-      {...(flow.due ? ofDue(flow.due, flow.expected) : ofRegular(flow.regular))}
-      leading={<DayTile day={flow.date} />}
-      tone={amount === 0 ? 'muted' : 'ink'}
-      value={format.kurus(flow.amount, { decimals: 0, signed: true })}
-      valueTone={flow.amount > 0 ? 'gain' : undefined}
-      note={t(balance < 0 ? 'short' : 'left', { amount: lira(Math.abs(balance)) })}
-      noteTone={balance < 0 ? 'loss' : 'muted'}
-    />
+    <>
+      <Row
+        {...(flow.due ? ofDue(flow.due) : ofRegular(flow.regular))}
+        leading={<DayTile day={flow.date} />}
+        tone={amount === 0 ? 'muted' : 'ink'}
+        value={format.kurus(flow.amount, { decimals: 0, signed: true })}
+        valueTone={flow.amount > 0 ? 'gain' : undefined}
+        note={t(balance < 0 ? 'short' : 'left', { amount: lira(Math.abs(balance)) })}
+        noteTone={balance < 0 ? 'loss' : 'muted'}
+      />
+      {flow.due &&
+        flow.bills?.map((bill) => (
+          <Touchable
+            key={bill.regular.id + bill.date}
+            onPress={() => openMenu(bill)}
+            className="mb-1 ml-14 min-h-11 flex-row items-center gap-2 rounded-xl bg-surface px-3 py-1">
+            <Text size="caption" tone="muted" className="flex-1">
+              {dotted(bill.regular.name, t(bill.amount > 0 ? 'expected' : 'skipped'))}
+            </Text>
+            <Text figure size="caption" weight="semibold">
+              {lira(bill.amount)}
+            </Text>
+          </Touchable>
+        ))}
+    </>
   );
 }
