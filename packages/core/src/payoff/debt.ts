@@ -1,4 +1,5 @@
 import type { Day } from '../calendar';
+import type { Charge } from '../card';
 import type { Loan } from '../loan';
 import type { Decimal, Kurus } from '../money';
 
@@ -18,6 +19,8 @@ export interface Repaying {
   payNext: () => Paid;
   /** Pays up to this much more on the date just met. */
   payMore: (most: Kurus) => Paid;
+  /** A card's statements are told what becomes of the plans on it, which share its account. */
+  plans?: { billed: (part: Charge) => void; closed: (amount: Kurus) => void };
 }
 
 export interface PayoffDebt {
@@ -37,5 +40,5 @@ export interface PayoffDebt {
   wholeOnly?: boolean;
   /** What paying this much today spares in all, where the debt has a schedule. */
   savedBy?: (amount: Kurus) => Kurus;
-  start: () => Repaying;
+  start: (runOf: (id: string) => Repaying | undefined) => Repaying;
 }

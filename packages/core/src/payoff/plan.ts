@@ -47,7 +47,9 @@ function payAsked(debt: PayoffDebt, run: Repaying, from: Day, to: Day) {
 function repay(debts: readonly PayoffDebt[], today: Day, budgetIn: (month: number) => Kurus) {
   const monthStart = (ahead: number) => dayInMonth(addMonths(today, ahead), dayOfMonth(today));
   const months: PlannedMonth[] = [];
-  let running = debts.map((debt) => ({ debt, run: debt.start() }));
+  const runOf = (id: string): Repaying | undefined =>
+    running.find(({ debt }) => debt.id === id)?.run;
+  let running = debts.map((debt) => ({ debt, run: debt.start(runOf) }));
   let spare = 0;
   while (running.length > 0 && months.length < MOST_PAYOFF_YEARS * 12) {
     const [from, to] = [monthStart(months.length), addDays(monthStart(months.length + 1), -1)];

@@ -17,7 +17,7 @@ import {
 import { planLoan, previewPrepayment } from '../../loan';
 import { planOverdraft } from '../../overdraft';
 import { positionsOf, valuePortfolio } from '../../portfolio';
-import { CARD_INTEREST } from '../../regulation';
+import { CARD_INTEREST, ruleOn } from '../../regulation';
 
 const TODAY = '2027-01-07';
 const overdraft = (used = 20_000_00) =>

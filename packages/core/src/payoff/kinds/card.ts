@@ -31,21 +31,41 @@ function repayStatements(
   let statement = firstStatementAhead(ledger);
   // What is carried has had its day, and is asked for again with the next statement.
   let paid = ledger.status === 'carried' || statement.left === 0 ? 0 : undefined;
+  const planParts = periodTotals();
+  // Money paid to close a plan goes to the oldest debt first, and as much of the plan is billed next.
+  let displaced = 0;
+  function payStatement(most: Kurus) {
+    const amount = Math.min(most, statement.left - (paid ?? 0));
+    paid = (paid ?? 0) + amount;
+    return amount;
+  }
   return {
+    plans: {
+      billed: ({ period, amount }) => planParts.add(period, amount),
+      closed(amount) {
+        displaced += payStatement(amount);
+      },
+    },
     nextDate() {
       if (paid === undefined) return statement.dueDate;
       const goesOn = paid < statement.left || statement.period < lastPeriod;
       return goesOn ? ledger.calendar.dueDate(statement.period + 1) : undefined;
     },
     payNext() {
-      if (paid !== undefined) statement = statementAfter(ledger, statement, paid, added);
+      if (paid !== undefined) {
+        // The rate goes by the whole statement, the plans' parts included.
+        const whole = { ...statement, amount: statement.amount + planParts.of(statement.period) };
+        statement = statementAfter(ledger, whole, paid, (period) => added(period) + displaced);
+        displaced = 0;
+      }
       paid = habit === 'full' ? statement.left : statement.minimum;
       return { amount: paid, cost: statement.interest };
     },
     payMore(most) {
-      const amount = Math.min(most, statement.left - (paid ?? 0));
-      paid = (paid ?? 0) + amount;
-      return { amount, cost: 0 };
+      const onStatement = payStatement(most);
+      const ahead = Math.min(most - onStatement, displaced);
+      displaced -= ahead;
+      return { amount: onStatement + ahead, cost: 0 };
     },
   };
 }
@@ -72,12 +92,20 @@ function financedPlan(
     toClose,
     wholeOnly: true,
     savedBy: () => sumBy(parts, ({ amount }) => amount) - toClose,
-    start() {
+    start(runOf) {
       const left = [...parts];
       return {
         nextDate: () => left[0] && calendar.dueDate(left[0].period),
-        payNext: () => closing(left.splice(0, 1)),
-        payMore: (most) => (most < closing(left).amount ? NOTHING_PAID : closing(left.splice(0))),
+        payNext() {
+          if (left[0]) runOf(card.id)?.plans?.billed(left[0]);
+          return closing(left.splice(0, 1));
+        },
+        payMore(most) {
+          const { amount } = closing(left);
+          if (most < amount) return NOTHING_PAID;
+          runOf(card.id)?.plans?.closed(amount);
+          return closing(left.splice(0));
+        },
       };
     },
   };
