@@ -42,8 +42,10 @@ function applyKey(keys: string, before: string, raw: string, caret: number) {
   let start = 0;
   while (start < Math.min(end, caret) && before[start] === raw[start]) start += 1;
   const added = raw.slice(start, caret);
-  const byKey = added.length <= 1 ? end - start <= 1 : end === start && /^\d+$/.test(added);
-  if (!byKey) return undefined;
+  const isOneKey = added.length <= 1 && end - start <= 1;
+  // Text that replaces the field's end may be a whole new number that merely starts alike.
+  const keepsNumber = end === start || end < before.length;
+  if (!isOneKey && !(keepsNumber && /^\d*$/.test(added))) return undefined;
   return {
     head: keys.slice(0, countKeys(before.slice(0, start), keys)) + added,
     tail: keys.slice(countKeys(before.slice(0, end), keys)),

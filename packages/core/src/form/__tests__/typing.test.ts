@@ -120,6 +120,18 @@ test.each([
   expect(keyed(keys, 'tr', from).value).toBe(value);
 });
 
+test.each([
+  ['125000', '125.5|0', '12550'],
+  ['1500000', '1.7|.000', '17000'],
+  ['125000.5', '125.0|,5', '1250.5'],
+])(
+  'replacing some digits of %s to leave %s takes no added mark for a decimal',
+  (from, left, value) => {
+    const edit = { raw: left.replace('|', ''), caret: left.indexOf('|') };
+    expect(editEntry(settledEntry(from, 'tr'), edit, 'tr').value).toBe(value);
+  }
+);
+
 test('a settled number is written the language’s way', () => {
   expect(groupDigits('-123456.7', 'tr')).toBe('-123.456,7');
   expect(settledEntry(keyed('1250.50', 'tr').value, 'tr').text).toBe('1.250,50');
