@@ -16,10 +16,9 @@ import { currentTermOf, depositWithholdingOf, interestPaidOn } from './deposit';
 import { convertPrice, exchangeTaxOn, holdingBefore, type DraftContext } from './draft';
 import type { TransactionFormValues as Values } from './form-values';
 import { holdingRulesOf, priceCurrencyOf } from './holding-kinds';
-import { takeOldest } from './lots';
 import { MAX_TERM_DAYS, type RateName } from './records';
 import { countedOn, TRANSACTION_RULES } from './transaction-kinds';
-import { withholdingOn } from './withholding';
+import { withholdingOnPart } from './withholding';
 
 /** A day's market: live for today, else the close on both sides and the central bank's rates. */
 export interface DayMarket {
@@ -80,14 +79,15 @@ export function purchaseTaxOf(values: Values) {
   return total ? exchangeTaxOn(total, values.date) : undefined;
 }
 
-/** What would be withheld from the fund sale in the form. */
-function saleWithholdingOf(values: Values, context: ProposalContext) {
+/** What would be withheld from the fund sale in the form, and the rates that it rests on. */
+export function saleWithholdingOf(values: Values, context: ProposalContext) {
   if (values.kind !== 'sell' || !holdingRulesOf(values).withholding) return undefined;
   const [quantity, price] = [numberIn(values.quantity), unitPriceOf(values.price, values)];
   if (!quantity || !price || context.equityHeavy || values.currency !== 'TRY') return undefined;
   const { lots } = holdingBefore(context, values, values.date);
-  const tax = withholdingOn(takeOldest([...lots], parseFixed(quantity)), parseFixed(price));
-  return tax?.amount ? kurusText(toKurus(fixedToDecimal(tax.amount))) : undefined;
+  const tax = withholdingOnPart(lots, parseFixed(quantity), parseFixed(price));
+  if (!tax?.amount) return undefined;
+  return { amount: kurusText(toKurus(fixedToDecimal(tax.amount))), rates: tax.rates };
 }
 
 /** The withholding on the deposit term in the form. */
@@ -125,7 +125,7 @@ export function transactionProposals(context: ProposalContext): Proposals<Values
       from: ['kind', 'date', 'quantity', 'price'],
       // The tax on a past purchase is on its receipt, and is never added unasked.
       value: (values) =>
-        saleWithholdingOf(values, context) ??
+        saleWithholdingOf(values, context)?.amount ??
         ((taxWanted ||
           (editing ? editing.fee : values.date === today && BANK_NAMES.has(values.bank))) &&
           purchaseTaxOf(values)?.amount),

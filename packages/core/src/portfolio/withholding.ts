@@ -19,14 +19,14 @@ export const isEquityHeavy = (
 const sum = (amounts: readonly Fixed[]) => amounts.reduce((a, b) => a + b, 0n);
 
 /** Each lot's gain at the rate of its purchase date. A loss counts as no gain. */
-export function withholdingOn(lots: readonly Lot[], liraPrice: Fixed) {
+function withholdingOn(lots: readonly Lot[], liraPrice: Fixed) {
   if (lots.some(({ liraCost }) => liraCost === null)) return undefined;
   const taxed = lots.flatMap(({ date, quantity, liraCost }) => {
     const gain = multiply(quantity, liraPrice) - (liraCost ?? 0n);
     return gain > 0n ? { gain, rule: ruleOn(FUND_WITHHOLDING, date) } : [];
   });
   const tax = sum(taxed.map(({ gain, rule }) => multiply(gain, parseFixed(rule.rate))));
-  return { amount: roundFixed(tax / 100n, 2), rates: taxed.map(({ rule }) => rule) };
+  return { amount: roundFixed(tax / 100n, 2), rates: uniq(taxed.map(({ rule }) => rule)) };
 }
 
 /** A sale of some of the units takes the oldest. */

@@ -99,6 +99,12 @@ export function useHoldingText() {
         `${format.quantity(toDecimal(grams, reaches(grams, 10) ? 1 : 2))}\u00a0${t('units.gram')}`,
       term: ({ days, yearlyRate }: DepositTerm) =>
         t('deposit.term', { count: days, rate: format.percent(yearlyRate, RATIO_DIGITS) }),
+      datedRates: (rates: readonly { rate: Decimal; from: Day }[]) =>
+        rates
+          .map(({ rate, from }) =>
+            t('proceeds.rate', { rate: format.percent(rate), day: format.day(from) })
+          )
+          .join('; '),
       maturity: (day: Day, today: Day) =>
         t(day > today ? 'deposit.matures' : 'deposit.matured', { day: format.nearDay(day, today) }),
       closedOn: ({ steps }: Position) => {

@@ -1,3 +1,4 @@
+import type { Day } from '@kesedar/core/calendar';
 import { toDecimal } from '@kesedar/core/money';
 import {
   holdingIdOf,
@@ -6,6 +7,7 @@ import {
   purchaseTaxOf,
   quoteOfHolding,
   RATE_NAMES,
+  saleWithholdingOf,
   transactionFormSchema,
   transactionProposals,
   unitCurrencyOf,
@@ -35,13 +37,14 @@ export function useTransactionForm(initial: TransactionFormValues, editing?: Tra
   const marketAtFirst = useDayMarket(initial, stored);
   const quote = quoteOfHolding(typed, useQuotes());
   const { fullName } = useHoldingText();
-  const proposals = transactionProposals({
+  const proposalContext = {
     ...context,
     today,
     equityHeavy: isEquityHeavy(stored ?? typed, fullName),
     taxWanted,
-    marketOn: (date) => (date === typed.date ? market : marketAtFirst),
-  });
+    marketOn: (date: Day) => (date === typed.date ? market : marketAtFirst),
+  };
+  const proposals = transactionProposals(proposalContext);
   const fields = useProposals(form, proposals, {
     editing: editing !== undefined,
     follows: !editing && initial.price ? { price: false } : {},
@@ -56,6 +59,7 @@ export function useTransactionForm(initial: TransactionFormValues, editing?: Tra
     bidNow: quote && { amount: toDecimal(quote.bid), currency: unitCurrencyOf(values) },
     outcome: schema.safeParse(values).data?.outcome,
     tax: purchaseTaxOf(values),
+    saleWithholding: saleWithholdingOf(values, proposalContext),
     typedRates: RATE_NAMES.filter(
       (name) => values[name] && (isTyped(name) || !proposals[name]?.wasTaken)
     ),

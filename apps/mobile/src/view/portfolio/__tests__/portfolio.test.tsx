@@ -4,6 +4,7 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { enter, openApp, pickDay, tap } from '#test/app';
 import { loadDevice } from '~/shared/db';
+import { Band } from '~/shared/ui';
 
 const GOLD = { type: 'gold-physical', instrumentId: 'gram-gold' };
 const at = new Date('2027-01-07T14:00').toISOString();
@@ -61,6 +62,32 @@ test('selling more than is held saves nothing, and selling all closes the positi
   await tap('Sell all');
   await tap('Save');
   await see('+₺5,500 realised');
+});
+
+test('with everything sold, Portfolio shows what was realised and no empty list', async () => {
+  const sale = { ...purchase, side: 'sell', date: '2026-06-01', unitPrice: '3000' };
+  const entries = [purchase, sale].map((terms) => ({ id: terms.side, holding: GOLD, terms }));
+  await openApp({ replies, writes: planTransactions(EMPTY_BOOK, entries, 0) });
+  await see('Closed positions');
+  expect(screen.getAllByText('Realised +₺4,000')).toHaveLength(2);
+  expect(screen.queryByText(/^(Profit|Loss) /)).toBeNull();
+  expect(screen.UNSAFE_getAllByType(Band)).toHaveLength(1);
+});
+
+test('a fund sale names the rate and date of each rule that its withholding rests on', async () => {
+  const holding = { type: 'fund', instrumentId: 'fund:AAL' };
+  const entries = ['2025-01-06', '2025-01-07', '2026-01-07'].map((date) => ({
+    id: date,
+    holding,
+    terms: { ...purchase, date, quantity: '1000', unitPrice: '2' },
+  }));
+  const url = `/holding/${holdingIdOf(holding)}`;
+  await openApp({ replies, writes: planTransactions(EMPTY_BOOK, entries, 0), url });
+  await tap('Sell');
+  await enter('Quantity', '2,500');
+  await enter('Unit price', '3');
+  await screen.findByDisplayValue('287.50');
+  await see(/: 10% from 1 Nov 2024; 17\.5% from 9 Jul 2025\. /);
 });
 
 test('pending rates fill in, and then the profit can be explained and measured', async () => {

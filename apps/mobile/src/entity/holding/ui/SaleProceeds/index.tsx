@@ -1,7 +1,6 @@
 import { saleProceedsOf, type ValuedHolding } from '@kesedar/core/portfolio';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '~/shared/format';
 import { Fact, Panel, Text } from '~/shared/ui';
 import { useHoldingText } from '../../model/useHoldingText';
 
@@ -13,20 +12,16 @@ interface SaleProceedsProps {
 /** What selling would bring after the funds' withholding. Absent where there is no fund. */
 export function SaleProceeds({ holdings, children }: SaleProceedsProps) {
   const { t } = useTranslation('portfolio', { keyPrefix: 'proceeds' });
-  const format = useFormat();
   const text = useHoldingText();
   const proceeds = saleProceedsOf(holdings, text.fullName);
   if (!proceeds) return null;
-  const rates = proceeds.rates.map(({ rate, from }) =>
-    t('rate', { rate: format.percent(rate), day: format.day(from) })
-  );
   return (
     <Panel title={t('title')}>
       <Fact label={t('withholding')} value={text.money(`-${proceeds.withholding}`, 'TRY')} />
       <Fact label={t('net')} value={text.money(proceeds.net, 'TRY')} />
-      {rates.length > 0 && (
+      {proceeds.rates.length > 0 && (
         <Text size="caption" tone="muted" className="mt-1">
-          {t('how', { rates: rates.join('; ') })}
+          {t('how', { rates: text.datedRates(proceeds.rates) })}
         </Text>
       )}
       {children}

@@ -32,7 +32,7 @@ export const portfolioForms = {
     merged: 'Holdings merged',
     changed: 'Holding changed',
     withholdingProposed:
-      'Estimated withholding on the gain, at the rate of each purchase date. Type the bank’s figure if it differs.',
+      'Estimated withholding on the gain, at the rate of each purchase date: {{rates}}. Type the bank’s figure if it differs.',
     currentPriceOptional: 'Current price (optional)',
     change: 'Change',
     merges: 'You already have this holding. Saving merges the two.',

@@ -35,7 +35,7 @@ export const portfolioForms: typeof english = {
     merged: 'Varlıklar birleştirildi',
     changed: 'Varlık güncellendi',
     withholdingProposed:
-      'Kazanç üzerinden, alış tarihindeki oranla tahmini stopaj. Bankanın kestiği farklıysa onu girin.',
+      'Kazanç üzerinden, alış tarihindeki oranla tahmini stopaj: {{rates}}. Bankanın kestiği farklıysa onu girin.',
     currentPriceOptional: 'Güncel fiyat (isteğe bağlı)',
     change: 'Değiştir',
     merges: 'Bu varlık portföyünüzde zaten var. Kaydederseniz ikisi birleşir.',

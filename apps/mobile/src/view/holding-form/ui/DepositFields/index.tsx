@@ -18,7 +18,7 @@ function TermFields({ state }: FormPartProps) {
     <>
       <View className="flex-row gap-3">
         <NumberField name="yearlyRate" label={t('yearlyRate')} unit="%" className="flex-1" />
-        <NumberField name="days" label={t('days')} unit={t('daysUnit')} className="flex-1" />
+        <NumberField whole name="days" label={t('days')} unit={t('daysUnit')} className="flex-1" />
       </View>
       {term && days !== term.days && (
         <Text size="caption" tone="muted" className="-mt-2.5">

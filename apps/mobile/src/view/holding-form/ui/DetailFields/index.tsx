@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useHoldingText } from '~/entity/holding';
 import { NumberField } from '~/shared/form';
 import { useFormat } from '~/shared/format';
 import { Text } from '~/shared/ui';
@@ -9,9 +10,13 @@ import { WithShortcut } from '../WithShortcut';
 export function FeeField({ state }: FormPartProps) {
   const { t } = useTranslation('portfolio', { keyPrefix: 'form' });
   const format = useFormat();
-  const { values, tax, isProposed, proposed, addTax } = state;
+  const text = useHoldingText();
+  const { values, tax, saleWithholding, isProposed, proposed, addTax } = state;
   const rate = tax && format.percent(tax.rate);
-  const day = tax && format.day(tax.from);
+  const rule = tax
+    ? t('taxProposed', { rate, day: format.day(tax.from) })
+    : saleWithholding &&
+      t('withholdingProposed', { rates: text.datedRates(saleWithholding.rates) });
   return (
     <WithShortcut
       shortcut={values.fee === '' && tax && { label: t('addTax', { rate }), onPress: addTax }}>
@@ -19,11 +24,7 @@ export function FeeField({ state }: FormPartProps) {
         {...proposed('fee')}
         label={t('fee')}
         unit={values.currency}
-        hint={
-          isProposed('fee')
-            ? t(tax ? 'taxProposed' : 'withholdingProposed', { rate, day })
-            : undefined
-        }
+        hint={isProposed('fee') ? rule : undefined}
       />
     </WithShortcut>
   );
