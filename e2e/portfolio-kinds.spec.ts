@@ -72,6 +72,7 @@ test.describe('in Turkish', () => {
 test('a bonus issue and its dividends are found, flagged and recorded', async ({ page }) => {
   await openWith(page, trades([FROTO, { quantity: '10', unitPrice: '900', date: '2025-01-06' }]));
   await see(page, 'Check the shares');
+  await tap(page, 'Insights');
   await tap(page, /Bonus issue or split: FROTO/);
   await see(
     page,
@@ -81,7 +82,7 @@ test('a bonus issue and its dividends are found, flagged and recorded', async ({
   );
   await tap(page, 'Record all 3');
   await see(page, 'Nothing to answer');
-  await tap(page, 'Back');
+  await page.goto('/');
   await see(page, '₺10,870.00', 'Profit ₺1,870 · +20.8%');
 });
 

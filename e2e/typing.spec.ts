@@ -2,7 +2,7 @@
 import { cardWrites } from '../dev/card-records';
 import { control, expect, field, fill, openWith, see, tap, test, text, turkish } from './support';
 import { stopClockAt } from './support/cards';
-import { GOLD, THYAO, trades, urlOf } from './support/portfolio';
+import { daysAgo, GOLD, THYAO, trades, urlOf } from './support/portfolio';
 
 test.use({ locale: 'tr-TR' });
 
@@ -80,6 +80,44 @@ test('half a coin is refused, and a price far from the market is asked about', a
   await see(page, /birim fiyat ₺5,40/);
   await tap(page, portfolio.form.priceCheck.confirm);
   await expect(page).toHaveURL('/');
+});
+
+test('bank gold corrected from 100 g to 10 g keeps its typed price and takes a tenth of the tax', async ({
+  page,
+}) => {
+  await startBuying(page, /^Gram altın/);
+  await tap(page, 'Dijital altın', 'radio');
+  await tap(page, /^Banka, kurum/);
+  await tap(page, 'Akbank');
+  await fill(page, { 'Birim fiyat': '7.073,60' });
+  await tap(page, portfolio.form.enterBy.total);
+  await fill(page, { Miktar: '100' });
+  await expect(field(page, portfolio.form.totalPaid)).toHaveValue('707.360');
+  await tap(page, portfolio.form.enterBy.unitPrice);
+  await expect(field(page, portfolio.form.fee)).toHaveValue('1.414,72');
+  await tap(page, 'Kaydet');
+
+  await tap(page, /Gram altın · Akbank/);
+  await tap(page, /Alış · 100/);
+  await fill(page, { Miktar: '10' });
+  await expect(field(page, portfolio.form.fee)).toHaveValue('141,47');
+});
+
+test('a saved trade moved to another day keeps a typed rate, and takes the other anew', async ({
+  page,
+}) => {
+  await startBuying(page, /^Gram altın/);
+  await tap(page, portfolio.form.moreDetails);
+  await fill(page, { Miktar: '10', 'Birim fiyat': '3.000', 'USD kuru': '39,5' });
+  await expect(field(page, 'EUR kuru')).toHaveValue('45');
+  await tap(page, 'Kaydet');
+  await expect(page).toHaveURL('/');
+
+  await tap(page, /Gram altın/);
+  await tap(page, /Alış · 10/);
+  await fill(page, { Tarih: daysAgo(90) });
+  await expect(field(page, 'EUR kuru')).toHaveValue(/^\d\d,\d+$/);
+  await expect(field(page, 'USD kuru')).toHaveValue('39,5');
 });
 
 test('a toast lies over no control', async ({ page }) => {

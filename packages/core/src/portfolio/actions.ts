@@ -7,7 +7,7 @@ import { put, repeatableId } from '../record';
 import type { Step } from './ledger';
 import { replayWith, type PortfolioBook, type Position } from './positions';
 import { MAX_DISMISSED, type Holding, type TransactionTerms } from './records';
-import { heldOvernight } from './replay';
+import { byReplayOrder, heldOvernight } from './replay';
 import { isSameEvent } from './same-event';
 import { afterSplit, countedOn, kindOf } from './transaction-kinds';
 import { planTransactions } from './writes';
@@ -27,6 +27,8 @@ export interface FoundAction {
   heldAfter: Decimal;
   /** False where only the user knows the amount: a rights issue, or a dividend given before tax. */
   certain: boolean;
+  /** The holdings whose value and profit are false until it is answered. */
+  distorts: readonly string[];
 }
 
 const actionIdOf = ({ kind, date }: CorporateAction) => `${kind}:${date}`;
@@ -79,6 +81,19 @@ function isRecorded({ steps }: Position, terms: TransactionTerms) {
   );
 }
 
+/** The holding, and each that its units have moved on to from that day. */
+function holdersSince({ holding, linked }: Position, day: Day, positions: readonly Position[]) {
+  const transfers = positions
+    .filter((other) => other.linked === linked)
+    .flatMap(({ steps }) => steps.map(({ transaction }) => transaction))
+    .filter(({ toHoldingId, date }) => toHoldingId && date >= day)
+    .sort(byReplayOrder);
+  const holders = new Set([holding.id]);
+  for (const { holdingId, toHoldingId = holdingId } of transfers)
+    if (holders.has(holdingId)) holders.add(toHoldingId);
+  return [...holders];
+}
+
 /**
  * The actions that fell while a position held shares and that the user has not answered, oldest
  * first. Each counts the shares that the unanswered splits before it would give.
@@ -119,9 +134,16 @@ export function unansweredActions(
       heldBefore,
       heldAfter: toDecimal(fixedToDecimal(afterSplit(held, terms))),
       certain: action.kind === 'split' || (action.kind === 'dividend' && action.net !== undefined),
+      distorts: action.kind === 'split' ? holdersSince(position, action.date, positions) : [],
     };
   });
 }
+
+/** The unanswered splits that make the figures of any of these holdings false. */
+export const splitsDistorting = (
+  holdings: readonly { holding: Holding }[],
+  found: readonly FoundAction[]
+) => found.filter(({ distorts }) => holdings.some(({ holding }) => distorts.includes(holding.id)));
 
 /** Each has the same id on every device, so two that both record it record it once. */
 export const planActions = (book: PortfolioBook, found: readonly FoundAction[], now: number) =>

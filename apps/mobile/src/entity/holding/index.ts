@@ -6,6 +6,7 @@ export * from './model/useHoldingText';
 export * from './model/useValuation';
 export * from './ui/ActionCard';
 export * from './ui/DayMove';
+export * from './ui/FoundNotice';
 export * from './ui/GapNotices';
 export * from './ui/HoldingRow';
 export * from './ui/HoldingTile';

@@ -1,5 +1,11 @@
 import { expect, it } from 'vitest';
-import { planActionDismissal, planActions, positionsOf, unansweredActions } from '..';
+import {
+  planActionDismissal,
+  planActions,
+  positionsOf,
+  splitsDistorting,
+  unansweredActions,
+} from '..';
 import {
   bookOf,
   buy,
@@ -71,6 +77,22 @@ it('waits for an announced day, and asks each place about its own shares', () =>
   expect(found(held, [{ ...BONUS, date: '2027-02-01' }])).toEqual([]);
   const book = bookOf(purchase, move('30', THY, { ...THY, bank: 'Midas' }));
   expect(found(book, [BONUS]).map(({ heldAfter }) => heldAfter)).toEqual(['210', '90']);
+});
+
+it('doubts every place that the shares went on to after an unanswered bonus issue', () => {
+  const [first, second, earlier] = ['First', 'Second', 'Earlier'].map((bank) => ({ ...THY, bank }));
+  const book = bookOf(
+    buy('100', '60', { holding: earlier }),
+    move('100', earlier, THY),
+    move('100', THY, first, { date: BONUS.date }),
+    move('40', first, second, { date: '2026-07-01' })
+  );
+  const doubted = (actions) =>
+    positionsOf(book)
+      .filter((position) => splitsDistorting([position], found(book, actions)).length > 0)
+      .map(({ holding }) => holding.bank ?? '');
+  expect(doubted([BONUS]).sort()).toEqual(['', 'First', 'Second']);
+  expect(doubted([DIVIDEND])).toEqual([]);
 });
 
 it('counts it once when devices record it under different dates, or one types it', () => {

@@ -1,3 +1,5 @@
+import { splitsDistorting } from '@kesedar/core/portfolio';
+import { union } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { ActionCard, openFoundActions, useFoundActions } from '~/entity/holding';
 import { TextLink } from '~/shared/ui';
@@ -11,24 +13,25 @@ import { UsListingNotice } from '../UsListingNotice';
 export function MarketHolding(props: HoldingProps) {
   const { t } = useTranslation('portfolio');
   const { valued } = props;
-  const found = useFoundActions().filter(({ holding }) => holding.id === valued.holding.id);
-  const split = found.find(({ action }) => action.kind === 'split');
-  const first = split ?? found[0];
+  const unanswered = useFoundActions();
+  const splits = splitsDistorting([valued], unanswered);
+  const own = unanswered.filter(({ holding }) => holding.id === valued.holding.id);
+  const [first, ...others] = union(splits, own);
   return (
     <>
       <UsListingNotice valued={valued} />
       {first && <ActionCard found={first} />}
-      {found.length > 1 && (
+      {others.length > 0 && (
         <TextLink
           chevron
-          label={t('actions.more', { count: found.length - 1 })}
+          label={t('actions.more', { count: others.length })}
           onPress={openFoundActions}
           className="-mt-2 self-start"
         />
       )}
       <FreeGiftNotice valued={valued} />
       <HoldingChart valued={valued} />
-      <HoldingProfit {...props} doubted={split !== undefined} />
+      <HoldingProfit {...props} doubted={splits.length > 0} />
       {valued.position.rules.withholding && <FundProceeds valued={valued} />}
     </>
   );

@@ -1,11 +1,19 @@
 import {
   bestAndWorst,
   measurableIn,
+  splitsDistorting,
   type Valuation,
   type ValuedHolding,
 } from '@kesedar/core/portfolio';
 import { useTranslation } from 'react-i18next';
-import { HoldingRow, useHoldingText, useRoutedHolding, useValuation } from '~/entity/holding';
+import {
+  FoundNotice,
+  HoldingRow,
+  useFoundActions,
+  useHoldingText,
+  useRoutedHolding,
+  useValuation,
+} from '~/entity/holding';
 import { useSetting } from '~/shared/db';
 import { dotted, EmptyState, Header, MissingScreen, Notice, Screen } from '~/shared/ui';
 import { useInvestment } from '../../model/useInvestment';
@@ -27,6 +35,7 @@ function Returns({ holdings, rates, footnote }: ReturnsProps) {
   const { counted, leftOut: unknown } = measurableIn(holdings);
   const { investment, leftOut: unvalued } = useInvestment(counted);
   const leftOut = [...unknown, ...unvalued];
+  const splits = splitsDistorting(holdings, useFoundActions());
   const measured = { holdings: counted, investment, rates };
   if (investment.flows.length === 0)
     return (
@@ -34,6 +43,7 @@ function Returns({ holdings, rates, footnote }: ReturnsProps) {
     );
   return (
     <>
+      <FoundNotice found={splits} />
       {leftOut.length > 0 && (
         <Notice
           icon="time-outline"
@@ -53,6 +63,7 @@ export function PortfolioInsightsView() {
   const { t } = useTranslation(['insights', 'portfolio']);
   const currency = useSetting('displayCurrency');
   const valuation = useValuation();
+  const found = useFoundActions();
   const ranked = bestAndWorst(valuation, currency);
   return (
     <Screen header={<Header title={t('portfolio:insights')} />}>
@@ -67,7 +78,12 @@ export function PortfolioInsightsView() {
         (['best', 'worst'] as const).map((end) => (
           <Topic key={end} title={t(end)}>
             {ranked[end].map((valued) => (
-              <HoldingRow key={valued.holding.id} valued={valued} currency={currency} />
+              <HoldingRow
+                key={valued.holding.id}
+                valued={valued}
+                currency={currency}
+                doubted={splitsDistorting([valued], found).length > 0}
+              />
             ))}
           </Topic>
         ))}

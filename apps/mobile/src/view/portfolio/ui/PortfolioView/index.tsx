@@ -1,8 +1,15 @@
+import { splitsDistorting } from '@kesedar/core/portfolio';
 import { router } from 'expo-router';
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { GapNotices, HoldingRow, useFoundActions, useValuation } from '~/entity/holding';
+import {
+  FoundNotice,
+  GapNotices,
+  HoldingRow,
+  useFoundActions,
+  useValuation,
+} from '~/entity/holding';
 import { refreshPrices } from '~/entity/quote';
 import { changeSettings, useSetting } from '~/shared/db';
 import {
@@ -24,7 +31,6 @@ import { NetWorthCard } from '~/widget/net-worth';
 import { PortfolioHistory } from '~/widget/portfolio-history';
 import { Welcome } from '~/widget/welcome';
 import { useHoldingList } from '../../model/useHoldingList';
-import { FoundNotice } from '../FoundNotice';
 import { GroupTitle } from '../GroupTitle';
 import { PlaceFilter } from '../PlaceFilter';
 import { RecordLinks } from '../RecordLinks';
@@ -54,9 +60,6 @@ export function PortfolioView() {
   const valuation = useValuation();
   const { items, ...filter } = useHoldingList(valuation);
   const found = useFoundActions();
-  const doubted = found.flatMap(({ holding, action }) =>
-    action.kind === 'split' ? holding.id : []
-  );
 
   // The total is what people open the app for, so it does not wait for the rows and debts.
   const firstFrame = useDeferredValue(false, true);
@@ -93,7 +96,7 @@ export function PortfolioView() {
             <HoldingRow
               valued={item}
               currency={currency}
-              doubted={doubted.includes(item.holding.id)}
+              doubted={splitsDistorting([item], found).length > 0}
             />
           ) : (
             <GroupTitle group={item} currency={currency} />

@@ -1,8 +1,9 @@
 import type { FoundAction } from '@kesedar/core/portfolio';
 import { uniqBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { openFoundActions, useHoldingText } from '~/entity/holding';
 import { Notice, TextLink } from '~/shared/ui';
+import { openFoundActions } from '../../model/links';
+import { useHoldingText } from '../../model/useHoldingText';
 
 /** A missing split makes the total false, so it is a warning. Dividends are only a link. */
 export function FoundNotice({ found }: { found: readonly FoundAction[] }) {
