@@ -1,6 +1,6 @@
 // Where a holding is kept. A bank is stored as its slug, and any other place as its name.
 import { uniq } from 'es-toolkit';
-import { BANK_NAMES } from '../market';
+import { BANK_NAMES, instrumentOf } from '../market';
 import { foldText } from '../text';
 import type { HoldingKey } from './records';
 
@@ -25,9 +25,12 @@ const BROKERS = [
 
 export const placeName = (place: string) => BANK_NAMES.get(place) ?? place;
 
-/** The places in use come first, then the banks, then the brokers. */
-export const knownPlaces = (holdings: readonly HoldingKey[]) =>
-  uniq([...holdings.flatMap(({ bank }) => bank || []), ...BANK_NAMES.keys(), ...BROKERS]);
+/** The places in use come first. Brokers come before banks for a stock, and else after them. */
+export function knownPlaces(holdings: readonly HoldingKey[], instrumentId?: string) {
+  const inUse = holdings.flatMap(({ bank }) => bank || []);
+  const likeliest = instrumentId && instrumentOf(instrumentId).kind === 'stock' ? BROKERS : [];
+  return uniq([...inUse, ...likeliest, ...BANK_NAMES.keys(), ...BROKERS]);
+}
 
 /** Typed text is the known place of that name, whatever its case, or else a new place. */
 export function placeOf(text: string, holdings: readonly HoldingKey[] = []) {

@@ -1,6 +1,7 @@
-import { knownPlaces, placeName } from '@kesedar/core/portfolio';
+import { knownPlaces, placeName, type HoldingKey } from '@kesedar/core/portfolio';
 import { compact, union } from 'es-toolkit';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { usePositions } from '~/entity/holding';
 import { ChoiceField, TextField, useField } from '~/shared/form';
@@ -14,7 +15,11 @@ export function PlaceField({ name = 'bank', label }: { name?: 'bank' | 'toBank';
   const { t } = useTranslation('portfolio', { keyPrefix: 'places' });
   const { value, change } = useField(name);
   const [typing, setTyping] = useState(false);
-  const known = knownPlaces(usePositions().map(({ holding }) => holding));
+  const holdings = usePositions().map(({ holding }) => holding);
+  const known = knownPlaces(
+    holdings,
+    useWatch<HoldingKey, 'instrumentId'>({ name: 'instrumentId' })
+  );
   const field = { name, label: label ?? t('label') };
 
   if (typing) {
