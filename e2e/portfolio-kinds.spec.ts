@@ -142,6 +142,8 @@ test('a US ETF that came in as a fund is re-filed and priced in dollars', async 
   );
   await tap(page, 'Make it a US stock');
   await see(page, 'US stocks', '₺52,800.00', /^2 × \$660\.00/);
+  await tap(page, /VOO · Midas/);
+  await see(page, 'Average cost in USD', '$600.00');
 });
 
 test('lira cash takes its balance', async ({ page }) => {

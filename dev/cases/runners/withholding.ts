@@ -22,5 +22,5 @@ export const run: CaseRunner<WithholdingCase> = ({ entries, bid, equityHeavy }) 
   const Holding = book.Holding.map((fund) => ({ ...fund, equityHeavy }));
   const market = marketOfBids({ [holding.instrumentId]: bid });
   const { holdings } = valuePortfolio(positionsOf({ ...book, Holding }), market);
-  return saleProceedsOf(holdings, () => undefined);
+  return saleProceedsOf(holdings, () => undefined, market.today);
 };

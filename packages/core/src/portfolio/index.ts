@@ -19,6 +19,7 @@ export * from './proposals';
 export * from './records';
 export { heldOvernight } from './replay';
 export * from './refiling';
+export * from './sale-proceeds';
 export * from './search';
 export * from './snapshot';
 export * from './steps';

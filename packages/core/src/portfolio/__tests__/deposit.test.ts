@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { addDays } from '../../calendar';
 import { debtOverview } from '../../debt';
 import { planReminders } from '../../reminder';
-import { currentTermOf, depositWithholdingOf, planBalance, positionsOf } from '..';
+import { currentTermOf, depositWithholdingOf, planBalance, positionsOf, saleProceedsOf } from '..';
 import {
   bookOf,
   buy,
@@ -40,6 +40,14 @@ it('accrues net interest by the day, and none after maturity', () => {
     withheld: '690.41',
     net: '3254.8',
   });
+});
+
+it('would bring only its principal if cashed in before it matures', () => {
+  const proceeds = (book) => saleProceedsOf(valued(book, {}).open, () => undefined, TODAY);
+  expect(proceeds(opened(12))).toMatchObject({ forfeited: '1220.55', net: '100000' });
+  const inDollars = { holding: { ...DEPOSIT, instrumentId: 'usd' }, yearlyRate: '3.65' };
+  expect(proceeds(opened(10, inDollars))).toMatchObject({ forfeited: '3000', net: '4000000' });
+  expect(proceeds(opened(32))).toBeUndefined();
 });
 
 it.each([

@@ -2,7 +2,7 @@ import { sortBy, sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { isEquityHeavy, saleProceedsOf } from '..';
-import { bookOf, buy, move, sell, submitted, valued } from './story';
+import { bookOf, buy, move, sell, submitted, TODAY, valued } from './story';
 
 const FUND = { type: 'fund', instrumentId: 'fund:AAL' };
 const lot = (quantity, price, date) => buy(quantity, price, { holding: FUND, date });
@@ -15,7 +15,7 @@ const lots = [
   lot('1000', '4', '2026-01-05'),
 ];
 const proceeds = (book, name = 'Para Piyasası Fonu') =>
-  saleProceedsOf(valued(book, { 'fund:AAL': 3, 'gram-gold': 1000 }).open, () => name);
+  saleProceedsOf(valued(book, { 'fund:AAL': 3, 'gram-gold': 1000 }).open, () => name, TODAY);
 
 it('taxes each lot’s gain at the rate of its day, beside the profit and not in it', () => {
   const book = bookOf(...lots);

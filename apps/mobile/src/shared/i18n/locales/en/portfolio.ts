@@ -79,6 +79,7 @@ export const portfolio = {
     },
     profitIn: 'P/L in {{currency}}',
     averageCost: 'Average cost',
+    averageCostIn: 'Average cost in {{currency}}',
     totalCost: 'Total cost',
     transactions: 'Transactions',
     addGift: 'Add a gift',
@@ -177,11 +178,12 @@ export const portfolio = {
   proceeds: {
     title: 'If you sold today',
     withholding: 'Fund withholding, estimated',
+    forfeited: 'Interest lost by breaking early',
     net: 'You would get',
     rate: '{{rate}} from {{day}}',
     how: 'Each purchase’s gain at the rate of its date: {{rates}}.',
     equityHeavy: 'Equity-heavy fund',
-    equityHeavyWhy: 'These pay no withholding. Read from the fund’s name.',
+    equityHeavyWhy: 'If it is one, nothing is withheld. Set from the fund’s name.',
   },
   actions: {
     title: 'Found for you',

@@ -79,6 +79,7 @@ export const portfolio: typeof english = {
     },
     profitIn: 'K/Z ({{currency}})',
     averageCost: 'Ortalama maliyet',
+    averageCostIn: 'Ortalama maliyet ({{currency}})',
     totalCost: 'Toplam maliyet',
     transactions: 'İşlemler',
     addGift: 'Hediye ekle',
@@ -175,11 +176,12 @@ export const portfolio: typeof english = {
   proceeds: {
     title: 'Bugün satsanız',
     withholding: 'Tahmini fon stopajı',
+    forfeited: 'Vade bozulunca yanan faiz',
     net: 'Elinize geçecek',
     rate: '{{day}} ve sonrası {{rate}}',
     how: 'Her alışın kazancına, alış tarihindeki oran uygulanır: {{rates}}.',
     equityHeavy: 'Hisse senedi yoğun fon',
-    equityHeavyWhy: 'Bu fonlarda stopaj yoktur. Fonun adından anlaşılır.',
+    equityHeavyWhy: 'Öyleyse stopaj kesilmez. Fonun adına göre seçilir.',
   },
   actions: {
     title: 'Bedelsiz ve temettüler',

@@ -24,6 +24,7 @@ export function HoldingProfit({ valued, currency, rates, doubted }: HoldingProfi
   const [sheet, setSheet] = useState({ currency, visible: false });
   const { holding, closed, averageCost } = valued;
   const figures = valued.figures[currency];
+  const quotedIn = valued.position.currency;
   const fineGold = fineGoldIn([valued]);
 
   function tile(tileCurrency: Currency) {
@@ -57,6 +58,12 @@ export function HoldingProfit({ valued, currency, rates, doubted }: HoldingProfi
               label={t('holding.averageCost')}
               value={text.ownPrice(averageCost[currency], currency)}
             />
+            {quotedIn !== currency && (
+              <Fact
+                label={t('holding.averageCostIn', { currency: quotedIn })}
+                value={text.ownPrice(averageCost[quotedIn], quotedIn)}
+              />
+            )}
             <Fact label={t('holding.totalCost')} value={text.money(figures.cost, currency)} />
             {fineGold !== undefined && <Fact label={t('fineGold')} value={text.grams(fineGold)} />}
           </>
