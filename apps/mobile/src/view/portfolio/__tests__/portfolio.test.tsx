@@ -1,6 +1,6 @@
 import { EMPTY_BOOK } from '@kesedar/core/book';
 import { holdingIdOf, planTransactions } from '@kesedar/core/portfolio';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { enter, openApp, pickDay, tap } from '#test/app';
 import { loadDevice } from '~/shared/db';
@@ -144,4 +144,15 @@ test('a name that has matches is offered as an unlisted code only on request', a
   expect(screen.queryByText('Add CEYREK as a stock')).toBeNull();
   await tap('Not in the list?');
   await see('Add CEYREK as a stock');
+});
+
+test('a code is not offered as a fund while the server may yet list it in the US', async () => {
+  let answer;
+  const search = () => new Promise((resolve) => (answer = resolve));
+  await openApp({ replies: { ...replies, '/instruments/search': search }, url: '/holding/new' });
+  await enter('Search by name or code', 'voo');
+  await see('Not in the list?');
+  expect(screen.queryByText('Add VOO as a fund')).toBeNull();
+  await waitFor(() => answer([]));
+  await see('Add VOO as a fund');
 });

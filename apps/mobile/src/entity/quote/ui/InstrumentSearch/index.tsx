@@ -19,6 +19,7 @@ interface InstrumentSearchProps {
   banks?: boolean;
   /** Between the field and the list, until something is typed. */
   header?: ReactNode;
+  /** `found` is also true while a match may yet come from the server. */
   footer?: (query: string, found: boolean) => ReactNode;
 }
 
@@ -87,7 +88,7 @@ export function InstrumentSearch({
             <Notice icon="cloud-offline-outline" title={t('search.noCatalogue')} className="my-2" />
           )
         }
-        ListFooterComponent={<>{footer?.(query, results.length > 0)}</>}
+        ListFooterComponent={<>{footer?.(query, results.length > 0 || isSearching)}</>}
       />
     </View>
   );
