@@ -6,7 +6,7 @@ import { put, repeatableId, type FieldsOf, type Write } from '@kesedar/core/reco
 const idOf = (name: string) => repeatableId('sample', name);
 
 const regulars = (today: Day): FieldsOf<'Regular'>[] => [
-  { kind: 'income', name: 'Maaş', amount: 72_000_00, day: 15 },
+  { kind: 'income', name: 'Maaş', amount: 85_000_00, day: 15 },
   { kind: 'bill', name: 'Mutfak', amount: 18_000_00, day: 16 },
   { kind: 'bill', name: 'Faturalar', amount: 4_200_00, day: 24 },
   { kind: 'bill', name: 'Aidat', amount: 2_750_00, day: 3 },
@@ -30,5 +30,5 @@ export const withPlanning = (today: Day, records: Write[]) => [
     month: addMonths(today, 4),
     amount: 108_000_00,
   }),
-  planMoneyInHand(bookAfter(EMPTY_BOOK, records), 19_500_00, today, today),
+  planMoneyInHand(bookAfter(EMPTY_BOOK, records), 24_500_00, today, today),
 ];

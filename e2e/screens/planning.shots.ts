@@ -33,7 +33,7 @@ inEveryAppearance('planning', async ({ page, words: { common, planning }, shoot 
 
   await page.goto('/debt-free');
   await tap(page, starting(`${planning.sale.holding}:`));
-  await tap(page, /^Gram/);
+  await tap(page, /^Gram (gold|altın)/);
   await shoot('debt-free-sale');
   await text(page, planning.payoff.cost).scrollIntoViewIfNeeded();
   await shoot('debt-free', { tall: true });

@@ -9,7 +9,7 @@ export const CARD_HABITS = ['full', 'minimum'] as const;
 export type CardHabit = (typeof CARD_HABITS)[number];
 
 /** A share of what is left never reaches zero, so a statement up to this is paid whole. */
-export const SMALLEST_CARRIED: Kurus = 100_00;
+const SMALLEST_CARRIED: Kurus = 100_00;
 
 export interface StatementAhead extends Pick<
   StatementSummary,

@@ -27,6 +27,7 @@ export const planning = {
       'These minimums cost about {{first}} in interest, and {{all}} if kept up for twelve months.',
     minimumsCostLater: 'Twelve months of minimums cost about {{all}} in interest.',
     chart: 'Your money, day by day',
+    zero: 'Zero line',
     months: 'Months',
     fromToday: 'From today',
     nothing: 'Nothing comes in or goes out on these days.',

@@ -28,6 +28,7 @@ export const planning: typeof english = {
       'Bu asgari ödemelere yaklaşık {{first}} faiz işler; on iki ay böyle giderse {{all}}.',
     minimumsCostLater: 'On iki ay asgari öderseniz yaklaşık {{all}} faiz işler.',
     chart: 'Gün gün bakiyeniz',
+    zero: 'Sıfır çizgisi',
     months: 'Aylar',
     fromToday: 'Bugünden',
     nothing: 'Bu günlerde gelir ya da ödeme yok.',

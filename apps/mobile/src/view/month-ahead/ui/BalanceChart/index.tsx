@@ -24,7 +24,7 @@ export function BalanceChart({ days }: { days: readonly { date: Day; balance: Ku
       values={values}
       axis={dayAt}
       tooltip={(index) => dotted(dayAt(index), lira(values[index] ?? 0))}
-      reference={{ value: 0, label: format.price(0, 'TRY', { decimals: 0 }) }}
+      reference={{ value: 0, label: t('ahead.zero') }}
       markers={[
         { index: values.indexOf(lowest) + POINTS_A_DAY / 2, tone: lowest < 0 ? 'red' : 'green' },
       ]}

@@ -1,9 +1,10 @@
 import type { Due } from '@kesedar/core/debt';
 import type { ForecastLine } from '@kesedar/core/forecast';
+import { LIRA } from '@kesedar/core/market';
 import type { Regular } from '@kesedar/core/regular';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { debtPath, useDueWords, usePayDue } from '~/entity/debt';
+import { debtPath, sumText, useDueWords, usePayDue } from '~/entity/debt';
 import { useRoundLira } from '~/entity/forecast';
 import { useFormat } from '~/shared/format';
 import { dotted, Row, Text, Touchable } from '~/shared/ui';
@@ -29,7 +30,11 @@ export function FlowRow({ flow, balance }: ForecastLine) {
   }
   const ofDue = (due: Due) => ({
     title: words.name(due),
-    subtitle: dotted(words.what(due), due.date < flow.date && words.when(due, flow.date)),
+    subtitle: dotted(
+      words.what(due),
+      due.unit !== LIRA.id && sumText(due, format),
+      due.date < flow.date && words.when(due, flow.date)
+    ),
     onPress: () => (due.amount > 0 ? pay(due) : router.navigate(debtPath(due))),
   });
 

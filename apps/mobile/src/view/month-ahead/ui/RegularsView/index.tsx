@@ -30,7 +30,7 @@ function RegularRow({ regular }: { regular: Regular }) {
         book.Card.find((card) => card.id === cardId)?.name,
         until && t('until', { day: format.day(until) })
       )}
-      value={format.kurus(amount)}
+      value={format.kurus(amount, { decimals: amount % 100 ? 2 : 0 })}
       note={next && next.amount !== amount && t('next', { amount: format.kurus(next.amount) })}
       tone={next ? 'ink' : 'muted'}
       onPress={() => (next ? openMenu(next) : editRegular(id))}
