@@ -25,7 +25,12 @@ export const overdraftCostForm = z.object({
 /** Interest may have taken an edited one over its limit already. */
 export const overdraftForm = (today: Day, edited?: OverdraftUsage) =>
   overdraftCostForm
-    .extend({ bank: requiredLabelField, limit: kurusField(), since: dayField({ notAfter: today }) })
+    .extend({
+      bank: requiredLabelField,
+      limit: kurusField(),
+      since: dayField({ notAfter: today }),
+      rateSince: dayField({ notAfter: today }).default(today),
+    })
     .refine(
       ({ used, limit }) => used <= Math.max(limit, edited?.used ?? 0),
       underField('used', 'overdrafts:errors.aboveLimit')

@@ -9,6 +9,7 @@ export {
   type Movement,
   type MovementKind,
 } from './log';
+export { withRateSince } from './rates';
 export * from './records';
 export * from './usage';
 export * from './writes';

@@ -3,9 +3,10 @@ import { addMonths, dayInMonth, daysBetween, monthOf, type Day } from '../calend
 import { taxedInterest, totalCharges, type InterestRates, type Kurus } from '../money';
 import { INTEREST_TAXES, ruleOn } from '../regulation';
 import { dayBalances, isInterest, type Movement } from './log';
+import { ratesBetween, type OverdraftRates } from './rates';
 import type { Overdraft } from './records';
 
-type OverdraftTerms = Pick<Overdraft, 'monthlyRate' | 'statementDay'>;
+type OverdraftTerms = OverdraftRates & Pick<Overdraft, 'statementDay'>;
 
 /** An overdraft has no last instalment, so its statement days are listed a year ahead. */
 const PERIODS_AHEAD = 12;
@@ -46,7 +47,6 @@ export function overdraftInterest(
   today: Day
 ) {
   const statementIn = statementDates(terms, today);
-  const interestWith = memoize((taxes: Omit<InterestRates, 'monthlyRate'>) => taxedInterest({ ...taxes, monthlyRate: terms.monthlyRate }));
   const balances = dayBalances(movements);
   const lines = movements.filter(isInterest);
   const settledTo = lines
@@ -54,19 +54,27 @@ export function overdraftInterest(
     .map(({ statementDate }) => statementDate)
     .reduce(later, '');
 
-  function owedFor(periodsAhead: number, until = statementIn(periodsAhead)): Kurus {
-    const statementDate = statementIn(periodsAhead);
-    const since = later(statementIn(periodsAhead - 1), settledTo);
-    const stretches = balances.flatMap(({ date, balance }, index) => {
+  const interestWith = memoize((taxes: Omit<InterestRates, 'monthlyRate'>) =>
+    memoize((monthlyRate: string) => taxedInterest({ ...taxes, monthlyRate }))
+  );
+  const stretchesIn = ({ since, until }: { since: Day; until: Day }) =>
+    balances.flatMap(({ date, balance }, index) => {
       const next = balances[index + 1]?.date ?? until;
       const [from, to] = [later(date, since), next < until ? next : until];
       return balance > 0 && from < to ? [{ balance, days: daysBetween(from, to) }] : [];
     });
-    const { billDays } = interestWith(ruleOn(INTEREST_TAXES, statementDate));
+
+  function owedFor(periodsAhead: number, until = statementIn(periodsAhead)): Kurus {
+    const statementDate = statementIn(periodsAhead);
+    const since = later(statementIn(periodsAhead - 1), settledTo);
+    const taxes = ruleOn(INTEREST_TAXES, statementDate);
+    const charged = sumBy(ratesBetween(terms, since, until), (rate) =>
+      totalCharges(interestWith(taxes)(rate.monthlyRate).billDays(...stretchesIn(rate)))
+    );
     const paid = lines.filter(
       (line) => line.statementDate > since && line.statementDate <= statementDate
     );
-    return Math.max(0, totalCharges(billDays(...stretches)) - sumBy(paid, ({ amount }) => amount));
+    return Math.max(0, charged - sumBy(paid, ({ amount }) => amount));
   }
 
   const statement = (periodsAhead: number) => ({

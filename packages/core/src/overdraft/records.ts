@@ -7,6 +7,8 @@ export const overdraftSchema = z.object({
   bank: labelSchema.min(1),
   limit: kurusSchema.positive(),
   monthlyRate: decimalSchema,
+  /** Oldest first. Each held for the nights before its day. */
+  earlierRates: z.array(z.object({ monthlyRate: decimalSchema, until: daySchema })).optional(),
   statementDay: z.int().min(1).max(31),
 });
 export type Overdraft = Stored<typeof overdraftSchema>;

@@ -11,6 +11,7 @@ import {
   planMovement,
   planOverdraft,
   removalFault,
+  withRateSince,
 } from '..';
 import { bookOf, faultsIn, salaryAccount, written } from '../../debt/__tests__/books';
 
@@ -34,6 +35,20 @@ function tapped(book, way, day) {
 const wholeJanuary = opened(20_000_00, '2026-12-31');
 
 describe('what falls due on an overdraft', () => {
+  it.each([
+    ['2027-01-31', 1_343_33],
+    ['2027-01-16', 1_213_33],
+    ['2026-12-01', 1_074_67],
+  ])('keeps 5%% for the nights before a rate of 4%% from %s', (since, interest) => {
+    const { overdraft, movements, used } = usageOn(wholeJanuary, '2027-01-31');
+    const edited = { ...salaryAccount, used, ...withRateSince(overdraft, '4', since) };
+    const writes = planOverdraft(edited, movements, { id: 'edit', date: '2027-01-31' });
+    expect(duesOn(written(wholeJanuary, writes), '2027-01-31')[0]).toEqual([
+      '2027-01-31',
+      interest,
+    ]);
+  });
+
   it('is the interest of the days used, though it was repaid before the statement', () => {
     const repaid = entered(opened(21_455_00, '2026-12-31'), 'payment', '21455', '2027-01-30');
     expect(duesOn(repaid, '2027-01-30')).toEqual([['2027-01-31', 1_394_57]]);

@@ -48,6 +48,8 @@ export const overdrafts = {
     limit: 'Limit',
     usedHint: 'A change is logged as a draw or a payment today.',
     since: 'Used since',
+    rateSince: 'New rate from',
+    rateSinceHint: 'Days before it keep the old rate.',
     sinceHint: 'Interest runs from this day, and payments can be entered from it.',
     statementDay: 'Statement day',
   },

@@ -51,6 +51,8 @@ export const overdrafts: typeof english = {
     limit: 'Limit',
     usedHint: 'Aradaki fark bugün tarihli kullanım veya ödeme olarak kaydedilir.',
     since: 'Kullanım başlangıcı',
+    rateSince: 'Yeni faizin başlangıcı',
+    rateSinceHint: 'Önceki günler eski faizle hesaplanır.',
     sinceHint: 'Faiz bu günden itibaren işler; sonraki ödemelerinizi ekleyebilirsiniz.',
     statementDay: 'Kesim günü',
   },

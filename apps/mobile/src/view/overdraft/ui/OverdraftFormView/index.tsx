@@ -4,6 +4,7 @@ import {
   overdraftEstimate,
   overdraftForm,
   planOverdraft,
+  withRateSince,
   type OverdraftUsage,
 } from '@kesedar/core/overdraft';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -34,6 +35,7 @@ export function OverdraftFormView() {
   const form = useSchemaForm(overdraftForm(today, edited), {
     ...(edited ? valuesOf(edited) : BLANK),
     since: today,
+    rateSince: today,
   });
   const typed = overdraftCostForm.safeParse(useWatch({ control: form.control })).data;
   if (params.id && !edited) return <MissingScreen />;
@@ -42,10 +44,13 @@ export function OverdraftFormView() {
     <FormScreen
       title={t(edited ? 'form.edit' : 'form.add')}
       form={form}
-      onSave={async ({ since, ...values }) => {
+      onSave={async ({ since, rateSince, ...values }) => {
         const id = params.id ?? newId();
         const line = { id: newId(), date: since };
-        await commit(planOverdraft({ ...values, id }, edited?.movements ?? [], line, today));
+        const rates = edited && withRateSince(edited.overdraft, values.monthlyRate, rateSince);
+        await commit(
+          planOverdraft({ ...values, ...rates, id }, edited?.movements ?? [], line, today)
+        );
         return edited ? goBack : () => router.replace(`/overdraft/${id}`);
       }}>
       <TextField name="bank" label={t('form.bank')} autoCapitalize="words" />
@@ -69,6 +74,14 @@ export function OverdraftFormView() {
         />
         <NumberField whole name="statementDay" label={t('form.statementDay')} className="flex-1" />
       </View>
+      {edited && typed && typed.monthlyRate !== edited.overdraft.monthlyRate && (
+        <DateField
+          name="rateSince"
+          label={t('form.rateSince')}
+          hint={t('form.rateSinceHint')}
+          max={today}
+        />
+      )}
       {typed && (
         <InterestEstimate
           estimate={overdraftEstimate(typed, typed.used, today)}
