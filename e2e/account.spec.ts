@@ -1,5 +1,6 @@
 import { istanbulDay } from '@kesedar/core/calendar';
 import { sampleRecords } from '../dev/sample';
+import { card } from './debts.records';
 import { test as base, expect, field, fill, openWith, see, tap, text } from './support';
 import { askForCode, newEmail, signInAs } from './support/account';
 
@@ -19,7 +20,7 @@ async function signInOn(devices, stack) {
   for (const device of devices) {
     await device.goto('/settings');
     await signInAs(device, stack, email);
-    await see(device, 'Up to date');
+    await see(device, /^(Up to date|Kayıtlar güncel)$/);
   }
   return email;
 }
@@ -28,7 +29,7 @@ async function addGold(device, grams) {
   await tap(device, 'Portfolio', 'tab');
   await tap(device, 'Add holding');
   await tap(device, /^Gram gold/);
-  await fill(device, { Quantity: grams, 'Unit price': '3000' });
+  await fill(device, { Quantity: grams, 'Unit price': '3,000' });
   await tap(device, 'Save');
   await tap(device, 'Settings', 'tab');
 }
@@ -144,4 +145,37 @@ test('a new code replaces the first, and can be typed straight over it', async (
   await page.keyboard.type(second);
   await see(page, 'You are signed in', EMPTY);
   await expect(text(page, 'Enter your code')).toHaveCount(0);
+});
+
+test.describe('in Turkish', () => {
+  test.use({ locale: 'tr-TR' });
+
+  test('a card deleted on one device is back with its plan when the other has spent on it', async ({
+    page,
+    tablet,
+    stack,
+  }) => {
+    await openWith(page, card);
+    await signInOn([page, tablet], stack);
+    for (const device of [page, tablet]) {
+      await tap(device, 'Borçlar', 'tab');
+      await tap(device, /^Everyday card/);
+    }
+    await page.context().setOffline(true);
+    await tap(tablet, 'Diğer işlemler');
+    await tap(tablet, 'Kartı sil');
+    await see(tablet, /silinsin mi\?$/);
+    await Promise.all([
+      tablet.waitForResponse((reply) => /"deleted":true/.test(reply.request().postData())),
+      tap(tablet, 'Kartı sil'),
+    ]);
+
+    await tap(page, 'Harcama ekle');
+    await fill(page, { Tutar: '24.000' });
+    await tap(page, 'Kaydet');
+    await see(page, 'Sofa');
+    await tap(page, 'Geri');
+    await page.context().setOffline(false);
+    await see(page, '1 değişikliğin üzerine yazıldı', '₺79.260,00');
+  });
 });
