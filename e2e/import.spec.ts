@@ -126,13 +126,12 @@ test('a locked statement of an unknown card asks for its password and makes the 
       password === '0000' ? 'That password does not open it.' : 'Which card is •••• 4821?'
     );
   }
-  await see(page, 'Not in lira, so not added', '25.00 USD');
   await tap(page, 'Confirm');
   await expect(field(page, 'Limit')).toHaveValue('100,000');
   await tap(page, 'Done');
-  await see(page, 'Akbank · •••• 4821', '4 new');
+  await see(page, 'Akbank · •••• 4821', '4 new', '₺17,345.50', '$25.00');
   await tap(page, 'Confirm');
-  await see(page, '₺17,345.50');
+  await see(page, 'Total owed');
   await tap(page, 'Undo');
   await see(page, 'Everything you owe, in one place');
 });
