@@ -149,3 +149,18 @@ test('a result form whose every number has three decimals is read in one style',
     warnings: [],
   });
 });
+
+test.each([
+  ['külçe gümüş', '2 kg'],
+  ['10 gr külçe altın', '2'],
+])('a receipt for %s, %s is not taken for two grams unflagged', (product, count) => {
+  const { warnings } = readText(
+    'Dekont',
+    'İşlem Tarihi: 21.11.2026',
+    `Açıklama: Müşteriye ${product} satışı`,
+    `Miktar: ${count}`,
+    'Birim Fiyat: 84.000,00 TL',
+    'Tutar: 168.000,00 TL'
+  );
+  expect(warnings).toEqual([{ code: 'doubtful', row: 0 }]);
+});

@@ -9,7 +9,15 @@ import { findLabelled, valuesOf, type Labelled } from '../layout/labels';
 import { unwrap, type Cell, type Line } from '../layout/lines';
 import type { Source } from '../source';
 import { securityInText } from './assets';
-import { isMetal, metalAsset, metalIn, metalsIn, namesUnlistedSize, piecesIn } from './metals';
+import {
+  gramsNamedIn,
+  isMetal,
+  metalAsset,
+  metalIn,
+  metalsIn,
+  namesUnlistedSize,
+  piecesIn,
+} from './metals';
 import { settleNumbers, type PrintedTrade } from './numbers';
 import type { FoundTrade } from './row';
 import { sideFromBankWording, sideIn, tradeTerms, type TradeKey } from './words';
@@ -122,11 +130,13 @@ export function readReceipt({ lines, decimalMark, dateOrder }: Source): FoundTra
   const isUnweighed = unit === 'gram' && !printed.unitPrice && printed.quantity?.unit !== GRAMS;
   if (!row || !settled || isUnweighed) return undefined;
 
+  const mayCountPieces =
+    /\badet\b/.test(text) || (gramsNamedIn(text) ?? row.quantity) !== row.quantity;
   const isMiscounted =
     unit === 'piece'
       ? !Number.isInteger(row.quantity) || lines.some(({ folded }) => namesUnlistedSize(folded))
-      : /\bons\b/.test(text) ||
-        (row.physical && /\badet\b/.test(text) && printed.quantity?.unit !== GRAMS);
+      : /\b(?:ons|kg|kilo)\b/.test(text) ||
+        (row.physical && mayCountPieces && printed.quantity?.unit !== GRAMS);
   const metalIsUnsure =
     isMetal(row.symbol) && (metalsIn(text).length > 1 || piecesIn(text).length > 1 || isMiscounted);
 
