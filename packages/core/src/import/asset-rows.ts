@@ -128,10 +128,11 @@ export const exportedLinesOf = ({ rows }: ExportReading) =>
   rows.map((exported): ReadLine<AssetRow> => {
     const { line, holding, terms } = exported;
     const { instrumentId, bank = '' } = holding;
-    const [quantity, unitPrice, amount, factor, divisor] = [
+    const [quantity, unitPrice, total, factor, divisor] = [
       ...[terms.quantity, terms.unitPrice, terms.total ?? terms.interest],
       ...[terms.factor, terms.divisor],
     ].map((figure) => Number(figure) || undefined);
+    const amount = total ?? (quantity && unitPrice && Number(new Big(quantity).times(unitPrice)));
     const asset = { line, instrumentId, symbol: instrumentOf(instrumentId).symbol, bank };
     const figures = { quantity, unitPrice, amount, factor, divisor, currency: terms.currency };
     return { row: { ...asset, ...figures, side: 'exported', date: terms.date, exported } };

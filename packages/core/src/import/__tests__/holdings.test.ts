@@ -2,7 +2,14 @@ import { describe, expect, test } from 'vitest';
 import { bookAfter, EMPTY_BOOK } from '../../book';
 import { fixedToDecimal } from '../../money';
 import { planTransactions, positionsOf } from '../../portfolio';
-import { assetRowForm, assetRowValues, correctedLines, isAllRecorded, undoOf } from '..';
+import {
+  assetRowForm,
+  assetRowValues,
+  correctedLines,
+  isAllRecorded,
+  undoOf,
+  IMPORT_KINDS,
+} from '..';
 import { bookOf, flags, importTrades, trade } from './importing';
 
 const held = ({ book }) =>
@@ -157,4 +164,10 @@ test('naming the fund of one row names it for every row that prints the same', (
   });
   const rows = named.map(({ row }) => row);
   expect(flags(importTrades(EMPTY_BOOK, rows))).toEqual([undefined, 'unnamed', undefined]);
+});
+
+test('an exported trade shows its amount, also where the sheet leaves it to be worked out', () => {
+  const terms = { side: 'buy', date: '2023-01-09', quantity: '99', unitPrice: '50.48' };
+  const rows = [{ holding: { type: 'stock', instrumentId: 'stock:THYAO' }, terms }];
+  expect(IMPORT_KINDS.ownExport.linesOf({ rows })[0].row.amount).toBe(4997.52);
 });
