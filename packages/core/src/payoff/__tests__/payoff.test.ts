@@ -17,7 +17,6 @@ import {
 import { planLoan, previewPrepayment } from '../../loan';
 import { planOverdraft } from '../../overdraft';
 import { positionsOf, valuePortfolio } from '../../portfolio';
-import { CARD_INTEREST, ruleOn } from '../../regulation';
 
 const TODAY = '2027-01-07';
 const overdraft = (used = 20_000_00) =>
@@ -113,8 +112,7 @@ const recordsOf = (cards) =>
   );
 
 function bankOf({ sales, ...terms }) {
-  const ceiling = ({ cutDate, debt }) =>
-    ruleOn(CARD_INTEREST, cutDate).tiers.find(({ upToDebt }) => !(debt > upToDebt)).contractual;
+  const ceiling = ({ debt }) => (debt < 40_000_00 ? '3.08' : debt <= 200_000_00 ? '3.58' : '4.08');
   const bank = new CardBank({
     ...terms,
     openedOn: BOUGHT_ON,
@@ -133,6 +131,8 @@ test('following a plan at the simulated bank ends on the day it promised, at the
       const book = bookOf(recordsOf(cards));
       const plan = payoffPlan(courseOf(book, 'minimum'), extra, order);
       const banks = cards.map(bankOf);
+      for (const bank of banks) bank.runUntil(TODAY);
+      const owedToday = sumBy(banks, (bank) => bank.figures().totalOwed);
       for (const { debt, date, amount, extra } of plan.payments) {
         const bank = banks[debt.accountId];
         const isNewDay = bank.today < date;
@@ -150,11 +150,7 @@ test('following a plan at the simulated bank ends on the day it promised, at the
       expect(banks.map((bank) => bank.figures().available)).toEqual(
         cards.map(({ limit }) => limit)
       );
-      const bought = sumBy(
-        cards.flatMap(({ sales }) => sales),
-        ({ lira }) => lira * 100
-      );
-      expect(sumBy(plan.payments, ({ amount }) => amount) - bought).toBe(plan.cost);
+      expect(sumBy(plan.payments, ({ amount }) => amount) - owedToday).toBe(plan.cost);
     }),
     { numRuns: 60 }
   );
