@@ -41,5 +41,6 @@ test('old money in hand is asked again, and a bill can be changed for a month, d
   await screen.findByText('−₺2,000.00');
 
   await act(() => changeSettings({ amountsHidden: true }));
-  expect(screen.queryAllByText(/₺[1-9]/)).toEqual([]);
+  await screen.findAllByText('₺••••');
+  expect(screen.queryAllByText(/₺[1-9]/).length).toBe(0);
 });
