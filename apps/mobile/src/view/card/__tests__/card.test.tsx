@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { enter, openApp, pickDay, tap } from '#test/app';
 import { aSpend, aStatement, cardWrites } from '../../../../../../dev/card-records';
 
@@ -86,7 +86,8 @@ test("a card that joins another's limit takes it, whatever was typed before", as
   await enter('Limit', '20,000');
   await enter('Cut day', '15');
   await tap('Shared with another card?');
-  await tap('Everyday card');
+  const other = await screen.findByRole('button', { name: 'Everyday card' });
+  await act(async () => fireEvent.press(other));
   await screen.findByDisplayValue('50,000');
   await tap('Save');
   expect(await screen.findByText('₺42,000 available')).toBeOnTheScreen();
