@@ -132,7 +132,7 @@ test('the converter works both ways and refuses an absurd quantity', async ({ pa
   await tap(page, 'If I sell', 'radio');
   await expect(field(page, 'Amount')).toHaveValue('8,250.00');
   await field(page, 'Amount').clear();
-  await field(page, 'Amount').pressSequentially('33000');
+  await field(page, 'Amount').pressSequentially('33,000');
   await expect(field(page, 'Quantity')).toHaveValue('10');
 
   await fill(page, { Quantity: '99999999999' });

@@ -1,8 +1,6 @@
 // A split or a rights issue changes a share's price and not its worth, so a level follows it.
-import { groupBy } from 'es-toolkit';
-import type { CorporateAction } from '../api';
 import { addDays, istanbulDay } from '../calendar';
-import { DATE_DOUBT_DAYS, dilutedPrice } from '../market';
+import { DATE_DOUBT_DAYS, dilutedPrice, splitsIn, type Split } from '../market';
 import { Big, toDecimal } from '../money';
 import { tradingDayOf, type AlertMarket } from './market';
 import type { AlertTerms } from './records';
@@ -11,22 +9,17 @@ const LOWEST_PRICE = 0.01;
 
 /** Oldest first, each with the first and the last day on which the price can have stepped. */
 const increasesOf = (id: string, { stocks }: AlertMarket) =>
-  (stocks.find(({ instrumentId }) => instrumentId === id)?.actions ?? [])
-    .filter((action) => action.kind !== 'dividend')
-    .map((action) => {
-      const doubt = action.isExDate ? 0 : DATE_DOUBT_DAYS;
-      return { ...action, first: addDays(action.date, -doubt), last: addDays(action.date, doubt) };
-    });
+  splitsIn(stocks.find(({ instrumentId }) => instrumentId === id)?.actions ?? []).map((split) => {
+    const doubt = split.isExDate ? 0 : DATE_DOUBT_DAYS;
+    return { ...split, first: addDays(split.date, -doubt), last: addDays(split.date, doubt) };
+  });
 
-function restated<Alert extends AlertTerms>(alert: Alert, increases: CorporateAction[]): Alert {
+function restated<Alert extends AlertTerms>(alert: Alert, increases: Split[]): Alert {
   const { level, sharesOf, rang } = alert;
   const since = sharesOf && !rang ? increases.filter(({ date }) => date > sharesOf) : [];
   const latest = since.at(-1);
   if (!latest) return alert;
-  const price = Object.values(groupBy(since, ({ date }) => date)).reduce(
-    dilutedPrice,
-    Number(level)
-  );
+  const price = since.reduce((before, { terms }) => dilutedPrice(before, terms), Number(level));
   const rounded = new Big(Math.max(price, LOWEST_PRICE)).round(2, Big.roundHalfUp);
   return { ...alert, level: toDecimal(rounded), sharesOf: latest.date };
 }

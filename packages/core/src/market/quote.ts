@@ -16,6 +16,9 @@ export function changeOf({ last, prevClose }: Quote) {
   return { amount: toDecimal(amount), percent: toDecimal(amount.times(100).div(prevClose)) };
 }
 
+/** A closed bank's widened price has no like to be compared with, so its change is unknown. */
+export const isWidenedQuote = (quote: Quote) => Boolean(quote.outOfHours) && trendOf(quote) === 0;
+
 /** The quote that holdings and charts go by: out of hours, not the bank's or dealer's widened one. */
 export function inHoursQuote(quote: Quote): Quote {
   if (!quote.valuation) return quote;

@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import type { Instrument } from '../api';
 import { foldText } from '../text';
-import { bankOf, instrumentOf, metalOf } from './instrument';
+import { bankOf, instrumentOf, isSecurity, metalOf } from './instrument';
 
 type Named = Instrument & { englishName?: string };
 
@@ -16,25 +16,28 @@ function termsOf(entry: Named) {
 }
 
 /**
- * Folds a catalogue once and returns its search. The exact code comes first, then codes that start
- * with the query, then names whose words do, then any other match. Ties keep the catalogue's order.
+ * Folds a catalogue once and returns its search. First come the exact code, and a currency or metal
+ * named in whole words; then codes that start with the query, names whose words do, and any other
+ * match. Ties keep the catalogue's order.
  */
 export function instrumentSearch<Entry extends Named>(catalogue: readonly Entry[]) {
   const index = catalogue.map((entry) => ({
     entry,
+    isEveryday: !isSecurity(entry.id) && !bankOf(entry.id),
     ...termsOf(entry),
   }));
   return (query: string) => {
     const typed = foldText(query).trim();
     const words = typed.split(/\s+/);
-    const rankOf = (code: string, text: string) => {
+    const rankOf = ({ code, text, isEveryday }: (typeof index)[number]) => {
+      if (isEveryday && words.every((word) => `${text} `.includes(` ${word} `))) return 0;
       if (code.startsWith(typed)) return code === typed ? 0 : 1;
       return words.every((word) => text.includes(` ${word}`)) ? 2 : 3;
     };
     const matches = index
       .filter(({ text }) => words.every((word) => text.includes(word)))
       .filter(({ bank }) => !bank || words.some((word) => bank.includes(` ${word}`)))
-      .map(({ entry, code, text }, place) => ({ entry, rank: rankOf(code, text), place }));
+      .map((match, place) => ({ entry: match.entry, rank: rankOf(match), place }));
     return sortBy(matches, ['rank', 'place']).map(({ entry }) => entry);
   };
 }

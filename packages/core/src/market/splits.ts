@@ -1,5 +1,5 @@
 // Restates prices in today's shares, so that a split is no step in them.
-import { minBy, sumBy } from 'es-toolkit';
+import { groupBy, minBy, sumBy } from 'es-toolkit';
 import type { CorporateAction, PricePoint } from '../api';
 import { addDays, daysBetween, istanbulDay, type Day } from '../calendar';
 
@@ -9,7 +9,7 @@ export const DATE_DOUBT_DAYS = 15;
 /** New shares are most often sold at their nominal price. */
 const RIGHTS_PRICE = 1;
 
-type Undated<Action> = Action extends unknown ? Omit<Action, 'date'> : never;
+type Undated<Action> = Action extends unknown ? Omit<Action, 'date' | 'isExDate'> : never;
 export type ActionTerms = Undated<CorporateAction>;
 
 /** What a share is worth once these increases, all of one day, have been made. */
@@ -21,13 +21,25 @@ export function dilutedPrice(price: number, increases: readonly ActionTerms[]) {
   return (price + bought * RIGHTS_PRICE) / (1 + bought + given);
 }
 
+/** One day's splits, bonus issues and rights issues. */
 export interface Split {
   date: Day;
-  /** How many shares one became. */
-  ratio: number;
+  terms: readonly ActionTerms[];
   /** The price is known to have changed on that day. */
   isExDate?: boolean;
 }
+
+export function splitsIn(actions: readonly CorporateAction[]): Split[] {
+  const increases = actions.filter((action) => action.kind !== 'dividend');
+  return Object.entries(groupBy(increases, ({ date }) => date)).map(([date, terms]) => ({
+    date,
+    terms,
+    isExDate: terms.every(({ isExDate }) => isExDate),
+  }));
+}
+
+/** How many times smaller a split makes this price. */
+const stepFrom = (price: number, { terms }: Split) => price / dilutedPrice(price, terms);
 
 /** The market's splits, and those of the user's own that the market does not list. */
 export const joinSplits = (listed: readonly Split[], own: readonly Split[]) => [
@@ -38,25 +50,29 @@ export const joinSplits = (listed: readonly Split[], own: readonly Split[]) => [
 ];
 
 /** How many points lie before the split. None, if the prices show no step of about its size. */
-function pointsBefore(points: readonly PricePoint[], { date, ratio, isExDate }: Split) {
+function pointsBefore(points: readonly PricePoint[], split: Split) {
+  const { date, isExDate } = split;
   const days = points.map(({ at }) => istanbulDay(at));
   if (isExDate) return days.findIndex((day) => day >= date);
   const [from, until] = [addDays(date, -DATE_DOUBT_DAYS), addDays(date, DATE_DOUBT_DAYS)];
   const steps = points.flatMap(({ price }, index) => {
     const previous = points[index - 1];
     if (!previous || (days[index] as Day) < from || (days[index - 1] as Day) >= until) return [];
-    return { index, misfit: Math.abs(Math.log(previous.price / price / ratio)) };
+    const expected = Math.log(stepFrom(previous.price, split));
+    const misfit = Math.abs(Math.log(previous.price / price) - expected);
+    return misfit < Math.abs(expected) / 2 ? { index, misfit } : [];
   });
-  const step = minBy(steps, ({ misfit }) => misfit);
-  return step && step.misfit < Math.abs(Math.log(ratio)) / 2 ? step.index : 0;
+  return minBy(steps, ({ misfit }) => misfit)?.index ?? 0;
 }
 
 /** Gives the same list when no split falls inside it. */
 export const withoutSplitSteps = (asTraded: readonly PricePoint[], splits: readonly Split[]) =>
   splits.reduce((points, split) => {
     const count = pointsBefore(points, split);
-    if (count <= 0) return points;
+    const eve = points[count - 1];
+    if (!eve) return points;
+    const step = stepFrom(eve.price, split);
     return points.map((point, index) =>
-      index < count ? { ...point, price: point.price / split.ratio } : point
+      index < count ? { ...point, price: point.price / step } : point
     );
   }, asTraded);

@@ -3,7 +3,7 @@ import type { ActionTerms } from '@kesedar/core/market';
 import type { SourceRequest } from '../../outbound';
 
 /** An action as its source gives it. One that is decided but not yet scheduled has no date. */
-export type Announcement = ActionTerms & { date?: Day };
+export type Announcement = ActionTerms & { date?: Day; isExDate?: boolean };
 
 export interface ActionSource {
   name: string;

@@ -1,6 +1,14 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { closeOn, coversDay, joinSplits, mergeCloses, topUpFor, withoutSplitSteps } from '..';
+import {
+  closeOn,
+  coversDay,
+  joinSplits,
+  mergeCloses,
+  splitsIn,
+  topUpFor,
+  withoutSplitSteps,
+} from '..';
 import { addDays, daysBetween } from '../../calendar';
 
 const day = (index) => addDays('2026-11-02', index);
@@ -70,6 +78,7 @@ describe('kept closes', () => {
 });
 
 describe("a chart in today's shares", () => {
+  const into = (factor, divisor = 1) => [{ kind: 'split', factor, divisor }];
   const restated = (prices, ...splits) =>
     withoutSplitSteps(
       prices.map((price, index) => ({ at: `${day(index)}T15:00:00Z`, price })),
@@ -82,14 +91,23 @@ describe("a chart in today's shares", () => {
     ['only announced', [100, 110], { date: day(5), isExDate: true }, [100, 110]],
     ['before the chart begins', [11, 10], { date: day(-1) }, [11, 10]],
   ])('a tenfold split %s', (_, prices, split, expected) => {
-    expect(restated(prices, { ratio: 10, ...split })).toEqual(expected);
+    expect(restated(prices, { terms: into(10), ...split })).toEqual(expected);
+  });
+
+  test('a rights issue and a bonus issue of one day are one step, and a dividend is none', () => {
+    const actions = [
+      { kind: 'dividend', date: day(1), gross: 2 },
+      { kind: 'rights', date: day(4), ratio: 1 },
+      { kind: 'split', date: day(4), factor: 2, divisor: 1 },
+    ];
+    expect(restated([10, 5, 2, 3], ...splitsIn(actions))).toEqual([4, 2, 2, 3]);
   });
 
   test('splits multiply, and one that the user also recorded counts once', () => {
-    const listed = [{ date: day(1), ratio: 2, isExDate: true }];
+    const listed = [{ date: day(1), terms: into(2), isExDate: true }];
     const own = [
-      { date: day(3), ratio: 2 },
-      { date: day(17), ratio: 0.25 },
+      { date: day(3), terms: into(2) },
+      { date: day(17), terms: into(1, 4) },
     ];
     expect(restated([80, 40, 20, 80], ...joinSplits(listed, own))).toEqual([160, 160, 80, 80]);
   });

@@ -162,6 +162,7 @@ describe('search', () => {
     stock('TI2', 'İŞ PORTFÖY HİSSE'),
     stock('ISCTR', 'TÜRKİYE İŞ BANKASI'),
     stock('IS', 'ÖRNEK'),
+    stock('ALTIN.S1', 'Darphane Altın Sertifikası'),
   ]);
   const ids = (query) => search(query).map(({ id }) => id);
 
@@ -169,6 +170,10 @@ describe('search', () => {
     expect(ids(' CEYREK ')).toEqual(['quarter-gold', 'quarter-gold-old']);
     expect(ids('coin quarter')).toEqual(ids('çeyrek'));
     expect(ids('(.*')).toEqual([]);
+  });
+
+  test('gold itself comes before a code that starts with its name', () => {
+    expect([ids('altın')[0], ids('altın.s')[0]]).toEqual(['gram-gold', 'stock:ALTIN.S1']);
   });
 
   test('ranks the code, then the start of a word, then the middle', () => {

@@ -1,24 +1,28 @@
 import type { HistoryRange } from '@kesedar/core/api';
 import type { Day } from '@kesedar/core/calendar';
-import { isStock, joinSplits, withLivePoint, withoutSplitSteps } from '@kesedar/core/market';
+import {
+  isStock,
+  joinSplits,
+  splitsIn,
+  withLivePoint,
+  withoutSplitSteps,
+  type Split,
+} from '@kesedar/core/market';
 import type { Decimal } from '@kesedar/core/money';
 import { useQuery } from '@tanstack/react-query';
 import { historyQuery, stockActionsQuery } from '../api/past';
 import { useQuote } from './useQuotes';
 
-interface Ratio {
-  factor?: Decimal | number;
-  divisor?: Decimal | number;
-}
-
-export interface Trade extends Ratio {
+export interface Trade {
   date: Day;
   side: string;
+  factor?: Decimal;
+  divisor?: Decimal;
 }
 
-const withRatio = <Split extends Ratio>(split: Split) => ({
-  ...split,
-  ratio: Number(split.factor ?? 1) / Number(split.divisor ?? 1),
+const asSplit = ({ date, factor = '1', divisor = '1' }: Trade): Split => ({
+  date,
+  terms: [{ kind: 'split', factor: Number(factor), divisor: Number(divisor) }],
 });
 
 /** A range's prices up to the live one, in today's shares. */
@@ -28,8 +32,8 @@ export function useChartPoints(id: string, range: HistoryRange, trades: readonly
   const actions = listed.data?.[0]?.actions ?? [];
   const asTraded = withLivePoint(history.data ?? [], useQuote(id));
   const splits = joinSplits(
-    actions.filter((action) => action.kind === 'split').map(withRatio),
-    trades.filter(({ side }) => side === 'split').map(withRatio)
+    splitsIn(actions),
+    trades.filter(({ side }) => side === 'split').map(asSplit)
   );
   const points = withoutSplitSteps(asTraded, splits);
   return {

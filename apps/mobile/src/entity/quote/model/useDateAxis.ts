@@ -13,10 +13,11 @@ export function useDateAxis(times: readonly string[]) {
   return (index: number) => {
     const time = times[index] ?? last;
     const day = istanbulDay(time);
+    const isLast = index === times.length - 1;
     if (days <= 1.25 && time !== day)
-      return index === 0 ? format.moment(time, today) : format.time(time);
+      return index === 0 || isLast ? format.moment(time, today) : format.time(time);
     if (day === today) return t('chart.today');
-    if (days < 150) return format.shortDay(day);
+    if (days < 150 || isLast) return format.shortDay(day);
     return index === 0 || days > 400 ? format.month(day) : format.shortMonth(day);
   };
 }

@@ -98,7 +98,21 @@ test("a stock's chart has no step at a split, and names its dates, high and low"
   const chart = await screen.findByLabelText(/^Price chart from ₺140\.00 to ₺300\.00/);
   fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 342 } } });
   expect(chart).toHaveTextContent('8 DecToday6 Jan₺310.00₺140.00');
-  expect(screen.getByText('Prices before a split are in today’s shares.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Prices before a split or rights issue are in today’s shares.')
+  ).toBeOnTheScreen();
+});
+
+test('a chart that ends before today names its last day', async () => {
+  const history = ['2026-01-06', '2027-01-06'].map((day, nth) => ({
+    instrumentId: 'usd',
+    at: `${day}T15:00:00Z`,
+    price: 40 + nth,
+  }));
+  await openApp({ url: '/instrument/usd', replies: { ...replies, '/history': history } });
+  const chart = await screen.findByLabelText(/^Price chart/);
+  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 342 } } });
+  expect(chart).toHaveTextContent(/^Jan 20266 Jan/);
 });
 
 test("Stocks lists favourites and the day's movers, with one request for their small charts", async () => {
@@ -127,7 +141,8 @@ test("Stocks lists favourites and the day's movers, with one request for their s
 });
 
 test("search finds a bank's gold, and a bank out of hours says so", async () => {
-  const night = { ...quote('bank:garanti-bbva:gold', 3000, 3600), outOfHours: true };
+  const valuation = { bid: 3270, ask: 3340, at: AT, asOf: AT };
+  const night = { ...quote('bank:garanti-bbva:gold', 3000, 3600), outOfHours: true, valuation };
   const quotes = (request) => [night, ...replies['/quotes'](request)];
   await openApp({ url: '/markets', replies: { ...replies, '/quotes': quotes } });
   expect(await screen.findByRole('button', { name: /Garanti/ })).toHaveTextContent(/Out of hours/);
@@ -138,6 +153,10 @@ test("search finds a bank's gold, and a bank out of hours says so", async () => 
   await screen.findByText('Gram gold');
   expect(screen.queryByText('Garanti BBVA')).toBeNull();
   await enter('Search by name or code', 'garanti altın');
+  expect(await screen.findByRole('button', { name: /Garanti/ })).toHaveTextContent(
+    /₺3,600\.00.*Out of hours$/
+  );
   await tap(/Garanti BBVA/);
-  expect(await screen.findByText(/^Spreads are wider/)).toBeOnTheScreen();
+  expect(await screen.findByText(/buy ₺3,270\.00, sell ₺3,340\.00/)).toBeOnTheScreen();
+  expect(screen.queryByText(/0\.00%/)).toBeNull();
 });

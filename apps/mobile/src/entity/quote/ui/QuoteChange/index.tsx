@@ -1,6 +1,6 @@
 import type { Quote } from '@kesedar/core/api';
 import { istanbulDay } from '@kesedar/core/calendar';
-import { changeOf, trendOf } from '@kesedar/core/market';
+import { changeOf, isWidenedQuote, trendOf } from '@kesedar/core/market';
 import { Big } from '@kesedar/core/money';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
@@ -10,13 +10,14 @@ import { Span } from '~/shared/ui';
 import { useIsStale } from '../../model/useQuotes';
 import { arrowOf } from '../../model/appearance';
 
-/** Goes inside a Text: "↑ 0.74%", with the day of an earlier close, or else a stale price's time. */
+/** Goes inside a Text: "↑ 0.74%", with the day of an earlier close, or else why there is no change. */
 export function QuoteChange({ quote }: { quote: Quote }) {
   const { t } = useTranslation('markets');
   const format = useFormat();
   const today = useToday();
   if (useIsStale(quote.at))
     return <Span tone="muted">{t('priceFrom', { time: format.moment(quote.at, today) })}</Span>;
+  if (isWidenedQuote(quote)) return <Span tone="gold">{t('banks.outOfHours')}</Span>;
 
   const percent = format.percent(new Big(changeOf(quote).percent).abs(), { decimals: 2 });
   const day = istanbulDay(quote.asOf ?? quote.at);

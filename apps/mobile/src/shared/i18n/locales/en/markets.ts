@@ -58,8 +58,9 @@ export const markets = {
     },
     outOfHours: 'Out of hours',
     allOutOfHours: 'Out of hours: spreads are wider until banks open.',
-    outOfHoursHint:
-      'Spreads are wider outside dealing hours. Your holdings follow the market at the last in-hours spread.',
+    outOfHoursHint: 'Spreads can be wider outside dealing hours.',
+    inHoursPrices:
+      'Holdings, the chart and alerts follow the market at the last in-hours spread: buy {{bid}}, sell {{ask}}.',
     best: 'Best',
     bestSpread: 'Best spread {{percent}}',
     none: 'No bank prices right now. They are checked again every minute.',
@@ -68,7 +69,7 @@ export const markets = {
   chart: {
     range: 'Chart range',
     today: 'Today',
-    restated: 'Prices before a split are in today’s shares.',
+    restated: 'Prices before a split or rights issue are in today’s shares.',
     summary: 'Price chart from {{first}} to {{last}}. Low {{low}}, high {{high}}.',
     from: 'Chart from {{time}}',
     failed: 'The chart could not be loaded.',

@@ -61,8 +61,9 @@ export const markets: typeof english = {
     },
     outOfHours: 'Mesai dışı',
     allOutOfHours: 'Mesai dışı: bankalar açılana kadar makas geniştir.',
-    outOfHoursHint:
-      'İşlem saatleri dışında makas açılır. Varlıklarınız mesai içindeki son makasla piyasayı izler.',
+    outOfHoursHint: 'İşlem saatleri dışında makas açılabilir.',
+    inHoursPrices:
+      'Varlıklarınız, grafik ve alarmlar mesai içindeki son makasla piyasayı izler: alış {{bid}}, satış {{ask}}.',
     best: 'En iyi',
     bestSpread: 'En dar makas {{percent}}',
     none: 'Şu an banka fiyatı yok. Dakikada bir yeniden kontrol edilir.',

@@ -16,7 +16,7 @@ export function QuoteFacts({ quote }: { quote: Quote }) {
   const format = useFormat();
   const today = useToday();
   const tone = useIsStale(quote.at) ? 'muted' : 'ink';
-  const id = quote.instrumentId;
+  const { instrumentId: id, valuation } = quote;
   const price = (value: number | string) => format.price(value, priceCurrencyOf(id), digitsOf(id));
 
   return (
@@ -25,7 +25,11 @@ export function QuoteFacts({ quote }: { quote: Quote }) {
         <Notice
           icon="moon-outline"
           title={t('banks.outOfHours')}
-          message={t('banks.outOfHoursHint')}
+          message={
+            valuation
+              ? t('banks.inHoursPrices', { bid: price(valuation.bid), ask: price(valuation.ask) })
+              : t('banks.outOfHoursHint')
+          }
           className="mb-3"
         />
       )}

@@ -1,5 +1,5 @@
 import type { Quote } from '@kesedar/core/api';
-import { changeOf, isSecurity } from '@kesedar/core/market';
+import { changeOf, isSecurity, isWidenedQuote } from '@kesedar/core/market';
 import { Big } from '@kesedar/core/money';
 import { priceCurrencyOf } from '@kesedar/core/portfolio';
 import { useTranslation } from 'react-i18next';
@@ -25,11 +25,13 @@ export function QuoteSummary({ subtitle, quote }: { subtitle?: string; quote: Qu
       <Text tone="muted">{dotted(subtitle, !isSecurity(id) && t('instrument.askPrice'))}</Text>
       <BigAmount value={price(quote.last)} tone={stale ? 'muted' : 'ink'} />
       <View className="mt-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        <Badge
-          size="body"
-          tone={stale ? 'muted' : toneOfChange(amount)}
-          label={`${arrowOf(quote)} ${change}`.trim()}
-        />
+        {!isWidenedQuote(quote) && (
+          <Badge
+            size="body"
+            tone={stale ? 'muted' : toneOfChange(amount)}
+            label={`${arrowOf(quote)} ${change}`.trim()}
+          />
+        )}
         <Text figure tone="muted" className="shrink">
           {age?.text}
         </Text>

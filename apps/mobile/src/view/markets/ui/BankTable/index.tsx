@@ -27,6 +27,14 @@ function Banks({ metal, order, limit, ...head }: BanksProps) {
   const allShut = rows.length > 0 && rows.every(({ quote }) => quote.outOfHours);
   return (
     <>
+      {allShut && (
+        <View className="mt-2 flex-row items-center gap-1.5">
+          <Icon name="moon-outline" size={14} tone="gold" />
+          <Text size="caption" tone="gold" className="shrink">
+            {t('banks.allOutOfHours')}
+          </Text>
+        </View>
+      )}
       <View className={clsx('mt-1 items-center', BANK_LAYOUT.row)}>
         <TableTitle {...head} className={BANK_LAYOUT.name} />
         <View className={BANK_LAYOUT.figures}>
@@ -35,14 +43,6 @@ function Banks({ metal, order, limit, ...head }: BanksProps) {
           ))}
         </View>
       </View>
-      {allShut && (
-        <View className="mb-1 flex-row items-center gap-1.5">
-          <Icon name="moon-outline" size={14} tone="gold" />
-          <Text size="caption" tone="gold" className="shrink">
-            {t('banks.allOutOfHours')}
-          </Text>
-        </View>
-      )}
       {rows.map((row) => (
         <BankRow key={row.quote.instrumentId} {...row} namesHours={!allShut} />
       ))}
