@@ -19,6 +19,7 @@ export const LIGHT = {
   track: '#FACD67',
   thumb: '#FFFFFF',
   leaf: '#729C17',
+  moss: '#55790F',
   amber: '#F6AC01',
   azure: '#0075C2',
   'azure-mid': '#3391CE',

@@ -103,7 +103,7 @@ export const HOLDING_DISPLAYS: Record<HoldingKind, HoldingDisplay> = {
   stock: { colour: 'azure', screen: 'market' },
   'us-stock': { colour: 'navy-line', screen: 'market' },
   fund: { colour: 'action', screen: 'market', showsName: true },
-  deposit: { colour: 'gain', screen: 'deposit', icon: 'hourglass-outline', asksPlace: true },
+  deposit: { colour: 'moss', screen: 'deposit', icon: 'hourglass-outline', asksPlace: true },
   cash: { colour: 'azure-soft', screen: 'market', asksPlace: true },
   lira: {
     colour: 'azure-soft',
