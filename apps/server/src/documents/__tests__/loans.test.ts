@@ -1,5 +1,6 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { readText } from './support';
+import { readCsv, readText } from './support';
 
 const HEAD = ['Tüketici Kredisi Ödeme Planı', 'Ürün: Taşıt Kredisi', 'Kredi Tutarı: 1.000,00 TL'];
 const ROWS = [
@@ -47,4 +48,39 @@ test('a plan with no headings that adds up in no known order is not recognised',
   expect(
     readText(...HEAD, ...printed('interest balance kkdf amount bsmv principal'))
   ).toBeUndefined();
+});
+
+const FIGURES = [
+  ['principal', 1000, 'Kredi Tutarı', '1.000,00 TL'],
+  ['termMonths', 2, 'Vade', '2 Ay'],
+  ['monthlyRate', 10, 'Aylık Faiz Oranı', '%10,00'],
+  ['startDate', '2026-10-15', 'Kullandırım Tarihi', '15.10.2026'],
+];
+
+const sheetWith = (head) =>
+  readCsv(
+    [
+      'Kredi Ödeme Planı',
+      ...head,
+      'No;Tarih;Taksit Tutarı;Anapara;Faiz;KKDF;BSMV;Kalan Anapara',
+      ...printed('amount principal interest kkdf bsmv balance').map((row) =>
+        row.replaceAll(' ', ';')
+      ),
+    ].join('\n')
+  );
+
+test('any of a sheet’s head figures are read in any order, before or after their labels', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.shuffledSubarray(FIGURES), fc.boolean(), async (figures, isReversed) => {
+      const { fields, warnings } = await sheetWith(
+        figures.map(([, , ...cells]) => (isReversed ? cells.toReversed() : cells).join(';'))
+      );
+      expect([fields, warnings]).toEqual([Object.fromEntries(figures), []]);
+    }),
+    { seed: 18 }
+  );
+});
+
+test.each(FIGURES)('a label of %s whose value is not found is flagged', async (field, _, label) => {
+  expect((await sheetWith([`${label};`])).warnings).toEqual([{ code: 'missing', field }]);
 });

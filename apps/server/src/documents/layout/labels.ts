@@ -136,19 +136,25 @@ const mirrored = (line: Line): Line => ({
 });
 
 /** Whether labels stand before their values or after them is decided once for the document. */
-function withLabelsFirst<Key>(lines: readonly Line[], termsIn: Vocabulary<Key>) {
+export function withLabelsFirst<Key>(
+  lines: readonly Line[],
+  termsIn: Vocabulary<Key>,
+  leastPairs = 2
+) {
   const isPair = (label?: Cell, value?: Cell) =>
     label &&
     value &&
     !/\d/.test(label.text) &&
-    opensWithValue(value) &&
+    (opensWithValue(value) || RATE.test(value.folded)) &&
     termsIn(label.folded)[0]?.start === 0;
   const short = lines.filter(
     (line) => line.cells.length <= MOST_PAIRED_CELLS && !isTransaction(line)
   );
   const after = short.filter(({ cells }) => isPair(cells.at(-1), cells.at(-2)));
   const before = () => short.filter(({ cells }) => isPair(cells[0], cells[1]));
-  return after.length > 1 && after.length > 2 * before().length ? lines.map(mirrored) : lines;
+  return after.length >= leastPairs && after.length > 2 * before().length
+    ? lines.map(mirrored)
+    : lines;
 }
 
 export function findLabelled<Key>(printed: readonly Line[], termsIn: Vocabulary<Key>) {

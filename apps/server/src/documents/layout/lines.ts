@@ -47,7 +47,7 @@ const tidy = (text: string) =>
         .replace(/[\u2010-\u2015\u2212]/g, '-')
         .replace(/[‘’`]/g, "'")
         .replace(/×/g, 'x')
-        .replace(/\(cid:\d+\)|[^\t\n -~¡-ɏ₺€•]/g, '')
+        .replace(/\(cid:\d+\)|[^\t\n -~¡-ɏ₺€•‰]/g, '')
         .replace(/\s+/g, ' ')
         .trim();
 

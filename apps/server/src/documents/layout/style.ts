@@ -1,11 +1,19 @@
 // How a document writes its dates and numbers, decided once for all of it.
-import type { Answers, DateOrder, DecimalMark, Question } from '@kesedar/core/document';
+import {
+  DECIMAL_MARKS,
+  type Answers,
+  type DateOrder,
+  type DecimalMark,
+  type Question,
+} from '@kesedar/core/document';
 import { isFromSheet, type Line } from './lines';
 import { matchesOf } from './phrases';
 
 export interface Style {
   dateOrder: DateOrder;
   decimalMark: DecimalMark;
+  /** Marks that may group thousands in one figure and open the decimals of another. */
+  looseMarks: readonly DecimalMark[];
 }
 
 const DATE_IN_FIGURES = /(?<![\d.,/-])(\d\d?)([-./])(\d\d?)\2\d\d/g;
@@ -40,15 +48,28 @@ function dateOrderIn(text: string, mayBeAmerican: boolean) {
   };
 }
 
+/**
+ * People type `1.000` beside `0.645`, unless they group thousands with the other mark. A comma is
+ * the usual decimal mark in Türkiye, so it takes a round thousand to cast doubt on it.
+ */
+function looseMarksIn(numbers: string, commas: number, points: number): readonly DecimalMark[] {
+  if (commas > 0 && points > 0) return DECIMAL_MARKS;
+  if (points > 0) return /\d,\d{3}/.test(numbers) ? [] : ['.'];
+  return commas > 0 && /\d,000(?!\d)/.test(numbers) && !/\d\.\d{3}/.test(numbers) ? [','] : [];
+}
+
 export function decimalMarkIn(text: string, habit?: DecimalMark) {
   const numbers = text.replace(ANY_DATE, '');
   const [commas = 0, points = 0] = [COMMA_FOR_DECIMALS, POINT_FOR_DECIMALS].map(
     (proof) => numbers.match(proof)?.length
   );
   const shown: DecimalMark = points > commas ? '.' : ',';
-  return commas === points
-    ? { assumed: habit ?? shown, example: habit ? undefined : EITHER_MARK.exec(numbers)?.[0] }
-    : { assumed: shown };
+  const isTied = commas === points;
+  return {
+    assumed: isTied ? (habit ?? shown) : shown,
+    example: isTied && !habit ? EITHER_MARK.exec(numbers)?.[0] : undefined,
+    looseMarks: looseMarksIn(numbers, commas, points),
+  };
 }
 
 /** The likeliest style, and what neither the document, its issuer nor the user has settled. */
@@ -69,6 +90,7 @@ export function styleOf(lines: readonly Line[], answers: Answers, habit?: Decima
   const style: Style = {
     dateOrder: answers.dateOrder ?? dates.assumed,
     decimalMark: answers.decimalMark ?? numbers.assumed,
+    looseMarks: numbers.looseMarks,
   };
   return { style, open };
 }

@@ -1,11 +1,16 @@
 // A loan's payment plan.
-import { checked, type LoanReading, type ReadingFields } from '@kesedar/core/document';
+import {
+  checked,
+  type LoanReading,
+  type ReadingFields,
+  type ReadingWarning,
+} from '@kesedar/core/document';
 import { minBy } from 'es-toolkit';
 import { faultScore } from '../checks';
 import { leadingDate, toDay } from '../layout/dates';
 import { leadingFigure } from '../layout/figures';
 import { findTables, hasColumn, type Table } from '../layout/headers';
-import { findLabelled, valuesOf } from '../layout/labels';
+import { findLabelled, valuesOf, withLabelsFirst } from '../layout/labels';
 import { joinCells, type Line } from '../layout/lines';
 import { OPENING_LINES, type Source } from '../source';
 import { liraOf, readSchedule } from './rows';
@@ -14,9 +19,19 @@ import { headTerms, kindTerms, PLAN_TABLE, PLAN_TITLE, type LoanRole } from './w
 const MONTHLY_RATE =
   /(?<!(?:yillik|gecikme|temerrut) (?:akdi |))(?:(?:faiz|kar payi?) orani|aylik faiz)(?! ?\(?yillik)[^\d]{0,14}(\d\d?(?:[.,]\d+|))/;
 
-function headOf(lines: readonly Line[], { dateOrder }: Source): ReadingFields {
+const cellsOf = (lines: readonly Line[]) => lines.flatMap(({ cells }) => cells);
+
+function headOf(printed: readonly Line[], { dateOrder }: Source): ReadingFields {
+  // A plan's head may hold a single figure.
+  const lines = withLabelsFirst(printed, headTerms, 1);
   const labels = findLabelled(lines, headTerms);
-  const rate = MONTHLY_RATE.exec(joinCells(lines).folded)?.[1];
+  const text = joinCells(cellsOf(lines)).folded;
+  const [under] = valuesOf(
+    labels,
+    'monthlyRate',
+    ({ folded }) => /^\d[.,]\d{1,4}$/.exec(folded)?.[0]
+  );
+  const rate = MONTHLY_RATE.exec(text)?.[1] ?? under;
   return {
     principal: valuesOf(labels, 'principal', ({ folded }) => liraOf(leadingFigure(folded)))[0],
     monthlyRate: rate === undefined ? undefined : Number(rate.replace(',', '.')),
@@ -31,6 +46,16 @@ function headOf(lines: readonly Line[], { dateOrder }: Source): ReadingFields {
   };
 }
 
+/** Each figure whose label stands in the head and whose value was not found. */
+const unreadIn = (head: readonly Line[], fields: ReadingFields) =>
+  cellsOf(head).flatMap(({ folded }): ReadingWarning[] => {
+    const [term] = headTerms(folded);
+    const isLabel = term?.start === 0 && !/[a-z]{4}/.test(folded.slice(term.end));
+    return isLabel && term.key !== 'other' && fields[term.key] === undefined
+      ? [{ code: 'missing', field: term.key }]
+      : [];
+  });
+
 const splitsInstalments = (table: Table<LoanRole>) =>
   (['principal', 'interest', 'balance'] as const).filter((role) => hasColumn(table, role)).length >
   1;
@@ -42,24 +67,20 @@ function readPlan(tables: Table<LoanRole>[], source: Source): LoanReading | unde
 
   const head = source.lines.filter(({ number }) => number < firstLine);
   const headings = tables[0]?.columns[0]?.y ?? Infinity;
-  const fields = headOf(
-    head.filter(({ y, size }) => y < headings - size / 2),
-    source
-  );
+  const labelled = head.filter(({ y, size }) => y < headings - size / 2);
+  const fields = headOf(labelled, source);
+  fields.principal ??= payout?.balance;
+  fields.startDate ??= payout?.dueDate;
   // "Tüketici kredisi" titles the plans of all three kinds.
   const kinds = kindTerms(joinCells(head).folded).map(({ key }) => key);
   return checked({
     docType: 'loanPlan',
     otherLast4: [],
     loanKind: kinds.find((kind) => kind !== 'personal') ?? kinds[0],
-    fields: {
-      ...fields,
-      principal: fields.principal ?? payout?.balance,
-      startDate: fields.startDate ?? payout?.dueDate,
-    },
+    fields,
     rows,
     leftOut: leftOut.filter(({ line = 0, reason }) => line > firstLine || reason === 'unreadable'),
-    warnings,
+    warnings: [...warnings, ...unreadIn(labelled, fields)],
   });
 }
 

@@ -43,9 +43,15 @@ export const headTerms = vocabulary({
     '(kullandırılan )?(kredi|finansman|kullandırım) (tutarı|miktarı)',
     'kullandırılan tutar',
   ],
+  monthlyRate: ['(aylık )?(akdi )?(faiz|kar payı) oranı', 'aylık faiz'],
   termMonths: ['(kredi )?vade(si)?( süresi)?', 'taksit (sayısı|adedi)'],
   startDate: ['(kredi )?(kullan(dır)?ım|kullandırma|açılış|başlangıç) tarihi', 'kredi tarihi'],
-  other: ['(kalan|ödenen) (vade|taksit (sayısı|adedi)|kredi tutarı)', 'vade (tarihi|sonu)'],
+  other: [
+    '(kalan|ödenen) (vade|taksit (sayısı|adedi)|kredi tutarı)',
+    'vade (tarihi|sonu)',
+    '(yıllık|gecikme|temerrüt) (akdi )?(faiz|kar payı) oranı',
+    'faiz oranı yıllık',
+  ],
 });
 
 export const kindTerms = vocabulary({

@@ -11,6 +11,7 @@ import { foldText } from '@kesedar/core/text';
 import { range } from 'es-toolkit';
 import { isBlank, type Grid } from '../extract/grid';
 import { LOOKS } from '../trade/columns';
+import { headsRates } from '../trade/rates';
 import { tradeTerms, type TradeKey } from '../trade/words';
 
 const ROWS_SEARCHED = 100;
@@ -89,12 +90,18 @@ const HEADINGS: Record<ColumnRole, string> = {
 };
 const AS_HELD = { ...HEADINGS, unitPrice: 'Ortalama maliyet', amount: 'Toplam maliyet' };
 
+/** A column of fees keeps its own heading's word that they are rates. */
+const feeHeading = (folded: string) =>
+  /oran|rate/.test(folded) || headsRates({ folded }) ? 'Komisyon oranı' : HEADINGS.fee;
+
 /** The title and headings that say, in the reader's own words, what the user has said. */
-export function headingsFor({ columns }: SheetColumns): Grid {
+export function headingsFor({ columns }: SheetColumns, printed: string[] = []): Grid {
   const docType = docTypeOfColumns(columns);
   const words = docType === 'holdingList' ? AS_HELD : HEADINGS;
+  const headingOf = (role: ColumnRole, column: number) =>
+    role === 'fee' ? feeHeading(foldText(printed[column] ?? '')) : words[role];
   return [
     [docType === 'midPeriod' ? 'Dönem içi harcamalar' : ''],
-    columns.map((role) => (role ? words[role] : '')),
+    columns.map((role, column) => (role ? headingOf(role, column) : '')),
   ];
 }

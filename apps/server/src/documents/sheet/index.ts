@@ -20,7 +20,7 @@ function runsOfSheet(grid: Grid, firstRow: number, { sheets = [] }: Answers) {
   const table = sheets.length > 0 ? tableIn(grid) : undefined;
   const named = sheets.find(({ id }) => id === table?.id);
   if (!table || !named) return runsOfGrid(grid, firstRow);
-  const headings = headingsFor(named);
+  const headings = headingsFor(named, table.headings);
   const rows = table.rows.map((row) =>
     row.map((text, column) => (named.columns[column] ? text : ''))
   );

@@ -5,6 +5,7 @@ import { GRAMS, unitIn } from '../layout/figures';
 import { hasColumn, type Column, type Table } from '../layout/headers';
 import { overlapOf, type Cell } from '../layout/lines';
 import { onlyMetalIn } from './metals';
+import { headsRates } from './rates';
 import { rowTerms, sideIn, type TradeKey } from './words';
 
 type TradeTable = Table<TradeKey>;
@@ -89,6 +90,9 @@ const withCostsAsPrices = (table: TradeTable) =>
     ? table
     : withStandIn('amount', 'totalCost')(withStandIn('unitPrice', 'unitCost')(table));
 
+const withFeeRates = (table: TradeTable) =>
+  recast(table, columnsFor(table, 'fee').filter(headsRates), 'feeRate');
+
 const STEPS = [
   (table: TradeTable) => recast(table, columnsFor(table, 'ledger'), 'amount'),
   withOneDate,
@@ -96,6 +100,7 @@ const STEPS = [
   ...(['date', 'side', 'currency', 'symbol'] as const).map(byLooks),
   withCostsAsPrices,
   inOneCurrency,
+  withFeeRates,
 ];
 
 export const withSettledColumns = (table: TradeTable) =>
@@ -113,7 +118,7 @@ export function bySide(table: TradeTable): (TradeTable & { side?: 'buy' | 'sell'
     const isOthers = ({ folded, role }: TradeColumn) =>
       sideIn(folded)
         ? sideIn(folded) !== side
-        : ownRoles.includes(role) || (side === 'sell' && /fee|amount|total/.test(role ?? ''));
+        : ownRoles.includes(role) || (side === 'sell' && /fee$|amount|total/.test(role ?? ''));
     const own = recast(table, table.columns.filter(isOthers), 'otherSide');
     return { ...withStandIn('date', 'otherDate')(own), side };
   });

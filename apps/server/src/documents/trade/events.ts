@@ -4,8 +4,9 @@ import { toDecimal } from '@kesedar/core/money';
 import { sumBy } from 'es-toolkit';
 import { isFromPicture } from '../doubt';
 import type { Row } from '../layout/rows';
-import { numberOf, type PrintedTrade } from './numbers';
+import { numberOf, readsTwoWays, type PrintedTrade } from './numbers';
 import { printedIn } from './printed';
+import { unbilledRates } from './rates';
 import { subjectOf, type ListContext } from './row';
 import type { TradeKey } from './words';
 
@@ -41,14 +42,21 @@ export function readEvent(
   context: ListContext
 ): FoundEvent | undefined {
   const { plainest } = printedIn(row, context.table, false);
+  const isOpen = Object.values(plainest)
+    .flat()
+    .some((figure) => readsTwoWays(figure, context));
   function found(terms: object, doubtful: boolean) {
     const { data: event } = tradeEventSchema.safeParse({ ...subjectOf(row, context), ...terms });
-    return event && { event, doubtful: doubtful || isFromPicture(row) };
+    return event && { event, doubtful: doubtful || isOpen || isFromPicture(row) };
   }
   if (kind === 'dividend') {
     const { net, doubtful } = dividendOf(plainest, context);
     const isTakenBack = (plainest.total ?? plainest.amount)?.sign === 'minus';
-    return found({ kind, amount: Number(toDecimal(net, 2)) }, doubtful || isTakenBack);
+    const mayBeGross = !plainest.total && unbilledRates(row, context.table).length > 0;
+    return found(
+      { kind, amount: Number(toDecimal(net, 2)) },
+      doubtful || isTakenBack || mayBeGross
+    );
   }
   const quantity = numberOf(plainest.quantity, context.decimalMark);
   // A split's quantity may be the units added, the units afterwards or the ratio.

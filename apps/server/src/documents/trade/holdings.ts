@@ -16,7 +16,7 @@ import { isTotal, leaveOut, type Row } from '../layout/rows';
 import type { Source } from '../source';
 import { assetOf, bankOf, currencyOf } from './assets';
 import { listsHoldings } from './columns';
-import { numberOf } from './numbers';
+import { numberOf, readsTwoWays } from './numbers';
 import { figuresByRole } from './printed';
 import { wordedSide, wordingOf } from './row';
 import { rowsWithQuantity, tradeTables } from './tables';
@@ -25,9 +25,9 @@ import type { TradeKey } from './words';
 
 const factorBetween = (one: number, other: number) => Math.max(one / other, other / one);
 
-function costOf(row: Row<TradeKey>, table: Table<TradeKey>, { decimalMark }: Source) {
+function costOf(row: Row<TradeKey>, table: Table<TradeKey>, source: Source) {
   const figures = new Map(figuresByRole(row, table).filter(([, figure]) => figure));
-  const of = (role: TradeKey) => numberOf(figures.get(role), decimalMark) || undefined;
+  const of = (role: TradeKey) => numberOf(figures.get(role), source.decimalMark) || undefined;
   const quantity = figures.get('quantity')?.sign === 'minus' ? undefined : of('quantity');
   if (!quantity) return {};
   const each = (total?: number) => total && Number(toDecimal(new Big(total).div(quantity), 6));
@@ -44,13 +44,17 @@ function costOf(row: Row<TradeKey>, table: Table<TradeKey>, { decimalMark }: Sou
     !total &&
     /^(?:maliyet|cost)\b(?! fiyat| price)/.test(heading('unitCost')) &&
     factorBetween(cost / quantity, today) < factorBetween(cost, today);
+  const open = (['quantity', 'unitCost', 'unitPrice', 'totalCost'] as const).filter((role) =>
+    readsTwoWays(figures.get(role), source)
+  );
   return {
     quantity,
     unitCost: (isTotal ? each(cost) : cost) ?? each(total) ?? of('unitPrice'),
     doubtful:
       cost && total
-        ? !tradeAddsUp({ quantity, unitPrice: cost, amount: total })
-        : Boolean(isTotal) ||
+        ? open.length > 1 || !tradeAddsUp({ quantity, unitPrice: cost, amount: total })
+        : open.length > 0 ||
+          Boolean(isTotal) ||
           (!cost &&
             !total &&
             (['unitPrice', 'unitCost', 'totalCost'] as const).some((role) =>

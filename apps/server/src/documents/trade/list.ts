@@ -11,6 +11,7 @@ import { bySide, listsHoldings } from './columns';
 import { readEvent, type FoundEvent } from './events';
 import { metalAsset, metalIn } from './metals';
 import { findProduct } from './numbers';
+import { namesCommissionRate } from './rates';
 import {
   readTrade,
   readWorded,
@@ -126,6 +127,8 @@ export function readTradeList(tables: Table<TradeKey>[], source: Source) {
   const inGrams = metal !== undefined && /\b(?:gr|gram|xau|xag)\b/.test(title);
   const [trades, events, leftOut]: [FoundTrade[], FoundEvent[], LeftOut[]] = [[], [], []];
   const trail: Trail = {};
+  /** The trades whose own row words a rate of commission, and whether a note does so for all. */
+  const rated = { rows: new Set<TradeRow>(), all: false };
 
   for (const table of tables.flatMap(bySide)) {
     const rows = wholeRows(table).filter((row) => !table.side || hasTradeOf(table.side, row));
@@ -147,6 +150,10 @@ export function readTradeList(tables: Table<TradeKey>[], source: Source) {
       const section = !row.date && table !== tables[0] && sectionOf(row);
       if (section) trail.section = section;
       const found = section ? undefined : judge(row, trail, context);
+      if (namesCommissionRate(row.folded)) {
+        if (typeof found === 'object' && 'row' in found) rated.rows.add(found.row);
+        else rated.all ||= !row.date;
+      }
       if (!found) continue;
       if (row.date?.date !== sameDay.day) sameDay = { day: row.date?.date, rows: [] };
 
@@ -163,5 +170,7 @@ export function readTradeList(tables: Table<TradeKey>[], source: Source) {
       }
     }
   }
+  for (const trade of trades)
+    trade.doubtful ||= trade.row.fee === undefined && (rated.all || rated.rows.has(trade.row));
   return { trades: sortBy(trades, [({ row }) => row.line]), events, leftOut };
 }

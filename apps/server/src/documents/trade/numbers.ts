@@ -1,7 +1,8 @@
 // Settles what the printed numbers of one trade mean.
-import { tradeAddsUp, type DecimalMark } from '@kesedar/core/document';
+import { tradeAddsUp, type DecimalMark, type TradeRow } from '@kesedar/core/document';
 import { Big, toDecimal, type Decimal } from '@kesedar/core/money';
 import { meaningWith, type Figure } from '../layout/figures';
+import type { Style } from '../layout/style';
 
 export interface PrintedTrade {
   quantity?: Figure;
@@ -28,6 +29,8 @@ function complete({ quantity, unitPrice, amount }: Partial<Triple>): Triple[] {
 }
 
 type Meanings = (figure: Figure) => Decimal[];
+
+const largestFirst: Meanings = ({ meanings }) => meanings.toSorted((one, other) => +other - +one);
 
 /** Every trade that the figures can stand for. A printed amount may be before or after fees. */
 function* readingsOf(printed: PrintedTrade, isBuy: boolean, count: Meanings, money: Meanings) {
@@ -63,7 +66,7 @@ function* inEveryStyle(printed: PrintedTrade, isBuy: boolean, usual: DecimalMark
     printed,
     isBuy,
     ({ meanings }) => (usual === '.' ? meanings.toReversed() : meanings),
-    ({ meanings }) => meanings.toSorted((one, other) => +other - +one)
+    largestFirst
   );
 }
 
@@ -96,6 +99,37 @@ export function settleNumbers(printed: PrintedTrade, isBuy: boolean, usual: Deci
       charged.length > 0 &&
       charged.every((gap) => Math.abs(gap - fee) > 0.015),
   };
+}
+
+/** Like `1.000` in a document whose style does not say whether that is one or a thousand. */
+export const readsTwoWays = (figure: Figure | undefined, { looseMarks }: Style) =>
+  figure !== undefined &&
+  figure.meanings.length > 1 &&
+  looseMarks.some((mark) => figure.digits.includes(mark));
+
+/** More than any commission and its taxes. */
+const MOST_FEE_SHARE = 0.05;
+
+/** Whether the figures stand just as well for another trade than the one that was read. */
+export function hasRivalReading(printed: PrintedTrade, read: TradeRow, style: Style) {
+  const isOpen = (figure?: Figure) => readsTwoWays(figure, style);
+  const { quantity, unitPrice, amount, total, fees } = printed;
+  const mayBeFee = (meaning: Decimal) =>
+    Number(meaning) <= Math.max(read.fee ?? 0, MOST_FEE_SHARE * read.amount);
+  if (!total && fees.some((fee) => isOpen(fee) && fee.meanings.every(mayBeFee))) return true;
+  if (![quantity, unitPrice, amount, total].some(isOpen)) return false;
+
+  const meanings: Meanings = (figure) => {
+    const usual = isOpen(figure) ? undefined : meaningWith(figure, style.decimalMark);
+    return usual ? [usual] : figure.meanings;
+  };
+  const money: Meanings = (figure) =>
+    isOpen(figure) ? largestFirst(figure).slice(0, 1) : meanings(figure);
+  return [...readingsOf(printed, read.side === 'buy', meanings, money)].some(
+    (rival) =>
+      (Number(rival.quantity) !== read.quantity || Number(rival.unitPrice) !== read.unitPrice) &&
+      (!rival.isChecked || tradeAddsUp(rival))
+  );
 }
 
 /** A figure that nothing checks is read in the document's style. */

@@ -5,6 +5,7 @@ import { hasColumn, type Table } from '../layout/headers';
 import type { Cell } from '../layout/lines';
 import { inColumn, type Row } from '../layout/rows';
 import { findProduct, type PrintedTrade } from './numbers';
+import { isRate } from './rates';
 import { tradeTerms, type TradeKey } from './words';
 
 type Keyed = [TradeKey | undefined, Figure | undefined];
@@ -15,6 +16,7 @@ const NUMERIC = new Set<Keyed[0]>([
   'amount',
   'total',
   'fee',
+  'feeRate',
   'unitCost',
   'totalCost',
   'marketPrice',
@@ -37,7 +39,7 @@ function toPrinted(figures: Keyed[]): PrintedTrade {
 const byPosition = ({ lines }: Row<TradeKey>) =>
   lines.flatMap(({ placed }) =>
     placed
-      .filter(({ role }) => NUMERIC.has(role))
+      .filter(({ role, folded }) => NUMERIC.has(role) && !(role === 'fee' && isRate(folded)))
       .map(({ role, folded }): Keyed => [role, leadingFigure(folded)])
   );
 

@@ -19,6 +19,7 @@ import {
   piecesIn,
 } from './metals';
 import { settleNumbers, type PrintedTrade } from './numbers';
+import { namesCommissionRate } from './rates';
 import type { FoundTrade } from './row';
 import { sideFromBankWording, sideIn, tradeTerms, type TradeKey } from './words';
 
@@ -139,10 +140,17 @@ export function readReceipt({ lines, decimalMark, dateOrder }: Source): FoundTra
         (row.physical && mayCountPieces && printed.quantity?.unit !== GRAMS);
   const metalIsUnsure =
     isMetal(row.symbol) && (metalsIn(text).length > 1 || piecesIn(text).length > 1 || isMiscounted);
+  const lacksFee = row.fee === undefined && !printed.total && namesCommissionRate(text);
 
   return {
     row,
     sideUnsure: isMetal(row.symbol) ? !isProved : !side,
-    doubtful: !settled.isChecked || settled.feeIsOff || metalIsUnsure || !dated || isUnclear(dated),
+    doubtful:
+      !settled.isChecked ||
+      settled.feeIsOff ||
+      lacksFee ||
+      metalIsUnsure ||
+      !dated ||
+      isUnclear(dated),
   };
 }

@@ -8,8 +8,9 @@ import { overlapOf } from '../layout/lines';
 import { inColumn, type Row } from '../layout/rows';
 import type { Source } from '../source';
 import { assetOf, bankOf, currencyOf } from './assets';
-import { settleNumbers, type PrintedTrade } from './numbers';
+import { hasRivalReading, settleNumbers, type PrintedTrade } from './numbers';
 import { printedIn } from './printed';
+import { feesByRate, isRate } from './rates';
 import { weighed } from './weights';
 import { sideIn, type TradeKey } from './words';
 
@@ -109,7 +110,8 @@ const isMuddled = (row: Row<TradeKey>) =>
   filled(row, 'quantity').length > 1 ||
   row.lines.some(({ placed }) =>
     placed.some(
-      ({ role, folded }) => role === 'fee' && /\d|#/.test(folded) && !leadingFigure(folded)
+      ({ role, folded }) =>
+        role === 'fee' && /\d|#/.test(folded) && !leadingFigure(folded) && !isRate(folded)
     )
   );
 
@@ -141,7 +143,11 @@ export function readTrade(
 
   const settle = (printed?: PrintedTrade) =>
     printed && settleNumbers(printed, side === 'buy', decimalMark);
-  const plain = settle(plainest);
+  const bare = settle(plainest);
+  const rated = bare && feesByRate(row, { ...bare.numbers, side }, context);
+  const plain = rated?.fees.length
+    ? settle({ ...plainest, fees: [...plainest.fees, ...rated.fees] })
+    : bare;
   const best = plain?.isChecked
     ? plain
     : (others()
@@ -165,8 +171,10 @@ export function readTrade(
     !countsGrams && (has('amount') || has('total')) && !(plainest.amount ?? plainest.total);
   const lacksFigure =
     !best.isChecked &&
-    (!plainest.quantity || lacksAmount || (has('unitPrice') && !plainest.unitPrice));
-  const isByProductAlone = best !== plain && (!has('quantity') || has('fee'));
+    (!plainest.quantity ||
+      lacksAmount ||
+      ((has('unitPrice') || plain !== bare) && !plainest.unitPrice));
+  const isByProductAlone = best !== plain && (!has('quantity') || has('fee') || plain !== bare);
   const isBanksOwnCode = /^\d+$/.test(data.symbol);
   const { held, priceOf, doubtful: mayBeMiscounted } = weighed(data, row, table);
   return {
@@ -179,6 +187,8 @@ export function readTrade(
       isByProductAlone ||
       isBanksOwnCode ||
       best.feeIsOff ||
+      rated?.doubtful ||
+      (best === plain && hasRivalReading(plainest, data, context)) ||
       hasFeeInOtherCurrency(row, table, data.currency) ||
       isMuddled(row),
   };

@@ -89,6 +89,7 @@ export const tradeTerms = vocabulary({
     'comm(ission)?(s)?(/fee)?',
     'tax',
   ],
+  feeRate: ['(komisyon|kurtaj|masraf|ücret|bsmv|stopaj|vergi) oranI', '(commission|fee|tax) rate'],
   unitCost: [
     '(ortalama |ort |birim |alış )?maliyet(i)?( fiyatı)?',
     '(average |avg |unit )?cost( price)?',
@@ -102,7 +103,6 @@ export const tradeTerms = vocabulary({
     '(kalan )?bakiye',
     'kalan( adet| pay)?',
     'kar/zarar',
-    '(komisyon|stopaj|vergi) oranI',
     '(usd|eur|dolar|euro) kuru',
   ],
   debited: ['(borçlu|borçlandırılan|borçlanan|çekilen|gönderen|kaynak|çıkış) hesa(p|bı)'],
