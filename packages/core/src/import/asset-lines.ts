@@ -147,9 +147,9 @@ export function judgeAssetLines(
 ): AssetLine[] {
   const namedBy = filingOf(book, place);
   const checked = lines.map((line): Line<AssetRow> => {
-    const doubted = line.doubt === 'unknown_code' ? 'unlisted' : undefined;
+    const unlisted = line.unknownCode ? 'unlisted' : undefined;
     const fault = line.row.date > today ? 'faulty' : faultOfAssetRow(line.row);
-    return { ...line, heldBack: fault ?? doubted };
+    return { ...line, heldBack: fault ?? unlisted };
   });
   const judged = judgeLines(checked, assetMatchers(book, namedBy));
   const destinationOf = destinations(book, judged, namedBy);

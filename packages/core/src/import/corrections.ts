@@ -17,7 +17,7 @@ const contentOf = (row: DocumentRow) =>
 const withRow = (line: DraftLine, row: DocumentRow): DraftLine => ({
   ...line,
   row,
-  doubt: undefined,
+  unknownCode: false,
   corrected: !isEqual(contentOf(row), contentOf(line.asRead)),
 });
 
@@ -25,12 +25,16 @@ const withRow = (line: DraftLine, row: DocumentRow): DraftLine => ({
 export function correctedLines(lines: readonly DraftLine[], index: number, typed: DocumentRow) {
   const target = lines[index];
   const unknownName = (line: DraftLine | undefined) =>
-    line && isAsset(line.row) && (line.doubt === 'unknown_code' || !line.row.symbol)
+    line && isAsset(line.row) && (line.unknownCode || !line.row.symbol)
       ? line.row.symbol || line.row.name
       : undefined;
   const name = unknownName(target);
   return lines.map((line) => {
-    if (line === target) return withRow(line, isAsset(typed) ? typed : { ...line.row, ...typed });
+    if (line === target)
+      return withRow(
+        { ...line, doubt: undefined },
+        isAsset(typed) ? typed : { ...line.row, ...typed }
+      );
     return name && unknownName(line) === name && isAsset(typed)
       ? withRow(line, { ...line.row, ...pick(typed, ['symbol', 'instrumentId', 'physical']) })
       : line;

@@ -9,6 +9,11 @@ export interface ListedCardRow extends CardRow {
   currency?: ForeignCurrency;
 }
 
+function whyUntaken(code: string, docType: Reading['docType']) {
+  if (!FOREIGN_CURRENCIES.some((currency) => currency === code)) return 'otherCurrency';
+  return docType === 'cardStatement' ? 'noBalance' : 'notBilled';
+}
+
 /**
  * Rows are taken only beside a statement's balance in their currency. Without one, the bank may
  * yet bill them in lira.
@@ -37,5 +42,9 @@ export function foreignPartsOf({ docType, foreign = [] }: Pick<Reading, 'docType
           ]
         : []
   );
-  return { balances, rows, untaken };
+  return {
+    balances,
+    rows,
+    untaken: untaken.map((it) => ({ ...it, reason: whyUntaken(it.currency, docType) }) as const),
+  };
 }

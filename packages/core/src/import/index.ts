@@ -25,6 +25,8 @@ export * from './kinds';
 export {
   groupOf,
   isAllRecorded,
+  isDoubted,
+  isIncluded,
   needsCorrecting,
   unresolvedLines,
   type JudgedLine,

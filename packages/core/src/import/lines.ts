@@ -32,6 +32,8 @@ export interface ReadLine<Row> {
   row: Row;
   /** What the reader was unsure of, until the user has been through the row. */
   doubt?: ReadingWarning['code'];
+  /** The catalogue lacks its code or name. */
+  unknownCode?: boolean;
   corrected?: boolean;
   /** The user's own word on whether to import it. */
   chosen?: boolean;
@@ -100,8 +102,18 @@ export function byFingerprint<Known extends KnownRecord>(
 export const needsCorrecting = ({ heldBack }: Pick<Line<unknown>, 'heldBack'>) =>
   heldBack !== undefined && !MAY_BE_TICKED[heldBack];
 
+/** Of the others, a mismatch is judged afresh here, and a part with no count is billed as read. */
+const DOUBTS_OF_FIGURES = new Set<ReadLine<unknown>['doubt']>([
+  'doubtful',
+  'side_unsure',
+  'model_disagrees',
+]);
+
+/** Its figures may be wrong, so it waits for the user's tick or correction. */
+export const isDoubted = ({ doubt }: Pick<Line<unknown>, 'doubt'>) => DOUBTS_OF_FIGURES.has(doubt);
+
 export const isIncluded = (line: Line<unknown>) =>
-  !needsCorrecting(line) && (line.chosen ?? !(line.duplicate ?? line.heldBack));
+  !needsCorrecting(line) && (line.chosen ?? !(line.duplicate ?? line.heldBack ?? isDoubted(line)));
 
 /** Pairs rows with records by each matcher in turn, those of one day first. A record absorbs one row. */
 export function judgeLines<Row extends { date: Day }, Known extends KnownRecord>(
@@ -164,7 +176,7 @@ export const unresolvedLines = (lines: readonly JudgedLine<unknown>[]) =>
 export const isAllRecorded = (lines: readonly JudgedLine<unknown>[]) =>
   lines.every(({ included, duplicate }) => included || duplicate);
 
-/** Each row with the first warning that points at it. */
+/** Each row with the gravest warning that points at it. */
 export function readLines<Row>(
   rows: readonly Row[],
   warnings: readonly ReadingWarning[],
@@ -173,6 +185,11 @@ export function readLines<Row>(
   const about = indexBy(warnings, (warning) => warning[list]);
   return rows.map((row, index) => {
     const codes = about(index).map(({ code }) => code);
-    return { row, doubt: codes.find((code) => code === 'unknown_code') ?? codes[0] };
+    const doubts = codes.filter((code) => code !== 'unknown_code');
+    return {
+      row,
+      doubt: doubts.find((doubt) => isDoubted({ doubt })) ?? doubts[0],
+      unknownCode: doubts.length < codes.length,
+    };
   });
 }

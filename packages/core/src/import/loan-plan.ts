@@ -5,7 +5,7 @@ import { checked, type LoanReading, type LoanRow } from '../document';
 import { planInstalment, planLoan, planLoanRemoval, termsOfPrintedPlan, type Loan } from '../loan';
 import { toDecimal, toKurus } from '../money';
 import { repeatableId } from '../record';
-import type { JudgedLine, Line } from './lines';
+import { isIncluded, unresolvedLines, type JudgedLine, type Line } from './lines';
 import type { LoanFigures } from './loan-forms';
 
 /** A first instalment may be put off by some months. */
@@ -60,7 +60,7 @@ function judgeLoanLines({ reading, figures, lines }: LoanReview) {
   );
   return lines.map((line): JudgedLine<LoanRow, never> => {
     const heldBack = unbalanced.includes(line.row) ? 'unbalanced' : undefined;
-    return { ...line, heldBack, included: !heldBack && line.chosen !== false };
+    return { ...line, heldBack, included: isIncluded({ ...line, heldBack }) };
   });
 }
 
@@ -69,7 +69,7 @@ export function planLoanImport(book: Book, review: LoanReview) {
   const { figures } = review;
   const lines = judgeLoanLines(review);
   const rows = lines.flatMap(({ row, included }) => (included ? row : []));
-  const terms = lines.some(({ heldBack }) => heldBack) ? undefined : termsOf(rows, figures);
+  const terms = unresolvedLines(lines).length > 0 ? undefined : termsOf(rows, figures);
   if (!terms) return { subject: '', targets: [], writes: [], lines, terms };
 
   let id = figures.loanId || repeatableId('Loan', terms.principal, terms.startDate);

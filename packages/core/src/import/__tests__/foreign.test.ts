@@ -60,11 +60,14 @@ test('a zero starts no balance, and a lira statement leaves a typed one alone', 
   expect(balance.totalOwed).toBe(40_00);
 });
 
-test('rows with no balance in their currency, and pounds, are shown and not taken', () => {
-  const foreign = [dollars(12, '2026-12-02'), { currency: 'GBP', amount: 9 }];
-  expect(foreignPartsOf({ docType: 'cardStatement', foreign })).toEqual({
+test.each([
+  ['cardStatement', dollars(12, '2026-12-02'), 'noBalance'],
+  ['cardStatement', { currency: 'GBP', amount: 9 }, 'otherCurrency'],
+  ['midPeriod', dollars(12, '2026-12-02'), 'notBilled'],
+])('on a %s, %j is left out as %s', (docType, amount, reason) => {
+  expect(foreignPartsOf({ docType, foreign: [amount] })).toEqual({
     balances: [],
     rows: [],
-    untaken: foreign,
+    untaken: [{ ...amount, reason }],
   });
 });

@@ -155,7 +155,7 @@ describe('a receipt read as ₺1,250 for ₺101,715', () => {
 test('naming the fund of one row names it for every row that prints the same', () => {
   const lines = ['PARA PİYASASI', 'ALTIN FONU', 'PARA PİYASASI'].map((name) => {
     const row = { ...trade('2026-12-01', 'buy', 1, 1, ''), name };
-    return { row, asRead: row, doubt: 'unknown_code' };
+    return { row, asRead: row, unknownCode: true };
   });
   const named = correctedLines(lines, 0, {
     ...lines[0].row,

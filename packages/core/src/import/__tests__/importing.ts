@@ -42,9 +42,10 @@ function apply(before, rows, cardId, planOf) {
     cardId
   );
   const plan = planOf(
-    rows.map(({ chosen, ...row }, at) => ({
+    rows.map(({ chosen, doubt, ...row }, at) => ({
       row,
       chosen,
+      doubt,
       corrected: 'misreadAs' in row,
       fingerprint: texts[at],
     })),

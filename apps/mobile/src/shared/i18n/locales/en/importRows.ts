@@ -8,6 +8,7 @@ export const importRows = {
   accounts: '{{accounts}} accounts',
   groups: { fresh: 'New {{lines}}', toCheck: 'To check {{lines}}', leftOut: 'Left out {{lines}}' },
   line: 'Line {{line}}',
+  tickDoubted: 'They are right, tick all',
   tickUnlisted: 'Tick all unknown codes',
   showMore: 'Show {{lines}} more',
   leftOut: {

@@ -97,7 +97,12 @@ export const imports = {
     model_disagrees: 'Two readings differ',
     model_failed: 'The AI model did not answer, so this is the built-in reading',
   },
-  foreign: 'Not in lira, so not added',
+  foreign: {
+    balance: 'Balance',
+    noBalance: 'The statement prints no {{currency}} debt, so the bank may bill this in lira',
+    notBilled: 'Not in lira, so it waits for its statement',
+    otherCurrency: 'A card can owe only lira, dollars and euros',
+  },
   sum: {
     debtAgrees: 'The rows add up to the period debt',
     totalAgrees: 'The rows add up to the total',

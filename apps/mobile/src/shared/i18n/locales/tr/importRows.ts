@@ -9,6 +9,7 @@ export const importRows: typeof english = {
   accounts: '{{accounts}} hesap',
   groups: { fresh: 'Yeni {{lines}}', toCheck: 'Kontrol {{lines}}', leftOut: 'Atlanan {{lines}}' },
   line: '{{line}}. satır',
+  tickDoubted: 'Hepsi doğru, işaretle',
   tickUnlisted: 'Tanınmayan kodları işaretle',
   showMore: '{{lines}} satır daha göster',
   leftOut: {

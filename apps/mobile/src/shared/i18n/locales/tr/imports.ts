@@ -98,7 +98,12 @@ export const imports: typeof english = {
     model_disagrees: 'İki okuma birbirini tutmuyor',
     model_failed: 'Yapay zekâ yanıt vermedi; yerleşik okuyucunun sonucu gösteriliyor',
   },
-  foreign: 'Döviz cinsinden olduğu için eklenmedi',
+  foreign: {
+    balance: 'Bakiye',
+    noBalance: 'Ekstrede {{currency}} borcu yazmıyor; banka bunu TL olarak yansıtabilir',
+    notBilled: 'Döviz işlemi, ekstresiyle birlikte eklenir',
+    otherCurrency: 'Kartta yalnızca TL, dolar ve euro borcu tutulur',
+  },
   sum: {
     debtAgrees: 'Satırların toplamı dönem borcuyla aynı',
     totalAgrees: 'Satırların toplamı belgedeki tutarla aynı',

@@ -1,14 +1,15 @@
 import type { Book } from '@kesedar/core/book';
 import type { Card } from '@kesedar/core/card';
 import { billedAmount, type CardReading } from '@kesedar/core/document';
-import type {
-  CardPlan,
-  CardReview,
-  ImportContext,
-  JudgedLine,
-  ListedCardRow,
-  StatementFigures,
-  SummaryFigures,
+import {
+  isIncluded,
+  type CardPlan,
+  type CardReview,
+  type ImportContext,
+  type JudgedLine,
+  type ListedCardRow,
+  type StatementFigures,
+  type SummaryFigures,
 } from '@kesedar/core/import';
 import { toLira } from '@kesedar/core/money';
 import { compact } from 'es-toolkit';
@@ -63,7 +64,7 @@ export function CardPreview<
     ((records: Book) => plan(records, { reading, card, figures, lines, answers }, draft));
   const planned = planWith(typed)?.(book);
   const judged: ShownLine[] | undefined =
-    planned?.lines ?? lines?.map((line) => ({ ...line, included: line.chosen ?? true }));
+    planned?.lines ?? lines?.map((line) => ({ ...line, included: isIncluded(line) }));
   const liraRows = judged?.map(({ row }) => row).filter(({ currency }) => !currency);
 
   const offerCards = () =>

@@ -1,11 +1,9 @@
 import type { Reading } from '@kesedar/core/document';
-import { foreignPartsOf } from '@kesedar/core/import';
 import { uniq } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '~/shared/format';
-import { dotted, Notice, Panel, Row, TextLink, Tile } from '~/shared/ui';
+import { Notice, Panel, Row, TextLink, Tile } from '~/shared/ui';
 import { useReview } from '../../model/draft';
 import type { DocumentTile } from '../../model/props';
 
@@ -19,7 +17,6 @@ interface DocumentHeadProps {
 /** What the document was taken for, and what the reader was unsure of. */
 export function DocumentHead({ reading, tile, subject, action }: DocumentHeadProps) {
   const { t } = useTranslation('imports');
-  const format = useFormat();
   const { docType, warnings } = reading;
   const columns = useReview(({ sheet }) => sheet) && (
     <TextLink
@@ -36,10 +33,6 @@ export function DocumentHead({ reading, tile, subject, action }: DocumentHeadPro
           .filter(Boolean)
           .join(': ')
   );
-  const foreignAmounts = foreignPartsOf(reading).untaken.map(
-    ({ amount, currency }) =>
-      `${format.hidden ? format.quantity(amount) : format.number(amount)} ${currency}`
-  );
   return (
     <>
       <Panel className="-mt-2 !py-1">
@@ -53,14 +46,6 @@ export function DocumentHead({ reading, tile, subject, action }: DocumentHeadPro
       </Panel>
       {doubts.length > 0 && (
         <Notice icon="warning-outline" title={t('compare')} message={uniq(doubts).join('\n')} />
-      )}
-      {foreignAmounts.length > 0 && (
-        <Notice
-          icon="globe-outline"
-          tone="info"
-          title={t('foreign')}
-          message={dotted(...foreignAmounts)}
-        />
       )}
     </>
   );

@@ -1,12 +1,17 @@
-import { isLoss } from '@kesedar/core/document';
-import { groupOf, type DocumentRow, type JudgedLine, type LineGroup } from '@kesedar/core/import';
-import { sortBy } from 'es-toolkit';
+import {
+  groupOf,
+  isDoubted,
+  type DocumentRow,
+  type JudgedLine,
+  type LineGroup,
+} from '@kesedar/core/import';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { dotted, PillSwitch, SectionTitle, Skeleton, Text, TextLink } from '~/shared/ui';
 import { tickLines, type Draft } from '../../model/draft';
 import { openNewRow } from '../../model/routes';
+import { useLeftOut } from '../../model/useLeftOut';
 import { LineRow, type LineWords } from '../LineRow';
 
 const GROUPS = ['fresh', 'toCheck', 'leftOut'] as const;
@@ -37,18 +42,19 @@ export function LineList<Line extends JudgedLine<{ line?: number }>>({
 }: LineListProps<Line>) {
   const { t } = useTranslation('imports');
   const [view, setView] = useState<{ group?: LineGroup; size: number }>({ size: FIRST_PAGE });
+  const leftOut = useLeftOut(draft.reading);
   if (!lines) return <Skeleton rows={Math.min(draft.lines.length, FIRST_PAGE)} />;
 
   const lineNumber = ({ line }: { line?: number }) => line !== undefined && t('line', { line });
   const items: Record<LineGroup, (() => ReactNode)[]> = { fresh: [], toCheck: [], leftOut: [] };
-  sortBy(draft.reading.leftOut ?? [], [(left) => !isLoss(left)]).forEach((left, index) =>
+  leftOut.forEach((left, index) =>
     items.leftOut.push(() => (
       <View key={`text ${index}`} accessible className="gap-0.5 py-2.5">
         <Text weight="medium" tone="muted" numberOfLines={3}>
           {left.text}
         </Text>
-        <Text size="caption" tone={isLoss(left) ? 'gold' : 'muted'}>
-          {dotted(lineNumber(left), t(`leftOut.${left.reason}`))}
+        <Text size="caption" tone={left.isLoss ? 'gold' : 'muted'}>
+          {dotted(lineNumber(left), left.why)}
         </Text>
       </View>
     ))
@@ -65,9 +71,12 @@ export function LineList<Line extends JudgedLine<{ line?: number }>>({
   const filled = FIRST_SHOWN.filter((name) => items[name].length > 0);
   const group = filled.find((name) => name === view.group) ?? filled[0] ?? 'fresh';
   const hidden = items[group].length - view.size;
-  const unlisted = lines.flatMap(({ heldBack, duplicate, included }, index) =>
-    heldBack === 'unlisted' && !duplicate && !included ? index : []
-  );
+  const waiting = (isOfKind: (line: Line) => boolean) =>
+    lines.flatMap((line, index) =>
+      isOfKind(line) && !line.duplicate && !line.included ? index : []
+    );
+  const unlisted = waiting((line) => line.heldBack === 'unlisted' && !isDoubted(line));
+  const doubted = waiting((line) => !line.heldBack && isDoubted(line));
   const fresh = lines.filter(({ included }) => included).length;
   const known = lines.filter(({ included, duplicate }) => duplicate && !included).length;
   const tally = dotted(t('tally.fresh', { fresh }), known > 0 && t('tally.known', { known }));
@@ -93,6 +102,9 @@ export function LineList<Line extends JudgedLine<{ line?: number }>>({
       <View className="flex-row flex-wrap justify-between gap-x-4">
         {group === 'toCheck' && unlisted.length > 1 && (
           <TextLink label={t('tickUnlisted')} onPress={() => tickLines(unlisted, true)} />
+        )}
+        {group === 'toCheck' && doubted.length > 1 && (
+          <TextLink label={t('tickDoubted')} onPress={() => tickLines(doubted, true)} />
         )}
         {hidden > 0 && (
           <TextLink

@@ -30,7 +30,7 @@ export function LineRow({ line, index, fixed, details, note, record, ...texts }:
   const { t } = useTranslation('imports');
   const open = fixed ? undefined : () => openRow(index);
   const flag = flagOf(line);
-  const doubt = !line.heldBack && line.duplicate !== 'recorded' && line.doubt;
+  const doubt = !needsCorrecting(line) && line.duplicate !== 'recorded' && line.doubt;
   return (
     <View className="-ml-2.5 flex-row items-center gap-1">
       <Checkbox

@@ -2,6 +2,7 @@ import type { Book } from '@kesedar/core/book';
 import { isLoss } from '@kesedar/core/document';
 import {
   effectiveWrites,
+  foreignPartsOf,
   isAllRecorded,
   unresolvedLines,
   type ImportPlan,
@@ -55,7 +56,9 @@ export function PreviewScreen<Input extends FieldValues, Output>({
 
   async function mayApply({ lines, writes }: ImportPlan) {
     const count =
-      unresolvedLines(lines).length + (draft.reading.leftOut ?? []).filter(isLoss).length;
+      unresolvedLines(lines).length +
+      (draft.reading.leftOut ?? []).filter(isLoss).length +
+      foreignPartsOf(draft.reading).untaken.length;
     if ((count > 0 || !isAllRecorded(lines)) && effectiveWrites(book, writes).length === 0) {
       showToast(t('nothingTicked'), { icon: 'alert-circle' });
       return false;
