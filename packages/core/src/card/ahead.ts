@@ -1,7 +1,7 @@
 // A card's statements from the closed one on, when less than the whole may be paid of each.
 import type { Kurus } from '../money';
 import type { Period } from './cut-calendar';
-import { estimateCardInterest } from './interest';
+import { estimateCardInterest, unrecordedInterest } from './interest';
 import type { CardLedger } from './ledger';
 import type { StatementSummary } from './statements';
 
@@ -24,14 +24,21 @@ export interface StatementAhead extends Pick<
 /** What a period bills beyond the records, or short of them. */
 type Added = (period: Period) => Kurus;
 
-export function firstStatementAhead(ledger: CardLedger, added: Kurus = 0): StatementAhead {
+/** The closed statement as the bank will have cut it, with interest that no record holds yet. */
+export function firstStatementAhead(ledger: CardLedger, spent: Kurus = 0): StatementAhead {
   const { closedStatement, closed, minimumLeft, toPay } = ledger;
-  const { period, cutDate } = closedStatement;
+  const { period, cutDate, paid } = closedStatement;
+  const interest = closed > 0 ? (unrecordedInterest(ledger) ?? 0) : 0;
+  const added = spent + interest;
   const amount = closedStatement.amount + added;
   const { dueDate } = toPay[0]?.statement ?? closedStatement;
   const left = closed + added;
-  const least = added ? ledger.estimatedMinimum({ period, cutDate, amount }) : minimumLeft;
-  return { period, cutDate, dueDate, amount, left, minimum: Math.min(least, left), interest: 0 };
+  const isMet = paid > 0 && minimumLeft === 0;
+  const least =
+    added && !isMet
+      ? Math.max(minimumLeft, ledger.estimatedMinimum({ period, cutDate, amount }) - paid)
+      : minimumLeft;
+  return { period, cutDate, dueDate, amount, left, minimum: Math.min(least, left), interest };
 }
 
 /** The next statement, once `paid` has met at least this one's minimum. */

@@ -24,7 +24,7 @@ export const hasPassed = (due: Dated, today: Day) => due.date < today && lastDay
 
 /** Whether the user is late with it. */
 export const isOverdue = (due: Dated, today: Day) =>
-  hasPassed(due, today) && !due.incoming && !DUE_SOURCES[due.kind].takenByBank;
+  hasPassed(due, today) && !due.incoming && !DUE_SOURCES[due.kind].movedByBank;
 
 export const dueKey = ({ kind, debt, key }: Due) => `${kind}/${debt.id}/${key}`;
 

@@ -34,8 +34,8 @@ export interface DueOptions {
 export interface DueSource<Account, Due, Way extends string = never> {
   /** A bank takes on the next working day what falls due on a weekend or a holiday. */
   rollsToWorkingDay: boolean;
-  /** The bank takes it by itself, so it waits to be recorded and is never overdue. */
-  takenByBank?: boolean;
+  /** The bank moves the money by itself, so it waits to be recorded and is never overdue. */
+  movedByBank?: boolean;
   accountsOf: (book: Book, today: Day) => readonly Account[];
   duesOf: (account: Account, options: DueOptions) => Due[];
   waysToPay: (due: Due, book: Book, today: Day) => WayToPay<Way>[];

@@ -12,11 +12,17 @@ import type { Kurus } from '../money';
 import type { Occurrence } from '../regular';
 import type { expectedSpending } from './expected';
 
-interface StatementPayment {
+/** What a statement is expected to hold beyond the records. */
+export interface Unrecorded {
+  /** The bills that no spend stands for yet. */
+  bills?: Occurrence[];
+  /** The interest on what the statement before it left. */
+  billedInterest?: Kurus;
+}
+
+interface StatementPayment extends Unrecorded {
   due: Due;
   amount: Kurus;
-  /** The bills on this statement that no spend stands for yet. */
-  bills?: Occurrence[];
   /** What the next statement adds for the part left unpaid. */
   interest?: Kurus;
 }
@@ -49,7 +55,7 @@ function dueIn(period: Period, { ledger, dues }: CardAhead): Due {
 }
 
 function inFull(card: CardAhead): StatementPayment[] {
-  const { dues, expected } = card;
+  const { ledger, dues, expected } = card;
   const payments = new Map<Due, StatementPayment>(
     dues.map((due) => [due, { due, amount: due.amount }])
   );
@@ -57,7 +63,14 @@ function inFull(card: CardAhead): StatementPayment[] {
     const due = dueIn(Number(period), card);
     payments.set(due, { due, bills, amount: due.amount + expected.of(Number(period)) });
   }
-  return [...payments.values()];
+  const billedInterest = firstStatementAhead(ledger).interest;
+  // A closed statement that is carried has no due of its own, and is paid with the next.
+  const bearer = dues.findLast((due) => due.kind === 'card' && due.closed) ?? dues[0];
+  return [...payments.values()].map((payment) =>
+    payment.due === bearer
+      ? { ...payment, billedInterest, amount: payment.amount + billedInterest }
+      : payment
+  );
 }
 
 function minimums(card: CardAhead): StatementPayment[] {
@@ -73,6 +86,7 @@ function minimums(card: CardAhead): StatementPayment[] {
       due: { ...dueIn(period, card), date: dueDate },
       amount: minimum,
       bills: expected.bills[period],
+      billedInterest: statement === first ? first.interest : 0,
       interest: isChoice ? next.interest : 0,
     });
     statement = next;

@@ -4,14 +4,14 @@ import { addDays, type Day } from '../calendar';
 import type { CardHabit } from '../card';
 import { DUE_SOURCES, liraValueOf, type DebtOverview, type Due, type Sum } from '../debt';
 import type { Kurus } from '../money';
-import { occurrencesOf, type MoneyInHand, type Occurrence, type Regular } from '../regular';
-import { STATEMENT_PAYMENTS } from './cards';
+import { occurrencesOf, type MoneyInHand, type Regular } from '../regular';
+import { STATEMENT_PAYMENTS, type Unrecorded } from './cards';
 import { expectedSpending } from './expected';
 import { movedSince } from './in-hand';
 
 /** Money that comes in on a day or, below zero, goes out. */
 export type Flow = { date: Day; amount: Kurus; interest?: Kurus } & (
-  { regular: Regular; due?: undefined } | { due: Due; bills?: Occurrence[]; regular?: undefined }
+  { regular: Regular; due?: undefined } | ({ due: Due; regular?: undefined } & Unrecorded)
 );
 
 /** A bill can wait this long on a statement that is still to be paid. */
@@ -52,9 +52,9 @@ export function flowsOf(
     (due) => due.kind === 'card' && !due.currency
   );
   for (const due of others) {
-    const wasTaken = DUE_SOURCES[due.kind].takenByBank && due.date < hand.date;
+    const wasCounted = DUE_SOURCES[due.kind].movedByBank && due.date < hand.date;
     const isLateToCome = due.kind === 'person' && due.incoming && due.date < today;
-    const amount = wasTaken || isLateToCome ? 0 : signed(due);
+    const amount = wasCounted || isLateToCome ? 0 : signed(due);
     if (amount) flows.push({ due, date: dayToPay(due), amount });
   }
 
@@ -71,9 +71,10 @@ export function flowsOf(
       dues: duesByCard[id] ?? [],
       expected: expectedSpending(ledger, bills[id] ?? []),
     };
-    for (const { due, amount, bills, interest } of STATEMENT_PAYMENTS[habit](card)) {
+    for (const payment of STATEMENT_PAYMENTS[habit](card)) {
+      const { due, amount, bills, interest } = payment;
       if ((amount || interest || bills) && due.date <= until)
-        flows.push({ due, date: dayToPay(due), amount: 0 - amount, bills, interest });
+        flows.push({ ...payment, date: dayToPay(due), amount: 0 - amount });
     }
   }
   return { flows, moved: movedSince(hand, book, accounts.loan).map(signed), unpriced };

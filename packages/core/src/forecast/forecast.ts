@@ -5,6 +5,7 @@ import type { CardHabit } from '../card';
 import type { DebtOverview } from '../debt';
 import type { Kurus } from '../money';
 import { flowsOf, type Flow } from './flows';
+import { isInDoubt } from './in-hand';
 
 const FORECAST_MONTHS = 12;
 export const DAYS_AHEAD = 31;
@@ -77,7 +78,11 @@ export function forecastOf(book: Book, debts: DebtOverview, habit: CardHabit) {
   return {
     today,
     hand,
-    isStale: daysBetween(hand.date, today) > FRESH_DAYS,
+    /** It is to be asked again. Below zero, the money came from somewhere that no record shows. */
+    isStale:
+      daysBetween(hand.date, today) > FRESH_DAYS ||
+      start < 0 ||
+      isInDoubt(hand, book, debts.accounts.loan),
     /** Money in hand, brought up to today. */
     start,
     lines,

@@ -60,15 +60,22 @@ const paidRows = ({ rows }: LoanRepayment) => rows.filter(({ paid }) => paid);
 const paidAndDueBy = (repayment: LoanRepayment, day: Day) =>
   paidRows(repayment).filter(({ dueDate }) => dueDate <= day).length;
 
-export function movedSince(hand: MoneyInHand, book: Book, loans: readonly LoanRepayment[]): Sum[] {
-  const instalments = loans.flatMap((repayment) =>
+const instalmentsSince = (hand: MoneyInHand, loans: readonly LoanRepayment[]) =>
+  loans.flatMap((repayment) =>
     paidRows(repayment).slice(
       hand.instalmentsPaid[repayment.loan.id] ?? paidAndDueBy(repayment, hand.date)
     )
   );
+
+/** An instalment marked late may have been paid before the count, and a draw may be spent or kept. */
+export const isInDoubt = (hand: MoneyInHand, book: Book, loans: readonly LoanRepayment[]) =>
+  instalmentsSince(hand, loans).some(({ dueDate }) => dueDate < hand.date) ||
+  book.OverdraftDraw.some(({ date }) => date > hand.date);
+
+export function movedSince(hand: MoneyInHand, book: Book, loans: readonly LoanRepayment[]): Sum[] {
   return [
     ...movedFrom(book, hand.date).filter(({ id }) => !hand.counted.includes(id)),
-    ...instalments.map(({ amount }) => inLira(amount)),
+    ...instalmentsSince(hand, loans).map(({ amount }) => inLira(amount)),
   ];
 }
 

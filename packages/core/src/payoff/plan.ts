@@ -99,6 +99,18 @@ export type PresentCourse = ReturnType<typeof presentCourse>;
 export const modestExtra = ({ months }: PresentCourse): Kurus =>
   Math.max(1, Math.round((months[0]?.total ?? 0) / 10 / ROUND_SUM)) * ROUND_SUM;
 
+/**
+ * A course that never ends has no total cost. Every plan is then held against it over the same
+ * months: the whole years that its other debts take, or one year.
+ */
+function monthsCompared({ months, endless }: PresentCourse) {
+  if (endless.length === 0) return undefined;
+  const last = months.findLastIndex(({ payments }) =>
+    payments.some(({ debt }) => !endless.includes(debt))
+  );
+  return Math.max(1, Math.ceil((last + 1) / 12)) * 12;
+}
+
 /** Each month pays what the present course would and the extra, so an ended debt's share moves on. */
 export function payoffPlan(present: PresentCourse, { amount, times }: Extra, order: PayoffOrder) {
   const plan = repay(
@@ -107,11 +119,10 @@ export function payoffPlan(present: PresentCourse, { amount, times }: Extra, ord
     (month) =>
       (present.months[month]?.total ?? 0) + (times === 'monthly' || month === 0 ? amount : 0)
   );
-  // A debt that would never end has no total cost, so it counts for as long as the plan runs.
-  const compared = present.payments.filter(
-    ({ debt, date }) => !present.endless.includes(debt) || date <= (plan.freeOn ?? date)
-  );
-  return { ...plan, order, saved: sumBy(compared, ({ cost }) => cost) - plan.cost };
+  const savedOver = monthsCompared(present);
+  const costOf = ({ months }: Course) =>
+    sumBy(months.slice(0, savedOver), ({ payments }) => sumBy(payments, ({ cost }) => cost));
+  return { ...plan, order, saved: costOf(present) - costOf(plan), savedOver };
 }
 
 export type PayoffPlan = ReturnType<typeof payoffPlan>;

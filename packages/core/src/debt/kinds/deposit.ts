@@ -5,6 +5,7 @@ import type { DueOn, DueSource } from '../source';
 /** No debt, but its maturity belongs in the calendar until it is renewed or closed. */
 export const depositMaturity: DueSource<RunningDeposit, DueOn<'deposit', Holding>> = {
   rollsToWorkingDay: false,
+  movedByBank: true,
   accountsOf: runningDeposits,
   duesOf: ({ holding, term }) => [
     {

@@ -20,7 +20,7 @@ type Way = 'interest' | 'interestAdded' | 'balance';
 
 export const overdraftDebt: DebtSource<OverdraftUsage, InterestDue, Way> = {
   rollsToWorkingDay: true,
-  takenByBank: true,
+  movedByBank: true,
   accountsOf: overdraftUsages,
   balancesOf: ({ used }) => [inLira(used)],
 

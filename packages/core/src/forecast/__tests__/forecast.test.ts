@@ -13,7 +13,7 @@ import {
   written,
 } from '../../debt/__tests__/books';
 import { planLoan } from '../../loan';
-import { planOverdraft } from '../../overdraft';
+import { planMovement, planOverdraft } from '../../overdraft';
 import { put } from '../../record';
 import { planMonthChange } from '../../regular';
 
@@ -104,6 +104,8 @@ test('a deposit comes in once, whether it is awaited or closed', () => {
     expect(forecast(counted(bookOfTrades(trades)), '2027-01-10').months[0].end).toBe(
       19_500_00 + 72_000_00 + 37_780_00
     );
+    const countedAfter = counted(bookOfTrades(trades), '2027-01-12');
+    expect(forecast(countedAfter, '2027-01-12').months[0].end).toBe(19_500_00 + 72_000_00);
   }
 });
 
@@ -112,6 +114,56 @@ test('income since the count is in hand, and an old count is asked again', () =>
   expect(forecast(book, '2027-01-21')).toMatchObject({ start: 91_500_00, isStale: false });
   expect(forecast(book, '2027-01-22').isStale).toBe(true);
 });
+
+test('a count is asked again once the records leave it in doubt', () => {
+  const overdraft = planOverdraft(salaryAccount, [], { id: 'draw', date: TODAY });
+  const book = counted(bookOf(owing, planLoan('loan', personalLoan), overdraft));
+  const paying = (date) =>
+    waysToPay(
+      debtOverview(book, TODAY).dues.find((due) => due.date === date),
+      book,
+      TODAY
+    )[0].writes;
+  const isAsked = (...writes) => forecast(written(book, ...writes), '2027-01-08').isStale;
+  const draw = { id: 'more', kind: 'draw', amount: 5_000_00, date: '2027-01-08' };
+  expect({
+    untouched: isAsked(),
+    comingInstalment: isAsked(paying('2027-01-20')),
+    pastInstalment: isAsked(paying('2026-12-20')),
+    moreThanInHand: isAsked(paying('2027-01-11')),
+    drawn: isAsked(planMovement('overdraft', draw)),
+  }).toEqual({
+    untouched: false,
+    comingInstalment: false,
+    pastInstalment: true,
+    moreThanInHand: true,
+    drawn: true,
+  });
+});
+
+test.each(['full', 'minimum'])(
+  'a carried debt keeps its interest when the statement is cut (%s)',
+  (habit) => {
+    const carried = {
+      card,
+      printed: [aStatement('2027-01-01', 24_670)],
+      payments: [aPayment('2027-01-05', 4934)],
+    };
+    const february = (records, today) =>
+      outOn(forecast(counted(bookOf(cardWrites(records))), today, habit), '2027-02-11');
+    // 19,736 is carried, and bears 816.57.
+    const [estimated, printed] = habit === 'full' ? [20_552_57, 20_500_00] : [4_110_51, 4_100_00];
+    expect(february(carried, '2027-01-20')).toBe(estimated);
+    expect(february(carried, '2027-02-03')).toBe(estimated);
+    const typedIn = { ...carried, printed: [...carried.printed, aStatement('2027-02-01', 20_500)] };
+    expect(february(typedIn, '2027-02-03')).toBe(printed);
+    const minimumPaid = {
+      ...carried,
+      payments: [...carried.payments, aPayment('2027-02-02', 4000)],
+    };
+    expect(february(minimumPaid, '2027-02-03')).toBe(habit === 'full' ? 16_552_57 : 0);
+  }
+);
 
 test('on payday, what is free to spend includes the pay', () => {
   expect(forecast(counted(bookOf()), '2027-01-15')).toMatchObject({

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { fallingDebt, PAYOFF_ORDERS, payoffPlan, presentCourse, rankDebts, saleForDebt } from '..';
 import { CardBank } from '../../../../../dev/bank';
 import { interestWithTaxes } from '../../../../../dev/bank/plans';
-import { aSpend, cardWrites } from '../../../../../dev/card-records';
+import { aPayment, aSpend, aStatement, cardWrites } from '../../../../../dev/card-records';
 import { bookOfTrades } from '../../../../../dev/portfolio/trades';
 import { debtOverview } from '../../debt';
 import {
@@ -36,10 +36,33 @@ test('debts rank by their rate with taxes, and a card paid in full costs nothing
 test('an overdraft never ends on its interest alone', () => {
   const present = courseOf(bookOf(overdraft()));
   expect(present).toMatchObject({ freeOn: undefined, endless: [{ id: 'overdraft' }] });
-  expect(payoffPlan(present, monthly(10_000_00), 'dearest')).toMatchObject({
-    freeOn: '2027-02-28',
-    saved: 606_66,
-  });
+  const plan = payoffPlan(present, monthly(10_000_00), 'dearest');
+  expect(plan).toMatchObject({ freeOn: '2027-02-28', savedOver: 12 });
+  // 1,300 for 30 days, on half of it for February and on all of it for the 306 days after.
+  expect(plan.saved / 100).toBeCloseTo((1300 / 30) * (14 + 306), 0);
+});
+
+test('beside a debt that never ends, paying more saves more', () => {
+  const present = courseOf(bookOf(loan, overdraft()));
+  const saved = [{ amount: 5_000_00, times: 'once' }, monthly(5_000_00), monthly(50_000_00)].map(
+    (extra) => payoffPlan(present, extra, 'dearest').saved
+  );
+  expect(saved).toEqual([...saved].sort((a, b) => a - b));
+});
+
+test('a carried debt costs the same before its next statement is cut, after it and once paid', () => {
+  const costOn = (today, ...later) => {
+    const book = bookOf(
+      cardWrites({
+        card: { cutDay: 1, limit: 100_000_00 },
+        printed: [aStatement('2027-01-01', 24_670)],
+        payments: [aPayment('2027-01-05', 4934), ...later],
+      })
+    );
+    return presentCourse(rankDebts(debtOverview(book, today), 'full').all, today).cost;
+  };
+  expect(costOn('2027-02-03')).toBe(costOn('2027-01-20'));
+  expect(costOn('2027-02-20', aPayment('2027-02-11', '4110.51'))).toBe(costOn('2027-01-20'));
 });
 
 test('nothing free of interest is paid early, and the chart falls from total owed to nothing', () => {

@@ -31,6 +31,7 @@ function repayStatements(
   let statement = firstStatementAhead(ledger);
   // What is carried has had its day, and is asked for again with the next statement.
   let paid = ledger.status === 'carried' || statement.left === 0 ? 0 : undefined;
+  let { interest } = statement;
   const planParts = periodTotals();
   // Money paid to close a plan goes to the oldest debt first, and as much of the plan is billed next.
   let displaced = 0;
@@ -57,9 +58,12 @@ function repayStatements(
         const whole = { ...statement, amount: statement.amount + planParts.of(statement.period) };
         statement = statementAfter(ledger, whole, paid, (period) => added(period) + displaced);
         displaced = 0;
+        interest += statement.interest;
       }
       paid = habit === 'full' ? statement.left : statement.minimum;
-      return { amount: paid, cost: statement.interest };
+      const cost = interest;
+      interest = 0;
+      return { amount: paid, cost };
     },
     payMore(most) {
       const onStatement = payStatement(most);

@@ -23,6 +23,8 @@ export const planning = {
     lowestOn: 'It comes on {{day}}.',
     minimumsLeave:
       'Paying only the minimums leaves {{left}}, and costs about {{first}} in interest.',
+    minimumsShort:
+      'Even the minimums leave you {{left}} short, and cost about {{first}} in interest.',
     minimumsCost:
       'These minimums cost about {{first}} in interest, and {{all}} if kept up for twelve months.',
     minimumsCostLater: 'Twelve months of minimums cost about {{all}} in interest.',
@@ -40,6 +42,7 @@ export const planning = {
     skipped: 'Skipped this time',
     changed: 'Changed for this month',
     expected: 'Expected on this statement',
+    withInterest: 'with about {{amount}} interest',
     left: '{{amount}} left',
     short: '{{amount}} short',
     atLeast: 'lowest {{amount}}',
@@ -128,6 +131,7 @@ export const planning = {
   more: {
     title: 'If I paid more',
     amount: 'Extra payment',
+    rollsOn: 'Once a debt ends, its payments also go to the next.',
     times: 'How often',
     monthly: 'Every month',
     once: 'Once',
@@ -136,10 +140,16 @@ export const planning = {
     smallest: 'Smallest first',
     never: 'Never ends',
     notWithin: 'Still owing after {{years}} years',
-    saves: 'Debt-free, with {{amount}} less interest',
-    costs: 'Debt-free, at {{amount}} more',
+    inAll: {
+      saves: 'Debt-free, with {{amount}} less interest',
+      costs: 'Debt-free, at {{amount}} more',
+    },
+    over: {
+      saves: 'Debt-free, with {{amount}} less interest over {{months}} months',
+      costs: 'Debt-free, at {{amount}} more over {{months}} months',
+    },
     chart: 'What you owe, month by month',
-    without: 'Without the extra',
+    without: 'As things stand',
     extra: '{{amount}} extra',
     total: 'In all',
     later: 'Show later months',

@@ -24,6 +24,7 @@ export const planning: typeof english = {
     afterAll: 'O güne kadarki tüm gider ve ödemeler düşüldü.',
     lowestOn: 'Bu bakiyeye {{day}} günü iniyorsunuz.',
     minimumsLeave: 'Yalnızca asgariyi öderseniz {{left}} kalır, yaklaşık {{first}} faiz işler.',
+    minimumsShort: 'Asgariyi ödeseniz de {{left}} açık kalır, yaklaşık {{first}} faiz işler.',
     minimumsCost:
       'Bu asgari ödemelere yaklaşık {{first}} faiz işler; on iki ay böyle giderse {{all}}.',
     minimumsCostLater: 'On iki ay asgari öderseniz yaklaşık {{all}} faiz işler.',
@@ -41,6 +42,7 @@ export const planning: typeof english = {
     skipped: 'Bu kez atlandı',
     changed: 'Bu aya özel tutar',
     expected: 'Bu ekstrede bekleniyor',
+    withInterest: 'tahmini {{amount}} faizle',
     left: '{{amount}} kalır',
     short: '{{amount}} açık',
     atLeast: 'en az {{amount}}',
@@ -130,6 +132,7 @@ export const planning: typeof english = {
   more: {
     title: 'Fazla ödesem',
     amount: 'Ek ödeme',
+    rollsOn: 'Biten borcun ödemesi de sıradakine aktarılır.',
     times: 'Ne sıklıkla',
     monthly: 'Her ay',
     once: 'Bir kez',
@@ -138,10 +141,16 @@ export const planning: typeof english = {
     smallest: 'Önce en küçük',
     never: 'Bitmiyor',
     notWithin: '{{years}} yıl sonra da borç kalır',
-    saves: 'Borç biter, {{amount}} daha az faiz',
-    costs: 'Borç biter, {{amount}} daha pahalı',
+    inAll: {
+      saves: 'Borç biter, {{amount}} daha az faiz',
+      costs: 'Borç biter, {{amount}} daha pahalı',
+    },
+    over: {
+      saves: 'Borç biter; {{months}} aylık faiz {{amount}} azalır',
+      costs: 'Borç biter; {{months}} aylık maliyet {{amount}} artar',
+    },
     chart: 'Ay ay kalan borcunuz',
-    without: 'Ek ödeme olmadan',
+    without: 'Böyle giderse',
     extra: '{{amount}} ek',
     total: 'Toplam',
     later: 'Sonraki ayları göster',

@@ -49,7 +49,7 @@ export function PayingMore({ present }: { present: PresentCourse }) {
       <Band />
       <SectionTitle title={t('title')} />
       <View className="gap-4">
-        <NumberField {...proposed('amount')} label={t('amount')} unit="TRY" />
+        <NumberField {...proposed('amount')} label={t('amount')} hint={t('rollsOn')} unit="TRY" />
         <ChoiceField
           name="times"
           label={t('times')}

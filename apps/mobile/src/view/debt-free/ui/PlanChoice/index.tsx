@@ -11,7 +11,8 @@ interface PlanChoiceProps {
   onPress: () => void;
 }
 
-export function PlanChoice({ plan: { order, freeOn, saved }, chosen, onPress }: PlanChoiceProps) {
+export function PlanChoice({ plan, chosen, onPress }: PlanChoiceProps) {
+  const { order, freeOn, saved, savedOver } = plan;
   const { t } = useTranslation('planning', { keyPrefix: 'more' });
   const format = useFormat();
   const lira = useRoundLira();
@@ -30,7 +31,10 @@ export function PlanChoice({ plan: { order, freeOn, saved }, chosen, onPress }: 
       </Text>
       <Text size="caption" tone={chosen ? 'gain' : 'muted'}>
         {freeOn
-          ? t(saved < 0 ? 'costs' : 'saves', { amount: lira(Math.abs(saved)) })
+          ? t(`${savedOver ? 'over' : 'inAll'}.${saved < 0 ? 'costs' : 'saves'}`, {
+              amount: lira(Math.abs(saved)),
+              months: savedOver,
+            })
           : t('notWithin', { years: MOST_PAYOFF_YEARS })}
       </Text>
     </Touchable>

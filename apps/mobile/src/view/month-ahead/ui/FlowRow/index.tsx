@@ -28,12 +28,13 @@ export function FlowRow({ flow, balance }: ForecastLine) {
       onPress: () => openMenu({ regular, date: flow.date, amount }),
     };
   }
-  const ofDue = (due: Due) => ({
+  const ofDue = (due: Due, interest = 0) => ({
     title: words.name(due),
     subtitle: dotted(
       words.what(due),
       due.unit !== LIRA.id && sumText(due, format),
-      due.date < flow.date && words.when(due, flow.date)
+      due.date < flow.date && words.when(due, flow.date),
+      interest > 0 && t('withInterest', { amount: lira(interest) })
     ),
     onPress: () => (due.amount > 0 ? pay(due) : router.navigate(debtPath(due))),
   });
@@ -41,7 +42,7 @@ export function FlowRow({ flow, balance }: ForecastLine) {
   return (
     <>
       <Row
-        {...(flow.due ? ofDue(flow.due) : ofRegular(flow.regular))}
+        {...(flow.due ? ofDue(flow.due, flow.billedInterest) : ofRegular(flow.regular))}
         leading={<DayTile day={flow.date} />}
         tone={amount === 0 ? 'muted' : 'ink'}
         value={format.kurus(flow.amount, { decimals: 0, signed: true })}

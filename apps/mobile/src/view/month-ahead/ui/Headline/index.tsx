@@ -20,7 +20,7 @@ export function Headline({ forecasts, habit }: HeadlineProps) {
   const { interest, lowest: onMinimums } = forecasts.minimum;
   const isShort = lowest.balance < 0;
   const costs = {
-    left: lira(onMinimums.balance),
+    left: lira(Math.abs(onMinimums.balance)),
     first: lira(interest.first),
     all: lira(interest.all),
   };
@@ -30,7 +30,7 @@ export function Headline({ forecasts, habit }: HeadlineProps) {
       return t(interest.first > 0 ? 'ahead.minimumsCost' : 'ahead.minimumsCostLater', costs);
     if (!isShort) return t('ahead.afterAll');
     return interest.first > 0
-      ? t('ahead.minimumsLeave', costs)
+      ? t(onMinimums.balance < 0 ? 'ahead.minimumsShort' : 'ahead.minimumsLeave', costs)
       : t('ahead.lowestOn', { day: format.weekday(lowest.date) });
   }
 
