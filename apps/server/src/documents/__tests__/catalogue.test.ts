@@ -25,10 +25,13 @@ test.each([
   ['Örnek Portföy Birinci Para Piyasası Fonu', 'fund:OPB'],
   ['ÖRNEK PORT. BİRİNCİ DEĞİŞ', 'fund:OPD'],
   ['Gram Altın', 'gram-gold'],
-  ['22 Ayar Bilezik', 'bracelet-22k'],
   ['Dolar', 'usd'],
 ])('"%s" is %s', async (printed, id) => {
   expect(await resolved(printed)).toEqual([id]);
+});
+
+test('bracelets counted in pieces are found, and flagged because they are held by the gram', async () => {
+  expect(await resolved('22 Ayar Bilezik')).toEqual(['bracelet-22k', 'doubtful']);
 });
 
 test.each(['OPX', 'GUNEY', 'ÖRNEK PORTFÖY BİRİNCİ', 'BAŞKA PORTFÖY BİRİNCİ DEĞİŞKEN FON'])(

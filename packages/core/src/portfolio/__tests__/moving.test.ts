@@ -11,7 +11,7 @@ import {
   previewMerge,
   usListingOf,
 } from '..';
-import { bookOf, buy, entered, entry, move, saved, sell, THY, valued } from './story';
+import { bookOf, buy, entered, entry, move, saved, THY, valued } from './story';
 
 const at = (bank) => ({ ...THY, bank });
 const [MIDAS, AKBANK] = [at('Midas'), at('akbank')];
