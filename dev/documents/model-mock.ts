@@ -16,18 +16,23 @@ export async function startModelMock() {
   let script: Script = {};
   const requests: { authorization?: string; body: unknown }[] = [];
 
-  app.post<{ Body: Record<string, unknown> }>('/v1/chat/completions', async ({ headers, body }, reply) => {
-    requests.push({ authorization: headers.authorization, body });
-    // As reasoning models do.
-    if ('temperature' in body || 'max_tokens' in body) return reply.status(400).send({});
-    const { answer = {}, status = 200, finishReason = 'stop', promptTokens, delayMs } = script;
-    await sleep(delayMs, undefined, { ref: false });
-    const content = typeof answer === 'string' ? answer : JSON.stringify(answer);
-    return reply.status(status).send({
-      choices: [{ index: 0, message: { role: 'assistant', content }, finish_reason: finishReason }],
-      usage: promptTokens && { prompt_tokens: promptTokens },
-    });
-  });
+  app.post<{ Body: Record<string, unknown> }>(
+    '/v1/chat/completions',
+    async ({ headers, body }, reply) => {
+      requests.push({ authorization: headers.authorization, body });
+      // As reasoning models do.
+      if ('temperature' in body || 'max_tokens' in body) return reply.status(400).send({});
+      const { answer = {}, status = 200, finishReason = 'stop', promptTokens, delayMs } = script;
+      await sleep(delayMs, undefined, { ref: false });
+      const content = typeof answer === 'string' ? answer : JSON.stringify(answer);
+      return reply.status(status).send({
+        choices: [
+          { index: 0, message: { role: 'assistant', content }, finish_reason: finishReason },
+        ],
+        usage: promptTokens && { prompt_tokens: promptTokens },
+      });
+    }
+  );
   const address = await app.listen({ host: '127.0.0.1', port: 0 });
   return {
     url: `${address}/v1`,

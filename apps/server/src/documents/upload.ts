@@ -29,7 +29,7 @@ const KIND_BY_TYPE: Record<string, UploadedFile['kind']> = {
 /** A delimiter on some line after the first. */
 const HAS_CELLS = /[\r\n][^\r\n,;\t|]*[,;\t|]/;
 /** Control codes that are no half of a Turkish letter or of punctuation in UTF-16. */
- 
+
 const NOT_TEXT = /[\x04-\x08\x0e\x0f]/;
 
 const fieldsSchema = z.object({
