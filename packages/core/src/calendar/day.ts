@@ -54,3 +54,6 @@ export const addMonths = (month: Month, months: number) => monthAt(monthIndex(mo
 /** The given day of a month, or its last day when the month is shorter. */
 export const dayInMonth = (month: Month, date: number): Day =>
   `${month}-${twoDigits(date <= 28 ? date : Math.min(date, dayjs.utc(month).daysInMonth()))}`;
+
+export const earlierDay = (one: Day, other: Day) => (one < other ? one : other);
+export const laterDay = (one: Day, other: Day) => (one > other ? one : other);

@@ -1,6 +1,6 @@
 // The daily closes that a device keeps. A day they do not cover is unknown, not a day without a price.
 import type { DailyCloses } from '../api';
-import { addDays, daysBetween, type Day } from '../calendar';
+import { addDays, daysBetween, earlierDay, laterDay, type Day } from '../calendar';
 import { toDecimal } from '../money';
 
 /** Sources mend their latest closes, so each top-up asks for these days again. */
@@ -47,9 +47,6 @@ function pricedSpanOf({ start, prices }: KeptCloses): Span | undefined {
 const touch = (a: Span, b: Span) =>
   a.from <= addDays(b.through, 1) && b.from <= addDays(a.through, 1);
 
-const earlier = (a: Day, b: Day) => (a < b ? a : b);
-const later = (a: Day, b: Day) => (a < b ? b : a);
-
 /** Lays a reply over what is kept. No reply makes the device forget a close. */
 export function mergeCloses(
   kept: KeptCloses | undefined,
@@ -63,15 +60,15 @@ export function mergeCloses(
   if (!kept || !known) return { state, start: reply.start, prices: reply.prices, covered: span };
   if (!span || !touch(span, known)) return { ...kept, state, covered: known };
 
-  const start = earlier(kept.start, reply.start);
+  const start = earlierDay(kept.start, reply.start);
   const [keptAt, replyAt] = [daysBetween(start, kept.start), daysBetween(start, reply.start)];
   const prices = Array.from(
     { length: Math.max(keptAt + kept.prices.length, replyAt + reply.prices.length) },
     (_, index) => reply.prices[index - replyAt] ?? kept.prices[index - keptAt] ?? null
   );
   const covered = {
-    from: earlier(known.from, span.from),
-    through: later(known.through, span.through),
+    from: earlierDay(known.from, span.from),
+    through: laterDay(known.through, span.through),
   };
   return { state, start, prices, covered };
 }

@@ -1,5 +1,13 @@
 import { memoize, range, sumBy } from 'es-toolkit';
-import { addMonths, dayInMonth, daysBetween, monthOf, type Day } from '../calendar';
+import {
+  addMonths,
+  dayInMonth,
+  daysBetween,
+  monthOf,
+  earlierDay,
+  laterDay,
+  type Day,
+} from '../calendar';
 import { taxedInterest, totalCharges, type InterestRates, type Kurus } from '../money';
 import { INTEREST_TAXES, ruleOn } from '../regulation';
 import { dayBalances, isInterest, type Movement } from './log';
@@ -10,8 +18,6 @@ type OverdraftTerms = OverdraftRates & Pick<Overdraft, 'statementDay'>;
 
 /** An overdraft has no last instalment, so its statement days are listed a year ahead. */
 const PERIODS_AHEAD = 12;
-
-const later = (one: Day, other: Day) => (one > other ? one : other);
 
 /** 0 is the next statement day and −1 the last. A statement day belongs to the period it ends. */
 function statementDates({ statementDay }: OverdraftTerms, today: Day) {
@@ -52,7 +58,7 @@ export function overdraftInterest(
   const settledTo = lines
     .filter(({ settles }) => settles)
     .map(({ statementDate }) => statementDate)
-    .reduce(later, '');
+    .reduce(laterDay, '');
 
   const interestWith = memoize((taxes: Omit<InterestRates, 'monthlyRate'>) =>
     memoize((monthlyRate: string) => taxedInterest({ ...taxes, monthlyRate }))
@@ -60,13 +66,13 @@ export function overdraftInterest(
   const stretchesIn = ({ since, until }: { since: Day; until: Day }) =>
     balances.flatMap(({ date, balance }, index) => {
       const next = balances[index + 1]?.date ?? until;
-      const [from, to] = [later(date, since), next < until ? next : until];
+      const [from, to] = [laterDay(date, since), earlierDay(next, until)];
       return balance > 0 && from < to ? [{ balance, days: daysBetween(from, to) }] : [];
     });
 
   function owedFor(periodsAhead: number, until = statementIn(periodsAhead)): Kurus {
     const statementDate = statementIn(periodsAhead);
-    const since = later(statementIn(periodsAhead - 1), settledTo);
+    const since = laterDay(statementIn(periodsAhead - 1), settledTo);
     const taxes = ruleOn(INTEREST_TAXES, statementDate);
     const charged = sumBy(ratesBetween(terms, since, until), (rate) =>
       totalCharges(interestWith(taxes)(rate.monthlyRate).billDays(...stretchesIn(rate)))

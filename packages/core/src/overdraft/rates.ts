@@ -1,4 +1,4 @@
-import type { Day } from '../calendar';
+import { earlierDay, laterDay, type Day } from '../calendar';
 import type { Decimal } from '../money';
 import type { Overdraft } from './records';
 
@@ -12,7 +12,7 @@ export function ratesBetween(
 ) {
   return [...earlierRates, { monthlyRate, until: last }].flatMap((rate, index) => {
     const began = earlierRates[index - 1]?.until ?? first;
-    const [since, until] = [began > first ? began : first, rate.until < last ? rate.until : last];
+    const [since, until] = [laterDay(began, first), earlierDay(rate.until, last)];
     return since < until ? [{ monthlyRate: rate.monthlyRate, since, until }] : [];
   });
 }
