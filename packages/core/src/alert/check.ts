@@ -3,7 +3,7 @@ import { changeOf, inHoursQuote, isStale, isStock } from '../market';
 import { Big, toDecimal, type Decimal } from '../money';
 import { productKeySchema, rankOffers } from '../offer';
 import { automatic, put } from '../record';
-import { eitherWay, hasIncreaseToday, inTodaysShares } from './increases';
+import { awaitsIncreases, eitherWay, hasIncreaseToday, inTodaysShares } from './increases';
 import type { AlertMarket } from './market';
 import type { AlertTerms, PriceAlert } from './records';
 
@@ -57,8 +57,8 @@ export function watchedBy(alerts: readonly PriceAlert[]) {
   };
 }
 
-/** The alerts to ring, each with the write that keeps it from ringing again. */
-export const alertsToRing = (alerts: readonly PriceAlert[], market: AlertMarket) =>
+/** The alerts that these prices meet, each with the write that keeps it from ringing again. */
+export const alertsMet = (alerts: readonly PriceAlert[], market: AlertMarket) =>
   waitingAlerts(alerts).flatMap((asSet) => {
     const reading = readingOf(asSet, market);
     if (!reading || asSet.quietOn === istanbulDay(market.now)) return [];
@@ -67,3 +67,9 @@ export const alertsToRing = (alerts: readonly PriceAlert[], market: AlertMarket)
     const rang = { at: new Date(market.now).toISOString(), price: reading.price };
     return { alert, reading, write: automatic(put('PriceAlert', { ...alert, rang })) };
   });
+
+export const alertsToRing = (alerts: readonly PriceAlert[], market: AlertMarket) =>
+  alertsMet(
+    alerts.filter((alert) => !awaitsIncreases(alert, market)),
+    market
+  );

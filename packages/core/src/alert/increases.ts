@@ -1,15 +1,18 @@
 // A split or a rights issue changes a share's price and not its worth, so a level follows it.
 import { addDays, istanbulDay } from '../calendar';
-import { DATE_DOUBT_DAYS, dilutedPrice, splitsIn, type Split } from '../market';
+import { DATE_DOUBT_DAYS, dilutedPrice, isStock, splitsIn, type Split } from '../market';
 import { Big, toDecimal } from '../money';
 import { tradingDayOf, type AlertMarket } from './market';
 import type { AlertTerms } from './records';
 
 const LOWEST_PRICE = 0.01;
 
+const listOf = (id: string, { stocks }: AlertMarket) =>
+  stocks.find(({ instrumentId }) => instrumentId === id);
+
 /** Oldest first, each with the first and the last day on which the price can have stepped. */
-const increasesOf = (id: string, { stocks }: AlertMarket) =>
-  splitsIn(stocks.find(({ instrumentId }) => instrumentId === id)?.actions ?? []).map((split) => {
+const increasesOf = (id: string, market: AlertMarket) =>
+  splitsIn(listOf(id, market)?.actions ?? []).map((split) => {
     const doubt = split.isExDate ? 0 : DATE_DOUBT_DAYS;
     return { ...split, first: addDays(split.date, -doubt), last: addDays(split.date, doubt) };
   });
@@ -45,3 +48,13 @@ export function eitherWay(alert: AlertTerms, market: AlertMarket) {
 /** On that day a source's previous close may be in the old shares or in the new. */
 export const hasIncreaseToday = (id: string, market: AlertMarket) =>
   increasesOf(id, market).some(({ date }) => date === istanbulDay(market.now));
+
+/** The shares may have changed since the alert was set, and no whole list of increases tells. */
+export function awaitsIncreases({ subject, sharesOf }: AlertTerms, market: AlertMarket) {
+  const { state = 'pending' } = listOf(subject, market) ?? {};
+  return (
+    isStock(subject) &&
+    sharesOf !== istanbulDay(market.now) &&
+    ['pending', 'failed'].includes(state)
+  );
+}

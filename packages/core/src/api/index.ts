@@ -1,3 +1,38 @@
-export * from './batches';
-export * from './error';
-export * from './market';
+export {
+  closesRequestSchema,
+  dailyClosesSchema,
+  dayLineSchema,
+  idsQuerySchema,
+  MAX_BATCH_IDS,
+  stockActionsSchema,
+  type CorporateAction,
+  type DailyCloses,
+  type DayLine,
+  type FetchState,
+  type StockActions,
+} from './batches';
+export { errorReplySchema, type ErrorReply } from './error';
+export {
+  dayRatesSchema,
+  healthSchema,
+  historyQuerySchema,
+  historyRangeSchema,
+  inflationPointSchema,
+  instrumentSchema,
+  MAX_RATE_DATES,
+  moversSchema,
+  pricePointSchema,
+  quoteSchema,
+  quotesQuerySchema,
+  ratesQuerySchema,
+  retryQuerySchema,
+  searchQuerySchema,
+  type DayRates,
+  type HistoryRange,
+  type InflationPoint,
+  type Instrument,
+  type Movers,
+  type PricePoint,
+  type Quote,
+  type SourceHealth,
+} from './market';

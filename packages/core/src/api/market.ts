@@ -23,6 +23,11 @@ export const quoteSchema = z.object({
   source: z.string(),
   delayMinutes: z.number().optional().describe('How late the source publishes its prices'),
   prevBid: priceSchema.optional().describe("A bank's or dealer's bid when it last closed"),
+  seenClose: priceSchema
+    .optional()
+    .describe(
+      "A stock's last price that the server read in the session before. No split restates it"
+    ),
   outOfHours: z.boolean().optional().describe('The bank or dealer is outside its dealing hours'),
   valuation: z
     .object({
@@ -31,6 +36,7 @@ export const quoteSchema = z.object({
       prevBid: priceSchema.optional(),
       at: instantSchema,
       asOf: instantSchema,
+      isMarket: z.boolean().optional().describe("The market's price, since none in hours is known"),
     })
     .optional()
     .describe('Out of hours: its last in-hours price, moved with the market since'),
@@ -51,7 +57,14 @@ export const searchQuerySchema = z.object({ q: z.string().trim().min(1).max(60) 
 export const historyRangeSchema = z.enum(['1D', '1W', '1M', '1Y', '5Y']);
 export type HistoryRange = z.infer<typeof historyRangeSchema>;
 
-export const historyQuerySchema = z.object({
+export const retryQuerySchema = z.object({
+  retry: z
+    .literal('true')
+    .optional()
+    .describe('Ask a source again, though it has only just failed'),
+});
+
+export const historyQuerySchema = retryQuerySchema.extend({
   instrumentId: z.string().min(1).max(80),
   range: historyRangeSchema,
   until: daySchema.optional().describe("End the range with this day's close instead of now"),

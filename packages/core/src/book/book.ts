@@ -1,4 +1,11 @@
-import { ENTITIES, type Entity, type Records, type RecordVersion, type Write } from '../record';
+import {
+  ENTITIES,
+  withFields,
+  type Entity,
+  type Records,
+  type RecordVersion,
+  type Write,
+} from '../record';
 import { isEntity } from './reading';
 
 /** Every record a user has that is not deleted. */
@@ -16,7 +23,7 @@ export function applyVersions(book: Book, versions: readonly RecordVersion[]): B
     for (const version of versions) if (version.entity === entity) latest.set(version.id, version);
     const written = [...latest.values()]
       .filter((version) => !version.deleted)
-      .map(({ data, id, updatedAt }) => ({ ...data, id, updatedAt }));
+      .map(({ data, id, updatedAt }) => withFields(data, { id, updatedAt }));
     next[entity] = next[entity].filter((record) => !latest.has(record.id)).concat(written);
   }
   return next as Book;

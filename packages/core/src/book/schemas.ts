@@ -9,29 +9,30 @@ import { holdingSchema, portfolioSnapshotSchema, transactionSchema } from '../po
 import { paymentSchema, type Entity, type FieldsOf, type RecordSchemas } from '../record';
 import { moneyInHandSchema, regularChangeSchema, regularSchema } from '../regular';
 
-export const RECORD_SCHEMAS: RecordSchemas = {
-  Holding: holdingSchema,
-  Transaction: transactionSchema,
-  Card: cardSchema,
-  CardSpend: cardSpendSchema,
-  CardStatement: cardStatementSchema,
-  Payment: paymentSchema,
-  Loan: loanSchema,
-  Instalment: instalmentSchema,
-  LoanPrepayment: loanPrepaymentSchema,
-  Overdraft: overdraftSchema,
-  OverdraftDraw: overdraftDrawSchema,
-  OverdraftInterest: overdraftInterestSchema,
-  PersonDebt: personDebtSchema,
-  PersonRepayment: personRepaymentSchema,
-  Asset: assetSchema,
-  AssetEstimate: assetEstimateSchema,
-  Regular: regularSchema,
-  RegularChange: regularChangeSchema,
-  MoneyInHand: moneyInHandSchema,
-  PriceAlert: priceAlertSchema,
-  ImportBatch: importBatchSchema,
-  PortfolioSnapshot: portfolioSnapshotSchema,
+/** Each on demand, so that saving one kind of record does not build the schemas of all. */
+export const RECORD_SCHEMAS: { [E in Entity]: () => RecordSchemas[E] } = {
+  Holding: () => holdingSchema,
+  Transaction: () => transactionSchema,
+  Card: () => cardSchema,
+  CardSpend: () => cardSpendSchema,
+  CardStatement: () => cardStatementSchema,
+  Payment: () => paymentSchema,
+  Loan: () => loanSchema,
+  Instalment: () => instalmentSchema,
+  LoanPrepayment: () => loanPrepaymentSchema,
+  Overdraft: () => overdraftSchema,
+  OverdraftDraw: () => overdraftDrawSchema,
+  OverdraftInterest: () => overdraftInterestSchema,
+  PersonDebt: () => personDebtSchema,
+  PersonRepayment: () => personRepaymentSchema,
+  Asset: () => assetSchema,
+  AssetEstimate: () => assetEstimateSchema,
+  Regular: () => regularSchema,
+  RegularChange: () => regularChangeSchema,
+  MoneyInHand: () => moneyInHandSchema,
+  PriceAlert: () => priceAlertSchema,
+  ImportBatch: () => importBatchSchema,
+  PortfolioSnapshot: () => portfolioSnapshotSchema,
 };
 
 /** The fields that hold the id of a record without which this one is shown nowhere. */

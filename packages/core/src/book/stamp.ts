@@ -8,6 +8,7 @@ import {
   recordKey,
   Refusal,
   withDraft,
+  withFields,
   type Entity,
   type HeldVersion,
   type QueuedVersion,
@@ -22,8 +23,8 @@ import { RECORD_SCHEMAS } from './schemas';
 
 /** Checks the fields, and carries over any that a later release added. */
 function storableData(entity: Entity, data: RecordData, before: RecordData | null): RecordData {
-  const checked = RECORD_SCHEMAS[entity].parse(data);
-  const merged = { ...checked, ...(before && unreadFields(entity, before, checked)) };
+  const checked = RECORD_SCHEMAS[entity]().parse(data);
+  const merged = before ? withFields(checked, unreadFields(entity, before, checked)) : checked;
   // Through JSON, so that what stays in memory equals what is read back from disk.
   return JSON.parse(JSON.stringify(merged)) as RecordData;
 }
@@ -56,11 +57,11 @@ export function successorOf(
   const earlier = replaced?.unsent?.edit;
   if (editedAt === undefined) {
     const updatedAt = automaticUpdatedAt(replaced?.updatedAt);
-    return { ...content, updatedAt, unsent: { lineage, edit: earlier } };
+    return withFields(content, { updatedAt, unsent: { lineage, edit: earlier } });
   }
   const updatedAt = nextUpdatedAt(editedAt, replaced?.updatedAt);
   const edit = { at: editedAt, before: earlier ? earlier.before : liveData(replaced) };
-  return { ...content, updatedAt, unsent: { lineage, edit } };
+  return withFields(content, { updatedAt, unsent: { lineage, edit } });
 }
 
 /**

@@ -1,8 +1,6 @@
 import dayjs from 'dayjs';
-import utc from 'dayjs/plugin/utc.js';
+import { memoize } from 'es-toolkit';
 import { z } from 'zod';
-
-dayjs.extend(utc);
 
 /** A calendar day as YYYY-MM-DD, so days compare and sort as text. */
 export type Day = string;
@@ -20,7 +18,16 @@ export const DAY_MS = 24 * HOUR_MS;
 /** Türkiye keeps UTC+3 all year. */
 export const ISTANBUL_OFFSET_MS = 3 * HOUR_MS;
 
-const utcDay = (ms: number): Day => new Date(ms).toISOString().slice(0, 10);
+const twoDigits = (value: number) => String(value).padStart(2, '0');
+
+/** `toISOString` takes several times as long, so it is left the odd years and invalid dates. */
+function utcDay(ms: number): Day {
+  const date = new Date(ms);
+  const year = date.getUTCFullYear();
+  return year >= 1000 && year <= 9999
+    ? `${year}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`
+    : date.toISOString().slice(0, 10);
+}
 
 /** The day on the device's own calendar. */
 export const localDay = (instant: Date | number): Day => dayjs(instant).format('YYYY-MM-DD');
@@ -44,16 +51,19 @@ export const monthOf = (day: Day): Month => day.slice(0, 7);
 export const monthIndex = (dayOrMonth: Day | Month) =>
   Number(dayOrMonth.slice(0, 4)) * 12 + Number(dayOrMonth.slice(5, 7)) - 1;
 
-const twoDigits = (value: number) => String(value).padStart(2, '0');
-
-export const monthAt = (index: number): Month =>
-  `${Math.floor(index / 12)}-${twoDigits((index % 12) + 1)}`;
+export const monthAt: (index: number) => Month = memoize(
+  (index: number) => `${Math.floor(index / 12)}-${twoDigits((index % 12) + 1)}`
+);
 
 export const addMonths = (month: Month, months: number) => monthAt(monthIndex(month) + months);
 
+const daysInMonth = memoize((month: Month) =>
+  daysBetween(`${month}-01`, `${addMonths(month, 1)}-01`)
+);
+
 /** The given day of a month, or its last day when the month is shorter. */
 export const dayInMonth = (month: Month, date: number): Day =>
-  `${month}-${twoDigits(date <= 28 ? date : Math.min(date, dayjs.utc(month).daysInMonth()))}`;
+  `${month}-${twoDigits(date <= 28 ? date : Math.min(date, daysInMonth(month)))}`;
 
 export const earlierDay = (one: Day, other: Day) => (one < other ? one : other);
 export const laterDay = (one: Day, other: Day) => (one > other ? one : other);

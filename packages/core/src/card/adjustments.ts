@@ -2,6 +2,7 @@ import { remove, repeatableId, type Payment, type Write } from '../record';
 import { listedIn, movedToCut, partPeriod, paymentPeriod } from './billing';
 import { findConversion } from './conversions';
 import type { CardLedger } from './ledger';
+import { isEstimatedInterest } from './paid-interest';
 import type { CardSpend } from './records';
 
 export type SpendAdjustment = 'moveOn' | 'moveBack' | 'closeEarly' | 'reopen';
@@ -17,7 +18,7 @@ export function spendAdjustments(
   const allowed: { action: SpendAdjustment; spend: CardSpend }[] = [];
   const allow = (action: SpendAdjustment, change: Partial<CardSpend>) =>
     allowed.push({ action, spend: { ...spend, ...change } });
-  if (billing.isReturned(spend)) return allowed;
+  if (isEstimatedInterest(spend) || billing.isReturned(spend)) return allowed;
 
   if (!spend.settledParts && !spend.wholeCut && !spend.lastCut && !spend.takesOver) {
     if (movedToCut(spend, calendar)) allow('moveBack', { firstCut: undefined });

@@ -1,7 +1,7 @@
 // A card's statements from the closed one on, when less than the whole may be paid of each.
 import type { Kurus } from '../money';
 import type { Period } from './cut-calendar';
-import { estimateCardInterest, unrecordedInterest } from './interest';
+import { estimateCardInterest } from './interest';
 import type { CardLedger } from './ledger';
 import type { StatementSummary } from './statements';
 
@@ -26,16 +26,15 @@ type Added = (period: Period) => Kurus;
 
 /** The closed statement as the bank will have cut it, with interest that no record holds yet. */
 export function firstStatementAhead(ledger: CardLedger, spent: Kurus = 0): StatementAhead {
-  const { closedStatement, closed, minimumLeft, toPay } = ledger;
+  const { closedStatement, closed, minimumLeft, toPay, billedInterest: interest } = ledger;
   const { period, cutDate, paid } = closedStatement;
-  const interest = closed > 0 ? (unrecordedInterest(ledger) ?? 0) : 0;
   const added = spent + interest;
   const amount = closedStatement.amount + added;
   const { dueDate } = toPay[0]?.statement ?? closedStatement;
   const left = closed + added;
   const isMet = paid > 0 && minimumLeft === 0;
   const least =
-    added && !isMet
+    spent && !isMet
       ? Math.max(minimumLeft, ledger.estimatedMinimum({ period, cutDate, amount }) - paid)
       : minimumLeft;
   return { period, cutDate, dueDate, amount, left, minimum: Math.min(least, left), interest };

@@ -1,8 +1,9 @@
 // Each statement holds what is left of the one before, and that one keeps its own last day.
-import { clamp, partition, sumBy } from 'es-toolkit';
+import { partition, sumBy } from 'es-toolkit';
 import type { Day } from '../calendar';
 import type { Kurus } from '../money';
 import { paymentPeriod } from './billing';
+import { minimumLeftAfter } from './interest';
 import type { CutStatement, DatedAccount, Statements } from './statements';
 
 /** Past its last day, a statement is `carried` once the minimum is paid, and else `overdue`. */
@@ -13,6 +14,8 @@ export interface OwedStatement {
   statement: CutStatement;
   /** It includes what is left of the statements before. */
   left: Kurus;
+  /** The estimate that the bank asks for on top of `left`. */
+  interest: Kurus;
   minimumLeft: Kurus;
   status: Exclude<ClosedStatus, 'clear'>;
 }
@@ -27,15 +30,17 @@ const followsOn = ({ notItemised, broughtForward }: CutStatement) =>
 /** Oldest first. Payments and refunds go to the oldest debt. */
 function owedStatements(pastStatements: readonly CutStatement[], today: Day) {
   const owed: OwedStatement[] = [];
-  let [paidSince, settledSince, left] = [0, 0, Infinity];
+  let [paidSince, settledSince, left, interest] = [0, 0, Infinity, Infinity];
   for (const statement of [...pastStatements].reverse()) {
     paidSince += statement.paid;
     settledSince += statement.amount - statement.unpaid;
     left = Math.min(left, statement.amount - settledSince);
     if (left <= 0) break;
-    const minimumLeft = clamp(statement.minimum - paidSince, 0, left);
+    interest = Math.min(interest, statement.unrecordedInterest);
+    const minimumLeft = Math.min(minimumLeftAfter(paidSince, statement), left);
     const late = minimumLeft > 0 ? 'overdue' : 'carried';
-    owed.unshift({ statement, left, minimumLeft, status: today > statement.payBy ? late : 'due' });
+    const status = today > statement.payBy ? late : 'due';
+    owed.unshift({ statement, left, interest, minimumLeft, status });
     if (!followsOn(statement)) break;
   }
   return owed;
@@ -47,9 +52,10 @@ const largestMinimum = (owed: readonly OwedStatement[]) =>
 /** The statements past their last day as one, late since the first whose minimum is missing. */
 function joined(late: readonly OwedStatement[]): OwedStatement[] {
   const missed = late.find(({ status }) => status === 'overdue');
-  return late
-    .slice(-1)
-    .map((last) => ({ ...(missed ?? last), left: last.left, minimumLeft: largestMinimum(late) }));
+  return late.slice(-1).map((last) => {
+    const { statement, status } = missed ?? last;
+    return { ...last, statement, status, minimumLeft: largestMinimum(late) };
+  });
 }
 
 export type Arrears = ReturnType<typeof arrearsOf>;
@@ -67,6 +73,8 @@ export function arrearsOf({ pastStatements }: Statements, today: Day) {
     /** The last days still to meet, or missed, earliest first. */
     toPay,
     minimumLeft: largestMinimum(owed),
+    /** The estimate that the bank asks for on top of `closed`. */
+    billedInterest: owed[owed.length - 1]?.interest ?? 0,
     /** The share of `closed` left over from earlier statements. */
     carriedOver: owed[owed.length - 2]?.left ?? 0,
   };
@@ -85,5 +93,5 @@ export function statementOutcome(statement: CutStatement, ledger: DatedAccount &
       : 0
   );
   if (statement.unpaid <= paidAfterNextCut) return 'clear';
-  return statement.paid + paidAfterNextCut < statement.minimum ? 'missed' : 'carried';
+  return statement.paid + paidAfterNextCut < statement.sureMinimum ? 'missed' : 'carried';
 }

@@ -18,7 +18,13 @@ import type { CardLedger } from './ledger';
 import { cardSchema, last4Schema, type Card } from './records';
 import { runningPlansForm } from './running-plans-form';
 import { isDueAfter, minimumWithinDebt } from './statement-form';
-import { cycleOfDates, LAST_CUT_DAY, MOST_DAYS_TO_PAY, USUAL_DAYS_TO_PAY } from './terms';
+import {
+  cycleOfDates,
+  LAST_CUT_DAY,
+  MOST_DAYS_TO_PAY,
+  possibleNextCuts,
+  USUAL_DAYS_TO_PAY,
+} from './terms';
 
 /** A cut moves this far for holidays and short months. */
 const MOST_DRIFT_DAYS = 7;
@@ -81,12 +87,21 @@ function isNearCutDay({ cutDate, ...cycle }: CardEntry & { cutDate?: Day }) {
   );
 }
 
+const dayOf = (text: string) => dayField().safeParse(text).data;
+
+/** The next cuts to choose from, when this one does not show the cut day. */
+export function nextCutChoices(cutDate = '') {
+  const cuts = dayOf(cutDate) ? possibleNextCuts(cutDate) : [];
+  return cuts.length > 1 ? cuts : [];
+}
+
 /** A card with its last statement and the plans on it, all of which can be left out. */
 export const newCardForm = (today: Day) =>
   cardForm
     .extend({
       cutDate: optionalField(dayField({ notAfter: today })),
       dueDate: optionalField(dayField()),
+      nextCutDate: z.string(),
       debt: optionalField(kurusField({ allowZero: true })),
       minPayment: optionalField(kurusField({ allowZero: true })),
       /** How much of the debt has been paid since the cut. */
@@ -99,6 +114,13 @@ export const newCardForm = (today: Day) =>
       underField('dueDate', 'cards:errors.dueDate')
     )
     .refine(({ cutDate, dueDate }) => cutDate ?? !dueDate, underField('cutDate', 'required'))
+    .refine(
+      ({ cutDate, nextCutDate }) => {
+        const choices = nextCutChoices(cutDate);
+        return choices.length === 0 || choices.includes(nextCutDate);
+      },
+      underField('nextCutDate', 'required')
+    )
     .refine(isNearCutDay, underField('cutDate', 'cards:errors.farFromCutDay'));
 
 export type NewCardEntry = z.output<ReturnType<typeof newCardForm>>;
@@ -108,17 +130,16 @@ export const newCardValues = (): NewCardValues => ({
   ...cardFormValues(),
   cutDate: '',
   dueDate: '',
+  nextCutDate: '',
   debt: '',
   minPayment: '',
   paid: 'nothing',
   plans: [],
 });
 
-const dayOf = (text: string) => dayField().safeParse(text).data;
-
 function printedCycle(values: NewCardValues) {
   const [cutDate, dueDate] = [dayOf(values.cutDate), dayOf(values.dueDate)];
-  return cutDate && dueDate ? cycleOfDates({ cutDate, dueDate }) : undefined;
+  return cutDate && dueDate ? cycleOfDates({ ...values, cutDate, dueDate }) : undefined;
 }
 
 /** A card that joins another's limit takes that limit. */
@@ -136,7 +157,10 @@ export const newCardProposals = (cards: readonly Card[]): Proposals<NewCardValue
     from: ['cutDate'],
     value: ({ cutDate }) => dayOf(cutDate) && workingDayFrom(addDays(cutDate, USUAL_DAYS_TO_PAY)),
   },
-  monthEnd: { from: ['cutDate'], value: (values) => printedCycle(values)?.monthEnd?.toString() },
+  monthEnd: {
+    from: ['cutDate', 'nextCutDate'],
+    value: (values) => printedCycle(values)?.monthEnd?.toString(),
+  },
   cutDay: {
     from: ['cutDate', 'monthEnd'],
     value: (values) => (values.monthEnd ? LAST_CUT_DAY : printedCycle(values)?.cutDay)?.toString(),

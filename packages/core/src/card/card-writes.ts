@@ -1,4 +1,4 @@
-import { identity, isEqual, mapValues, pick } from 'es-toolkit';
+import { identity, isEqual, mapValues, pick, omit } from 'es-toolkit';
 import type { Day } from '../calendar';
 import { put, remove, type Records, type Write } from '../record';
 import type { CardAccount } from './account';
@@ -32,7 +32,9 @@ interface Adding {
 
 /** A new card with the statement it was copied from, what was paid of that, and its plans. */
 export function addCard(entry: NewCardEntry, { id, today, newId, ledgers }: Adding): Write[] {
-  const { cutDate, dueDate, debt, minPayment, paid, plans, ...fields } = entry;
+  const { cutDate, dueDate, debt, minPayment, paid, plans, ...fields } = omit(entry, [
+    'nextCutDate',
+  ]);
   const card = { ...fields, id, addedOn: today, updatedAt: '' };
   const calendar = cutCalendar(card);
   const period = cutDate ? calendar.periodOfCut(cutDate) : calendar.openOn(today) - 1;
@@ -179,5 +181,6 @@ export const deleteBalance = ({ spends, payments, printed }: CardAccount): Write
 export const deleteCard = (ledger: CardLedger): Write[] => [
   remove('Card', ledger.card.id),
   ...[ledger, ...ledger.foreign].flatMap(deleteBalance),
+  ...ledger.lapsedEstimates.map(({ id }) => remove('CardSpend', id)),
   ...leaveSharedLimit(ledger),
 ];

@@ -67,7 +67,9 @@ export function cutCalendar(
   /** The period that bills a spend of this day: the first to cut on or after it. */
   function periodOf(day: Day): Period {
     const near = periodNear(day);
-    return [near - 1, near, near + 1].find((period) => day <= cutDate(period)) ?? near + 2;
+    let period = near - 1;
+    while (period < near + 2 && day > cutDate(period)) period += 1;
+    return period;
   }
 
   return {

@@ -18,21 +18,21 @@ type Balances = DatedAccount & Statements & Arrears;
 
 /** The open statement as it will be cut if nothing more is spent or paid of a late one. */
 export function expectedStatement(ledger: Balances) {
-  const { closed, closedStatement, openStatement, currency, today } = ledger;
+  const { closed, billedInterest, closedStatement, openStatement, currency, today } = ledger;
   const carried = today > closedStatement.payBy ? closed : 0;
   const estimate = carried > 0 && !currency ? estimateCardInterest(ledger, 0) : undefined;
-  const interest = estimate?.total ?? 0;
+  const interest = estimate ? billedInterest + estimate.total : 0;
   const amount = openStatement.amount + carried + interest;
-  return { ...openStatement, amount, carried, interest, ratesFrom: estimate?.from };
+  return { ...openStatement, amount, carried, interest, accruing: estimate };
 }
 
 /** Earliest first. With `carryOverdue`, a missed statement joins the next, as a carried one does. */
 export function cardDues(ledger: Balances, { carryOverdue = false } = {}): CardDue[] {
   const dues: CardDue[] = [];
-  let [toSettle, leastSoFar] = [0, 0];
-  for (const { statement, left, minimumLeft: least, status } of ledger.toPay) {
+  let [toSettle, leastSoFar, interestSoFar] = [0, 0, 0];
+  for (const { statement, left, interest, minimumLeft: least, status } of ledger.toPay) {
     if (status === 'carried' || (status === 'overdue' && carryOverdue)) continue;
-    const amount = left - toSettle;
+    const amount = left + interest - toSettle;
     const minimumLeft = clamp(least - leastSoFar, 0, amount);
     const { month, dueDate } = statement;
     dues.push({
@@ -41,10 +41,11 @@ export function cardDues(ledger: Balances, { carryOverdue = false } = {}): CardD
       status,
       amount,
       minimumLeft,
-      toSettle: left,
-      estimatedInterest: 0,
+      toSettle: left + interest,
+      estimatedInterest: interest - interestSoFar,
     });
-    [toSettle, leastSoFar] = [left, Math.max(leastSoFar, least)];
+    toSettle += amount;
+    [leastSoFar, interestSoFar] = [Math.max(leastSoFar, least), interest];
   }
 
   const expected = toSettle < ledger.closed ? expectedStatement(ledger) : undefined;
@@ -53,7 +54,7 @@ export function cardDues(ledger: Balances, { carryOverdue = false } = {}): CardD
     const { month, dueDate, amount } = next ?? coming;
     const estimatedInterest = next?.interest ?? 0;
     const minimumLeft = ledger.estimatedMinimum(next ?? coming);
-    toSettle += amount - estimatedInterest;
+    toSettle += amount - (next?.accruing?.total ?? 0);
     dues.push({
       month,
       dueDate,

@@ -9,6 +9,14 @@ const total = (charges: Charge[]) => sumBy(charges, (charge) => charge.amount);
 export const isRunningPlan = (spend: CardSpend, { runningPlans }: CardLedger) =>
   runningPlans.has(spend);
 
+/** Money paid over the closed statement covers every statement that the plan has left. */
+export function isPaidAhead(spend: CardSpend, ledger: CardLedger) {
+  const { calendar, openStatement, comingStatements } = ledger;
+  if (openStatement.broughtForward === 0) return false;
+  const last = partPeriod(spend, spend.instalments, calendar);
+  return comingStatements.every(({ period, amount }) => period > last || amount === 0);
+}
+
 /** How far a spend has come once the open statement is counted: part 4 of "4/9". */
 export function planProgress(spend: CardSpend, { calendar, openStatement }: CardLedger) {
   const unbilled = chargesOf(spend, calendar).filter(
@@ -50,11 +58,13 @@ function runningPlan(spend: CardSpend, ledger: CardLedger) {
   };
 }
 
-/** Every running plan across cards, soonest to end first, and what they put on each month. */
+/** Every plan still to pay across cards, soonest to end first, and what they put on each month. */
 export function instalmentOutlook(ledgers: readonly CardLedger[]) {
   const plans = sortBy(
     ledgers.flatMap((ledger) =>
-      [...ledger.runningPlans].map((spend) => runningPlan(spend, ledger))
+      [...ledger.runningPlans]
+        .filter((spend) => !isPaidAhead(spend, ledger))
+        .map((spend) => runningPlan(spend, ledger))
     ),
     ['lastMonth', 'lastDueDate']
   );

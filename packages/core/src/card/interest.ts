@@ -1,15 +1,20 @@
 import { clamp } from 'es-toolkit';
-import { daysBetween } from '../calendar';
-import { taxedInterest, type Kurus } from '../money';
+import memoizeOne from 'memoize-one';
+import { daysBetween, type Day } from '../calendar';
+import { taxedInterest, type Decimal, type InterestRates, type Kurus } from '../money';
 import { CARD_INTEREST, CARD_TIERS, INTEREST_TAXES, ruleOn } from '../regulation';
-import type { DatedAccount, Statements, StatementSummary } from './statements';
+import type { CutStatement, StatementSummary } from './statements';
 
 interface Carrying {
   closed: Kurus;
   minimumLeft: Kurus;
-  closedStatement: Pick<StatementSummary, 'cutDate' | 'payBy' | 'amount'>;
+  closedStatement: Pick<CutStatement, 'cutDate' | 'payBy' | 'amount'> & Partial<CutStatement>;
   openStatement: Pick<StatementSummary, 'cutDate'>;
 }
+
+/** A bank may charge less than the estimate, so the minimum counts as met without it. */
+export const minimumLeftAfter = (paid: Kurus, { minimum, sureMinimum }: CutStatement) =>
+  paid < sureMinimum ? minimum - paid : 0;
 
 /** The highest rates that a statement of this size may bear, and the day they date from. */
 export function cardInterestTier({
@@ -19,8 +24,13 @@ export function cardInterestTier({
   const { tiers, from } = ruleOn(CARD_INTEREST, cutDate);
   const passed = ruleOn(CARD_TIERS, cutDate).upToDebts.filter((end) => amount > end);
   const tier = tiers[passed.length];
-  return tier && { ...tier, from };
+  return tier && { contractual: tier.contractual, late: tier.late, from };
 }
+
+/** Statement after statement bears the same rates. */
+const ratesOf = memoizeOne((monthlyRate: Decimal, taxes: Omit<InterestRates, 'monthlyRate'>) =>
+  taxedInterest({ monthlyRate, ...taxes })
+);
 
 /**
  * What the next statement would add, at the legal ceiling, if only this much more were paid.
@@ -28,16 +38,16 @@ export function cardInterestTier({
  */
 export function estimateCardInterest(ledger: Carrying, paying: Kurus) {
   const { closed, minimumLeft, closedStatement, openStatement } = ledger;
-  const { cutDate, payBy } = closedStatement;
-  const tier = cardInterestTier(closedStatement);
-  const unpaid = closed - paying;
-  if (!tier || unpaid <= 0) return undefined;
+  const { cutDate, payBy, amount, unrecordedInterest = 0 } = closedStatement;
+  const tier = cardInterestTier({ cutDate, amount: amount + unrecordedInterest });
+  if (!tier || paying >= closed) return undefined;
 
+  const unpaid = closed + unrecordedInterest - paying;
   const belowMinimum = Math.max(0, minimumLeft - paying);
   const days = daysBetween(cutDate, openStatement.cutDate);
   const lateDays = clamp(daysBetween(payBy, openStatement.cutDate), 0, days);
-  const rates = { monthlyRate: tier.contractual, ...ruleOn(INTEREST_TAXES, cutDate) };
-  const { interest, kkdf, bsmv } = taxedInterest(rates).billDays(
+  const rates = ratesOf(tier.contractual, ruleOn(INTEREST_TAXES, cutDate));
+  const { interest, kkdf, bsmv } = rates.billDays(
     { balance: unpaid, days: days - lateDays },
     { balance: unpaid - belowMinimum, days: lateDays },
     { balance: belowMinimum, days: lateDays, monthlyRate: tier.late }
@@ -56,18 +66,15 @@ export function estimateCardInterest(ledger: Carrying, paying: Kurus) {
   };
 }
 
-/** The interest that the bank will have put on the closed statement, while no record holds it. */
-export function unrecordedInterest(ledger: DatedAccount & Statements) {
-  const { currency, spends, pastStatements, closedStatement } = ledger;
-  const before = pastStatements[pastStatements.length - 2];
-  if (currency || closedStatement.printed || !before || before.payBy >= closedStatement.cutDate)
-    return undefined;
-  if (spends.some(({ kind, date }) => kind === 'interest' && date > before.payBy)) return undefined;
+/** The interest on the statement after this one: what this one lacks, and that on what it left. */
+export function interestCarriedTo(cutDate: Day, before: CutStatement): Kurus {
+  if (before.unpaid <= 0) return 0;
   const atThatCut = {
     closed: before.unpaid,
-    minimumLeft: clamp(before.minimum - before.paid, 0, before.unpaid),
+    minimumLeft: Math.min(minimumLeftAfter(before.paid, before), before.unpaid),
     closedStatement: before,
-    openStatement: closedStatement,
+    openStatement: { cutDate },
   };
-  return estimateCardInterest(atThatCut, 0)?.total || undefined;
+  const accrued = before.payBy < cutDate ? estimateCardInterest(atThatCut, 0)?.total : 0;
+  return before.unrecordedInterest + (accrued ?? 0);
 }

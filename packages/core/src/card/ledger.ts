@@ -14,7 +14,8 @@ import { arrearsOf, type Arrears } from './arrears';
 import { conversionsBetween, type Converting } from './conversions';
 import { cutCalendar } from './cut-calendar';
 import { cardDues, type CardDue } from './dues';
-import type { Card } from './records';
+import { withStandingEstimates } from './paid-interest';
+import type { Card, CardSpend } from './records';
 import { billingOf } from './refunds';
 import { drawStatements, type DatedAccount, type Statements } from './statements';
 
@@ -22,6 +23,8 @@ import { drawStatements, type DatedAccount, type Statements } from './statements
 export interface CardLedger extends DatedAccount, Statements, Arrears, Converting {
   totalOwed: Kurus;
   dues: CardDue[];
+  /** Stored estimates of interest that count for nothing, and are left out of `spends`. */
+  lapsedEstimates: CardSpend[];
   /** Its own, or that of the card it draws on. */
   limit: Kurus;
   /** What the lira debt of all cards on the limit leaves of it. Negative when they are over it. */
@@ -42,7 +45,7 @@ export function cardLedger(account: CardAccount, today: Day): CardLedger {
   const { card, currency, spends, payments, printed, printedInLira } = account;
   const calendar = cutCalendar(card, printed, printedInLira && cutCalendar(card, printedInLira));
   const billing = billingOf(spends, calendar);
-  const dated = {
+  const dated = withStandingEstimates({
     card,
     currency,
     spends,
@@ -52,7 +55,7 @@ export function cardLedger(account: CardAccount, today: Day): CardLedger {
     today,
     calendar,
     billing,
-  };
+  });
   const statements = drawStatements(dated);
   const balances = { ...dated, ...statements, ...arrearsOf(statements, today) };
   return {

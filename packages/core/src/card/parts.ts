@@ -2,7 +2,7 @@
 import { clamp, range, sum } from 'es-toolkit';
 import { amortise } from '../loan';
 import { taxedInterest, toDecimal, totalCharges, type Decimal, type Kurus } from '../money';
-import { INTEREST_TAXES, ruleOn } from '../regulation';
+import { CARD_INTEREST, INTEREST_TAXES, ruleOn } from '../regulation';
 import type { CardSpend } from './records';
 
 export type PartTerms = Pick<
@@ -55,11 +55,22 @@ function impliedRate({ amount, date }: PartTerms, parts: readonly Kurus[]): Deci
   return toDecimal((rateOfParts(amount, parts) * 100 * 100) / (100 + Number(kkdf) + Number(bsmv)));
 }
 
-/** The rate of a plan that bears interest, as banks quote it. */
+const areAlike = (given: readonly Kurus[], parts: readonly Part[]) =>
+  given.every((amount, index) => amount === parts[index]?.amount);
+
+/**
+ * The rate of a plan that bears interest, as banks quote it. Several rates give a very small
+ * plan's parts, and of those the legal ceiling is the likeliest.
+ */
 export function monthlyRateOf(spend: PartTerms) {
   const given = bankParts(spend);
   if (!bearsInterest(spend)) return undefined;
-  return given ? toDecimal(impliedRate(spend, given), 2) : spend.monthlyRate;
+  if (!given) return spend.monthlyRate;
+  const { cash, tiers } = ruleOn(CARD_INTEREST, spend.date);
+  const ceiling = [cash, ...tiers].find(({ contractual }) =>
+    areAlike(given, levelParts(spend, contractual))
+  );
+  return ceiling?.contractual ?? toDecimal(impliedRate(spend, given), 2);
 }
 
 function levelParts({ amount, instalments, date }: PartTerms, monthlyRate: Decimal): Part[] {
@@ -87,8 +98,7 @@ function financedParts(spend: PartTerms): Part[] {
   const given = bankParts(spend);
   // Where a quoted rate gives the bank's parts, it also gives the bank's principal to the kuruş.
   const level = levelParts(spend, monthlyRateOf(spend) ?? '0');
-  const differ = given?.some((amount, index) => amount !== level[index]?.amount);
-  return given && differ ? unevenParts(spend, given) : level;
+  return given && !areAlike(given, level) ? unevenParts(spend, given) : level;
 }
 
 // A record never changes in place, and a schedule is too dear to draw again for every ledger.

@@ -1,9 +1,11 @@
+import { clamp } from 'es-toolkit';
 import { z } from 'zod';
 import type { Day } from '../calendar';
 import { dayField, kurusField, kurusText, optionalField } from '../form';
-import { put, remove, type Payment, type Write } from '../record';
+import { put, remove, repeatableId, type FieldsOf, type Payment, type Write } from '../record';
 import { convertedSpendId, findConversion } from './conversions';
-import type { CardLedger } from './ledger';
+import { cardLedger, type CardLedger } from './ledger';
+import { isEstimatedInterest } from './paid-interest';
 
 export const cardPaymentForm = (today: Day) =>
   z.object({
@@ -34,6 +36,33 @@ function saveLiraHalf(ledger: CardLedger, { date, inLira }: PaymentEntry, paymen
   return [put('CardSpend', { ...spend, amount: inLira, date })];
 }
 
+/** What a payment leaves over the closed statement is its interest, as far as the estimate goes. */
+export function interestPaidBy(
+  ledger: CardLedger,
+  payment: Pick<Payment, 'amount' | 'date'> & Partial<Payment>
+) {
+  const hasEstimate = ledger.spends.some(isEstimatedInterest);
+  if (ledger.closedStatement.unrecordedInterest === 0 && !hasEstimate) return 0;
+  const draft: Payment = { id: '', updatedAt: '', targetId: '', targetType: 'card', ...payment };
+  const others = ledger.payments.filter(({ id }) => id !== draft.id);
+  const unpaid = cardLedger({ ...ledger, payments: others }, ledger.today);
+  const paid = cardLedger({ ...unpaid, payments: [...others, draft] }, ledger.today);
+  const [before, after] = [unpaid.closedStatement, paid.closedStatement];
+  return clamp(Math.min(before.unpaid, 0) - after.unpaid, 0, after.unrecordedInterest);
+}
+
+/** A payment, and the interest that it pays and no record holds. */
+export function payCard(ledger: CardLedger, payment: FieldsOf<'Payment'> & { id: string }) {
+  const { card } = ledger;
+  const { month, cutDate } = ledger.closedStatement;
+  const amount = interestPaidBy(ledger, payment);
+  const writes: Write[] = [put('Payment', payment)];
+  if (amount === 0) return writes;
+  const id = repeatableId('CardSpend', card.id, 'interest', month);
+  const interest = { id, cardId: card.id, amount, date: cutDate, description: '', instalments: 1 };
+  return [...writes, put('CardSpend', { ...interest, kind: 'interest', estimated: true })];
+}
+
 /** A payment stays on the statement that listed it while its date is the same. */
 export function saveCardPayment(
   ledger: CardLedger,
@@ -44,7 +73,7 @@ export function saveCardPayment(
   const listedCut = saved.date === date ? saved.listedCut : undefined;
   const payment = { ...saved, amount, date, currency: ledger.currency, listedCut };
   return [
-    put('Payment', { ...payment, targetId: ledger.card.id, targetType: 'card' }),
+    ...payCard(ledger, { ...payment, targetId: ledger.card.id, targetType: 'card' }),
     ...saveLiraHalf(ledger, entry, saved.id),
   ];
 }

@@ -5,6 +5,7 @@ import { paymentPeriod, periodTotals, principalOf } from './billing';
 import type { Period } from './cut-calendar';
 import type { CardLedger } from './ledger';
 import { monthlyRateOf, partsOf } from './parts';
+import { interestPaidBy } from './payment-form';
 import type { CardSpend } from './records';
 import { billingOf } from './refunds';
 
@@ -57,11 +58,13 @@ export function previewPayment(ledger: CardLedger, payment: Pick<Payment, 'amoun
   const countedIn = printedOver(ledger, paymentPeriod(payment, calendar));
   const amount = countedIn ? 0 : payment.amount;
   const toClosed = Math.min(amount, closed);
-  const toOpen = Math.min(amount - toClosed, open);
+  const interest = interestPaidBy(ledger, payment);
+  const toOpen = Math.min(amount - toClosed - interest, open);
   return {
     countedIn,
     closed: closed - toClosed,
+    interest,
     open: open - toOpen,
-    credit: credit + amount - toClosed - toOpen,
+    credit: credit + amount - toClosed - interest - toOpen,
   };
 }

@@ -63,6 +63,8 @@ export const cardSpendSchema = z.object({
   monthlyRate: positiveDecimalSchema.optional(),
   /** Absent on a purchase and a refund. */
   kind: z.enum(['fee', 'interest', 'cashAdvance', 'restructuring']).optional(),
+  /** On interest that a payment recorded, until the user corrects it. */
+  estimated: z.literal(true).optional(),
   /** The purchase that a refund gives back. */
   refundOf: recordIdSchema.optional(),
   /** The cut that bills part 1, where the date alone would say otherwise. */

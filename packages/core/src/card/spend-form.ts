@@ -124,6 +124,7 @@ export function spendForm(ledger: CardLedger, subject: SpendSubject = {}) {
         currency,
         description,
         kind,
+        estimated: undefined,
         refundOf: purchase?.id,
       };
       const endsUnpaid =

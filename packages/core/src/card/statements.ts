@@ -4,6 +4,7 @@ import { workingDayFrom } from '../regulation';
 import type { CardAccount } from './account';
 import { paymentPeriod, periodTotals } from './billing';
 import { type CutCalendar, type Period } from './cut-calendar';
+import { interestCarriedTo } from './interest';
 import type { CardSpend, CardStatement } from './records';
 import type { Billing } from './refunds';
 import { minimumShare } from './terms';
@@ -25,7 +26,11 @@ export interface CutStatement extends StatementSummary {
   printed?: CardStatement;
   /** The printed debt less what the records give. */
   notItemised: Kurus;
+  /** An estimate of the interest that the bank has billed by now and no record holds. */
+  unrecordedInterest: Kurus;
   minimum: Kurus;
+  /** The minimum without the share of that estimate. */
+  sureMinimum: Kurus;
   minimumIsEstimate: boolean;
   /** Paid between this cut and the next. */
   paid: Kurus;
@@ -106,27 +111,44 @@ export function drawStatements(account: DatedAccount) {
     return inFull + percentOf(debt - inFull, minimumShare(limit, cutDate));
   }
 
-  function cut(period: Period, broughtForward: Kurus): CutStatement {
+  const interestDays = account.spends
+    .filter(({ kind }) => kind === 'interest')
+    .map(({ date }) => date);
+  /** A statement's interest may be typed in on any day up to the next cut. */
+  const hasInterestAfter = ({ period, payBy }: CutStatement) =>
+    interestDays.some((day) => day > payBy && day < calendar.cutDate(period + 2));
+
+  function cut(period: Period, before?: CutStatement): CutStatement {
+    const broughtForward = before?.amount ?? 0;
     const printed = calendar.printed(period);
     const recorded = broughtForward + charged.of(period) - paid.of(period);
     const statement = summary(period, broughtForward, printed?.debt ?? recorded);
-    return {
+    const { cutDate, amount } = statement;
+    const unrecordedInterest =
+      printed || currency || !before || hasInterestAfter(before)
+        ? 0
+        : interestCarriedTo(cutDate, before);
+    const sureMinimum = printed?.minPayment ?? estimatedMinimum(statement);
+    return Object.assign(statement, {
       printed,
-      notItemised: statement.amount - recorded,
-      minimum: printed?.minPayment ?? estimatedMinimum(statement),
+      notItemised: amount - recorded,
+      unrecordedInterest,
+      minimum: unrecordedInterest
+        ? estimatedMinimum({ period, cutDate, amount: amount + unrecordedInterest })
+        : sureMinimum,
+      sureMinimum,
       minimumIsEstimate: printed?.minPayment === undefined && !currency,
       paid: paid.of(period + 1),
-      unpaid: statement.amount - paid.of(period + 1) - credited.of(period + 1),
-      ...statement,
-    };
+      unpaid: amount - paid.of(period + 1) - credited.of(period + 1),
+    });
   }
 
   const printedPeriods = account.printed.map(({ cutDate }) => calendar.periodOfCut(cutDate));
   const earlier: CutStatement[] = [];
-  let last = cut(Math.min(open - 1, ...charged.periods(), ...paid.periods(), ...printedPeriods), 0);
+  let last = cut(Math.min(open - 1, ...charged.periods(), ...paid.periods(), ...printedPeriods));
   while (last.period < open - 1) {
     earlier.push(last);
-    last = cut(last.period + 1, last.amount);
+    last = cut(last.period + 1, last);
   }
 
   const atCut = charged.of(open) + credited.of(open) + Math.min(last.unpaid, 0);

@@ -1,4 +1,4 @@
-import { clamp, isEqual } from 'es-toolkit';
+import { clamp, isEqual, range } from 'es-toolkit';
 import {
   addDays,
   addMonths,
@@ -6,12 +6,13 @@ import {
   dayOfMonth,
   daysBetween,
   monthIndex,
+  monthOf,
   type Day,
 } from '../calendar';
 import type { Kurus } from '../money';
 import { MINIMUM_PAYMENT, ruleOn, workingDayFrom } from '../regulation';
 import { cutCalendar } from './cut-calendar';
-import type { Card, CardTerms } from './records';
+import type { Card, CardStatement, CardTerms } from './records';
 
 export const LAST_CUT_DAY = 28;
 export const USUAL_DAYS_TO_PAY = 10;
@@ -30,11 +31,28 @@ export const cuttingOn = (day: number) => ({
   monthEnd: day > LAST_CUT_DAY ? day : undefined,
 });
 
+/** The days on which the next statement may be cut: several, after the last day of a short month. */
+export function possibleNextCuts(cutDate: Day) {
+  const day = dayOfMonth(cutDate);
+  const days = cutDate === dayInMonth(monthOf(cutDate), 31) ? range(day, 32) : [day];
+  return days.map((each) => dayInMonth(addMonths(cutDate, 1), each));
+}
+
+/** The cut day that a statement shows. Where a short month hides it, the next cut tells. */
+export const cuttingLike = (cutDate: Day, nextCutDate?: Day) =>
+  cuttingOn(
+    dayOfMonth(cutDate) + Math.max(0, possibleNextCuts(cutDate).indexOf(nextCutDate ?? ''))
+  );
+
 /** The cycle that a statement's dates show. A due date pushed past a holiday is the usual one. */
-export function cycleOfDates({ cutDate, dueDate }: { cutDate: Day; dueDate: Day }) {
+export function cycleOfDates({
+  cutDate,
+  dueDate,
+  nextCutDate,
+}: Pick<CardStatement, 'cutDate' | 'dueDate' | 'nextCutDate'>) {
   const isUsual = workingDayFrom(addDays(cutDate, USUAL_DAYS_TO_PAY)) === dueDate;
   const days = isUsual ? USUAL_DAYS_TO_PAY : daysBetween(cutDate, dueDate);
-  return { ...cuttingOn(dayOfMonth(cutDate)), dueOffsetDays: clamp(days, 1, MOST_DAYS_TO_PAY) };
+  return { ...cuttingLike(cutDate, nextCutDate), dueOffsetDays: clamp(days, 1, MOST_DAYS_TO_PAY) };
 }
 
 const cycleOf = ({ cutDay, monthEnd, dueOffsetDays }: CardTerms) => ({

@@ -49,6 +49,13 @@ export function runningAt(part: number, period: Period, calendar: CutCalendar, d
   return { firstCut, date: date && date <= firstCut ? date : earliest };
 }
 
+/** For a plan copied in without its date, the month of its first statement: all that is known. */
+export function undatedSince({ date, firstCut, importBatchId }: CardSpend, calendar: CutCalendar) {
+  if (!firstCut || importBatchId) return undefined;
+  const period = calendar.periodOfCut(firstCut);
+  return date === runningAt(1, period, calendar).date ? calendar.monthOf(period) : undefined;
+}
+
 /**
  * A part on the closed statement is owed, unless that statement is past its last day and nothing
  * shows it: neither the bank's printed debt nor a payment beyond the records.

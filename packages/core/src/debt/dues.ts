@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit';
+import { flatMap } from 'es-toolkit';
 import type { Book } from '../book';
 import type { Day } from '../calendar';
 import { workingDayFrom } from '../regulation';
@@ -30,13 +30,17 @@ export const dueKey = ({ kind, debt, key }: Due) => `${kind}/${debt.id}/${key}`;
 
 /** Everything still to pay or receive, earliest first. Every screen and reminder reads this list. */
 export function duesOf(accounts: Accounts, options: DueOptions): Due[] {
-  const ofKind = <Kind extends DueKind>(kind: Kind): Due[] =>
-    accounts[kind].flatMap((account) => DUE_SOURCES[kind].duesOf(account, options));
-  const dues = DUE_KINDS.flatMap(ofKind).filter(({ amount }) => amount > 0);
-  const byDate = groupBy(dues, ({ date }) => date);
-  return Object.keys(byDate)
-    .sort()
-    .flatMap((date) => byDate[date] ?? []);
+  const byDate = new Map<Day, Due[]>();
+  function file(due: Due) {
+    if (due.amount <= 0) return;
+    const sameDay = byDate.get(due.date);
+    if (sameDay) sameDay.push(due);
+    else byDate.set(due.date, [due]);
+  }
+  const fileKind = <Kind extends DueKind>(kind: Kind) =>
+    accounts[kind].forEach((account) => DUE_SOURCES[kind].duesOf(account, options).forEach(file));
+  DUE_KINDS.forEach(fileKind);
+  return flatMap([...byDate.keys()].sort(), (date) => byDate.get(date) ?? []);
 }
 
 /** The payments that one tap can record for a due. */

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition, uniqBy } from 'es-toolkit';
 import { addDays } from '../calendar';
 import { hasPassed, isOverdue } from './dues';
 import type { DueList } from './months';
@@ -38,3 +38,7 @@ export function dueHeadline({ dues: listed, today, quotes }: DueList) {
 }
 
 export type DueHeadline = NonNullable<ReturnType<typeof dueHeadline>>;
+
+/** What each debt asks for next, in each of its currencies, earliest first. */
+export const nextPayments = ({ dues }: Pick<DueList, 'dues'>) =>
+  uniqBy(dues.filter(isOutgoing), ({ kind, debt, unit }) => `${kind}/${debt.id}/${unit}`);

@@ -12,6 +12,8 @@ export interface DueOn<Kind extends string, Debt extends { id: string }> extends
   date: Day;
   /** The least that keeps it from being late. */
   minimum: Hundredths;
+  /** Payments have met the minimum, so the rest may be carried. */
+  minimumPaid?: boolean;
   /** The bank's own figure may differ. */
   estimated?: boolean;
 }

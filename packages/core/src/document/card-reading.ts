@@ -24,6 +24,8 @@ export const cardRowSchema = z.object({
   parts: partNumber.optional(),
   /** For a part that bears its billing date and prints its purchase's date as well. */
   purchaseDate: daySchema.optional(),
+  /** On a first part: the printed price, where it is not `parts` times `amount`. */
+  purchaseAmount: amount.positive().optional(),
 });
 export type CardRow = z.infer<typeof cardRowSchema>;
 
@@ -88,12 +90,20 @@ function* dateFaults({ fields: { cutDate }, rows }: CardReading): Generator<Read
   }
 }
 
+/** The interest and taxes on a part are billed once, so they need no count of their own. */
+const isChargeOnPart = ({ kind, date, part, parts }: CardRow, rows: readonly CardRow[]) =>
+  kind === 'fee' &&
+  !parts &&
+  rows.some((row) => row.parts && row.part === part && row.date === date);
+
 function* listFaults(reading: CardReading, total: ReadingField): Generator<ReadingWarning> {
   if (!reading.last4) yield { code: 'missing', field: 'last4' };
   const gap = gapToPrintedTotal(reading.fields, reading.rows);
   if (gap) yield { code: 'sum_mismatch', field: total, gap: gap / 100 };
-  for (const [row, { part = 0, parts = 0 }] of reading.rows.entries()) {
-    if (part > parts || (parts > 0 && part === 0)) yield { code: 'parts_unknown', row };
+  for (const [row, billed] of reading.rows.entries()) {
+    const { part = 0, parts = 0 } = billed;
+    if ((part > parts && !isChargeOnPart(billed, reading.rows)) || (parts > 0 && part === 0))
+      yield { code: 'parts_unknown', row };
   }
 }
 

@@ -7,6 +7,10 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 export const DECIMAL_MARKS = [',', '.'] as const;
 export type DecimalMark = (typeof DECIMAL_MARKS)[number];
 
+/** Whether a cost is that of one unit or of all the units held. */
+export const COST_BASES = ['unit', 'total'] as const;
+export type CostBasis = (typeof COST_BASES)[number];
+
 /** `example` is a date or number as the document prints it. */
 export const questionSchema = z.discriminatedUnion('about', [
   z.object({ about: z.literal('dateOrder'), example: z.string(), assumed: z.enum(DATE_ORDERS) }),
@@ -15,6 +19,7 @@ export const questionSchema = z.discriminatedUnion('about', [
     example: z.string(),
     assumed: z.enum(DECIMAL_MARKS),
   }),
+  z.object({ about: z.literal('costBasis'), example: z.string(), assumed: z.enum(COST_BASES) }),
 ]);
 export type Question = z.infer<typeof questionSchema>;
 
@@ -66,6 +71,7 @@ export function docTypeOfColumns(columns: readonly (ColumnRole | null)[]) {
 export const answersSchema = z.object({
   dateOrder: z.enum(DATE_ORDERS).optional(),
   decimalMark: z.enum(DECIMAL_MARKS).optional(),
+  costBasis: z.enum(COST_BASES).optional(),
   /** The device remembers these and sends them all, since it cannot look inside a file. */
   sheets: z.array(sheetColumnsSchema).max(MAX_REMEMBERED_SHEETS).optional(),
 });

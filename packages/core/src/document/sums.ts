@@ -27,6 +27,12 @@ export function gapToPrintedTotal(
 
 /** Whether quantity × price is the amount, allowing for the rounding of a printed price. */
 export function tradeAddsUp(trade: Record<'quantity' | 'unitPrice' | 'amount', Big.BigSource>) {
+  const [product, amount] = [
+    Number(trade.quantity) * Number(trade.unitPrice),
+    Number(trade.amount),
+  ];
+  // Most trades agree so plainly that a double's error cannot matter.
+  if (Math.abs(amount) < 1e11 && Math.abs(product - amount) < 0.009) return true;
   const quantity = new Big(trade.quantity);
   const gap = quantity.times(trade.unitPrice).minus(trade.amount).abs().minus('0.01');
   if (gap.lte(0)) return true;

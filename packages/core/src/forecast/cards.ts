@@ -48,6 +48,8 @@ function dueIn(period: Period, { ledger, dues }: CardAhead): Due {
       amount: 0,
       minimum: 0,
       toSettle: 0,
+      interest: 0,
+      ledger,
       closed: period < ledger.openStatement.period,
       currency: undefined,
     }
@@ -55,7 +57,7 @@ function dueIn(period: Period, { ledger, dues }: CardAhead): Due {
 }
 
 function inFull(card: CardAhead): StatementPayment[] {
-  const { ledger, dues, expected } = card;
+  const { dues, expected } = card;
   const payments = new Map<Due, StatementPayment>(
     dues.map((due) => [due, { due, amount: due.amount }])
   );
@@ -63,14 +65,10 @@ function inFull(card: CardAhead): StatementPayment[] {
     const due = dueIn(Number(period), card);
     payments.set(due, { due, bills, amount: due.amount + expected.of(Number(period)) });
   }
-  const billedInterest = firstStatementAhead(ledger).interest;
-  // A closed statement that is carried has no due of its own, and is paid with the next.
-  const bearer = dues.findLast((due) => due.kind === 'card' && due.closed) ?? dues[0];
-  return [...payments.values()].map((payment) =>
-    payment.due === bearer
-      ? { ...payment, billedInterest, amount: payment.amount + billedInterest }
-      : payment
-  );
+  return [...payments.values()].map((payment) => ({
+    ...payment,
+    billedInterest: payment.due.kind === 'card' ? payment.due.interest : 0,
+  }));
 }
 
 function minimums(card: CardAhead): StatementPayment[] {

@@ -1,13 +1,18 @@
 // Bills charged to a card, for as long as no recorded spend stands for them.
 import { groupBy, minBy, sortBy } from 'es-toolkit';
-import { addDays, daysBetween } from '../calendar';
+import { addDays, daysBetween, type Day } from '../calendar';
 import { limitUsed, periodTotals, type CardLedger, type CardSpend } from '../card';
-import type { Occurrence } from '../regular';
+import type { Records } from '../record';
+import { occurrencesOf, type Occurrence } from '../regular';
 import { foldText } from '../text';
 
 /** Under half a month, so that no spend is near two of one bill's dates. */
 const DAYS_BY_NAME = 13;
 const DAYS_BY_AMOUNT = 3;
+/** A bill can wait this long on a statement that is still to be paid. */
+const LONGEST_ON_CARD_DAYS = 70;
+
+export type BillBook = Records<'Regular' | 'RegularChange'>;
 
 const wordsOf = (text: string) =>
   ` ${foldText(text)
@@ -47,9 +52,17 @@ function unmatched(bills: readonly Occurrence[], { spends, openStatement }: Card
   return open;
 }
 
-/** What these bills add to each of a card's statements, once any credit on it is used up. */
-export function expectedSpending(ledger: CardLedger, bills: readonly Occurrence[]) {
-  const { calendar, closedStatement, today } = ledger;
+/** What a card's bills up to a day add to each statement, once any credit on it is used up. */
+export function expectedSpending(book: BillBook, ledger: CardLedger, until: Day) {
+  const { card, calendar, closedStatement, today } = ledger;
+  const bills = occurrencesOf(
+    {
+      Regular: book.Regular.filter(({ cardId }) => cardId === card.id),
+      RegularChange: book.RegularChange,
+    },
+    addDays(today, -LONGEST_ON_CARD_DAYS),
+    until
+  );
   const { period, printed, paid, payBy } = closedStatement;
   // The bank's own figure holds the bill, and so does what the user paid on seeing it.
   const isKnown = Boolean(printed) || paid > 0 || today > payBy;

@@ -14,9 +14,6 @@ export type Flow = { date: Day; amount: Kurus; interest?: Kurus } & (
   { regular: Regular; due?: undefined } | ({ due: Due; regular?: undefined } & Unrecorded)
 );
 
-/** A bill can wait this long on a statement that is still to be paid. */
-const LONGEST_ON_CARD_DAYS = 70;
-
 /** Everything to come up to a day, in no order, and what the records have moved already. */
 export function flowsOf(
   book: Book,
@@ -33,12 +30,11 @@ export function flowsOf(
     return sum.incoming ? (value ?? 0) : 0 - (value ?? 0);
   }
 
-  const [charged, direct] = partition(book.Regular, ({ cardId }) =>
-    book.Card.some(({ id }) => id === cardId)
-  );
-  const occurrences = (Regular: Regular[], from: Day) =>
-    occurrencesOf({ Regular, RegularChange: book.RegularChange }, from, until);
-  const flows = occurrences(direct, addDays(hand.date, 1)).map(
+  const direct = {
+    Regular: book.Regular.filter(({ cardId }) => book.Card.every(({ id }) => id !== cardId)),
+    RegularChange: book.RegularChange,
+  };
+  const flows = occurrencesOf(direct, addDays(hand.date, 1), until).map(
     ({ regular, date, amount }): Flow => ({
       regular,
       date,
@@ -59,17 +55,13 @@ export function flowsOf(
   }
 
   const duesByCard = groupBy(statements, ({ debt }) => debt.id);
-  const bills = groupBy(
-    occurrences(charged, addDays(today, -LONGEST_ON_CARD_DAYS)),
-    ({ regular }) => regular.cardId ?? ''
-  );
   for (const ledger of accounts.card) {
     const { id } = ledger.card;
     const card = {
       ledger,
       until,
       dues: duesByCard[id] ?? [],
-      expected: expectedSpending(ledger, bills[id] ?? []),
+      expected: expectedSpending(book, ledger, until),
     };
     for (const payment of STATEMENT_PAYMENTS[habit](card)) {
       const { due, amount, bills, interest } = payment;

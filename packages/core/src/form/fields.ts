@@ -23,6 +23,8 @@ export function precisionFault(text: string, decimals: number) {
   return decimals === 2 ? 'tooPreciseAmount' : fieldMessage('tooPrecise', { decimals });
 }
 
+const MAX_LIRA = toLira(MAX_KURUS);
+
 function numberFault(
   text: string,
   { allowZero, allowNegative, max, decimals = MAX_DECIMALS }: NumberLimits
@@ -31,7 +33,7 @@ function numberFault(
   if (!isPlainNumber(text) || !/\d/.test(text)) return 'notANumber';
   const value = allowNegative ? new Big(text).abs() : new Big(text);
   if (allowZero ? value.lt(0) : value.lte(0)) return allowZero ? 'negative' : 'notPositive';
-  if (value.gt(max ?? toLira(MAX_KURUS))) return 'tooLarge';
+  if (value.gt(max ?? MAX_LIRA)) return 'tooLarge';
   return precisionFault(text, decimals);
 }
 

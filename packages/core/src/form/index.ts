@@ -1,5 +1,17 @@
-export * from './fields';
-export * from './message';
+export {
+  dayField,
+  decimalField,
+  kurusField,
+  kurusText,
+  labelField,
+  onceFieldsPass,
+  optionalField,
+  precisionFault,
+  requiredLabelField,
+  underField,
+  wholeNumberField,
+} from './fields';
+export { fieldMessage, readFieldMessage } from './message';
 export { groupDigits, readNumber } from './numbers';
-export * from './proposals';
-export * from './typing';
+export { applyProposals, type FormValues, type Proposals, type ProposalState } from './proposals';
+export { editEntry, settledEntry, type NumberEntry } from './typing';

@@ -11,6 +11,7 @@ import {
   type Transaction,
   type TransactionTerms,
 } from '../portfolio';
+import { withFields } from '../record';
 import { faultOfAssetRow } from './asset-row-form';
 import { holdingOfAsset, termsOfRow, type AssetRow } from './asset-rows';
 import {
@@ -39,7 +40,7 @@ type Filing = (row: AssetRow) => HoldingKey;
 function filingOf(book: Book, documentPlace = ''): Filing {
   const named = new Map<string, HoldingKey>();
   const place = memoize((name: string) => placeOf(name, book.Holding) || undefined);
-  return (row) => {
+  return memoize((row: AssetRow) => {
     const { instrumentId, symbol, currency, physical, exported } = row;
     const bank = place(row.bank ?? documentPlace);
     const key = JSON.stringify(
@@ -48,7 +49,7 @@ function filingOf(book: Book, documentPlace = ''): Filing {
     const holding = named.get(key) ?? exported?.holding ?? { ...holdingOfAsset(row), bank };
     named.set(key, holding);
     return holding;
-  };
+  });
 }
 
 function assetMatchers(book: Book, namedBy: Filing): Matcher<AssetRow, Transaction>[] {
@@ -149,12 +150,12 @@ export function judgeAssetLines(
   const checked = lines.map((line): Line<AssetRow> => {
     const unlisted = line.unknownCode ? 'unlisted' : undefined;
     const fault = line.row.date > today ? 'faulty' : faultOfAssetRow(line.row);
-    return { ...line, heldBack: fault ?? unlisted };
+    return withFields(line, { heldBack: fault ?? unlisted });
   });
   const judged = judgeLines(checked, assetMatchers(book, namedBy));
   const destinationOf = destinations(book, judged, namedBy);
   return judged.map((line) => {
-    const filed = { ...line, ...destinationOf(namedBy(line.row)) };
+    const filed = withFields(line, destinationOf(namedBy(line.row)));
     return line.row.side === 'held' ? againstHolding(book, filed) : filed;
   });
 }

@@ -12,7 +12,7 @@ import {
   type NewTransaction,
   type Position,
 } from '../portfolio';
-import { MAX_LABEL_LENGTH, put, type Write } from '../record';
+import { MAX_LABEL_LENGTH, put, withFields, type Write } from '../record';
 import { judgeAssetLines, type AssetLine } from './asset-lines';
 import { termsOfRow, type AssetRow } from './asset-rows';
 import type { ImportContext } from './batch';
@@ -56,7 +56,7 @@ function entriesOf(book: Book, lines: readonly AssetLine[], batchId: string): En
     .map((line) => {
       const { row, holding, replaces } = line;
       const { id, fingerprint, importBatchId } = replaces ?? marksOf(line);
-      const terms = { ...termsOfRow(row), fingerprint, importBatchId };
+      const terms = withFields(termsOfRow(row), { fingerprint, importBatchId });
       if (replaces?.date === row.date)
         Object.assign(terms, { usdTry: replaces.usdTry, eurTry: replaces.eurTry });
       if (row.side === 'opening' || row.side === 'held') terms.fingerprint = OPENING;
@@ -64,7 +64,7 @@ function entriesOf(book: Book, lines: readonly AssetLine[], batchId: string): En
         const held = fixedToDecimal(heldAfter(positions.get(line.holdingId), row.date));
         terms.quantity = toDecimal(new Big(row.quantity ?? 0).minus(held));
       }
-      return { ...row.exported, id, holding, terms, line };
+      return withFields(row.exported ?? {}, { id, holding, terms, line });
     });
 }
 

@@ -18,6 +18,7 @@ import {
   type HoldingKey,
   type TransactionTerms,
 } from '../portfolio';
+import { withFields } from '../record';
 import { readLines, type ReadLine } from './lines';
 import { oncePerRow } from './row-fields';
 
@@ -98,11 +99,12 @@ const TERMS: Record<AssetSide, (row: AssetRow) => Terms> = {
   }),
 };
 
-export const termsOfRow = oncePerRow((row: AssetRow): TransactionTerms => ({
-  ...TERMS[row.side](row),
-  date: row.date,
-  currency: currencySchema.safeParse(row.currency).data ?? 'TRY',
-}));
+export const termsOfRow = oncePerRow((row: AssetRow): TransactionTerms =>
+  withFields(TERMS[row.side](row), {
+    date: row.date,
+    currency: currencySchema.safeParse(row.currency).data ?? 'TRY',
+  })
+);
 
 /** Trades and events together, in the document's order. */
 export function tradeLinesOf({ rows, events = [], warnings }: TradeReading): ReadLine<AssetRow>[] {

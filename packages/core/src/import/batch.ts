@@ -1,5 +1,5 @@
 // An import's entry in the history. It holds what Undo needs, and no copy of the rows.
-import { isEqual, omit, pick, sortBy, union } from 'es-toolkit';
+import { isEqual, omit, pick, union } from 'es-toolkit';
 import type { Book } from '../book';
 import type { ImportBatch } from '../document';
 import {
@@ -58,9 +58,13 @@ export function effectiveWrites(book: Book, writes: readonly Write[]) {
 /** Exchange rates fill in by themselves, which is no edit. The marks would only slow the hash. */
 const UNHASHED = new Set(['usdTry', 'eurTry', 'id', 'importBatchId', 'fingerprint']);
 
+const byName = (one: RecordName, other: RecordName) =>
+  (one.id === other.id ? one.entity < other.entity : one.id < other.id) ? -1 : 1;
+
 export const digestOf = (changes: readonly RecordChange[]) =>
   repeatableId(
-    sortBy(changes, ['id', 'entity'])
+    [...changes]
+      .sort(byName)
       .flatMap(({ after }) =>
         after
           ? Object.keys(after)

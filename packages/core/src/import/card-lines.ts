@@ -183,6 +183,8 @@ function cardMatchers(
     ['probable', among(anyPlan, isPartOf, aboutSameDay, isTyped)],
     ['probable', among(anyPlan, isPartOf, sameDay, is.inAnotherPeriod)],
     ['probable', among(anyPlan, isTyped, isRoughlyPartOf, is.onSchedule)],
+    // A typed plan keeps the user's name for it, so its merchant cannot vouch for an unequal part.
+    ['probable', among(anyPlan, isTyped, isConfirmed, hasItsCount, sameDay, is.isDue, isNear)],
     ['probable', among(anyPlan, isPartOf, is.typedAMonthOff)],
     ['probable', among(anyPlan, isPartOf, is.isDeferred)],
     ['probable', among(sameAmount, is.isThisPartAlone)],

@@ -1,6 +1,5 @@
 import { compact } from 'es-toolkit';
-import { dayOfMonth } from '../calendar';
-import { cuttingOn, cycleOfDates, type Card, type CardCycle } from '../card';
+import { cuttingLike, cycleOfDates, type Card, type CardCycle } from '../card';
 import type { Reading, ReadingFields } from '../document';
 import { toKurus } from '../money';
 import { repeatableId } from '../record';
@@ -22,9 +21,10 @@ export function cardsMatching(cards: readonly Card[], reading: Reading) {
 export const cycleOf = ({
   cutDate,
   dueDate,
-}: Pick<ReadingFields, 'cutDate' | 'dueDate'>): Partial<CardCycle> => ({
-  ...(cutDate && cuttingOn(dayOfMonth(cutDate))),
-  ...(cutDate && dueDate && cycleOfDates({ cutDate, dueDate })),
+  nextCutDate,
+}: Pick<ReadingFields, 'cutDate' | 'dueDate' | 'nextCutDate'>): Partial<CardCycle> => ({
+  ...(cutDate && cuttingLike(cutDate, nextCutDate)),
+  ...(cutDate && dueDate && cycleOfDates({ cutDate, dueDate, nextCutDate })),
 });
 
 /** As much of a new card as the document tells. */

@@ -14,7 +14,7 @@ import { put, remove, type Write } from '../record';
 import type { CardLine } from './card-lines';
 import { isWholeOf, type BilledRow } from './card-rows';
 import { aboutSameDay, confirmedBy, type importMarker } from './lines';
-import { withPartAmount } from './plan-amounts';
+import { amountsOfNew, withPartAmount } from './plan-amounts';
 
 export interface CardDocument {
   cardId: string;
@@ -52,10 +52,9 @@ function termsOf(row: BilledRow, calendar: CutCalendar) {
   const { from = 1, parts = 1 } = row.plan ?? {};
   const terms: BillingTerms = {
     date: row.date,
-    amount: row.billed * parts,
+    ...amountsOfNew(row, parts),
     instalments: parts,
     settledParts: from - 1,
-    partAmounts: undefined,
     monthlyRate: undefined,
     firstCut: undefined,
     lastCut: undefined,

@@ -14,14 +14,22 @@ export {
   type ImportContext,
   type ImportPlan,
 } from './batch';
-export * from './card-match';
+export { cardDescribedBy, cardsMatching, importedCardId } from './card-match';
 export { cardOutcome, type CardPlan, type CardReview, type Correction } from './card-plan';
 export { cardRowForm, cardRowValues } from './card-row-form';
-export * from './corrections';
-export * from './figure-forms';
+export { correctedLines, type DraftLine } from './corrections';
+export {
+  cutDateProposal,
+  interimStatement,
+  lastRowDay,
+  statementFiguresForm,
+  statementFiguresValues,
+  summaryFiguresForm,
+  summaryFiguresValues,
+} from './figure-forms';
 export { fingerprintTexts, type DocumentRow } from './fingerprint';
 export { foreignPartsOf, type ListedCardRow } from './foreign-rows';
-export * from './kinds';
+export { IMPORT_KINDS, linesOfReading } from './kinds';
 export {
   groupOf,
   isAllRecorded,
@@ -33,10 +41,17 @@ export {
   type Line,
   type LineGroup,
 } from './lines';
-export * from './loan-forms';
+export {
+  LOAN_ROW_PARTS,
+  loanFiguresForm,
+  loanFiguresValues,
+  loanRowForm,
+  loanRowValues,
+  type LoanFigures,
+} from './loan-forms';
 export { loanMatching } from './loan-plan';
 export { PLAN_CHOICES, type PlanAnswer, type PlanAnswers, type PlanQuestion } from './questions';
 export type { StatementFigures } from './statement-effect';
 export type { SummaryFigures } from './summary-effect';
-export * from './undo';
-export * from './upload';
+export { importsBuiltOn, planUndo, undoOf } from './undo';
+export { mediaTypeOf, refusalBeforeUpload } from './upload';

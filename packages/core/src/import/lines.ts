@@ -1,7 +1,7 @@
-import { range } from 'es-toolkit';
+import { memoize, range } from 'es-toolkit';
 import { DAY_MS, daysBetween, type Day } from '../calendar';
 import type { ReadingWarning } from '../document';
-import { repeatableId } from '../record';
+import { repeatableId, withFields } from '../record';
 
 const HAND_TYPED_LEEWAY_DAYS = 3;
 
@@ -81,15 +81,15 @@ export function indexByDay<Known extends KnownRecord>(
   records: readonly Known[],
   keyOf: (record: Known) => string | number
 ) {
-  const slot = (day: Day, key: string | number, offset = 0) =>
-    `${Date.parse(day) / DAY_MS + offset} ${key}`;
-  const find = indexBy(records, (record) => slot(record.date, keyOf(record)));
-  return (row: { date: Day }, key: string | number) =>
-    records.length === 0
-      ? []
-      : LEEWAY.flatMap((offset) => find(slot(row.date, key, offset))).filter((record) =>
-          aboutSameDay(row, record)
-        );
+  const withKey = indexBy(records, (record) => String(keyOf(record)));
+  const daysOf = memoize((key: string) => indexBy(withKey(key), ({ date }) => Date.parse(date)));
+  return (row: { date: Day }, key: string | number) => {
+    if (withKey(String(key)).length === 0) return [];
+    const [recordsAt, day] = [daysOf(String(key)), Date.parse(row.date)];
+    return LEEWAY.flatMap((offset) => recordsAt(day + offset * DAY_MS)).filter((record) =>
+      aboutSameDay(row, record)
+    );
+  };
 }
 
 export function byFingerprint<Known extends KnownRecord>(
@@ -139,11 +139,9 @@ export function judgeLines<Row extends { date: Day }, Known extends KnownRecord>
   }
   return lines.map((line) => {
     const found = matches.get(line);
-    const judged =
-      line.corrected && found?.match.fingerprint === line.fingerprint
-        ? { ...line, replaces: found.match }
-        : { ...line, ...found };
-    return { ...judged, included: isIncluded(judged) };
+    const replaces = line.corrected && found?.match.fingerprint === line.fingerprint;
+    const judged = withFields(line, replaces ? { replaces: found.match } : (found ?? {}));
+    return Object.assign(judged, { included: isIncluded(judged) });
   });
 }
 

@@ -8,7 +8,7 @@ import {
   type CardSpend,
   type CutCalendar,
 } from '../card';
-import { MAX_KURUS, type Kurus } from '../money';
+import { MAX_KURUS, toKurus, type Kurus } from '../money';
 import { isRoughlySamePart, type BilledRow } from './card-rows';
 
 type Seen = [part: number, amount: Kurus];
@@ -38,8 +38,11 @@ function fromStatements(spend: CardSpend, row: BilledRow, calendar: CutCalendar)
   return range(1, instalments + 1).map((no) => known.get(no) ?? guessedPart(no, seen, instalments));
 }
 
-/** The user typed the price, so what one part gains the first or the last one gives up. */
-function fromTotal({ amount, instalments }: CardSpend, { part = 1, billed }: BilledRow) {
+/** The price is known, so what one part gains the first or the last one gives up. */
+function fromTotal(
+  { amount, instalments }: Pick<CardSpend, 'amount' | 'instalments'>,
+  { part = 1, billed }: BilledRow
+) {
   const others = instalments - 1;
   const takesRemainder = Math.abs(billed * instalments) > Math.abs(amount);
   if (takesRemainder && part === 1) return [billed, ...evenParts(amount - billed, others)];
@@ -50,15 +53,31 @@ function fromTotal({ amount, instalments }: CardSpend, { part = 1, billed }: Bil
   return part === 1 ? [...level, rest] : [rest, ...level];
 }
 
+const unlessEven = (parts: Kurus[]) =>
+  isEqual(parts, evenParts(sum(parts), parts.length)) ? undefined : parts;
+
+/** A new plan costs its printed price, unless the row was corrected to something else. */
+export function amountsOfNew(row: BilledRow, instalments: number) {
+  const amount = Math.sign(row.billed) * toKurus(row.purchaseAmount ?? 0);
+  return amount &&
+    instalments > 1 &&
+    isRoughlySamePart(row.billed, amount / instalments, instalments)
+    ? { amount, partAmounts: unlessEven(fromTotal({ amount, instalments }, row)) }
+    : { amount: row.billed * instalments, partAmounts: undefined };
+}
+
+/** A plan typed in midway may have been given by one part, unless it is no multiple of a part. */
+const hasTypedPrice = (spend: CardSpend) =>
+  !spend.importBatchId &&
+  (!spend.settledParts || (!spend.partAmounts && spend.amount % spend.instalments !== 0));
+
 /** The plan with the row's part at the row's amount. */
 export function withPartAmount(spend: CardSpend, row: BilledRow, calendar: CutCalendar): CardSpend {
   const recorded = partsOf(spend)[(row.part ?? 0) - 1]?.amount;
   if (spend.instalments === 1 || bearsInterest(spend) || (recorded ?? row.billed) === row.billed)
     return spend;
-  const knowsTotal = !spend.importBatchId && !spend.settledParts;
-  const parts = knowsTotal ? fromTotal(spend, row) : fromStatements(spend, row, calendar);
+  const parts = hasTypedPrice(spend) ? fromTotal(spend, row) : fromStatements(spend, row, calendar);
   const amount = sum(parts);
   if (Math.abs(amount) > MAX_KURUS || parts.some((part) => part * amount <= 0)) return spend;
-  const isEven = isEqual(parts, evenParts(amount, spend.instalments));
-  return { ...spend, amount, partAmounts: isEven ? undefined : parts };
+  return { ...spend, amount, partAmounts: unlessEven(parts) };
 }

@@ -1,11 +1,12 @@
 // How a plan ends before its last part: billed in one row, given back, or for no printed reason.
-import { minBy, sumBy } from 'es-toolkit';
+import { groupBy, minBy, sortBy, sumBy } from 'es-toolkit';
 import {
   billingOf,
   chargesOf,
   partPeriod,
   partsOf,
   principalOf,
+  totalRefunded,
   type CardAccount,
   type CardSpend,
   type CutCalendar,
@@ -19,6 +20,8 @@ import { asked, type PlanAnswers, type PlanQuestion } from './questions';
 type Billed = Pick<BilledRow, 'billed' | 'merchant' | 'period'>;
 
 export const namesClosing = ({ merchant }: Billed) => /kapama|kapatma|erkenode/.test(merchant);
+
+const REFUND_MARK = /^iade|iade$/;
 
 /** Parts that no document has shown may each be off by the plan's remainder. */
 const isTotalOf = (billed: number, total: number, parts: number, { instalments }: CardSpend) =>
@@ -44,13 +47,38 @@ export function billsRestOf(row: Billed, plan: CardSpend, calendar: CutCalendar)
 }
 
 /** Whether a refund is all that a plan has billed up to and including a period. */
-function givesBack({ billed }: Billed, plan: CardSpend, through: Period, calendar: CutCalendar) {
+function givesBack(
+  { billed }: Pick<Billed, 'billed'>,
+  plan: CardSpend,
+  through: Period,
+  calendar: CutCalendar
+) {
   const parts = partsOf(plan).slice(0, Math.max(0, through - partPeriod(plan, 1, calendar) + 1));
   return (
     billed < 0 &&
     parts.length > 0 &&
     isTotalOf(-billed, sumBy(parts, principalOf), parts.length, plan)
   );
+}
+
+/** Ties a merchant's refunds to its plan when only together they are all that it has billed. */
+function returnedInSteps(plan: CardSpend, refunds: readonly CardSpend[], calendar: CutCalendar) {
+  const own = sortBy(
+    refunds.filter((refund) => partPeriod(refund, 1, calendar) >= partPeriod(plan, 1, calendar)),
+    ['date']
+  );
+  const last = own[own.length - 1];
+  const billed = -totalRefunded(own);
+  if (
+    !last ||
+    own.length < 2 ||
+    !givesBack({ billed }, plan, partPeriod(last, 1, calendar), calendar)
+  )
+    return undefined;
+  return own.map((refund) => {
+    const unbilled = refund === last ? plan.amount + billed : 0;
+    return put('CardSpend', { ...refund, amount: refund.amount - unbilled, refundOf: plan.id });
+  });
 }
 
 interface Listing {
@@ -73,8 +101,18 @@ export function settleMissingPlans(account: CardAccount, listing: Listing) {
   const laterImported = account.printed.filter((it) => it.importBatchId && periodOf(it) > period);
   const next = minBy(laterImported, periodOf);
   const billing = billingOf(account.spends, calendar);
-  const singles = account.spends
-    .filter((spend) => spend.importBatchId && spend.instalments === 1 && !spend.refundOf)
+  const untied = account.spends.filter(
+    (spend) => spend.importBatchId && spend.instalments === 1 && !spend.refundOf
+  );
+  const refundsAt = new Map(
+    Object.entries(
+      groupBy(
+        untied.filter(({ amount }) => amount < 0),
+        ({ description }) => merchantOf(description).replace(REFUND_MARK, '')
+      )
+    )
+  );
+  const singles = untied
     .map((spend) => ({ spend, period: partPeriod(spend, 1, calendar) }))
     .filter((single) => single.period >= period)
     .map(({ spend, period }) => ({
@@ -128,6 +166,12 @@ export function settleMissingPlans(account: CardAccount, listing: Listing) {
 
   const writes = account.spends.flatMap((plan) => {
     if (plan.instalments === 1 || plan.lastCut || billing.isReturned(plan)) return [];
+    const merchant = listed.get(plan.id);
+    const returned = merchant && returnedInSteps(plan, refundsAt.get(merchant) ?? [], calendar);
+    if (returned) {
+      refundsAt.delete(merchant);
+      return returned;
+    }
     // A later statement has listed the plan, or has had it settled.
     if (next && !added.has(plan.id)) return [];
     const missingIn = listed.has(plan.id) ? added.has(plan.id) && next && periodOf(next) : period;

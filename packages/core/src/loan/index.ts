@@ -1,13 +1,39 @@
 export { amortise, feesIn, type InstalmentParts, type RepaymentPlan } from './annuity';
-export * from './forms';
-export * from './payment-forms';
+export { loanForm, monthlyRateField } from './forms';
+export { closingDayField, instalmentForm, loanClosingForm, prepaymentForm } from './payment-forms';
 export { earlyFeeCeiling, fallsShort, loanPayoff } from './payoff';
 export { planAfter } from './plan';
-export * from './prepayment';
-export * from './printed-plan';
-export * from './proposals';
-export * from './records';
-export * from './repayment';
-export * from './schedule';
-export * from './taxes';
-export * from './writes';
+export { previewPrepayment, principalPaidBy, typedFee, type PrepaymentPreview } from './prepayment';
+export { termsOfPrintedPlan } from './printed-plan';
+export { loanFormValues, loanProposals } from './proposals';
+export {
+  instalmentSchema,
+  LOAN_KINDS,
+  loanPrepaymentSchema,
+  loanSchema,
+  MAX_LOAN_MONTHS,
+  PREPAYMENT_EFFECTS,
+  type Loan,
+  type LoanTerms,
+  type Prepayment,
+} from './records';
+export {
+  correctedRow,
+  extraIn,
+  loanLines,
+  loanRepayment,
+  loanRepayments,
+  prepaymentsOf,
+  type ClosingRow,
+  type LoanLine,
+  type LoanRepayment,
+} from './repayment';
+export { loanSchedule, scheduleTotals, type PrepaidRow, type ScheduleRow } from './schedule';
+export { usualTaxes } from './taxes';
+export {
+  planInstalment,
+  planLoan,
+  planLoanClosing,
+  planLoanRemoval,
+  planPrepayment,
+} from './writes';

@@ -70,6 +70,18 @@ export function previewPrepayment(repayment: LoanRepayment, entry: PrepaymentEnt
 
 export type PrepaymentPreview = ReturnType<typeof previewPrepayment>;
 
+/** The most principal that a sum pays off on a day, once its interest and fee have come out of it. */
+export function principalPaidBy(repayment: LoanRepayment, paid: Kurus, date: Day, today: Day) {
+  let [fits, tooMuch] = [0, paid + 1];
+  while (tooMuch - fits > 1) {
+    const amount = Math.floor((fits + tooMuch) / 2);
+    const entry = { id: '', date, amount, lowers: 'instalment' as const };
+    if (previewPrepayment(repayment, entry, today).toPay > paid) tooMuch = amount;
+    else fits = amount;
+  }
+  return fits;
+}
+
 /** A saved fee that is the user's own. One that was the ceiling follows an edited amount. */
 export function typedFee(repayment: LoanRepayment, saved: Prepayment, today: Day) {
   return saved.fee === previewPrepayment(repayment, saved, today).highestFee

@@ -1,4 +1,3 @@
-import { sortBy } from 'es-toolkit';
 import type { Instrument } from '../api';
 import { foldText } from '../text';
 import { bankOf, instrumentOf, isSecurity, metalOf } from './instrument';
@@ -29,15 +28,17 @@ export function instrumentSearch<Entry extends Named>(catalogue: readonly Entry[
   return (query: string) => {
     const typed = foldText(query).trim();
     const words = typed.split(/\s+/);
+    const starts = words.map((word) => ` ${word}`);
     const rankOf = ({ code, text, isEveryday }: (typeof index)[number]) => {
-      if (isEveryday && words.every((word) => `${text} `.includes(` ${word} `))) return 0;
+      if (isEveryday && starts.every((start) => `${text} `.includes(`${start} `))) return 0;
       if (code.startsWith(typed)) return code === typed ? 0 : 1;
-      return words.every((word) => text.includes(` ${word}`)) ? 2 : 3;
+      return starts.every((start) => text.includes(start)) ? 2 : 3;
     };
-    const matches = index
+    const ranks: [Entry[], Entry[], Entry[], Entry[]] = [[], [], [], []];
+    index
       .filter(({ text }) => words.every((word) => text.includes(word)))
-      .filter(({ bank }) => !bank || words.some((word) => bank.includes(` ${word}`)))
-      .map((match, place) => ({ entry: match.entry, rank: rankOf(match), place }));
-    return sortBy(matches, ['rank', 'place']).map(({ entry }) => entry);
+      .filter(({ bank }) => !bank || starts.some((start) => bank.includes(start)))
+      .forEach((match) => ranks[rankOf(match)].push(match.entry));
+    return ranks.reduce((better, worse) => better.concat(worse));
   };
 }

@@ -10,8 +10,12 @@ export const decimalSchema = z.string().regex(/^\d{1,15}$|^\d{1,15}\.\d{1,9}$/);
 
 export const positiveDecimalSchema = decimalSchema.regex(/[1-9]/);
 
+const ALREADY_PLAIN = /^[1-9]\d*$|^(?:0|[1-9]\d*)\.(\d*[1-9])$/;
+
 /** Rounds half up and drops trailing zeros. */
 export function toDecimal(value: Big.BigSource, decimals = MAX_DECIMALS): Decimal {
+  const plain = typeof value === 'object' ? null : ALREADY_PLAIN.exec(String(value));
+  if (plain && (plain[1]?.length ?? 0) <= decimals) return plain[0];
   const rounded = new Big(value).round(decimals, Big.roundHalfUp);
   return rounded.eq(0) ? '0' : rounded.toFixed();
 }

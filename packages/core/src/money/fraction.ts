@@ -20,3 +20,14 @@ export const roundFraction = ([numerator, denominator]: Fraction): Kurus =>
 
 export const shareOf = (amount: Kurus, [numerator, denominator]: Fraction) =>
   roundFraction([BigInt(amount) * numerator, denominator]);
+
+/** `shareOf` for a fraction that is taken of many amounts. Doubles serve while they are exact. */
+export function sharing(fraction: Fraction) {
+  const [numerator, denominator] = [Number(fraction[0]), Number(fraction[1])];
+  return (amount: Kurus): Kurus => {
+    const halves = 2 * amount * numerator + denominator;
+    return halves > 0 && Number.isSafeInteger(halves + denominator)
+      ? (halves - (halves % (2 * denominator))) / (2 * denominator)
+      : shareOf(amount, fraction);
+  };
+}

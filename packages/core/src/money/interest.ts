@@ -6,7 +6,7 @@ import {
   multiplyFractions,
   percentToFraction,
   roundFraction,
-  shareOf,
+  sharing,
   type Fraction,
 } from './fraction';
 import type { Kurus } from './kurus';
@@ -46,17 +46,18 @@ export function taxedInterest(rates: InterestRates) {
   const bsmv = percentToFraction(rates.bsmv);
   const [taxed, untaxed] = [kkdf, bsmv].reduce(addFractions, [1n, 1n]);
   const effectiveRate = multiplyFractions(rate, [taxed, untaxed]);
+  const [interestOn, kkdfOn, bsmvOn] = [sharing(rate), sharing(kkdf), sharing(bsmv)];
 
   const withTaxes = (interest: Kurus): Charges => ({
     interest,
-    kkdf: shareOf(interest, kkdf),
-    bsmv: shareOf(interest, bsmv),
+    kkdf: kkdfOn(interest),
+    bsmv: bsmvOn(interest),
   });
 
   return {
     effectiveRate,
     isFree: rate[0] === 0n,
-    billMonth: (balance: Kurus) => withTaxes(shareOf(balance, rate)),
+    billMonth: (balance: Kurus) => withTaxes(interestOn(balance)),
     /** The days are summed exactly, and the interest is rounded once. */
     billDays(...stretches: BalanceDays[]) {
       const accrued = stretches.map((stretch) =>

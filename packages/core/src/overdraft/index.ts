@@ -1,5 +1,5 @@
 export { movementsOf, removalFault, usageAfter, type MovementEntry } from './entry';
-export * from './forms';
+export { movementForm, overdraftCostForm, overdraftForm } from './forms';
 export { overdraftEstimate, type OverdraftEstimate } from './interest';
 export {
   INTEREST_KINDS,
@@ -10,6 +10,17 @@ export {
   type MovementKind,
 } from './log';
 export { withRateSince } from './rates';
-export * from './records';
-export * from './usage';
-export * from './writes';
+export {
+  overdraftDrawSchema,
+  overdraftInterestSchema,
+  overdraftSchema,
+  type Overdraft,
+} from './records';
+export { overdraftUsages, type OverdraftUsage } from './usage';
+export {
+  planEntry,
+  planMovement,
+  planMovementRemoval,
+  planOverdraft,
+  planOverdraftRemoval,
+} from './writes';

@@ -36,7 +36,8 @@ export function overdraftEstimate(terms: OverdraftTerms, used: Kurus, today: Day
     statementDate: statementIn(0),
     periodDays,
     daily: interest.estimateDays(used, 1),
-    monthly: interest.estimateDays(used, periodDays),
+    // Rounded as the statement will be: the interest, then each tax.
+    monthly: totalCharges(interest.billDays({ balance: used, days: periodDays })),
     taxesFrom: taxes.from,
   };
 }

@@ -7,6 +7,8 @@ export interface Paid {
   amount: Kurus;
   /** The interest, taxes and fees billed with it. */
   cost: Kurus;
+  /** The expected bills billed with it, which are no part of today's debt. */
+  bills?: Kurus;
 }
 
 export const NOTHING_PAID: Paid = { amount: 0, cost: 0 };

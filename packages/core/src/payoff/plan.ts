@@ -130,7 +130,8 @@ export type Course = ReturnType<typeof repay>;
 
 /** What is owed today and after each month, without interest that is yet to be billed. */
 export function fallingDebt({ months, payments, endless }: Course): Kurus[] {
-  const repaid = (paid: readonly Paid[]) => sumBy(paid, ({ amount, cost }) => amount - cost);
+  const repaid = (paid: readonly Paid[]) =>
+    sumBy(paid, ({ amount, cost, bills = 0 }) => amount - cost - bills);
   let owed =
     repaid(payments.filter(({ debt }) => !endless.includes(debt))) +
     sumBy(endless, ({ balance }) => balance);

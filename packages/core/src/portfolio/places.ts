@@ -4,7 +4,7 @@ import { BANK_NAMES, instrumentOf } from '../market';
 import { foldText } from '../text';
 import type { HoldingKey } from './records';
 
-const BROKERS = [
+export const BROKERS = [
   'Midas',
   'A1 Capital',
   'Ak Yatırım',

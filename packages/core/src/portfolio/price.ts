@@ -56,15 +56,18 @@ const startOf = (day: Day) =>
 
 /** The bid before today's move. A price from an earlier day has not moved today. */
 function openingBid(quote: Quote, dayStart: string, splitToday = ONE) {
-  const { bid, last, prevBid, prevClose } = quote;
+  const { bid, last, prevBid, prevClose, seenClose } = quote;
   if (timeOf(quote) < dayStart) return quoted(bid);
   if (prevBid) return quoted(prevBid);
   const close = quoted(prevClose);
   const spread = bid === last ? 0n : quoted(last) - quoted(bid);
-  if (splitToday === ONE || last === prevClose) return close - spread;
-  // Some sources restate the close on the day of a split and some do not: take the nearer reading.
+  if (splitToday === ONE) return close - spread;
+  // Some sources restate the close on the day of a split and some do not. The price that the
+  // server saw the day before tells which, or failing that the price now.
+  const guide = seenClose ? divide(quoted(seenClose), splitToday) : quoted(last);
+  if (last === prevClose) return guide - spread;
   const restated = divide(close, splitToday);
-  const belowMidpoint = multiply(quoted(last), quoted(last)) < multiply(close, restated);
+  const belowMidpoint = multiply(guide, guide) < multiply(close, restated);
   return (belowMidpoint === restated < close ? restated : close) - spread;
 }
 

@@ -18,6 +18,7 @@ import type { Prices, UnitPrice } from './price';
 import type { Holding } from './records';
 import { averageOf } from './steps';
 import { isUnvalued } from './transaction-kinds';
+import { atDayRates, feeOf } from './transaction-kinds/rules';
 
 const NOT_INVESTED = { cost: NOTHING, unrealised: NOTHING };
 
@@ -25,13 +26,16 @@ const NOT_INVESTED = { cost: NOTHING, unrealised: NOTHING };
  * What was held when the market opened, the value that today's transactions took out, and the
  * units they brought in with no value on record.
  */
-function sinceLastClose({ steps }: Position, today: Day) {
+function sinceLastClose({ steps, rules }: Position, today: Day) {
   let [cash, unvalued, opening] = [NOTHING, 0n, steps.length];
   while ((steps[opening - 1]?.transaction.date ?? '') >= today) opening -= 1;
   while (steps[opening]?.transaction.side === 'split') opening += 1;
   for (const step of steps.slice(opening)) {
     if (isUnvalued(step.transaction)) unvalued += step.change;
     else cash = addAmounts(cash, step.cash);
+    // What is withheld from a fund's sale is tax on all of its gain, and no move of today's.
+    if (rules.withholding && step.transaction.side === 'sell' && step.transaction.fee)
+      cash = addAmounts(cash, atDayRates(feeOf(step.transaction), step.transaction));
   }
   return { overnight: steps[opening - 1]?.quantity ?? 0n, cash, unvalued };
 }

@@ -1,7 +1,7 @@
 // What each change to the portfolio writes.
-import { pick } from 'es-toolkit';
+import { memoize, pick } from 'es-toolkit';
 import type { Decimal } from '../money';
-import { put, remove, type FieldsOf, type Write } from '../record';
+import { put, remove, withFields, type FieldsOf, type Write } from '../record';
 import { holdingIdOf } from './holding-keys';
 import { holdingsNamedBy, type PortfolioBook } from './positions';
 import type { Holding, HoldingKey, Transaction, TransactionTerms } from './records';
@@ -38,8 +38,9 @@ export function planHoldings(
   const inUse = new Set(book.Transaction.flatMap(holdingsNamedBy));
   const held = new Map(book.Holding.filter(({ id }) => inUse.has(id)).map((one) => [one.id, one]));
   const written = new Map<string, ReturnType<typeof holdingAt>>();
+  const idOf = memoize(holdingIdOf);
   function need(key: HoldingKey, price?: Decimal) {
-    const id = holdingIdOf(key);
+    const id = idOf(key);
     const known = written.get(id) ?? held.get(id);
     if (known && !price) return;
     const createdAt = new Date(now).toISOString();
@@ -59,14 +60,13 @@ export function planTransactions(
   now: number
 ): Write[] {
   const first = book.Transaction.reduce((next, t) => Math.max(next, t.entryOrder + 1), now);
+  const idOf = memoize(holdingIdOf);
   return planHoldings(book, entries, now).concat(
     entries.map(({ id, holding, terms }, index) =>
-      put('Transaction', {
-        ...terms,
-        id,
-        holdingId: holdingIdOf(holding),
-        entryOrder: first + index,
-      })
+      put(
+        'Transaction',
+        withFields(terms, { id, holdingId: idOf(holding), entryOrder: first + index })
+      )
     )
   );
 }

@@ -2,6 +2,7 @@
 // replaces. The app's own write is a millisecond after, so any edit of the same version beats it.
 import { z } from 'zod';
 import { instantSchema } from '../calendar';
+import { withFields } from './fields';
 import type { RecordData, RecordVersion } from './version';
 
 const EDIT_STEP_MS = 50;
@@ -52,7 +53,7 @@ export type HeldVersion = RecordVersion & { unsent?: Unsent | null };
 export type QueuedVersion = RecordVersion & { unsent: Unsent };
 
 /** As an account that has never held the record is to see it. */
-export const withoutPast = ({ unsent: { edit }, ...version }: QueuedVersion): QueuedVersion => ({
-  ...version,
-  unsent: { lineage: lineageFrom(), edit: edit && { ...edit, before: null } },
-});
+export const withoutPast = ({ unsent: { edit }, ...version }: QueuedVersion): QueuedVersion =>
+  withFields(version, {
+    unsent: { lineage: lineageFrom(), edit: edit && { ...edit, before: null } },
+  });

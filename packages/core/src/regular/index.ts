@@ -1,3 +1,16 @@
-export * from './forms';
-export * from './occurrences';
-export * from './records';
+export {
+  firstAnswersForm,
+  moneyInHandForm,
+  monthChangeForm,
+  regularForm,
+  regularFormValues,
+} from './forms';
+export { occurrencesOf, planMonthChange, type Occurrence } from './occurrences';
+export {
+  moneyInHandSchema,
+  REGULAR_KINDS,
+  regularChangeSchema,
+  regularSchema,
+  type MoneyInHand,
+  type Regular,
+} from './records';

@@ -1,4 +1,15 @@
 export { ruleOn } from './dated-rule';
-export * from './served';
-export * from './tables';
-export * from './working-day';
+export { adoptRules, ruleTable, ruleTableSchema } from './served';
+export {
+  CARD_INTEREST,
+  CARD_TIERS,
+  DEPOSIT_WITHHOLDING,
+  EXCHANGE_TAX,
+  FUND_WITHHOLDING,
+  HOUSING_CLOSING_FEE,
+  INTEREST_TAXES,
+  MINIMUM_PAYMENT,
+  REVISED,
+  SECOND_HOME_TAX,
+} from './tables';
+export { feastOn, isWorkingDay, waitsOnComputedFeast, workingDayFrom } from './working-day';

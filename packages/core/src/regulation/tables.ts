@@ -15,6 +15,9 @@ export const INTEREST_TAXES = datedRule({ kkdf: percent, bsmv: percent }, [
   { from: '2023-07-07', kkdf: '15', bsmv: '15' },
 ]);
 
+/** On the interest of a housing loan whose borrower already owns a home. */
+export const SECOND_HOME_TAX = datedRule({ bsmv: percent }, [{ from: '2023-12-28', bsmv: '15' }]);
+
 /** On buying currency or account gold and silver from a bank. Selling bears none. */
 export const EXCHANGE_TAX = datedRule({ rate: percent }, [
   { from: '2019-12-07', rate: '0.2' },
@@ -103,7 +106,13 @@ export const FUND_WITHHOLDING = datedRule({ rate: percent }, [
 /** On a time deposit's interest, by the day its term began. Lira goes by the term's length. */
 export const DEPOSIT_WITHHOLDING = datedRule(
   { upToSixMonths: percent, upToYear: percent, longer: percent, foreign: percent },
-  [{ from: '2025-07-09', upToSixMonths: '17.5', upToYear: '15', longer: '10', foreign: '25' }]
+  [
+    { from: '2020-09-30', upToSixMonths: '5', upToYear: '3', longer: '0', foreign: '25' },
+    { from: '2024-05-01', upToSixMonths: '7.5', upToYear: '5', longer: '2.5', foreign: '25' },
+    { from: '2024-11-01', upToSixMonths: '10', upToYear: '7.5', longer: '5', foreign: '25' },
+    { from: '2025-02-01', upToSixMonths: '15', upToYear: '12', longer: '10', foreign: '25' },
+    { from: '2025-07-09', upToSixMonths: '17.5', upToYear: '15', longer: '10', foreign: '25' },
+  ]
 );
 
 /** The holidays that fall on the same `MM-DD` every year. */
@@ -121,6 +130,7 @@ export const NATIONAL_HOLIDAYS = datedRule(
 /** Every rule, by its name in `GET /rules`. */
 export const RULES = {
   interestTaxes: INTEREST_TAXES,
+  secondHomeTax: SECOND_HOME_TAX,
   exchangeTax: EXCHANGE_TAX,
   minimumPayment: MINIMUM_PAYMENT,
   cardTiers: CARD_TIERS,

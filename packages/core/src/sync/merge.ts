@@ -20,13 +20,17 @@ export function supersedes(version: RecordVersion, other: RecordVersion) {
 }
 
 /** A record as the server keeps it. */
-export interface ServerCopy {
+interface ServerCopy {
   json: string;
   /** The last far-future stamp that was replaced, by which a repeat of that change is known. */
   claimedAt: string | null;
 }
 
-export const versionIn = ({ json }: { json: string }) => JSON.parse(json) as RecordVersion;
+export interface WrittenCopy extends ServerCopy {
+  version: RecordVersion;
+}
+
+const versionIn = ({ json }: { json: string }) => JSON.parse(json) as RecordVersion;
 
 const nestsBeyond = (value: unknown, depth: number): boolean =>
   typeof value === 'object' &&
@@ -53,17 +57,19 @@ export function mergeChanges(
   account: { copies: ReadonlyMap<string, ServerCopy>; size: number },
   now: number
 ) {
-  const written = new Map<string, ServerCopy>();
+  const written = new Map<string, WrittenCopy>();
   const corrections = new Map<string, ServerCopy>();
   let { size } = account;
 
-  function take({ lineage, ...change }: SyncChange): SyncRefusal | 'deferred' | undefined {
+  function take(sent: SyncChange): SyncRefusal | 'deferred' | undefined {
+    const { entity, id, updatedAt, deleted, data, lineage } = sent;
+    const change = { entity, id, updatedAt, deleted, data };
     if (nestsBeyond(change.data, SYNC_LIMITS.recordDepth)) return 'record_too_large';
     const json = JSON.stringify(change);
     if (json.length > SYNC_LIMITS.recordSize) return 'record_too_large';
 
     const key = recordKey(change);
-    let copy = written.get(key) ?? account.copies.get(key);
+    let copy: ServerCopy | undefined = written.get(key) ?? account.copies.get(key);
     const winner = winnerOf(change, copy, now);
     if (winner && lineage && copy && buriesUnseenEdit(change, lineage, versionIn(copy))) {
       corrections.set(key, copy);
@@ -72,8 +78,8 @@ export function mergeChanges(
     if (winner) {
       const next =
         winner === change
-          ? { json, claimedAt: copy?.claimedAt ?? null }
-          : { json: JSON.stringify(winner), claimedAt: change.updatedAt };
+          ? { version: winner, json, claimedAt: copy?.claimedAt ?? null }
+          : { version: winner, json: JSON.stringify(winner), claimedAt: change.updatedAt };
       const growth = next.json.length - (copy?.json.length ?? 0);
       if (size + growth > SYNC_LIMITS.accountSize) return 'quota_exceeded';
       size += growth;

@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit';
-import type { HeldVersion, QueuedVersion, RecordVersion } from '../record';
+import { withFields, type HeldVersion, type QueuedVersion, type RecordVersion } from '../record';
 import { clockErrorOf } from './clock';
 import { settlementOf, type Outcome, type Settlement } from './settlement';
 import {
@@ -40,7 +40,9 @@ export async function runSyncRound(store: SyncStore, send: SyncTransport) {
   for (let more = true, first = true; ; first = false) {
     const { cursor, versions } = await store.waiting(SYNC_LIMITS.pageChanges);
     if (!more && versions.length === 0) return;
-    const queued = versions.map(({ unsent: { lineage }, ...version }) => ({ ...version, lineage }));
+    const queued = versions.map(({ unsent: { lineage }, ...version }) =>
+      withFields(version, { lineage })
+    );
     const changes = firstPage(queued, sizeOf);
 
     const startedAt = store.now();

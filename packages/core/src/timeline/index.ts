@@ -1,3 +1,3 @@
-export * from './days';
-export * from './series';
-export * from './snapshots';
+export { TIMELINE_RANGES, timelineDays, type TimelineRange } from './days';
+export { closesCharted, portfolioTimeline, type TimelinePoint } from './series';
+export { planSnapshot } from './snapshots';

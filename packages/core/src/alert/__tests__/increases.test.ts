@@ -76,3 +76,18 @@ test("a bonus issue's step is no move of the day", () => {
   expect(rings(set('move', '5'), marketOn(0, 200, [split(1.5)]))).toBe(false);
   expect(rings(set('move', '5'), marketOn(1, 210, [split(1.5)], { prevClose: 200 }))).toBe(true);
 });
+
+test.each(['failed', 'pending'])(
+  'while the list of splits is %s, only a level set today rings',
+  (state) => {
+    const without = (market) => ({
+      ...market,
+      stocks: [{ instrumentId: STOCK, state, actions: [] }],
+    });
+    for (const alert of [set('below', '270'), set('move', '5')]) {
+      expect(rings(alert, without(marketOn(0, 200, [])))).toBe(false);
+      expect(rings(alert, marketOn(0, 200, []))).toBe(true);
+    }
+    expect(rings(set('below', '270'), without(marketOn(-3, 269, [])))).toBe(true);
+  }
+);

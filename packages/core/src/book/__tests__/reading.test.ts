@@ -27,9 +27,9 @@ test('an edit keeps what it cannot read inside a field, and may not replace that
 });
 
 test('every required field that names another record is declared as a parent', () => {
-  const undeclared = Object.entries(RECORD_SCHEMAS).flatMap(([entity, { shape }]) =>
-    Object.keys(shape)
-      .filter((field) => field.endsWith('Id') && shape[field] === recordIdSchema)
+  const undeclared = Object.entries(RECORD_SCHEMAS).flatMap(([entity, schema]) =>
+    Object.keys(schema().shape)
+      .filter((field) => field.endsWith('Id') && schema().shape[field] === recordIdSchema)
       .filter((field) => field !== 'instrumentId' && !PARENT_FIELDS[entity].includes(field))
   );
   expect(undeclared).toEqual([]);

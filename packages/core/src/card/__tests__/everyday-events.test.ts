@@ -11,7 +11,6 @@ import {
   statementLines,
   statementNearest,
   statementOutcome,
-  unrecordedInterest,
 } from '..';
 import { cardHolder } from './holder';
 import { aSpend, aStatement, ledgerOn } from './support';
@@ -248,11 +247,12 @@ describe('after the next cut', () => {
     const holder = unpaid('10');
     expect(duesOf(holder)).toEqual([
       ['overdue', '2027-02-25', 1000_00],
-      ['due', '2027-03-25', 1000_00],
+      // 28 days on 1,000 at 3.08% and 18 on its minimum at 0.3% more are 29.11, and each tax 4.37.
+      ['due', '2027-03-25', 1037_85],
     ]);
-    expect(cardDues(holder.ledger(), { carryOverdue: true })).toMatchObject([{ amount: 2000_00 }]);
+    expect(cardDues(holder.ledger(), { carryOverdue: true })).toMatchObject([{ amount: 2037_85 }]);
     holder.pay('200');
-    expect(duesOf(holder)).toEqual([['due', '2027-03-25', 1800_00]]);
+    expect(duesOf(holder)).toEqual([['due', '2027-03-25', 1837_85]]);
     expect(outcomes(holder.ledger())).toEqual(['missed', 'due']);
   });
 
@@ -275,11 +275,11 @@ test.each([
   ['the interest', (holder) => holder.spend({ kind: 'interest', amount: '335' })],
 ])('past the cut that estimate is still named, until %s is typed in', (_, record) => {
   const holder = newCard('2027-01-28', { debt: '10000', paid: 'minimum' });
-  expect(unrecordedInterest(holder.ledger())).toBeUndefined();
+  expect(holder.ledger().billedInterest).toBe(0);
   holder.wakeOn('2027-02-16');
-  expect(unrecordedInterest(holder.ledger())).toBe(330_99);
+  expect(holder.ledger().billedInterest).toBe(330_99);
   record(holder);
-  expect(unrecordedInterest(holder.ledger())).toBeUndefined();
+  expect(holder.ledger().billedInterest).toBe(0);
 });
 
 test("closing a plan from a later statement's page leads to the statement that takes it", () => {

@@ -5,6 +5,7 @@ import { expect, test } from 'vitest';
 import { playLife } from '../../../../../dev/bank';
 import { seededRandom } from '../../../../../dev/seeded-random';
 import { scheduleParts } from '../../../../../dev/bank/plans';
+import { nextCutChoices } from '..';
 import { cardHolder, cutDayValues } from './holder';
 
 const LIVES = Number(process.env.CARD_LIVES ?? 200);
@@ -55,6 +56,7 @@ function follow(seed) {
     holder.addCard({
       ...cutDayValues(cutDay),
       ...pick(statement, ['cutDate', 'dueDate']),
+      nextCutDate: nextCutChoices(statement.cutDate).at(cutDay - 32) ?? '',
       limit: kurusText(statement.limit),
       dueOffsetDays: String(life.terms.daysToPay),
       debt: kurusText(statement.debt),

@@ -9,6 +9,7 @@ import {
   creditElsewhere,
   cutCalendar,
   instalmentOutlook,
+  payCard,
   previewBilling,
   previewPayment,
   spendAdjustments,
@@ -128,8 +129,10 @@ test('a preview shows what saving then gives', () => {
       const { limitTaken } = previewBilling(before, draft, replaced?.id);
       expect(before.available - limitTaken).toBe(spent.available);
 
+      const [, ...interest] = payCard(before, paid).map(({ id, data }) => ({ id, ...data }));
       const { closed, open, credit } = ledgerOn(TODAY, {
         ...records,
+        spends: [...records.spends, ...interest],
         payments: [...records.payments, paid],
       });
       expect(previewPayment(before, paid)).toMatchObject({ closed, open, credit });

@@ -19,6 +19,7 @@ import {
   partsOf,
   principalOf,
   saveCardPayment,
+  undatedSince,
 } from '..';
 import { cardHolder } from './holder';
 import { aPayment, aSpend, aStatement, ledgerOn } from './support';
@@ -46,6 +47,39 @@ describe('month-end cuts', () => {
     const { values } = applyProposals(typed, newCardProposals([]), { follows: { dueDate: false } });
     expect(values).toMatchObject(cycle);
   });
+
+  test.each([
+    ['2026-11-30', '2026-12-30', '30'],
+    ['2026-11-30', '2026-12-31', '31'],
+    ['2026-02-28', '2026-03-28', ''],
+    ['2026-02-28', '2026-03-30', '30'],
+  ])('a cut on %s needs the next, %s, to give the cut day', (cutDate, nextCutDate, monthEnd) => {
+    expect(() => cardHolder('2026-12-05').addCard({ cutDay: '28', cutDate })).toThrow(
+      'nextCutDate'
+    );
+    const typed = { ...newCardValues(), cutDate, nextCutDate };
+    const { values } = applyProposals(typed, newCardProposals([]), { follows: {} });
+    expect(values).toMatchObject({ cutDay: '28', monthEnd });
+  });
+});
+
+test('a copied plan has a first month and no day, until it is given one', () => {
+  const holder = cardHolder('2027-01-20');
+  holder.addCard({ debt: '500', plans: [{ amount: '500', part: '4', parts: '9' }] });
+  const since = () => undatedSince(holder.ledger().spends[0], holder.ledger().calendar);
+  expect(since()).toBe('2026-10');
+  holder.edit(holder.ledger().spends[0].id, { date: '2026-10-02' });
+  expect(since()).toBeUndefined();
+});
+
+test.each([
+  [399, { left: 600_00, freeOn: '2027-04-25' }],
+  [400, { left: 400_00, freeOn: '2027-04-25' }],
+  [600, { left: 0, plans: [], freeOn: undefined }],
+])('with %i paid ahead, only the plans it does not cover are listed', (paid, outlook) => {
+  const spends = [aSpend('2027-01-05', 200, 2), aSpend('2027-01-05', 400, 4)];
+  const ledger = ledgerOn('2027-01-07', { spends, payments: [aPayment('2027-01-06', paid)] });
+  expect(instalmentOutlook([ledger])).toMatchObject(outlook);
 });
 
 test('cards on one limit have one available figure, through edits and deletion', () => {
@@ -81,6 +115,17 @@ describe('plans that bear interest', () => {
       expect(holder.ledger().dues).toMatchObject([{ amount: 74_765_50 + 2325_21 + 2 * 348_78 }]);
     }
   );
+
+  test('a very small one at the ceiling has the same principal from its parts as from its rate', () => {
+    const small = [fc.integer({ min: 5, max: 300 }), fc.integer({ min: 2, max: 12 })];
+    fc.assert(
+      fc.property(...small, (lira, count) => {
+        const parts = partsOf(aSpend('2027-01-05', lira, count, { monthlyRate: '4.08' }));
+        const partAmounts = parts.map(({ amount }) => amount);
+        expect(partsOf(aSpend('2027-01-05', lira, count, { partAmounts }))).toEqual(parts);
+      })
+    );
+  });
 
   const LISTED = { amount: '3801.62', part: '8', parts: '48', financed: 'restructuring' };
 

@@ -1,3 +1,4 @@
+import { LOAN_TERMS } from '../../../../../dev/loan-records';
 import { applyVersions, EMPTY_BOOK, stampWrites } from '../../book';
 import { put } from '../../record';
 
@@ -12,16 +13,7 @@ const versionsOf = (book) =>
   );
 
 /** Twelve instalments of 10,593.48, on the 20th from December 2026. */
-export const personalLoan = {
-  kind: 'personal',
-  principal: 100_000_00,
-  monthlyRate: '3',
-  termMonths: 12,
-  startDate: '2026-11-20',
-  reminderDay: 20,
-  kkdf: '15',
-  bsmv: '15',
-};
+export const personalLoan = { ...LOAN_TERMS, startDate: '2026-11-20' };
 
 export const salaryAccount = {
   id: 'overdraft',

@@ -13,6 +13,7 @@ import {
   dueHeadline,
   dueKey,
   lastDayFor,
+  nextPayments,
   waysToPay,
 } from '..';
 import {
@@ -179,4 +180,14 @@ describe('in any household', () => {
       })
     );
   });
+});
+
+it('offers each debt once to pay, at its earliest date, and nothing that is owed to the user', () => {
+  const lent = put('PersonDebt', { ...borrowedCoins, direction: 'lent', dueDate: '2027-01-09' });
+  const debts = debtOverview(bookOf(loanOn('loan', 20), cardWithPlan, lent), today);
+  expect(debts.dues[0].kind).toBe('person');
+  expect(nextPayments(debts).map(({ kind, date }) => [kind, date])).toEqual([
+    ['card', '2027-01-11'],
+    ['loan', '2027-01-20'],
+  ]);
 });

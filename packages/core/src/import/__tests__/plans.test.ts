@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { partsOf } from '../../card';
 import { put } from '../../record';
 import { cardOutcome, cutDateProposal, summaryFiguresValues } from '..';
 import { bookOf, CARD, flags, importCard, ledgerOn, row, statement, typed } from './importing';
@@ -67,9 +68,51 @@ describe.each(ORDERS)('three statements imported in the order %s', (order) => {
     expect(cardAfter(statements, order)).toMatchObject({ accumulated: 0, credit: 4000_00 });
   });
 
+  test('end a plan that was given back in two steps', () => {
+    const refund = (month, amount) => row(`${month}-01`, 'İADE/KUZEY', amount, { kind: 'refund' });
+    const statements = [
+      [fridge(1, 2000, 9)],
+      [fridge(2, 2000, 9), refund('2026-11', 500)],
+      [fridge(3, 2000, 9), refund('2026-12', 5500)],
+    ];
+    expect(cardAfter(statements, order)).toMatchObject({ totalOwed: 0, credit: 3500_00 });
+  });
+
+  test('make one plan at the price that its first part prints', () => {
+    const statements = [[{ ...fridge(1, 1670), purchaseAmount: 10_000 }], ...unequal.slice(1)];
+    expect(cardAfter(statements, order).spends).toMatchObject([{ amount: 10_000_00 }]);
+  });
+
   test('record each part that is printed with no count', () => {
     const uncounted = [1, 2, 3].map((part) => [{ ...fridge(part, 500), parts: undefined }]);
     expect(cardAfter(uncounted, order).spends).toHaveLength(3);
+  });
+});
+
+test.each([
+  [1670, 10_000, [1670, 1666, 1666, 1666, 1666, 1666]],
+  [1666, 10_000, [1666, 1666, 1666, 1666, 1666, 1670]],
+  // As after the user has corrected the part.
+  [167, 10_000, [167, 167, 167, 167, 167, 167]],
+])('a first part of %d beside a price of %d begins the plan %j', (first, purchaseAmount, parts) => {
+  const { book } = upload(bookOf(), '2026-10', [{ ...fridge(1, first), purchaseAmount }]);
+  expect(partsOf(book.CardSpend[0]).map(({ amount }) => amount / 100)).toEqual(parts);
+});
+
+describe('a plan typed in midway under the user’s own name', () => {
+  const confirmed = (price) => {
+    const coat = typed('coat', '2026-10-02', price, { instalments: 3, settledParts: 1 });
+    return upload(bookOf(coat), '2026-11', [fridge(2, 1666, 3)]).book;
+  };
+
+  test('keeps its price when a later part is the smaller', () => {
+    expect(confirmed(5002_00).CardSpend).toMatchObject([{ amount: 5002_00 }]);
+  });
+
+  test.each([5002_00, 4998_00])('takes the larger first part that comes after, at %d', (price) => {
+    const { book, questions } = upload(confirmed(price), '2026-10', [fridge(1, 1670, 3)]);
+    expect(questions).toEqual([]);
+    expect(book.CardSpend).toMatchObject([{ partAmounts: [1670_00, 1666_00, 1666_00] }]);
   });
 });
 

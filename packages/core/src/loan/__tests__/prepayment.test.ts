@@ -13,6 +13,8 @@ import {
   planLoanClosing,
   planLoanRemoval,
   prepaymentForm,
+  previewPrepayment,
+  principalPaidBy,
   scheduleTotals,
 } from '..';
 import { faultsIn, personalLoan, written } from '../../debt/__tests__/books';
@@ -216,4 +218,23 @@ it('repays exactly the principal under any mix of plan, prepayments, corrections
     ),
     { numRuns: 1000 }
   );
+});
+
+describe('a sum that left the pocket', () => {
+  it('pays its own interest and fee first', () => {
+    // Ten days at 2.69% are 871.42 of it, and the fee of 2% is 1,943.70.
+    expect(principalPaidBy(repaymentIn(mortgage), 100_000_00, today, today)).toBe(97_184_88);
+  });
+
+  it('is never exceeded, and is missed only by rounding', () => {
+    const repayment = repaymentIn(enteredLoan({ startDate: '2026-11-20' }));
+    fc.assert(
+      fc.property(fc.integer({ min: 1_00, max: 80_000_00 }), (paid) => {
+        const amount = principalPaidBy(repayment, paid, today, today);
+        const entry = { id: 'part', date: today, amount, lowers: 'term' };
+        expect([0, 1, 2, 3]).toContain(paid - previewPrepayment(repayment, entry, today).toPay);
+      }),
+      { numRuns: 30 }
+    );
+  });
 });

@@ -13,6 +13,7 @@ import {
   removalFault,
   withRateSince,
 } from '..';
+import { overdraftUsage } from '../usage';
 import { bookOf, faultsIn, salaryAccount, written } from '../../debt/__tests__/books';
 
 const opened = (used, since, today) =>
@@ -175,4 +176,15 @@ describe('paying the balance with its interest', () => {
     const usage = usageOn(tapped(wholeJanuary, 'balance', day), day);
     expect(removalFault(usage.movements.at(-1), usage)).toBe('overdrafts:errors.alreadyRepaid');
   });
+});
+
+it('bills a balance that stood for a whole period exactly its monthly estimate', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 1, max: 50_000_00 }), (amount) => {
+      const drawn = [{ kind: 'draw', amount, date: '2026-12-31' }];
+      const { estimate, interest } = overdraftUsage(salaryAccount, drawn, '2027-01-07');
+      expect(estimate.monthly).toBe(interest.running.amount);
+      expect(Math.abs(estimate.monthly - (amount * 0.05 * 1.3 * 31) / 30)).toBeLessThan(2);
+    })
+  );
 });

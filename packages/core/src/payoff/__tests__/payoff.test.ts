@@ -14,15 +14,17 @@ import {
   quotes,
   salaryAccount,
 } from '../../debt/__tests__/books';
+import { forecastOf } from '../../forecast';
 import { planLoan, previewPrepayment } from '../../loan';
 import { planOverdraft } from '../../overdraft';
 import { positionsOf, valuePortfolio } from '../../portfolio';
+import { put } from '../../record';
 
 const TODAY = '2027-01-07';
 const overdraft = (used = 20_000_00) =>
   planOverdraft({ ...salaryAccount, used }, [], { id: 'draw', date: TODAY });
 const loan = planLoan('loan', personalLoan, 1);
-const ranked = (book, habit = 'full') => rankDebts(debtOverview(book, TODAY), habit);
+const ranked = (book, habit = 'full') => rankDebts(book, debtOverview(book, TODAY), habit);
 const courseOf = (book, habit) => presentCourse(ranked(book, habit).all, TODAY);
 const monthly = (amount) => ({ amount, times: 'monthly' });
 
@@ -59,10 +61,33 @@ test('a carried debt costs the same before its next statement is cut, after it a
         payments: [aPayment('2027-01-05', 4934), ...later],
       })
     );
-    return presentCourse(rankDebts(debtOverview(book, today), 'full').all, today).cost;
+    return presentCourse(rankDebts(book, debtOverview(book, today), 'full').all, today).cost;
   };
   expect(costOn('2027-02-03')).toBe(costOn('2027-01-20'));
   expect(costOn('2027-02-20', aPayment('2027-02-11', '4110.51'))).toBe(costOn('2027-01-20'));
+});
+
+test('with a bill on the card, the closed and open minimums are those of the forecast', () => {
+  const book = bookOf(
+    cardWrites({ card: { cutDay: 1, limit: 100_000_00 }, spends: [aSpend('2026-12-20', 10_000)] }),
+    put('Regular', { id: 'pay', kind: 'income', name: 'Pay', amount: 50_000_00, day: 15 }),
+    put('Regular', {
+      id: 'gym',
+      kind: 'bill',
+      name: 'Gym',
+      amount: 650_00,
+      day: 9,
+      cardId: 'card',
+    }),
+    put('MoneyInHand', { id: 'hand', amount: 0, date: TODAY, counted: [], instalmentsPaid: {} })
+  );
+  const { lines } = forecastOf(book, debtOverview(book, TODAY), 'minimum');
+  const forecast = lines.flatMap(({ flow }) => (flow.due ? -flow.amount : []));
+  const course = courseOf(book, 'minimum');
+  // A fifth of 10,650, then of 8,520 with 352.50 of interest and the next 650.
+  expect(forecast.slice(0, 2)).toEqual([2_130_00, 1_904_50]);
+  expect(course.payments.slice(0, 2).map(({ amount }) => amount)).toEqual(forecast.slice(0, 2));
+  expect([fallingDebt(course)[0], fallingDebt(course).at(-1)]).toEqual([10_000_00, 0]);
 });
 
 test('nothing free of interest is paid early, and the chart falls from total owed to nothing', () => {

@@ -14,6 +14,7 @@ import {
   type Period,
 } from '../../card';
 import type { Day } from '../../calendar';
+import { expectedSpending, type BillBook } from '../../forecast';
 import { rateWithTaxes, type Kurus } from '../../money';
 import { INTEREST_TAXES, ruleOn } from '../../regulation';
 import { NOTHING_PAID, type PayoffDebt, type Repaying } from '../debt';
@@ -25,10 +26,11 @@ const taxedRate = (day: Day, monthlyRate = '0') =>
 function repayStatements(
   ledger: CardLedger,
   habit: CardHabit,
-  added: (period: Period) => Kurus
+  added: (period: Period) => Kurus,
+  billsIn: (period: Period) => Kurus
 ): Repaying {
   const lastPeriod = ledger.closedStatement.period + ledger.comingStatements.length;
-  let statement = firstStatementAhead(ledger);
+  let statement = firstStatementAhead(ledger, billsIn(ledger.closedStatement.period));
   // What is carried has had its day, and is asked for again with the next statement.
   let paid = ledger.status === 'carried' || statement.left === 0 ? 0 : undefined;
   let { interest } = statement;
@@ -56,14 +58,19 @@ function repayStatements(
       if (paid !== undefined) {
         // The rate goes by the whole statement, the plans' parts included.
         const whole = { ...statement, amount: statement.amount + planParts.of(statement.period) };
-        statement = statementAfter(ledger, whole, paid, (period) => added(period) + displaced);
+        statement = statementAfter(
+          ledger,
+          whole,
+          paid,
+          (period) => added(period) + billsIn(period) + displaced
+        );
         displaced = 0;
         interest += statement.interest;
       }
       paid = habit === 'full' ? statement.left : statement.minimum;
       const cost = interest;
       interest = 0;
-      return { amount: paid, cost };
+      return { amount: paid, cost, bills: billsIn(statement.period) };
     },
     payMore(most) {
       const onStatement = payStatement(most);
@@ -120,8 +127,8 @@ export const isCarrying = ({ status, carriedOver, toPay }: CardLedger) =>
   status === 'carried' || status === 'overdue' || (carriedOver > 0 && toPay.length === 1);
 
 /** A card's statements, and each plan on it that bears interest of its own. */
-export function cardDebts(ledger: CardLedger, usualHabit: CardHabit): PayoffDebt[] {
-  const { card, billing, closed, closedStatement, openStatement, today } = ledger;
+export function cardDebts(book: BillBook, ledger: CardLedger, usualHabit: CardHabit): PayoffDebt[] {
+  const { card, billing, closed, billedInterest, closedStatement, openStatement, today } = ledger;
   if (ledger.totalOwed === 0) return [];
 
   const apart = periodTotals();
@@ -136,6 +143,8 @@ export function cardDebts(ledger: CardLedger, usualHabit: CardHabit): PayoffDebt
   const habit = isCarrying(ledger) ? 'minimum' : usualHabit;
   const balance = closed || Math.max(0, openStatement.amount + apart.of(openStatement.period));
   const tier = cardInterestTier(closed ? closedStatement : openStatement);
+  // Bills on later statements would be new borrowing, and are taken to be paid as they come.
+  const bills = expectedSpending(book, ledger, openStatement.cutDate);
   const statements: PayoffDebt = {
     id: card.id,
     kind: 'card',
@@ -143,8 +152,8 @@ export function cardDebts(ledger: CardLedger, usualHabit: CardHabit): PayoffDebt
     name: card.name,
     balance,
     rate: habit === 'full' ? '0' : taxedRate(today, tier?.contractual),
-    toClose: balance,
-    start: () => repayStatements(ledger, habit, apart.of),
+    toClose: balance + billedInterest,
+    start: () => repayStatements(ledger, habit, apart.of, bills.of),
   };
   return [statements, ...plans];
 }

@@ -136,3 +136,12 @@ describe('lira cash', () => {
     });
   });
 });
+
+it.each([
+  ['2024-04-30', '5'],
+  ['2024-10-31', '7.5'],
+  ['2025-01-31', '10'],
+  ['2025-07-08', '15'],
+])('proposes for a term begun on %s the withholding of that day', (start, rate) => {
+  expect(depositWithholdingOf('TRY', start, 32).rate).toBe(rate);
+});

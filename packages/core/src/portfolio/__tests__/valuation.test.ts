@@ -172,4 +172,29 @@ describe("today's change", () => {
     );
     expect(valued(book, { 'stock:THYAO': quote }).figures.TRY).toMatchObject({ value, today });
   });
+
+  it.each([
+    ['as traded, and the price rises', 105, 104, '420'],
+    ['restated, and the price falls', 100, 96, '-420'],
+    ['as traded, and the price comes back to it', 105, 105, '525'],
+  ])('tells a 5%% bonus issue from a move when the close is %s', (_, prevClose, bid, today) => {
+    const book = bookOf(
+      buy('100', '50', { holding: THY }),
+      entry('split', { holding: THY, factor: '1.05', date: TODAY })
+    );
+    const quote = { bid, prevClose, seenClose: 105 };
+    expect(valued(book, { 'stock:THYAO': quote }).figures.TRY.today).toBe(today);
+  });
+
+  it('leaves what is withheld from a fund out of today, and in the realised profit', () => {
+    const holding = { type: 'fund', instrumentId: 'fund:AAA' };
+    const book = bookOf(
+      buy('1000', '10', { holding }),
+      sell('1000', '20', { holding, date: TODAY, fee: '1750' })
+    );
+    expect(valued(book, { 'fund:AAA': { bid: 20, prevClose: 19.9 } }).figures).toMatchObject({
+      TRY: { today: '100', realised: '8250' },
+      USD: { today: '2.5' },
+    });
+  });
 });

@@ -103,8 +103,8 @@ describe('what is reminded', () => {
 
   it('reminds of a missed statement, with its interest, before it falls due again', () => {
     expect(plan(bookOf(cardWithPlan), '2027-03-20T08:00')).toMatchObject([
-      { day: '2027-04-09', due: { amount: 1_250_27 } },
-      { day: '2027-04-12', due: { amount: 1_250_27 } },
+      { day: '2027-04-09', due: { amount: 1_299_96 } },
+      { day: '2027-04-12', due: { amount: 1_299_96 } },
     ]);
   });
 
