@@ -34,7 +34,8 @@ export function readLines(
     return { source, reading, faults: faultScore(reading) };
   }
 
-  let best = attempt({ lines, today, habits: issuer ?? ANY_ISSUER, ...style });
+  const { costBasis } = answers;
+  let best = attempt({ lines, today, costBasis, habits: issuer ?? ANY_ISSUER, ...style });
   if (issuer && (best.reading?.warnings.some(isAboutWording) ?? true)) {
     const other = attempt({ ...best.source, habits: withOthersWordings(issuer) });
     if (other.faults < best.faults) best = other;
@@ -47,6 +48,7 @@ export function readLines(
     else if (!isEqual(other.reading, best.reading) && (best.faults > 0 || other.faults === 0))
       questions.push(question);
   }
+  questions.push(...(best.reading?.questions ?? []));
   return (
     best.reading && {
       ...best.reading,

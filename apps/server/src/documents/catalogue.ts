@@ -19,8 +19,11 @@ const IN_DOLLARS = /\b(?:doviz|dolar|usd|eurobond)/;
 /** TEFAS codes have three characters and BIST codes more. */
 const kindOfCode = (symbol: string) => (symbol.length <= 3 ? 'fund' : 'stock');
 
+/** Some brokers write ALTIN.S1 as ALTINS1. */
+const undotted = (code: string) => code.replace('.', '');
+
 function assetResolver(listings: readonly Instrument[], assets: readonly Priced[]) {
-  const byCode = new Map(listings.map((listing) => [listing.symbol, listing]));
+  const byCode = new Map(listings.map((listing) => [undotted(listing.symbol), listing]));
   const kindsListed = new Set(listings.map(({ kind }) => kind));
   const finder = once(() => memoize(nameFinder(listings)));
   const inDollars = new Set(
@@ -30,14 +33,14 @@ function assetResolver(listings: readonly Instrument[], assets: readonly Priced[
   /** A name may open with its code, as in "THYAO TÜRK HAVA YOLLARI". */
   function byName(name: string) {
     const [code = '', ...rest] = name.split(' ');
-    const coded = byCode.get(code);
+    const coded = byCode.get(undotted(code));
     return finder()(name) ?? (coded && nameFinder([coded])(rest.join(' ')));
   }
 
   return <Row extends Priced>(asset: Row): { asset: Row; isUnknown: boolean } => {
     const { symbol, name, instrumentId, currency } = asset;
     if (instrumentId) return { asset, isUnknown: false };
-    const listed = byCode.get(symbol);
+    const listed = byCode.get(undotted(symbol));
     if (symbol && (currency ? currency === 'USD' : inDollars.has(symbol))) {
       const mayBeFund = listed?.kind === 'fund' && IN_DOLLARS.test(foldText(listed.name));
       return {

@@ -45,6 +45,15 @@ function beats(one: Reading, other: Reading) {
   return merit(one) > merit(other);
 }
 
+/** A figure that was faint and also contradicts another is no witness against a second reading. */
+function isRefuted(field: ReadingWarning['field'], { warnings }: Reading) {
+  const codes = warnings.filter((warning) => warning.field === field).map(({ code }) => code);
+  return (
+    codes.includes('doubtful') &&
+    (codes.includes('minimum_above_debt') || codes.includes('due_before_cut'))
+  );
+}
+
 export function betterOf(
   first: Reading | undefined,
   second: Reading | undefined,
@@ -56,7 +65,10 @@ export function betterOf(
 
   const [own, theirs] = [kept, other].map(({ fields, last4 }) => ({ ...fields, last4 }));
   const differing = (Object.keys({ ...own }) as (ReadingField | 'last4')[]).filter(
-    (field) => own?.[field] !== undefined && (theirs?.[field] ?? own[field]) !== own[field]
+    (field) =>
+      own?.[field] !== undefined &&
+      (theirs?.[field] ?? own[field]) !== own[field] &&
+      !isRefuted(field, other)
   );
   const { agreed, leftOver } = pairRows(kept.rows, other.rows);
   // A second pass that misread an amount says nothing against rows that add up.

@@ -20,10 +20,8 @@ const READERS: Record<Printed, (source: Source) => Reading | undefined> = {
   loanPlan: readLoanPlan,
 };
 
-const CARD_DEBT = phrases([
-  '(asgari|minimum|min|en az) (ödeme|tutar(ı)?)',
-  '(dönem|ekstre|hesap özeti|güncel) (borç|borcu)',
-]);
+const MINIMUM = phrases(['(asgari|asg|minimum|min|en az) (ödeme|tutar(ı)?|payment)']);
+const DEBT = phrases(['(dönem|ekstre|hesap özeti|güncel) (borç|borcu)']);
 const DEBIT_CARD = phrases([
   'paracard',
   '(banka|debit|ön ödemeli) kart(ı)? (hesap|ekstre|harcama|işlem)(si|ları|leri)?',
@@ -31,6 +29,7 @@ const DEBIT_CARD = phrases([
 const OVERDRAFT_STATEMENT = phrases([
   '(kredili mevduat hesabı|ek hesap|avans hesap) (hesap özeti|özeti|ekstresi)',
 ]);
+const CREDIT_REPORT = phrases(['(risk|kredi notu) raporu']);
 const PAYMENT_PLAN = phrases(['(ödeme|itfa|taksit) (planı|tablosu)', 'kalan anapara']);
 
 const TITLE_LINES = 6;
@@ -38,8 +37,9 @@ const TITLE_LINES = 6;
 function kindsShownBy({ lines }: Pick<Source, 'lines'>): Printed[] {
   const says = (words: RegExp, within = OPENING_LINES) =>
     lines.slice(0, within).some(({ folded }) => words.test(folded));
-  if (says(OVERDRAFT_STATEMENT, TITLE_LINES)) return [];
-  if (says(CARD_DEBT)) return ['cardStatement', 'loanPlan', 'fundTx'];
+  if (says(OVERDRAFT_STATEMENT, TITLE_LINES) || says(CREDIT_REPORT, TITLE_LINES)) return [];
+  if (says(MINIMUM) || (says(DEBT) && !says(PAYMENT_PLAN, TITLE_LINES)))
+    return ['cardStatement', 'loanPlan', 'fundTx'];
   if (says(DEBIT_CARD, TITLE_LINES)) return [];
   return says(PAYMENT_PLAN)
     ? ['loanPlan']

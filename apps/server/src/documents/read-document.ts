@@ -1,13 +1,22 @@
 // From files to a reading. Each heavy library is loaded only when a document needs it.
 import type { DocumentReply } from '@kesedar/core/document';
+import { once } from 'es-toolkit';
 import { readLines } from './built-in';
 import { faultScore, isProvedWhole } from './checks';
 import { betterOf } from './compare';
 import type { Picture } from './extract/picture';
 import { DocumentRefused, type Job, type OfferToModel, type UploadedFile } from './job';
 import { linesOfPages, type Run } from './layout/lines';
+import { remembering } from './layout/remembered';
 import { redactedText } from './model/redact';
 import { readSheets } from './sheet';
+
+const FORMATS = {
+  pdf: once(() => import('./extract/pdf')),
+  sheet: once(() => import('./extract/workbook')),
+  html: once(() => import('./extract/html')),
+  csv: once(() => import('./extract/csv')),
+};
 
 interface Page {
   runs: Run[];
@@ -15,7 +24,7 @@ interface Page {
 }
 
 const readPages = (pages: Page[], { today, answers }: Job) =>
-  readLines(linesOfPages(pages.map(({ runs }) => runs)), today, answers);
+  remembering(() => readLines(linesOfPages(pages.map(({ runs }) => runs)), today, answers));
 
 function assertSomeText(pages: Page[]): undefined {
   if (!pages.some(({ runs }) => runs.some(({ text }) => /\p{L}{4}/u.test(text))))
@@ -59,7 +68,7 @@ async function recognise(given: Page[], job: Job) {
 }
 
 async function readPdf({ bytes }: UploadedFile, job: Job, offer?: OfferToModel) {
-  const { withPdf } = await import('./extract/pdf');
+  const { withPdf } = await FORMATS.pdf();
   return withPdf(bytes, job.password, async (textPages) => {
     const reading = readPages(textPages, job);
     const isWhole = isProvedWhole(reading);
@@ -74,12 +83,6 @@ async function readPdf({ bytes }: UploadedFile, job: Job, offer?: OfferToModel) 
   });
 }
 
-const SHEET_FORMATS = {
-  sheet: () => import('./extract/workbook'),
-  html: () => import('./extract/html'),
-  csv: () => import('./extract/csv'),
-};
-
 export async function readDocument(
   job: Job,
   offer?: OfferToModel
@@ -87,8 +90,8 @@ export async function readDocument(
   const [file] = job.files;
   if (file?.kind === 'pdf') return readPdf(file, job, offer);
   if (file && file.kind !== 'photo' && file.kind !== 'heic') {
-    const { gridsOf } = await SHEET_FORMATS[file.kind]();
-    return readSheets(gridsOf(file.bytes), job, offer);
+    const { gridsOf } = await FORMATS[file.kind]();
+    return remembering(() => readSheets(gridsOf(file.bytes), job, offer));
   }
   const { decodePhoto } = await import('./extract/picture');
   const pages: Page[] = [];

@@ -25,6 +25,14 @@ test.each([
   ['Örnek Portföy Birinci Para Piyasası Fonu', 'fund:OPB'],
   ['ÖRNEK PORT. BİRİNCİ DEĞİŞ', 'fund:OPD'],
   ['Gram Altın', 'gram-gold'],
+  ['Altın (Gram)', 'gram-gold'],
+  ['ALTIN_CEYREK', 'quarter-gold'],
+  ['ALTINYARIM', 'half-gold'],
+  ['Altın - Tam', 'full-gold'],
+  ['Altın (Cumhuriyet)', 'ata-gold'],
+  ['Ziynet Çeyrek', 'quarter-gold'],
+  ['Çeyrek Altın (Eski)', 'quarter-gold-old'],
+  ['Yarım - Yeni', 'half-gold'],
   ['Dolar', 'usd'],
 ])('"%s" is %s', async (printed, id) => {
   expect(await resolved(printed)).toEqual([id]);

@@ -161,7 +161,7 @@ test('a sheet that cannot be placed is read by the columns sent back', async () 
   const { body: asked } = await postDocument(server.url, csv);
   expect(asked).toMatchObject({
     docType: 'unplacedSheet',
-    columns: ['date', 'symbol', null, null, 'side'],
+    columns: ['date', 'symbol', 'quantity', null, 'side'],
   });
 
   const sheet = { id: asked.id, columns: ['date', 'symbol', 'quantity', 'unitPrice', 'side'] };

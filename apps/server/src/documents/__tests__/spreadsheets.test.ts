@@ -107,7 +107,7 @@ test.each([
   ['F', 'F'],
   ['IST:THYAO', 'THYAO'],
   ['Aselsan (ASELS)', 'ASELS'],
-  ['ALTIN.S1', 'ALTIN'],
+  ['ALTIN.S1', 'ALTIN.S1'],
 ])('the code %s is the security %s', async (code, symbol) => {
   expect(await withCode(code)).toEqual(['fundTx', `2026-12-01 buy 100 ${symbol} at 2.5 = 250 TRY`]);
 });

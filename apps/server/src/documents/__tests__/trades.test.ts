@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { readText } from './support';
+import { renderPdf } from '../../../../../dev/documents/render';
+import { readFile, readText } from './support';
 
 describe('a fund list', () => {
   const HEADER = 'Tarih Fon Kodu İşlem Tipi Adet Birim Fiyat Komisyon Tutar';
@@ -163,4 +164,13 @@ test.each([
     'Tutar: 168.000,00 TL'
   );
   expect(warnings).toEqual([{ code: 'doubtful', row: 0 }]);
+});
+
+test('a price under an unknown heading does not change places with the quantity', async () => {
+  const markup = `@ 16 12 12 >20 >20 >20
+Tarih | Kod | İşlem | Rayiç | Adet | Tutar
+14.12.2026 | AAL | Alış | 0,550001 | 4.000 | 2.200,00`;
+  expect(await readFile('pdf', renderPdf(markup))).toContain(
+    '2026-12-14 buy 4000 AAL at 0.550001 = 2200 TRY'
+  );
 });

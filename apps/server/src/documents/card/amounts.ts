@@ -1,4 +1,5 @@
 // Which of the numbers on a line is the amount billed.
+import { uniq, without } from 'es-toolkit';
 import {
   findFigures,
   kurusOf,
@@ -9,10 +10,10 @@ import {
   type Figure,
 } from '../layout/figures';
 import type { Habits } from '../issuers/habits';
-import { hasColumn, type Table } from '../layout/headers';
+import { columnsFor, hasColumn, recast, type Column, type Table } from '../layout/headers';
 import { groupWhile, type Cell } from '../layout/lines';
 import { inColumn, type PlacedLine } from '../layout/rows';
-import { withoutMarks } from './instalments';
+import { instalmentOf, withoutMarks } from './instalments';
 import { MARKED_AS_CREDIT, POINTS_ONLY, type CardRole } from './words';
 
 /** A table, with the habits of the bank that printed it. */
@@ -26,24 +27,47 @@ interface Amount {
   mayBePoints?: boolean;
 }
 
+const MAX_RIVAL_COLUMNS = 3;
+
+const billedIn = (table: CardTable, billed: Column<CardRole>): CardTable => ({
+  ...table,
+  ...recast(
+    recast(table, without(columnsFor(table, 'amount'), billed), 'foreignAmount'),
+    [billed],
+    'amount'
+  ),
+});
+
 /** Of several amount columns, the one in lira bills the card. Without units, the last does. */
-export function withOneAmountColumn(table: Table<CardRole>): Table<CardRole> {
-  const amounts = table.columns.filter(({ role }) => role === 'amount');
+export function withOneAmountColumn(table: CardTable) {
+  const amounts = columnsFor(table, 'amount').filter(({ folded }) => !folded.startsWith('kalan'));
   const billed =
     amounts.findLast(({ folded }) => unitIn(folded) === LIRA) ??
-    amounts.findLast(({ folded }) => !unitIn(folded));
-  const columns = table.columns.map((column) =>
-    amounts.includes(column) && billed && column !== billed
-      ? { ...column, role: 'foreignAmount' as const }
-      : column
-  );
-  return { ...table, columns };
+    amounts.findLast(({ folded }) => !unitIn(folded)) ??
+    (amounts.length === 0 ? table.columns.findLast(({ role }) => !role) : undefined);
+  return billed ? billedIn(table, billed) : table;
+}
+
+/** For rows that miss the printed total: the tables with each other column of money as the billed one. */
+export function withOtherAmountColumns(tables: CardTable[]) {
+  const rivalsIn = ({ columns }: CardTable) =>
+    columns.filter(({ role }) => !role || role === 'foreignAmount');
+  return uniq(tables.flatMap(rivalsIn).map(({ folded }) => folded))
+    .slice(-MAX_RIVAL_COLUMNS)
+    .map((heading) =>
+      tables.map((table) => {
+        const rival = rivalsIn(table).find(({ folded }) => folded === heading);
+        return rival ? billedIn(table, rival) : table;
+      })
+    );
 }
 
 function byPosition(line: PlacedLine<CardRole>, table: CardTable, role: CardRole) {
   const cell = inColumn([line], role);
   if (!cell.text) return undefined;
-  const folded = withoutMarks(cell, table.habits).folded.trim();
+  const folded = /^\([\d.,]+(?: tl|)\)$/.test(cell.folded)
+    ? `-${cell.folded.slice(1, -1)}`
+    : withoutMarks(cell, table.habits).folded.trim();
   const figures = findFigures(folded);
   const figure = /^[-+]?[\d ]+[.,]\d\d$/.test(folded)
     ? leadingFigure(folded)
@@ -52,8 +76,11 @@ function byPosition(line: PlacedLine<CardRole>, table: CardTable, role: CardRole
   if (!figure) return undefined;
   const heading = table.columns.find((column) => column.role === role)?.folded ?? '';
   const currency = figure.unit ?? unitIn(heading) ?? unitIn(inColumn([line], 'currency').folded);
+  const next = line.placed.find(({ role, left }) => !role && left >= cell.right);
   const sign =
-    figure.sign === 'dash' || MARKED_AS_CREDIT.test(folded.slice(figure.end))
+    figure.sign === 'dash' ||
+    MARKED_AS_CREDIT.test(inColumn([line], 'direction').folded) ||
+    MARKED_AS_CREDIT.test(folded.slice(figure.end) || (next?.folded ?? ''))
       ? 'minus'
       : figure.sign;
   return { figure: { ...figure, sign }, cell, currency } satisfies Amount;
@@ -63,6 +90,14 @@ function byPosition(line: PlacedLine<CardRole>, table: CardTable, role: CardRole
 function withoutLeadingPoints(figures: Figure[]) {
   const [first = 0, second = 0] = figures.map(kurusOf);
   return 25 * first < second ? figures.slice(1) : figures;
+}
+
+/** Likewise a purchase's price before its part shows by being so many times the part. */
+function withoutLeadingPrice(figures: Figure[], line: Cell, habits: Habits) {
+  const [first = 0, second] = figures.map(kurusOf);
+  const isPrice =
+    second && Math.round(first / second) === instalmentOf({ whole: line.folded }, habits).parts;
+  return isPrice ? figures.slice(1) : figures;
 }
 
 const MOST_POINTS_KURUS = 2500;
@@ -83,7 +118,9 @@ function byOrder(line: Cell, { columns, habits }: CardTable): Amount | undefined
     .slice(position + 1)
     .filter(({ role }) => role === 'points' || role === 'foreignAmount' || role === 'instalment');
   const inOrder =
-    position < 0 ? withoutLeadingPoints(closing) : closing.slice(-1 - numbersAfter.length);
+    position < 0
+      ? withoutLeadingPrice(withoutLeadingPoints(closing), line, habits)
+      : closing.slice(-1 - numbersAfter.length);
   const figure = inOrder.find(({ unit }) => unit) ?? inOrder[0];
   return (
     figure && {

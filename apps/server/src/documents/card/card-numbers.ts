@@ -2,7 +2,7 @@ import { uniq } from 'es-toolkit';
 import { isFromPicture, isUnclear } from '../doubt';
 import { valuesOf, type Labelled } from '../layout/labels';
 import { sliceCell, unwrap, type Cell, type Line } from '../layout/lines';
-import { pattern } from '../layout/phrases';
+import { matchesOf, pattern } from '../layout/phrases';
 import type { SummaryKey } from './words';
 
 const HIDDEN = /[*#•x]/;
@@ -25,10 +25,10 @@ const NOT_A_CARD =
 
 function numbersIn(cell: Cell) {
   const { folded } = cell;
-  const misread = isFromPicture(cell) ? [...folded.matchAll(MISREAD)] : [];
+  const misread = isFromPicture(cell) ? matchesOf(MISREAD, folded) : [];
   return [
-    ...(misread.length > 0 ? misread : folded.matchAll(MASKED_NUMBER)),
-    ...folded.matchAll(IN_WORDS),
+    ...(misread.length > 0 ? misread : matchesOf(MASKED_NUMBER, folded)),
+    ...matchesOf(IN_WORDS, folded),
   ]
     .filter(({ index }) => !NOT_A_CARD.test(folded.slice(0, index)))
     .flatMap((match) => match[1] ?? match[2] ?? []);

@@ -1,10 +1,12 @@
 // Walks the tables of a card document and collects the rows that move money.
 import type { LeftOut, LeftOutReason } from '@kesedar/core/document';
 import { takeWhile } from 'es-toolkit';
+import { withoutDates } from '../layout/dates';
 import { LIRA, unitIn } from '../layout/figures';
 import { isTransaction } from '../layout/labels';
 import { onOnePage, type Line } from '../layout/lines';
 import { inColumn, joinRows, leaveOut, rowsOf } from '../layout/rows';
+import { withStackedDates } from '../layout/stacked-dates';
 import { amountOn, type CardTable } from './amounts';
 import { toEntry, type CardTableRow, type Entry } from './entry';
 import {
@@ -29,6 +31,13 @@ const standsWithoutDate = (wording: string) =>
   !TOTAL.test(wording) &&
   summaryTerms(wording)[0]?.start !== 0;
 
+/** An export may put a date on its closing "Dönem Borcu" too. */
+const isSummaryLabel = (wording: string) =>
+  /borcu|toplam|asgari/.test(wording) &&
+  summaryTerms(wording).some(
+    ({ key, start, end }) => key !== 'other' && end - start === wording.length
+  );
+
 const isNote = (row: CardTableRow) => !row.date && !row.bills;
 
 /** In font sizes. What stands further below a row is the page's footer. */
@@ -48,9 +57,25 @@ const earnsOnlyPoints = ({ folded, lines }: CardTableRow) =>
 const opensSection = ({ folded }: Line) =>
   /^[a-z]/.test(folded) && folded.search(CARD_SECTION) === 0;
 
+/** A bank's app sets a date on a line of its own, over all the rows of that day. */
+function underTheirDays(rows: CardTableRow[]) {
+  let day: CardTableRow['date'];
+  return rows.map((row) => {
+    const top = row.lines[0]?.folded ?? '';
+    if (row.date) day = /^[ ,]*[a-z]{0,9}$/.test(withoutDates(top)) ? row.date : undefined;
+    else if (day && summaryTerms(row.folded).length > 0) day = undefined;
+    return !row.date && row.bills && day ? { ...row, date: day } : row;
+  });
+}
+
 /** A long description can push the amount some lines below its date. */
 function wholeRows(table: CardTable) {
-  const rows = rowsOf(table, (line) => amountOn(line, table) !== undefined, opensSection);
+  const lines = table.columns.length === 0 ? withStackedDates(table.lines) : table.lines;
+  const rows = rowsOf(
+    { ...table, lines },
+    (line) => amountOn(line, table) !== undefined,
+    opensSection
+  );
   const whole: CardTableRow[] = [];
   for (let index = 0; index < rows.length; index += 1) {
     const row = rows[index] as CardTableRow;
@@ -66,7 +91,7 @@ function wholeRows(table: CardTable) {
     whole.push(isCut ? joinRows([row, ...between, ending]) : row);
     if (isCut) index += between.length + 1;
   }
-  return whole;
+  return table.columns.length === 0 ? underTheirDays(whole) : whole;
 }
 
 const opensWith = (phrase: RegExp, { folded }: CardTableRow) => folded.search(phrase) === 0;
@@ -76,8 +101,8 @@ const headerOf = (table?: CardTable) => table?.columns.map(({ role }) => role).j
 function whyUndated({ row, wording, kurus }: Entry, isOutsideRows: boolean): LeftOutReason {
   if (kurus === 0) return 'no_amount';
   const hasBrokenDate = /^\d\S{4,10}$/.test(inColumn(row.lines, 'date').text);
-  const isSummary = isOutsideRows || !wording || summaryTerms(row.folded).length > 0;
-  return TOTAL.test(row.folded) || (isSummary && !hasBrokenDate)
+  const isSummary = () => isOutsideRows || !wording || summaryTerms(row.folded).length > 0;
+  return TOTAL.test(row.folded) || (isSummary() && !hasBrokenDate)
     ? 'not_a_transaction'
     : 'unreadable';
 }
@@ -85,6 +110,8 @@ function whyUndated({ row, wording, kurus }: Entry, isOutsideRows: boolean): Lef
 export function readEntries(tables: CardTable[]) {
   const entries: Entry[] = [];
   const leftOut: LeftOut[] = [];
+  /** Lines with points and an empty amount. Only a total can show that none was lost. */
+  const pointsOnly = new Set<LeftOut['line']>();
   let currency = LIRA;
   let isInSmallPrint = false;
   /** Set under a heading whose rows bill nothing: points, notices, pending or future transactions. */
@@ -104,6 +131,7 @@ export function readEntries(tables: CardTable[]) {
     const entry = toEntry(row, notes, table, currency);
     if (!entry)
       return earnsOnlyPoints(row) && POINTS_WORD.test(row.folded) ? 'no_amount' : 'unreadable';
+    if (!entry.carriedOver && isSummaryLabel(entry.wording)) return 'not_a_transaction';
     return row.date || entry.carriedOver || (!isInSmallPrint && standsWithoutDate(entry.wording))
       ? entry
       : whyUndated(entry, isInSmallPrint || entries.length + table.columns.length === 0);
@@ -124,10 +152,12 @@ export function readEntries(tables: CardTable[]) {
         const taken = take(row, notesUnder(row, rows.slice(index + 1, index + 3)), table);
         if (typeof taken === 'string') leftOut.push(leaveOut(row, taken));
         else entries.push(taken);
+        if (taken === 'unreadable' && !row.bills && earnsOnlyPoints(row))
+          pointsOnly.add(row.lines[0]?.number);
       } else if (row.bills && row.lines.some(isTransaction) && /[a-z]{4}/.test(row.folded)) {
         leftOut.push(leaveOut(row, aside?.reason ?? 'unreadable'));
       }
     }
   }
-  return { entries, leftOut };
+  return { entries, leftOut, pointsOnly };
 }

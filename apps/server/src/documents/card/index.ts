@@ -1,12 +1,14 @@
 import type { CardReading, ReadingFields } from '@kesedar/core/document';
 import { pick, sortBy } from 'es-toolkit';
 import { DocumentRefused } from '../job';
-import { findTables, hasColumn } from '../layout/headers';
-import { findLabelled } from '../layout/labels';
+import { leadingDate } from '../layout/dates';
+import { findTables, hasColumn, withPlainHeadings } from '../layout/headers';
+import { findLabelled, type Labelled } from '../layout/labels';
 import type { Line } from '../layout/lines';
 import { OPENING_LINES, type Source } from '../source';
-import { withOneAmountColumn } from './amounts';
+import { withOneAmountColumn, type CardTable } from './amounts';
 import { cardNumbers } from './card-numbers';
+import { inEachCurrency } from './currencies';
 import { readCardRows } from './rows';
 import {
   foreignBalances,
@@ -15,7 +17,14 @@ import {
   type Candidates,
   type CardField,
 } from './summary';
-import { CARD_TABLE, CARD_WORD, MID_PERIOD_TITLE, STATEMENT_TITLE, summaryTerms } from './words';
+import {
+  CARD_TABLE,
+  CARD_WORD,
+  MID_PERIOD_TITLE,
+  STATEMENT_TITLE,
+  summaryTerms,
+  type SummaryKey,
+} from './words';
 
 const FIELDS_OF: Record<CardReading['docType'], CardField[]> = {
   cardStatement: [
@@ -36,6 +45,23 @@ const PROVED_BY_SUM: CardField[] = ['periodDebt', 'previousBalance', 'periodSpen
 
 const isTitle = ({ folded }: Line) => MID_PERIOD_TITLE.test(folded) || STATEMENT_TITLE.test(folded);
 
+/** "Toplam Tutar" over a column is no total, and what stands under it is the first row's. */
+const headsColumn = ({ key, values: [value] }: Labelled<SummaryKey>, tables: CardTable[]) =>
+  (key === 'total' || key === 'totalDebt') &&
+  tables.some(
+    (table) =>
+      hasColumn(table, 'description') &&
+      table.lines.find(({ folded }) => leadingDate(folded))?.y === value?.y
+  );
+
+/** Other lists say of each row that it was paid by card. */
+const namesCard = (line: Line) =>
+  CARD_WORD.test(line.folded) &&
+  !(
+    leadingDate(line.folded) &&
+    line.cells.some(({ folded }) => /^(?:kredi |banka |)karti?$/.test(folded))
+  );
+
 /** "Dönem içi işlemler" also heads the rows of a statement, so figures count before titles. */
 function typeOf(found: Candidates, opening: readonly Line[]): CardReading['docType'] {
   const has = (field: CardField) => found[field].length > 0;
@@ -55,19 +81,20 @@ function typeOf(found: Candidates, opening: readonly Line[]): CardReading['docTy
 
 export function readCardDocument(source: Source): CardReading | undefined {
   const { lines, habits, dateOrder } = source;
-  const tables = findTables(lines, CARD_TABLE).map((table) => ({
-    ...withOneAmountColumn(table),
-    habits,
-  }));
+  const tables = findTables(lines, CARD_TABLE).map((table) =>
+    withOneAmountColumn({ ...withPlainHeadings(table, ['date'], 'other'), habits })
+  );
   const opening = tables[0]?.lines ?? [];
-  const labels = findLabelled(lines, summaryTerms);
+  const labels = findLabelled(lines, summaryTerms)
+    .filter((label) => !headsColumn(label, tables))
+    .flatMap(inEachCurrency);
   const found = summaryCandidates(labels, dateOrder);
   const { isFaint, ...cards } = cardNumbers(lines, labels, opening);
 
   const isAccountList = tables.some((table) => hasColumn(table, 'balance'));
   const mentionsCard =
     cards.last4 !== undefined ||
-    lines.some(({ folded }) => CARD_WORD.test(folded)) ||
+    lines.some(namesCard) ||
     tables.some((table) => hasColumn(table, 'points') || hasColumn(table, 'cardDetail'));
   const hasCardFigures =
     found.minPayment.length > 0 ||

@@ -3,7 +3,7 @@ import type { CardRow } from '@kesedar/core/document';
 import { memoize } from 'es-toolkit';
 import { MONEY, type Habits } from '../issuers/habits';
 import { UNIT } from '../layout/figures';
-import type { Cell } from '../layout/lines';
+import { cellAt, type Cell } from '../layout/lines';
 import { pattern } from '../layout/phrases';
 
 const PRICED = pattern()`(?:${UNIT}\.? ?)?${MONEY}(?: ?${UNIT})?`;
@@ -13,17 +13,28 @@ const OF_PURCHASE = /[il]? ?s? ?lem[il ]?n/;
 
 /** 2. Taksit, 3.Tk */
 const NTH = pattern()`(?<!\d|\d[.,])(\d\d?) ?\. ?(?:${TAKSIT}|tk\b|(?=i?ade\b))`;
+/** 6 Taksit, beside a part that is marked apart */
+const COUNT = /(?<![\d.,/]|kalan:? )(\d\d?) taksit(?:li|)\b(?! kal)/;
 const LAST = pattern()`\bson ${TAKSIT}`;
+/** 6 taksitin 2. taksiti, 2 of 6 */
+const PAIR_IN_WORDS =
+  /(?<![\d.,])(\d\d?) (?:taksi[td](?:in|ten)|of) (\d\d?)(?:\. ?taksi[td]i|'?s?[iu]\b|\b)/;
 /** 2/6 taksidi, Taksit 2 / 6, (2/6), 2.Taksit/6 */
-const WORDED_PAIR = pattern()`${PAIR} ?\.? ?${TAKSIT}|(?:${TAKSIT}:?|${OF_PURCHASE}) ?${PAIR}(?! ?\.? ?taks)|\(${PAIR}\)|(?<![\d/.,])(\d\d?) ?\. ?${TAKSIT} ?\/ ?(\d\d?)(?![\d.,])`;
+const WORDED_PAIR = pattern()`${PAIR_IN_WORDS}|${PAIR} ?\.? ?${TAKSIT}|(?:${TAKSIT}:?|${OF_PURCHASE}) ?${PAIR}(?! ?\.? ?taks)|\(${PAIR}\)|(?<![\d/.,])(\d\d?) ?\. ?${TAKSIT} ?\/ ?(\d\d?)(?![\d.,])`;
 /** A pair beside the amount. Shops that never close are called 7/24. */
 const BARE_PAIR = pattern()`(?<=${PRICED} |\d try )${PAIR}(?:,0)?|(?!7\/24)${PAIR}(?:,0)?(?= -? ?(?:${PRICED}|[\d,]+ (?:tl|try)))`;
-/** A pair that ends a description, unless it is a house number. */
-export const CLOSING_PAIR = pattern('g')`(?<!\bno?[ .:]*)(?!7\/24)${PAIR} *$`;
+/** A pair that ends a description or stands padded before its town, unless it is a house number. */
+export const CLOSING_PAIR = pattern(
+  'g'
+)`(?<!\bno?[ .:]*)(?!7\/24)${PAIR}(?: *$|(?<=0\d\/\d\d)(?= [a-z]+ tr *$))`;
+/** Within a description, this may be a part as well as a date. */
+export const PADDED_PAIR = /(?<![\d/.])0[1-9]\/[01]\d(?![\d/.])/;
 /** 216 taksidi, where the slash was misread */
 const GARBLED = pattern()`(?<![^ (])(?!${MONEY})\S{0,3}\d\S{0,2} ?${TAKSIT}`;
+/** In the instalment column, or in one for the part and one for the count: 2-6, 2 6, 6'da 2. */
+const LOOSE_PAIR = /^(\d\d?)(?: ?[- ] ?|'?[dt][ae]n? )(\d\d?)(?![\d.,])/;
 /** In the instalment column: 216, or a count beside an amount in a manner that is not known. */
-const UNREAD_MARK = pattern()`^(?![01]$)\d[\dil]{0,4}$|${MONEY} ?[x/] ?[1-9]|[1-9] ?[x/] ?${MONEY}`;
+const UNREAD_MARK = pattern()`^(?![01]$)[a-z]?\d[\dil]{0,4}$|^(?![01] )\d\d? (?:ay|taksit)|^\D{0,9}[1-9]\d?(?![.,]\d)\D{1,20}(?:[2-9]|\d\d)\D{0,12}$|${MONEY} ?[x/] ?[1-9]|[1-9] ?[x/] ?${MONEY}`;
 
 const PURCHASE_TOTAL = pattern()`${PRICED}(?:'? ?l[il]?k(?: ?${OF_PURCHASE})?| ?${OF_PURCHASE})`;
 const NAMED_AMOUNT = pattern()`(?:(?:i?s?lem tutari?|usd kars?i?li?g?i?) ?:?|(?:toplam|fz|vr\/fn|kur|oran|ilave) ?:) ?${PRICED}`;
@@ -39,6 +50,7 @@ const marksOf = memoize(({ partMarks = [] }: Habits) => {
 
 /** Blanks what a pattern matches, leaving everything else where it was. */
 export function blank(cell: Cell, marks: RegExp): Cell {
+  if (cell.folded.search(marks) < 0) return cell;
   let { text } = cell;
   const folded = cell.folded.replace(marks, (mark, ...details: unknown[]) => {
     const start = details.find((detail) => typeof detail === 'number') ?? 0;
@@ -46,7 +58,7 @@ export function blank(cell: Cell, marks: RegExp): Cell {
     text = text.slice(0, start) + spaces + text.slice(start + mark.length);
     return spaces;
   });
-  return { ...cell, text, folded };
+  return cellAt(cell, text, folded);
 }
 
 /** Every mark but one has a number and something more, which most cells have not. */
@@ -67,10 +79,12 @@ interface RowText {
   column?: string;
   /** The pair that ends the description, where it can be a part. */
   closingPair?: string;
+  /** A bare number under "Kalan Taksit". */
+  partsLeft?: string;
 }
 
 export function instalmentOf(
-  { whole, column, closingPair = '' }: RowText,
+  { whole, column, closingPair = '', partsLeft }: RowText,
   { partMarks = [] }: Habits
 ): Instalment {
   const own: Partial<Record<string, string>> = Object.assign(
@@ -79,18 +93,27 @@ export function instalmentOf(
   );
   const pair =
     numbersOf(WORDED_PAIR, whole) ??
-    (column === undefined ? numbersOf(BARE_PAIR, whole) : numbersOf(PAIR, column)) ??
-    numbersOf(PAIR, closingPair);
-  const left = LAST.test(whole) ? 0 : Number(own.left);
+    (column === undefined
+      ? numbersOf(BARE_PAIR, whole)
+      : (numbersOf(PAIR, column) ?? numbersOf(LOOSE_PAIR, column))) ??
+    numbersOf(PAIR, closingPair) ??
+    (own.part && own.parts ? [own.part, own.parts].map(Number) : undefined);
+  const left = LAST.test(whole) ? 0 : Number(own.left ?? partsLeft);
 
   // Some banks print the count first, and the part is never the larger.
   const part = pair ? Math.min(...pair) : Number(own.part) || numbersOf(NTH, whole)?.[0];
   if (!part) {
     const isMarked =
-      pair || own.parts || left || GARBLED.test(whole) || UNREAD_MARK.test(column ?? '');
+      pair?.some((number) => number > 1) ||
+      own.parts ||
+      left ||
+      GARBLED.test(whole) ||
+      UNREAD_MARK.test(column ?? '');
     return isMarked ? { incomplete: true } : {};
   }
-  const parts = pair ? Math.max(...pair) : Number(own.parts) || part + left;
-  if (parts === 1) return {};
+  const parts = pair
+    ? Math.max(...pair)
+    : Number(own.parts) || part + left || (numbersOf(COUNT, whole)?.[0] ?? 0);
+  if (part === 1 && parts === 1) return {};
   return parts >= part && parts < 100 ? { part, parts } : { part, incomplete: true };
 }

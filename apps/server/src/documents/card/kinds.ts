@@ -13,7 +13,8 @@ export const PURCHASES_NEGATIVE: CreditSigns = ['plus', 'none'];
 
 const REFUND = /\b(?:i?ade|iadesi|iptal|iptali)\b/;
 /** Bills paid by card and payment companies have "ödeme" in their names. */
-const MERCHANT = /fatura|odeme (?:hiz|kur|sis)/;
+const MERCHANT =
+  /fatura|odeme (?:hiz|kur|sis|ve elek)|\b(?:paytr|iyzi(?:co|)|moka|sipay|payu) odeme/;
 
 const isCardPayment = (wording: string) =>
   (CARD_PAYMENT.test(wording) || /^(?:otomatik |)odeme(?: donem ici| odeme|)$/.test(wording)) &&

@@ -17,11 +17,12 @@ import { toDay, type PrintedDate } from '../layout/dates';
 import { LIRA } from '../layout/figures';
 import { leaveOut } from '../layout/rows';
 import type { Source } from '../source';
-import type { CardTable } from './amounts';
+import { withOtherAmountColumns, type CardTable } from './amounts';
 import { readEntries } from './entries';
 import type { Entry } from './entry';
 import { kindReader, PURCHASES_NEGATIVE, signConventions, type CreditSigns } from './kinds';
 import { mend } from './mend';
+import { mayBeMisread } from './misread';
 import { repeatedIn } from './overlap';
 
 type CardSource = Source & Pick<CardReading, 'docType' | 'fields'>;
@@ -76,6 +77,7 @@ function settle(entries: Entry[], signs: CreditSigns, source: CardSource) {
       const row: CardRow = { line, date, description, amount, kind, part, parts };
       if (purchaseDay && part)
         row.purchaseDate = dayUpTo(purchaseDay, latestPurchase(date, part - 1), source);
+      if (entry.price) row.purchaseAmount = entry.price / 100;
       billed.push({ entry, row });
     }
   }
@@ -99,22 +101,31 @@ function settleBest(entries: Entry[], source: CardSource) {
   }
   const likeliest = (candidates: Entry[]) =>
     settle(candidates, conventions.find((signs) => signs.includes('plus')) ?? [], source);
-  const mayBeMisread = source.lines.some(isFromPicture);
-  return likeliest(mayBeMisread ? mend(entries, (tried) => likeliest(tried).gap) : entries);
+  const isPicture = source.lines.some(isFromPicture);
+  return likeliest(isPicture ? mend(entries, (tried) => likeliest(tried).gap) : entries);
 }
 
 function readTables(tables: CardTable[], source: CardSource) {
-  const { entries, leftOut } = readEntries(tables);
+  const { entries, leftOut, pointsOnly } = readEntries(tables);
   const whole = settleBest(entries, source);
   const repeated = whole.gap === 0 ? [] : repeatedIn(entries);
   const read = repeated.length > 0 ? settleBest(difference(entries, repeated), source) : whole;
   const twice = repeated.map(({ row }) => leaveOut(row, 'repeated'));
-  return { ...read, leftOut: [...leftOut, ...read.leftOut, ...twice] };
+  // A picture can lose the amount of a refund, which a total of spending may not count.
+  const isProved = read.gap === 0 && !source.lines.some(isFromPicture);
+  const untaken = leftOut.map((left): LeftOut =>
+    isProved && pointsOnly.has(left.line) ? { ...left, reason: 'no_amount' } : left
+  );
+  return { ...read, leftOut: [...untaken, ...read.leftOut, ...twice] };
 }
 
 export function readCardRows(tables: CardTable[], source: CardSource) {
   const { periodDebt } = source.fields;
   let read = readTables(tables, source);
+  for (const others of read.gap ? withOtherAmountColumns(tables) : []) {
+    const tried = readTables(others, source);
+    if (tried.gap === 0) read = tried;
+  }
   if (read.gap || read.rows.length === 0) {
     // Pages without a header of their own may set their columns elsewhere.
     const inOrder = readTables(
@@ -125,7 +136,9 @@ export function readCardRows(tables: CardTable[], source: CardSource) {
     if (inOrder.gap === 0 || foundNothing) read = inOrder;
   }
 
-  const warnings = read.billed.flatMap(({ entry, row: { kind } }, row): ReadingWarning[] => {
+  const misread = mayBeMisread(read.billed);
+  const warnings = read.billed.flatMap((billed, row): ReadingWarning[] => {
+    const [{ entry }, { kind }] = [billed, billed.row];
     const isProved = read.gap === 0 && (kind !== 'payment' || periodDebt !== undefined);
     const dateWasInferred = entry.date
       ? !entry.date.year && !source.fields.cutDate
@@ -133,10 +146,15 @@ export function readCardRows(tables: CardTable[], source: CardSource) {
     // Taking a credit for a charge can close a gap by chance.
     const isAgainstSign = entry.sign === 'plus' && !read.signs.includes('plus');
     const isDoubtful =
-      entry.suspect || isAgainstSign || dateWasInferred || (entry.unclear && !isProved);
+      entry.suspect ||
+      misread.has(billed) ||
+      isAgainstSign ||
+      dateWasInferred ||
+      (entry.unclear && !isProved);
     return [
       ...(isDoubtful ? [{ code: 'doubtful', row } as const] : []),
-      ...(entry.incomplete ? [{ code: 'parts_unknown', row } as const] : []),
+      // A part with no count is judged by the checks that every reading passes.
+      ...(entry.incomplete && !entry.part ? [{ code: 'parts_unknown', row } as const] : []),
     ];
   });
   // Rows that give the printed debt leave no transaction among the other lines.

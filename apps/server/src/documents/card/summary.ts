@@ -3,7 +3,7 @@ import { daysBetween, type Day } from '@kesedar/core/calendar';
 import type { DateOrder, ForeignAmount, ReadingField, ReadingFields } from '@kesedar/core/document';
 import { partition, sortBy, uniqBy } from 'es-toolkit';
 import { isUnclear, lostItsComma } from '../doubt';
-import { bareDate, leadingDate, toDay } from '../layout/dates';
+import { bareDate, findDates, leadingDate, toDay } from '../layout/dates';
 import {
   closeThousands,
   GRAMS,
@@ -13,7 +13,8 @@ import {
   looksLikeMoney,
 } from '../layout/figures';
 import { valuesOf, type Labelled } from '../layout/labels';
-import { groupWhile, onOnePage, type Cell } from '../layout/lines';
+import { groupWhile, onOnePage, sliceCell, type Cell } from '../layout/lines';
+import { BALANCES } from './currencies';
 import { MARKED_AS_CREDIT, type SummaryKey } from './words';
 
 interface Found<Value> {
@@ -80,9 +81,23 @@ function thisAndNext(own: Found<Day>[], next: Found<Day>[], nextCut?: Day) {
   return later.length > 0 ? ([earlier, later] as const) : ([own, next] as const);
 }
 
-export function summaryCandidates(labels: Labels, order: DateOrder): Candidates {
+/** "Tarih" dates a list when it stands once, beside one date. Otherwise it dates the rows. */
+function dayOfList(labels: Labels, order: DateOrder) {
+  const days = valuesOf(labels, 'bareDate', (cell, { isBeside }) =>
+    isBeside && findDates(cell.folded).length === 1 ? dayParser(order)(cell) : undefined
+  );
+  return days.length === 1 ? days : [];
+}
+
+const BARE: SummaryKey[] = ['bareDate', 'bareLimit'];
+
+export function summaryCandidates(all: Labels, order: DateOrder): Candidates {
+  const labels = all.filter(({ key, isAlone }) => isAlone || !BARE.includes(key));
   const daysOf = (key: SummaryKey) => valuesOf(labels, key, dayParser(order));
   const [cutDate, nextCutDate] = thisAndNext(daysOf('cutDate'), daysOf('nextCutDate'));
+  const periodEnd = valuesOf(labels, 'period', (cell) =>
+    dayParser(order)(sliceCell(cell, findDates(cell.folded)[1]?.start ?? cell.text.length))
+  );
   const [dueDate, nextDueDate] = thisAndNext(
     daysOf('dueDate'),
     daysOf('nextDueDate'),
@@ -96,30 +111,25 @@ export function summaryCandidates(labels: Labels, order: DateOrder): Candidates 
   );
   const debt = liraOf(labels, 'periodDebt', 'accountBalance', 'statementDebt');
   const totalDebt = minPayment.length > 0 ? liraOf(labels, 'totalDebt') : [];
+  const asOf = daysOf('asOf');
   return {
     periodDebt: [debt, credit, totalDebt].find((found) => found.length > 0) ?? [],
     minPayment,
     dueDate,
-    cutDate,
+    cutDate: cutDate.length > 0 ? cutDate : periodEnd,
     nextCutDate,
     nextDueDate,
     previousBalance: liraOf(labels, 'previousBalance'),
-    limit: notNegative('limit', 'totalLimit').slice(0, 1),
+    limit: notNegative('limit', 'totalLimit', 'bareLimit').slice(0, 1),
     currentDebt: liraOf(labels, 'currentDebt', 'totalDebt'),
     periodSpending: liraOf(labels, 'periodSpending', 'total'),
-    asOf: daysOf('asOf'),
+    asOf: asOf.length > 0 ? asOf : dayOfList(labels, order),
   };
 }
 
 /** A balance of zero is kept, since it ends an earlier debt. */
 export function foreignBalances(labels: Labels): ForeignAmount[] {
-  const keys = ['periodDebt', 'accountBalance', 'statementDebt', 'currentDebt'] as const;
-  const inEachCurrency = labels.flatMap((label) => [
-    label,
-    ...label.alongside.map((cell) => ({ ...label, unit: undefined, values: [cell] })),
-  ]);
-  const balances = keys
-    .flatMap((key) => valuesOf(inEachCurrency, key, parseMoney))
+  const balances = BALANCES.flatMap((key) => valuesOf(labels, key, parseMoney))
     .filter(({ currency }) => currency !== LIRA)
     .map(({ currency, value }) => ({ currency, amount: value }));
   return uniqBy(balances, ({ currency }) => currency);

@@ -1,4 +1,6 @@
 // Mistakes of text recognition that have only one right reading.
+import { isUnclear } from '../doubt';
+import type { Run } from '../layout/lines';
 
 const digitsOf = (text: string) => Number(text.replace(/\D/g, ''));
 
@@ -26,7 +28,29 @@ export const fixMisreadings = (word: string) =>
   withEqualsSign(word)
     .replace(/^(.*[.,]\d\d|)[1I7]L$/, '$1TL')
     .replace(/(?<=^|\d[.,/]?)[Oo](?=[.,/]?\d)|(?<=\d[.,]\d)[Oo]$/g, '0')
-    .replace(/^([0-3]\d)[.,]?([01]\d)[.,]?(20[23]\d)[.,]?$/, '$1.$2.$3')
+    .replace(/^([0-3]\d)[.,/]?([01]\d)[.,/]?(20[23]\d)[.,]?$/, '$1.$2.$3')
+    .replace(/^[ilIı](?=\d+[.,]\d)/, '1')
     .replace(/(?<=\d);(?=\d\d)/g, ',')
     .replace(/^ONB$/, 'QNB')
     .replace(/^:?['‘“"|[\]_]+|[|[\]_]+$/g, '');
+
+/** In font sizes. */
+export const FOUR_DIGITS_WIDE = 2.2;
+
+/** Groups of stars can come out as letters: faint words of one width, before the last four digits. */
+export function restoreStars(words: Run[]) {
+  const widthOf = ({ left, right }: Run) => right - left;
+  for (const [index, ending] of words.entries()) {
+    if (index < 3 || !/^\d{4}$/.test(ending.text)) continue;
+    const [first, second, third] = words.slice(index - 3, index).filter(({ y }) => y === ending.y);
+    if (!first || !second || !third) continue;
+    const groups = /^\d{4}$/.test(first.text) ? [second, third] : [first, second, third];
+    // Stars are small, so the height of their line is no measure of its print.
+    const size = widthOf(ending) / FOUR_DIGITS_WIDE;
+    const isStars = (group: Run) =>
+      isUnclear(group) && Math.abs(widthOf(group) - widthOf(third)) < size / 5;
+    if (!groups.every(isStars)) continue;
+    for (const group of groups) group.text = '****';
+    for (const word of [first, second, third, ending]) word.size = size;
+  }
+}

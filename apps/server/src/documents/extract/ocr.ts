@@ -4,6 +4,7 @@ import { isUnclear } from '../doubt';
 import type { Run } from '../layout/lines';
 import { clean } from './clean';
 import { recognise } from './engine';
+import { FOUR_DIGITS_WIDE, restoreStars } from './misreadings';
 import { edit, toPicture, type Picture } from './picture';
 import { liftPlusSigns, restorePlusSigns } from './plus-signs';
 
@@ -17,7 +18,7 @@ interface Seen {
 /** Recognition is good with print of 32 and of 48 pixels, and errs differently at each. */
 const otherScale = (size: number) => Math.min(2, (size < 42 ? 48 : 32) / size);
 
-const MAX_WORDS_CHECKED = 12;
+const MAX_WORDS_CHECKED = 40;
 
 const essenceOf = (text: string) => text.replace(/[^\p{L}\d]/gu, '');
 
@@ -36,14 +37,33 @@ async function readAlone({ left, right, y, size }: Run, picture: Picture) {
   return { text: essenceOf(runs.map(({ text }) => text).join('')), confidence };
 }
 
-/** A faint number or code is trusted when it reads the same alone. */
+/** No sum checks a date or an instalment's "2/6", so these have to be clearer than other words. */
+const UNCHECKED = /\d\/\d|\d\.\d\d\.\d|^\d\d?$/;
+const SURE_OF_UNCHECKED = 90;
+
+/** A faint number or code is trusted when it reads the same alone, and doubted when it reads as another. */
 async function confirmFaintWords(words: Run[], picture: Picture) {
-  const faint = words.filter(
-    (word) => isUnclear(word) && /\d[.,/]\d|^\d{1,4}$|^[A-Z][A-Z\d]{2}$/.test(word.text)
+  const faint = words.filter((word) =>
+    UNCHECKED.test(word.text)
+      ? (word.confidence ?? 0) < SURE_OF_UNCHECKED
+      : isUnclear(word) && /\d[.,]\d|^\d{1,4}$|^[A-Z][A-Z\d]{2}$/.test(word.text)
   );
-  for (const word of faint.slice(0, MAX_WORDS_CHECKED)) {
-    if ((await readAlone(word, picture)).text === essenceOf(word.text)) word.confidence = 100;
+  for (const [index, word] of faint.entries()) {
+    const alone = index < MAX_WORDS_CHECKED && (await readAlone(word, picture));
+    if (alone && alone.text === essenceOf(word.text)) word.confidence = 100;
+    else if (!alone || /^\d+$/.test(alone.text)) word.confidence = 0;
   }
+}
+
+/** In a till's or a typewriter's print, the space between words is as wide as one between columns. */
+function closeWideSpaces(words: Run[]) {
+  const spaces = words.flatMap((word, index) => {
+    const next = words[index + 1];
+    const isPair = next?.y === word.y && /^\p{L}+ \p{L}+$/u.test(`${word.text} ${next.text}`);
+    return isPair ? (next.left - word.right) / word.size : [];
+  });
+  const usual = median(spaces.filter((space) => space < 1));
+  if (usual > 0.5) for (const word of words) word.right += (usual - 0.25) * word.size;
 }
 
 /** The stars of a card number read badly and spoil the digits beside them, so those are read alone. */
@@ -58,7 +78,7 @@ async function rereadCardEndings(words: Run[], picture: Picture) {
     stars.confidence = 100;
   for (const word of endings.slice(0, MAX_WORDS_CHECKED)) {
     const alone = await readAlone(
-      { ...word, left: Math.max(word.left, word.right - 2.2 * word.size) },
+      { ...word, left: Math.max(word.left, word.right - FOUR_DIGITS_WIDE * word.size) },
       picture
     );
     const lastFour = /\d{4}$/.exec(alone.text)?.[0];
@@ -71,9 +91,11 @@ async function rereadCardEndings(words: Run[], picture: Picture) {
 async function readPicture(picture: Picture, scattered = false) {
   const lifted = liftPlusSigns(picture);
   const { runs, confidence } = await recognise(lifted.picture, scattered);
+  restoreStars(runs);
   await confirmFaintWords(runs, lifted.picture);
   await rereadCardEndings(runs, lifted.picture);
   restorePlusSigns(runs, lifted.signs);
+  closeWideSpaces(runs);
   return { picture, runs, confidence };
 }
 

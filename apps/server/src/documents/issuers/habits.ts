@@ -1,7 +1,6 @@
 // What one bank or broker does in its own way. A habit applies to that issuer's documents alone.
 import type { CardReading, DecimalMark } from '@kesedar/core/document';
 import type { Sign } from '../layout/figures';
-import type { LoanRole } from '../loan/words';
 
 export const MONEY = /(?<![\d.,])\d[\d.,]{0,14}[.,]\d\d(?!\d)/;
 
@@ -23,8 +22,6 @@ export interface Habits {
    * `sell`, and perhaps `date`, `amount` and `fee`.
    */
   tradeWordings?: readonly RegExp[];
-  /** The order of the numbers in its loan plans, for one whose headings cannot be read. */
-  planColumns?: readonly (readonly LoanRole[])[];
   /** Rows that charge for the trades above them. */
   feeWordings?: readonly RegExp[];
 }

@@ -1,4 +1,5 @@
 import { BANK_NAMES } from '@kesedar/core/market';
+import { BROKERS } from '@kesedar/core/portfolio';
 import { memoize } from 'es-toolkit';
 import { findDates } from '../layout/dates';
 import { isTransaction } from '../layout/labels';
@@ -11,7 +12,6 @@ import { burgan } from './burgan';
 import { denizbank } from './denizbank';
 import { dunyaKatilim } from './dunya-katilim';
 import { enpara } from './enpara';
-import { fibabanka } from './fibabanka';
 import { garanti } from './garanti';
 import { garantiYatirim } from './garanti-yatirim';
 import { halkbank } from './halkbank';
@@ -31,7 +31,6 @@ const KNOWN: readonly Issuer[] = [
   denizbank,
   dunyaKatilim,
   enpara,
-  fibabanka,
   garanti,
   garantiYatirim,
   halkbank,
@@ -47,8 +46,17 @@ const KNOWN: readonly Issuer[] = [
   { id: 'ing-bank', names: ['ing bank'], onlyByNames: true },
 ];
 
+/** By its whole legal name, since "Ziraat yatırım hesabı" is an account at the bank. */
+const brokerCalled = (id: string): Issuer => ({
+  id,
+  names: [`${id.toLocaleUpperCase('tr')} (yatırım )?menkul`],
+  onlyByNames: true,
+});
+
 const ISSUERS = new Map<string, Issuer>(
-  [...[...BANK_NAMES.keys()].map((id) => ({ id })), ...KNOWN].map((issuer) => [issuer.id, issuer])
+  [...[...BANK_NAMES.keys()].map((id) => ({ id })), ...BROKERS.map(brokerCalled), ...KNOWN].map(
+    (issuer) => [issuer.id, issuer]
+  )
 );
 
 /** For a document that names nobody: every wording that can mean only one thing. */
@@ -56,7 +64,6 @@ export const ANY_ISSUER: Habits = {
   partMarks: KNOWN.flatMap(({ partMarks = [] }) => partMarks),
   notices: KNOWN.flatMap(({ notices = [] }) => notices),
   tradeWordings: KNOWN.flatMap(({ tradeWordings = [] }) => tradeWordings),
-  planColumns: KNOWN.flatMap(({ planColumns = [] }) => planColumns),
   feeWordings: KNOWN.flatMap(({ feeWordings = [] }) => feeWordings),
 };
 

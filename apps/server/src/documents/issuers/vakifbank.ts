@@ -11,8 +11,4 @@ export const vakifbank: Issuer = {
     // 2.BSMV, one of the charges on a part of a cash advance
     /(?<![\d.,])(?<part>\d\d?)\. ?(?=vade fark|bsmv|kkdf)/,
   ],
-  planColumns: [
-    ['no', 'amount', 'principal', 'interest', 'kkdf', 'bsmv', 'charges', 'balance'],
-    ['no', 'amount', 'principal', 'interest', 'kkdf', 'bsmv', 'balance'],
-  ],
 };

@@ -7,5 +7,4 @@ export const yapiKredi: Issuer = {
   creditSigns: { cardStatement: ['plus'] },
   // 2.000,00 / 4
   partMarks: [pattern()`${MONEY}(?: tl)? ?\/ ?(?<left>\d\d?)(?![\d.,-])`],
-  planColumns: [['no', 'amount', 'interest', 'kkdf', 'bsmv', 'balance']],
 };

@@ -1,6 +1,7 @@
 import { daySchema, type Day } from '@kesedar/core/calendar';
 import type { DateOrder } from '@kesedar/core/document';
 import { matchesOf, pattern, spanOf, type Span } from './phrases';
+import { remembered } from './remembered';
 
 /** Turkish, with or without its own letters, then the short forms and English. */
 const MONTHS = [
@@ -22,7 +23,7 @@ const MONTH = MONTHS.map(({ source }) => source).join('|');
 const YEAR = /(?:19|20)\d\d/;
 const YEAR_FIRST = pattern()`(${YEAR})[-./] ?(\d\d?)[-./] ?(\d\d?)`;
 const DAY_FIRST = pattern()`(\d\d?) ?[-./] ?(\d\d?) ?[-./](?: ?(${YEAR})|(\d\d)(?![\d,]|\.\d))`;
-const NAMED = pattern()`(\d\d?)[-./ ]{0,2}(${MONTH})(?:[-./, ]{0,2}(${YEAR})(?![.,]\d)|-(\d\d)\b)?`;
+const NAMED = pattern()`(\d\d?)[-./ ]{0,2}(${MONTH})(?:[-./, ]{0,2}(${YEAR})(?![.,]\d)|-(\d\d)\b|[. ]([23]\d)$)?`;
 const NAME_FIRST = pattern()`(${MONTH})\.? (\d\d?), (${YEAR})`;
 const DATE = pattern('g')`(?<!\d|\d[.,])(?:${YEAR_FIRST}|${DAY_FIRST}|${NAMED}|${NAME_FIRST})`;
 
@@ -34,8 +35,8 @@ export interface PrintedDate extends Span {
   swappable: boolean;
 }
 
-export const findDates = (folded: string): PrintedDate[] =>
-  matchesOf(DATE, folded).map((match) => {
+export const findDates = remembered((folded): readonly PrintedDate[] =>
+  matchesOf(DATE, /\d/.test(folded) ? folded : '').map((match) => {
     const [first = '', second = '', third] = match.slice(1).filter(Boolean);
     const [date, month = '', year] = /^\d{4}/.test(first)
       ? [third, second, first]
@@ -49,7 +50,8 @@ export const findDates = (folded: string): PrintedDate[] =>
       swappable: date === first && /^\d/.test(month),
       ...spanOf(match),
     };
-  });
+  })
+);
 
 export const withoutDates = (folded: string) =>
   folded.replace(DATE, (date) => ' '.repeat(date.length));

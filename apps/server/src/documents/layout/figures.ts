@@ -1,7 +1,8 @@
 import { DECIMAL_MARKS, type DecimalMark } from '@kesedar/core/document';
 import { MAX_KURUS, toKurus, type Decimal, type Kurus } from '@kesedar/core/money';
-import { uniq } from 'es-toolkit';
+import { isNotNil, uniq } from 'es-toolkit';
 import { matchesOf, pattern, spanOf, type Span } from './phrases';
+import { remembered } from './remembered';
 
 export const FOREIGN_UNIT = /usd|euro?|gbp|chf|jpy|sar|aed|rub|cad|aud|sek|nok|dkk|cny|[$€£]/;
 export const UNIT = pattern()`(?<![a-z])(?:tl|try|₺|${FOREIGN_UNIT}|xau|xag|gram|gr|gms|alt(?= ?\(gr|$))(?![a-z])`;
@@ -23,10 +24,10 @@ const UNIT_CODES: Record<string, string> = {
 };
 
 /** The first currency named in the text, as its code, or `GRAMS`. */
-export function unitIn(folded: string) {
+export const unitIn = remembered((folded) => {
   const unit = UNIT.exec(folded)?.[0];
   return unit && (UNIT_CODES[unit] ?? unit.toUpperCase());
-}
+});
 
 const TURKISH = pattern()`^(?:\d+|[1-9]\d{0,2}(?:\.\d{3})+)(?:,\d+)?$`;
 const ENGLISH = pattern()`^(?:\d+|[1-9]\d{0,2}(?:,\d{3})+)(?:\.\d+)?$`;
@@ -37,7 +38,7 @@ function meaningsOf(digits: string): Decimal[] {
   if (ONE_SEPARATOR_FOR_BOTH.test(digits)) {
     return [`${digits.slice(0, -3).replace(/\D/g, '')}.${digits.slice(-2)}`];
   }
-  return uniq(DECIMAL_MARKS.flatMap((mark) => meaningWith({ digits }, mark) ?? []));
+  return uniq(DECIMAL_MARKS.map((mark) => meaningWith({ digits }, mark)).filter(isNotNil));
 }
 
 /** A dash set apart from the number may be a minus, an empty cell or part of the text before. */
@@ -67,7 +68,7 @@ function signOf(before: string, after: string): Sign {
   return (before + after).includes('-') ? 'dash' : 'none';
 }
 
-export const findFigures = (folded: string): Figure[] =>
+export const findFigures = remembered((folded): readonly Figure[] =>
   matchesOf(FIGURE, folded)
     .map((match) => {
       const [, before = '', digits = '', noKurus, after = ''] = match;
@@ -80,7 +81,8 @@ export const findFigures = (folded: string): Figure[] =>
         ...spanOf(match),
       };
     })
-    .filter(({ meanings }) => meanings.length > 0);
+    .filter(({ meanings }) => meanings.length > 0)
+);
 
 const SPACED_THOUSANDS = pattern()`^[-+]?\d{1,3}(?:[ ']\d{3})+(?![\d%])`;
 

@@ -1,5 +1,5 @@
 // Finds known labels and the text that stands beside or under each.
-import { minBy, sortBy, takeWhile } from 'es-toolkit';
+import { minBy, sortBy } from 'es-toolkit';
 import { findDates, leadingDate } from './dates';
 import { findFigures, UNIT, unitIn } from './figures';
 import { joinCells, overlapOf, sliceCell, WRAP_STEP, type Cell, type Line } from './lines';
@@ -12,13 +12,17 @@ export interface Labelled<Key> {
   unit?: string;
   /** The value as far as its line goes, then with the lines it may have wrapped onto. */
   values: Cell[];
-  /** Further values on the label's line, such as the same figure in other currencies. */
-  alongside: Cell[];
+  /** The value follows its label on one line, and does not stand under it. */
+  isBeside: boolean;
+  /** No other word in its cell qualifies the label, as "Aşım" does "Limit". */
+  isAlone: boolean;
+  /** What the value was found among, mirrored where labels follow their values. */
+  lines: readonly Line[];
 }
 
 const RATE = /\(?(?:% ?|binde )\d[\d.,]*\)?/;
 /** What may come between a label and its value: marks, a translation, a rate, a unit. */
-const FILLER = pattern()`^(?:[ :;=.,|>_]|\+?\*+(?![* ]*\d{4}(?![.,]))|\([^()\d]*\)|\/ ?[a-z][a-z' ]*|ise |${RATE}|${UNIT})*`;
+const FILLER = pattern()`^(?:[ :;!=.,|>_)]|\+?\*+(?![* ]*\d{4}(?![.,]))|\([^()\d]*\)|\/ ?[a-z][a-z' ]*|ise |${RATE}|${UNIT})*`;
 const OPENS_WITH_VALUE = pattern()`^[-+]? ?(?:${UNIT}\.? ?)?[\d*#•]`;
 const ENGLISH_WORD = /^(?:date|for|payment|amount|balance|debt|number)$/;
 const UNDER_STEP = 5.9;
@@ -130,6 +134,12 @@ function valueInList(lines: readonly Line[], index: number) {
   return values > 1 && values >= labels ? ahead[values] : undefined;
 }
 
+/** In prose a date stands before its label: "24.11.2026 kesim tarihli ekstreniz". */
+function closingDate(before: Cell) {
+  const date = findDates(before.folded).at(-1);
+  return date?.end === before.folded.trimEnd().length ? sliceCell(before, date.start) : undefined;
+}
+
 const mirrored = (line: Line): Line => ({
   ...line,
   cells: line.cells.map((cell) => ({ ...cell, left: -cell.right, right: -cell.left })).reverse(),
@@ -185,28 +195,29 @@ export function findLabelled<Key>(printed: readonly Line[], termsIn: Vocabulary<
         const rest = sliceCell(last, end, terms[order + 1]?.start);
         const endsCell = order === terms.length - 1;
         const tail = translationUnder(rest, stack[stack.indexOf(last) + 1]) ?? last;
+        const before = sliceCell(cell, 0, term.start);
+        const label = folded.slice(term.start, term.end);
         const beside = isFiller(rest) ? endsCell && cellBeside(cell, tail, near) : rest;
         const isInSentence = term.start > 0 && !isFiller(rest);
-        const value =
-          beside && opensWithValue(beside)
+        const value = label.endsWith('tarihli')
+          ? closingDate(before)
+          : beside && opensWithValue(beside)
             ? beside
             : (valueInList(lines, index) ??
               valueUnder(term, terms, last, near) ??
               (isInSentence ? undefined : valueInNextRow(cell, line, lines[index + 1])) ??
               beside);
         if (!value) continue;
-        const before = sliceCell(cell, 0, term.start);
         found.push({
           key: term.key,
-          label: folded.slice(term.start, term.end),
+          label,
           unit: unitIn(
             `${fillerOf(rest)} ${fillerOf(value)} ${isFiller(before) ? before.folded : ''}`
           ),
           values: [value, joinCells(withWrapped(value, near))].map(afterFiller),
-          alongside: takeWhile(
-            line.cells.filter(({ left }) => value === beside && left > value.right),
-            opensWithValue
-          ),
+          isBeside: value === beside,
+          isAlone: term.start === 0 && ((endsCell && isFiller(rest)) || opensWithValue(rest)),
+          lines,
         });
       }
     }

@@ -1,10 +1,17 @@
 // Every kind of file becomes lines of positioned cells, and the reader knows nothing else.
 import { foldText } from '@kesedar/core/text';
-import { negate, sortBy } from 'es-toolkit';
+import { negate } from 'es-toolkit';
+import { remembered } from './remembered';
 
 export interface Extent {
   left: number;
   right: number;
+}
+
+/** Names that are equal for cells that look alike. Empty for a white ground and plain black print. */
+export interface Paint {
+  fill: string;
+  ink: string;
 }
 
 /** A run of text. `y` is its baseline, growing downwards, and `size` its font size. */
@@ -16,6 +23,7 @@ export interface Run extends Extent {
   confidence?: number;
   /** On a spreadsheet's cell: its row, counted from 1 through all the sheets. */
   sheetRow?: number;
+  paint?: Paint;
 }
 
 export interface Cell extends Run {
@@ -38,21 +46,26 @@ export const WRAP_STEP = 1.7;
 
 const PLAIN_WORD = /^[\w.,/-]{0,40}$/;
 
-const tidy = (text: string) =>
-  PLAIN_WORD.test(text)
-    ? text
-    : text
-        .slice(0, MAX_CELL_LENGTH)
-        .normalize('NFKC')
-        .replace(/[\u2010-\u2015\u2212]/g, '-')
-        .replace(/[‘’`]/g, "'")
-        .replace(/×/g, 'x')
-        .replace(/\(cid:\d+\)|[^\t\n -~¡-ɏ₺€•‰]/g, '')
-        .replace(/\s+/g, ' ')
-        .trim();
+const foldAny = remembered(foldText);
+const fold = (text: string) => (PLAIN_WORD.test(text) ? text.toLowerCase() : foldAny(text));
+
+const tidyAny = remembered((text) =>
+  text
+    .slice(0, MAX_CELL_LENGTH)
+    .normalize('NFKC')
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(/[‘’`]/g, "'")
+    .replace(/×/g, 'x')
+    .replace(/\(cid:\d+\)|[^\t\n -~¡-ɏ₺€•‰]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim()
+);
+const tidy = (text: string) => (PLAIN_WORD.test(text) ? text : tidyAny(text));
 
 export const overlapOf = (one: Extent, other: Extent) =>
   Math.min(one.right, other.right) - Math.max(one.left, other.left);
+
+export const fromLeft = (one: Extent, other: Extent) => one.left - other.left;
 
 /** Where there are digits, it is those that have to be right. */
 function confidenceOf(cells: readonly Cell[]) {
@@ -62,6 +75,19 @@ function confidenceOf(cells: readonly Cell[]) {
     ...(numbers.length > 0 ? numbers : cells).map(({ confidence = 100 }) => confidence)
   );
 }
+
+/** Field by field: a spread costs many times as much, and gives cells of many shapes. */
+export const cellAt = (run: Run, text: string, folded: string): Cell => ({
+  text,
+  folded,
+  left: run.left,
+  right: run.right,
+  y: run.y,
+  size: run.size,
+  confidence: run.confidence,
+  sheetRow: run.sheetRow,
+  paint: run.paint,
+});
 
 export function joinCells(cells: readonly Cell[]): Cell {
   const joined = {
@@ -87,13 +113,10 @@ export function joinCells(cells: readonly Cell[]): Cell {
 /** A part of a cell, placed as if its letters were equally wide. */
 export function sliceCell(cell: Cell, start: number, end = cell.text.length): Cell {
   const xAt = (index: number) => cell.left + ((cell.right - cell.left) * index) / cell.text.length;
-  return {
-    ...cell,
-    text: cell.text.slice(start, end),
-    folded: cell.folded.slice(start, end),
-    left: xAt(start),
-    right: xAt(end),
-  };
+  const part = cellAt(cell, cell.text.slice(start, end), cell.folded.slice(start, end));
+  part.left = xAt(start);
+  part.right = xAt(end);
+  return part;
 }
 
 /** Splits a list wherever an item does not belong with the group before it. */
@@ -118,18 +141,29 @@ function continuesPhrase(next: Cell, previous: Cell, phrase: Cell[]) {
   return phrase.length < MAX_CELL_LENGTH && (gap < WORD_GAP * next.size || isFixedWidthSpace);
 }
 
-function toPhrase(runs: Cell[]): Cell {
-  const words = groupWhile(
-    runs,
-    (next, { right, confidence }) => confidence === undefined && next.left - right < next.size / 8
+function withFolded(cell: Cell) {
+  cell.folded = fold(cell.text);
+  return cell;
+}
+
+function spacedText(runs: Cell[]) {
+  if (runs.length === 1) return (runs[0] as Cell).text;
+  const words = groupWhile(runs, (next, { text, right, confidence }) =>
+    confidence === undefined
+      ? next.left - right < next.size / 8
+      : /\d,$/.test(text) && /^\d\d(?!\d)/.test(next.text)
   );
-  const spaced = words.map((word) => word.map(({ text }) => text).join('')).join(' ');
+  return words.map((word) => word.map(({ text }) => text).join('')).join(' ');
+}
+
+function toPhrase(runs: Cell[]): Cell {
+  const spaced = spacedText(runs);
   const isLetterByLetter = spaced.length > 6 && !/\S\S/.test(spaced);
   const text = (isLetterByLetter ? spaced.replaceAll(' ', '') : spaced)
     // İş Bankası can lose the space between an amount and its "2/6 taksidi".
     .replace(/(,\d\d)(?=\d\d?\/\d\d? ?taks)/i, '$1 ')
     .slice(0, MAX_CELL_LENGTH);
-  return Object.assign(joinCells(runs), { text, folded: foldText(text) });
+  return withFolded(Object.assign(joinCells(runs), { text }));
 }
 
 /** A note in the margin that runs into a row, or text struck twice to look bold. */
@@ -139,25 +173,26 @@ function isOverprint(run: Cell, index: number, line: Cell[]) {
   return run.size < 0.8 * next.size || run.text === next.text;
 }
 
-/** The lines of one page, from the top. */
+const phrasesOf = (line: Cell[]) =>
+  groupWhile(line.sort(fromLeft).filter(negate(isOverprint)), continuesPhrase)
+    .slice(0, MAX_CELLS_IN_LINE)
+    .map(toPhrase);
+
+/** The lines of one page, from the top. A sheet's cells are whole as they come. */
 function toLines(runs: readonly Run[], top: number): Line[] {
   const cells = runs
     // Garanti fills its gaps with this word, in white.
-    .map((run) => ({
-      folded: '',
-      ...run,
-      y: top + run.y,
-      text: tidy(run.text.replace(/bosluk/g, ' ')),
-    }))
+    .map((run) => cellAt(run, tidy(run.text.replaceAll('bosluk', ' ')), ''))
     .filter(({ text }) => text);
+  for (const cell of cells) cell.y += top;
   const level = groupWhile(
-    sortBy(cells, ['y']),
+    cells.sort((one, other) => one.y - other.y),
     (cell, _previous, [first = cell]) => cell.y - first.y < 0.35 * Math.max(cell.size, first.size)
   );
   return level.map((line) => {
-    const phrases = groupWhile(sortBy(line, ['left']).filter(negate(isOverprint)), continuesPhrase)
-      .slice(0, MAX_CELLS_IN_LINE)
-      .map(toPhrase);
+    const phrases = line[0]?.sheetRow
+      ? line.slice(0, MAX_CELLS_IN_LINE).map(withFolded)
+      : phrasesOf(line);
     return { cells: phrases, number: 0, sheetRow: line[0]?.sheetRow, ...joinCells(phrases) };
   });
 }
@@ -202,5 +237,5 @@ export function unwrap(lines: readonly Line[]): Cell[] {
     if (stack) stack.push(cell);
     else stacks.push([cell]);
   }
-  return sortBy(stacks.map(joinCells), ['left']);
+  return stacks.map(joinCells).sort(fromLeft);
 }

@@ -1,4 +1,5 @@
 import { foldText } from '@kesedar/core/text';
+import { remembered } from './remembered';
 
 /** Composes a regular expression from others. Only the reader's own constants are passed in. */
 export const pattern =
@@ -14,8 +15,11 @@ const LOOK_ALIKES: Record<string, string> = { i: '[il]', l: '[li]' };
 function tolerantLetter(letter: string) {
   const plain = foldText(letter);
   const mayBeLost = 'çğıiöşü'.includes(letter);
-  return `(?:[ .]{0,2}${LOOK_ALIKES[plain] ?? plain})${mayBeLost ? '?' : ''}`;
+  return `(?:[ ._]{0,2}${LOOK_ALIKES[plain] ?? plain})${mayBeLost ? '?' : ''}`;
 }
+
+/** "Your", formal and familiar, and "my". The last two would make other words of short ones. */
+const POSSESSIVE = /[iu ]?n[iu ]?z|(?<=borcu|tarihi|tutari|limiti|bakiye)n|(?<=[a-z]{4}[dt])[iu]m/;
 
 /**
  * Matches any of the phrases as whole words of folded text, also where spaces or Turkish letters
@@ -32,7 +36,7 @@ export function phrases(list: readonly string[], flags = '') {
     );
   return pattern(
     flags
-  )`(?=[a-z])(?:(?<![a-z])|(?<=\dtl))${choices.join('|')}(?:[iu ]?n[iu ]?z)?(?:(?![a-z])|(?=tl))`;
+  )`(?=[a-z])(?:(?<![a-z])|(?<=\dtl))${choices.join('|')}${POSSESSIVE}?(?:(?![a-z])|(?=tl))`;
 }
 
 export interface Span {
@@ -59,16 +63,28 @@ export interface Term<Key> extends Span {
 
 export type Vocabulary<Key> = (folded: string) => Term<Key>[];
 
+/** All but the letters that `phrases` lets be neither lost nor mistaken for another. */
+const UNSURE_SIGNS = /[^abdefhjkmnpqrtv-z]+/g;
+const UNSURE_IN_PHRASE = /\(\?[=!][^)]*\)|(?:\[.*?\]|\\.|[^abdefhjkmnpqrtv-z()|?^$])\??/g;
+
+/** The phrases in their sure letters alone. It rules most texts out at a fraction of the cost. */
+const outlineOf = (list: readonly string[]) =>
+  pattern()`${list.map((phrase) => foldText(phrase).replace(UNSURE_IN_PHRASE, '')).join('|')}`;
+
 /** Finds known phrases from left to right. Of two that overlap, the earlier and longer is meant. */
 export function vocabulary<Key extends string>(
   entries: Record<Key, readonly string[]>
 ): Vocabulary<Key> {
-  const matchers = Object.entries<readonly string[]>(entries).map(
-    ([key, list]) => [key as Key, phrases(list, 'g')] as const
-  );
-  return (folded) => {
+  const matchers = Object.entries<readonly string[]>(entries).map(([key, list]) => ({
+    key: key as Key,
+    outline: outlineOf(list),
+    matcher: phrases(list, 'g'),
+  }));
+  return remembered((folded) => {
     const found: Term<Key>[] = [];
-    for (const [key, matcher] of matchers) {
+    const sureLetters = folded.replace(UNSURE_SIGNS, '');
+    for (const { key, outline, matcher } of matchers) {
+      if (!outline.test(sureLetters)) continue;
       for (const match of matchesOf(matcher, folded)) found.push({ key, ...spanOf(match) });
     }
     const terms: Term<Key>[] = [];
@@ -76,5 +92,5 @@ export function vocabulary<Key extends string>(
       if (term.start >= (terms.at(-1)?.end ?? 0)) terms.push(term);
     }
     return terms;
-  };
+  });
 }

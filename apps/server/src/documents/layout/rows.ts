@@ -5,7 +5,9 @@ import { bareDate, findDates, leadingDate, type PrintedDate } from './dates';
 import { leadingFigure } from './figures';
 import type { Column, Table } from './headers';
 import {
+  cellAt,
   groupWhile,
+  isFromSheet,
   joinCells,
   overlapOf,
   sliceCell,
@@ -16,8 +18,12 @@ import {
 } from './lines';
 
 const MAX_QUOTED_LENGTH = 200;
+const EMPTY_CELL = joinCells([]);
 
-interface Piece<Role> extends Column<Role> {
+interface Piece<Role> extends Cell {
+  role?: Role;
+  /** Its column's heading, folded. */
+  heading: string;
   /** Where its column begins, which tells two columns of one role apart. */
   columnLeft: number;
 }
@@ -40,7 +46,8 @@ export const joinRows = <Role>(rows: Row<Role>[]): Row<Role> => ({
   bills: rows.some(({ bills }) => bills),
 });
 
-export const isTotal = ({ folded }: Pick<Cell, 'folded'>) => /\b(?:toplami?|total)\b/.test(folded);
+export const isTotal = ({ folded }: Pick<Cell, 'folded'>) =>
+  /\b(?:toplam(?:i|lar|)|totals?)\b/.test(folded);
 
 /** A row that was not taken, as the reply lists it. */
 export const leaveOut = ({ lines }: { lines: Line[] }, reason: LeftOutReason): LeftOut => ({
@@ -53,12 +60,24 @@ type WithDate<Role> = Role | 'date' | 'description';
 
 const MAX_ROW_LINES = 8;
 
-export function inColumn<Role>(lines: readonly PlacedLine<Role>[], wanted: Role) {
-  const cells: Piece<Role>[] = [];
-  for (const { placed } of lines) {
-    for (const piece of placed) if (piece.role === wanted) cells.push(piece);
-  }
-  return joinCells(cells.sort((one, other) => one.columnLeft - other.columnLeft));
+export function piecesFor<Role>(lines: readonly PlacedLine<Role>[], ...roles: NoInfer<Role>[]) {
+  return allPieces(lines).filter(({ role }) => role && roles.includes(role));
+}
+
+export const allPieces = <Role>(lines: readonly PlacedLine<Role>[]): readonly Piece<Role>[] =>
+  lines.length > 1 ? lines.flatMap(({ placed }) => placed) : (lines[0]?.placed ?? []);
+
+export function inColumn<Role>(lines: readonly PlacedLine<Role>[], wanted: Role): Cell {
+  const pieces = piecesFor(lines, wanted);
+  return pieces.length > 1
+    ? joinCells(pieces.sort((one, other) => one.columnLeft - other.columnLeft))
+    : (pieces[0] ?? EMPTY_CELL);
+}
+
+/** The top line of a row whose date stands under its words, as in a bank's app. */
+export function overItsDate<Role>({ lines: [top, ...under] }: Row<Role>, { columns }: Table<Role>) {
+  const isOver = columns.length === 0 && under.some(({ folded }) => leadingDate(folded));
+  return top && isOver && /^[a-z]/.test(top.folded) ? top : undefined;
 }
 
 const wordsOf = (cell: Cell) =>
@@ -82,9 +101,10 @@ function widen<Role>(columns: Column<Role>[], lines: Line[]) {
 
 function columnOf<Role>(cell: Cell, columns: Column<WithDate<Role>>[]) {
   const nearest = maxBy(columns, (column) => overlapOf(cell, column));
+  if (!nearest || overlapOf(cell, nearest) > 0) return nearest;
   const before = columns.findLast(({ right }) => right <= cell.left);
   const after = columns.find(({ left }) => left >= cell.right);
-  if (!nearest || overlapOf(cell, nearest) > 0 || !before || !after) return nearest;
+  if (!before || !after) return nearest;
   // Under no header: numbers are set to the right of their column and words to the left.
   const followsWords = before.role === 'description' || before.role === 'name';
   const followsText = before.role === 'date' || followsWords;
@@ -93,12 +113,18 @@ function columnOf<Role>(cell: Cell, columns: Column<WithDate<Role>>[]) {
 }
 
 function place<Role>({ columns, positioned, lines }: Table<WithDate<Role>>) {
-  const widened = widen(columns, lines);
+  // A sheet's cells each fill one column.
+  const isGrid = isFromSheet(lines[0]);
+  const widened = isGrid ? columns : widen(columns, lines);
   const spansColumns = (cell: Cell) =>
     widened.filter((column) => overlapOf(cell, column) > 0).length > 1;
   const toPiece = (cell: Cell) => {
     const column = columnOf(cell, widened);
-    return { role: column?.role, columnLeft: column?.left ?? 0, ...cell };
+    return Object.assign(cellAt(cell, cell.text, cell.folded), {
+      role: column?.role,
+      heading: column?.folded ?? '',
+      columnLeft: column?.left ?? 0,
+    });
   };
   const piecesOf = (cell: Cell): Piece<WithDate<Role>>[] => {
     if (!spansColumns(cell)) return [toPiece(cell)];
@@ -108,7 +134,9 @@ function place<Role>({ columns, positioned, lines }: Table<WithDate<Role>>) {
       .map((word) => (word.role === 'date' ? { ...word, role: 'description' as const } : word));
     return dateEnd ? [{ ...toPiece(sliceCell(cell, 0, dateEnd)), role: 'date' }, ...words] : words;
   };
-  return lines.map((line) => ({ placed: positioned ? line.cells.flatMap(piecesOf) : [], ...line }));
+  const piecesOn = ({ cells }: Line) =>
+    !isGrid && cells.some(spansColumns) ? cells.flatMap(piecesOf) : cells.map(toPiece);
+  return lines.map((line) => ({ placed: positioned ? piecesOn(line) : [], ...line }));
 }
 
 /** Fold marks, a row number, a card number or the row's status can stand before its date. */
@@ -134,6 +162,25 @@ function dateAt<Role>(lines: PlacedLine<WithDate<Role>>[], index: number) {
   return { ...date, year: year && Number(year.text.slice(0, 4)) };
 }
 
+const SUMMARY = /\btoplam|(?:borcu?|limiti?|bakiye(?:si|))(?:[nu]+z|niz|)\W+\d/;
+const MONEY_AT_END = /\d[.,]\d\d(?: ?\D{1,3}|)$/;
+
+/** An app's list has no header, and may set each date under the words and the amount of its row. */
+function datesStandUnder(lines: readonly (Line & { date?: PrintedDate })[]) {
+  const opensRow = (line?: (typeof lines)[number]) =>
+    line &&
+    !line.date &&
+    line.cells.length > 1 &&
+    MONEY_AT_END.test(line.folded) &&
+    !SUMMARY.test(line.folded);
+  const dated = lines.flatMap(({ date }, index) => (date ? index : []));
+  return (
+    dated.length > 1 &&
+    dated.every((index) => opensRow(lines[index - 1]) && (lines[index] as Line).cells.length < 3) &&
+    !opensRow(lines[(dated.at(-1) ?? 0) + 1])
+  );
+}
+
 /**
  * Lines are one row when they stand closer than rows do. A row has one date, and one line for which
  * `bills` holds. A heading is a row by itself.
@@ -150,6 +197,8 @@ export function rowsOf<Role>(
     step: line.y - (all[index - 1]?.y ?? -Infinity),
     ...line,
   }));
+  if (table.columns.length === 0 && datesStandUnder(lines))
+    for (const line of lines) line.step = line.date ? 0 : Infinity;
   const stepsBetweenRows = groupWhile(lines, (_line, previous) => !previous.date)
     .slice(1)
     .filter((group) => group.at(-1)?.date)

@@ -27,7 +27,11 @@ const EITHER_MARK = /(?<![\d.,])[1-9]\d{0,2}[.,]\d{3}(?![.,]?\d)/;
 /** A browser stamps the pages it prints in its own manner, so only lines with figures count. */
 const hasFigures = ({ cells, text }: Line) => cells.length > 2 || /\d[.,]\d\d(?![.\d])/.test(text);
 
-function dateOrderIn(text: string, mayBeAmerican: boolean) {
+const hasDateCell = (line: Line) =>
+  isFromSheet(line) &&
+  line.cells.some(({ folded }) => /\d[-/]\d\d?[-/]\d/.test(folded) && !/tar.?h/.test(folded));
+
+function dateOrderIn(text: string, mayBeAmerican: () => boolean) {
   const dates = matchesOf(DATE_IN_FIGURES, text).map(({ index, 1: first, 2: mark, 3: second }) => ({
     index,
     mark,
@@ -36,7 +40,7 @@ function dateOrderIn(text: string, mayBeAmerican: boolean) {
   }));
   const dayFirst = dates.filter(({ first, second }) => first > 12 && second <= 12).length;
   const monthFirst = dates.filter(({ first, second }) => first <= 12 && second > 12).length;
-  const isOpen = dayFirst > 0 ? monthFirst > 0 : monthFirst === 0 && mayBeAmerican;
+  const isOpen = () => (dayFirst > 0 ? monthFirst > 0 : monthFirst === 0 && mayBeAmerican());
   const unsure = dates.find(
     ({ first, mark, second }) => mark !== '.' && first !== second && Math.max(first, second) <= 12
   );
@@ -44,7 +48,7 @@ function dateOrderIn(text: string, mayBeAmerican: boolean) {
   const isAmerican = monthFirst > dayFirst && (monthFirst > 1 || dates[0]?.mark !== '.');
   return {
     assumed: isAmerican ? ('monthFirst' as const) : ('dayFirst' as const),
-    example: isOpen && unsure ? /^[\d/-]{6,10}/.exec(text.slice(unsure.index))?.[0] : undefined,
+    example: unsure && isOpen() ? /^[\d/-]{6,10}/.exec(text.slice(unsure.index))?.[0] : undefined,
   };
 }
 
@@ -78,8 +82,9 @@ export function styleOf(lines: readonly Line[], answers: Answers, habit?: Decima
     .filter((line) => isFromSheet(line) || hasFigures(line))
     .map(({ folded }) => folded)
     .join('\n');
-  // A sheet takes the settings of the computer that saved it. A Turkish bank's print is day first.
-  const mayBeAmerican = isFromSheet(lines[0]) || !lines.some(({ folded }) => /tar.?h/.test(folded));
+  // A cell of dates takes the settings of the computer that saved it. Turkish text is day first.
+  const mayBeAmerican = () =>
+    lines.some(hasDateCell) || !lines.some(({ folded }) => /tar.?h/.test(folded));
   const [dates, numbers] = [dateOrderIn(text, mayBeAmerican), decimalMarkIn(text, habit)];
 
   const open: Question[] = [];

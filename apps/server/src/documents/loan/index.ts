@@ -5,7 +5,7 @@ import {
   type ReadingFields,
   type ReadingWarning,
 } from '@kesedar/core/document';
-import { minBy } from 'es-toolkit';
+import { minBy, uniq } from 'es-toolkit';
 import { faultScore } from '../checks';
 import { leadingDate, toDay } from '../layout/dates';
 import { leadingFigure } from '../layout/figures';
@@ -13,28 +13,18 @@ import { findTables, hasColumn, type Table } from '../layout/headers';
 import { findLabelled, valuesOf, withLabelsFirst } from '../layout/labels';
 import { joinCells, type Line } from '../layout/lines';
 import { OPENING_LINES, type Source } from '../source';
+import { rolesByArithmetic } from './arithmetic';
+import { hasBareRate, isOfYear, monthlyRateIn } from './rate';
 import { liraOf, readSchedule } from './rows';
 import { headTerms, kindTerms, PLAN_TABLE, PLAN_TITLE, type LoanRole } from './words';
-
-const MONTHLY_RATE =
-  /(?<!(?:yillik|gecikme|temerrut) (?:akdi |))(?:(?:faiz|kar payi?) orani|aylik faiz)(?! ?\(?yillik)[^\d]{0,14}(\d\d?(?:[.,]\d+|))/;
-
-const cellsOf = (lines: readonly Line[]) => lines.flatMap(({ cells }) => cells);
 
 function headOf(printed: readonly Line[], { dateOrder }: Source): ReadingFields {
   // A plan's head may hold a single figure.
   const lines = withLabelsFirst(printed, headTerms, 1);
   const labels = findLabelled(lines, headTerms);
-  const text = joinCells(cellsOf(lines)).folded;
-  const [under] = valuesOf(
-    labels,
-    'monthlyRate',
-    ({ folded }) => /^\d[.,]\d{1,4}$/.exec(folded)?.[0]
-  );
-  const rate = MONTHLY_RATE.exec(text)?.[1] ?? under;
   return {
     principal: valuesOf(labels, 'principal', ({ folded }) => liraOf(leadingFigure(folded)))[0],
-    monthlyRate: rate === undefined ? undefined : Number(rate.replace(',', '.')),
+    monthlyRate: monthlyRateIn(lines, labels),
     termMonths: valuesOf(
       labels,
       'termMonths',
@@ -46,15 +36,24 @@ function headOf(printed: readonly Line[], { dateOrder }: Source): ReadingFields 
   };
 }
 
+/** Brackets after a label explain it, unless they make the rate a year's alone. */
+const withoutGloss = (folded: string) =>
+  isOfYear(folded) ? folded : folded.replace(/\([^()]*\)/, '');
+
 /** Each figure whose label stands in the head and whose value was not found. */
-const unreadIn = (head: readonly Line[], fields: ReadingFields) =>
-  cellsOf(head).flatMap(({ folded }): ReadingWarning[] => {
-    const [term] = headTerms(folded);
-    const isLabel = term?.start === 0 && !/[a-z]{4}/.test(folded.slice(term.end));
-    return isLabel && term.key !== 'other' && fields[term.key] === undefined
-      ? [{ code: 'missing', field: term.key }]
-      : [];
-  });
+function unreadIn(head: readonly Line[], fields: ReadingFields): ReadingWarning[] {
+  const named = head
+    .flatMap(({ cells }) => cells)
+    .flatMap(({ folded }) => {
+      const [term] = headTerms(folded);
+      const rest = withoutGloss(folded.slice(term?.end));
+      return term?.start === 0 && term.key !== 'other' && !/[a-z]{4}/.test(rest) ? term.key : [];
+    });
+  if (hasBareRate(head)) named.push('monthlyRate');
+  return uniq(named)
+    .filter((field) => fields[field] === undefined)
+    .map((field) => ({ code: 'missing', field }));
+}
 
 const splitsInstalments = (table: Table<LoanRole>) =>
   (['principal', 'interest', 'balance'] as const).filter((role) => hasColumn(table, role)).length >
@@ -67,7 +66,9 @@ function readPlan(tables: Table<LoanRole>[], source: Source): LoanReading | unde
 
   const head = source.lines.filter(({ number }) => number < firstLine);
   const headings = tables[0]?.columns[0]?.y ?? Infinity;
-  const labelled = head.filter(({ y, size }) => y < headings - size / 2);
+  const isHeader = ({ cells, text }: Line) =>
+    cells.length > 4 && !/\d/.test(text) && text === head.at(-1)?.text;
+  const labelled = head.filter((line) => line.y < headings - line.size / 2 && !isHeader(line));
   const fields = headOf(labelled, source);
   fields.principal ??= payout?.balance;
   fields.startDate ??= payout?.dueDate;
@@ -84,6 +85,10 @@ function readPlan(tables: Table<LoanRole>[], source: Source): LoanReading | unde
   });
 }
 
+/** A few faults are misprints or misreadings. More of them mean that the columns were mistaken. */
+const mostlyHolds = (plan?: LoanReading) =>
+  plan && 2 * uniq(plan.warnings.flatMap(({ row }) => row ?? [])).length <= plan.rows.length;
+
 export function readLoanPlan(source: Source): LoanReading | undefined {
   const tables = findTables(source.lines, PLAN_TABLE);
   const opening = joinCells(source.lines.slice(0, OPENING_LINES)).folded;
@@ -94,16 +99,11 @@ export function readLoanPlan(source: Source): LoanReading | undefined {
       : tables.filter((table) => isTitled && hasColumn(table, 'amount')),
     source
   );
-  if (!isTitled || faultScore(byHeadings) === 0) return byHeadings;
-
-  // An order of columns is believed only when most instalments add up under it.
-  const inKnownOrders = (source.habits.planColumns ?? [])
-    .map((roles) => roles.map((role) => ({ ...joinCells([]), y: Infinity, role })))
-    .map((columns) => readPlan([{ columns, positioned: false, lines: [...source.lines] }], source))
-    .filter(
-      (plan) =>
-        plan &&
-        2 * plan.warnings.filter(({ code }) => code === 'amount_mismatch').length < plan.rows.length
-    );
-  return minBy([byHeadings, ...inKnownOrders], faultScore);
+  const isOfLoan = isTitled || byHeadings || /anapara|faiz|principal/.test(opening);
+  const roles = isOfLoan && !mostlyHolds(byHeadings) && rolesByArithmetic(source.lines);
+  if (!roles) return byHeadings;
+  const y = tables[1]?.columns[0]?.y ?? Infinity;
+  const columns = roles.map((role) => ({ ...joinCells([]), y, role }));
+  const lines = source.lines.filter((line) => y === Infinity || line.y > y);
+  return minBy([byHeadings, readPlan([{ columns, positioned: false, lines }], source)], faultScore);
 }

@@ -4,12 +4,12 @@ import { sum } from 'es-toolkit';
 import { isUnclear } from '../doubt';
 import { findDates, toDay, withoutDates } from '../layout/dates';
 import { findFigures, kurusOf, leadingFigure, type Figure } from '../layout/figures';
-import { hasColumn, type Table } from '../layout/headers';
-import { inColumn, isTotal, leaveOut, rowsOf, type Row } from '../layout/rows';
+import { columnsFor, hasColumn, recast, withPlainHeadings, type Table } from '../layout/headers';
+import { allPieces, inColumn, isTotal, leaveOut, rowsOf, type Row } from '../layout/rows';
 import type { Source } from '../source';
 import { PAID, type LoanRole } from './words';
 
-const WORDED = new Set<LoanRole | undefined>(['date', 'paidOn', 'status', undefined]);
+const WORDED = new Set<LoanRole | undefined>(['date', 'otherDate', 'paidOn', 'status', undefined]);
 
 export function liraOf(figure: Figure | undefined) {
   const kurus = figure && kurusOf(figure);
@@ -17,14 +17,15 @@ export function liraOf(figure: Figure | undefined) {
 }
 
 /** "Taksit" can head the number as well as the amount, and a second date is the day it was paid. */
-function withOneOfEach(table: Table<LoanRole>): Table<LoanRole> {
-  const all = (wanted: LoanRole) => table.columns.filter(({ role }) => role === wanted);
-  const numbering = !hasColumn(table, 'no') && all('amount').length > 1 && all('amount')[0];
-  const columns = table.columns.map((column) => {
-    if (column === numbering) return { ...column, role: 'no' as const };
-    return all('date').indexOf(column) > 0 ? { ...column, role: 'paidOn' as const } : column;
-  });
-  return { ...table, columns };
+function withOneOfEach(found: Table<LoanRole>): Table<LoanRole> {
+  const table = withPlainHeadings(
+    found,
+    ['amount', 'principal', 'interest', 'balance'],
+    'otherNumber'
+  );
+  const amounts = columnsFor(table, 'amount');
+  const numbering = !hasColumn(table, 'no') && amounts.length > 1 ? amounts.slice(0, 1) : [];
+  return recast(recast(table, numbering, 'no'), columnsFor(table, 'date').slice(1), 'paidOn');
 }
 
 /** A row with a number for each column is read in order, which crowded columns do not upset. */
@@ -33,18 +34,23 @@ function figuresOf(row: Row<LoanRole>, { columns }: Table<LoanRole>) {
   const figures = findFigures(withoutDates(row.folded));
   if (figures.length === roles.length && columns.every(({ role }) => role))
     return roles.map((role, index) => ({ role, value: liraOf(figures[index]) }));
-  return row.lines
-    .flatMap(({ placed }) => placed)
-    .map(({ role, folded }) => ({ role, value: liraOf(leadingFigure(folded)) }));
+  return allPieces(row.lines).map(({ role, folded }) => ({
+    role,
+    value: liraOf(leadingFigure(folded)),
+  }));
 }
 
-function readRow(row: Row<LoanRole>, table: Table<LoanRole>, { dateOrder }: Source) {
+function readRow(row: Row<LoanRole>, table: Table<LoanRole>, { dateOrder, today }: Source) {
   const figures = figuresOf(row, table);
   const all = (wanted: LoanRole) =>
     figures.flatMap(({ role, value }) => (role === wanted ? (value ?? []) : []));
   const dates = findDates(row.folded);
-  const saysWhatIsPaid =
-    dates.length > 1 || hasColumn(table, 'paidOn') || hasColumn(table, 'status');
+  const paidOn = hasColumn(table, 'otherDate') ? undefined : toDay(dates[1], dateOrder);
+  const isPaid =
+    (paidOn !== undefined && paidOn <= today) ||
+    PAID.test(row.folded) ||
+    /^(?:evet|x|\+)$/.test(inColumn(row.lines, 'status').folded);
+  const saysWhatIsPaid = isPaid || hasColumn(table, 'paidOn') || hasColumn(table, 'status');
   return {
     line: row.lines[0]?.number,
     no: all('no').find(Number.isInteger),
@@ -57,7 +63,7 @@ function readRow(row: Row<LoanRole>, table: Table<LoanRole>, { dateOrder }: Sour
     bsmv: all('bsmv')[0],
     charges: Math.round(100 * sum(all('charges'))) / 100 || undefined,
     balance: all('balance').at(-1),
-    paid: saysWhatIsPaid ? dates.length > 1 || PAID.test(row.folded) : undefined,
+    paid: saysWhatIsPaid ? isPaid : undefined,
   };
 }
 

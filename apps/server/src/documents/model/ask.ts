@@ -50,6 +50,7 @@ const NOT_ITS_TO_SAY = [
   'instrumentId',
   'physical',
   'partsDatedBy',
+  'purchaseAmount',
   'leftOut',
   'questions',
   'sheet',

@@ -10,7 +10,7 @@ import {
 import { foldText } from '@kesedar/core/text';
 import { range } from 'es-toolkit';
 import { isBlank, type Grid } from '../extract/grid';
-import { LOOKS } from '../trade/columns';
+import { LOOKS } from '../trade/looks';
 import { headsRates } from '../trade/rates';
 import { tradeTerms, type TradeKey } from '../trade/words';
 

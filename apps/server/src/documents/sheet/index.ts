@@ -16,6 +16,9 @@ import { linesOfPages } from '../layout/lines';
 import { redactedText } from '../model/redact';
 import { describeSheet, headingsFor, tableIn } from './columns';
 
+/** So far above the first row that no cell is taken for the title's value. */
+const TITLE_STEP = 10;
+
 function runsOfSheet(grid: Grid, firstRow: number, { sheets = [] }: Answers) {
   const table = sheets.length > 0 ? tableIn(grid) : undefined;
   const named = sheets.find(({ id }) => id === table?.id);
@@ -24,15 +27,27 @@ function runsOfSheet(grid: Grid, firstRow: number, { sheets = [] }: Answers) {
   const rows = table.rows.map((row) =>
     row.map((text, column) => (named.columns[column] ? text : ''))
   );
-  return runsOfGrid(headings.concat(rows), firstRow + table.start - headings.length);
+  const paints = [
+    ...headings.map(() => []),
+    ...rows.map((_row, at) => grid.paints?.[table.start + at] ?? []),
+  ];
+  const renamed = Object.assign(headings.concat(rows), { paints });
+  return runsOfGrid(renamed, firstRow + table.start - headings.length);
 }
+
+/** A tab's name is its title, and may be all that says which stock or broker its rows are of. */
+const titleOf = ({ name = '' }: Grid, firstRow: number) =>
+  /^(?:sheet|sayfa|table|tablo|)[ \d]*$/i.test(name)
+    ? []
+    : runsOfGrid([[name]], firstRow).map((run) => ({ ...run, y: -TITLE_STEP }));
 
 function linesOfSheets(grids: Grid[], answers: Answers = {}) {
   let nextRow = 1;
   return linesOfPages(
     grids.map((grid) => {
+      const firstRow = nextRow;
       nextRow += grid.length;
-      return runsOfSheet(grid, nextRow - grid.length, answers);
+      return titleOf(grid, firstRow).concat(runsOfSheet(grid, firstRow, answers));
     })
   );
 }

@@ -1,60 +1,64 @@
 // What each column of a table of trades holds, where its heading alone does not settle it.
-import { uniq } from 'es-toolkit';
-import { leadingDate } from '../layout/dates';
-import { GRAMS, unitIn } from '../layout/figures';
-import { hasColumn, type Column, type Table } from '../layout/headers';
-import { overlapOf, type Cell } from '../layout/lines';
+import { partition, without } from 'es-toolkit';
+import { GRAMS, LIRA, unitIn } from '../layout/figures';
+import {
+  columnsFor,
+  hasColumn,
+  recast,
+  withPlainHeadings,
+  withStandIn,
+  type Column,
+  type Table,
+} from '../layout/headers';
+import type { Line } from '../layout/lines';
+import { cellsUnder, LOOKS, looksLike } from './looks';
 import { onlyMetalIn } from './metals';
 import { headsRates } from './rates';
-import { rowTerms, sideIn, type TradeKey } from './words';
+import { withSidedHeadings } from './two-sided';
+import { sideIn, sideMarkedBy, type TradeKey } from './words';
 
 type TradeTable = Table<TradeKey>;
 type TradeColumn = Column<TradeKey>;
 
-const recast = (
-  table: TradeTable,
-  chosen: (TradeColumn | undefined)[],
-  role: TradeKey
-): TradeTable => ({
-  ...table,
-  columns: table.columns.map((column) => (chosen.includes(column) ? { ...column, role } : column)),
-});
+export const namesAssets = (table: TradeTable) =>
+  hasColumn(table, 'symbol') || hasColumn(table, 'name');
 
-const columnsFor = ({ columns }: TradeTable, ...roles: TradeKey[]) =>
-  columns.filter(({ role }) => role && roles.includes(role));
+/** "Tür" heads sides on one sheet, and kinds of asset or of coin on the next. */
+function withTrueSides(table: TradeTable) {
+  const mistaken = columnsFor(table, 'side').filter(
+    (column) =>
+      !looksLike('side', column, table) &&
+      !cellsUnder(column, table).some(LOOKS.side) &&
+      (!hasColumn(table, 'date') ||
+        looksLike('assetType', column, table) ||
+        cellsUnder(column, table).some(({ folded }) => onlyMetalIn(folded)))
+  );
+  return table.positioned ? recast(table, mistaken, 'assetType') : table;
+}
 
-/** Without a column for `role`, the first one for `standIn` does its work. */
-const withStandIn = (role: TradeKey, standIn: TradeKey) => (table: TradeTable) =>
-  hasColumn(table, role) ? table : recast(table, columnsFor(table, standIn).slice(0, 1), role);
-
-/** What a cell of each role looks like. */
-export const LOOKS = {
-  date: ({ folded }) => leadingDate(folded),
-  side: ({ folded }) =>
-    /^[abs]$/.test(folded) ||
-    (folded.length < 20 &&
-      (sideIn(folded) ??
-        /^(?:dividend|bonus|rights|offering)$/.test(rowTerms(folded)[0]?.key ?? ''))),
-  currency: ({ folded }) => /^(?:tl|try|usd|eur)$/.test(folded),
-  symbol: ({ text, folded }) =>
-    /^[A-Z][A-Z\d]{1,4}(?:\.[A-Z]{1,2}|)$/.test(text) || onlyMetalIn(folded),
-} satisfies Partial<Record<TradeKey, (cell: Pick<Cell, 'text' | 'folded'>) => unknown>>;
-
-const ROWS_SAMPLED = 8;
-
-const byLooks = (role: keyof typeof LOOKS) => (table: TradeTable) => {
-  if (hasColumn(table, role) || !table.positioned || !hasColumn(table, 'quantity')) return table;
-  const rows = table.lines.slice(0, ROWS_SAMPLED).filter(({ cells }) => cells.length > 2);
-  const found = table.columns.find((column) => {
-    // "Trans Code" heads no codes.
-    const isTaken = column.role && !(role === 'side' && column.role === 'symbol');
-    const cells = isTaken
-      ? []
-      : rows.flatMap((row) => row.cells.filter((cell) => overlapOf(cell, column) > 0));
-    return 2 * cells.filter(LOOKS[role]).length > rows.length;
-  });
+const byLooks = (role: 'date' | 'side' | 'currency' | 'symbol') => (table: TradeTable) => {
+  const isKnown = role === 'symbol' ? namesAssets(table) : hasColumn(table, role);
+  if (isKnown || !hasColumn(table, 'quantity')) return table;
+  // "Trans Code" heads no codes.
+  const isFree = (column: TradeColumn) =>
+    !column.role || (role === 'side' && column.role === 'symbol');
+  const found = table.columns.find((column) => isFree(column) && looksLike(role, column, table));
   return recast(table, [found], role);
 };
+
+/** Where nothing else names the asset, its kind may, or the currency that is bought. */
+function withAssetNames(table: TradeTable) {
+  if (namesAssets(table) || !hasColumn(table, 'quantity') || !table.positioned) return table;
+  const isExchange = columnsFor(table, 'unitPrice').every(({ folded }) => folded.includes('kur'));
+  const [column] = [
+    ...columnsFor(table, 'assetType').filter((kinds) => looksLike('symbol', kinds, table)),
+    ...columnsFor(table, 'currency').filter(
+      (currencies) =>
+        isExchange && cellsUnder(currencies, table).every(({ folded }) => unitIn(folded) !== LIRA)
+    ),
+  ];
+  return recast(table, [column], 'name');
+}
 
 /** Of several dates, the one that is called the trade's. */
 function withOneDate(table: TradeTable) {
@@ -64,62 +68,129 @@ function withOneDate(table: TradeTable) {
     ? recast(
         table,
         dates.filter((date) => date !== own),
-        'other'
+        'otherDate'
       )
     : table;
 }
 
-/** Beside a price, "Kur" is an exchange rate, and an amount in another currency is converted at it. */
+/** A day of settlement is the trade's only when no other column, however headed, holds dates. */
+function withStandInDate(table: TradeTable) {
+  const others = columnsFor(table, 'otherDate');
+  const own = others.find(({ folded }) => !/valor|takas|settle/.test(folded));
+  if (hasColumn(table, 'date')) return table;
+  return own
+    ? recast(table, [own], 'date')
+    : withStandIn(byLooks('date')(table), 'date', 'otherDate');
+}
+
+/** Beside a price, "Kur" is an exchange rate, and a figure in another currency is converted at it. */
 function inOneCurrency(table: TradeTable) {
   const [price] = columnsFor(table, 'unitPrice').filter(({ folded }) => !folded.includes('kur'));
   if (!price) return table;
   const unit = unitIn(price.folded);
   const rates = columnsFor(table, 'unitPrice').filter(({ folded }) => folded.includes('kur'));
-  const converted = columnsFor(table, 'amount', 'total').filter(
+  const converted = columnsFor(table, 'unitPrice', 'amount', 'total').filter(
     ({ folded }) => unit && unit !== GRAMS && (unitIn(folded) ?? unit) !== unit
   );
   return recast(table, [...rates, ...converted], 'otherNumber');
 }
 
-/** A table of what is held has no dates. */
+/** A table of what is held has no dates and no sides. */
 export const listsHoldings = (table: TradeTable) =>
-  table.columns.length > 0 && !hasColumn(table, 'date');
+  table.columns.length > 0 && !hasColumn(table, 'date') && !hasColumn(table, 'side');
 
-const withCostsAsPrices = (table: TradeTable) =>
-  listsHoldings(table)
-    ? table
-    : withStandIn('amount', 'totalCost')(withStandIn('unitPrice', 'unitCost')(table));
+/** What was carried out counts, and not what was ordered or has built up. */
+function withTradedFigures(table: TradeTable) {
+  // What is owned includes the trades that settle in the next two days.
+  const counts = columnsFor(table, 'quantity', 'balance');
+  const owned = counts.find(({ folded }) => /\bt\+?2\b/.test(folded));
+  if (owned && listsHoldings(table))
+    return recast(recast(table, without(counts, owned), 'otherNumber'), [owned], 'quantity');
+  if (listsHoldings(table))
+    return withStandIn(
+      withPlainHeadings(table, ['quantity'], 'otherNumber'),
+      'quantity',
+      'balance'
+    );
+  const others = (['quantity', 'unitPrice', 'amount'] as const).flatMap((role) => {
+    const [done, rest] = partition(columnsFor(table, role), ({ folded }) =>
+      /^(?:gerc|filled|exec)/.test(folded)
+    );
+    if (done.length > 0) return rest;
+    return rest.slice(1).filter(({ folded }) => /^toplam (?!gr|agirlik)/.test(folded));
+  });
+  return recast(table, others, 'otherNumber');
+}
+
+/** On a dated row, a cost is what was paid. */
+export function withCostsAsPrices(table: TradeTable) {
+  if (listsHoldings(table)) return table;
+  const isPriced = hasColumn(table, 'unitPrice') && hasColumn(table, 'total');
+  const priced = withStandIn(table, 'unitPrice', 'unitCost');
+  return isPriced ? priced : withStandIn(priced, 'amount', 'totalCost');
+}
+
+export const PAID = /\bort|\bali[sm]|aldi(?:gi|)m|oden|odedigim|yatir[id]|harcanan|purchase|buy/;
+
+/** Beside what was paid for a holding, another price or amount is the day's. */
+function withPaidApart(table: TradeTable) {
+  if (!listsHoldings(table) || hasColumn(table, 'otherDate')) return table;
+  const besidePaid = (role: TradeKey) => {
+    const [paid, others] = partition(columnsFor(table, role), ({ folded }) => PAID.test(folded));
+    return paid.length > 0 ? others : [];
+  };
+  const priced = recast(table, besidePaid('unitPrice'), 'marketPrice');
+  return recast(priced, [...besidePaid('amount'), ...besidePaid('total')], 'marketValue');
+}
+
+/** "Ağırlık" and "Pay" are a quantity on one list, and a share of the portfolio on the next. */
+function withoutShares(table: TradeTable) {
+  const isShare = (column: TradeColumn) =>
+    column.text.includes('%') ||
+    (/agirlik|^pay$/.test(column.folded) &&
+      cellsUnder(column, table).some(({ text }) => text.includes('%'))) ||
+    (column.folded.includes('agirlik') &&
+      table.columns.some(({ folded }) => /\b(?:lot|hisse|fon|sembol)/.test(folded)));
+  return recast(table, columnsFor(table, 'quantity').filter(isShare), 'otherNumber');
+}
+
+/** With a price and an amount to check them by, "Giren" and "Çıkan" are quantities. */
+function withSidedQuantities(table: TradeTable) {
+  const isChecked = hasColumn(table, 'unitPrice') && hasColumn(table, 'amount');
+  if (hasColumn(table, 'quantity') || !isChecked) return table;
+  const sided = table.columns.filter(({ role, folded }) => !role && sideMarkedBy(folded));
+  return recast(table, sided, 'quantity');
+}
 
 const withFeeRates = (table: TradeTable) =>
   recast(table, columnsFor(table, 'fee').filter(headsRates), 'feeRate');
 
+const OF_ONE_VALUE = [
+  'date',
+  'symbol',
+  'unitPrice',
+  'amount',
+  'total',
+  'unitCost',
+  'currency',
+  'bank',
+] as const;
+
 const STEPS = [
+  withPaidApart,
+  withoutShares,
+  withSidedQuantities,
+  (table: TradeTable) => withPlainHeadings(table, OF_ONE_VALUE, 'otherNumber'),
   (table: TradeTable) => recast(table, columnsFor(table, 'ledger'), 'amount'),
   withOneDate,
-  withStandIn('date', 'otherDate'),
+  withStandInDate,
+  withTrueSides,
+  withAssetNames,
   ...(['date', 'side', 'currency', 'symbol'] as const).map(byLooks),
-  withCostsAsPrices,
+  withTradedFigures,
   inOneCurrency,
   withFeeRates,
 ];
 
-export const withSettledColumns = (table: TradeTable) =>
-  STEPS.reduce((settled, step) => step(settled), table);
-
-/** A row with a buying and a selling price is two trades, so its table is read once for each. */
-export function bySide(table: TradeTable): (TradeTable & { side?: 'buy' | 'sell' })[] {
-  const sides = uniq(columnsFor(table, 'unitPrice').flatMap(({ folded }) => sideIn(folded) ?? []));
-  if (sides.length < 2 || hasColumn(table, 'side') || !table.positioned) return [table];
-  return sides.map((side) => {
-    const ownRoles: TradeColumn['role'][] = table.columns.flatMap(({ folded, role }) =>
-      sideIn(folded) === side ? [role === 'otherDate' ? 'date' : role] : []
-    );
-    // A column that names no side serves both, but its fee or amount is counted once.
-    const isOthers = ({ folded, role }: TradeColumn) =>
-      sideIn(folded)
-        ? sideIn(folded) !== side
-        : ownRoles.includes(role) || (side === 'sell' && /fee$|amount|total/.test(role ?? ''));
-    const own = recast(table, table.columns.filter(isOthers), 'otherSide');
-    return { ...withStandIn('date', 'otherDate')(own), side };
-  });
-}
+export const withSettledColumns = (table: TradeTable, above?: Line) =>
+  STEPS.reduce((settled, step) => step(settled), withSidedHeadings(table, above));

@@ -3,7 +3,7 @@ import { tradeAddsUp, tradeEventSchema, type TradeEvent } from '@kesedar/core/do
 import { toDecimal } from '@kesedar/core/money';
 import { sumBy } from 'es-toolkit';
 import { isFromPicture } from '../doubt';
-import type { Row } from '../layout/rows';
+import { piecesFor, type Row } from '../layout/rows';
 import { numberOf, readsTwoWays, type PrintedTrade } from './numbers';
 import { printedIn } from './printed';
 import { unbilledRates } from './rates';
@@ -15,7 +15,9 @@ export interface FoundEvent {
   doubtful: boolean;
 }
 
-function dividendOf(printed: PrintedTrade, { decimalMark }: ListContext) {
+const MOST_PER_SHARE = 100;
+
+function dividendOf(printed: PrintedTrade, isGross: boolean, { decimalMark }: ListContext) {
   const [quantity, unitPrice, amount, total] = [
     printed.quantity,
     printed.unitPrice,
@@ -28,13 +30,19 @@ function dividendOf(printed: PrintedTrade, { decimalMark }: ListContext) {
 
   if (total)
     return { net: total, doubtful: Math.abs((amount || total + tax) - tax - total) > 0.015 };
-  if (!amount) return { net: (quantity ?? 0) * (unitPrice ?? 0) - tax, doubtful: false };
+  // With no quantity, a price can only be the whole sum.
+  if (!amount)
+    return {
+      net: (quantity || 1) * (unitPrice ?? 0) - tax,
+      doubtful: !quantity && (unitPrice ?? 0) < MOST_PER_SHARE,
+    };
   if (gives(amount + tax)) return { net: amount, doubtful: false };
-  // Beside a tax, only quantity × price tells whether an amount is before or after it.
-  return { net: amount - tax, doubtful: !(gives(amount) ?? tax === 0) };
+  // Beside a tax, only its heading or quantity × price tells whether an amount is before or after it.
+  return { net: amount - tax, doubtful: !(gives(amount) ?? (isGross || tax === 0)) };
 }
 
 const PERCENT = /% ?(\d[\d,]*)|(\d[\d,]*) ?%/;
+const RATIO = /(?<![\d:])(?=1\D|\d\d?\D{1,5}1(?!\d))([1-9]\d?)(?::|[ -]for[ -])([1-9]\d?)(?![\d:])/;
 
 export function readEvent(
   row: Row<TradeKey>,
@@ -50,14 +58,25 @@ export function readEvent(
     return event && { event, doubtful: doubtful || isOpen || isFromPicture(row) };
   }
   if (kind === 'dividend') {
-    const { net, doubtful } = dividendOf(plainest, context);
+    const isGross = piecesFor(row.lines, 'amount').some(({ heading }) =>
+      /brut|gross/.test(heading)
+    );
+    const { net, doubtful } = dividendOf(plainest, isGross, context);
     const isTakenBack = (plainest.total ?? plainest.amount)?.sign === 'minus';
-    const mayBeGross = !plainest.total && unbilledRates(row, context.table).length > 0;
+    const mayBeGross = !plainest.total && unbilledRates(row).length > 0;
     return found(
       { kind, amount: Number(toDecimal(net, 2)) },
       doubtful || isTakenBack || mayBeGross
     );
   }
+  const [factor, divisor] =
+    (kind === 'split' && RATIO.exec(row.folded)?.slice(1).map(Number)) || [];
+  // "1:10" is a split in Türkiye, and a reverse split in America.
+  if (factor && divisor)
+    return found(
+      { kind, factor: Math.max(factor, divisor), divisor: Math.min(factor, divisor) },
+      factor < divisor || /\bters\b|reverse/.test(row.folded)
+    );
   const quantity = numberOf(plainest.quantity, context.decimalMark);
   // A split's quantity may be the units added, the units afterwards or the ratio.
   if (quantity)

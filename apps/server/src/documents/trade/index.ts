@@ -1,6 +1,8 @@
 import type { Asset, LeftOut, ReadingWarning, TradeReading } from '@kesedar/core/document';
-import { uniqBy } from 'es-toolkit';
+import { compact, uniqBy } from 'es-toolkit';
+import { findFigures } from '../layout/figures';
 import { hasColumn, type Table } from '../layout/headers';
+import { isTransaction } from '../layout/labels';
 import { isFromSheet, pagesOf, type Line } from '../layout/lines';
 import { inColumn } from '../layout/rows';
 import type { Source } from '../source';
@@ -11,10 +13,11 @@ import { readInvoice } from './invoice';
 import { readTradeList } from './list';
 import { isMetal } from './metals';
 import { nameFinder } from './names';
-import { readReceipt } from './receipt';
+import { findProduct } from './numbers';
+import { readReceipt, receiptsOn } from './receipt';
 import type { FoundTrade } from './row';
-import { rowsWithQuantity, tradeTables } from './tables';
-import { tradeTerms, type TradeKey } from './words';
+import { questionsOf, rowsWithQuantity, tradeTables } from './tables';
+import { sideIn, tradeTerms, type TradeKey } from './words';
 
 function toReading(
   trades: FoundTrade[],
@@ -59,7 +62,7 @@ function addCodes(assets: Asset[], tables: Table<TradeKey>[]) {
 }
 
 export function readTrades(source: Source): TradeReading | undefined {
-  const tables = tradeTables(source.lines);
+  const tables = tradeTables(source);
   const { trades, events, leftOut } = readTradeList(tables, source);
   const hasTradeTable = tables.some(
     (table) =>
@@ -67,20 +70,26 @@ export function readTrades(source: Source): TradeReading | undefined {
   );
   if (trades.length + events.length === 0 && !hasTradeTable) return undefined;
   addCodes([...trades.map(({ row }) => row), ...events.map(({ event }) => event)], tables);
-  return toReading(trades, source, events, leftOut);
+  return { ...toReading(trades, source, events, leftOut), questions: questionsOf(tables) };
 }
 
-const isRowOfSheet = (line: Line) =>
-  isFromSheet(line) &&
+const isRowOfList = (line: Line) =>
+  (isFromSheet(line) ||
+    isTransaction(line) ||
+    (line.cells.length > 3 && findProduct(findFigures(line.folded)))) &&
   line.cells.filter(({ text }) => /^\W*\d/.test(text)).length > 1 &&
-  !line.cells.some(({ folded }) => tradeTerms(folded)[0]?.end === folded.length);
+  !line.cells.some(({ folded }) => !sideIn(folded) && tradeTerms(folded)[0]?.end === folded.length);
 
 /** A file may hold a receipt on each page, or one receipt over two. */
 export function readReceipts(source: Source): TradeReading | undefined {
   const invoice = readInvoice(source);
   if (invoice) return toReading(invoice.trades, source, [], invoice.leftOut);
-  if (source.lines.filter(isRowOfSheet).length > 1) return undefined;
-  const each = pagesOf(source.lines).flatMap((lines) => readReceipt({ ...source, lines }) ?? []);
+  if (source.lines.filter(isRowOfList).length > 1) return undefined;
+  const pages = pagesOf(source.lines).map((page) =>
+    receiptsOn(page).map((lines) => readReceipt({ ...source, lines }))
+  );
+  if (pages.some((page) => page.length > 1 && page.includes(undefined))) return undefined;
+  const each = compact(pages.flat());
   const receipts = each.length > 1 ? each : [readReceipt(source) ?? each].flat();
   return receipts.length > 0 ? toReading(receipts, source) : undefined;
 }

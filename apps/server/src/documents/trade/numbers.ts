@@ -1,6 +1,7 @@
 // Settles what the printed numbers of one trade mean.
 import { tradeAddsUp, type DecimalMark, type TradeRow } from '@kesedar/core/document';
 import { Big, toDecimal, type Decimal } from '@kesedar/core/money';
+import { isNotNil } from 'es-toolkit';
 import { meaningWith, type Figure } from '../layout/figures';
 import type { Style } from '../layout/style';
 
@@ -46,7 +47,7 @@ function* readingsOf(printed: PrintedTrade, isBuy: boolean, count: Meanings, mon
     for (const quantity of orUnknown(positive(count, printed.quantity)))
       for (const unitPrice of orUnknown(positive(count, printed.unitPrice)))
         for (const triple of complete({ quantity, unitPrice, amount }))
-          yield { ...triple, fee, net, isChecked: Boolean(amount && quantity && unitPrice) };
+          yield { fee, net, isChecked: Boolean(amount && quantity && unitPrice), ...triple };
 }
 
 /**
@@ -58,7 +59,7 @@ function* inEveryStyle(printed: PrintedTrade, isBuy: boolean, usual: DecimalMark
   const figures = [...Object.values(others), ...fees].filter((figure) => figure !== undefined);
   const isCheckable = printed.quantity && printed.unitPrice && (printed.amount ?? printed.total);
   for (const mark of isCheckable ? ([usual, usual === ',' ? '.' : ','] as const) : [usual]) {
-    const read: Meanings = (figure) => [meaningWith(figure, mark) ?? []].flat();
+    const read: Meanings = (figure) => [meaningWith(figure, mark)].filter(isNotNil);
     if (figures.every((figure) => meaningWith(figure, mark)))
       yield* readingsOf(printed, isBuy, read, read);
   }
@@ -108,7 +109,7 @@ export const readsTwoWays = (figure: Figure | undefined, { looseMarks }: Style) 
   looseMarks.some((mark) => figure.digits.includes(mark));
 
 /** More than any commission and its taxes. */
-const MOST_FEE_SHARE = 0.05;
+export const MOST_FEE_SHARE = 0.05;
 
 /** Whether the figures stand just as well for another trade than the one that was read. */
 export function hasRivalReading(printed: PrintedTrade, read: TradeRow, style: Style) {
@@ -137,7 +138,7 @@ export const numberOf = (figure: Figure | undefined, usual: DecimalMark) =>
   figure && Number(meaningWith(figure, usual) ?? figure.meanings[0]);
 
 /** With no columns to go by: the last quantity, price and amount, in that order, that multiply out. */
-export function findProduct(figures: Figure[]): PrintedTrade | undefined {
+export function findProduct(figures: readonly Figure[]): PrintedTrade | undefined {
   const last = figures.slice(-8).toReversed();
   const triples = last.flatMap((amount, index) =>
     last

@@ -1,8 +1,9 @@
 // Where the numbers of a trade stand on its row.
+import { isNotNil } from 'es-toolkit';
 import { withoutDates } from '../layout/dates';
 import { findFigures, GRAMS, leadingFigure, type Figure } from '../layout/figures';
 import { hasColumn, type Table } from '../layout/headers';
-import type { Cell } from '../layout/lines';
+import { isFromSheet, type Cell } from '../layout/lines';
 import { inColumn, type Row } from '../layout/rows';
 import { findProduct, type PrintedTrade } from './numbers';
 import { isRate } from './rates';
@@ -21,18 +22,22 @@ const NUMERIC = new Set<Keyed[0]>([
   'totalCost',
   'marketPrice',
   'marketValue',
+  'gain',
+  'balance',
   'otherNumber',
 ]);
 
 function toPrinted(figures: Keyed[]): PrintedTrade {
-  const all = (wanted: TradeKey) =>
-    figures.flatMap(([key, figure]) => (key === wanted && figure) || []);
+  // Of a column for purchases and one for sales, the idle one may hold a zero.
+  const one = (wanted: TradeKey) =>
+    (figures.find(([key, figure]) => key === wanted && /[1-9]/.test(figure?.digits ?? '')) ??
+      figures.find(([key, figure]) => key === wanted && figure))?.[1];
   return {
-    quantity: all('quantity')[0],
-    unitPrice: all('unitPrice')[0],
-    amount: all('amount')[0],
-    total: all('total')[0],
-    fees: all('fee'),
+    quantity: one('quantity'),
+    unitPrice: one('unitPrice'),
+    amount: one('amount'),
+    total: one('total'),
+    fees: figures.map(([key, figure]) => (key === 'fee' ? figure : undefined)).filter(isNotNil),
   };
 }
 
@@ -65,8 +70,10 @@ export function inWords({ folded }: Cell): Keyed[] {
       (folded[start - 1] === ' ' &&
         /^ (?:(?:adet|pay|lot)(?:x|\b)(?! ?adedi|:)|[x@] ?\d)/.test(folded.slice(end)))
   );
-  const times = figures.find(({ start }) =>
-    /(?:(?:adet|pay|lot|\d) ?x|@) ?$/.test(folded.slice(0, start))
+  const times = figures.find(
+    ({ start, end }) =>
+      /(?:(?:adet|pay|lot|gr|\d) ?x|@) ?$/.test(folded.slice(0, start)) ||
+      /^(?: (?:fiyat|kur)|[' ]?[dt][ae]n\b)(?! ?:)/.test(folded.slice(end))
   );
   return counted ? [['quantity', counted], ...labelled, ['unitPrice', times]] : labelled;
 }
@@ -75,6 +82,12 @@ export function inWords({ folded }: Cell): Keyed[] {
 export const figuresByRole = (row: Row<TradeKey>, table: Table<TradeKey>) =>
   table.positioned ? byPosition(row) : byOrder(withoutDates(row.folded), table);
 
+/** A product holds either way round, so the column of quantities says which factor is the count. */
+const countedAs = ({ quantity }: PrintedTrade, way?: PrintedTrade) =>
+  quantity && way?.unitPrice?.digits === quantity.digits
+    ? { ...way, quantity, unitPrice: way.quantity }
+    : way;
+
 /** The ways a row can be taken, the plainest first. A metal account's amounts are grams. */
 export function printedIn(row: Row<TradeKey>, table: Table<TradeKey>, countsGrams: boolean) {
   const afterDate = () => withoutDates(row.folded);
@@ -82,7 +95,13 @@ export function printedIn(row: Row<TradeKey>, table: Table<TradeKey>, countsGram
   const inColumns = figuresByRole(row, table);
   const product = () => findProduct(findFigures(afterDate()));
   if (hasColumn(table, 'quantity')) {
-    return { plainest: toPrinted(inColumns), others: () => [toPrinted(inOrder()), product()] };
+    const isGrid = table.positioned && isFromSheet(row.lines[0]);
+    const plainest = toPrinted(inColumns);
+    return {
+      plainest,
+      others: () =>
+        isGrid ? [] : [toPrinted(inOrder()), product()].map((way) => countedAs(plainest, way)),
+    };
   }
   const printed = toPrinted([
     ...inWords(table.positioned ? inColumn(row.lines, 'description') : row),

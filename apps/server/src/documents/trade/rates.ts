@@ -4,9 +4,9 @@ import { Big } from '@kesedar/core/money';
 import { partition } from 'es-toolkit';
 import { leadingFigure } from '../layout/figures';
 import { hasColumn, type Table } from '../layout/headers';
-import { overlapOf, type Cell } from '../layout/lines';
+import type { Cell } from '../layout/lines';
 import { pattern } from '../layout/phrases';
-import type { Row } from '../layout/rows';
+import { piecesFor, type Row } from '../layout/rows';
 import type { TradeKey } from './words';
 
 const RATE_UNIT = /%|‰|yuzde|binde|bps/;
@@ -34,29 +34,22 @@ export const headsRates = ({ folded }: Pick<Cell, 'folded'>) =>
 export const namesCommissionRate = (folded: string) => COMMISSION_RATE.test(folded);
 
 /** The row's rates that have no amount of their kind beside them. */
-export function unbilledRates({ lines }: Row<TradeKey>, { columns }: Table<TradeKey>) {
+export function unbilledRates({ lines }: Row<TradeKey>) {
   const [rates, amounts] = partition(
-    lines.flatMap(({ placed }) =>
-      placed.filter(({ role }) => role === 'fee' || role === 'feeRate')
-    ),
+    piecesFor(lines, 'fee', 'feeRate'),
     ({ role, folded }) => role === 'feeRate' || isRate(folded)
   );
-  const headingOf = (cell: Cell) =>
-    columns.find((column) => overlapOf(column, cell) > 0)?.folded ?? '';
-  const isTax = (cell: Cell) => TAX.test(headingOf(cell));
-  const isBilled = (rate: Cell) =>
-    amounts.some((amount) => /\d/.test(amount.text) && isTax(amount) === isTax(rate));
-  return rates
-    .filter((rate) => /[1-9]/.test(rate.text) && !isBilled(rate))
-    .map((rate) => ({ text: rate.folded, heading: headingOf(rate) }));
+  const isBilled = (isTax: boolean) =>
+    amounts.some(({ text, heading }) => /\d/.test(text) && TAX.test(heading) === isTax);
+  return rates.filter(({ text, heading }) => /[1-9]/.test(text) && !isBilled(TAX.test(heading)));
 }
 
 const wholeIn = (folded: string) => WHOLES.find(([unit]) => unit.test(folded))?.[1];
 
-function shareOf({ text, heading }: { text: string; heading: string }) {
-  const rate = Number(/\d*[.,]?\d+/.exec(text)?.[0].replace(',', '.'));
+function shareOf({ folded, heading }: { folded: string; heading: string }) {
+  const rate = Number(/\d*[.,]?\d+/.exec(folded)?.[0].replace(',', '.'));
   const mayBeFraction = rate < FRACTIONS_BELOW;
-  const whole = wholeIn(text) ?? (mayBeFraction ? undefined : wholeIn(heading));
+  const whole = wholeIn(folded) ?? (mayBeFraction ? undefined : wholeIn(heading));
   const likeliest = mayBeFraction ? 1 : rate < 1 ? 100 : 1000;
   return { share: new Big(rate).div(whole ?? likeliest), isGuessed: !whole };
 }
@@ -67,12 +60,13 @@ export function feesByRate(
   { side, quantity, unitPrice }: Pick<TradeRow, 'side' | 'quantity' | 'unitPrice'>,
   { table, decimalMark }: { table: Table<TradeKey>; decimalMark: DecimalMark }
 ) {
-  if (!table.positioned)
-    return { fees: [], doubtful: hasColumn(table, 'feeRate') && !hasColumn(table, 'fee') };
+  if (!table.positioned || unbilledRates(row).length === 0)
+    return {
+      fees: [],
+      doubtful: !table.positioned && hasColumn(table, 'feeRate') && !hasColumn(table, 'fee'),
+    };
   const [taxes, commissions] = partition(
-    unbilledRates(row, table).filter(
-      ({ heading }) => side === 'sell' || !heading.includes('stopaj')
-    ),
+    unbilledRates(row).filter(({ heading }) => side === 'sell' || !heading.includes('stopaj')),
     ({ heading }) => TAX.test(heading)
   );
   const shares = commissions.map(shareOf);

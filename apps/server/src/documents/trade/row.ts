@@ -1,16 +1,19 @@
 // Reads one row of a table as a trade.
 import { tradeRowSchema, type Asset, type TradeRow } from '@kesedar/core/document';
+import { uniqBy } from 'es-toolkit';
 import { isFromPicture, isUnclear } from '../doubt';
 import { leadingDate, toDay } from '../layout/dates';
-import { GRAMS, leadingFigure, unitIn } from '../layout/figures';
+import { GRAMS, leadingFigure, LIRA, unitIn } from '../layout/figures';
 import { hasColumn, type Table } from '../layout/headers';
-import { overlapOf } from '../layout/lines';
-import { inColumn, type Row } from '../layout/rows';
+import { inColumn, piecesFor, type Row } from '../layout/rows';
 import type { Source } from '../source';
 import { assetOf, bankOf, currencyOf } from './assets';
+import { namesAssets } from './columns';
 import { hasRivalReading, settleNumbers, type PrintedTrade } from './numbers';
 import { printedIn } from './printed';
 import { feesByRate, isRate } from './rates';
+import { sideByHeading, type unwordedSides } from './sides';
+import type { Titled } from './titles';
 import { weighed } from './weights';
 import { sideIn, type TradeKey } from './words';
 
@@ -22,60 +25,34 @@ export interface FoundTrade {
 
 /** What the rest of the document says about each of its rows. */
 export interface ListContext extends Source {
-  table: Table<TradeKey>;
+  table: Table<TradeKey> & { side?: TradeRow['side'] };
   /** The metal that the title names. */
   metal?: Asset;
+  titles?: ReadonlyMap<number, Titled>;
   countsGrams: boolean;
-  /** With no column for the side, it marks sales by a negative quantity. */
-  isSigned: boolean;
+  /** Its column of amounts is filled for cash and dividends only. */
+  omitsAmounts?: boolean;
+  unworded?: ReturnType<typeof unwordedSides>;
 }
 
-type Side = TradeRow['side'];
+export const filled = ({ lines }: Row<TradeKey>, ...roles: TradeKey[]) =>
+  piecesFor(lines, ...roles).filter(({ text }) => /[1-9]/.test(text));
 
-const SIDE_BY_INITIAL = new Map<string, Side>([
-  ['a', 'buy'],
-  ['b', 'buy'],
-  ['s', 'sell'],
-]);
-
-/** A fund's name, a broker's or the user's own note may hold any word. */
-const FREE_TEXT = new Set<TradeKey | undefined>(['symbol', 'name', 'bank', 'note']);
-
-/** The words in which a row says what happened. */
-export const wordingOf = ({ lines, folded }: Row<TradeKey>, { positioned }: Table<TradeKey>) =>
-  positioned
-    ? lines
-        .flatMap(({ placed }) => placed)
-        .filter((piece) => !FREE_TEXT.has(piece.role) && /[a-z]/.test(piece.folded))
-        .sort((one, other) => one.columnLeft - other.columnLeft)
-        .map((piece) => piece.folded)
-        .join(' ')
-    : folded;
-
-export function wordedSide(row: Row<TradeKey>, wording: string) {
-  const own = inColumn(row.lines, 'side').folded;
-  return SIDE_BY_INITIAL.get(own) ?? sideIn(own) ?? sideIn(wording);
-}
-
-const filled = ({ lines }: Row<TradeKey>, ...roles: TradeKey[]) =>
-  lines.flatMap(({ placed }) =>
-    placed.filter(({ role, text }) => role && roles.includes(role) && /[1-9]/.test(text))
-  );
-
-/** Some lists have a column for purchases and another for sales, or hold only purchases. */
-const sideByHeading = (row: Row<TradeKey>, { columns }: Table<TradeKey>) =>
-  [...filled(row, 'quantity'), ...filled(row, 'unitPrice'), ...filled(row, 'date')]
-    .map((piece) => sideIn(columns.find((column) => overlapOf(column, piece) > 0)?.folded ?? ''))
-    .find(Boolean);
+const titleOf = ({ lines }: Row<TradeKey>, { titles }: ListContext) =>
+  titles?.get(lines[0]?.number ?? 0) ?? {};
 
 /** What trades, dividends and bonus issues have in common. */
-export const subjectOf = (row: Row<TradeKey>, { table, metal, dateOrder }: ListContext) => ({
-  line: row.lines[0]?.number,
-  date: toDay(row.date, dateOrder),
-  ...assetOf(row, table, metal),
-  bank: bankOf(row),
-  currency: currencyOf(row, table),
-});
+export function subjectOf(row: Row<TradeKey>, context: ListContext) {
+  const { table, metal, dateOrder } = context;
+  const titled = titleOf(row, context);
+  return {
+    line: row.lines[0]?.number,
+    date: toDay(row.date, dateOrder),
+    bank: bankOf(row) ?? titled.bank,
+    currency: currencyOf(row, table) ?? titled.currency ?? LIRA,
+    ...assetOf(row, table, titled.asset ?? metal),
+  };
+}
 
 /** A trade that the issuer tells in its own set words. */
 export function readWorded(
@@ -107,23 +84,21 @@ export function readWorded(
 /** A cell that should hold a number and holds something else, or two prices on one row. */
 const isMuddled = (row: Row<TradeKey>) =>
   filled(row, 'unitPrice').length > 1 ||
-  filled(row, 'quantity').length > 1 ||
-  row.lines.some(({ placed }) =>
-    placed.some(
-      ({ role, folded }) =>
-        role === 'fee' && /\d|#/.test(folded) && !leadingFigure(folded) && !isRate(folded)
-    )
+  uniqBy(filled(row, 'quantity'), ({ text, heading }) => `${sideIn(heading)} ${text}`).length > 1 ||
+  piecesFor(row.lines, 'fee').some(
+    ({ folded }) => /\d|#/.test(folded) && !leadingFigure(folded) && !isRate(folded)
+  );
+
+/** "1,5 bin", "2K", "100+50" and "40-41" are more than the figure that they open with. */
+export const hasUnfinishedFigure = (row: Row<TradeKey>) =>
+  piecesFor(row.lines, 'quantity', 'unitPrice', 'unitCost', 'amount', 'total', 'totalCost').some(
+    ({ folded }) => /\d ?(?:(?:bin|k|milyon|mn?)\b|[-+*/x] ?\d)/.test(folded)
   );
 
 /** A broker at home may charge lira for a trade in dollars. */
-const hasFeeInOtherCurrency = (
-  row: Row<TradeKey>,
-  { columns }: Table<TradeKey>,
-  currency: string
-) =>
-  filled(row, 'fee').some((fee) => {
-    const heading = columns.find((column) => overlapOf(column, fee) > 0);
-    const unit = unitIn(`${fee.folded} ${heading?.folded ?? ''}`);
+const hasFeeInOtherCurrency = (row: Row<TradeKey>, currency: string) =>
+  filled(row, 'fee').some(({ folded, heading }) => {
+    const unit = unitIn(`${folded} ${heading}`);
     return unit && unit !== GRAMS && unit !== currency;
   });
 
@@ -132,10 +107,14 @@ export function readTrade(
   told: Pick<Partial<TradeRow>, 'side' | 'through' | keyof Asset>,
   context: ListContext
 ): FoundTrade | undefined {
-  const { table, countsGrams, decimalMark, isSigned } = context;
+  const { table, countsGrams, decimalMark, unworded } = context;
   const has = (role: TradeKey) => hasColumn(table, role);
-  const worded = told.side ?? (has('side') || isSigned ? undefined : sideByHeading(row, table));
-  const mayBeUnworded = has('quantity') && (has('symbol') || has('name')) && !has('side');
+  const titled = titleOf(row, context);
+  const headed =
+    has('side') || unworded === 'signed' ? undefined : (sideByHeading(row) ?? titled.side);
+  const worded = table.side ?? told.side ?? headed;
+  const mayBeUnworded =
+    has('quantity') && !has('side') && (namesAssets(table) || (titled.asset ?? context.metal));
   if (!worded && !mayBeUnworded) return undefined;
   const { plainest, others } = printedIn(row, table, countsGrams);
   const isNegative = plainest.quantity?.sign === 'minus';
@@ -153,12 +132,9 @@ export function readTrade(
     : (others()
         .map(settle)
         .find((way) => way?.addsUp) ?? plain);
-  const { data } = tradeRowSchema.safeParse({
-    ...subjectOf(row, context),
-    ...told,
-    side,
-    ...best?.numbers,
-  });
+  const { data } = tradeRowSchema.safeParse(
+    Object.assign(subjectOf(row, context), told, { side }, best?.numbers)
+  );
   if (!data || !best) return undefined;
 
   const mayBeMisread =
@@ -168,18 +144,22 @@ export function readTrade(
       (data.symbol.length < 5 && /[I1O0]/.test(data.symbol)) ||
       [inColumn(row.lines, 'date'), inColumn(row.lines, 'symbol')].some(isUnclear));
   const lacksAmount =
-    !countsGrams && (has('amount') || has('total')) && !(plainest.amount ?? plainest.total);
+    !countsGrams &&
+    !context.omitsAmounts &&
+    (has('amount') || has('total')) &&
+    !(plainest.amount ?? plainest.total);
   const lacksFigure =
     !best.isChecked &&
     (!plainest.quantity ||
+      hasUnfinishedFigure(row) ||
       lacksAmount ||
       ((has('unitPrice') || plain !== bare) && !plainest.unitPrice));
   const isByProductAlone = best !== plain && (!has('quantity') || has('fee') || plain !== bare);
   const isBanksOwnCode = /^\d+$/.test(data.symbol);
-  const { held, priceOf, doubtful: mayBeMiscounted } = weighed(data, row, table);
+  const { held, priceOf, doubtful: mayBeMiscounted } = weighed(data, row);
   return {
     row: { ...held, unitPrice: priceOf(data.unitPrice) },
-    sideUnsure: worded ? isNegative && side === 'buy' : !isSigned,
+    sideUnsure: worded ? (isNegative && side === 'buy') || side !== (headed ?? side) : !unworded,
     doubtful:
       mayBeMisread ||
       mayBeMiscounted ||
@@ -189,7 +169,7 @@ export function readTrade(
       best.feeIsOff ||
       rated?.doubtful ||
       (best === plain && hasRivalReading(plainest, data, context)) ||
-      hasFeeInOtherCurrency(row, table, data.currency) ||
+      hasFeeInOtherCurrency(row, data.currency) ||
       isMuddled(row),
   };
 }

@@ -1,0 +1,78 @@
+// Single rows of constructed statements.
+import { expect, test } from 'vitest';
+import { HEAD, HEADER, readText } from './support';
+
+const statement = (debt, ...lines) =>
+  readText(...HEAD, `Dönem Borcu Toplamı ${debt}`, `Asgari Ödeme Tutarı ${debt}`, ...lines);
+
+test.each([
+  ['EKSTRE SMS BİLDİRİM ÜCRETİ', 'fee'],
+  ['EFT ÜCRETİ', 'fee'],
+  ['Otomatik Fatura Ödeme Ücreti', 'fee'],
+  ['YURT DIŞI KULLANIM ÜCRETİ', 'fee'],
+  ['İHTARNAME MASRAFI', 'fee'],
+  ['Aylık Kullanım Ücreti', 'fee'],
+  ['AYLIK OTOPARK ÜCRETİ', 'purchase'],
+  ['ÇINAR OTOPARK ÜCRETİ', 'purchase'],
+  ['ADA KARGO GÖNDERİM ÜCRETİ', 'purchase'],
+  ['EK DERS ÜCRETİ', 'purchase'],
+])('%s is a %s', (description, kind) => {
+  const { rows, warnings } = statement('45,00', HEADER, `20.11.2026 ${description} 45,00`);
+  expect([rows[0].kind, warnings]).toEqual([kind, []]);
+});
+
+test('with no headings, the price before a part is not taken for the part', () => {
+  const reading = statement('500,00', '20.10.2026 MOBİLYA İşlemin 2/6 Taksidi 3.000,00 500,00');
+  expect(reading).toMatchObject({ rows: [{ amount: 500, part: 2, parts: 6 }], warnings: [] });
+});
+
+test.each([
+  ['1.670,00', '(10.000,00 TL) 1/6 taksidi 1.670,00', 10_000],
+  ['1.666,00', '1.666,00x6=10.000,00 1.Taksit 1.666,00', 10_000],
+  ['166,70', '166,70 1/6 taksidi (1.000,00)', 1000],
+  ['1.670,00', '8.330,00/6-1 1.670,00', 10_000],
+  ['1.670,00', '1. Taksit 1.670,00 5x1.666,00', 10_000],
+  ['500,00', '(3.000,00 TL) 1/6 taksidi 500,00', undefined],
+  // A surcharge is on every part.
+  ['520,00', '(3.000,00 TL) 1/6 taksidi 520,00', undefined],
+])('a first part of %s printed as %s is of a purchase of %s', (debt, printed, price) => {
+  const { rows, warnings } = statement(debt, HEADER, `20.11.2026 MOBİLYA ${printed}`);
+  expect([rows[0].purchaseAmount, rows[0].parts, warnings]).toEqual([price, 6, []]);
+});
+
+test('the interest on a counted part needs no count of its own', () => {
+  const interest = '28.09.2026 Nakit Avans 3.Tk Faiz 100,00';
+  const principal = '28.09.2026 Nakit Avans 3.Tk Anapara 1.500,00/6-3 500,00';
+  expect(statement('600,00', HEADER, principal, interest).warnings).toEqual([]);
+  expect(statement('100,00', HEADER, interest).warnings).toEqual([
+    { code: 'parts_unknown', row: 0 },
+  ]);
+});
+
+test.each([
+  ['FAST İLE GELEN', 'payment'],
+  ['ŞUBE NAKİT YATAN', 'payment'],
+  ['PAYTR ÖDEME/KÖŞE KİTABEVİ', 'refund'],
+  ['ÖRNEK ÖDEME VE ELEKTRONİK PARA', 'refund'],
+])('a credit of %s is a %s', (description, kind) => {
+  const rows = ['19.11.2026 ÇINAR MARKET 100,00', `20.11.2026 ${description} 45,00+`];
+  expect(statement('55,00', HEADER, ...rows).rows[1].kind).toBe(kind);
+});
+
+test.each([
+  ['1.000,00 / 1-3', 1, 3],
+  ['1.000,00 / 3-1', 1, 3],
+  ['2.000,00 / 2-6', 2, 6],
+])('"%s" is part %i of %i', (mark, part, parts) => {
+  const reading = statement('500,00', HEADER, `20.10.2026 MOBİLYA 500,00 ${mark}`);
+  expect(reading).toMatchObject({ rows: [{ amount: 500, part, parts }], warnings: [] });
+});
+
+test('a later part of a count of one is no single payment', () => {
+  const { warnings } = statement(
+    '500,00',
+    HEADER,
+    '20.10.2026 MOBİLYA 500,00x1=500,00 3.Taksit 500,00'
+  );
+  expect(warnings).toEqual([{ code: 'parts_unknown', row: 0 }]);
+});
