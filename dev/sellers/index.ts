@@ -11,7 +11,7 @@ export { offersReady, storeOfferHistory } from './warm-up';
 
 const HOSTS = Object.keys({ ...PRODUCT_PAGES, ...LISTING_PAGES });
 
-// The shops behave as other people's servers found them. docs/sellers.md has the evidence.
+// The shops behave as other people's servers found them. docs/operator/sellers.md has the evidence.
 const REFUSALS: Record<string, number> = {
   'altinanne.com': 403,
   'www.gramal.com.tr': 403,

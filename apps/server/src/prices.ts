@@ -25,7 +25,7 @@ export async function servePrices(app: Api, context: ServerContext) {
   );
 
   return {
-    tick: () => market.keepUp().then(poller.runDue),
+    tick: () => market.keepUp().finally(poller.runDue),
     abort: sources.stop,
     resign: poller.resign,
     listings: market.listings,

@@ -1,9 +1,10 @@
-import { createHmac, createSecretKey, randomBytes, type KeyObject } from 'node:crypto';
+import { createHmac, randomBytes, subtle, type webcrypto } from 'node:crypto';
 import type { ServerContext } from '../context';
 import { secrets } from './tables';
 
 export interface AccountContext extends ServerContext {
-  secret: KeyObject;
+  /** In the one form that `jose` does not import again for each token. */
+  secret: webcrypto.CryptoKey;
   /** A keyed hash. The purpose keeps a hash made for one use from serving another. */
   hash(purpose: string, ...parts: string[]): string;
 }
@@ -18,8 +19,10 @@ export async function withSecret(context: ServerContext): Promise<AccountContext
     .values({ name, value: randomToken() })
     .onConflictDoUpdate({ target: secrets.name, set: { name } })
     .returning();
-  const secret = createSecretKey(row!.value, 'base64url');
+  const bytes = Buffer.from(row!.value, 'base64url');
+  const algorithm = { name: 'HMAC', hash: 'SHA-256' };
+  const secret = await subtle.importKey('raw', bytes, algorithm, false, ['sign', 'verify']);
   const hash = (...parts: string[]) =>
-    createHmac('sha256', secret).update(JSON.stringify(parts)).digest('base64url');
+    createHmac('sha256', bytes).update(JSON.stringify(parts)).digest('base64url');
   return { ...context, secret, hash };
 }

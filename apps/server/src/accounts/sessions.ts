@@ -1,8 +1,9 @@
 import { DAY_MS, MINUTE_MS } from '@kesedar/core/calendar';
 import type { Tokens } from '@kesedar/core/sync';
-import { and, eq, gt, lte } from 'drizzle-orm';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { jwtVerify, SignJWT } from 'jose';
+import type { Db } from '../db/database';
 import { HttpError } from '../http/errors';
 import { randomToken, type AccountContext } from './secret';
 import { sessions, users } from './tables';
@@ -89,8 +90,7 @@ export async function rotateSession(context: AccountContext, refreshToken: strin
   throw unauthorised();
 }
 
-/** The claims of a sound bearer token, whether or not its session is still open. */
-export function readAccessToken({ secret, now }: AccountContext, { headers }: FastifyRequest) {
+function verifyAccessToken({ secret, now }: AccountContext, { headers }: FastifyRequest) {
   const token = headers.authorization?.match(/^Bearer (.+)$/i)?.[1] ?? '';
   const options = { algorithms: ['HS256'], currentDate: new Date(now()) };
   return jwtVerify<{ sid: string }>(token, secret, options).then(
@@ -99,11 +99,51 @@ export function readAccessToken({ secret, now }: AccountContext, { headers }: Fa
   );
 }
 
-/** The session is looked up on every request, so ending it ends its access tokens at once. */
-export async function authenticate(context: AccountContext, request: FastifyRequest) {
+// The rate limit and the route both ask.
+const verified = new WeakMap<FastifyRequest, ReturnType<typeof verifyAccessToken>>();
+
+/** The claims of a sound bearer token, whether or not its session is still open. */
+export function readAccessToken(context: AccountContext, request: FastifyRequest) {
+  const claims = verified.get(request) ?? verifyAccessToken(context, request);
+  verified.set(request, claims);
+  return claims;
+}
+
+export interface Bearer {
+  userId: string;
+  key: string;
+}
+
+/** Whom the token names. Nothing is read or written for them before `assertSignedIn` or `lockAccount`. */
+export async function bearerOf(context: AccountContext, request: FastifyRequest): Promise<Bearer> {
   const token = await readAccessToken(context, request);
-  if (!token) throw unauthorised();
-  const [session] = await context.db.select().from(sessions).where(hasKey(context, token.sid));
-  if (!session) throw unauthorised();
-  return { userId: session.userId, key: token.sid };
+  if (!token?.sub) throw unauthorised();
+  return { userId: token.sub, key: token.sid };
+}
+
+const accountOf = (context: AccountContext, db: Db, { userId, key }: Bearer) =>
+  db
+    .select({ id: users.id })
+    .from(users)
+    .where(
+      sql`${users.id} = ${userId}
+        and ${users.id} = (select ${sessions.userId} from ${sessions} where ${hasKey(context, key)})`
+    );
+
+/** The session is looked up on every request, so ending it ends its access tokens at once. */
+export async function assertSignedIn(context: AccountContext, bearer: Bearer) {
+  const [account] = await accountOf(context, context.db, bearer);
+  if (!account) throw unauthorised();
+}
+
+/** As `assertSignedIn`, and the account's other writers wait until the transaction ends. */
+export async function lockAccount(context: AccountContext, tx: Db, bearer: Bearer) {
+  const [account] = await accountOf(context, tx, bearer).for('update');
+  if (!account) throw unauthorised();
+}
+
+export async function authenticate(context: AccountContext, request: FastifyRequest) {
+  const bearer = await bearerOf(context, request);
+  await assertSignedIn(context, bearer);
+  return bearer;
 }

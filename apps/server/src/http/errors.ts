@@ -26,6 +26,16 @@ const DATABASE_AWAY =
 const rootOf = (error: Error): Error & { code?: string } =>
   error instanceof DrizzleQueryError && error.cause ? error.cause : error;
 
+function isDatabaseAway(error: Error) {
+  const { code, message } = rootOf(error);
+  return DATABASE_AWAY.test(code ?? message);
+}
+
+/** Catches an outage of the database, for work that can go on from memory. */
+export function unlessDatabaseAway(error: Error): undefined {
+  if (!isDatabaseAway(error)) throw error;
+}
+
 /** Kind and place only: an error's message can quote a user's records or address. */
 export function loggableError(error: Error) {
   const { name, code, stack = '' } = rootOf(error);
@@ -43,8 +53,7 @@ function toHttpError(error: FastifyError | HttpError): HttpError {
       error.message.slice(0, 300)
     );
   }
-  const { code, message } = rootOf(error);
-  return DATABASE_AWAY.test(code ?? message)
+  return isDatabaseAway(error)
     ? new HttpError(503, 'unavailable', 'The database is not answering. Try again shortly.')
     : new HttpError(500, 'internal', 'Something went wrong on the server.');
 }

@@ -11,19 +11,31 @@ const CHEAP_SHARE = 20;
 const ACCOUNT_ROUTES = new Set(['/sync', '/account', '/documents']);
 const COUNTERS_KEPT = 100_000;
 
-const routeOf = (request: FastifyRequest) => request.routeOptions.url ?? '';
+const addressOf = (request: FastifyRequest) => normalizeIP(request.ip);
+
+const keyOf = (route: string, request: FastifyRequest, userId?: string) =>
+  `${route} ${userId ?? addressOf(request)}`;
 
 /** Each route counts on its own: by account where the request proves one, else by address. */
 export async function limitRates(app: Api, context: AccountContext) {
   const { REQUESTS_PER_MINUTE } = context.settings;
+  const cheap = {
+    max: REQUESTS_PER_MINUTE * CHEAP_SHARE,
+    cache: COUNTERS_KEPT,
+    keyGenerator: addressOf,
+  };
+  app.addHook('onRoute', (route) => {
+    if (CHEAP_ROUTES.has(route.url)) route.config = { ...route.config, rateLimit: cheap };
+  });
   await app.register(rateLimit, {
     timeWindow: MINUTE_MS,
     cache: COUNTERS_KEPT,
-    max: (request) => REQUESTS_PER_MINUTE * (CHEAP_ROUTES.has(routeOf(request)) ? CHEAP_SHARE : 1),
-    async keyGenerator(request) {
-      const route = routeOf(request);
-      const token = ACCOUNT_ROUTES.has(route) ? await readAccessToken(context, request) : undefined;
-      return `${route} ${token?.sub ?? normalizeIP(request.ip)}`;
+    max: REQUESTS_PER_MINUTE,
+    keyGenerator(request) {
+      const route = request.routeOptions.url ?? '';
+      return ACCOUNT_ROUTES.has(route)
+        ? readAccessToken(context, request).then((token) => keyOf(route, request, token?.sub))
+        : keyOf(route, request);
     },
   });
 }

@@ -1,10 +1,8 @@
 import { existsSync } from 'node:fs';
 import fastifyStatic from '@fastify/static';
 import type { Api } from '../context';
-import { WEB_BUILD_DIR } from '../paths';
+import { NAMED_BY_CONTENT, WEB_BUILD_DIR } from '../paths';
 import { HttpError } from './errors';
-
-const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}[.@]/;
 
 /** Serves the web build where there is one. A page address that is no route opens the app. */
 export async function serveWebApp(app: Api) {

@@ -2,7 +2,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { FetchState } from '@kesedar/core/api';
 import { MINUTE_MS } from '@kesedar/core/calendar';
-import { groupBy, mapAsync, uniq } from 'es-toolkit';
+import { groupBy, limitAsync, mapAsync, uniq } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import type { ServerContext } from '../context';
 import { createLeases, type SourceRequest, type Sources } from '../outbound';
@@ -17,7 +17,7 @@ const BATCH_PATIENCE_MS = 2000;
 /** A hundred stocks' five years of closes, in about 10 MB. */
 const MOST_ITEMS_IN_MEMORY = 125_000;
 /** Leaves most of the database's connections to other requests. */
-export const FEW_AT_A_TIME = { concurrency: 4 };
+const LOADS_AT_A_TIME = 4;
 
 export interface Kept<Item> {
   state: FetchState;
@@ -66,11 +66,13 @@ export function createKeeper<Item>(context: ServerContext, sources: Sources, she
     sizeCalculation: ({ items }) => items.length + 1,
   });
 
+  const readShelf = limitAsync(shelf.load, LOADS_AT_A_TIME);
+
   /** No instance changes what is stored before it is due. */
   async function load(id: string) {
     const known = loaded.get(id);
     if (known && known.refreshAt > now()) return known;
-    const read = await shelf.load(id);
+    const read = await readShelf(id);
     loaded.set(id, read);
     return read;
   }
@@ -115,6 +117,9 @@ export function createKeeper<Item>(context: ServerContext, sources: Sources, she
   }
 
   return {
+    /** For a user who asks to try again. */
+    forgetFailure: (id: string) => void failed.delete(id),
+
     async one(id: string) {
       const kept = await stored(id);
       return (kept.state === 'pending' && (await ifInTime(refresh(id)))) || kept;
@@ -123,14 +128,12 @@ export function createKeeper<Item>(context: ServerContext, sources: Sources, she
     /** Resolves to a lookup of the given ids. */
     async many(ids: string[]) {
       const results = new Map(
-        await mapAsync(uniq(ids), async (id) => [id, await stored(id)] as const, FEW_AT_A_TIME)
+        await mapAsync(uniq(ids), async (id) => [id, await stored(id)] as const)
       );
       const due = [...results].flatMap(([id, { state }]) => (state === 'pending' ? id : []));
       const lines = Object.values(groupBy(due, marketOf));
-      await ifInTime(
-        Promise.all(lines.flatMap((line) => refreshInLine(line, results))),
-        BATCH_PATIENCE_MS
-      );
+      const turns = lines.flatMap((line) => refreshInLine(line, results));
+      if (turns.length > 0) await ifInTime(Promise.all(turns), BATCH_PATIENCE_MS);
       return (id: string) => results.get(id) ?? settled<Item>([]);
     },
   };

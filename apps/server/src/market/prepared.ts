@@ -5,20 +5,26 @@ import type { FastifyBaseLogger, FastifyReply, FastifyRequest } from 'fastify';
 
 /** Setting up zlib's usual buffers takes longer than compressing a few kilobytes. */
 const SMALL_INPUT = { windowBits: 11, memLevel: 4, chunkSize: 2048 };
+const LONGEST_STORED = 1024;
 
 const tagOf = (content: Buffer | string) => `"${hash('sha1', content, 'base64url')}"`;
 
 /** A JSON reply that is hashed and compressed once, however often it is sent. */
-export function prepare(json: string) {
+export function prepare(json: string, level = constants.Z_DEFAULT_COMPRESSION) {
   const plain = Buffer.from(json);
-  return {
-    plain,
-    gzipped: once(() => gzipSync(plain)),
-    tag: tagOf(plain),
-  };
+  return { plain: () => plain, gzipped: once(() => gzipSync(plain, { level })), tag: tagOf(plain) };
 }
 
 export type Prepared = ReturnType<typeof prepare>;
+
+/** A short ending goes as a stored block (RFC 1951, 3.2.4), since zlib would save half a packet. */
+function lastBlockOf(bytes: Buffer) {
+  if (bytes.length > LONGEST_STORED) return [deflateRawSync(bytes, SMALL_INPUT)];
+  const head = Buffer.from([1, 0, 0, 0, 0]);
+  head.writeUInt16LE(bytes.length, 1);
+  head.writeInt16LE(~bytes.length, 3);
+  return [head, bytes];
+}
 
 /** For replies that all begin alike: the beginning is compressed once, and each adds its ending. */
 export function prepareStartingWith(json: string) {
@@ -27,13 +33,14 @@ export function prepareStartingWith(json: string) {
   const [checksum, startHash] = [crc32(start), hash('sha1', start)];
 
   return (ending: string): Prepared => {
-    const plain = Buffer.concat([start, Buffer.from(ending)]);
     const gzipped = once(() => {
-      const trailer = Buffer.alloc(8);
-      trailer.writeUInt32LE(crc32(ending, checksum));
-      trailer.writeUInt32LE(plain.length, 4);
-      return Buffer.concat([unfinishedGzip, deflateRawSync(ending, SMALL_INPUT), trailer]);
+      const end = Buffer.from(ending);
+      const trailer = Buffer.allocUnsafe(8);
+      trailer.writeUInt32LE(crc32(end, checksum));
+      trailer.writeUInt32LE(start.length + end.length, 4);
+      return Buffer.concat([unfinishedGzip, ...lastBlockOf(end), trailer]);
     });
+    const plain = () => Buffer.concat([start, Buffer.from(ending)]);
     return { plain, gzipped, tag: tagOf(startHash + ending) };
   };
 }
@@ -54,11 +61,11 @@ export function sendPrepared({ headers }: FastifyRequest, reply: FastifyReply, b
   if (headers['if-none-match']?.includes(body.tag)) return void reply.status(304).send();
   const takesGzip = /gzip(?!;\s*q=0(?![.\d]*[1-9]))/.test(String(headers['accept-encoding']));
   if (takesGzip) reply.header('content-encoding', 'gzip');
-  reply.type('application/json; charset=utf-8').send(takesGzip ? body.gzipped() : body.plain);
+  reply.type('application/json; charset=utf-8').send(takesGzip ? body.gzipped() : body.plain());
 }
 
 /** For an async handler's reply that is made for one request. */
 export function sendJson(request: FastifyRequest, reply: FastifyReply, body: unknown) {
-  sendPrepared(request, reply, prepare(JSON.stringify(body)));
+  sendPrepared(request, reply, prepare(JSON.stringify(body), constants.Z_BEST_SPEED));
   return reply;
 }

@@ -1,12 +1,13 @@
-import { HOUR_MS } from '@kesedar/core/calendar';
+import { HOUR_MS, MINUTE_MS } from '@kesedar/core/calendar';
 import { ruleTable, ruleTableSchema } from '@kesedar/core/regulation';
 import { gte, sql } from 'drizzle-orm';
 import { sortBy, uniqBy } from 'es-toolkit';
 import type { Api, ServerContext } from '../context';
 import type { Poller } from '../outbound';
-import { sendJson } from './prepared';
+import { DATA_ONLY, prepare, sendPrepared, type Prepared } from './prepared';
 import { tcmbCards } from './sources/tcmb-cards';
 import { cardCeilings } from './tables';
+import { sharedFor } from './waiting';
 
 export function serveRules(app: Api, { db, now }: ServerContext, poller: Poller) {
   poller.add({
@@ -20,26 +21,30 @@ export function serveRules(app: Api, { db, now }: ServerContext, poller: Poller)
     },
   });
 
+  async function tableWithCeilings() {
+    const table = ruleTable();
+    const tiersKnownFrom = table.cardTiers[0]?.from ?? '';
+    const read = await db.select().from(cardCeilings).where(gte(cardCeilings.from, tiersKnownFrom));
+    const months = uniqBy(
+      [...read.map(({ from, rates }) => ({ from, ...rates })), ...table.cardInterest],
+      ({ from }) => from
+    );
+    return prepare(JSON.stringify({ ...table, cardInterest: sortBy(months, ['from']) }));
+  }
+
+  const shared = sharedFor<Prepared>(MINUTE_MS, now);
   app.get(
     '/rules',
     {
+      ...DATA_ONLY,
       schema: {
         summary: 'The dated table of taxes, card rules and holidays. Each rule is oldest first',
         response: { 200: ruleTableSchema },
       },
     },
     async (request, reply) => {
-      const table = ruleTable();
-      const tiersKnownFrom = table.cardTiers[0]?.from ?? '';
-      const read = await db
-        .select()
-        .from(cardCeilings)
-        .where(gte(cardCeilings.from, tiersKnownFrom));
-      const months = uniqBy(
-        [...read.map(({ from, rates }) => ({ from, ...rates })), ...table.cardInterest],
-        ({ from }) => from
-      );
-      return sendJson(request, reply, { ...table, cardInterest: sortBy(months, ['from']) });
+      sendPrepared(request, reply, await shared('rules', tableWithCeilings));
+      return reply;
     }
   );
 }

@@ -5,7 +5,7 @@ import { CONNECTION_FAILED, SourceError } from './source-error';
 
 /** The name that robots.txt rules address. */
 export const ROBOT_NAME = 'Kesedar';
-const USER_AGENT = `${ROBOT_NAME}/1.0 (self-hosted price tracker)`;
+const USER_AGENT = `${ROBOT_NAME}/1.1 (self-hosted price tracker)`;
 
 const MAX_REDIRECTS = 3;
 const BLOCK_PAGE =

@@ -1,6 +1,7 @@
 import type { SourceHealth } from '@kesedar/core/api';
 import { sql } from 'drizzle-orm';
 import type { Db } from '../db/database';
+import { unlessDatabaseAway } from '../http/errors';
 import { sourceStates } from './tables';
 
 export type SourceState = typeof sourceStates.$inferSelect;
@@ -17,15 +18,36 @@ interface Attempt {
   problem?: string;
 }
 
-export async function recordAttempt(db: Db, { name, at, failed, problem }: Attempt) {
-  const state = { problem: problem ?? null, lastAttempt: at, lastSuccess: failed ? undefined : at };
-  await db
-    .insert(sourceStates)
-    .values({ name, failures: Number(failed), ...state })
-    .onConflictDoUpdate({
-      target: sourceStates.name,
-      set: { failures: failed ? sql`${sourceStates.failures} + 1` : 0, ...state },
-    });
+/** Each source's last attempt: in the database for all instances, and in memory for its outages. */
+export function createSourceStates(db: Db) {
+  const known = new Map<string, SourceState>();
+  return {
+    of: (name: string) => known.get(name),
+
+    async catchUp() {
+      for (const [name, stored] of await loadSourceStates(db)) {
+        if (stored.lastAttempt >= (known.get(name)?.lastAttempt ?? 0)) known.set(name, stored);
+      }
+    },
+
+    async record({ name, at, failed, problem }: Attempt) {
+      const { failures = 0, lastSuccess = null } = known.get(name) ?? {};
+      const state = {
+        problem: problem ?? null,
+        lastAttempt: at,
+        ...(!failed && { lastSuccess: at }),
+      };
+      known.set(name, { name, lastSuccess, failures: failed ? failures + 1 : 0, ...state });
+      await db
+        .insert(sourceStates)
+        .values({ name, failures: Number(failed), ...state })
+        .onConflictDoUpdate({
+          target: sourceStates.name,
+          set: { failures: failed ? sql`${sourceStates.failures} + 1` : 0, ...state },
+        })
+        .catch(unlessDatabaseAway);
+    },
+  };
 }
 
 function verdict(state?: SourceState) {

@@ -1,7 +1,8 @@
 import { MINUTE_MS } from '@kesedar/core/calendar';
 import type { ServerContext } from '../context';
+import { unlessDatabaseAway } from '../http/errors';
 import type { SourceRequest } from './client';
-import { loadSourceStates, type SourceState } from './health';
+import type { SourceState } from './health';
 import { createLeases } from './leases';
 import type { Sources } from './sources';
 
@@ -13,6 +14,8 @@ const MAX_DOUBLINGS = 4;
 export interface Job {
   name: string;
   everyMs: number;
+  /** What it reads is served from memory, so it goes on while the database is away. */
+  isInMemory?: boolean;
   /** Holds a due job back, for a source that is only read at times. */
   isNeeded?(): boolean | Promise<boolean>;
   /** Throws on an outage. Resolves to a few words when only part of the source could be read. */
@@ -49,12 +52,14 @@ export function createPoller(context: ServerContext, sources: Sources) {
     },
     /** On the leading instance, runs all due jobs side by side. Calls may overlap. */
     async runDue() {
-      if (jobs.length === 0 || !(await leases.take(LEASE_NAME, LEASE_MS))) return;
-      // Chosen before the states are read: a job that ends meanwhile would look due again.
-      const idle = jobs.filter((job) => !running.has(job));
-      const states = await loadSourceStates(context.db);
-      const isDue = (job: Job) => dueAt(job, states.get(job.name)) <= context.now();
-      await Promise.all(idle.filter((job) => !running.has(job) && isDue(job)).map(run));
+      const leads =
+        jobs.length > 0 && (await leases.take(LEASE_NAME, LEASE_MS).catch(unlessDatabaseAway));
+      if (leads === false) return;
+      // With no database the instances share nothing, so each reads the prices that it serves.
+      const own = leads ? jobs : jobs.filter(({ isInMemory }) => isInMemory);
+      if (leads) await sources.states.catchUp();
+      const isDue = (job: Job) => dueAt(job, sources.states.of(job.name)) <= context.now();
+      await Promise.all(own.filter((job) => !running.has(job) && isDue(job)).map(run));
     },
     /** Lets another instance take over at once. */
     resign: () => leases.release(LEASE_NAME),

@@ -1,7 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { ServerContext } from '../context';
 import { createClient, type SourceRequest } from './client';
-import { describeHealth, loadSourceStates, recordAttempt } from './health';
+import { createSourceStates, describeHealth } from './health';
 import { sourceFault } from './source-error';
 
 /** A name is a provider, or one of its feeds as `provider/feed`. */
@@ -26,6 +26,7 @@ export const isSwitchedOn = (off: string[], name: string) => !isNamedIn(off, nam
 export function createSources({ settings, db, now }: ServerContext, log: FastifyBaseLogger) {
   const stopping = new AbortController();
   const request = createClient({ gateway: settings.SOURCE_GATEWAY, now, signal: stopping.signal });
+  const states = createSourceStates(db);
   const names = new Set<string>();
   const isOn = (name: string) => isSwitchedOn(settings.SOURCES_OFF, name);
 
@@ -39,19 +40,20 @@ export function createSources({ settings, db, now }: ServerContext, log: Fastify
     const at = now();
     try {
       const result = await task(request);
-      await recordAttempt(db, { name, at, failed: false, problem: problemOf?.(result) });
+      await states.record({ name, at, failed: false, problem: problemOf?.(result) });
       return result;
     } catch (error) {
       if (stopping.signal.aborted) return undefined;
       const fault = sourceFault(error);
       if (!fault) log.error({ err: error, source: name }, 'Reading a source failed');
-      await recordAttempt(db, { name, at, failed: true, problem: fault ?? 'Internal error' });
+      await states.record({ name, at, failed: true, problem: fault ?? 'Internal error' });
     }
   }
 
   return {
     isOn,
     attempt,
+    states,
     /** Lists a source in /health and lets SOURCES_OFF name it. */
     declare: (name: string) => void names.add(name),
     /** An attempt on a user's behalf, whose requests take turns with polling. */
@@ -66,8 +68,8 @@ export function createSources({ settings, db, now }: ServerContext, log: Fastify
       if (unknown) throw new Error(`Bad setting. SOURCES_OFF: No source is named ${unknown}`);
     },
     async health() {
-      const states = await loadSourceStates(db);
-      return [...names].map((name) => describeHealth(name, isOn(name), states.get(name)));
+      await states.catchUp();
+      return [...names].map((name) => describeHealth(name, isOn(name), states.of(name)));
     },
     stop: () => stopping.abort(),
   };

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { and, desc, eq, lt } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { syncCheckpoints as checkpoints } from './tables';
 
@@ -19,18 +19,18 @@ export async function headOf(db: Db, userId: string): Promise<Checkpoint> {
   return head ?? { userId, revision: 0, mark: EMPTY_MARK, size: 0 };
 }
 
-export async function addCheckpoint(db: Db, state: Omit<Checkpoint, 'mark'>) {
-  const checkpoint = { ...state, mark: randomUUID() };
-  const forgotten = db
-    .delete(checkpoints)
-    .where(
-      and(
-        eq(checkpoints.userId, state.userId),
-        lt(checkpoints.revision, state.revision - REVISIONS_REMEMBERED)
-      )
-    );
-  await db.with(db.$with('forgotten').as(forgotten)).insert(checkpoints).values(checkpoint);
-  return checkpoint;
+/** In one statement with the write that leads to it. */
+export async function addCheckpoint(db: Db, state: Omit<Checkpoint, 'mark'>, write: SQL) {
+  const { userId, revision, size } = state;
+  const mark = randomUUID();
+  await db.execute(sql`
+    with written as (${write}), forgotten as (
+      delete from ${checkpoints}
+      where user_id = ${userId} and revision < ${revision - REVISIONS_REMEMBERED}
+    )
+    insert into ${checkpoints} (user_id, revision, mark, size)
+    values (${userId}, ${revision}, ${mark}, ${size})`);
+  return { ...state, mark };
 }
 
 /** Names the head as well as the position, since the device's own pushes may lie past the latter. */

@@ -1,7 +1,7 @@
 // The records that release 1.0 reads rightly. It drops or misreads any other while its cursor
 // moves on. These shapes describe apps that are already installed, so they never change.
 import type { RecordVersion } from '@kesedar/core/record';
-import { omit } from 'es-toolkit';
+import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
 
 const id = z.string().min(1).max(128);
@@ -25,7 +25,7 @@ const instrumentId = oneOf(`try usd eur gbp chf jpy cad aud sar aed qar kwd sek 
   z.string().regex(/^(stock|fund|bank):/)
 );
 
-const SHAPES: Record<string, z.ZodType> = {
+const SHAPES: Record<string, z.ZodObject> = {
   Holding: shape(
     {
       type: oneOf('gold-physical gold-digital silver-physical silver-digital stock fund cash'),
@@ -126,7 +126,8 @@ const SHAPES: Record<string, z.ZodType> = {
 const HARMLESS_FIELDS = ['note', 'typedRates', 'equityHeavy', 'dismissedActions'];
 const HARMLESS_KINDS = ['PriceAlert'];
 
+const harmless = Object.fromEntries(HARMLESS_FIELDS.map((name) => [name, z.unknown().optional()]));
+const READABLE = mapValues(SHAPES, (known) => z.compile(known.extend(harmless)));
+
 export const firstReleaseReads = ({ entity, deleted, data }: RecordVersion) =>
-  deleted ||
-  HARMLESS_KINDS.includes(entity) ||
-  SHAPES[entity]?.safeParse(omit(data, HARMLESS_FIELDS)).success === true;
+  deleted || HARMLESS_KINDS.includes(entity) || READABLE[entity]?.safeParse(data).success === true;

@@ -13,6 +13,7 @@ const SIGNED_OUT = { status: 401, error: { code: 'unauthorised' } };
 
 async function expectEnded(tokens) {
   expect(await world.sync(tokens)).toMatchObject(SIGNED_OUT);
+  expect(await world.sync(tokens, [payment('late')])).toMatchObject(SIGNED_OUT);
   expect(await refresh(tokens)).toMatchObject(SIGNED_OUT);
 }
 

@@ -117,3 +117,19 @@ test('day lines end at the live price, and leave out what has no day', async () 
     expect(prices.length).toBeLessThanOrEqual(49);
   }
 });
+
+test("a user's retry asks a failed source again at once", async () => {
+  const rig = await startPolled(SOURCES);
+  const series = [{ instrumentId: 'stock:THYAO', from: '2026-01-01' }];
+  for (const host of [HOSTS.isyatirim, HOSTS.yahoo]) rig.rewrite(host, failing(500));
+  await rig.closes(['stock:THYAO', 'stock:ASELS'], '2026-01-01');
+  rig.mend(HOSTS.isyatirim);
+  const again = await rig.app.inject({
+    method: 'POST',
+    url: '/closes?retry=true',
+    body: { series },
+  });
+  expect(statesOf(again.json())).toEqual(['ready']);
+  expect(await rig.history('stock:ASELS', '1Y')).toHaveLength(1);
+  expect((await rig.history('stock:ASELS', '1Y&retry=true')).length).toBeGreaterThan(200);
+});

@@ -92,6 +92,17 @@ test.each([
   expect((await rig.quote(GOLD)).outOfHours).toBe(outOfHours);
 });
 
+test.each([
+  [GOLD, 'gram-gold'],
+  [SILVER, 'gram-silver'],
+])('on a server that began at night, %s is valued as %s until the bank opens', async (id, gram) => {
+  const rig = await startRig(SOURCES);
+  await pollAt(rig, '2027-01-06 22:00');
+  expect((await holdingOf(rig, id)).value).toBeCloseTo(100 * (await rig.quote(gram)).bid);
+  await pollAt(rig, '2027-01-07 11:00');
+  expect((await holdingOf(rig, id)).value).toBeCloseTo(100 * rig.truth.quote(id).bid);
+});
+
 test("a holiday's spread of 69% is served", async () => {
   const rig = await startRig(['enpara']);
   rig.misquote(ENPARA, (quote, id) => (id === SILVER ? { bid: 52.6, ask: 89.05 } : quote));

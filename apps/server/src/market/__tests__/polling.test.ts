@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { startStandIn } from '../../../../../dev/stand-in';
 import { failing, HOSTS, startRig } from './rig';
 
@@ -59,6 +59,24 @@ test('of several instances one polls, another takes over, and all serve the same
   rig.skip(0.5);
   await expectAllCurrent(others);
   expect(rig.requestsTo(HOSTS.truncgil)).toHaveLength(2);
+});
+
+test('while the database is away, prices go on at their usual pace, and are stored after', async () => {
+  const rig = await startRig(['truncgil/v4', 'yahoo/quotes']);
+  await rig.tick();
+  const refused = Object.assign(new Error('refused'), { code: 'ECONNREFUSED' });
+  const outage = vi.spyOn(rig.db.$client, 'query').mockRejectedValue(refused);
+  onTestFinished(() => outage.mockRestore());
+  expect(await rig.quote('us:NVDA')).toMatchObject({ source: 'yahoo' });
+  for (const minutes of [0.5, 0.5, 0.5, 0.5]) await expect(rig.after(minutes)).rejects.toThrow();
+  expect(rig.requestsTo(HOSTS.truncgil)).toHaveLength(3);
+  for (const id of ['usd', 'us:NVDA']) expect(Date.parse((await rig.quote(id)).at)).toBe(rig.now());
+
+  outage.mockRestore();
+  await rig.after(0.5);
+  expect(rig.requestsTo(HOSTS.truncgil)).toHaveLength(3);
+  await rig.after(0.5);
+  expect(Date.parse((await (await rig.anotherInstance([])).quote('usd')).at)).toBe(rig.now());
 });
 
 test('funds are confirmed with a one-row request, and read in full when a new day appears', async () => {

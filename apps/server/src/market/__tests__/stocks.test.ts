@@ -127,3 +127,12 @@ test("over a US holiday Friday's close stays current", async () => {
     asOf: '2027-01-15T20:59:00.000Z',
   });
 });
+
+test("a stock carries the last price seen the day before, whatever the source's close", async () => {
+  const rig = await startPolled(['isyatirim/quotes'], '2027-01-06 19:00');
+  const { last } = await rig.quote('stock:THYAO');
+  rig.misquote(HOSTS.isyatirim, (quote) => ({ ...quote, close: quote.close / 1.05 }));
+  await rig.after(16 * 60);
+  const { seenClose, prevClose } = await rig.quote('stock:THYAO');
+  expect([seenClose, prevClose]).toEqual([last, expect.closeTo(last / 1.05, 1)]);
+});

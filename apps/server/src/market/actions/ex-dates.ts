@@ -12,11 +12,15 @@ const SEARCHED_DAYS = { before: 15, after: 5 };
 const ORDINARY_MOVE = 1.115;
 
 /** The days on which the price fell by more than trading allows. */
-const stepsIn = (closes: Point[]) =>
-  closes.flatMap(({ at, price }, index) => {
-    const before = closes[index - 1]?.price ?? price;
-    return before / price > ORDINARY_MOVE ? { day: istanbulDay(at), before, price } : [];
-  });
+function stepsIn(closes: Point[]) {
+  const steps = [];
+  let before = 0;
+  for (const { at, price } of closes) {
+    if (before / price > ORDINARY_MOVE) steps.push({ day: istanbulDay(at), before, price });
+    before = price;
+  }
+  return steps;
+}
 
 /** Dates each increase by the step it made in the price. An undated one is left out until it has. */
 export function withExDates(

@@ -1,8 +1,8 @@
 import { idsQuerySchema, stockActionsSchema, type StockActions } from '@kesedar/core/api';
-import { HOUR_MS, istanbulDay } from '@kesedar/core/calendar';
+import { HOUR_MS, istanbulDay, MINUTE_MS } from '@kesedar/core/calendar';
 import { isStock } from '@kesedar/core/market';
 import { eq } from 'drizzle-orm';
-import { uniq } from 'es-toolkit';
+import { range, uniq } from 'es-toolkit';
 import type { Api, ServerContext } from '../../context';
 import type { Sources } from '../../outbound';
 import type { PublishedHistory } from '../history/published';
@@ -10,12 +10,19 @@ import { endingWith } from '../history/recorded';
 import { createKeeper } from '../keeper';
 import { DATA_ONLY, sendJson } from '../prepared';
 import type { Board } from '../quotes/board';
+import { isOpenAt } from '../quotes/markets';
 import { ACTION_SOURCES } from '../sources';
 import { corporateActions } from '../tables';
 import type { Announcement } from './announcement';
 import { needsExDate, withExDates } from './ex-dates';
 
 const FRESH_MS = 6 * HOUR_MS;
+
+/** A source may list a split only once it takes effect, so no list outlasts the next opening. */
+const lastsUntil = (id: string, now: number) =>
+  range(now + MINUTE_MS, now + FRESH_MS, MINUTE_MS).find(
+    (at) => isOpenAt(id, at) && !isOpenAt(id, at - MINUTE_MS)
+  ) ?? now + FRESH_MS;
 
 const createAnnouncements = (context: ServerContext, sources: Sources) =>
   createKeeper<Announcement>(context, sources, {
@@ -33,7 +40,7 @@ const createAnnouncements = (context: ServerContext, sources: Sources) =>
       return row;
     },
     async save(instrumentId, items) {
-      const row = { instrumentId, items, refreshAt: context.now() + FRESH_MS };
+      const row = { instrumentId, items, refreshAt: lastsUntil(instrumentId, context.now()) };
       await context.db
         .insert(corporateActions)
         .values(row)

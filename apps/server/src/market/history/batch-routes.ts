@@ -3,19 +3,20 @@ import {
   dailyClosesSchema,
   dayLineSchema,
   idsQuerySchema,
+  retryQuerySchema,
   type DailyCloses,
   type DayLine,
 } from '@kesedar/core/api';
 import { addDays, HOUR_MS, istanbulDay, type Day } from '@kesedar/core/calendar';
-import { mapAsync, uniq, uniqBy } from 'es-toolkit';
+import { uniq, uniqBy } from 'es-toolkit';
 import type { Api } from '../../context';
-import { FEW_AT_A_TIME, type Kept } from '../keeper';
+import type { Kept } from '../keeper';
 import { DATA_ONLY, sendJson } from '../prepared';
 import type { Board } from '../quotes/board';
 import { dayEnd } from '../time';
 import { publishedIdOf, type Lines } from './lines';
 import type { PublishedHistory } from './published';
-import { dayNumber, lastPerStep, within, type Point } from './ranges';
+import { dayNumber, lastPerStep, type Point } from './ranges';
 
 const CLOSES_BODY_BYTES = 64 * 1024;
 
@@ -30,12 +31,16 @@ function byCalendarDay(closes: Point[], from: Day) {
   const points = since(closes, from);
   const [first] = points;
   if (!first) return { start: from, prices: [] };
-  const prices: number[] = [];
-  for (const { at, price } of points) prices[dayNumber(at) - dayNumber(first.at)] = price;
+  const firstDay = dayNumber(first.at);
+  const prices: DailyCloses['prices'] = [];
+  for (const { at, price } of points) {
+    while (prices.length < dayNumber(at) - firstDay) prices.push(null);
+    prices.push(price);
+  }
   const lastEstimate = points.findLast(({ estimated }) => estimated);
   return {
     start: istanbulDay(first.at),
-    prices: Array.from(prices, (price?: number) => price ?? null),
+    prices,
     estimatedThrough: lastEstimate && istanbulDay(lastEstimate.at),
   };
 }
@@ -76,6 +81,7 @@ export function serveBatches(app: Api, board: Board, published: PublishedHistory
       bodyLimit: CLOSES_BODY_BYTES,
       schema: {
         summary: "Every day's close of many instruments, each from its own day. Five years at most",
+        querystring: retryQuerySchema,
         body: closesRequestSchema,
         response: { 200: dailyClosesSchema.array() },
       },
@@ -83,6 +89,7 @@ export function serveBatches(app: Api, board: Board, published: PublishedHistory
     async (request, reply) => {
       const series = uniqBy(request.body.series, ({ instrumentId }) => instrumentId);
       const ids = series.map(({ instrumentId }) => instrumentId);
+      if (request.query.retry) publishedIdsOf(ids).forEach(published.daily.forgetFailure);
       const marketOf = await published.daily.many(publishedIdsOf(ids));
       const lineOf = await lines.closes(ids);
       const closes = series.map(({ instrumentId, from }) =>
@@ -106,18 +113,12 @@ export function serveBatches(app: Api, board: Board, published: PublishedHistory
     async (request, reply) => {
       const ids = uniq(request.query.ids).filter(board.mayExist);
       const marketOf = await published.intraday.many(publishedIdsOf(ids));
-      const dayLines = await mapAsync(
-        ids,
-        async (instrumentId): Promise<DayLine> => {
-          const { items } = marketOf(publishedIdOf(instrumentId));
-          const day = within('1D', await lines.upToNow(instrumentId, items, 'intraday'));
-          return {
-            instrumentId,
-            prices: lastPerStep(day, () => HOUR_MS / 2).map(({ price }) => price),
-          };
-        },
-        FEW_AT_A_TIME
-      );
+      const lineOf = await lines.lastDay(ids);
+      const dayLines = ids.map((instrumentId): DayLine => {
+        const day = lineOf(instrumentId, marketOf(publishedIdOf(instrumentId)).items);
+        const prices = lastPerStep(day, () => HOUR_MS / 2).map(({ price }) => price);
+        return { instrumentId, prices };
+      });
       const drawable = dayLines.filter(({ prices }) => prices.length > 2);
       return sendJson(request, reply, drawable);
     }

@@ -27,9 +27,14 @@ export function createCharts(board: Board, published: PublishedHistory, lines: L
   return async (
     instrumentId: string,
     range: HistoryRange,
-    until?: Day
+    until?: Day,
+    retry?: boolean
   ): Promise<PricePoint[] | undefined> => {
     if (!board.mayExist(instrumentId)) return undefined;
+    if (retry) {
+      for (const keeper of Object.values(published))
+        keeper.forgetFailure(publishedIdOf(instrumentId));
+    }
     const stepMs = until ? undefined : INTRADAY_STEP_MS[range];
     const grain = stepMs ? 'intraday' : 'daily';
     const [market, atBank] = await Promise.all([

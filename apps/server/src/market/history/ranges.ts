@@ -64,6 +64,7 @@ export function thinByAge(points: Point[], keepMs: number) {
 /** The main series, with the filler's points before its start and inside its long gaps. */
 export function fillGaps(main: Point[], filler: Point[], longGapMs: number) {
   if (main.length === 0) return filler;
+  if (filler.length === 0) return main;
   return main.flatMap((point, index) => {
     const from = main[index - 1]?.at ?? -Infinity;
     if (point.at - from < longGapMs) return point;

@@ -40,6 +40,8 @@ export function endingWith(quote: Quote | undefined, points: Point[]) {
   ];
 }
 
+export const isRecorded = (id: string) => ALWAYS_QUOTED_IDS.includes(id);
+
 const kindOfRecord = (id: string) => (isDealt(id) ? 'in-hours' : 'recorded');
 
 export interface PriceRecord {
@@ -49,7 +51,7 @@ export interface PriceRecord {
 
 /** In one query. A record of dealing hours starts from what a round-the-clock one holds of them. */
 export async function loadRecords(db: Db, ids: string[]) {
-  const recorded = ids.filter((id) => ALWAYS_QUOTED_IDS.includes(id));
+  const recorded = ids.filter(isRecorded);
   const rows =
     recorded.length > 0 ? await loadManySeries(db, recorded, ['in-hours', 'recorded']) : [];
   return (id: string): PriceRecord => {
@@ -59,7 +61,7 @@ export async function loadRecords(db: Db, ids: string[]) {
   };
 }
 
-export const loadRecord = async (db: Db, id: string) => (await loadRecords(db, [id]))(id);
+const loadRecord = async (db: Db, id: string) => (await loadRecords(db, [id]))(id);
 
 /** Returns a task to call often. Every five minutes, on one instance, it records each quote. */
 export function createRecorder(context: ServerContext, board: Board) {

@@ -14,7 +14,8 @@ import { sharedFor } from '../waiting';
 type HistoryOf = (
   id: string,
   range: HistoryRange,
-  until?: Day
+  until?: Day,
+  retry?: boolean
 ) => Promise<PricePoint[] | undefined>;
 
 const SAME_REPLY_FOR_MS = 5000;
@@ -41,8 +42,9 @@ export function serveHistory(app: Api, now: () => number, ...keepers: HistoryOf[
       },
     },
     async (request, reply) => {
-      const { instrumentId, range, until } = request.query;
-      const body = await shared(request.url, () => find(instrumentId, range, until));
+      const { instrumentId, range, until, retry } = request.query;
+      const draw = () => find(instrumentId, range, until, Boolean(retry));
+      const body = await (retry ? draw() : shared(request.url, draw));
       sendPrepared(request, reply, body);
       return reply;
     }

@@ -1,6 +1,7 @@
 import type { Instrument, Quote } from '@kesedar/core/api';
 import { instrumentOf, isUsStock } from '@kesedar/core/market';
-import { groupBy, maxBy, sortBy, uniqBy } from 'es-toolkit';
+import { compact, groupBy, maxBy, memoize, sortBy, uniqBy } from 'es-toolkit';
+import memoizeOne from 'memoize-one';
 import { providerOf } from '../../outbound';
 import { gramOf, isListedId, marketOf, ALWAYS_QUOTED_IDS } from '../instruments';
 import type { FeedStore } from './feed-store';
@@ -22,19 +23,21 @@ export function createBoard(
 
   /** Best source first. */
   function tracksOf(id: string) {
-    const tracks = sources.flatMap((source) => {
-      const track = store.tracksOf(source.name).get(id);
-      return track ? { ...track, source } : [];
-    });
+    const tracks = compact(
+      sources.map((source) => {
+        const track = store.tracksOf(source.name).get(id);
+        return track && { source, ...track };
+      })
+    );
     return sortBy(tracks, [({ source }) => (source.primaryFor?.includes(id) ? 0 : 1)]);
   }
 
   const candidatesOf = (id: string): Candidate[] =>
     tracksOf(id).flatMap(({ good, source }) =>
-      good && isRightSize(id, good.bid, bidOf) ? { ...good, source } : []
+      good && isRightSize(id, good.bid, bidOf) ? { source, ...good } : []
     );
 
-  function choose(id: string) {
+  function chooseAfresh(id: string) {
     const candidates = candidatesOf(id);
     const current = candidates.filter(isCurrent);
     const lastMove = Math.max(...current.map(({ movedAt }) => movedAt));
@@ -50,6 +53,11 @@ export function createBoard(
       maxBy(candidates, ({ confirmedAt }) => confirmedAt)
     );
   }
+
+  // A coin is checked against the gram and the gram against the dollar, once for each source.
+  const choicesAt = memoizeOne((_version: number, _second: number) => memoize(chooseAfresh));
+  const choose = (id: string): Candidate | undefined =>
+    choicesAt(store.version(), Math.floor(now() / 1000))(id);
 
   const bidOf = (id: string): number | undefined => choose(id)?.bid;
 

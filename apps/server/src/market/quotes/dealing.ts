@@ -3,6 +3,7 @@ import type { Quote } from '@kesedar/core/api';
 import { istanbulDay, MINUTE_MS } from '@kesedar/core/calendar';
 import { isWorkingDay } from '@kesedar/core/regulation';
 import { round } from 'es-toolkit';
+import { marketOf } from '../instruments';
 import { factorBetween } from '../price';
 import { isoTime, workingDayBefore } from '../time';
 import { isOpenAt } from './markets';
@@ -14,6 +15,8 @@ const LEEWAY_MS = 30 * MINUTE_MS;
 const WIDENED = 1.5;
 /** A price this close to where the market would put it needs no stand-in. */
 const KEEPS_TO_MARKET = 1.0005;
+/** A spread under this cannot have been widened by much. */
+const DAY_SPREAD = 0.03;
 
 const spreadOf = ({ bid, ask }: Sides) => ask / bid - 1;
 
@@ -44,6 +47,9 @@ const isOfLastSession = (dealt: Dealt, at: number) =>
 export const closeBefore = (at: number, dealt: Dealt[] = []) =>
   dealt.find((price) => istanbulDay(price.at) < istanbulDay(at) && isOfLastSession(price, at));
 
+const beforeMoveOf = ({ prevClose, last }: Quote, bid: number) =>
+  round((bid * prevClose) / last, 2);
+
 /** The last in-hours price, moved as the market has since. With no market to go by, it stands. */
 export function valuationOf(price: GoodPrice, market?: Quote): Quote['valuation'] {
   const [last] = price.dealt ?? [];
@@ -71,6 +77,18 @@ export function valuationOf(price: GoodPrice, market?: Quote): Quote['valuation'
   const asOf = Math.max(last.at, Date.parse(market.asOf ?? market.at));
   // On the third day of a feast, the move since the bank closed is not today's.
   const close = isWorkingDay(istanbulDay(asOf)) ? closeBefore(asOf, price.dealt) : undefined;
-  const prevBid = close?.bid ?? round((bid * market.prevClose) / market.last, 2);
+  const prevBid = close?.bid ?? beforeMoveOf(market, bid);
   return { bid, ask, prevBid, at: market.at, asOf: isoTime(asOf) };
+}
+
+/** A bank that has only been seen with a wide spread out of hours counts as one with no price. */
+export function marketValuationOf(
+  id: string,
+  price: GoodPrice,
+  market?: Quote
+): Quote['valuation'] {
+  const isUnseen = marketOf(id) === 'bank' && !price.dealt?.length;
+  if (!market || !isUnseen || spreadOf(price) < DAY_SPREAD) return undefined;
+  const { bid, ask, at, asOf = at } = market;
+  return { bid, ask, prevBid: beforeMoveOf(market, bid), at, asOf, isMarket: true };
 }

@@ -1,5 +1,6 @@
 import { inArray } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
+import { unlessDatabaseAway } from '../../http/errors';
 import { feeds } from '../tables';
 import type { Track } from './track';
 
@@ -29,7 +30,11 @@ export function createFeedStore({ db, now }: ServerContext) {
       const revision = Math.max(Math.floor(now()), revisionOf(source) + 1);
       const row = { source, revision, tracks: [...tracks.values()] };
       remember(source, revision, tracks);
-      await db.insert(feeds).values(row).onConflictDoUpdate({ target: feeds.source, set: row });
+      await db
+        .insert(feeds)
+        .values(row)
+        .onConflictDoUpdate({ target: feeds.source, set: row })
+        .catch(unlessDatabaseAway);
     },
 
     /** Takes in what another instance, or an earlier run, has stored. */

@@ -62,6 +62,7 @@ export function quoteJob(source: QuoteSource, parts: Parts): Job {
   return {
     name,
     everyMs,
+    isInMemory: true,
     isNeeded: async () => !perStockOf || (await stocksToRead()).length > 0,
     run: async (request) => readSource(source, request, await stocksToRead(), parts),
   };

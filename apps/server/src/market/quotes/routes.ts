@@ -1,6 +1,6 @@
 import { instrumentSchema, quoteSchema, quotesQuerySchema } from '@kesedar/core/api';
 import { BUILT_IN_INSTRUMENTS } from '@kesedar/core/market';
-import { memoize, uniq } from 'es-toolkit';
+import { compact, memoize, uniq } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import memoizeOne from 'memoize-one';
 import type { Api } from '../../context';
@@ -25,20 +25,21 @@ function prepareReplies({ board, wanted, firstLook }: Parts) {
   const partOf = memoize((id: string) => {
     if (isListedId(id)) wanted.note(id);
     const quote = board.quoteOf(id);
-    return { json: quote ? [JSON.stringify(quote)] : [], unread: firstLook.isDue(id) ? [id] : [] };
+    return { json: quote && JSON.stringify(quote), isUnread: firstLook.isDue(id) };
   });
-  const alwaysQuoted = ALWAYS_QUOTED_IDS.flatMap((id) => partOf(id).json).join();
+  const jsonOf = (ids: string[]) => compact(ids.map((id) => partOf(id).json)).join();
+  const isServed = (id: string) => isListedId(id) && (partOf.cache.has(id) || board.mayExist(id));
+  const alwaysQuoted = jsonOf(ALWAYS_QUOTED_IDS);
   const withEnding = prepareStartingWith(`[${alwaysQuoted}`);
 
   return new LRUCache<string, { body: Prepared; unread: string[] }>({
     max: 200,
     memoMethod(idList) {
-      const ids = uniq(idList.split(',')).filter((id) => isListedId(id) && board.mayExist(id));
-      const parts = ids.map(partOf);
-      const asked = parts.flatMap(({ json }) => json).join();
+      const ids = uniq(idList.split(',')).filter(isServed);
+      const asked = jsonOf(ids);
       return {
         body: withEnding(`${alwaysQuoted && asked ? ',' : ''}${asked}]`),
-        unread: parts.flatMap(({ unread }) => unread),
+        unread: ids.filter((id) => partOf(id).isUnread),
       };
     },
   });

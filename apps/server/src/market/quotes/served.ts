@@ -1,8 +1,9 @@
 import type { Quote } from '@kesedar/core/api';
+import { isStock } from '@kesedar/core/market';
 import { providerOf } from '../../outbound';
 import { factorBetween, isPrice, withoutFloatNoise } from '../price';
 import { isoTime } from '../time';
-import { closeBefore, isWidened, valuationOf } from './dealing';
+import { closeBefore, isWidened, marketValuationOf, valuationOf } from './dealing';
 import type { GoodPrice, QuoteSource } from './track';
 
 /** A close further than this from the price belongs to another unit or to the shares before a split. */
@@ -30,7 +31,10 @@ export function toQuote(instrumentId: string, price: Candidate, market?: Quote):
     source: providerOf(price.source.name),
     delayMinutes: price.source.delayMinutes,
     prevBid: isComparable ? dealtClose?.bid : undefined,
+    seenClose: isStock(instrumentId)
+      ? price.spareClose && withoutFloatNoise(price.spareClose)
+      : undefined,
     outOfHours: price.isOutOfHours,
-    valuation: valuationOf(price, market),
+    valuation: valuationOf(price, market) ?? marketValuationOf(instrumentId, price, market),
   };
 }

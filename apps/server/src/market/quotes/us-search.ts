@@ -3,6 +3,7 @@ import { instrumentOf, instrumentSearch } from '@kesedar/core/market';
 import { sortBy } from 'es-toolkit';
 import memoizeOne from 'memoize-one';
 import type { Api } from '../../context';
+import { DATA_ONLY, sendJson } from '../prepared';
 import { nasdaqTrader } from '../sources/nasdaq-trader';
 import type { FeedStore } from './feed-store';
 import type { Track } from './track';
@@ -20,12 +21,16 @@ export function serveUsSearch(app: Api, store: FeedStore) {
   app.get(
     '/instruments/search',
     {
+      ...DATA_ONLY,
       schema: {
         summary: 'US stocks and ETFs by ticker or name, best match first',
         querystring: searchQuerySchema,
         response: { 200: instrumentSchema.array() },
       },
     },
-    ({ query }) => searchOf(store.tracksOf(nasdaqTrader.name))(query.q).slice(0, MOST_RESULTS)
+    async (request, reply) => {
+      const found = searchOf(store.tracksOf(nasdaqTrader.name))(request.query.q);
+      return sendJson(request, reply, found.slice(0, MOST_RESULTS));
+    }
   );
 }

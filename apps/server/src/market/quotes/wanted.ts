@@ -2,6 +2,7 @@ import { DAY_MS, MINUTE_MS } from '@kesedar/core/calendar';
 import { desc, gt, lte } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import type { ServerContext } from '../../context';
+import { unlessDatabaseAway } from '../../http/errors';
 import { wantedStocks } from '../tables';
 
 const WANTED_FOR_MS = DAY_MS;
@@ -40,8 +41,10 @@ export function createWantedStocks({ db, now }: ServerContext) {
         .from(wantedStocks)
         .where(gt(wantedStocks.askedAt, now() - withinMs))
         .orderBy(desc(wantedStocks.askedAt))
-        .limit(MOST_WANTED);
-      return rows.map(({ id }) => id);
+        .limit(MOST_WANTED)
+        .catch(unlessDatabaseAway);
+      if (rows) return rows.map(({ id }) => id);
+      return [...notedAt].flatMap(([id, askedAt]) => (askedAt > now() - withinMs ? id : []));
     },
   };
 }

@@ -56,7 +56,7 @@ describe.each(WEB_SELLERS)('$name', (seller) => {
   });
 });
 
-test('each product has as many sellers as docs/sellers.md says', () => {
+test('each product has as many sellers as docs/operator/sellers.md says', () => {
   const counts = PRODUCT_KEYS.map(
     (key) => SELLERS.filter(({ covers }) => covers.includes(key)).length
   );

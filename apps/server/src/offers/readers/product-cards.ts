@@ -4,6 +4,10 @@ import { payablePrice, saysSoldOut } from './shop-text';
 
 const MOST_CARDS_SOUGHT = 500;
 
+/** Most of a card, and no part of its listing. A tag written in any odd way is left to the parser. */
+// eslint-disable-next-line security/detect-unsafe-regex -- each character has one way to match
+const PICTURES = /<(?:img|source|path)\s[^<>"']*(?:"[^<"]*"[^<>"']*){0,40}>/g;
+
 interface CardSelectors {
   /** Without it, a card is the nearest element round a title that also holds a price. */
   card?: string;
@@ -15,7 +19,7 @@ interface CardSelectors {
 /** Reads a category or search page, one listing a card. */
 export function productCards({ link = 'a[href]', ...selectors }: CardSelectors): Reader {
   return (page) => {
-    const $ = parseHtml(page);
+    const $ = parseHtml(page.replace(PICTURES, ''));
     const cards = selectors.card
       ? $(selectors.card)
       : $(selectors.title)

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@kesedar/core/calendar';
-import { ENTITIES } from '@kesedar/core/record';
+import { ENTITIES, lineageFrom } from '@kesedar/core/record';
 import { SYNC_LIMITS } from '@kesedar/core/sync';
 import { eq } from 'drizzle-orm';
 import { range } from 'es-toolkit';
@@ -15,6 +15,11 @@ const sync = (changes?, cursor?) => world.sync(tokens, changes, cursor);
 const stored = async () => (await sync()).changes;
 const at = (offsetMs) => new Date(world.time + offsetMs).toISOString();
 const padded = (id, size) => ({ ...payment(id), data: { padding: 'ğ'.repeat(size) } });
+const fillAccount = () =>
+  world.server.context.db
+    .update(syncCheckpoints)
+    .set({ size: SYNC_LIMITS.accountSize })
+    .where(eq(syncCheckpoints.userId, tokens.userId));
 
 beforeEach(async () => {
   tokens = await world.signIn();
@@ -51,6 +56,37 @@ test('a reply holds 500 changes at most, and fewer when they are large', async (
   while (pages.at(-1).more) pages.push(await sync([], pages.at(-1).cursor));
   expect(pages.map(({ changes }) => changes.length)).toEqual([500, 201, 1]);
   expect(pages.flatMap(({ changes }) => changes)).toEqual([...small, ...large]);
+});
+
+test('pages stay full across the revisions that edits have emptied', async () => {
+  const pageAt = (round) => range(500).map((n) => payment(`p${n}`, 1, at(round)));
+  await sync([payment('first')]);
+  for (const round of range(4)) await sync(pageAt(round));
+
+  const first = await sync();
+  const second = await sync([], first.cursor);
+  expect([first.changes.length, first.more, second.more]).toEqual([500, true, false]);
+  expect([...first.changes, ...second.changes]).toEqual([payment('first'), ...pageAt(3)]);
+});
+
+describe('a full page of records that their writer takes for new', () => {
+  const page = () => range(500).map((n) => payment(`p${n}`, 1, at(0)));
+  const upload = () => sync(page().map((change) => ({ ...change, lineage: lineageFrom() })));
+
+  test('buries no edit that the account holds', async () => {
+    const held = payment('p7', 2, at(-1000));
+    await sync([held]);
+    expect(await upload()).toMatchObject({ deferred: [7], changes: [held] });
+    expect(await stored()).toEqual([held, ...page().filter(({ id }) => id !== held.id)]);
+  });
+
+  test('can be repeated, even into an account that it filled', async () => {
+    const { cursor } = await upload();
+    expect(await upload()).toMatchObject({ cursor, refused: [], deferred: [] });
+    await fillAccount();
+    expect(await upload()).toMatchObject({ cursor, refused: [], deferred: [] });
+    expect(await stored()).toEqual(page());
+  });
 });
 
 test("one user never gets another's records, even with the same ids or their cursor", async () => {
@@ -95,10 +131,7 @@ describe('refusals', () => {
 
   test('a full account takes deletes and no additions, and a delete makes room', async () => {
     await sync([padded('big', 1000)]);
-    await world.server.context.db
-      .update(syncCheckpoints)
-      .set({ size: SYNC_LIMITS.accountSize })
-      .where(eq(syncCheckpoints.userId, tokens.userId));
+    await fillAccount();
     const deletion = { ...payment('big', 0, at(0)), deleted: true, data: {} };
     expect((await sync([payment('first'), deletion, payment('second')])).refused).toEqual([
       { index: 0, code: 'quota_exceeded' },
