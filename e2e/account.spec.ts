@@ -1,7 +1,7 @@
 import { istanbulDay } from '@kesedar/core/calendar';
 import { sampleRecords } from '../dev/sample';
 import { card } from './debts.records';
-import { test as base, expect, field, fill, openWith, see, tap, text } from './support';
+import { test as base, control, expect, field, fill, openWith, see, tap, text } from './support';
 import { askForCode, newEmail, signInAs } from './support/account';
 
 /** A second browser profile, with a database of its own. */
@@ -27,7 +27,11 @@ async function signInOn(devices, stack) {
 
 async function addGold(device, grams) {
   await tap(device, 'Portfolio', 'tab');
-  await tap(device, 'Add holding');
+  await tap(device, 'Add');
+  // An empty portfolio's button skips the sheet.
+  const inSheet = control(device, 'Holding');
+  await expect(inSheet.or(control(device, 'Add holding', 'heading'))).toBeVisible();
+  if (await inSheet.isVisible()) await inSheet.click();
   await tap(device, /^Gram gold/);
   await fill(device, { Quantity: grams, 'Unit price': '3,000' });
   await tap(device, 'Save');
@@ -176,6 +180,6 @@ test.describe('in Turkish', () => {
     await see(page, 'Sofa');
     await tap(page, 'Geri');
     await page.context().setOffline(false);
-    await see(page, '1 değişikliğin üzerine yazıldı', '₺79.260,00');
+    await see(page, '1 değişiklik geçersiz kaldı', '₺79.260,00');
   });
 });

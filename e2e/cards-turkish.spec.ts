@@ -61,15 +61,15 @@ test('a second card moves in on a shared limit, with a restructuring under way',
   await tap(page, 'Yapılandırma');
   await fill(page, { Anapara: '80.000' });
   await tap(page, 'Kaydet');
-  await see(page, '₺74.765,50', '9/48', 'Kalan anapara ₺74.766', 'Kullanılabilir ₺75.234,50');
+  await see(page, '₺74.765,50', '9/48', 'Kalan anapara ₺74.766', 'Kalan limit ₺75.234,50');
 
   await tap(page, 'Diğer işlemler');
   await tap(page, 'Kartı düzenle');
   await fill(page, { 'Kart limiti': '200.000' });
   await tap(page, 'Kaydet');
-  await see(page, 'Kullanılabilir ₺125.234,50');
+  await see(page, 'Kalan limit ₺125.234,50');
   await page.goto('/card/card');
-  await see(page, 'Kullanılabilir ₺125.234,50');
+  await see(page, 'Kalan limit ₺125.234,50');
 });
 
 test('a plan already under way is placed by its date, or by its part', async ({ page }) => {

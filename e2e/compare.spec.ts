@@ -1,5 +1,6 @@
 import { offersReady } from '../dev/sellers';
 import { expect, field, see, tap, test } from './support';
+import { untilStored } from './support/storage';
 
 const sellerRows = (page) => page.getByRole('button', { name: / · ₺[\d,]+ · / });
 const labelsOf = (rows) => rows.evaluateAll((all) => all.map((row) => row.ariaLabel));
@@ -48,6 +49,7 @@ test('after a restart with no server, Compare shows the last list and its time',
   page,
 }) => {
   const before = await labelsOf(sellerRows(page));
+  await untilStored(page, '["offers"]');
   await page.route(/\/(offers|history|quotes)/, (route) => route.abort());
   await page.reload();
   await see(page, /^Prices from \d\d:\d\d$/);

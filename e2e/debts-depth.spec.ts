@@ -14,11 +14,11 @@ test('a closing amount well short of the payoff becomes a prepayment, which can 
   await see(page, 'Did you pay off only a part?');
   await tap(page, 'Pay off part');
 
-  await expect(control(page, /^Lower the instalment.*₺22,442.04.*119/, 'radio')).toBeChecked();
-  await see(page, '₺1,793.33', '₺4,000.00', '₺205,793.33');
-  await tap(page, /^Shorten the term.*₺28,060.70.*55/, 'radio');
+  await expect(control(page, /^Lower the instalment.*₺22,600.21.*119/, 'radio')).toBeChecked();
+  await see(page, '₺1,742.85', '₺3,887.40', '₺200,000.00');
+  await tap(page, /^Shorten the term.*₺28,060.70.*56/, 'radio');
   await tap(page, 'Save');
-  await see(page, '₺798,839.30', '1 of 56 paid');
+  await see(page, '₺804,469.55', '1 of 57 paid');
 
   await tap(page, /^7 Jan 2027 Prepayment/);
   await fill(page, { 'Off the principal': '100,000' });
@@ -52,11 +52,9 @@ test('a closed loan shows what was really paid', async ({ page }) => {
 
 test('Portfolio and Debts give the same sum for the week', async ({ page }) => {
   await openWith(page, [...card, ...loan(2, { reminderDay: 12 })]);
+  await tap(page, 'Portfolio', 'tab');
   await tap(page, '2 payments in 7 days ₺29,013');
-  await tap(
-    page,
-    '₺29,013 due in the next 7 days 2 payments · at least ₺17,961 · first on Mon 11 Jan'
-  );
+  await tap(page, '₺29,013 due in the next 7 days 2 payments · at least ₺17,961 · first on 11 Jan');
   await see(page, 'January 2027', '₺29,013.48');
 });
 

@@ -1,26 +1,10 @@
-import { planLoan } from '@kesedar/core/loan';
 import { planMovement, planOverdraft } from '@kesedar/core/overdraft';
 import { put } from '@kesedar/core/record';
+import { loanWithPaid as loan } from '../dev/loan-records';
+
+export { loan };
 
 export const NOW = new Date('2027-01-07T14:00:00+03:00');
-
-/** Twelve instalments of 10,593.48, on the 20th from November 2026. */
-export const loan = (paid, { id = 'loan', ...terms } = {}) =>
-  planLoan(
-    id,
-    {
-      kind: 'personal',
-      principal: 100_000_00,
-      monthlyRate: '3',
-      termMonths: 12,
-      startDate: '2026-10-20',
-      reminderDay: 20,
-      kkdf: '15',
-      bsmv: '15',
-      ...terms,
-    },
-    paid
-  );
 
 /** 20,000 used at 5%. */
 export const overdraft = [

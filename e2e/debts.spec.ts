@@ -206,6 +206,7 @@ test('Portfolio shows net worth in the display currency, and the next payment', 
   page,
 }) => {
   await openWith(page, [...card, ...overdraft]);
+  await tap(page, 'Portfolio', 'tab');
   await see(page, '−₺75,260', 'Next payment · 11 Jan', '₺18,420');
   await tap(page, 'USD', 'radio');
   await see(page, '−$1,882', '₺18,420');

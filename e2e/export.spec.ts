@@ -52,11 +52,11 @@ const SHEETS = {
     '20.12.2026;Gezi;Kart ödemesi;1000,00;TRY;',
     '21.12.2026;Gezi;Kart ödemesi;25,00;USD;',
   ],
-  'KMH hareketleri': [
+  'Ek hesap hareketleri': [
     'Akbank;20000,00;4,25;01.12.2026;Kullanım;3000,00',
     'Akbank;20000,00;4,25;10.12.2026;Ödeme;500,00',
   ],
-  'Kişilerle borç ve alacaklar': [
+  'Eş dost borçları': [
     '01.06.2026;Teyzem;Alınan borç;5,00;Çeyrek altın;;',
     '01.09.2026;Teyzem;Geri ödeme;2,00;Çeyrek altın;;',
   ],

@@ -3,6 +3,8 @@ import { addDays, istanbulDay } from '@kesedar/core/calendar';
 import { planTransactions } from '@kesedar/core/portfolio';
 import { expect, openWith, see, tap, test } from './support';
 import { newEmail, signInAs } from './support/account';
+import { untilScrubbable } from './support/charts';
+import { untilStored } from './support/storage';
 
 const terms = {
   side: 'buy',
@@ -41,12 +43,14 @@ test('the history chart is full at once and ends at the live total', async ({ pa
   await tap(page, 'All', 'radio');
   await tap(page, 'USD', 'radio');
   await expect(chart).toHaveAccessibleName(/and \$825 now, against a cost of \$800\.$/);
+  await untilScrubbable(chart);
   await chart.hover();
-  await see(page, /^\d.* · \$\d{3} · Cost\s\$800$/);
+  await expect(chart.getByText(/^\d.* · \$\d{3} · Cost\s\$800$/)).toBeVisible();
 
   await tap(page, /^Hide amounts/);
   await expect(chart).not.toHaveAccessibleName(/\$\d/);
 
+  for (const reply of ['["quotes"]', '["closes"]']) await untilStored(page, reply);
   await page.route(/\/(quotes|closes)\b/, (route) => route.abort());
   await page.reload();
   await expect(chart).toBeVisible();

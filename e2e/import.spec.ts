@@ -94,6 +94,7 @@ test('acceptance 9: Undo returns the card and the holdings, and the batch shows 
   await tap(page, 'Undo');
   await expect(text(page, 'Undone')).toHaveCount(2);
   await page.goto('/');
+  await tap(page, 'Portfolio', 'tab');
   await see(page, 'Add your first holding');
 });
 

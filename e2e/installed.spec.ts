@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { startStack } from '../dev/stack';
 import { expect, field, fill, openWith, see, tap, test } from './support';
 import { GOLD, trades } from './support/portfolio';
+import { untilStored } from './support/storage';
 
 let release = 1;
 
@@ -43,6 +44,7 @@ test('the web app can be installed, and opens any screen with the server down', 
   const { errors, data } = await devtools.send('Page.getAppManifest');
   expect([errors, JSON.parse(data).display]).toEqual([[], 'standalone']);
 
+  await untilStored(page, '["quotes"]');
   stack.switches.offline = true;
   await page.reload();
   await see(page, '₺33,000.00');
@@ -63,7 +65,10 @@ test('a new release leaves an open form alone, and takes over at the next launch
   await expect.poll(() => updateWaits(page)).toBe(true);
   await expect(field(page, 'Quantity')).toHaveValue('1,250');
 
-  await page.goto('/');
-  await see(page, '₺0.00');
-  expect(await updateWaits(page)).toBe(false);
+  // The browser puts the handover off while the old worker is busy.
+  await expect(async () => {
+    await page.goto('/');
+    await see(page, '₺0.00');
+    expect(await updateWaits(page)).toBe(false);
+  }).toPass();
 });

@@ -1,4 +1,5 @@
 import { control, expect, field, fill, see, tap, test, text } from './support';
+import { untilScrubbable } from './support/charts';
 
 const [INK, GREY] = ['rgb(27, 28, 30)', 'rgb(102, 102, 105)'];
 const TOOLTIP = /^\d.* · ₺[\d,.]+$/;
@@ -147,12 +148,13 @@ test('a chart scrubs by touch and mouse, and lets the page scroll', async ({ pag
   await page.goto('/instrument/gram-gold');
   const chart = page.getByRole('img', { name: /^Price chart/ });
   await expect(chart.locator('svg').first()).toBeVisible();
+  await untilScrubbable(chart);
   const { x, y } = await chart.boundingBox();
 
   const liftScrub = await swipe(page, { x: x + 100, y: y + 80 }, { x: 240 });
-  await see(page, / · ₺3,312\.00$/);
+  await expect(chart.getByText(/ · ₺3,312\.00$/)).toBeVisible();
   await liftScrub();
-  await expect(text(page, TOOLTIP)).toHaveCount(0);
+  await expect(chart.getByText(TOOLTIP)).toHaveCount(0);
 
   const liftScroll = await swipe(page, { x: x + 100, y: y + 80 }, { y: -100 });
   await liftScroll();
@@ -160,5 +162,5 @@ test('a chart scrubs by touch and mouse, and lets the page scroll', async ({ pag
 
   await tap(page, '1Y', 'radio');
   await chart.hover();
-  await see(page, TOOLTIP);
+  await expect(chart.getByText(TOOLTIP)).toBeVisible();
 });

@@ -13,11 +13,11 @@ test('two answers show the month, and a purchase goes from the comparison to a c
     printed: [aStatement('2027-01-01', 24_670)],
   });
   await openWith(page, [...card, ...overdraft], '/debts');
-  await see(page, 'Ay sonu gelir mi? İki yanıtla görün.');
+  await see(page, 'Hesapla', 'Plan yap');
   await tap(page, /^Önümüzdeki ay/);
   await fill(page, {
     'Aylık net gelir': '72.000',
-    'Ayın kaçında yatıyor': '15',
+    'Ayın kaçında yatıyor?': '15',
     'Bugün eldeki para': '19.500',
   });
   await tap(page, 'Hesapla');
@@ -28,7 +28,7 @@ test('two answers show the month, and a purchase goes from the comparison to a c
     'Yalnızca asgariyi öderseniz ₺14.566 kalır, yaklaşık ₺817 faiz işler.'
   );
 
-  await tap(page, 'Gelir ya da gider ekle');
+  await tap(page, 'Gelir veya gider ekle');
   await fill(page, { Ad: 'Kira', Tutar: '12.000', 'Ayın günü': '10' });
   await tap(page, 'Kaydet');
   await see(page, '−₺17.170,00');
@@ -36,7 +36,7 @@ test('two answers show the month, and a purchase goes from the comparison to a c
   await tap(page, 'Bu ayı atla');
   await see(page, '−₺5.170,00', 'Bu kez atlandı');
   await tap(page, 'Geri');
-  await see(page, '11 Oca günü ₺5.170 açık var');
+  await see(page, '₺5.170 açık');
 
   await tap(page, /^Borç kapatma/);
   await see(page, /^Böyle bitmez/);

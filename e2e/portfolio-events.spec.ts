@@ -1,4 +1,4 @@
-import { expect, field, fill, openWith, see, tap, test, text } from './support';
+import { add, expect, field, fill, openWith, see, tap, test, text } from './support';
 import { daysAgo, GOLD, THYAO, trades, urlOf } from './support/portfolio';
 
 test('a bonus issue multiplies the shares, a dividend is realised, and a split undoes it', async ({
@@ -37,7 +37,7 @@ test('a gift is no profit, and cash is held in lira or foreign currency', async 
     [/^Turkish lira/, '₺6,700.00'],
     [/^US dollar/, '₺10,700.00'],
   ]) {
-    await tap(page, 'Add holding');
+    await add(page, 'Holding');
     await tap(page, 'Cash', 'radio');
     await tap(page, name);
     await fill(page, { Amount: '100' });

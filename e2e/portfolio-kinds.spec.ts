@@ -17,7 +17,7 @@ test.describe('in Turkish', () => {
     await see(page, 'Kâr ₺0,00 · %0', 'Bugün ₺0,00', '54,7 g has');
 
     await tap(page, /Çeyrek altın/);
-    await tap(page, 'Alış');
+    await tap(page, 'Aldım');
     await tap(page, 'Hediye geldi', 'radio');
     await tap(page, 'Not ekle');
     await fill(page, { Miktar: '5', Tarih: '1986-05-01', Not: 'Düğünden' });
@@ -25,7 +25,7 @@ test.describe('in Turkish', () => {
     await tap(page, 'Kaydet');
     await see(page, 'Düğünden', /\d{4} değeriyle$/);
 
-    await tap(page, 'Satış');
+    await tap(page, 'Sattım');
     await tap(page, 'Hediye ettim', 'radio');
     await fill(page, { Miktar: '2' });
     await tap(page, 'Kaydet');
@@ -103,7 +103,9 @@ test('shares move to a place of the user’s own, are totalled there and merge b
   await tap(page, 'Back');
   await see(page, '₺33,300.00', 'Profit ₺5,000 · +17.7%');
 
-  await tap(page, 'Joint account', 'radio');
+  await tap(page, 'Insights');
+  await tap(page, /^Joint account/);
+  await see(page, 'All places');
   await see(page, '1 holding', '+₺2,000 · +20%');
   await expect(text(page, 'Gram gold')).toHaveCount(0);
 

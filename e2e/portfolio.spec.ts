@@ -1,5 +1,6 @@
-import { control, expect, field, fill, openWith, see, tap, test, text } from './support';
+import { add, control, expect, field, fill, openWith, see, tap, test, text } from './support';
 import { daysAgo, GOLD, THYAO, trades, urlOf } from './support/portfolio';
+import { untilStored } from './support/storage';
 
 const search = (page, query) => page.getByRole('textbox').fill(query);
 const TEN_GRAMS = [GOLD, { quantity: '10', unitPrice: '3000' }];
@@ -36,6 +37,7 @@ test('acceptance 2: 10 g of gold bought at 3,000 is worth 33,000, up 3,000 (10%)
   await see(page, '$825.00', '+$75.00 · +10%');
   await tap(page, 'EUR', 'radio');
   await see(page, '€733.33');
+  await untilStored(page, '"displayCurrency":"EUR"');
   await page.reload();
   await see(page, '€733.33', '+€66.67 · +10%');
 });
@@ -55,7 +57,7 @@ test("a holding at today's price takes a pick, a quantity and Save, once on a do
   page,
 }) => {
   await page.goto('/');
-  await tap(page, 'Add holding');
+  await tap(page, 'Add');
   await search(page, 'turk hava');
   await tap(page, /^THYAO/);
   await expect(field(page, 'Unit price')).toHaveValue('300');
@@ -157,7 +159,7 @@ test('with no server a holding is priced by hand, and its rates fill in on recon
 
 test('a fund the catalogue lacks is left out of the total until it is priced', async ({ page }) => {
   await openWith(page, trades(TEN_GRAMS));
-  await tap(page, 'Add holding');
+  await add(page, 'Holding');
   await search(page, 'qqz');
   await tap(page, /Add QQZ as a fund/);
   await fill(page, { Quantity: '1000', 'Unit price': '2', Date: daysAgo(3) });
@@ -183,17 +185,20 @@ test('a long portfolio still scrolls to its last holding after a visit to anothe
   await openWith(page, trades(TEN_GRAMS, ...purchases, lira));
   await tap(page, /Gram gold/);
   await tap(page, 'Back');
+  await control(page, /Gram gold/).hover();
   await expect(async () => {
-    await control(page, 'All transactions').scrollIntoViewIfNeeded();
-    await expect(text(page, 'Turkish lira')).toBeInViewport({ timeout: 1000 });
-  }).toPass({ timeout: 20_000 });
+    await page.mouse.wheel(0, 1500);
+    for (const last of [text(page, 'Turkish lira'), control(page, 'All transactions')])
+      await expect(last).toBeInViewport({ timeout: 500 });
+  }).toPass({ intervals: [0], timeout: 30_000 });
 });
 
 test('the eye button hides amounts and quantities but not prices', async ({ page }) => {
-  await openWith(page, trades(TEN_GRAMS));
+  // No bar in Compare, which is drawn ahead, has this weight.
+  await openWith(page, trades([GOLD, { quantity: '17', unitPrice: '3000' }]));
   await tap(page, 'Hide amounts');
   await see(page, '₺••••', /^••••\sg × ₺3,300 ↑/);
   await tap(page, /Gram gold/);
   await see(page, 'Buy •••• g');
-  await expect(page.locator('body')).not.toContainText(/33,000|30,000|10\sg/);
+  await expect(page.locator('body')).not.toContainText(/56,100|51,000|17\sg/);
 });

@@ -6,6 +6,7 @@ test.beforeEach(({ page }) => page.clock.setSystemTime(NOW));
 
 test('a home counts against its mortgage, and never in the portfolio', async ({ page }) => {
   await openWith(page, mortgage);
+  await tap(page, 'Portfolio', 'tab');
   await tap(page, 'Net worth −₺998,839');
   await tap(page, /^Add another asset/);
   await fill(page, { 'What it would sell for': '4,000,000', 'Date of the estimate': '2026-11-03' });
@@ -26,11 +27,13 @@ test('a home counts against its mortgage, and never in the portfolio', async ({ 
   await tap(page, /^Loans/);
   await see(page, 'Housing loan');
   await page.goto('/');
+  await tap(page, 'Portfolio', 'tab');
   await see(page, '₺0.00', '₺3,251,161');
 });
 
 test('the eye button hides every amount of people, assets and net worth', async ({ page }) => {
   await openWith(page, sampleBelongings('2027-01-07'));
+  await tap(page, 'Portfolio', 'tab');
   await tap(page, 'Hide amounts');
   await tap(page, 'Net worth ₺••••');
   const figure = /[₺$€]\d|\d (g of|quarter)/;

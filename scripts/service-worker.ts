@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { readdirSync } from 'node:fs';
 import { parse } from 'node:path';
+import { NAMED_BY_CONTENT } from '@kesedar/server/paths';
 import { generateSW } from 'workbox-build';
 import { MOBILE_DIR } from './expo';
 
@@ -21,7 +22,7 @@ export async function writeServiceWorker(buildDir: string) {
     globDirectory: buildDir,
     globPatterns: ['**/*'],
     maximumFileSizeToCacheInBytes: 16 * 1024 ** 2,
-    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
+    dontCacheBustURLsMatching: NAMED_BY_CONTENT,
     navigateFallback: '/index.html',
     navigateFallbackAllowlist: [screenAddresses()],
     clientsClaim: true,

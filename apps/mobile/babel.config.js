@@ -1,3 +1,38 @@
-module.exports = {
+const { lowerFirst } = require('es-toolkit');
+
+const TOOLKIT_PARTS = [
+  'array',
+  'function',
+  'math',
+  'object',
+  'predicate',
+  'promise',
+  'string',
+  'util',
+];
+
+// Metro keeps all of a package's index, so each function is imported from its own address.
+function toolkitAddress(name) {
+  // eslint-disable-next-line security/detect-non-literal-require -- one of the names above
+  const part = TOOLKIT_PARTS.find((one) => name in require(`es-toolkit/${one}`));
+  return `es-toolkit/${part}/${lowerFirst(name)}`;
+}
+
+module.exports = (babel) => ({
+  // A shorter mark on each of the two thousand modules that a browser fetches.
+  assumptions: { enumerableModuleMeta: babel.caller((caller) => caller?.platform === 'web') },
+  // Every sum goes through these indexes, so they copy what they export rather than forward it.
+  overrides: [
+    {
+      test: (file = '') => /packages.core.src.(money|calendar)/.test(file),
+      assumptions: { constantReexports: true },
+    },
+  ],
   presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
-};
+  plugins: [
+    [
+      'transform-imports',
+      { 'es-toolkit': { transform: toolkitAddress, skipDefaultConversion: true } },
+    ],
+  ],
+});

@@ -12,4 +12,16 @@ const project = (platform) => ({
   },
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 240_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  testTimeout: 240_000,
+  // The browser journeys run the web twins.
+  collectCoverageFrom: [
+    'src/{view,widget,entity,shared}/**/*.{ts,tsx}',
+    '!**/*.{d,web}.*',
+    '!**/__tests__/**',
+  ],
+  coverageReporters: ['text-summary', 'html'],
+  coverageDirectory: '../../.cache/coverage/app',
+  coverageThreshold: { global: { lines: 84, statements: 82, functions: 77, branches: 70 } },
+};

@@ -2,6 +2,7 @@ import nativewind from 'nativewind/preset';
 import type { Config } from 'tailwindcss';
 import plugin from 'tailwindcss/plugin';
 import { DARK, LIGHT, type Palette } from './src/shared/theme/palette';
+import { TYPE } from './src/shared/theme/type';
 
 const channels = (hex: string) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16));
 
@@ -9,17 +10,6 @@ const variables = (palette: Palette) =>
   Object.fromEntries(
     Object.entries(palette).map(([name, hex]) => [`--${name}`, channels(hex).join(' ')])
   );
-
-// A phone scales text itself. In a browser --text-scale does, up to a text's own --text-cap.
-const scaled = (pixels: number) =>
-  (process.env.NATIVEWIND_OS ?? 'web') === 'web'
-    ? `calc(${pixels}px * min(var(--text-scale, 1), var(--text-cap, 1.4)))`
-    : `${pixels}px`;
-
-const type = (size: number, lineHeight: number): [string, string] => [
-  scaled(size),
-  scaled(lineHeight),
-];
 
 export default {
   content: ['./src/**/*.{ts,tsx}'],
@@ -34,15 +24,9 @@ export default {
         Object.keys(LIGHT).map((name) => [name, `rgb(var(--${name}) / <alpha-value>)`])
       ),
     },
-    fontSize: {
-      hero: type(34, 42),
-      title: type(24, 30),
-      heading: type(20, 26),
-      section: type(18, 24),
-      row: type(16, 22),
-      body: type(14, 20),
-      caption: type(12, 17),
-    },
+    fontSize: Object.fromEntries(
+      Object.entries(TYPE).map(([name, [size, line]]) => [name, [`${size}px`, `${line}px`]])
+    ),
     extend: {
       fontFamily: {
         400: 'Pretendard400',

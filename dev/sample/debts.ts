@@ -14,7 +14,7 @@ import { planOverdraft } from '@kesedar/core/overdraft';
 import { put, repeatableId, type FieldsOf, type Write } from '@kesedar/core/record';
 import { sampleCarLoan } from './car-loan';
 
-type SpendTerms = Pick<FieldsOf<'CardSpend'>, 'currency' | 'kind' | 'monthlyRate'>;
+type SpendTerms = Pick<FieldsOf<'CardSpend'>, 'currency' | 'kind' | 'monthlyRate' | 'refundOf'>;
 type Spend = [
   daysAgo: number,
   description: string,
@@ -24,10 +24,13 @@ type Spend = [
 ];
 type CardTerms = Pick<
   FieldsOf<'Card'>,
-  'name' | 'bank' | 'last4' | 'limit' | 'cutDay' | 'monthEnd'
+  'name' | 'bank' | 'last4' | 'limit' | 'cutDay' | 'monthEnd' | 'sharesLimitWith'
 >;
 
 export const EVERYDAY_LAST4 = '4821';
+
+const cardIdOf = (last4: string) => repeatableId('sample', last4);
+const TRAVEL_CARD = cardIdOf('9034');
 
 const CARDS: [CardTerms, Spend[]][] = [
   [
@@ -51,17 +54,26 @@ const CARDS: [CardTerms, Spend[]][] = [
     ],
   ],
   [
-    { name: 'Seyahat kartı', bank: 'Yapı Kredi', last4: '9034', limit: 80_000_00, cutDay: 15 },
+    { name: 'Seyahat kartı', bank: 'Yapı Kredi', last4: '9034', limit: 120_000_00, cutDay: 15 },
     [
       [150, 'Yaz tatili', 42_000, 9],
       [70, 'Kombi tamiri', 12_000, 6, { kind: 'cashAdvance', monthlyRate: '4.08' }],
       [40, 'Uçak bileti', 9640, 3],
+      [14, 'Valiz', 5400, 3],
+      [11, 'Valiz', -5400, 1, { refundOf: repeatableId(TRAVEL_CARD, 14, 'Valiz') }],
       [6, 'Restoran', 1870],
       [5, 'Otel', 184.5, 1, { currency: 'USD' }],
     ],
   ],
   [
-    { name: 'Abonelikler', bank: 'Enpara', last4: '1177', limit: 30_000_00, ...cuttingOn(31) },
+    {
+      name: 'Abonelikler',
+      bank: 'Yapı Kredi',
+      last4: '1177',
+      limit: 120_000_00,
+      sharesLimitWith: TRAVEL_CARD,
+      ...cuttingOn(31),
+    },
     [
       [120, 'Dizüstü bilgisayar', 27_600, 12],
       [20, 'İnternet', 649],
@@ -79,7 +91,7 @@ const unrecordedSpends = (today: Day): Spend[] => [
 
 /** A card whose statements were each paid in full on the day they fell due. */
 function sampleCard(terms: CardTerms, spends: Spend[], today: Day) {
-  const cardId = repeatableId('sample', terms.last4);
+  const cardId = cardIdOf(terms.last4);
   const addedOn = addDays(today, -180);
   const writes: Write[] = [
     put('Card', { ...terms, id: cardId, otherLast4: [], dueOffsetDays: 10, addedOn }),

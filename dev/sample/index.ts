@@ -1,4 +1,5 @@
 import type { Day } from '@kesedar/core/calendar';
+import { sampleAlerts } from './alerts';
 import { sampleBelongings } from './belongings';
 import { sampleDebts } from './debts';
 import { withPlanning } from './planning';
@@ -12,4 +13,5 @@ export const sampleRecords = (today: Day, moving: boolean) =>
     ...samplePortfolio(today, moving),
     ...sampleDebts(today),
     ...sampleBelongings(today),
+    ...sampleAlerts(today, moving),
   ]);

@@ -164,3 +164,28 @@ inEveryAppearance('real cards', async ({ page, words: { cards, common }, shoot }
   await fill(page, { [cards.form.cutDay]: '25' });
   await shoot('card-edit', { tall: true });
 });
+
+const AHEAD = cardWrites({
+  card: { id: 'ahead', name: 'Maaş kartı' },
+  spends: [
+    aSpend('2026-10-16', 3000, 3, named('Mont', { firstCut: '2026-11-15', settledParts: 2 })),
+    aSpend('2026-09-16', 9000, 9, named('Telefon', { firstCut: '2026-10-15', settledParts: 3 })),
+  ],
+  payments: [aPayment('2027-01-04', 2000)],
+});
+
+inEveryAppearance('card estimates', async ({ page, words: { cards }, shoot }) => {
+  await page.clock.install({ time: new Date('2027-01-07T14:00+03:00') });
+  await openWith(page, [...HOUSEHOLD, ...AHEAD], '/card/ahead');
+  await see(page, cards.lists.paidAhead);
+  await shoot('card-paid-ahead', { tall: true });
+  await page.goto('/card/late/payment');
+  await tap(page, new RegExp(`^${cards.payment.full}`), 'radio');
+  await see(page, cards.payment.asInterest);
+  await shoot('card-payment-interest');
+  await page.goto('/card/new');
+  await fill(page, { [cards.statement.cutDate]: '2026-11-30' });
+  await tap(page, /^31/, 'radio');
+  await see(page, cards.form.monthEnds.on31);
+  await shoot('card-new-short-month', { tall: true });
+});

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@kesedar/core/calendar';
 import { offersReady, storeOfferHistory } from '../../dev/sellers';
-import { inEveryAppearance, see, tap } from '../support';
+import { expect, inEveryAppearance, see, tap, text } from '../support';
 
 inEveryAppearance('compare', async ({ page, stack, words, shoot }) => {
   const { compare, common } = words;
@@ -13,6 +13,7 @@ inEveryAppearance('compare', async ({ page, stack, words, shoot }) => {
   await storeOfferHistory(stack.db, false);
   await page.goto('/compare');
   await see(page, compare.cheapest);
+  await expect(text(page, compare.timing.without.pending)).toHaveCount(0);
   await shoot('compare');
 
   await tap(page, new RegExp(`^${compare.weights.title}`));

@@ -1,5 +1,5 @@
 import { card, loan, mortgage, NOW, overdraft } from '../debts.records';
-import { fill, inEveryAppearance, openWith, see, tap } from '../support';
+import { control, fill, inEveryAppearance, openWith, see, tap } from '../support';
 
 const starting = (words) => new RegExp(`^${words}`);
 
@@ -55,6 +55,7 @@ inEveryAppearance(
     await shoot('loan-instalment-extra');
     await page.goto('/settings');
     await tap(page, starting(reminders.coming));
+    await control(page, common.close).click({ trial: true });
     await shoot('reminders');
   }
 );

@@ -15,6 +15,7 @@ inEveryAppearance('markets', async ({ page, words: { markets, common }, shoot })
 
   await page.goto('/markets');
   await see(page, markets.sections.metal);
+  await page.waitForLoadState('networkidle');
   await shoot('markets');
   await tap(page, markets.chips.currency, 'radio');
   await shoot('markets-currencies');

@@ -1,6 +1,6 @@
 import { sampleRecords } from '../../dev/sample';
 import { NOW } from '../debts.records';
-import { fill, inEveryAppearance, openWith, see, tap, text } from '../support';
+import { expect, fill, inEveryAppearance, openWith, see, tap, text } from '../support';
 
 const starting = (words) => new RegExp(`^${words}`);
 
@@ -19,6 +19,7 @@ inEveryAppearance('planning', async ({ page, words: { common, planning }, shoot 
   await fill(page, { [planning.inHand.amount]: '9000' });
   await shoot('money-in-hand');
   await tap(page, common.save);
+  await see(page, planning.ahead.chart);
   await shoot('month-ahead-short', { tall: true });
   await page.goto('/ahead/regulars');
   await see(page, 'Maaş');
@@ -34,6 +35,7 @@ inEveryAppearance('planning', async ({ page, words: { common, planning }, shoot 
   await page.goto('/debt-free');
   await tap(page, starting(`${planning.sale.holding}:`));
   await tap(page, /^Gram (gold|altın)/);
+  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
   await shoot('debt-free-sale');
   await text(page, planning.payoff.cost).scrollIntoViewIfNeeded();
   await shoot('debt-free', { tall: true });

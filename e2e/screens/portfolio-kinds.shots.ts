@@ -44,7 +44,8 @@ inEveryAppearance(
     await openWith(page, records);
     await see(page, portfolio.actions.missingSplitWhy);
     await shoot('portfolio-kinds', { tall: true });
-    await tap(page, 'Akbank', 'radio');
+    await tap(page, portfolio.insights);
+    await tap(page, /^Akbank/);
     await shoot('portfolio-place', { tall: true });
     await page.goto('/holding/actions');
     await see(page, portfolio.actions.intro);

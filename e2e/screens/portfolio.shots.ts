@@ -6,35 +6,42 @@ const chartDrawn = (page) => page.getByRole('img', { name: /₺/ }).waitFor();
 
 const starting = (words) => new RegExp(`^\\W*${words}`);
 
-inEveryAppearance('portfolio', async ({ page, words: { portfolio, insights, common }, shoot }) => {
-  await openWith(page, sampleRecords(daysAgo(0), false));
-  await see(page, starting(portfolio.today));
-  await shoot('portfolio');
-  await shoot('portfolio-holdings', { tall: true });
-  await tap(page, portfolio.insights);
-  await see(page, insights.inflation.real);
-  await shoot('insights', { tall: true });
-  await page.getByRole('button').last().scrollIntoViewIfNeeded();
-  await shoot('insights-ranking');
-  await tap(page, common.back);
+inEveryAppearance(
+  'portfolio',
+  async ({ page, words: { portfolio, insights, common, worth }, shoot }) => {
+    await openWith(page, sampleRecords(daysAgo(0), false));
+    // Until the stocks and funds are priced, net worth is called incomplete.
+    await see(page, starting(portfolio.today), worth.title);
+    await shoot('portfolio');
+    await shoot('portfolio-holdings', { tall: true });
+    await tap(page, portfolio.insights);
+    await see(page, insights.inflation.real);
+    await shoot('insights', { tall: true });
+    await page.getByRole('button').last().scrollIntoViewIfNeeded();
+    await shoot('insights-ranking');
+    await tap(page, common.back);
 
-  await tap(page, /Quarter coin|Çeyrek altın/);
-  await chartDrawn(page);
-  await shoot('holding');
-  await tap(page, /USD.*\$/);
-  await shoot('holding-profit');
-  await tap(page, common.close);
-  await tap(page, portfolio.kinds.sell);
-  await tap(page, portfolio.form.sellAll);
-  await shoot('holding-sell', { tall: true });
+    // Under large text the list starts below the screen, and is drawn as it scrolls in.
+    await page.getByRole('button', { name: portfolio.insights }).hover();
+    await page.mouse.wheel(0, 500);
+    await tap(page, /Quarter coin|Çeyrek altın/);
+    await chartDrawn(page);
+    await shoot('holding');
+    await tap(page, /USD.*\$/);
+    await shoot('holding-profit');
+    await tap(page, common.close);
+    await tap(page, portfolio.trades.sell);
+    await tap(page, portfolio.form.sellAll);
+    await shoot('holding-sell', { tall: true });
 
-  await page.goto('/transactions');
-  await see(page, 'THYAO');
-  await shoot('transactions');
-  await page.goto('/holding/closed');
-  await see(page, 'EREGL');
-  await shoot('closed-positions');
-});
+    await page.goto('/transactions');
+    await see(page, 'THYAO');
+    await shoot('transactions');
+    await page.goto('/holding/closed');
+    await see(page, 'EREGL');
+    await shoot('closed-positions');
+  }
+);
 
 inEveryAppearance('a first holding', async ({ page, words: { portfolio, common }, shoot }) => {
   await page.goto('/');

@@ -7,6 +7,12 @@ export const control = (page, name, role = 'button') => page.getByRole(role, { n
 /** The last match is the one on top, when a sheet covers another of the same name. */
 export const tap = (page, name, role = 'button') => control(page, name, role).last().click();
 
+/** Picks an entry of the add button's sheet. */
+export async function add(page, entry) {
+  await tap(page, /^(Add|Ekle)$/);
+  await tap(page.getByRole('dialog'), entry);
+}
+
 export const field = (page, label) =>
   page.getByLabel(label, { exact: true }).and(page.locator('input:visible'));
 

@@ -1,7 +1,9 @@
 import { createRequire } from 'node:module';
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { see, tap } from './actions';
 import { test } from './fixtures';
+import { findMisfits } from './misfits';
 
 // The app is a CommonJS package to Node, so its texts are required rather than imported.
 const [en, tr] = ['en', 'tr'].map((language) =>
@@ -15,28 +17,41 @@ const APPEARANCES = {
   'tr-dark': { words: tr, use: { locale: 'tr-TR', colorScheme: 'dark' } },
   'tr-small': {
     words: tr,
-    textScale: 1.3,
+    textSize: '%130',
     use: { locale: 'tr-TR', viewport: { width: 320, height: 640 } },
   },
+  'tr-large': { words: tr, textSize: '%200', use: { locale: 'tr-TR' } },
 };
 
 const SETTLING_MS = 500;
 
+/** Without the server, so that a walk still starts on a device that has fetched nothing. */
+async function chooseTextSize(page, words, size) {
+  const withoutServer = (route) =>
+    route.request().resourceType() === 'xhr' ? route.abort() : route.fallback();
+  await page.route('**', withoutServer);
+  await page.goto('/settings');
+  await tap(page, new RegExp(words.settings.textSize));
+  await tap(page, size);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await see(page, size);
+  await page.goto('about:blank');
+  await page.unroute('**', withoutServer);
+}
+
 /**
  * Walks through screens once in each appearance. `shoot(name)` saves screenshots/NAME.APPEARANCE.png and
- * checks the screen with axe; `{ tall: true }` lengthens the window to show what scrolls.
+ * checks the screen with axe and for text that does not fit;
+ * `{ tall: true }` lengthens the window to show what scrolls.
  */
 export function inEveryAppearance(title, walk) {
-  for (const [appearance, { words, textScale = 1, use }] of Object.entries(APPEARANCES)) {
+  for (const [appearance, { words, textSize, use }] of Object.entries(APPEARANCES)) {
     test.describe(appearance, () => {
       test.use(use);
       test(title, async ({ page, stack, viewport }) => {
         async function shoot(name, { tall = false } = {}) {
-          await page.evaluate(
-            (scale) => document.documentElement.style.setProperty('--text-scale', scale),
-            textScale
-          );
           if (tall) await page.setViewportSize({ ...viewport, height: 1500 });
+          await expect(page.locator('#root')).not.toBeEmpty();
           await page.waitForTimeout(SETTLING_MS);
           await page.screenshot({ path: `screenshots/${name}.${appearance}.png` });
           const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
@@ -44,8 +59,12 @@ export function inEveryAppearance(title, walk) {
           expect
             .soft(serious.map(({ id, nodes }) => `${name}: ${id} ${nodes[0].html.slice(0, 200)}`))
             .toEqual([]);
+          expect
+            .soft((await page.evaluate(findMisfits)).map((misfit) => `${name}: ${misfit}`))
+            .toEqual([]);
           await page.setViewportSize(viewport);
         }
+        if (textSize) await chooseTextSize(page, words, textSize);
         await walk({ page, stack, words, shoot });
       });
     });

@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
@@ -26,5 +27,8 @@ globalThis.FormData = jest.requireActual('react-native/Libraries/Network/FormDat
 jest.requireMock(
   'react-native/Libraries/Components/TextInput/TextInput'
 ).default.prototype.setSelection = jest.fn();
+
+// The preset's own phone has its text at twice the size.
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
 configure({ asyncUtilTimeout: 5000 });

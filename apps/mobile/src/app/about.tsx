@@ -1,2 +1,4 @@
+import { laterView } from '~/view/later';
+
 export { ErrorBoundary } from '~/shared/ui';
-export { AboutView as default } from '~/view/about';
+export default laterView('AboutView');

@@ -1,2 +1,4 @@
+import { laterView } from '~/view/later';
+
 export { ErrorBoundary } from '~/shared/ui';
-export { AlertFormView as default } from '~/view/alerts';
+export default laterView('AlertFormView');

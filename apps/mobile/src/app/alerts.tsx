@@ -1,2 +1,4 @@
+import { laterView } from '~/view/later';
+
 export { ErrorBoundary } from '~/shared/ui';
-export { AlertsView as default } from '~/view/alerts';
+export default laterView('AlertsView');

@@ -1,2 +1,4 @@
+import { laterView } from '~/view/later';
+
 export { ErrorBoundary } from '~/shared/ui';
-export { BackupView as default } from '~/view/backup';
+export default laterView('BackupView');

@@ -1,2 +1,4 @@
+import { laterView } from '~/view/later';
+
 export { ErrorBoundary } from '~/shared/ui';
-export { CalendarView as default } from '~/view/calendar';
+export default laterView('CalendarView');

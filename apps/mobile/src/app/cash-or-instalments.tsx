@@ -1,2 +1,4 @@
+import { laterView } from '~/view/later';
+
 export { ErrorBoundary } from '~/shared/ui';
-export { PurchaseView as default } from '~/view/purchase';
+export default laterView('PurchaseView');

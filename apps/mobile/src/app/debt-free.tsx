@@ -1,2 +1,4 @@
+import { laterView } from '~/view/later';
+
 export { ErrorBoundary } from '~/shared/ui';
-export { DebtFreeView as default } from '~/view/debt-free';
+export default laterView('DebtFreeView');

@@ -1,2 +1,4 @@
+import { laterView } from '~/view/later';
+
 export { ErrorBoundary } from '~/shared/ui';
-export { PortfolioInsightsView as default } from '~/view/insights';
+export default laterView('PortfolioInsightsView');

@@ -1,2 +1,4 @@
+import { laterView } from '~/view/later';
+
 export { ErrorBoundary } from '~/shared/ui';
-export { OverwrittenView as default } from '~/view/overwritten';
+export default laterView('OverwrittenView');

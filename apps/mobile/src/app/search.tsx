@@ -1,2 +1,4 @@
+import { laterView } from '~/view/later';
+
 export { ErrorBoundary } from '~/shared/ui';
-export { SearchView as default } from '~/view/markets';
+export default laterView('SearchView');

@@ -1,2 +1,4 @@
+import { laterView } from '~/view/later';
+
 export { ErrorBoundary } from '~/shared/ui';
-export { TransactionsView as default } from '~/view/transactions';
+export default laterView('TransactionsView');

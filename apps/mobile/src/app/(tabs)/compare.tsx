@@ -1,2 +1,4 @@
+import { laterView } from '~/view/later';
+
 export { ErrorBoundary } from '~/shared/ui';
-export { CompareView as default } from '~/view/compare';
+export default laterView('CompareView');

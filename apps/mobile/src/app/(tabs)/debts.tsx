@@ -1,2 +1,5 @@
+import { memo } from 'react';
+import { DebtsView } from '~/view/debts';
+
 export { ErrorBoundary } from '~/shared/ui';
-export { DebtsView as default } from '~/view/debts';
+export default memo(DebtsView);

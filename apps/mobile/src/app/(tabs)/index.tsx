@@ -1,2 +1,5 @@
+import { memo } from 'react';
+import { PortfolioView } from '~/view/portfolio';
+
 export { ErrorBoundary } from '~/shared/ui';
-export { PortfolioView as default } from '~/view/portfolio';
+export default memo(PortfolioView);

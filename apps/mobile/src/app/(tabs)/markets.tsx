@@ -1,2 +1,4 @@
+import { laterView } from '~/view/later';
+
 export { ErrorBoundary } from '~/shared/ui';
-export { MarketsView as default } from '~/view/markets';
+export default laterView('MarketsView');

@@ -1,2 +1,4 @@
+import { laterView } from '~/view/later';
+
 export { ErrorBoundary } from '~/shared/ui';
-export { SettingsView as default } from '~/view/settings';
+export default laterView('SettingsView');

@@ -1,2 +1,4 @@
+import { laterView } from '~/view/later';
+
 export { ErrorBoundary } from '~/shared/ui';
-export { InHandView as default } from '~/view/month-ahead';
+export default laterView('InHandView');

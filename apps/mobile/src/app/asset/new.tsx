@@ -1,2 +1,4 @@
+import { laterView } from '~/view/later';
+
 export { ErrorBoundary } from '~/shared/ui';
-export { NewAssetView as default } from '~/view/asset';
+export default laterView('NewAssetView');

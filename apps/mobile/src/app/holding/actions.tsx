@@ -1,2 +1,4 @@
+import { laterView } from '~/view/later';
+
 export { ErrorBoundary } from '~/shared/ui';
-export { ActionsView as default } from '~/view/holding';
+export default laterView('ActionsView');

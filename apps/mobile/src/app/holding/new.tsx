@@ -1,2 +1,4 @@
+import { laterView } from '~/view/later';
+
 export { ErrorBoundary } from '~/shared/ui';
-export { NewHoldingView as default } from '~/view/holding-form';
+export default laterView('NewHoldingView');

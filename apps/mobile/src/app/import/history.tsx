@@ -1,2 +1,4 @@
+import { laterView } from '~/view/later';
+
 export { ErrorBoundary } from '~/shared/ui';
-export { HistoryView as default } from '~/view/import';
+export default laterView('HistoryView');

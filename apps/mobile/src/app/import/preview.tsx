@@ -1,2 +1,4 @@
+import { laterView } from '~/view/later';
+
 export { ErrorBoundary } from '~/shared/ui';
-export { PreviewView as default } from '~/view/import';
+export default laterView('PreviewView');

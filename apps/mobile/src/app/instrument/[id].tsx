@@ -1,2 +1,4 @@
+import { laterView } from '~/view/later';
+
 export { ErrorBoundary } from '~/shared/ui';
-export { InstrumentView as default } from '~/view/instrument';
+export default laterView('InstrumentView');

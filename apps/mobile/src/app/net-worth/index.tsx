@@ -1,2 +1,4 @@
+import { laterView } from '~/view/later';
+
 export { ErrorBoundary } from '~/shared/ui';
-export { NetWorthView as default } from '~/view/net-worth';
+export default laterView('NetWorthView');

@@ -1,2 +1,4 @@
+import { laterView } from '~/view/later';
+
 export { ErrorBoundary } from '~/shared/ui';
-export { PersonDebtFormView as default } from '~/view/person';
+export default laterView('PersonDebtFormView');

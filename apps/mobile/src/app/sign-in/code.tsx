@@ -1,2 +1,4 @@
+import { laterView } from '~/view/later';
+
 export { ErrorBoundary } from '~/shared/ui';
-export { CodeView as default } from '~/view/sign-in';
+export default laterView('CodeView');

@@ -1,2 +1,4 @@
+import { laterView } from '~/view/later';
+
 export { ErrorBoundary } from '~/shared/ui';
-export { EmailView as default } from '~/view/sign-in';
+export default laterView('EmailView');

@@ -1,5 +1,5 @@
 export { debtMenu } from './model/debtMenu';
-export { offerNewDebt } from './model/newDebt';
+export { offerNewDebt, startDebt } from './model/newDebt';
 export { RATE_DIGITS } from './model/rateDigits';
 export { sumsText, sumText, totalText } from './model/sumText';
 export { DEBT_DISPLAYS, debtPath, debtSummary } from './model/table';
@@ -14,10 +14,10 @@ export {
 export { useDueWords, type DueWords } from './model/useDueWords';
 export { useLoanName } from './model/useLoanName';
 export { usePayDue } from './model/usePayDue';
-export { AmountOffers } from './ui/AmountOffers';
 export { BalanceGauge } from './ui/BalanceGauge';
 export { DebtRows } from './ui/DebtRows';
 export { DebtTile } from './ui/DebtTile';
 export { DueNotice } from './ui/DueNotice';
+export { DueRow } from './ui/DueRow';
 export { HeadlineNotice } from './ui/HeadlineNotice';
 export { LoanProgress } from './ui/LoanProgress';

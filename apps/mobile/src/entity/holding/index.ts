@@ -1,5 +1,6 @@
 export * from './model/displays';
 export * from './model/links';
+export * from './model/shownPlace';
 export * from './model/useDayValues';
 export * from './model/useFoundActions';
 export * from './model/useHoldingText';

@@ -2,13 +2,14 @@ import { queryOptions, type QueryKey } from '@tanstack/react-query';
 import { desc, eq, notInArray } from 'drizzle-orm';
 import { limitAsync, noop } from 'es-toolkit';
 import { queryClient } from '../lib/queryClient';
-import { inTurn } from './connection';
+import { inTurn, readInTurn } from './connection';
 import { replies } from './tables';
 
 const MOST_REPLIES_KEPT = 300;
 
-/** Replies join the line one at a time, so a user's save never waits behind dozens of charts. */
+/** Replies join the line one or two at a time, so a user's save never waits behind dozens of charts. */
 const inSpareTurn = limitAsync(inTurn, 1);
+const readInSpareTurn = limitAsync(readInTurn, 2);
 
 const saveReply = (key: string, body: unknown) =>
   inSpareTurn(async (db) => {
@@ -23,10 +24,15 @@ const saveReply = (key: string, body: unknown) =>
 
 /** Gives a query that has no answer yet the one kept on the device. */
 export async function recallReply(queryKey: QueryKey) {
-  if (queryClient.getQueryData(queryKey) !== undefined) return;
+  const isAnswered = () => queryClient.getQueryData(queryKey) !== undefined;
+  if (isAnswered()) return;
   const key = JSON.stringify(queryKey);
-  const [saved] = await inSpareTurn((db) => db.select().from(replies).where(eq(replies.key, key)));
-  if (saved) queryClient.setQueryData(queryKey, saved.body, { updatedAt: saved.savedAt });
+  const [saved] = await readInSpareTurn((db) =>
+    db.select().from(replies).where(eq(replies.key, key))
+  );
+  // An answer may have come during the read. Setting data would replace it, or clear its failure.
+  if (saved && !isAnswered())
+    queryClient.setQueryData(queryKey, saved.body, { updatedAt: saved.savedAt });
 }
 
 /**
@@ -43,8 +49,8 @@ export const cachedQuery = <Data>(
       await recallReply(queryKey);
       const previous = client.getQueryData<Data>(queryKey);
       const fresh = await load(previous);
-      // A full disk must not keep a fresh price off the screen.
-      if (fresh !== previous) await saveReply(JSON.stringify(queryKey), fresh).catch(noop);
+      // A slow or full disk must not keep a fresh price off the screen.
+      if (fresh !== previous) saveReply(JSON.stringify(queryKey), fresh).catch(noop);
       return fresh;
     },
   });

@@ -37,9 +37,12 @@ async function runStatement(sqlite: SQLiteDatabase, sql: string, params: SQLiteB
 
 async function open() {
   const sqlite = await openDatabaseAsync('kesedar.db');
-  // Deleted records must not linger in the file's free pages.
-  await sqlite.execAsync('pragma secure_delete = on');
-  const version = Number((await runStatement(sqlite, 'pragma user_version'))[0]?.[0]);
+  const [[stated]] = await Promise.all([
+    runStatement(sqlite, 'pragma user_version'),
+    // Deleted records must not linger in the file's free pages.
+    sqlite.execAsync('pragma secure_delete = on'),
+  ]);
+  const version = Number(stated?.[0]);
   if (version > MIGRATIONS.length) throw new NewerDatabaseError();
   for (const [index, step] of MIGRATIONS.entries()) {
     if (index < version) continue;
@@ -52,8 +55,27 @@ async function open() {
   return { sqlite, db };
 }
 
-let connection: Awaited<ReturnType<typeof open>> | undefined;
+let onConnected = noop;
+export const whenConnected = new Promise<void>((resolve) => (onConnected = resolve));
+
+let connection: ReturnType<typeof open> | undefined;
+const connect = () =>
+  (connection ??= open()
+    .finally(onConnected)
+    .catch((error: unknown) => {
+      connection = undefined;
+      throw error;
+    }));
+
 let lastInLine: Promise<unknown> = Promise.resolve();
+let lastWrite = lastInLine;
+
+/** Reads after the writes asked for earlier and before any later one, side by side with other reads. */
+export function readInTurn<Result>(work: (db: DeviceDb) => Promise<Result>) {
+  const turn = lastWrite.then(async () => work((await connect()).db));
+  lastInLine = Promise.allSettled([lastInLine, turn]).then(noop);
+  return turn;
+}
 
 /**
  * Runs work as one transaction, after all that was asked for earlier: overlapping transactions
@@ -64,11 +86,11 @@ export function inTurn<Result>(
   onCommit: (result: Result) => void = noop
 ) {
   const turn = lastInLine.then(async () => {
-    const { sqlite, db } = (connection ??= await open());
+    const { sqlite, db } = await connect();
     const result = await atomically(sqlite, () => work(db));
     onCommit(result);
     return result;
   });
-  lastInLine = turn.catch(noop);
+  lastWrite = lastInLine = turn.catch(noop);
   return turn;
 }

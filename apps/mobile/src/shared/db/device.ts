@@ -1,10 +1,11 @@
 // Records and settings are read once at launch. Each transaction then updates this copy.
 import { shelve, type Book, type Shelf } from '@kesedar/core/book';
 import type { Entity } from '@kesedar/core/record';
-import { queryOptions, useSuspenseQuery } from '@tanstack/react-query';
+import { queryOptions } from '@tanstack/react-query';
 import { correctClock } from '../lib/clock';
 import { queryClient } from '../lib/queryClient';
-import { inTurn, type DeviceDb } from './connection';
+import { queryReader } from '../lib/queryReader';
+import { readInTurn, type DeviceDb } from './connection';
 import { readSettings, type Settings } from './settings';
 import { readBook, readUnread } from './versions';
 
@@ -19,16 +20,26 @@ function withItsClock(device: Device) {
   return device;
 }
 
-// What could not be read is tried again at each launch, since the app may have been updated.
-export const readDevice = async (db: DeviceDb): Promise<Device> =>
-  queryClient.getQueryData<Device>(QUERY_KEY) ??
-  withItsClock({
-    ...shelve({ book: await readBook(db), unread: [] }, await readUnread(db)),
-    settings: await readSettings(db),
-  });
+export async function readDevice(db: DeviceDb): Promise<Device> {
+  const known = queryClient.getQueryData<Device>(QUERY_KEY);
+  if (known) return known;
+  const [book, unread, settings] = await Promise.all([
+    readBook(db),
+    readUnread(db),
+    readSettings(db),
+  ]);
+  // What could not be read is tried again at each launch, since the app may have been updated.
+  return withItsClock({ ...shelve({ book, unread: [] }, unread), settings });
+}
 
 export const publishDevice = (device: Device) =>
   void queryClient.setQueryData(QUERY_KEY, withItsClock(device));
+
+export const showSettings = (change: Partial<Settings>) =>
+  void queryClient.setQueryData<Device>(
+    QUERY_KEY,
+    (device) => device && { ...device, settings: { ...device.settings, ...change } }
+  );
 
 // Comparing thousands of records on each write would cost more than the write.
 queryClient.setQueryDefaults(QUERY_KEY, {
@@ -37,13 +48,16 @@ queryClient.setQueryDefaults(QUERY_KEY, {
   structuralSharing: false,
 });
 
-const deviceQuery = queryOptions({ queryKey: QUERY_KEY, queryFn: () => inTurn(readDevice) });
+const deviceQuery = queryOptions({ queryKey: QUERY_KEY, queryFn: () => readInTurn(readDevice) });
 
 /** The records and settings, for code outside components. */
 export const loadDevice = () => queryClient.ensureQueryData(deviceQuery);
 
+const useDeviceQuery = queryReader(deviceQuery.queryKey);
+
+/** No screen is drawn until the launch has read the device. */
 const useDevice = <Part>(select: (device: Device) => Part) =>
-  useSuspenseQuery({ ...deviceQuery, select }).data;
+  useDeviceQuery(({ data }) => select(data as Device));
 
 export const useBook = () => useDevice(({ book }) => book);
 

@@ -18,6 +18,8 @@ export const preferencesSchema = z.object({
 
 const settingsSchema = preferencesSchema.extend({
   amountsHidden: z.boolean().default(false),
+  /** Multiplies the phone's own text size. */
+  textSize: z.number().min(1).max(2).default(1),
   appLock: z.boolean().default(false),
   welcomed: z.boolean().default(false),
   unfinished: z.enum(['import', 'restore']).optional(),

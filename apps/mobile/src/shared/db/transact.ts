@@ -15,8 +15,9 @@ import {
   type Write,
 } from '@kesedar/core/record';
 import { currentTime } from '../lib/clock';
+import { atOnce } from '../lib/queryReader';
 import { inTurn, type DeviceDb } from './connection';
-import { publishDevice, readDevice, type Device } from './device';
+import { publishDevice, readDevice, showSettings, type Device } from './device';
 import { storeSettings, type Settings } from './settings';
 import { outbox, overruled, records, remains, replies, visits } from './tables';
 import { isAmong, queueVersions, readVersions, storeVersions } from './versions';
@@ -114,3 +115,9 @@ export const commit = (plan: WritePlan) =>
 
 export const changeSettings = (change: Partial<Settings>) =>
   transact((transaction) => transaction.changeSettings(change));
+
+/** For a choice of what is shown. Nothing rests on it, so screens need not wait for the disk. */
+export async function changeView(change: Pick<Settings, 'displayCurrency'>) {
+  atOnce(() => showSettings(change));
+  await changeSettings(change);
+}

@@ -24,22 +24,33 @@ export function isAmong(
   return sql`(${table.entity}, ${table.id}) in (select value->>0, value->>1 from ${wanted})`;
 }
 
-type LiveRow = [entity: Entity, id: string, updatedAt: string, fields: RecordData];
+interface BookColumns {
+  entities: Entity[];
+  ids: string[];
+  stamps: string[];
+  fields: RecordData[];
+}
 
-/** One pass through the table in file order, with the stored JSON passed on unparsed. */
+/** One pass through the table in file order, which gives each column as one list. */
 export async function readBook(db: DeviceDb) {
-  const row = sql`'["' || entity || '",' || json_quote(id) || ',"' || updated_at || '",' || data || ']'`;
-  const [live] = await db
-    .select({ rows: sql<string | null>`group_concat(${row})` })
+  const listOf = (column: SQLiteColumn) => sql`json_group_array(${column})`.mapWith(JSON.parse);
+  const [columns] = await db
+    .select({
+      entities: listOf(records.entity),
+      ids: listOf(records.id),
+      stamps: listOf(records.updatedAt),
+      fields: sql`ifnull(group_concat(data), '')`.mapWith((all) => JSON.parse(`[${all}]`)),
+    })
     .from(records)
     .where(sql`not deleted and not unread`);
 
+  const { entities, ids, stamps, fields } = columns as BookColumns;
   const book = mapValues(EMPTY_BOOK, (): RecordData[] => []);
-  for (const [entity, id, updatedAt, fields] of JSON.parse(`[${live?.rows ?? ''}]`) as LiveRow[]) {
-    fields.id = id;
-    fields.updatedAt = updatedAt;
-    book[entity].push(fields);
-  }
+  fields.forEach((record, index) => {
+    record.id = ids[index];
+    record.updatedAt = stamps[index];
+    book[entities[index] as Entity].push(record);
+  });
   return book as unknown as Book;
 }
 

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../i18n';
 import { Chips, Icon, PillSwitch, showMenu, Text, Touchable, type ChoiceProps } from '../ui';
 import { fieldBoxClass, FieldFrame, type FieldProps } from './FieldFrame';
 import { useField } from './useField';

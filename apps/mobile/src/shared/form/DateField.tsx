@@ -1,8 +1,8 @@
 import type { Day } from '@kesedar/core/calendar';
 import clsx from 'clsx';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../format';
+import { useTranslation } from '../i18n';
 import { useToday } from '../lib';
 import { Icon, IconButton, Text } from '../ui';
 import { DayPicker } from './DayPicker';

@@ -1,6 +1,6 @@
 import { useFormContext } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { WritePlan } from '../db';
+import { useTranslation } from '../i18n';
 import { goBack } from '../lib';
 import { commitWithUndo, IconButton } from '../ui';
 

@@ -1,8 +1,9 @@
 import { readFieldMessage } from '@kesedar/core/form';
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../i18n';
+import { useTextScale, WHOLE_LINE } from '../theme';
 import { Text } from '../ui';
 
 export interface FieldProps {
@@ -39,8 +40,9 @@ interface FieldFrameProps extends Omit<FieldProps, 'name'> {
 
 /** The label above a control, and under it the error or else the hint. */
 export function FieldFrame({ label, hint, error, className, children }: FieldFrameProps) {
+  const { cramped } = useTextScale();
   return (
-    <View className={clsx('gap-1.5', className)}>
+    <View className={clsx('gap-1.5', className)} style={cramped && WHOLE_LINE}>
       <Text weight="medium">{label}</Text>
       {children}
       {error && <FieldError message={error.message ?? 'invalid'} />}

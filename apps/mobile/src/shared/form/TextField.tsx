@@ -1,8 +1,9 @@
 import clsx from 'clsx';
 import { useState, type RefCallback } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { useFormat } from '../format';
 import { usePalette } from '../theme';
-import { MAX_TEXT_SCALE, Text } from '../ui';
+import { Text, useInputType } from '../ui';
 import { fieldBoxClass, FieldFrame, type FieldProps } from './FieldFrame';
 import { useField } from './useField';
 
@@ -35,6 +36,8 @@ export function InputBox({
   onFocusChange,
   ...input
 }: InputBoxProps) {
+  const format = useFormat();
+  const type = useInputType(large ? 'title' : 'row');
   const [focused, setFocused] = useState(false);
   return (
     <FieldFrame label={label} hint={hint} error={error} className={className}>
@@ -52,15 +55,14 @@ export function InputBox({
             onLeave();
           }}
           placeholderTextColor={usePalette().muted}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          // Bare sizes: a line height would push the text off centre on iOS.
+          {...type}
           className={clsx(
             'min-w-0 flex-1 self-stretch p-0 text-ink web:outline-none',
-            large ? 'min-h-[62px] font-600 text-[24px]' : 'font-400 text-[16px]'
+            large ? 'min-h-[62px] font-600' : 'font-400'
           )}
           {...input}
         />
-        {unit !== undefined && <Text tone="muted">{unit}</Text>}
+        {unit !== undefined && <Text tone="muted">{format.unitName(unit)}</Text>}
       </View>
     </FieldFrame>
   );

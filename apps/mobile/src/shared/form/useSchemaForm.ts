@@ -18,6 +18,7 @@ export type SchemaForm<Input extends FieldValues, Output> = UseFormReturn<
 > & {
   /** What the fields would hold if the form were opened now. */
   given: Input;
+  schema: z.ZodType<Output, Input>;
 };
 
 /**
@@ -42,7 +43,7 @@ export function useSchemaForm<Input extends FieldValues, Output>(
       resetField(form, name, given[name]);
     }
   });
-  return { ...form, given };
+  return { ...form, given, schema };
 }
 
 /** Sets a field as its default, so that it does not count as unsaved work. */

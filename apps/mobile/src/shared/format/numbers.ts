@@ -1,6 +1,7 @@
 import { groupDigits } from '@kesedar/core/form';
 import {
   Big,
+  CURRENCIES,
   MAX_DECIMALS,
   toDecimal,
   toLira,
@@ -8,7 +9,7 @@ import {
   type Kurus,
 } from '@kesedar/core/money';
 import type { Language } from '@kesedar/core/text';
-import { i18n } from '../i18n';
+import { i18n, unitName } from '../i18n';
 
 const SYMBOLS: Record<Currency, string> = { TRY: '₺', USD: '$', EUR: '€' };
 const HIDDEN = '••••';
@@ -36,6 +37,8 @@ export function numberFormats(language: Language, hidden: boolean) {
 
   return {
     number,
+    unitName: (unit: string) => unitName(unit, language),
+    currencyOptions: CURRENCIES.map((value) => ({ value, label: unitName(value, language) })),
     /** The user's own money, which the eye button hides. */
     money,
     kurus: (amount: Kurus, digits?: Digits) => money(toLira(amount), 'TRY', digits),

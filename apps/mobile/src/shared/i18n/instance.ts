@@ -1,9 +1,9 @@
 import type { Language } from '@kesedar/core/text';
 import { getLocales, type Locale } from 'expo-localization';
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
-import * as en from './locales/en';
-import * as tr from './locales/tr';
+import type * as en from './locales/en';
+import { unitName } from './unit';
+import { BUNDLED_WORDS } from './words';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -19,10 +19,13 @@ export const preferredLanguage = (locales: readonly Locale[]): Language =>
 
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
-  resources: { en: { ...en }, tr: { ...tr } },
+void i18n.init({
+  resources: BUNDLED_WORDS,
   lng: preferredLanguage(getLocales()),
   defaultNS: 'common',
   initAsync: false,
   interpolation: { escapeValue: false },
 });
+
+// For texts that name a currency: {{currency, unit}}.
+i18n.services.formatter?.add('unit', unitName);

@@ -1,17 +1,24 @@
 import type { Language } from '@kesedar/core/text';
 import { useLocales, type Locale } from 'expo-localization';
 import { useLayoutEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { i18n, preferredLanguage } from './instance';
-
-export const useLanguage = (): Language => (useTranslation().i18n.language === 'tr' ? 'tr' : 'en');
+import { fetchWords } from './words';
 
 export const languageFor = (choice: Language | 'system', locales: readonly Locale[]) =>
   choice === 'system' ? preferredLanguage(locales) : choice;
 
-export function useAppliedLanguage(choice: Language | 'system') {
+export async function applyLanguage(language: Language) {
+  if (!i18n.hasResourceBundle(language, 'common')) {
+    for (const [namespace, words] of Object.entries(await fetchWords(language)))
+      i18n.addResourceBundle(language, namespace, words);
+  }
+  if (i18n.language !== language) await i18n.changeLanguage(language);
+}
+
+export function useAppliedLanguage(
+  choice: Language | 'system',
+  onFailure: (error: unknown) => void
+) {
   const language = languageFor(choice, useLocales());
-  useLayoutEffect(() => {
-    if (i18n.language !== language) void i18n.changeLanguage(language);
-  }, [language]);
+  useLayoutEffect(() => void applyLanguage(language).catch(onFailure), [language, onFailure]);
 }

@@ -1,1 +1,1 @@
-export { Welcome } from './ui/Welcome';
+export { useIsNewcomer, Welcome } from './ui/Welcome';

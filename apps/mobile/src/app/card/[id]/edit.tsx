@@ -1,2 +1,4 @@
+import { laterView } from '~/view/later';
+
 export { ErrorBoundary } from '~/shared/ui';
-export { EditCardView as default } from '~/view/card-form';
+export default laterView('EditCardView');

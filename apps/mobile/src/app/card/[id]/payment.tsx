@@ -1,2 +1,4 @@
+import { laterView } from '~/view/later';
+
 export { ErrorBoundary } from '~/shared/ui';
-export { PaymentFormView as default } from '~/view/card-form';
+export default laterView('PaymentFormView');

@@ -1,2 +1,4 @@
+import { laterView } from '~/view/later';
+
 export { ErrorBoundary } from '~/shared/ui';
-export { PrintedFormView as default } from '~/view/card-form';
+export default laterView('PrintedFormView');

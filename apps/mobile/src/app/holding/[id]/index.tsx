@@ -1,2 +1,4 @@
+import { laterView } from '~/view/later';
+
 export { ErrorBoundary } from '~/shared/ui';
-export { HoldingView as default } from '~/view/holding';
+export default laterView('HoldingView');

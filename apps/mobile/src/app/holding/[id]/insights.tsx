@@ -1,2 +1,4 @@
+import { laterView } from '~/view/later';
+
 export { ErrorBoundary } from '~/shared/ui';
-export { HoldingInsightsView as default } from '~/view/insights';
+export default laterView('HoldingInsightsView');

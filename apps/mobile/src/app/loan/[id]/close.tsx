@@ -1,2 +1,4 @@
+import { laterView } from '~/view/later';
+
 export { ErrorBoundary } from '~/shared/ui';
-export { LoanClosingView as default } from '~/view/loan';
+export default laterView('LoanClosingView');

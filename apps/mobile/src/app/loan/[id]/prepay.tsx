@@ -1,2 +1,4 @@
+import { laterView } from '~/view/later';
+
 export { ErrorBoundary } from '~/shared/ui';
-export { PrepaymentView as default } from '~/view/loan';
+export default laterView('PrepaymentView');

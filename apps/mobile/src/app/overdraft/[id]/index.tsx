@@ -1,2 +1,4 @@
+import { laterView } from '~/view/later';
+
 export { ErrorBoundary } from '~/shared/ui';
-export { OverdraftView as default } from '~/view/overdraft';
+export default laterView('OverdraftView');

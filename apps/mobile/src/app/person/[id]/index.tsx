@@ -1,2 +1,4 @@
+import { laterView } from '~/view/later';
+
 export { ErrorBoundary } from '~/shared/ui';
-export { PersonDebtView as default } from '~/view/person';
+export default laterView('PersonDebtView');

@@ -1,2 +1,4 @@
+import { laterView } from '~/view/later';
+
 export { ErrorBoundary } from '~/shared/ui';
-export { RepaymentView as default } from '~/view/person';
+export default laterView('RepaymentView');

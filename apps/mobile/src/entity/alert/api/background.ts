@@ -10,7 +10,7 @@ import { getChecked } from '~/shared/api';
 import { loadDevice } from '~/shared/db';
 import { createFormat } from '~/shared/format';
 import { languageFor } from '~/shared/i18n';
-import { currentTime } from '~/shared/lib';
+import { serverTime } from '~/shared/lib';
 import { notifier } from '~/shared/notifications';
 import { takeRings } from '../model/ring';
 import { latestStockActions } from './stockActions';
@@ -34,7 +34,7 @@ async function checkAlerts() {
   const quotes = new Map(listed.map((quote) => [quote.instrumentId, quote]));
   const format = createFormat(languageFor(settings.language, getLocales()), settings.amountsHidden);
   for (const message of await takeRings(
-    { quotes, offers: board.offers, stocks, now: currentTime() },
+    { quotes, offers: board.offers, stocks, now: serverTime() },
     format
   ))
     await notifier?.ringAlert(message);

@@ -1,3 +1,4 @@
+import type { StockActions } from '@kesedar/core/api';
 import { noop, retry } from 'es-toolkit';
 import { stockActionsQuery } from '~/entity/quote';
 import { queryClient } from '~/shared/lib';
@@ -5,13 +6,13 @@ import { queryClient } from '~/shared/lib';
 /** Within the half minute that iOS gives a background task. */
 const PATIENCE = { retries: 3, delay: 3000 };
 
-/** Asks the server for these stocks' splits. Failing that, gives those last heard. */
+/** Asks the server for these stocks' splits. An older list is of no use, since it may lack one. */
 export async function latestStockActions(ids: readonly string[]) {
-  if (ids.length === 0) return [];
-  const query = stockActionsQuery(ids);
+  let stocks: StockActions[] = [];
+  if (ids.length === 0) return stocks;
   await retry(async () => {
-    const stocks = await queryClient.fetchQuery({ ...query, staleTime: 0 });
+    stocks = await queryClient.fetchQuery({ ...stockActionsQuery(ids), staleTime: 0 });
     if (stocks.some(({ state }) => state === 'pending')) throw new Error('Still being fetched');
   }, PATIENCE).catch(noop);
-  return queryClient.getQueryData(query.queryKey) ?? [];
+  return stocks;
 }

@@ -1,4 +1,5 @@
 import {
+  alertsMet,
   alertsToRing,
   watchedBy,
   type AlertMarket,
@@ -45,7 +46,7 @@ export const takeRings = (market: AlertMarket, format: Format) =>
 /** For prices that are newer than the list of splits: a stock rings only on a fresh list. */
 export async function takeConfirmedRings(market: AlertMarket, format: Format) {
   const alerts = (await loadDevice()).book.PriceAlert;
-  const due = alertsToRing(alerts, market);
+  const due = alertsMet(alerts, market);
   if (due.length === 0) return [];
   const stocks = due.some(({ alert }) => isStock(alert.subject))
     ? await latestStockActions(watchedBy(alerts).stocks)

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { offerBoardQuery } from '~/entity/offer';
 import { stockActionsQuery, useQuotes } from '~/entity/quote';
 import { useRecords } from '~/shared/db';
-import { useNow } from '~/shared/lib';
+import { useServerNow } from '~/shared/lib';
 
 /** The prices last heard. The stocks and funds in `ids` are kept fresh. */
 export function useAlertMarket(ids?: readonly string[]): AlertMarket {
@@ -14,7 +14,7 @@ export function useAlertMarket(ids?: readonly string[]): AlertMarket {
     ...stockActionsQuery(watchedBy(useRecords('PriceAlert')).stocks),
     placeholderData: keepPreviousData,
   }).data;
-  const now = useNow();
+  const now = useServerNow();
   return useMemo(
     () => ({ quotes, offers: offers ?? [], stocks: stocks ?? [], now }),
     [quotes, offers, stocks, now]

@@ -12,7 +12,8 @@ export function cardRoutes({ card: { id }, currency }: Pick<CardAccount, 'card' 
   return {
     detail: () => open(currency ? '/balance' : ''),
     addSpend: (kind?: SpendKind) => open('/spend', kind && { kind }),
-    addPurchase: (filled: { amount: string; instalments: string }) => open('/spend', filled),
+    addPurchase: (filled: { amount?: string; instalments?: string; description?: string }) =>
+      open('/spend', filled),
     editSpend: (spendId: string) => open('/spend', { spendId }),
     refund: (refundOf: string) => open('/spend', { refundOf }),
     split: (spendId: string) => open('/split', { spendId }),

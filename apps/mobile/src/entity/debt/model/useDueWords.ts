@@ -2,8 +2,8 @@ import { daysBetween, type Day } from '@kesedar/core/calendar';
 import { hasPassed, lastDayFor, type Due } from '@kesedar/core/debt';
 import { waitsOnComputedFeast } from '@kesedar/core/regulation';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { displayOf } from './table';
 
 /** How a due date is worded, on screen and in a reminder alike. */

@@ -1,6 +1,5 @@
 import type { LoanTerms } from '@kesedar/core/loan';
-import { useTranslation } from 'react-i18next';
-import { i18n } from '~/shared/i18n';
+import { i18n, useTranslation } from '~/shared/i18n';
 
 /** A loan left unnamed goes by its kind. */
 export const loanName = ({ name, kind }: LoanTerms) => name || i18n.t(`loans:names.${kind}`);

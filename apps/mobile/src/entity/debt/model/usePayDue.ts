@@ -1,8 +1,8 @@
 import { waysToPay, type Due } from '@kesedar/core/debt';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { useBook } from '~/shared/db';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { currentDay } from '~/shared/lib';
 import { commitWithUndo, dotted, showMenu, type MenuItem } from '~/shared/ui';
 import { sumText } from './sumText';

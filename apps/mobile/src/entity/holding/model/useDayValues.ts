@@ -10,13 +10,13 @@ import {
 } from '@kesedar/core/portfolio';
 import { useCallback } from 'react';
 import { digitsOf, useDailyCloses, useQuotes } from '~/entity/quote';
-import { useNow, useToday } from '~/shared/lib';
+import { useServerNow, useToday } from '~/shared/lib';
 
 /** Past prices of holdings, from the days named on. */
 export function useDayValues(wanted: readonly HeldOnDay[]) {
   const quotes = useQuotes();
   const today = useToday();
-  const now = useNow();
+  const now = useServerNow();
   const { closes, loading } = useDailyCloses(closesNeededFor(wanted, quotes));
   return {
     loading,

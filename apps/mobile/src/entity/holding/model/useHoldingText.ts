@@ -12,10 +12,9 @@ import {
   type TransactionTerms,
 } from '@kesedar/core/portfolio';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useInstrumentNames } from '~/entity/quote';
 import { useFormat } from '~/shared/format';
-import { i18n } from '~/shared/i18n';
+import { i18n, useTranslation } from '~/shared/i18n';
 import { toneOfChange } from '~/shared/theme';
 import { dotted } from '~/shared/ui';
 import { holdingDisplayOf } from './displays';
@@ -57,7 +56,9 @@ export function useHoldingText() {
       value === null ? UNKNOWN : format.percent(value, { signed: true });
     const unit = (instrumentId: string, count = 2) => {
       const kind = unitOf(instrumentId);
-      return kind === 'money' ? instrumentOf(instrumentId).symbol : t(`units.${kind}`, { count });
+      return kind === 'money'
+        ? format.unitName(instrumentOf(instrumentId).symbol)
+        : t(`units.${kind}`, { count });
     };
     return {
       name,
@@ -89,6 +90,8 @@ export function useHoldingText() {
         value === null ? UNKNOWN : format.number(value, { maxDecimals: 4 }),
       quantity: (value: Decimal, instrumentId: string) =>
         `${format.quantity(value)}\u00a0${unit(instrumentId, format.hidden ? 2 : Number(value))}`,
+      trade: (kind: 'buy' | 'sell', holding: HoldingKey) =>
+        t(holdingDisplayOf(holding).words?.[kind] ?? `trades.${kind}`),
       kind: (kind: TransactionKind, holding: HoldingKey) =>
         t(holdingDisplayOf(holding).words?.[kind] ?? `kinds.${kind}`),
       bonus: (bonusPercent: Decimal) =>

@@ -6,6 +6,7 @@ import { chunk, isEqual, limitAsync } from 'es-toolkit';
 import { api } from '~/shared/api';
 import { cachedQuery } from '~/shared/db';
 import { queryClient } from '~/shared/lib';
+import { retryParams } from './retry';
 
 type Store = Record<string, KeptCloses>;
 
@@ -14,7 +15,7 @@ async function toppedUp(store: Store, needs: readonly ClosesNeed[], through: Day
   const news: Store = {};
   for (const batch of chunk(needs, MAX_BATCH_IDS)) {
     const series = batch.map((need) => topUpFor(need, store[need.instrumentId]));
-    const { data } = await api.post<unknown>('/closes', { series });
+    const { data } = await api.post<unknown>('/closes', { series }, { params: retryParams() });
     for (const reply of dailyClosesSchema.array().parse(data)) {
       const id = reply.instrumentId;
       const asked = series.find(({ instrumentId }) => instrumentId === id);

@@ -14,6 +14,7 @@ import { queryOptions } from '@tanstack/react-query';
 import { chunk, uniq } from 'es-toolkit';
 import { errorCodeOf, getChecked } from '~/shared/api';
 import { cachedQuery } from '~/shared/db';
+import { retryParams } from './retry';
 
 /** The server says it is busy while it fetches a history for the first time. */
 const MOST_TRIES_WHILE_BUSY = 6;
@@ -21,9 +22,11 @@ const MOST_TRIES_WHILE_BUSY = 6;
 export function historyQuery(instrumentId: string, range: HistoryRange) {
   const freshFor = range === '1D' ? 5 * MINUTE_MS : HOUR_MS;
   const load = () =>
-    getChecked('/history', pricePointSchema.array(), { instrumentId, range }).catch(
-      (error: unknown) => (errorCodeOf(error) === 'not_found' ? [] : Promise.reject(error))
-    );
+    getChecked('/history', pricePointSchema.array(), {
+      instrumentId,
+      range,
+      ...retryParams(),
+    }).catch((error: unknown) => (errorCodeOf(error) === 'not_found' ? [] : Promise.reject(error)));
   return queryOptions({
     ...cachedQuery(['history', instrumentId, range], load),
     staleTime: freshFor,

@@ -2,8 +2,9 @@ import { quoteSchema, type Quote } from '@kesedar/core/api';
 import { mergeQuotes } from '@kesedar/core/market';
 import { uniq } from 'es-toolkit';
 import { cachedQuery, recallReply } from '~/shared/db';
-import { queryClient } from '~/shared/lib';
+import { queryClient, serverTime } from '~/shared/lib';
 import { getTagged } from './getTagged';
+import { asRetry } from './retry';
 
 /** Keeps the address within what the server accepts. */
 const MOST_IDS = 500;
@@ -23,17 +24,19 @@ export const quotesQuery = cachedQuery<KnownQuotes>(['quotes'], async (previous)
   const ids = asked.slice(0, MOST_IDS).sort().join() || undefined;
   const reply = await getTagged('/quotes', quoteSchema.array(), tag, { ids });
   return reply
-    ? { quotes: mergeQuotes(quotes, reply.body, asked, Date.now()), asked, tag: reply.tag }
+    ? { quotes: mergeQuotes(quotes, reply.body, asked, serverTime()), asked, tag: reply.tag }
     : { quotes, asked, tag };
 });
 
 /** For launch, so that the first screen drawn already has its total. */
 export const recallQuotes = () => recallReply(quotesQuery.queryKey);
 
-/** For pull to refresh: the quotes, and the charts on screen. */
+/** For Retry and pull to refresh: the quotes, and the charts on screen. */
 export const refreshPrices = () =>
-  Promise.all(
-    [quotesQuery.queryKey, ['history']].map((queryKey) =>
-      queryClient.refetchQueries({ queryKey, type: 'active' })
+  asRetry(() =>
+    Promise.all(
+      [quotesQuery.queryKey, ['history']].map((queryKey) =>
+        queryClient.refetchQueries({ queryKey, type: 'active' })
+      )
     )
   );

@@ -1,6 +1,6 @@
 import { DAY_MS, istanbulDay } from '@kesedar/core/calendar';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { useToday } from '~/shared/lib';
 
 /** Names a chart's points, given as days or instants, as finely as the time between its ends asks. */

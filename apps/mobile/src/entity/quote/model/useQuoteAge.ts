@@ -1,8 +1,8 @@
 import type { Quote } from '@kesedar/core/api';
 import { istanbulDay } from '@kesedar/core/calendar';
 import { priceNatureOf } from '@kesedar/core/market';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { useToday } from '~/shared/lib';
 import { useIsStale, usePriceStatus } from './useQuotes';
 

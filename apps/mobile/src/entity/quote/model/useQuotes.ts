@@ -1,67 +1,87 @@
 import type { Quote } from '@kesedar/core/api';
 import { isSecurity, isStale } from '@kesedar/core/market';
-import { useQuery } from '@tanstack/react-query';
 import { maxBy } from 'es-toolkit';
+import memoizeOne from 'memoize-one';
 import { useEffect } from 'react';
 import { useFormat } from '~/shared/format';
-import { useIsOnline, useNow, useToday } from '~/shared/lib';
+import {
+  queryClient,
+  queryReader,
+  serverTime,
+  useClock,
+  useIsOnline,
+  useToday,
+} from '~/shared/lib';
 import { quotesQuery, watchLists } from '../api/quotes';
 import { indexedBy } from './indexedBy';
 
 /** Lets typing settle before its results are priced. */
 const ASK_AFTER_MS = 200;
+/** A screen that is returned to slides in first, and then takes the new prices. */
+export const CATCH_UP_MS = 250;
 
 const byInstrument = indexedBy(({ instrumentId }: Quote) => instrumentId);
 
-/** Only QuoteRunner polls. Everything else reads what it last got. */
-const useKnownQuotes = () => useQuery({ ...quotesQuery, enabled: false });
+const newestTime = memoizeOne(
+  (quotes: readonly Quote[] | undefined) => maxBy(quotes ?? [], ({ at }) => Date.parse(at))?.at
+);
 
-/** Every known quote. The stocks and funds in `onScreen` are kept fresh while this is mounted. */
-export function useQuotes(onScreen: readonly string[] = []) {
-  const { data, dataUpdatedAt, refetch } = useKnownQuotes();
-  const watched = onScreen.filter(isSecurity).join();
+/** Only QuoteRunner polls. Everything else reads what it last got. */
+const useKnownQuotes = queryReader(quotesQuery.queryKey, CATCH_UP_MS);
+
+function useKeptFresh(instrumentIds: readonly string[]) {
+  const ids = instrumentIds.filter(isSecurity);
+  const watched = ids.join();
+  const unaskedAt = useKnownQuotes(({ data, dataUpdatedAt = 0 }) =>
+    ids.every((id) => data?.asked.includes(id)) ? undefined : dataUpdatedAt
+  );
 
   useEffect(() => {
     if (!watched) return undefined;
-    const ids = watched.split(',');
-    watchLists.add(ids);
-    const askIfNew = () =>
-      ids.every((id) => data?.asked.includes(id)) || refetch({ cancelRefetch: false });
-    const timer = setTimeout(askIfNew, ASK_AFTER_MS);
+    const list = watched.split(',');
+    watchLists.add(list);
+    const ask = () => queryClient.prefetchQuery(quotesQuery);
+    const timer = unaskedAt === undefined ? undefined : setTimeout(ask, ASK_AFTER_MS);
     return () => {
-      watchLists.delete(ids);
+      watchLists.delete(list);
       clearTimeout(timer);
     };
-  }, [watched, data, dataUpdatedAt, refetch]);
-
-  return byInstrument(data?.quotes);
+  }, [watched, unaskedAt]);
 }
 
-export const useQuote = (id: string) => useQuotes([id]).get(id);
-
-/** Whether the server has yet to be heard on an instrument. */
-export function useAwaitingQuote(id: string) {
-  const { data, isError } = useKnownQuotes();
-  return !isError && (!data || (isSecurity(id) && !data.asked.includes(id)));
+/** Every known quote. The stocks and funds in `onScreen` are kept fresh while this is mounted. */
+export function useQuotes(onScreen: readonly string[] = []) {
+  useKeptFresh(onScreen);
+  return useKnownQuotes(({ data }) => byInstrument(data?.quotes));
 }
 
-export function useIsStale(confirmedAt: string | undefined) {
-  const now = useNow();
-  return confirmedAt !== undefined && isStale(confirmedAt, now);
+export function useQuote(id: string) {
+  useKeptFresh([id]);
+  return useKnownQuotes(({ data }) => byInstrument(data?.quotes).get(id));
 }
+
+/** Whether the server has yet to be heard on any of these instruments. */
+export const useAwaitingQuote = (...ids: string[]) =>
+  useKnownQuotes(
+    ({ data, status }) =>
+      status !== 'error' && ids.some((id) => !data || (isSecurity(id) && !data.asked.includes(id)))
+  );
+
+export const useIsStale = (confirmedAt: string | undefined) =>
+  useClock((now) => confirmedAt !== undefined && isStale(confirmedAt, now), serverTime);
 
 /** When the newest price was confirmed, and whether prices are still arriving. */
 export function usePriceStatus() {
-  const { data, isError, isPending } = useKnownQuotes();
+  const status = useKnownQuotes((query) => query.status ?? 'pending');
+  const at = useKnownQuotes(({ data }) => newestTime(data?.quotes));
   const format = useFormat();
   const today = useToday();
   const online = useIsOnline();
-  const at = maxBy(data?.quotes ?? [], (quote) => Date.parse(quote.at))?.at;
   const stale = useIsStale(at);
   return {
-    loading: isPending,
+    loading: status === 'pending',
     stale,
-    live: at !== undefined && online && !isError && !stale,
+    live: at !== undefined && online && status !== 'error' && !stale,
     time: at && format.moment(at, today),
   };
 }

@@ -11,8 +11,11 @@ test.each([
   ['quantity', ['0.000000329'], '0.000000329', '0,000000329'],
   ['percent', ['10', { signed: true }], '+10%', '+%10'],
   ['percent', ['-2.55'], '−2.6%', '−%2,6'],
-  ['compactKurus', [2_901_300], '29.0k', '29,0 B'],
-  ['compactKurus', [99_999_999], '1.0M', '1,0 Mn'],
+  ['compactKurus', [2_901_300], '29.0k', '29,0\u00a0bin'],
+  ['compactKurus', [99_999_999], '1.0M', '1,0\u00a0milyon'],
+  ['compactKurus', [13_400_000], '134k', '134\u00a0bin'],
+  ['unitName', ['TRY'], 'TRY', 'TL'],
+  ['unitName', ['USD'], 'USD', 'USD'],
   ['weekday', ['2027-01-11'], 'Mon 11 Jan', '11 Oca Pzt'],
   ['nearDay', ['2026-12-15', '2027-01-07'], '15 Dec 2026', '15 Ara 2026'],
 ])('%s of %j', (name, given, english, turkish) => {

@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import { ActivityIndicator } from 'react-native';
-import { usePalette } from '../../theme';
+import { usePalette, useTextScale } from '../../theme';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -33,6 +33,7 @@ export function Button({
   className,
 }: ButtonProps) {
   const palette = usePalette();
+  const { stacked } = useTextScale();
   const { box, tone } = disabled ? DISABLED : VARIANTS[variant];
   return (
     <Touchable
@@ -43,6 +44,7 @@ export function Button({
       className={clsx(
         'min-h-[52px] flex-row items-center justify-center gap-2 rounded-xl px-3 py-1',
         box,
+        stacked && 'min-w-full',
         className
       )}>
       {busy ? (

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../i18n';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { TextLink } from '../TextLink';

@@ -1,11 +1,13 @@
 import clsx from 'clsx';
 import { useEffect, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
+import { SideScroll } from '../SideScroll';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 /** Leaves part of the chip before the chosen one in view. */
 const LEAD_IN = 120;
+const showing = (start = 0) => ({ x: Math.max(0, start - LEAD_IN) });
 
 export interface ChoiceProps<Value> {
   /** What is being chosen, for screen readers. */
@@ -30,8 +32,14 @@ export function Chips<Value extends string | number>({
   const scroller = useRef<ScrollView>(null);
   const starts = useRef(new Map<Value | undefined, number>());
   useEffect(() => {
-    scroller.current?.scrollTo({ x: Math.max(0, (starts.current.get(value) ?? 0) - LEAD_IN) });
+    scroller.current?.scrollTo(showing(starts.current.get(value)));
   }, [value]);
+
+  function place(chip: Value, start: number) {
+    if (chip === value && !starts.current.has(chip))
+      scroller.current?.scrollTo({ ...showing(start), animated: false });
+    starts.current.set(chip, start);
+  }
 
   const bare = layout === 'bare';
   const group = (
@@ -52,15 +60,19 @@ export function Chips<Value extends string | number>({
             aria-checked={chosen}
             feedback="shrink"
             onPress={() => onChange(option.value)}
-            onLayout={({ nativeEvent }) => starts.current.set(option.value, nativeEvent.layout.x)}
-            className={bare ? 'py-1' : 'p-1'}>
+            onLayout={
+              layout === 'scroll'
+                ? ({ nativeEvent }) => place(option.value, nativeEvent.layout.x)
+                : undefined
+            }
+            className={clsx(bare ? 'py-1' : 'p-1', layout === 'wrap' && 'max-w-full')}>
             <View
               className={clsx(
                 'min-h-9 items-center justify-center rounded-full',
                 bare ? 'min-w-11 px-3' : 'px-3.5',
                 chosen ? 'bg-ink' : bare ? 'bg-canvas' : 'bg-surface'
               )}>
-              <Text weight="medium" tone={chosen ? 'canvas' : 'muted'}>
+              <Text weight="medium" tone={chosen ? 'canvas' : 'muted'} className="text-center">
                 {option.label}
               </Text>
             </View>
@@ -69,16 +81,5 @@ export function Chips<Value extends string | number>({
       })}
     </View>
   );
-  if (layout !== 'scroll') return group;
-  return (
-    <View className="-mx-6">
-      <ScrollView
-        ref={scroller}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled">
-        {group}
-      </ScrollView>
-    </View>
-  );
+  return layout === 'scroll' ? <SideScroll ref={scroller}>{group}</SideScroll> : group;
 }

@@ -1,10 +1,8 @@
-import { CURRENCIES } from '@kesedar/core/money';
-import { useTranslation } from 'react-i18next';
-import { changeSettings, useSetting } from '../../db';
+import { changeView, useSetting } from '../../db';
+import { useFormat } from '../../format';
+import { useTranslation } from '../../i18n';
 import { PillSwitch } from '../PillSwitch';
 import { showFailure } from '../Toast';
-
-const OPTIONS = CURRENCIES.map((currency) => ({ value: currency, label: currency }));
 
 /** Sets the display currency for the whole app. */
 export function CurrencySwitch() {
@@ -12,10 +10,11 @@ export function CurrencySwitch() {
   return (
     <PillSwitch
       label={t('currency')}
-      options={OPTIONS}
+      options={useFormat().currencyOptions}
       value={useSetting('displayCurrency')}
-      onChange={(displayCurrency) => changeSettings({ displayCurrency }).catch(showFailure)}
-      className="w-[164px]"
+      onChange={(displayCurrency) => changeView({ displayCurrency }).catch(showFailure)}
+      look="quiet"
+      width={138}
     />
   );
 }

@@ -1,6 +1,5 @@
 import type { ErrorBoundaryProps } from 'expo-router';
-import { useTranslation } from 'react-i18next';
-import { describeFailure } from '../../i18n';
+import { describeFailure, useTranslation } from '../../i18n';
 import { goBack } from '../../lib';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
@@ -37,6 +36,21 @@ export function MissingScreen() {
       <EmptyState icon="compass-outline" title={t('missing.title')} message={t('missing.message')}>
         <Button label={t('missing.action')} onPress={goBack} />
       </EmptyState>
+    </Screen>
+  );
+}
+
+/** For a screen that a browser could not fetch. It is replaced as soon as it arrives. */
+export function UnreachableScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<Header title="Kesedar" />}>
+      <EmptyState
+        icon="cloud-offline-outline"
+        tone="gold"
+        title={t('failure.title')}
+        message={t('failure.unreachable')}
+      />
     </Screen>
   );
 }

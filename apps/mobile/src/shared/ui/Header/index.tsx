@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../i18n';
 import { goBack } from '../../lib';
 import { IconButton } from '../IconButton';
 import { showMenu, type MenuItem } from '../Prompts';
@@ -19,7 +19,7 @@ export function Header({ title, onBack = goBack, action, menu }: HeaderProps) {
   return (
     <View className="min-h-14 flex-row items-center px-2">
       <IconButton icon="chevron-back" label={t('back')} tone="muted" onPress={onBack} />
-      <Text role="heading" size="section" numberOfLines={2} className="flex-1 text-center">
+      <Text role="heading" size="section" numberOfLines={3} className="flex-1 text-center">
         {title}
       </Text>
       <View className="min-w-11">
@@ -44,7 +44,7 @@ export function TabHeader({ title, children }: { title: ReactNode; children?: Re
     <View className="min-h-14 flex-row items-center pl-6 pr-3.5">
       <View className="flex-1">
         {typeof title === 'string' ? (
-          <Text role="heading" size="title" numberOfLines={1}>
+          <Text role="heading" size="title">
             {title}
           </Text>
         ) : (

@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { usePalette, type Colour } from '../../theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -9,6 +10,6 @@ interface IconProps {
   tone?: Colour;
 }
 
-export function Icon({ name, size = 22, tone = 'ink' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 22, tone = 'ink' }: IconProps) {
   return <Ionicons aria-hidden name={name} size={size} color={usePalette()[tone]} />;
-}
+});

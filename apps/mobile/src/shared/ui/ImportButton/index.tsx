@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRecords } from '../../db';
+import { useTranslation } from '../../i18n';
 import { useIsOnline } from '../../lib';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';

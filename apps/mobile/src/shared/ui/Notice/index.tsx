@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import type { Tint } from '../../theme';
+import { useTextScale, type Tint } from '../../theme';
 import { Icon, type IconName } from '../Icon';
 import { Panel } from '../Panel';
 import { Text } from '../Text';
@@ -25,10 +25,12 @@ export function Notice({
   onPress,
   className,
 }: NoticeProps) {
+  // The largest text needs the icon's room.
+  const { stacked } = useTextScale();
   return (
     <Panel tone={tone} onPress={onPress} className={className}>
       <View className="flex-row items-center gap-3">
-        <Icon name={icon} tone={tone} />
+        {!stacked && <Icon name={icon} tone={tone} />}
         <View className="flex-1">
           <Text
             size={onPress ? 'row' : 'body'}

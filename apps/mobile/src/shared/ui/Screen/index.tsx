@@ -2,9 +2,9 @@ import clsx from 'clsx';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastSlot } from '../Toast';
+import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 import { useRefreshControl } from './useRefreshControl';
 
 const MIN_TOP_INSET = 12;
@@ -16,6 +16,8 @@ interface ScreenProps {
   header?: ReactNode;
   /** Buttons pinned to the bottom, side by side. They ride above the keyboard. */
   footer?: ReactNode;
+  /** Lies over the bottom right of the content, and rises with a toast. */
+  floating?: ReactNode;
   /** Off for a screen that brings its own list, and with it its own gutters. */
   scroll?: boolean;
   /** Another key starts again from the top. */
@@ -28,6 +30,7 @@ interface ScreenProps {
 export function Screen({
   header,
   footer,
+  floating,
   scroll = true,
   scrollKey,
   onRefresh,
@@ -42,22 +45,27 @@ export function Screen({
       className="flex-1 bg-canvas"
       style={{ paddingTop: Math.max(insets.top, MIN_TOP_INSET), paddingBottom: bottom }}>
       {header}
-      {scroll ? (
-        <KeyboardAwareScrollView
-          key={scrollKey}
-          bottomOffset={ROOM_ABOVE_KEYBOARD}
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          refreshControl={refreshControl}
-          contentContainerStyle={FILL}>
-          <View className={clsx('grow px-6 pb-6', className)}>{children}</View>
-        </KeyboardAwareScrollView>
-      ) : (
-        <View className={clsx('flex-1', className)}>{children}</View>
-      )}
+      <View className="flex-1">
+        {scroll ? (
+          <KeyboardAwareScrollView
+            key={scrollKey}
+            bottomOffset={ROOM_ABOVE_KEYBOARD}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={FILL}>
+            <View className={clsx('grow px-6 pb-6', className)}>{children}</View>
+          </KeyboardAwareScrollView>
+        ) : (
+          <View className={clsx('flex-1', className)}>{children}</View>
+        )}
+        {floating && <View className="absolute bottom-4 right-5">{floating}</View>}
+      </View>
       <KeyboardStickyView offset={{ opened: bottom }}>
         <ToastSlot />
-        {footer && <View className="flex-row gap-3 bg-canvas px-6 pb-4 pt-3">{footer}</View>}
+        {footer && (
+          <View className="flex-row flex-wrap gap-3 bg-canvas px-6 pb-4 pt-3">{footer}</View>
+        )}
       </KeyboardStickyView>
     </View>
   );

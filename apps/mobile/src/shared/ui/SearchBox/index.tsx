@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
+import { useTranslation } from '../../i18n';
 import { usePalette } from '../../theme';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
-import { MAX_TEXT_SCALE } from '../Text';
+import { useInputType } from '../Text';
 
 interface SearchBoxProps {
   label: string;
@@ -14,6 +14,7 @@ interface SearchBoxProps {
 
 export function SearchBox({ label, value, onChange, autoFocus }: SearchBoxProps) {
   const { t } = useTranslation();
+  const type = useInputType('row');
   return (
     <View className="min-h-[52px] flex-row items-center gap-2 rounded-xl bg-surface pl-4 pr-1">
       <Icon name="search-outline" size={20} tone="muted" />
@@ -28,8 +29,8 @@ export function SearchBox({ label, value, onChange, autoFocus }: SearchBoxProps)
         autoCapitalize="none"
         enterKeyHint="search"
         maxLength={60}
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
-        className="min-w-0 flex-1 self-stretch font-400 text-[16px] text-ink web:outline-none"
+        {...type}
+        className="min-w-0 flex-1 self-stretch font-400 text-ink web:outline-none"
       />
       {value !== '' && (
         <IconButton

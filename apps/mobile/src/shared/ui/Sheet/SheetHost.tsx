@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalProvider } from '@gorhom/portal';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { create } from 'zustand';
@@ -13,18 +13,19 @@ export function useCoverScreens(open: boolean) {
   }, [open]);
 }
 
-/** Draws sheets over its children, and meanwhile keeps VoiceOver and TalkBack out of those. */
+/** Draws sheets over its children, and meanwhile keeps screen readers and the keyboard out of those. */
 export function SheetHost({ children }: { children: ReactNode }) {
   const covered = useOpenCount((count) => count > 0);
   return (
-    <BottomSheetModalProvider>
+    <PortalProvider>
       <View
         accessibilityElementsHidden={covered}
         importantForAccessibility={covered ? 'no-hide-descendants' : 'auto'}
+        {...{ inert: covered }}
         collapsable={false}
         className="flex-1">
         {children}
       </View>
-    </BottomSheetModalProvider>
+    </PortalProvider>
   );
 }

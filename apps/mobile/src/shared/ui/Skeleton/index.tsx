@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../i18n';
 
 /** Stands where content is on its way: a block of the given height, then rows. */
 export function Skeleton({ height, rows = 0 }: { height?: number; rows?: number }) {

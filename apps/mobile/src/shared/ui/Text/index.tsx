@@ -4,7 +4,7 @@ import {
   type TextProps as NativeTextProps,
   type TextStyle,
 } from 'react-native';
-import { TEXT_CLASS, type Tone } from '../../theme';
+import { TEXT_CLASS, typeAt, useTextScale, type Tone, type TypeSize } from '../../theme';
 
 const SIZE_CLASS = {
   hero: 'text-hero',
@@ -21,15 +21,15 @@ const BOLD_SIZES = new Set(['hero', 'title', 'heading', 'section']);
 // NativeWind drops the tabular-nums class on phones.
 const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
 
-export const MAX_TEXT_SCALE = 1.4;
+const CONFINED_SCALE = 1.2;
 
 interface TextProps extends NativeTextProps {
-  size?: keyof typeof SIZE_CLASS;
+  size?: TypeSize;
   weight?: keyof typeof WEIGHT_CLASS;
   tone?: Tone;
   /** Digits of equal width, for amounts that line up or change in place. */
   figure?: boolean;
-  /** Grows only a little with the phone's text size, for a label in a box of fixed size. */
+  /** Grows only a little with the text size, for a label in a box of fixed size. */
   confined?: boolean;
 }
 
@@ -43,20 +43,22 @@ export function Text({
   style,
   ...props
 }: TextProps) {
+  const { scale, type } = useTextScale();
+  const scaled = type && (confined ? typeAt(size, Math.min(scale, CONFINED_SCALE)) : type[size]);
   return (
     <NativeText
-      maxFontSizeMultiplier={confined ? 1.1 : MAX_TEXT_SCALE}
-      className={clsx(
-        SIZE_CLASS[size],
-        WEIGHT_CLASS[weight],
-        TEXT_CLASS[tone],
-        confined && 'web:[--text-cap:1.1]',
-        className
-      )}
-      style={figure ? [TABULAR, style] : style}
+      allowFontScaling={false}
+      className={clsx(SIZE_CLASS[size], WEIGHT_CLASS[weight], TEXT_CLASS[tone], className)}
+      style={figure || scaled ? [figure && TABULAR, scaled, style] : style}
       {...props}
     />
   );
+}
+
+/** Sizes a text input. It gets no line height, which would push its text off centre on iOS. */
+export function useInputType(size: TypeSize) {
+  const { fontSize } = typeAt(size, useTextScale().scale);
+  return { allowFontScaling: false, style: { fontSize } };
 }
 
 /** A stretch of another colour inside a Text. */

@@ -16,7 +16,7 @@ export function TextLink({ label, onPress, chevron, tone = 'gain', className }: 
   return (
     <Touchable
       onPress={onPress}
-      className={clsx('min-h-11 min-w-11 flex-row items-center gap-0.5', className)}>
+      className={clsx('min-h-11 min-w-11 flex-row items-center gap-0.5 py-1.5', className)}>
       <Text weight="medium" tone={tone} className="shrink">
         {label}
       </Text>

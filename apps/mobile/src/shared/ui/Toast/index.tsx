@@ -6,6 +6,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { create } from 'zustand';
 import { commit, type WritePlan } from '../../db';
 import { describeFailure, i18n } from '../../i18n';
+import { feelSaved } from '../haptics';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -20,23 +21,26 @@ interface Toast {
 }
 
 const useLatest = create<{ toast?: Toast }>(() => ({}));
-const hideToast = () => useLatest.setState({ toast: undefined });
-const CurrentToast = createContext<Toast | undefined>(undefined);
+export const hideToast = () => useLatest.setState({ toast: undefined });
+const IsHosted = createContext(false);
 
 /** Lets the screens inside it show toasts. The lock screen stands outside. */
 export function ToastHost({ children }: { children: ReactNode }) {
-  const { toast } = useLatest();
+  const toast = useLatest((latest) => latest.toast);
   useEffect(() => {
     const timer =
       toast && setTimeout(hideToast, toast.action || toast.icon ? DECIDE_MS : GLANCE_MS);
     return () => clearTimeout(timer);
   }, [toast]);
   useEffect(() => hideToast, []);
-  return <CurrentToast value={toast}>{children}</CurrentToast>;
+  return <IsHosted value>{children}</IsHosted>;
 }
 
-function Message({ message, icon = 'checkmark-circle', action }: Toast) {
-  if (!useIsFocused()) return null;
+function Message() {
+  const isFocused = useIsFocused();
+  const toast = useLatest((latest) => isFocused && latest.toast);
+  if (!toast) return null;
+  const { message, icon = 'checkmark-circle', action } = toast;
   return (
     <View
       role="alert"
@@ -59,10 +63,7 @@ function Message({ message, icon = 'checkmark-circle', action }: Toast) {
 }
 
 /** A screen's place for the toast. It takes room from the scrolling part, so it covers nothing. */
-export function ToastSlot() {
-  const toast = use(CurrentToast);
-  return toast && <Message {...toast} />;
-}
+export const ToastSlot = () => use(IsHosted) && <Message />;
 
 export function showToast(message: string, { icon, action }: Omit<Toast, 'message'> = {}) {
   const onPress = once(() => {
@@ -80,6 +81,7 @@ export const showFailure = (error: unknown) =>
 export async function commitWithUndo(plan: WritePlan, message: string) {
   const changes = await commit(plan).catch(showFailure);
   if (!changes) return false;
+  feelSaved();
   const onPress = () => commit(reversalOf(changes)).catch(showFailure);
   showToast(message, { action: { label: i18n.t('undo'), onPress } });
   return true;

@@ -1,12 +1,12 @@
 import { clamp } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, G, Line } from 'react-native-svg';
-import { usePalette } from '../../theme';
+import { usePalette, useTextScale } from '../../theme';
+import { ScrubArea } from '../gestures';
 import { Label, LABEL_HEIGHT, ticksOf } from './Labels';
 import { Lines } from './Lines';
-import { extremesOf, fitScale, freestCorner, type Series } from './scale';
+import { extremesOf, fitScale, freestCorner, labelLevel, type Series } from './scale';
 import { Tooltip } from './Tooltip';
 import { useScrub } from './useScrub';
 
@@ -21,8 +21,6 @@ export type ChartTone = keyof typeof COLOURS;
 
 /** Room round the plot for a dot on its edge. */
 const HALO = 8;
-/** Under the lowest point there is room for its label. */
-const FLOOR_HEIGHT = LABEL_HEIGHT + 4;
 
 interface TrendChartProps {
   /** What the line shows, in a sentence, for screen readers. */
@@ -36,9 +34,9 @@ interface TrendChartProps {
   extreme?: (value: number) => string;
   tone?: ChartTone;
   /** A dashed level or second series. When it is far off the scale, only its label shows. */
-  reference?: { value: number | Series; label: string };
+  reference?: { value: number | Series; label?: string };
   markers?: readonly { index: number; tone: ChartTone }[];
-  /** With its labels. */
+  /** With its labels, at the usual text size. */
   height?: number;
 }
 
@@ -51,21 +49,29 @@ export function TrendChart({
   tone = 'green',
   reference,
   markers = [],
-  height = 116,
+  height: usualHeight = 116,
 }: TrendChartProps) {
   const palette = usePalette();
   const [width, setWidth] = useState(0);
   const scrub = useScrub();
+  const { scale, cramped } = useTextScale();
+  const height = usualHeight * scale;
+  const labelHeight = LABEL_HEIGHT * scale;
+  // Under the lowest point there is room for its label.
+  const floorHeight = labelHeight + 4;
+  const axisHeight = axis ? labelHeight : 0;
+  // Large text outgrows a corner of the plot.
+  const legendBelow = cramped && reference?.label !== undefined;
   const room = {
-    paddingTop: extreme ? LABEL_HEIGHT + 2 : HALO,
-    paddingBottom: axis ? LABEL_HEIGHT : 0,
+    paddingTop: extreme ? labelHeight + 2 : HALO,
+    paddingBottom: axisHeight + (legendBelow ? labelHeight : 0),
   };
   const plotHeight = height - room.paddingTop - room.paddingBottom;
   const level = reference?.value ?? null;
   const { levels, domain, referenceFits } = useMemo(() => {
     const series = typeof level === 'number' ? values.map(() => level) : (level ?? []);
-    return { levels: series, ...fitScale(values, series, FLOOR_HEIGHT / plotHeight) };
-  }, [values, level, plotHeight]);
+    return { levels: series, ...fitScale(values, series, floorHeight / plotHeight) };
+  }, [values, level, floorHeight, plotHeight]);
 
   const last = values.length - 1;
   const xOf = (index: number) => (width * index) / Math.max(1, last);
@@ -82,17 +88,22 @@ export function TrendChart({
 
   function legend() {
     const end = levels.at(-1) ?? null;
-    if (end === null) return [];
+    if (end === null || reference?.label === undefined) return [];
     const direction = end <= (values.at(-1) ?? end) ? '↓' : '↑';
     const { side, above } = freestCorner(referenceFits ? [values, levels] : [values], domain);
-    const text = `${referenceFits ? '···' : direction} ${reference?.label}`;
-    const top = above ? -room.paddingTop : plotHeight - LABEL_HEIGHT;
+    const text = `${referenceFits ? '···' : direction} ${reference.label}`;
+    if (legendBelow) return [{ text, top: plotHeight + axisHeight + 2, x: 0 }];
+    const top = above ? -room.paddingTop : plotHeight - labelHeight;
     return [{ text, top, x: side === 'left' ? 0 : width }];
   }
 
-  const ticks = axis ? ticksOf(last, axis, width) : [];
-  const extremes = extremesOf(values).flatMap(({ value, index, above }) => {
-    const top = yOf(value) + (above ? -room.paddingTop : 4);
+  const ticks = axis ? ticksOf(last, axis, width / scale) : [];
+  const labelSpan = ((domain[1] - domain[0]) * floorHeight) / plotHeight;
+  const extremes = extremesOf(values).flatMap((point) => {
+    const { value, index, above } = point;
+    const top =
+      yOf(labelLevel(point, referenceFits ? levels : [], labelSpan)) +
+      (above ? -room.paddingTop : 4);
     return extreme ? { text: extreme(value), x: xOf(index), top } : [];
   });
   const labels = [
@@ -102,53 +113,50 @@ export function TrendChart({
   ];
 
   return (
-    <GestureDetector gesture={scrub.gesture} touchAction="pan-y">
-      <View
-        accessible
-        role="img"
-        aria-label={label}
-        style={{ height, ...room }}
-        onLayout={({ nativeEvent }) => setWidth((known) => nativeEvent.layout.width || known)}>
-        {width > 0 && (
-          <View className="flex-1" style={{ pointerEvents: 'none' }}>
-            <Lines
-              values={values}
-              reference={referenceFits ? levels : undefined}
-              domain={domain}
-              color={palette[COLOURS[tone]]}
-              width={width}
-              height={plotHeight}
-            />
-            {labels.map((one) => (
-              <Label key={`${one.top} ${one.x} ${one.text}`} {...one} width={width} />
-            ))}
-            <View className="absolute" style={{ top: -HALO, left: -HALO }}>
-              <Svg width={width + 2 * HALO} height={plotHeight + HALO}>
-                <G transform={`translate(${HALO} ${HALO})`}>
-                  {values[last - 1] === null && dot(last, tone, 4)}
-                  {markers.map((marker) => dot(marker.index, marker.tone, 5))}
-                  {picked !== undefined && (
-                    <>
-                      <Line
-                        x1={xOf(picked)}
-                        x2={xOf(picked)}
-                        y1={-HALO}
-                        y2={plotHeight}
-                        stroke={palette.outline}
-                        strokeDasharray="3 3"
-                      />
-                      {dot(picked, tone, 6)}
-                    </>
-                  )}
-                </G>
-              </Svg>
-            </View>
-            {picked !== undefined && (
-              <Tooltip text={tooltip(picked)} x={xOf(picked)} width={width} />
-            )}
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={{ height, ...room }}
+      onLayout={({ nativeEvent }) => setWidth((known) => nativeEvent.layout.width || known)}>
+      {width > 0 && (
+        <View className="flex-1" style={{ pointerEvents: 'none' }}>
+          <Lines
+            values={values}
+            reference={referenceFits ? levels : undefined}
+            domain={domain}
+            color={palette[COLOURS[tone]]}
+            width={width}
+            height={plotHeight}
+          />
+          {labels.map((one) => (
+            <Label key={`${one.top} ${one.x} ${one.text}`} {...one} width={width} />
+          ))}
+          <View className="absolute" style={{ top: -HALO, left: -HALO }}>
+            <Svg width={width + 2 * HALO} height={plotHeight + HALO}>
+              <G transform={`translate(${HALO} ${HALO})`}>
+                {values[last - 1] === null && dot(last, tone, 4)}
+                {markers.map((marker) => dot(marker.index, marker.tone, 5))}
+                {picked !== undefined && (
+                  <>
+                    <Line
+                      x1={xOf(picked)}
+                      x2={xOf(picked)}
+                      y1={-HALO}
+                      y2={plotHeight}
+                      stroke={palette.outline}
+                      strokeDasharray="3 3"
+                    />
+                    {dot(picked, tone, 6)}
+                  </>
+                )}
+              </G>
+            </Svg>
           </View>
-        )}
-      </View>
-    </GestureDetector>
+          {picked !== undefined && <Tooltip text={tooltip(picked)} x={xOf(picked)} width={width} />}
+        </View>
+      )}
+      {width > 0 && <ScrubArea onPoint={scrub.onPoint} />}
+    </View>
   );
 }

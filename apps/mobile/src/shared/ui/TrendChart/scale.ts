@@ -20,6 +20,21 @@ export function extremesOf(values: Series) {
   return span > 0 ? [at(high, true), at(low, false)] : [at(high, true)];
 }
 
+/** How much of the width an extreme's label may take, to either side. */
+const LABEL_SHARE = 0.25;
+
+/** The level that an extreme's label stands beyond: its own, or a reference's that would cross it. */
+export function labelLevel(
+  { value, index, above }: ReturnType<typeof extremesOf>[number],
+  reference: Series,
+  labelSpan: number
+) {
+  const reach = Math.ceil(reference.length * LABEL_SHARE);
+  const { low, high } = boundsOf(reference.slice(Math.max(0, index - reach), index + reach + 1));
+  if (above) return high > value && low < value + labelSpan ? high : value;
+  return low < value && high > value - labelSpan ? low : value;
+}
+
 /** How much of the width a corner's label may take. */
 const CORNER_SHARE = 0.45;
 

@@ -1,35 +1,21 @@
-import { useEffect, useMemo, useState } from 'react';
-import { Gesture } from 'react-native-gesture-handler';
-
-const SLOP = 8;
-const HOLD_MS = 200;
+import { useEffect, useState } from 'react';
 
 /** Long enough to read what a finger was covering. */
 const LINGER_MS = 1500;
 
-/** Where a sideways slide, hold, tap or mouse points. A vertical slide is left to scroll the page. */
+export interface Pointer {
+  x: number;
+  lifted?: boolean;
+}
+
 export function useScrub() {
-  const [pointer, setPointer] = useState<{ x: number; lifted?: boolean }>();
+  const [pointer, onPoint] = useState<Pointer>();
 
   useEffect(() => {
     if (!pointer?.lifted) return undefined;
-    const timer = setTimeout(() => setPointer(undefined), LINGER_MS);
+    const timer = setTimeout(() => onPoint(undefined), LINGER_MS);
     return () => clearTimeout(timer);
   }, [pointer]);
 
-  const gesture = useMemo(() => {
-    const move = ({ x }: { x: number }) => setPointer({ x });
-    const lift = ({ x }: { x: number }) => setPointer({ x, lifted: true });
-    const drag = () => Gesture.Pan().runOnJS(true).onStart(move).onUpdate(move).onEnd(lift);
-    return Gesture.Simultaneous(
-      Gesture.Hover().runOnJS(true).onStart(move).onUpdate(move).onEnd(lift),
-      Gesture.Race(
-        drag().activeOffsetX([-SLOP, SLOP]).failOffsetY([-SLOP, SLOP]),
-        drag().activateAfterLongPress(HOLD_MS),
-        Gesture.Tap().runOnJS(true).maxDistance(SLOP).onEnd(lift)
-      )
-    );
-  }, []);
-
-  return { x: pointer?.x, gesture };
+  return { x: pointer?.x, onPoint };
 }

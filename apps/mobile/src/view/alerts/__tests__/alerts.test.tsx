@@ -130,7 +130,13 @@ test('the background task rings with no screen, in the chosen language, once', a
   allow();
   serve({});
   expect(await run()).toBe(BackgroundTaskResult.Failed);
-  serve(marketAt(3300));
+  const actions = (state) => ({
+    '/actions': [{ instrumentId: 'stock:THYAO', state, actions: [] }],
+  });
+  serve({ ...marketAt(3300), ...actions('failed') });
+  await run();
+  expect(rung()).toEqual([]);
+  serve({ ...marketAt(3300), ...actions('none') });
   await Promise.all([run(), run()]);
   expect(rung()).toMatchObject([{ content: { title: 'THYAO bugün %3 değişti' } }]);
 });

@@ -15,13 +15,13 @@ import { loanRepayments } from '@kesedar/core/loan';
 import { overdraftUsages } from '@kesedar/core/overdraft';
 import { personLedgers } from '@kesedar/core/person';
 import { sortBy, sumBy } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { assetName } from '~/entity/asset';
 import { useLoanName } from '~/entity/debt';
 import { useHoldingText } from '~/entity/holding';
 import { useInstrumentNames } from '~/entity/quote';
 import { useBook } from '~/shared/db';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { currentDay } from '~/shared/lib';
 
 const byDate = <Dated extends { date: string }>(records: readonly Dated[]) =>

@@ -48,7 +48,8 @@ test('the statement closes at midnight, opens to its lines, and is paid', async 
   await tap('Back');
 
   await tap('Add payment');
-  await tap('Full statement', 'radio');
+  await tap('Full statement (estimate)', 'radio');
+  expect(await screen.findByText('Recorded as interest')).toBeOnTheScreen();
   await tap('Save');
   await expectBalances('0.00', '400.00', '400.00');
 });
@@ -97,7 +98,7 @@ test("a plan closed from next year's statement leads to the open one", async () 
   const writes = cardWrites({ spends: [aSpend('2027-01-05', 1300, 13, { description: 'Sofa' })] });
   await openApp({ url: '/card/card', writes });
   const bar = await screen.findByRole('button', { name: /^January 2028/ });
-  expect(bar).toHaveTextContent(/Jan\s2028/);
+  expect(bar).toHaveTextContent(/Jan\s’28/);
   await tap(/^January 2028/);
   await tap('13/13');
   await tap('Close the plan early');

@@ -1,8 +1,8 @@
 import { unitOf, type CardLedger } from '@kesedar/core/card';
 import { liraValueOf } from '@kesedar/core/debt';
-import { useTranslation } from 'react-i18next';
 import { useQuotes } from '~/entity/quote';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 
 /** What a foreign balance comes to at the live rate, in words. */
 export function useLiraValue(ledger: CardLedger) {

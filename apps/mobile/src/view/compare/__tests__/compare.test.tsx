@@ -102,7 +102,7 @@ test('a failed first load can be retried, and the list outlives the connection',
   await act(() => jest.advanceTimersByTimeAsync(60_000));
   await see('Prices from 13:50');
   await see('Alpha');
-  expect(screen.queryByText(/Cheapest/)).toBeNull();
+  expect(screen.queryByText(/Cheapest(?! price over time)/)).toBeNull();
 });
 
 test('offline, the headline by card is a card price, and never a frozen one', async () => {

@@ -1,8 +1,8 @@
 import { signOf, toDecimal, type Decimal } from '@kesedar/core/money';
 import type { ProductKey } from '@kesedar/core/offer';
-import { useTranslation } from 'react-i18next';
 import { productNames } from '~/entity/offer';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 
 export function useOfferWords() {
   const { t } = useTranslation('compare');

@@ -1,6 +1,6 @@
 import { doubtfulPrice, type DayMarket, type TransactionFormValues } from '@kesedar/core/portfolio';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { confirmFirst } from '~/shared/ui';
 
 /** Gives whether to save. A price far from the market's is asked about, unless it is the saved one. */

@@ -1,6 +1,5 @@
 import { isQuoted, planHoldingRemoval, type ValuedHolding } from '@kesedar/core/portfolio';
 import { compact } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import {
   addTransaction,
   openHolding,
@@ -8,6 +7,7 @@ import {
   useHoldingText,
   usePositions,
 } from '~/entity/holding';
+import { useTranslation } from '~/shared/i18n';
 import { goBack } from '~/shared/lib';
 import { commitWithUndo, confirmFirst, type MenuItem } from '~/shared/ui';
 

@@ -69,7 +69,7 @@ describe('a picked document’s copy is removed', () => {
     act(() => router.dismissTo('/debts'));
     await waitFor(() => expect(copy.exists).toBe(false));
     act(() => router.navigate('/import/preview'));
-    await see('This page is not here');
+    await see('Choose a file');
   });
 
   test('on leaving after a refusal, which a proxy gives by its status alone', async () => {
@@ -135,7 +135,7 @@ test('lines that were left out are listed, and Confirm says that they are missin
   await tap('Left out 1', 'radio');
   await see('THYAO virman 40');
   await tap('Confirm');
-  await see('1 line will not be imported');
+  await see('1 line still needs a look');
   await tap('Import the rest');
   await see('Document imported');
 });

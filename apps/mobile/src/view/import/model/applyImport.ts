@@ -3,7 +3,7 @@ import { effectiveWrites, planBatch, planUndo, type ImportPlan } from '@kesedar/
 import { commit, transactLong } from '~/shared/db';
 import { i18n } from '~/shared/i18n';
 import { currentTime } from '~/shared/lib';
-import { showFailure, showToast } from '~/shared/ui';
+import { feelSaved, showFailure, showToast } from '~/shared/ui';
 import type { Draft } from './draft';
 
 export const undoImport = (batchId: string, withLater?: number) =>
@@ -25,6 +25,7 @@ export async function applyImport(
     return true;
   });
   if (!applied) return showToast(i18n.t('imports:nothingNew'));
+  feelSaved();
   showToast(i18n.t('imports:applied'), {
     action: { label: i18n.t('undo'), onPress: () => undoImport(id) },
   });

@@ -1,8 +1,8 @@
 import { isLoss, type Reading } from '@kesedar/core/document';
 import { foreignPartsOf } from '@kesedar/core/import';
 import { sortBy } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { dotted } from '~/shared/ui';
 
 /** The lines that cannot be imported, each with its reason. Those that the records will lack come first. */

@@ -1,9 +1,9 @@
-import { DATE_ORDERS, DECIMAL_MARKS, type Question } from '@kesedar/core/document';
+import { COST_BASES, DATE_ORDERS, DECIMAL_MARKS, type Question } from '@kesedar/core/document';
 import { PLAN_CHOICES, type PlanQuestion } from '@kesedar/core/import';
 import { useMutation } from '@tanstack/react-query';
 import { mapValues } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import type { MenuItem } from '~/shared/ui';
 import { answerPlan, useReview } from './draft';
 import { keepAnswers, readAgain } from './readAgain';
@@ -22,6 +22,7 @@ const READINGS = {
   decimalMark: DECIMAL_MARKS.map(
     (value) => ({ value, word: value === ',' ? 'comma' : 'point' }) as const
   ),
+  costBasis: COST_BASES.map((value) => ({ value, word: `${value}Cost` }) as const),
 };
 
 /** What the reader could read two ways, then what the records leave in doubt. */

@@ -1,23 +1,6 @@
-import { planLoan } from '@kesedar/core/loan';
 import { screen } from '@testing-library/react-native';
 import { enter, openApp, pickDay, tap } from '#test/app';
-
-/** Twelve instalments of 10,593.48, on the 20th from November 2026. */
-const loanWithPaid = (paid) =>
-  planLoan(
-    'loan',
-    {
-      kind: 'personal',
-      principal: 100_000_00,
-      monthlyRate: '3',
-      termMonths: 12,
-      startDate: '2026-10-20',
-      reminderDay: 20,
-      kkdf: '15',
-      bsmv: '15',
-    },
-    paid
-  );
+import { loanWithPaid } from '../../../../../../dev/loan-records';
 
 test('an edited loan’s taxes follow its start date and name their rule, until one is typed', async () => {
   await openApp({ url: '/loan/loan/edit', writes: loanWithPaid(2) });
@@ -46,4 +29,19 @@ test('extra money typed into an instalment is offered as a prepayment', async ()
 test('closing says which instalments it takes for unpaid', async () => {
   await openApp({ url: '/loan/loan/close', writes: loanWithPaid(0) });
   expect(await screen.findByText('Includes 2 instalments that have fallen due')).toBeOnTheScreen();
+});
+
+test('a closing amount that falls short becomes a prepayment of that much in all', async () => {
+  await openApp({ url: '/loan/loan/close', writes: loanWithPaid(2) });
+  await enter('Amount paid', '20,468');
+  await tap('Close the loan');
+  await tap('Pay off part');
+  // 20,000 bears 360 in 18 days, and 108 in taxes.
+  expect(await screen.findByLabelText('Off the principal')).toHaveDisplayValue('20,000');
+  expect(screen.getByText('₺20,468.00')).toBeOnTheScreen();
+});
+
+test('a housing loan names the rule on second homes', async () => {
+  await openApp({ url: '/loan/loan/edit', writes: loanWithPaid(0, { kind: 'housing' }) });
+  expect(await screen.findByText(/rule of 28 Dec 2023, a second home/)).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { enter, openApp, serve, tap } from '#test/app';
+import { api } from '~/shared/api';
 import { loadDevice } from '~/shared/db';
 
 const AT = new Date('2027-01-07T13:58').toISOString();
@@ -65,7 +66,10 @@ test('prices rest in the background, and refresh on return and on pull', async (
   focusManager.setFocused(true);
   await pass(100);
   expect(quotes).toHaveBeenCalledTimes(2);
-  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+  const pull = screen
+    .UNSAFE_getAllByType(RefreshControl)
+    .find((one) => !isHiddenFromAccessibility(one));
+  fireEvent(pull, 'refresh');
   await pass(100);
   expect(quotes).toHaveBeenCalledTimes(3);
 });
@@ -159,4 +163,14 @@ test("search finds a bank's gold, and a bank out of hours says so", async () => 
   await tap(/Garanti BBVA/);
   expect(await screen.findByText(/buy ₺3,270\.00, sell ₺3,340\.00/)).toBeOnTheScreen();
   expect(screen.queryByText(/0\.00%/)).toBeNull();
+});
+
+test('on a guest’s phone that is hours fast, prices are as old as the server says', async () => {
+  await openApp({ url: '/markets', now: '2027-01-07T17:00', replies });
+  await screen.findByText('Prices from 13:58');
+  const { adapter } = api.defaults;
+  const headers = { date: new Date(AT).toUTCString(), 'cache-control': 'no-cache' };
+  api.defaults.adapter = async (config) => ({ ...(await adapter(config)), headers });
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  expect(await screen.findByText('Updated 13:58')).toBeOnTheScreen();
 });

@@ -18,7 +18,7 @@ test('old money in hand is asked again, and a bill can be changed for a month, d
       }),
     ],
   });
-  await screen.findByText('Update your money in hand to see it');
+  await screen.findByText('Update it');
   await tap(/Month ahead/);
   await tap(/How much do you have today/);
   await enter('What you have', '30000');

@@ -2,8 +2,8 @@ import { monthOf } from '@kesedar/core/calendar';
 import { planMonthChange, type Occurrence } from '@kesedar/core/regular';
 import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { commitWithUndo, dotted, showMenu, type MenuItem } from '~/shared/ui';
 import { editRegular } from './routes';
 

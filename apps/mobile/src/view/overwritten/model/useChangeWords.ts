@@ -3,9 +3,10 @@ import { currencySchema } from '@kesedar/core/money';
 import type { RecordChange, RecordData } from '@kesedar/core/record';
 import { differingFields, lostFields, recordsById } from '@kesedar/core/sync';
 import { isPlainObject } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
+import { sumText } from '~/entity/debt';
 import { useBook } from '~/shared/db';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { dotted } from '~/shared/ui';
 import { useRecordName } from './useRecordName';
 
@@ -49,10 +50,12 @@ export function useChangeWords(change: RecordChange) {
   const record = current ?? after ?? before ?? {};
   const parent = records.get(parentIdsOf(entity, record)[0] ?? '');
 
-  /** Whole numbers are hundredths, and a unit that has no sign here goes unnamed. */
+  /** Whole numbers are hundredths. A debt between people has a unit in place of a currency. */
   function moneyOf(value: unknown, data: RecordData) {
+    const unit = data.unit ?? parent?.unit;
+    if (typeof unit === 'string') return sumText({ unit, amount: Number(value) }, format);
     const amount = typeof value === 'number' ? `${value}e-2` : String(value);
-    const currency = currencySchema.safeParse(data.currency ?? data.unit ?? parent?.unit ?? 'TRY');
+    const currency = currencySchema.safeParse(data.currency ?? 'TRY');
     return currency.data
       ? format.money(amount, currency.data, { maxDecimals: 6 })
       : format.quantity(amount);

@@ -3,7 +3,8 @@ import { holdingIdOf, planTransactions } from '@kesedar/core/portfolio';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { enter, openApp, pickDay, tap } from '#test/app';
-import { loadDevice } from '~/shared/db';
+import { quoting, tradeWrites } from '#test/records';
+import { commit, loadDevice } from '~/shared/db';
 import { Band } from '~/shared/ui';
 
 const GOLD = { type: 'gold-physical', instrumentId: 'gram-gold' };
@@ -155,4 +156,21 @@ test('a code is not offered as a fund while the server may yet list it in the US
   expect(screen.queryByText('Add VOO as a fund')).toBeNull();
   await waitFor(() => answer([]));
   await see('Add VOO as a fund');
+});
+
+test('no total shows while the first price of a holding is on its way', async () => {
+  const stock = { type: 'stock', instrumentId: 'stock:THYAO' };
+  let sendStocks;
+  const stocks = new Promise((resolve) => (sendStocks = resolve));
+  await openApp({
+    writes,
+    replies: { ...replies, '/quotes': ({ params }) => (params.ids ? stocks : replies['/quotes']) },
+  });
+  await see('₺16,500.00');
+  await act(() => commit(tradeWrites(stock, { quantity: '10', unitPrice: '250' })));
+  await screen.findByRole('button', { name: /THYAO/ });
+  expect(screen.queryByText('₺16,500.00')).toBeNull();
+  expect(screen.queryByText(/^Profit/)).toBeNull();
+  sendStocks(quoting({ 'gram-gold': 3300, 'stock:THYAO': 300 })['/quotes']);
+  await see('₺19,500.00');
 });

@@ -1,2 +1,2 @@
-/** A phone app is its own offline copy. */
-export async function keepOfflineCopy() {}
+/** A phone app is its own offline copy, and its store brings the updates. */
+export const keepOfflineCopy = async (): Promise<(() => Promise<void>) | undefined> => undefined;

@@ -10,10 +10,10 @@ import {
 } from '@kesedar/core/portfolio';
 import { memoize } from 'es-toolkit';
 import { useDeferredValue, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useHoldingText, usePositions } from '~/entity/holding';
 import { useInstrumentNames } from '~/entity/quote';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 
 /** A gift is a gift, with or without its day's value. */
 function listedKindOf({ step }: Activity): TransactionKind {

@@ -1,2 +1,4 @@
+import { laterView } from '~/view/later';
+
 export { ErrorBoundary } from '~/shared/ui';
-export { StatementView as default } from '~/view/card';
+export default laterView('StatementView');

@@ -1,6 +1,6 @@
 import { ENTITIES } from '@kesedar/core/record';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { Fact, Panel } from '~/shared/ui';
 import type { Counts } from '../../model/counts';
 

@@ -1,7 +1,14 @@
-import { inTodaysShares, percentToLevel, readingOf, type PriceAlert } from '@kesedar/core/alert';
+import {
+  awaitsIncreases,
+  inTodaysShares,
+  isMet,
+  percentToLevel,
+  readingOf,
+  type PriceAlert,
+} from '@kesedar/core/alert';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { useToday } from '~/shared/lib';
 import { dotted, Row, Tile } from '~/shared/ui';
 import { useAlertMarket } from '../../model/useAlertMarket';
@@ -30,6 +37,7 @@ export function AlertRow({ alert: asSet, named }: { alert: PriceAlert; named?: b
   function standing() {
     if (rang) return t('rangAt', { time: format.moment(rang.at, today) });
     if (!reading) return t('noPrice');
+    if (isMet(alert, reading) && awaitsIncreases(asSet, market)) return t('awaitsSplits');
     if (kind === 'move')
       return t('today', { move: format.percent(reading.percent ?? 0, { signed: true }) });
     const percent = percentToLevel(reading.price, level) ?? '0';

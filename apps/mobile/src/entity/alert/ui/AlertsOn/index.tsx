@@ -1,9 +1,9 @@
 import { waitingAlerts } from '@kesedar/core/alert';
 import type { PaymentMethod } from '@kesedar/core/offer';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRecords } from '~/shared/db';
+import { useTranslation } from '~/shared/i18n';
 import { Icon, Text, Touchable } from '~/shared/ui';
 import { AlertRow } from '../AlertRow';
 

@@ -1,6 +1,6 @@
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { Row } from '~/shared/ui';
 import { cardRoutes } from '../../model/routes';
 import { useCardTotals } from '../../model/useCardLedgers';

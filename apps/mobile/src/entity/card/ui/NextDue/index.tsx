@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '~/shared/i18n';
 import { Text } from '~/shared/ui';
 import { useCardFormat } from '../../model/useCardFormat';
 import type { CardProps } from '../withRoutedCard';
@@ -14,7 +14,7 @@ export function NextDue({ ledger }: CardProps) {
   const { status, dueDate, estimatedInterest } = due;
   return (
     <Text size="caption" tone={TONES[status]}>
-      {t(estimatedInterest > 0 ? 'estimated' : status, {
+      {t(estimatedInterest > 0 && status !== 'overdue' ? 'estimated' : status, {
         amount: format.kurus(due.amount, { decimals: due.amount < 1_00 ? 2 : 0 }),
         day: (status === 'due' ? format.weekday : format.shortDay)(dueDate),
       })}

@@ -9,7 +9,10 @@ export const cardDisplay: DebtDisplay<'card'> = {
   tile: { icon: 'card-outline', tone: 'info' },
   tileOf: ({ debt }) => <CardTile card={debt} />,
   nameOf: ({ debt }) => debt.name,
-  whatOf: ({ closed }) => i18n.t(closed ? 'debts:due.statement' : 'debts:due.comingStatement'),
+  whatOf({ closed, estimated }) {
+    const text = i18n.t(closed ? 'debts:due.statement' : 'debts:due.comingStatement');
+    return estimated ? i18n.t('cards:due.estimated', { text }) : text;
+  },
   reminderOf: (words) => i18n.t('reminders:ring.payment', words),
   pathOf: ({ debt }) => `/card/${debt.id}`,
   formsOf: ({ debt }) => [otherAmountAt(`/card/${debt.id}/payment`)],

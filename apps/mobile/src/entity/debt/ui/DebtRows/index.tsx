@@ -1,5 +1,5 @@
 import type { DebtKind } from '@kesedar/core/debt';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '~/shared/i18n';
 import { Row, Tile } from '~/shared/ui';
 import { startDebt } from '../../model/newDebt';
 import { DEBT_DISPLAYS } from '../../model/table';

@@ -1,8 +1,8 @@
 import type { Day } from '@kesedar/core/calendar';
 import { hasPassed, isOverdue, type Due } from '@kesedar/core/debt';
 import { compact } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { useToday } from '~/shared/lib';
 import { dotted, Notice } from '~/shared/ui';
 import { sumText } from '../../model/sumText';
@@ -29,7 +29,7 @@ interface DueNoticeProps {
 }
 
 export function DueNotice({ due, by, lastLine, onPress }: DueNoticeProps) {
-  const { t } = useTranslation('debts');
+  const { t } = useTranslation(['debts', 'cards']);
   const format = useFormat();
   const words = useDueWords();
   const today = useToday();
@@ -37,7 +37,11 @@ export function DueNotice({ due, by, lastLine, onPress }: DueNoticeProps) {
   const least =
     due.minimum > 0 && due.minimum < due.amount && t('due.least', { amount: brief(due.minimum) });
   const lines = [
-    dotted(words[by](due), least, format.weekday(due.date)),
+    dotted(
+      words[by](due),
+      due.minimumPaid ? t('cards:due.minimumPaid') : least,
+      format.weekday(due.date)
+    ),
     words.grace(due, today),
     lastLine,
   ];

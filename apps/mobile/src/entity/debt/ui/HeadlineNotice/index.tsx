@@ -2,8 +2,8 @@ import { SOON_DAYS, type DueHeadline } from '@kesedar/core/debt';
 import type { Kurus } from '@kesedar/core/money';
 import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { useToday } from '~/shared/lib';
 import { dotted, Notice } from '~/shared/ui';
 import { totalText } from '../../model/sumText';
@@ -27,11 +27,10 @@ export function HeadlineNotice({ headline }: { headline: DueHeadline }) {
 
   const overdue = span === 'overdue';
   const oneDate = dues.every(({ date }) => date === first.date);
-  const day = format.weekday(first.date);
   const details = dotted(
     t('due.payments', { count: dues.length }),
     least > 0 && least < total && t('due.least', { amount: brief(least) }),
-    oneDate ? day : t('due.firstOn', { day })
+    oneDate ? format.weekday(first.date) : t('due.firstOn', { day: format.shortDay(first.date) })
   );
   const coming = oneDate ? 'due.coming' : 'due.soon';
   return (

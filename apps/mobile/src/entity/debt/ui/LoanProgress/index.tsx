@@ -1,5 +1,5 @@
 import type { LoanRepayment } from '@kesedar/core/loan';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '~/shared/i18n';
 import { ProgressBar } from '~/shared/ui';
 
 export function LoanProgress({ repayment: { rows, unpaid } }: { repayment: LoanRepayment }) {

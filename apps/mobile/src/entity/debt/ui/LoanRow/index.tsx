@@ -1,9 +1,9 @@
 import { isOverdue } from '@kesedar/core/debt';
 import type { LoanRepayment } from '@kesedar/core/loan';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { useToday } from '~/shared/lib';
 import { Row, Span, Tile } from '~/shared/ui';
 import { loanName } from '../../model/useLoanName';

@@ -1,7 +1,7 @@
 import type { OverdraftUsage } from '@kesedar/core/overdraft';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { Row, Span, Tile } from '~/shared/ui';
 import { RATE_DIGITS } from '../../model/rateDigits';
 

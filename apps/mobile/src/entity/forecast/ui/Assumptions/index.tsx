@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '~/shared/i18n';
 import { Text } from '~/shared/ui';
 
 export function Assumptions({ of }: { of: 'ahead' | 'payoff' | 'purchase' }) {

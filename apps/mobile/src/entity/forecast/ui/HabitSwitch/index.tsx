@@ -1,9 +1,9 @@
 import { CARD_HABITS, type CardHabit } from '@kesedar/core/card';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '~/shared/i18n';
 import { PillSwitch, type ChoiceProps } from '~/shared/ui';
 
 export function HabitSwitch(props: Pick<ChoiceProps<CardHabit>, 'value' | 'onChange'>) {
   const { t } = useTranslation('planning', { keyPrefix: 'habit' });
   const options = CARD_HABITS.map((value) => ({ value, label: t(value) }));
-  return <PillSwitch label={t('label')} options={options} {...props} />;
+  return <PillSwitch look="quiet" label={t('label')} options={options} {...props} />;
 }

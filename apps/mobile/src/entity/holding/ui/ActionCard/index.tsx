@@ -7,9 +7,9 @@ import {
   type FoundAction,
 } from '@kesedar/core/portfolio';
 import { pick } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { currentTime } from '~/shared/lib';
 import { Button, commitWithUndo, dotted, Panel, Text, TextLink } from '~/shared/ui';
 import { addTransaction } from '../../model/links';
@@ -74,7 +74,7 @@ export function ActionCard({ found, named }: { found: FoundAction; named?: boole
       </Text>
       <Text>{dotted(format.day(action.date), message)}</Text>
       {caution !== undefined && <Text size="caption">{caution}</Text>}
-      <View className="mt-2 flex-row items-center gap-5">
+      <View className="mt-2 flex-row flex-wrap items-center justify-center gap-x-5">
         <Button
           variant={action.kind === 'split' ? 'filled' : 'outlined'}
           label={t(certain ? 'record' : 'enter')}

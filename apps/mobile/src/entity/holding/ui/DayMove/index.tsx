@@ -1,9 +1,9 @@
 import type { Quote } from '@kesedar/core/api';
 import { istanbulDay } from '@kesedar/core/calendar';
 import { changeOf, trendOf } from '@kesedar/core/market';
-import { useTranslation } from 'react-i18next';
 import { arrowOf, useIsStale } from '~/entity/quote';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { useToday } from '~/shared/lib';
 import { toneOfChange } from '~/shared/theme';
 import { Span } from '~/shared/ui';
@@ -27,7 +27,7 @@ export function DayMove({ quote, dated }: DayMoveProps) {
   const when = day < today ? `(${format.shortDay(day)})` : t('movedToday');
   return (
     <Span tone={stale ? 'muted' : toneOfChange(trendOf(quote))}>
-      {dated ? ` ${move} ${when}` : ` ${move}`}
+      {dated ? ` ${move}\u00a0${when.replace(' ', '\u00a0')}` : ` ${move}`}
     </Span>
   );
 }

@@ -1,6 +1,6 @@
 import type { FoundAction } from '@kesedar/core/portfolio';
 import { uniqBy } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '~/shared/i18n';
 import { Notice, TextLink } from '~/shared/ui';
 import { openFoundActions } from '../../model/links';
 import { useHoldingText } from '../../model/useHoldingText';

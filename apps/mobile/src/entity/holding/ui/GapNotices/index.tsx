@@ -1,10 +1,10 @@
 import type { Currency } from '@kesedar/core/money';
 import { gapsIn, isQuoted, type ValuedHolding } from '@kesedar/core/portfolio';
-import { useTranslation } from 'react-i18next';
-import { useAwaitingQuote } from '~/entity/quote';
+import { useTranslation } from '~/shared/i18n';
 import { Notice } from '~/shared/ui';
 import { openHolding } from '../../model/links';
 import { useHoldingText } from '../../model/useHoldingText';
+import { useAwaitingPrices } from '../../model/useValuation';
 
 const NOTICES = [
   { gap: 'oversold', icon: 'alert-circle-outline', tone: 'loss' },
@@ -23,7 +23,7 @@ export function GapNotices({
   const { t } = useTranslation('portfolio');
   const text = useHoldingText();
   const gaps = gapsIn(holdings, currency);
-  const loading = useAwaitingQuote(gaps.unpriced[0]?.holding.instrumentId ?? '');
+  const loading = useAwaitingPrices(holdings);
   return NOTICES.map(({ gap, ...notice }) => {
     const [first] = gaps[gap];
     if (!first || (gap === 'unpriced' && loading)) return null;

@@ -21,14 +21,14 @@ export function PerCurrencyTiles({ tile, onPress }: PerCurrencyTilesProps) {
               accessible
               className="grow rounded-2xl bg-surface py-3 pl-3 pr-1.5"
               {...(onPress && { onPress: () => onPress(currency) })}>
-              <Text confined size="caption" tone="muted">
+              <Text size="caption" tone="muted">
                 {label}
               </Text>
-              <Text confined figure size="row" weight="semibold" tone={tone}>
+              <Text figure size="row" weight="semibold" tone={tone}>
                 {figure}
               </Text>
               {note !== null && (
-                <Text confined figure size="caption" tone={tone}>
+                <Text figure size="caption" tone={tone}>
                   {note}
                 </Text>
               )}

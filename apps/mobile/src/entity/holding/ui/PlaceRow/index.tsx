@@ -1,6 +1,6 @@
 import type { Currency } from '@kesedar/core/money';
 import { placeName, type PlaceTotal } from '@kesedar/core/portfolio';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '~/shared/i18n';
 import { Row, Tile } from '~/shared/ui';
 import { toneOfFigure, useHoldingText } from '../../model/useHoldingText';
 
@@ -10,7 +10,8 @@ export function PlaceRow({
   holdings,
   figures,
   currency,
-}: PlaceTotal & { currency: Currency }) {
+  onPress,
+}: PlaceTotal & { currency: Currency; onPress?: () => void }) {
   const { t } = useTranslation('portfolio', { keyPrefix: 'places' });
   const text = useHoldingText();
   return (
@@ -21,6 +22,8 @@ export function PlaceRow({
       value={text.brief(figures[currency].value, currency)}
       note={text.profit(figures[currency], currency)}
       noteTone={toneOfFigure(figures[currency].unrealised)}
+      onPress={onPress}
+      chevron={onPress !== undefined}
     />
   );
 }

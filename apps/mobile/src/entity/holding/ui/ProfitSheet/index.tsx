@@ -6,9 +6,9 @@ import {
   type Valuation,
   type ValuedHolding,
 } from '@kesedar/core/portfolio';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { dotted, Fact, Panel, Rule, Sheet, Text } from '~/shared/ui';
 import { toneOfFigure, useHoldingText } from '../../model/useHoldingText';
 import { SaleProceeds } from '../SaleProceeds';

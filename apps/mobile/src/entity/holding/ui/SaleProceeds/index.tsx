@@ -1,6 +1,6 @@
 import { saleProceedsOf, type ValuedHolding } from '@kesedar/core/portfolio';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '~/shared/i18n';
 import { useToday } from '~/shared/lib';
 import { Fact, Panel, Text } from '~/shared/ui';
 import { useHoldingText } from '../../model/useHoldingText';

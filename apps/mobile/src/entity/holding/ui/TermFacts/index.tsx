@@ -1,7 +1,7 @@
 import type { Currency } from '@kesedar/core/money';
 import type { RunningTerm } from '@kesedar/core/portfolio';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { Fact, Rule } from '~/shared/ui';
 
 /** What a deposit's term comes to. */

@@ -8,9 +8,9 @@ import {
   type Activity,
 } from '@kesedar/core/portfolio';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { useRecord } from '~/shared/db';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import type { Tone } from '~/shared/theme';
 import { dotted, Row, Tile } from '~/shared/ui';
 import { TRANSACTION_DISPLAYS, type TransactionDisplay } from '../../model/displays';

@@ -1,8 +1,7 @@
 import { instrumentOf } from '@kesedar/core/market';
 import { priceCurrencyOf } from '@kesedar/core/portfolio';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { Row } from '~/shared/ui';
 import { digitsOf } from '../../model/appearance';
 import { useInstrumentNames } from '../../model/useCatalogue';
@@ -24,16 +23,20 @@ export function InstrumentRow({ id, unpricedName, onPress }: InstrumentRowProps)
   const quote = useQuotes(unpricedName ? [] : [id]).get(id);
   const stale = useIsStale(quote?.at);
   const currency = priceCurrencyOf(id);
+  const { kind } = instrumentOf(id);
+  // Beside the price, a fund's name would run to four lines.
+  const fundName = kind === 'fund' ? subtitle : undefined;
   return (
     <Row
       title={title}
-      subtitle={subtitle ?? t(`kinds.${instrumentOf(id).kind}`)}
-      leading={
-        <View aria-hidden>
-          <InstrumentTile id={id} />
-        </View>
+      fullName={fundName}
+      subtitle={fundName || !subtitle ? t(`kinds.${kind}`) : subtitle}
+      leading={<InstrumentTile id={id} />}
+      value={
+        quote
+          ? format.price(quote.last, currency, digitsOf(id))
+          : unpricedName && format.unitName(currency)
       }
-      value={quote ? format.price(quote.last, currency, digitsOf(id)) : unpricedName && currency}
       valueTone={stale || !quote ? 'muted' : 'ink'}
       note={quote && <QuoteChange quote={quote} />}
       onPress={onPress}

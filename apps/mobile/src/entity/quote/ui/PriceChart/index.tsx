@@ -4,11 +4,19 @@ import { lateStartOf } from '@kesedar/core/market';
 import { priceCurrencyOf } from '@kesedar/core/portfolio';
 import { uniqBy } from 'es-toolkit';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { useToday } from '~/shared/lib';
-import { ChartNote, Chips, Skeleton, Text, TrendChart, type ChartTone } from '~/shared/ui';
+import {
+  ChartNote,
+  ChartTitle,
+  Chips,
+  Skeleton,
+  Text,
+  TrendChart,
+  type ChartTone,
+} from '~/shared/ui';
 import { refreshPrices } from '../../api/quotes';
 import { digitsOf, appearanceOf } from '../../model/appearance';
 import { useChartPoints, type Trade } from '../../model/useChartPoints';
@@ -25,8 +33,8 @@ interface PriceChartProps {
   tone?: ChartTone;
   trades?: readonly Trade[];
   reference?: { value: number; label: string };
-  /** Says that the line is the sell price, on a screen that shows the buy price. */
-  namesSide?: boolean;
+  /** What the title calls the line. */
+  of?: 'price' | 'askPrice' | 'cheapest';
 }
 
 /** A trade is marked on its day's last point, or the last one before a day the market was shut. */
@@ -47,9 +55,9 @@ export function PriceChart({
   tone = appearanceOf(instrumentId).line,
   trades = [],
   reference,
-  namesSide,
+  of = 'price',
 }: PriceChartProps) {
-  const { t } = useTranslation('markets');
+  const { t } = useTranslation(['markets', 'everyday']);
   const format = useFormat();
   const today = useToday();
   const [range, setRange] = useState(initialRange);
@@ -109,21 +117,15 @@ export function PriceChart({
 
   return (
     <View className="gap-1 pt-4">
+      <ChartTitle title={t(`everyday:charts.${of}`)} />
       {chart()}
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <Chips
-          layout="bare"
-          label={t('chart.range')}
-          options={ranges.map((value) => ({ value, label: t(`ranges.${value}`) }))}
-          value={range}
-          onChange={setRange}
-        />
-        {drawable && namesSide && (
-          <Text size="caption" tone="muted" className="shrink">
-            {t('instrument.askPrice')}
-          </Text>
-        )}
-      </View>
+      <Chips
+        layout="bare"
+        label={t('chart.range')}
+        options={ranges.map((value) => ({ value, label: t(`ranges.${value}`) }))}
+        value={range}
+        onChange={setRange}
+      />
       {drawable && note !== undefined && (
         <Text size="caption" tone="muted">
           {note}

@@ -1,6 +1,6 @@
 import clsx from 'clsx';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '~/shared/i18n';
 import { Icon, Text } from '~/shared/ui';
 import { usePriceStatus } from '../../model/useQuotes';
 

@@ -22,6 +22,7 @@ export const alerts = {
   today: '{{move}} today',
   away: '{{percent}} to go',
   rangAt: 'Reached {{time}}',
+  awaitsSplits: 'Checking for a split',
   noPrice: 'No current price',
   ring: {
     above: '{{name}} rose to {{level}}',

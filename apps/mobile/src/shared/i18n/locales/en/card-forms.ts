@@ -21,6 +21,8 @@ export const cardForms = {
     debt: 'Statement debt',
     datedDebtHint: 'As printed on the {{cut}} statement, due {{due}}.',
     paid: { label: 'Paid since', nothing: 'Nothing', minimum: 'The minimum', all: 'All of it' },
+    nextCutDate: 'Next cut date',
+    nextCutHint: 'As on the statement. A short month does not show the cut day.',
     monthEnd: 'Cuts on the 29th or later?',
     monthEnds: { none: 'Day 1 to 28', on29: '29th', on30: '30th', on31: 'Last day' },
     shares: 'Shared with another card?',

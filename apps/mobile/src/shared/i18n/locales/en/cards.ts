@@ -30,6 +30,8 @@ export const cards = {
   interestAtCut: '+{{amount}} interest',
   unrecordedInterest: 'About {{amount}} of interest is missing',
   unrecordedInterestHint: 'Debt was carried over. Type in the statement to match the bank.',
+  billedInterestHint:
+    'With it, about {{amount}} is to pay. Type in the statement to match the bank.',
   nextIncludes:
     '{{month}} includes {{carried}} carried over and an estimated {{interest}} in interest.',
   months: {
@@ -85,6 +87,8 @@ export const cards = {
     inTotal: '{{amount}} in total',
     principalLeft: '{{amount}} principal left',
     starts: 'Starts {{day}}',
+    since: 'Since {{month}}',
+    paidAhead: 'Paid ahead',
     returned: 'Returned',
     cancelled: '{{amount}} cancelled',
     toCome: '{{amount}} to come',
@@ -163,6 +167,7 @@ export const cards = {
     full: 'Full statement',
     rest: 'Rest of the statement',
     after: 'After this payment',
+    asInterest: 'Recorded as interest',
     counted: 'The printed debt of {{day}} already counts this payment, so no figure changes.',
     ifOnly: 'If I pay only this much',
     carried: 'Carried to the next statement',

@@ -58,6 +58,7 @@ export const debts = {
     statement: 'Paid in full',
     statements: 'Paid this and the earlier statements',
     minimum: 'Paid the minimum',
+    onTime: 'Paid in full on its due date',
     interest: 'Paid the interest',
     interestAdded: 'The bank added it to the balance',
     bankInterest: 'Enter the bank’s figure',

@@ -123,6 +123,10 @@ export const imports = {
       title: 'How is {{example}} written?',
       message: 'The document’s numbers can be read both ways.',
     },
+    costBasis: {
+      title: 'What is {{example}} the cost of?',
+      message: 'The list does not say whether its costs are for one unit or for all.',
+    },
     missingPlan: {
       title: 'What became of the plan “{{subject}}”?',
       message:
@@ -142,6 +146,8 @@ export const imports = {
     monthFirst: 'Month first',
     comma: 'As in 1.234,56',
     point: 'As in 1,234.56',
+    unitCost: 'One unit',
+    totalCost: 'All the units',
     ended: 'Closed or refunded',
     deferred: 'Put off a month',
     running: 'Still running',
@@ -174,9 +180,10 @@ export const imports = {
   },
   ...importRows,
   unresolved: {
-    title_one: '{{count}} line will not be imported',
-    title_other: '{{count}} lines will not be imported',
-    message: 'They are under “To check” and “Left out”. Your figures will lack them.',
+    title_one: '{{count}} line still needs a look',
+    title_other: '{{count}} lines still need a look',
+    message:
+      'Lines that are in doubt or could not be read will not be imported, so your figures will lack them.',
     confirm: 'Import the rest',
     cancel: 'Go through them',
   },

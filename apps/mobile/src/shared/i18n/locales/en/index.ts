@@ -5,6 +5,7 @@ export { cards } from './cards';
 export { common } from './common';
 export { compare } from './compare';
 export { debts } from './debts';
+export { everyday } from './everyday';
 export { history } from './history';
 export { imports } from './imports';
 export { insights } from './insights';

@@ -78,7 +78,7 @@ export const loans = {
     taxHint:
       'Taxes on the interest: {{kkdf}} and {{bsmv}} for this start date, by the rule of {{day}}.',
     homeTaxHint:
-      'A first home bears neither tax. By the rule of 28 Dec 2023, a second home bears BSMV: see your bank’s plan.',
+      'A first home bears neither tax. By the rule of {{day}}, a second home bears BSMV: see your bank’s plan.',
     name: 'Loan name',
     preview: 'What you will pay',
     previewHint: 'Enter the principal, rate and term to see the instalment.',

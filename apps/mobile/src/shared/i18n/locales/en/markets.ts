@@ -59,6 +59,8 @@ export const markets = {
     outOfHours: 'Out of hours',
     allOutOfHours: 'Out of hours: spreads are wider until banks open.',
     outOfHoursHint: 'Spreads can be wider outside dealing hours.',
+    marketPrices:
+      'Until the bank opens, holdings, the chart and alerts go by the market: buy {{bid}}, sell {{ask}}.',
     inHoursPrices:
       'Holdings, the chart and alerts follow the market at the last in-hours spread: buy {{bid}}, sell {{ask}}.',
     best: 'Best',

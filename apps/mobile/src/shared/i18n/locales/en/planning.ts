@@ -6,12 +6,11 @@ export const planning = {
     minimum: 'Pay minimums',
   },
   tiles: {
-    invite: 'Will you get through the month? Two answers tell.',
-    stale: 'Update your money in hand to see it',
-    short: '{{amount}} short on {{day}}',
-    free: '{{amount}} free to spend until {{day}}',
-    cost: '{{amount}} interest a month',
-    noCost: 'You pay no interest',
+    invite: 'Work it out',
+    stale: 'Update it',
+    short: '{{amount}} short',
+    free: '{{amount}} spare',
+    noEnd: 'Make a plan',
     purchase: 'See which costs less',
   },
   ahead: {
@@ -29,7 +28,6 @@ export const planning = {
       'These minimums cost about {{first}} in interest, and {{all}} if kept up for twelve months.',
     minimumsCostLater: 'Twelve months of minimums cost about {{all}} in interest.',
     chart: 'Your money, day by day',
-    zero: 'Zero line',
     months: 'Months',
     fromToday: 'From today',
     nothing: 'Nothing comes in or goes out on these days.',
@@ -126,7 +124,7 @@ export const planning = {
     interestFree: 'Interest-free',
     neverEarly: '{{amount}}, never paid early',
     assumptions:
-      'Nothing new is borrowed and rates stay as they are. A card that carries debt is paid by its minimums, at the legal ceiling. Extra money is paid on due dates and shortens loans, and what an ended debt took goes to the next. Debts to people and in foreign currency are left out of the dates. This compares figures and is not investment advice.',
+      'Nothing new is borrowed and rates stay as they are. A card that carries debt is paid by its minimums, at the legal ceiling. Bills charged to it count up to its open statement; pay later ones on top. Extra money is paid on due dates and shortens loans, and what an ended debt took goes to the next. Debts to people and in foreign currency are left out of the dates. This compares figures and is not investment advice.',
   },
   more: {
     title: 'If I paid more',

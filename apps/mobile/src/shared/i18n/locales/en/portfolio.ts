@@ -43,6 +43,7 @@ export const portfolio = {
     unit_one: 'unit',
     unit_other: 'units',
   },
+  trades: { buy: 'Buy', sell: 'Sell' },
   kinds: {
     buy: 'Buy',
     sell: 'Sell',
@@ -71,7 +72,7 @@ export const portfolio = {
   },
   holding: {
     priceAt: {
-      bazaar: 'Grand Bazaar buy price',
+      bazaar: 'Bazaar buy price',
       bank: 'Bank’s buy price',
       market: 'Market buy price',
       single: 'Price',

@@ -5,13 +5,9 @@ export const settings = {
   languages: { system: 'Same as the phone', tr: 'Türkçe', en: 'English' },
   theme: 'Theme',
   themes: { system: 'Same as the phone', light: 'Light', dark: 'Dark' },
+  textSize: 'Text size',
+  usualTextSize: 'Same as the phone',
   data: 'Your data',
-  welcome: {
-    title: 'Welcome to Kesedar',
-    message: 'Your records stay on this device. No account needed.',
-    returning: 'Have an account? Sign in',
-    dismiss: 'Dismiss the welcome',
-  },
   lock: {
     title: 'App lock',
     hint: 'Face, fingerprint or the phone’s passcode',

@@ -23,7 +23,8 @@ export const alerts: typeof english = {
   now: 'Şu an {{price}}',
   today: 'Bugün {{move}}',
   away: '{{percent}} kaldı',
-  rangAt: 'Çaldı: {{time}}',
+  rangAt: 'Gerçekleşti: {{time}}',
+  awaitsSplits: 'Bölünme kontrol ediliyor',
   noPrice: 'Güncel fiyat yok',
   ring: {
     above: '{{name}} {{level}} seviyesine çıktı',
@@ -34,8 +35,8 @@ export const alerts: typeof english = {
   },
   checked: {
     phone:
-      'Alarm bir kez çalar. Kesedar açıkken fiyatlar dakikada bir kontrol edilir. Kapalıyken kontrol zamanına telefonunuz karar verir; arada saatler geçebilir ve kısa süren bir hareket kaçabilir.',
-    web: 'Alarm bir kez çalar. Tarayıcıda fiyatlar yalnızca bu sayfa açıkken kontrol edilir.',
+      'Her alarm bir kez bildirilir. Kesedar açıkken fiyatlar dakikada bir kontrol edilir. Kapalıyken kontrol zamanına telefonunuz karar verir; arada saatler geçebilir ve kısa süren bir fiyat hareketi gözden kaçabilir.',
+    web: 'Her alarm bir kez bildirilir. Tarayıcıda fiyatlar yalnızca bu sayfa açıkken kontrol edilir.',
   },
   silenced: {
     title: 'Bildirimler kapalı',
@@ -51,7 +52,7 @@ export const alerts: typeof english = {
       above: 'Bu fiyat ve üzeri',
       below: 'Bu fiyat ve altı',
       move: 'Günlük değişim',
-      offer: 'En ucuz teklif bu fiyat ve altı',
+      offer: 'En ucuz satıcıda bu fiyat ve altı',
     },
     moveHint: 'Önceki kapanışa göre, yukarı veya aşağı.',
     distance: 'Şu anki fiyata göre {{percent}}',

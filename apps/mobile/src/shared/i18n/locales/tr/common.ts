@@ -26,7 +26,7 @@ export const common: typeof english = {
   amount: 'Tutar',
   date: 'Tarih',
   todayIs: 'Bugün, {{day}}',
-  compact: { thousand: '{{value}} B', million: '{{value}} Mn' },
+  compact: { thousand: '{{value}}\u00a0bin', million: '{{value}}\u00a0milyon' },
   discard: {
     title: 'Kaydetmeden çıkılsın mı?',
     message: 'Girdiğiniz bilgiler silinecek.',
@@ -60,7 +60,7 @@ export const common: typeof english = {
     busy: 'Çok fazla deneme yapıldı. Biraz bekleyip tekrar deneyin.',
     newer_record:
       'Bu işlem daha yeni bir Kesedar sürümüne ait bir kaydı bozar. Önce uygulamayı güncelleyin.',
-    oversell: 'Bu işlemden sonra bir satış, o tarihte elinizde olan miktarı aşıyor.',
+    oversell: 'Bu durumda satışlarınızdan biri, o tarihte elinizde olan miktarı aşıyor.',
     edited_since_import: 'Yüklemeden sonra düzenlendi; geri alınamaz',
     import_too_large: 'Bu belge aynı anda çok fazla kaydınızı değiştiriyor. Parça parça yükleyin.',
   },
@@ -73,7 +73,7 @@ export const common: typeof english = {
     tooLarge: 'Bu değer çok büyük',
     tooPrecise: 'Virgülden sonra en fazla {{decimals}} basamak girin',
     tooPreciseAmount:
-      'Virgülden sonra en fazla iki basamak olur: 1.250,50 gibi. Binleri nokta ayırır.',
+      'Virgülden sonra en fazla iki basamak olur. Binleri noktayla ayırın: 1.250,50 gibi.',
     notWhole: 'Tam sayı girin',
     outOfRange: '{{min}} ile {{max}} arasında bir tam sayı girin',
     notADate: 'Geçerli bir tarih seçin',

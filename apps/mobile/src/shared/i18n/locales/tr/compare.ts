@@ -28,7 +28,7 @@ export const compare: typeof english = {
     against: '{{days}} günlük ortalamaya göre',
     without: {
       pending: 'Yükleniyor',
-      error: 'Geçmiş yüklenemedi. Yeniden denemek için dokunun.',
+      error: 'Geçmiş yüklenemedi. Tekrar denemek için dokunun.',
       success: 'Yeterli geçmiş yok',
     },
   },
@@ -54,7 +54,7 @@ export const compare: typeof english = {
   empty: {
     title: 'Henüz fiyat yok',
     message:
-      'Fiyatlar 15 dakikada bir güncellenir. Başka bir gramaj seçin veya birazdan yeniden deneyin.',
+      'Fiyatlar 15 dakikada bir güncellenir. Başka bir gramaj seçin veya birazdan tekrar deneyin.',
     action: 'Yenile',
   },
   sheet: {
@@ -66,8 +66,8 @@ export const compare: typeof english = {
     justNow: 'Az önce',
     minutesAgo: '{{minutes}} dk önce',
     old: 'Bu fiyat güncel değil, değişmiş olabilir.',
-    frozen: 'Altın hareket ederken bu fiyat değişmedi. Satıcı bu fiyattan satmayabilir.',
-    sameSince: 'İlk görüldüğü an',
+    frozen: 'Altın fiyatı değiştiği hâlde bu fiyat aynı kaldı. Satıcı bu fiyattan satmayabilir.',
+    sameSince: 'Son değişiklik',
     visit: 'Satıcıya git',
     bought: 'Bunu aldım',
   },

@@ -6,7 +6,7 @@ export const debts: typeof english = {
     card: 'Kartlar',
     loan: 'Krediler',
     overdraft: 'Ek hesaplar (KMH)',
-    person: 'Kişiler',
+    person: 'Eş dost',
   },
   counts: {
     card_one: '{{count}} kart',
@@ -38,7 +38,7 @@ export const debts: typeof english = {
   due: {
     coming: 'Ödeme {{when}}: {{amount}}',
     about: 'Ödeme {{when}}: yaklaşık {{amount}}',
-    taken: 'Banka {{when}} yaklaşık {{amount}} işletti',
+    taken: 'Banka {{when}} yaklaşık {{amount}} faiz işletti',
     incoming: 'Tahsilat {{when}}: {{amount}}',
     awaited: 'Vadesi {{when}} doldu: {{amount}}',
     soon: '{{days}} gün içinde {{amount}} ödenecek',
@@ -65,7 +65,8 @@ export const debts: typeof english = {
     instalment: 'Ödendi olarak işaretle',
     statement: 'Tamamını ödedim',
     statements: 'Önceki ekstrelerle birlikte ödedim',
-    minimum: 'Asgari tutarı ödedim',
+    minimum: 'Asgarisini ödedim',
+    onTime: 'Tamamını gününde ödemiştim',
     interest: 'Faizi ödedim',
     interestAdded: 'Banka faizi borca ekledi',
     bankInterest: 'Bankanın faiz tutarını gir',
@@ -74,7 +75,7 @@ export const debts: typeof english = {
     gaveBack: 'Tamamını geri verdim',
     gotBack: 'Tamamını geri aldım',
     other: 'Farklı bir tutar ödedim',
-    open: 'Ayrıntıları aç',
+    open: 'Ayrıntıları gör',
     done: 'Ödeme kaydedildi',
   },
   calendar: {

@@ -3,7 +3,7 @@ import type { insights as english } from '../en/insights';
 export const insights: typeof english = {
   leftOut: 'Fiyatı veya kuru bilinmediği için hesaba katılmadı: {{names}}',
   empty: {
-    title: 'Henüz ölçülecek getiri yok',
+    title: 'Henüz hesaplanacak getiri yok',
     message:
       'Getiri için maliyeti ve güncel fiyatı bilinen bir varlık gerekir. TL nakdin getirisi olmaz.',
   },
@@ -20,11 +20,11 @@ export const insights: typeof english = {
     yearlyWhy: '{{day}} tarihinden beri yıllık ortalama getiriniz (XIRR) ve toplam kâr/zararınız.',
     soFarWhy:
       '{{day}} tarihinden beri yatırdığınız tutarın kazancı. {{days}} günden kısa sürede yıllık oran yanıltıcı olur.',
-    in: '{{currency}} bazında',
+    in: '{{currency, unit}} bazında',
     noRate: 'Kur bekleniyor',
     counted:
       'Hediyeler ve zaten sizde olanlar o günkü değeriyle hesaba girer. TL nakit hesaba katılmaz.',
-    together: 'Aralarında aktarım olduğu için birlikte ölçüldü: {{names}}.',
+    together: 'Aralarında aktarım olduğu için birlikte hesaplandı: {{names}}.',
   },
   inflation: {
     title: 'Enflasyon sonrası',
@@ -32,7 +32,7 @@ export const insights: typeof english = {
     behind:
       'Enflasyonun gerisindesiniz: paranızın alım gücü, yatırdığınız güne göre {{percent}} azaldı.',
     level: 'Enflasyonla başa başsınız: paranızın alım gücü yatırdığınız günkü kadar.',
-    leftOut: 'Verinin başlangıcından eski alımlar burada sayılmadı: {{names}}.',
+    leftOut: 'Enflasyon verisi bulunmayan eski alışlar hesaba katılmadı: {{names}}.',
     tooSoon: 'İlk alışınızdan sonraki dönemin enflasyonu henüz açıklanmadı.',
     unknown: 'Bu tarihler için enflasyon verisine ulaşılamıyor.',
     nominal: 'Nominal kazanç',
@@ -63,7 +63,7 @@ export const insights: typeof english = {
     behind: '{{amount}} geridesiniz',
     level: 'Başa başsınız',
     leftOut:
-      'Altın fiyatı bilinmeyen eski alımlar, altın tutarında olduğu gibi sayıldı: {{names}}.',
+      'O günkü altın fiyatı bilinmeyen eski alışlar, altına çevrilmeden hesaba katıldı: {{names}}.',
     unknown: 'İşlem günlerinden birinin fiyatı bilinmiyor',
   },
 };

@@ -38,7 +38,7 @@ export const loans: typeof english = {
     overdue: 'Gecikmede',
     prepayment: 'Ara ödeme',
     closing: 'Erken kapama',
-    corrected: 'Banka tutarı',
+    corrected: 'Bankanın tutarı',
     amount: 'Bankanın tutarı',
     amountHint: 'Hesaplanan tutarı kullanmak için boş bırakın.',
     dueDate: 'Taksit tarihi',
@@ -72,13 +72,13 @@ export const loans: typeof english = {
     bankInstalment: 'Bankanın taksit tutarı',
     bankInstalmentHint:
       'Ödeme planınızdaki aylık tutar. Erteleme faizi tüm taksitlere yayıldıysa mutlaka girin.',
-    printed: 'Bu kredi bankanın ödeme planını izliyor',
+    printed: 'Bu kredide bankanın ödeme planı geçerli',
     printedHint: 'Anapara, vade, taksit tutarı veya tarihi değişirse plan yeniden hesaplanır.',
     alreadyPaid: 'Ödenmiş taksit sayısı',
     taxHint:
       'Faiz üzerinden alınır. Kullanım tarihinde geçerli olan {{day}} tarihli oranlar: {{kkdf}} ve {{bsmv}}.',
     homeTaxHint:
-      'İlk konutta vergi alınmaz. İkinci konutta 28 Ara 2023’ten beri BSMV alınır; ödeme planınıza bakın.',
+      'İlk konutta vergi alınmaz. İkinci konutta {{day}} tarihinden beri BSMV alınır; ödeme planınıza bakın.',
     name: 'Kredi adı',
     preview: 'Ne kadar ödeyeceksiniz?',
     previewHint: 'Taksiti görmek için anapara, faiz ve vadeyi girin.',
@@ -88,9 +88,9 @@ export const loans: typeof english = {
   closing: {
     title: 'Bugün kapatırsam',
     total: 'Yaklaşık kapama tutarı',
-    summary: 'Yaklaşık {{total}} ödersiniz; tasarrufunuz {{saved}} olur',
+    summary: 'Yaklaşık {{total}} öder, {{saved}} tasarruf edersiniz',
     accrued: 'İşlemiş faiz ve vergiler',
-    fee: 'Erken ödeme tazminatı, en çok {{rate}}',
+    fee: 'Erken ödeme tazminatı, en fazla {{rate}}',
     includesDue_one: 'Vadesi gelmiş bir taksit dahil',
     includesDue_other: 'Vadesi gelmiş {{count}} taksit dahil',
     markFirst: 'Ödediyseniz önce ödeme planında işaretleyin.',
@@ -107,7 +107,7 @@ export const loans: typeof english = {
     title: 'Ara ödeme mi yaptınız?',
     message: 'Kapama tutarı yaklaşık {{total}}. Girdiğiniz {{amount}} bunun çok altında.',
     keep: 'Banka bu tutarla kapattı',
-    recorded: 'Kalan anapara {{principal}} idi.',
+    recorded: 'Kapatmadan önceki anapara: {{principal}}.',
     record: 'Ara ödeme olarak kaydet',
   },
   extra: {
@@ -123,7 +123,7 @@ export const loans: typeof english = {
     lowers: { instalment: 'Taksit azalsın', term: 'Vade kısalsın' },
     left: 'Kalan taksit',
     saved: 'Faiz tasarrufu',
-    accrued: 'İşlemiş faizi ve vergileri',
+    accrued: 'İşlemiş faiz ve vergiler',
     fee: 'Erken ödeme tazminatı',
     toPay: 'Bankaya ödenecek',
     bankFee: 'Bankanın aldığı tazminat',
@@ -137,7 +137,7 @@ export const loans: typeof english = {
     beforePaid:
       'Bu tarihten sonraki {{no}}. taksit ödendi görünüyor. İşareti kaldırın veya daha geç bir tarih seçin',
     beforePrepaid: 'Bu tarihten sonra yapılmış bir ara ödeme var',
-    wholeBalance: 'Bu tutar anaparayı bitiriyor. Bunun yerine krediyi kapatın',
+    wholeBalance: 'Bu tutar anaparanın tamamını karşılıyor. Bunun yerine krediyi kapatın',
     dropsPaid: 'Kredi, ödendi görünen taksitlerden önce biter',
     instalmentUnfit: 'Bu tutar anapara, faiz, vergi ve vadeyle uyuşmuyor',
     firstDate: 'Kullanım tarihinden sonraki 13 ay içinde bir gün seçin',

@@ -12,7 +12,7 @@ export const markets: typeof english = {
   chips: {
     all: 'Tümü',
     currency: 'Döviz',
-    metal: 'Maden',
+    metal: 'Altın-gümüş',
     bazaar: 'Kapalıçarşı',
     banks: 'Bankalar',
     stock: 'Hisseler',
@@ -28,8 +28,8 @@ export const markets: typeof english = {
     fund: 'Fonlarınız',
   },
   kinds: {
-    currency: 'Para birimi',
-    metal: 'Kıymetli maden',
+    currency: 'Döviz',
+    metal: 'Altın-gümüş',
     bazaar: 'Kapalıçarşı',
     stock: 'Hisse',
     fund: 'Fon',
@@ -46,7 +46,7 @@ export const markets: typeof english = {
     noCatalogue: 'Hisse ve fon listesi henüz alınamadı.',
   },
   banks: {
-    metal: 'Maden',
+    metal: 'Altın veya gümüş',
     gold: 'Altın',
     silver: 'Gümüş',
     bank: 'Banka',
@@ -62,11 +62,13 @@ export const markets: typeof english = {
     outOfHours: 'Mesai dışı',
     allOutOfHours: 'Mesai dışı: bankalar açılana kadar makas geniştir.',
     outOfHoursHint: 'İşlem saatleri dışında makas açılabilir.',
+    marketPrices:
+      'Banka açılana kadar varlıklar, grafik ve alarmlar piyasa fiyatını izler: alış {{bid}}, satış {{ask}}.',
     inHoursPrices:
-      'Varlıklarınız, grafik ve alarmlar mesai içindeki son makasla piyasayı izler: alış {{bid}}, satış {{ask}}.',
+      'Varlıklarınız, grafik ve alarmlar için piyasa fiyatına mesai içindeki son makas uygulanır: alış {{bid}}, satış {{ask}}.',
     best: 'En iyi',
     bestSpread: 'En dar makas {{percent}}',
-    none: 'Şu an banka fiyatı yok. Dakikada bir yeniden kontrol edilir.',
+    none: 'Şu an banka fiyatı yok. Fiyatlar dakikada bir kontrol edilir.',
   },
   ranges: { '1D': '1G', '1W': '1H', '1M': '1A', '1Y': '1Y', '5Y': '5Y', all: 'Tümü' },
   chart: {

@@ -10,7 +10,7 @@ export const overdrafts: typeof english = {
     daily: 'Günlük',
     monthly: 'Aylık ({{days}} gün)',
     accrued: 'Bu dönem işleyen',
-    statement: 'Sıradaki hesap kesimi',
+    statement: 'Sonraki hesap kesimi',
     note: 'Bugünkü borca ve aylık {{rate}} faize göre; {{day}} tarihli KKDF ve BSMV oranları dahil.',
   },
   log: 'Hesap hareketleri',
@@ -53,7 +53,7 @@ export const overdrafts: typeof english = {
     since: 'Kullanım başlangıcı',
     rateSince: 'Yeni faizin başlangıcı',
     rateSinceHint: 'Önceki günler eski faizle hesaplanır.',
-    sinceHint: 'Faiz bu günden itibaren işler; sonraki ödemelerinizi ekleyebilirsiniz.',
+    sinceHint: 'Faiz bu tarihten itibaren işler; sonraki ödemelerinizi ekleyebilirsiniz.',
     statementDay: 'Kesim günü',
   },
   errors: {

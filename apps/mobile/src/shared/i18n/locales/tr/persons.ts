@@ -6,7 +6,7 @@ export const persons: typeof english = {
     label: 'Alınan borç',
     person: 'Kimden',
     owes: 'Borcunuz',
-    worth: 'Bugün almanın maliyeti',
+    worth: 'Bugün satın alırsanız',
     part: 'Bir kısmını geri verdim',
     reminder: '{{name}}: borcunuzun vadesi {{when}}',
   },
@@ -67,7 +67,7 @@ export const persons: typeof english = {
     optional: 'İsteğe bağlı',
   },
   errors: {
-    unitFixed: 'Geri ödemeler mevcut cinsle kaydedildi. Değiştirmek için önce onları silin',
+    unitFixed: 'Geri ödemeler bu cinsten kaydedildi. Değiştirmek için önce onları silin',
     belowRepaid: 'Bundan fazlası zaten geri ödendi',
     afterRepayment: 'Bu tarihten önce yapılmış bir geri ödeme var',
     beforeDebt: 'Borcun başladığı günden önce olamaz',

@@ -4,7 +4,7 @@ export const reminders: typeof english = {
   title: 'Hatırlatmalar',
   channel: 'Ödeme hatırlatmaları',
   ring: { payment: '{{name}}: son ödeme {{when}}', interest: '{{name}}: faiz ödemesi {{when}}' },
-  failed: 'Hatırlatmalar kurulamadı. Kesedar bir sonraki açılışta yeniden deneyecek.',
+  failed: 'Hatırlatmalar kurulamadı. Kesedar bir sonraki açılışta tekrar deneyecek.',
   leadDays: 'Hatırlatma zamanı',
   lead_zero: 'Aynı gün, saat {{time}}',
   lead_one: '{{count}} gün önce, saat {{time}}',

@@ -7,13 +7,9 @@ export const settings: typeof english = {
   languages: { system: 'Telefonla aynı', tr: 'Türkçe', en: 'English' },
   theme: 'Tema',
   themes: { system: 'Telefonla aynı', light: 'Açık', dark: 'Koyu' },
+  textSize: 'Yazı boyutu',
+  usualTextSize: 'Telefonla aynı',
   data: 'Verileriniz',
-  welcome: {
-    title: 'Kesedar’a hoş geldiniz',
-    message: 'Kayıtlarınız bu cihazda kalır. Üyelik gerekmez.',
-    returning: 'Hesabınız varsa giriş yapın',
-    dismiss: 'Karşılama notunu kapat',
-  },
   lock: {
     title: 'Uygulama kilidi',
     hint: 'Yüz, parmak izi veya telefon şifresi',
@@ -34,7 +30,7 @@ export const settings: typeof english = {
     privacy: [
       {
         term: 'Kayıtlarınız',
-        text: 'Bu cihazda kalır. Reklam ve izleyici yoktur; uygulama yalnızca kendi sunucusuna bağlanır.',
+        text: 'Bu cihazda kalır. Reklam gösterilmez, kullanımınız izlenmez; uygulama yalnızca kendi sunucusuna bağlanır.',
       },
       {
         term: 'Fiyatlar',
@@ -42,7 +38,7 @@ export const settings: typeof english = {
       },
       {
         term: 'Giriş yaparsanız',
-        text: 'Sunucu e-posta adresinizi ve kayıtlarınızın bir kopyasını saklar; sunucuyu işleten bunları okuyabilir. Hesabı sildiğinizde ikisi de silinir.',
+        text: 'Sunucu e-posta adresinizi ve kayıtlarınızın bir kopyasını saklar; sunucunun yöneticisi bunları okuyabilir. Hesabı sildiğinizde ikisi de silinir.',
       },
       {
         term: 'Belgeler',

@@ -1,5 +1,5 @@
 import { ticksOf } from '../Labels';
-import { extremesOf, fitScale, freestCorner } from '../scale';
+import { extremesOf, fitScale, freestCorner, labelLevel } from '../scale';
 
 test.each([
   ['a near reference joins the scale', [10, 12], [8, 8], [4, 12], true],
@@ -24,4 +24,13 @@ test('the axis names both ends, repeats no name, and names fewer where they woul
   const named = (width) => ticksOf(6, (index) => months[index], width).map(({ index }) => index);
   expect(named(342)).toEqual([0, 6, 4]);
   expect(named(100)).toEqual([0, 6, 3]);
+});
+
+test.each([
+  [false, 97, 97],
+  [false, 80, 100],
+  [false, 103, 100],
+  [true, 103, 103],
+])('a label at 100 (above: %s) with the reference at %i stands at %i', (above, level, stands) => {
+  expect(labelLevel({ value: 100, index: 1, above }, [level, level, level], 5)).toBe(stands);
 });

@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '~/shared/i18n';
 import { Band, Drawing, Header, Notice, Screen, SectionTitle, Text, Wordmark } from '~/shared/ui';
 import licences from '../../model/licences.json';
 

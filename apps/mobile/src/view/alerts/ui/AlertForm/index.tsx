@@ -11,12 +11,12 @@ import {
 import { PAYMENT_METHODS } from '@kesedar/core/offer';
 import { put, remove } from '@kesedar/core/record';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useAlertMarket, useAlertWords } from '~/entity/alert';
 import { InstrumentTile } from '~/entity/quote';
 import { commit } from '~/shared/db';
 import { ChoiceField, DeleteButton, FormScreen, NumberField, useSchemaForm } from '~/shared/form';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { newId } from '~/shared/lib';
 import { askPermission } from '~/shared/notifications';
 import { dotted, Row, showFailure, showToast, Tile } from '~/shared/ui';

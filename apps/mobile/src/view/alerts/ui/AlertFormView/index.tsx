@@ -1,10 +1,10 @@
 import { productOf } from '@kesedar/core/alert';
 import { isQuotable } from '@kesedar/core/market';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { InstrumentSearch } from '~/entity/quote';
 import { useRecord } from '~/shared/db';
 import { useEdited } from '~/shared/form';
+import { useTranslation } from '~/shared/i18n';
 import { Header, MissingScreen, Screen } from '~/shared/ui';
 import { AlertForm } from '../AlertForm';
 

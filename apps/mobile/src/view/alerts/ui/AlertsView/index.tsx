@@ -1,11 +1,11 @@
 import { remove } from '@kesedar/core/record';
 import { orderBy, partition, sortBy } from 'es-toolkit';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AlertRow } from '~/entity/alert';
 import { refreshPrices } from '~/entity/quote';
 import { useRecords } from '~/shared/db';
+import { useTranslation } from '~/shared/i18n';
 import {
   Button,
   commitWithUndo,

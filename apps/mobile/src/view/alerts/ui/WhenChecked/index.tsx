@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { openSettings } from 'expo-linking';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '~/shared/i18n';
 import { askPermission, notifier, permissionQuery } from '~/shared/notifications';
 import { Notice, showFailure, Text } from '~/shared/ui';
 

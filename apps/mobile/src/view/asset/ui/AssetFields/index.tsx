@@ -1,6 +1,6 @@
 import { ASSET_KINDS, type AssetKind } from '@kesedar/core/asset';
-import { useTranslation } from 'react-i18next';
 import { ChoiceField, DateField, NumberField, TextField } from '~/shared/form';
+import { useTranslation } from '~/shared/i18n';
 import { useToday } from '~/shared/lib';
 
 export function AssetFields() {

@@ -1,11 +1,11 @@
 import { planAssetRemoval, type ValuedAsset } from '@kesedar/core/asset';
 import { put } from '@kesedar/core/record';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ASSET_ICONS, assetName, useRoutedAsset } from '~/entity/asset';
 import { commit } from '~/shared/db';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { toneOfChange } from '~/shared/theme';
 import {
   Band,

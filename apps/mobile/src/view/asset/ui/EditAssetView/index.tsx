@@ -1,9 +1,9 @@
 import { assetForm, type Asset } from '@kesedar/core/asset';
 import { put } from '@kesedar/core/record';
-import { useTranslation } from 'react-i18next';
 import { useRoutedAsset } from '~/entity/asset';
 import { commit } from '~/shared/db';
 import { FormScreen, useSchemaForm } from '~/shared/form';
+import { useTranslation } from '~/shared/i18n';
 import { MissingScreen } from '~/shared/ui';
 import { AssetFields } from '../AssetFields';
 

@@ -2,10 +2,10 @@ import { estimateForm, type AssetEstimate, type ValuedAsset } from '@kesedar/cor
 import { kurusText } from '@kesedar/core/form';
 import { put, remove } from '@kesedar/core/record';
 import { useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { useRoutedAsset } from '~/entity/asset';
 import { commit } from '~/shared/db';
 import { DeleteButton, FormScreen, useEdited, useSchemaForm } from '~/shared/form';
+import { useTranslation } from '~/shared/i18n';
 import { newId, useToday } from '~/shared/lib';
 import { MissingScreen } from '~/shared/ui';
 import { EstimateFields } from '../AssetFields';

@@ -1,9 +1,9 @@
 import { newAssetForm, planNewAsset } from '@kesedar/core/asset';
 import { router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { commit } from '~/shared/db';
 import { FormScreen, useSchemaForm } from '~/shared/form';
+import { useTranslation } from '~/shared/i18n';
 import { newId, useToday } from '~/shared/lib';
 import { AssetFields, EstimateFields } from '../AssetFields';
 

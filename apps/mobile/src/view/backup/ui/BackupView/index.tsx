@@ -1,8 +1,7 @@
 import { compareWithBackup, MAX_BACKUP_MEGABYTES, type RestoreChoice } from '@kesedar/core/backup';
 import { useMutation } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
-import { i18n } from '~/shared/i18n';
+import { i18n, useTranslation } from '~/shared/i18n';
 import {
   ask,
   Band,

@@ -1,9 +1,9 @@
 import type { Backup, compareWithBackup, RestoreChoice } from '@kesedar/core/backup';
 import { compact, countBy, pick } from 'es-toolkit';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RecordCounts } from '~/entity/account';
 import { useSetting } from '~/shared/db';
+import { useTranslation } from '~/shared/i18n';
 import { Button, Notice, Row, Text, Toggle } from '~/shared/ui';
 
 /** Enough to know the file by. Payments and the like would only make the list long. */

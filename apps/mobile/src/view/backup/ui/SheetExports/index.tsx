@@ -1,7 +1,7 @@
 import { hasRowsFor, toCsv, type SheetName } from '@kesedar/core/export';
-import { useTranslation } from 'react-i18next';
 import { useBook } from '~/shared/db';
 import { saveText } from '~/shared/files';
+import { useTranslation } from '~/shared/i18n';
 import { currentDay } from '~/shared/lib';
 import { Row, showFailure, Tile, type IconName } from '~/shared/ui';
 import { useSheets } from '../../model/useSheets';

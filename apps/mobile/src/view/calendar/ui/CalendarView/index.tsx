@@ -1,12 +1,11 @@
 import { monthOf } from '@kesedar/core/calendar';
 import { comingMonths, dueGroups, dueKey, type Due, type DueGroup } from '@kesedar/core/debt';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
-import { offerNewDebt, totalText, useDebtOverview, usePayDue } from '~/entity/debt';
+import { DueRow, offerNewDebt, totalText, useDebtOverview, usePayDue } from '~/entity/debt';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { Band, Button, EmptyState, Header, List, Screen, SectionTitle, Text } from '~/shared/ui';
 import { MonthlyPayments } from '~/widget/monthly-payments';
-import { DueRow } from '../DueRow';
 
 const MONTHS_SHOWN = 12;
 

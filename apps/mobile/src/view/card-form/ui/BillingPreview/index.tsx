@@ -1,8 +1,8 @@
 import { previewBilling } from '@kesedar/core/card';
 import type { FieldsOf } from '@kesedar/core/record';
 import { sumBy, uniqBy } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { useCardFormat, useCardTotals, type CardProps } from '~/entity/card';
+import { useTranslation } from '~/shared/i18n';
 import { Fact, Panel, Rule, Text } from '~/shared/ui';
 
 const MOST_LISTED = 6;

@@ -6,12 +6,13 @@ import {
   isSameCycle,
   limitProposal,
 } from '@kesedar/core/card';
-import { useTranslation } from 'react-i18next';
-import { CardFields, useCardLedgers, withRoutedCard } from '~/entity/card';
+import { useCardLedgers, withRoutedCard } from '~/entity/card';
 import { commit, useBook } from '~/shared/db';
 import { ChoiceField, FormScreen, TextField, useProposals, useSchemaForm } from '~/shared/form';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { Notice } from '~/shared/ui';
+import { CardFields } from '~/widget/card-fields';
 import { SharedLimitField } from '../SharedLimitField';
 
 export const EditCardView = withRoutedCard(function EditCard({ ledger }) {

@@ -5,11 +5,11 @@ import {
   newCardForm,
   newCardProposals,
   newCardValues,
+  nextCutChoices,
   type NewCardEntry,
 } from '@kesedar/core/card';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
-import { CardFields, useCardLedgers } from '~/entity/card';
+import { useCardLedgers } from '~/entity/card';
 import { commit } from '~/shared/db';
 import {
   ChoiceField,
@@ -20,8 +20,10 @@ import {
   useSchemaForm,
 } from '~/shared/form';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { newId, useIsOnline, useToday } from '~/shared/lib';
 import { Notice } from '~/shared/ui';
+import { CardFields } from '~/widget/card-fields';
 import { FormHeading } from '../FormHeading';
 import { RunningPlansField } from '../RunningPlansField';
 import { SharedLimitField } from '../SharedLimitField';
@@ -38,6 +40,7 @@ export function NewCardView() {
   const { values, proposed, follow } = useProposals(form, newCardProposals(cards), {
     editing: false,
   });
+  const nextCuts = nextCutChoices(values.cutDate);
   const cycle = values.cutDate ? undefined : cycleForm.safeParse(values).data;
   const closed = cycle && closedStatementDates(cycle, today);
   const debtHint = closed
@@ -75,6 +78,15 @@ export function NewCardView() {
         />
         {Boolean(values.cutDate || values.dueDate) && (
           <DateField {...proposed('dueDate')} label={t('statement.dueDate')} />
+        )}
+        {nextCuts.length > 0 && (
+          <ChoiceField
+            name="nextCutDate"
+            label={t('form.nextCutDate')}
+            hint={t('form.nextCutHint')}
+            options={nextCuts.map((value) => ({ value, label: format.shortDay(value) }))}
+            onEdit={() => follow('monthEnd')}
+          />
         )}
         <NumberField
           name="debt"

@@ -8,17 +8,17 @@ import {
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { withRoutedCard } from '~/entity/card';
-import { AmountOffers } from '~/entity/debt';
+import { CardTile, withRoutedCard } from '~/entity/card';
 import { commit } from '~/shared/db';
 import { DateField, FormScreen, NumberField, useSchemaForm } from '~/shared/form';
+import { useTranslation } from '~/shared/i18n';
 import { newId } from '~/shared/lib';
-import { MissingScreen } from '~/shared/ui';
+import { commitWithUndo, MissingScreen, Row } from '~/shared/ui';
+import { AmountOffers } from '~/widget/amount-offers';
 import { PaymentPreview } from '../PaymentPreview';
 
 export const PaymentFormView = withRoutedCard(function PaymentForm({ ledger }) {
-  const { t } = useTranslation(['cards', 'common']);
+  const { t } = useTranslation(['cards', 'common', 'everyday']);
   const { paymentId } = useLocalSearchParams<{ paymentId?: string }>();
   const { currency, today } = ledger;
   const edited = ledger.payments.find(({ id }) => id === paymentId);
@@ -32,15 +32,22 @@ export const PaymentFormView = withRoutedCard(function PaymentForm({ ledger }) {
   const form = useSchemaForm(schema, cardPaymentValues(ledger, edited));
   const draft = schema.safeParse(useWatch({ control: form.control })).data;
 
-  const { closed, open, minimumLeft, closedStatement, toPay } = beforePaying;
+  const { closed, billedInterest, open, minimumLeft, closedStatement, toPay } = beforePaying;
   const earlier = toPay.length > 1 ? toPay[0] : undefined;
+  const whole = t(closedStatement.paid > 0 ? 'payment.rest' : 'payment.full');
   const sums = [
-    { label: t('payment.earlier'), amount: earlier && earlier.left < closed ? earlier.left : 0 },
+    {
+      label: t('payment.earlier'),
+      amount: earlier && earlier.left < closed ? earlier.left + earlier.interest : 0,
+    },
     {
       label: t(closedStatement.minimumIsEstimate ? 'payment.minimumEstimate' : 'payment.minimum'),
       amount: minimumLeft < closed ? minimumLeft : 0,
     },
-    { label: t(closedStatement.paid > 0 ? 'payment.rest' : 'payment.full'), amount: closed },
+    {
+      label: billedInterest ? t('due.estimated', { text: whole }) : whole,
+      amount: closed + billedInterest,
+    },
     { label: t('open'), amount: closed > 0 ? 0 : open },
   ];
 
@@ -49,7 +56,13 @@ export const PaymentFormView = withRoutedCard(function PaymentForm({ ledger }) {
     <FormScreen
       title={t(edited ? 'payment.edit' : 'payment.add')}
       form={form}
-      onSave={(entry) => commit(saveCardPayment(ledger, entry, edited ?? { id: newId() }))}>
+      onSave={(entry) => {
+        const writes = saveCardPayment(ledger, entry, edited ?? { id: newId() });
+        return edited
+          ? commit(writes)
+          : commitWithUndo(writes, t('everyday:paymentSaved', { card: ledger.card.name }));
+      }}>
+      <Row leading={<CardTile card={ledger.card} />} title={ledger.card.name} />
       <NumberField large name="amount" label={t('common:amount')} unit={currency ?? 'TRY'} />
       <AmountOffers sums={sums} unit={unitOf(ledger)} />
       <DateField name="date" label={t('common:date')} max={today} />

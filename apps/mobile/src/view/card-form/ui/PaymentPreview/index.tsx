@@ -1,7 +1,7 @@
 import { estimateCardInterest, previewPayment } from '@kesedar/core/card';
 import type { Payment } from '@kesedar/core/record';
-import { useTranslation } from 'react-i18next';
 import { useCardFormat, type CardProps } from '~/entity/card';
+import { useTranslation } from '~/shared/i18n';
 import { Fact, Notice, Panel, Rule, Text } from '~/shared/ui';
 
 export function PaymentPreview({
@@ -10,7 +10,7 @@ export function PaymentPreview({
 }: CardProps & { payment: Pick<Payment, 'amount' | 'date'> }) {
   const { t } = useTranslation('cards');
   const format = useCardFormat(ledger);
-  const { countedIn, closed, open, credit } = previewPayment(ledger, payment);
+  const { countedIn, closed, interest, open, credit } = previewPayment(ledger, payment);
   if (countedIn) {
     const title = t('payment.counted', { day: format.shortDay(countedIn.cutDate) });
     return <Notice icon="information-circle-outline" tone="info" title={title} />;
@@ -20,6 +20,7 @@ export function PaymentPreview({
   if (!estimate) {
     return (
       <Panel title={t('payment.after')}>
+        {interest > 0 && <Fact label={t('payment.asInterest')} value={format.kurus(interest)} />}
         <Fact label={t('closed')} value={format.kurus(closed)} />
         <Fact label={t('open')} value={format.kurus(open)} />
         {credit > 0 && <Fact label={t('credit')} value={format.kurus(credit)} tone="gain" />}

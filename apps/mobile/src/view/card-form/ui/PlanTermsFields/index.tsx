@@ -1,8 +1,8 @@
 import { isLending, type SpendValues } from '@kesedar/core/card';
 import { range, union } from 'es-toolkit';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '~/shared/form';
+import { useTranslation } from '~/shared/i18n';
 import { TextLink } from '~/shared/ui';
 import { PricingFields } from '../PricingFields';
 

@@ -1,8 +1,8 @@
 import { PRICINGS, type PricingValues } from '@kesedar/core/card';
 import { range } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChoiceField, NumberField, useField } from '~/shared/form';
+import { useTranslation } from '~/shared/i18n';
 
 /** A plan's interest, in whichever way the bank gave it. */
 export function PricingFields({ parts, unit }: { parts: number; unit: string }) {

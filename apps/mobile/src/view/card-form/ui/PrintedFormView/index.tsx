@@ -6,11 +6,12 @@ import {
 } from '@kesedar/core/card';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { BalanceSideField, useCardFormat, withRoutedCard } from '~/entity/card';
+import { useCardFormat, withRoutedCard } from '~/entity/card';
 import { commit } from '~/shared/db';
 import { DateField, FormScreen, NumberField, useProposals, useSchemaForm } from '~/shared/form';
+import { useTranslation } from '~/shared/i18n';
 import { Notice, TextLink } from '~/shared/ui';
+import { BalanceSideField } from '~/widget/card-fields';
 
 export const PrintedFormView = withRoutedCard(function PrintedForm({ ledger }) {
   const { t } = useTranslation('cards');

@@ -1,6 +1,6 @@
 import { FINANCED_KINDS } from '@kesedar/core/card';
-import { useTranslation } from 'react-i18next';
 import { NumberField, useField } from '~/shared/form';
+import { useTranslation } from '~/shared/i18n';
 import { FoldedChoice } from '../FoldedChoice';
 
 /** What a running plan that bears interest is, and the principal that it began with. */

@@ -1,9 +1,9 @@
 import { BLANK_RUNNING_PLAN, leftOfPlans, runningPlansForm } from '@kesedar/core/card';
 import { useFieldArray, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NumberField, TextField } from '~/shared/form';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { useToday } from '~/shared/lib';
 import { Button, Fact, IconButton, Panel } from '~/shared/ui';
 import { InterestFields } from './InterestFields';
@@ -19,12 +19,13 @@ export function RunningPlansField() {
       {fields.map(({ id }, index) => (
         <Panel key={id} className="gap-3 pb-4">
           <View className="-mr-3 flex-row items-end">
-            <TextField
-              name={`plans.${index}.description`}
-              label={t('name', { no: index + 1 })}
-              placeholder={t('nameExample')}
-              className="flex-1"
-            />
+            <View className="flex-1">
+              <TextField
+                name={`plans.${index}.description`}
+                label={t('name', { no: index + 1 })}
+                placeholder={t('nameExample')}
+              />
+            </View>
             <View className="mb-1">
               <IconButton
                 icon="close-outline"
@@ -40,7 +41,7 @@ export function RunningPlansField() {
               label={t('amount')}
               className="min-w-[136px] flex-[2]"
             />
-            <View className="min-w-[136px] flex-[2] flex-row gap-2">
+            <View className="min-w-[136px] flex-[2] flex-row flex-wrap gap-2">
               <NumberField
                 whole
                 name={`plans.${index}.part`}

@@ -1,9 +1,9 @@
 import { addRunningPlans, BLANK_RUNNING_PLAN, runningPlansForm } from '@kesedar/core/card';
-import { useTranslation } from 'react-i18next';
 import { withRoutedCard } from '~/entity/card';
 import { commit } from '~/shared/db';
 import { FormScreen, useSchemaForm } from '~/shared/form';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { newId } from '~/shared/lib';
 import { Text } from '~/shared/ui';
 import { RunningPlansField } from '../RunningPlansField';

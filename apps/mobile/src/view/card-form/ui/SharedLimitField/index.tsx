@@ -1,5 +1,5 @@
 import type { Card } from '@kesedar/core/card';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '~/shared/i18n';
 import { FoldedChoice } from '../FoldedChoice';
 
 interface SharedLimitProps {

@@ -11,8 +11,7 @@ import { put } from '@kesedar/core/record';
 import { pick } from 'es-toolkit';
 import { useLocalSearchParams } from 'expo-router';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { InstalmentsField, useCardFormat, withRoutedCard } from '~/entity/card';
+import { useCardFormat, withRoutedCard } from '~/entity/card';
 import { commit } from '~/shared/db';
 import {
   ChoiceField,
@@ -22,9 +21,13 @@ import {
   TextField,
   useSchemaForm,
 } from '~/shared/form';
+import { useTranslation } from '~/shared/i18n';
 import { newId } from '~/shared/lib';
-import { MissingScreen } from '~/shared/ui';
+import { commitWithUndo, MissingScreen } from '~/shared/ui';
+import { InstalmentsField } from '~/widget/card-fields';
 import { BillingPreview } from '../BillingPreview';
+import { CardChoice } from '../CardChoice';
+import { PastDescriptions } from '../PastDescriptions';
 import { PlanTermsFields } from '../PlanTermsFields';
 import { PurchaseRow } from '../PurchaseRow';
 import { UnderWayFields } from '../UnderWayFields';
@@ -33,11 +36,13 @@ const COUNTS = ['1', '2', '3', '6', '9'];
 const EARLIER: SpendValues['earlier'][] = ['paid', 'owed'];
 
 export const SpendFormView = withRoutedCard(function SpendForm({ ledger }) {
-  const { t } = useTranslation(['cards', 'common']);
+  const { t } = useTranslation(['cards', 'common', 'everyday']);
   const { unit } = useCardFormat(ledger);
   const params =
     useLocalSearchParams<
-      Partial<Record<'spendId' | 'refundOf' | 'kind' | 'amount' | 'instalments', string>>
+      Partial<
+        Record<'spendId' | 'refundOf' | 'kind' | 'amount' | 'instalments' | 'description', string>
+      >
     >();
   const find = (id?: string) => (id ? ledger.spends.find((spend) => spend.id === id) : undefined);
   const edited = find(params.spendId);
@@ -46,7 +51,7 @@ export const SpendFormView = withRoutedCard(function SpendForm({ ledger }) {
   const schema = spendForm(ledger, subject);
   const form = useSchemaForm(schema, {
     ...spendFormValues(ledger, subject),
-    ...pick(params, ['amount', 'instalments']),
+    ...pick(params, ['amount', 'instalments', 'description']),
   });
   const values = useWatch({ control: form.control }) as SpendValues;
   const draft = schema.safeParse(values).data;
@@ -73,8 +78,14 @@ export const SpendFormView = withRoutedCard(function SpendForm({ ledger }) {
     <FormScreen
       title={t(edited ? 'spend.edit' : `spend.add.${values.kind}`)}
       form={form}
-      onSave={(spend) => commit([put('CardSpend', { ...spend, id: edited?.id ?? newId() })])}>
+      onSave={(spend) => {
+        const writes = [put('CardSpend', { ...spend, id: edited?.id ?? newId() })];
+        return edited
+          ? commit(writes)
+          : commitWithUndo(writes, t('everyday:spendSaved', { card: ledger.card.name }));
+      }}>
       {purchase && <PurchaseRow ledger={ledger} purchase={purchase} />}
+      {!edited && !purchase && !ledger.currency && <CardChoice ledger={ledger} />}
       {!edited && kindField}
       <NumberField
         large
@@ -89,6 +100,7 @@ export const SpendFormView = withRoutedCard(function SpendForm({ ledger }) {
         label={t('spend.description')}
         placeholder={t('form.optional')}
       />
+      {!edited && values.kind === 'purchase' && <PastDescriptions />}
       <DateField name="date" label={t('common:date')} max={ledger.openStatement.cutDate} />
       {edited && kindField}
       {!ledger.currency && <InstalmentsField counts={COUNTS} />}

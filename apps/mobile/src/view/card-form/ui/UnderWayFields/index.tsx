@@ -1,9 +1,9 @@
 import type { SpendValues } from '@kesedar/core/card';
 import { range } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import type { CardProps } from '~/entity/card';
 import { ChoiceField, useField } from '~/shared/form';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { FoldedChoice } from '../FoldedChoice';
 
 const AMOUNTS: SpendValues['amountIs'][] = ['whole', 'part'];

@@ -1,8 +1,8 @@
 import { bankComparison } from '@kesedar/core/card';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { CardProps } from '~/entity/card';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { Fact, Panel } from '~/shared/ui';
 
 /** The figure of an imported mid-period summary, beside the computed one. */

@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCardFormat, useCardTotals, type CardProps } from '~/entity/card';
+import { useTranslation } from '~/shared/i18n';
 import { ProgressBar, Text } from '~/shared/ui';
 import { BALANCES, BALANCE_COLOURS } from '../Balance';
 

@@ -1,8 +1,8 @@
-import { expectedStatement, unrecordedInterest } from '@kesedar/core/card';
+import { expectedStatement } from '@kesedar/core/card';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { cardRoutes, useCardFormat, useCardTotals, type CardProps } from '~/entity/card';
+import { useTranslation } from '~/shared/i18n';
 import { MonthBars, Notice, Panel, SectionTitle, Text } from '~/shared/ui';
 import { Balance } from '../Balance';
 import { BankFigure } from '../BankFigure';
@@ -13,11 +13,12 @@ import { ForeignBalance } from '../ForeignBalance';
 export function CardSummary({ ledger }: CardProps) {
   const { t } = useTranslation('cards');
   const format = useCardFormat(ledger);
-  const { currency, credit, foreign, openStatement, comingStatements } = ledger;
+  const { currency, closed, billedInterest, credit, foreign, openStatement, comingStatements } =
+    ledger;
   const { overLimit } = useCardTotals(ledger);
   const routes = cardRoutes(ledger);
   const next = expectedStatement(ledger);
-  const interest = unrecordedInterest(ledger);
+  const interest = ledger.closedStatement.unrecordedInterest;
   const later = comingStatements.slice(1);
   const last = later[later.length - 1];
   return (
@@ -41,12 +42,16 @@ export function CardSummary({ ledger }: CardProps) {
           />
         )}
         <ClosedStatement ledger={ledger} />
-        {interest !== undefined && (
+        {interest > 0 && (
           <Notice
             icon="trending-up-outline"
             tone="info"
             title={t('unrecordedInterest', { amount: format.kurus(interest) })}
-            message={t('unrecordedInterestHint')}
+            message={
+              billedInterest > 0
+                ? t('billedInterestHint', { amount: format.kurus(closed + billedInterest) })
+                : t('unrecordedInterestHint')
+            }
             onPress={() => routes.typeStatement()}
           />
         )}

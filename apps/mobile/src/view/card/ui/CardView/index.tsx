@@ -7,9 +7,9 @@ import {
 import type { Payment } from '@kesedar/core/record';
 import { orderBy } from 'es-toolkit';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { cardRoutes, withRoutedCard, type CardProps } from '~/entity/card';
+import { useTranslation } from '~/shared/i18n';
 import { Button, Drawing, Header, List, PillSwitch, Screen, Text } from '~/shared/ui';
 import { cardMenu, foreignMenu } from '../../model/menus';
 import { CardSummary } from '../CardSummary';

@@ -1,8 +1,10 @@
 import { expectedStatement, type CardLedger } from '@kesedar/core/card';
+import { clsx } from 'clsx';
 import { compact } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { cardRoutes, useCardFormat, type CardProps } from '~/entity/card';
+import { useTranslation } from '~/shared/i18n';
+import { useTextScale } from '~/shared/theme';
 import { Panel, Text } from '~/shared/ui';
 import { STATUS_TONES } from '../../model/tones';
 import { Balance } from '../Balance';
@@ -24,7 +26,7 @@ function useWording(ledger: CardLedger) {
   const isPartlyPaid = minimumLeft < statement.minimum;
   const text = t(isPartlyPaid ? 'minimumLeft' : 'minimum', { amount: format.kurus(minimumLeft) });
   const minimum = minimumIsEstimate ? t('estimated', { text }) : text;
-  const { interest, ratesFrom } = expectedStatement(ledger);
+  const { accruing } = expectedStatement(ledger);
   return {
     headline: t(status, { day: format.weekday(status === 'due' ? dueDate : payBy) }),
     detail: minimumLeft === 0 && isPartlyPaid ? t('minimumPaid') : minimum,
@@ -37,7 +39,8 @@ function useWording(ledger: CardLedger) {
             minimum: format.kurus(next.minimumLeft),
           })
         : carriedOver > 0 && t('carriedOver', { amount: format.kurus(carriedOver) }),
-      ratesFrom && t('interest', { amount: format.kurus(interest), day: format.day(ratesFrom) }),
+      accruing &&
+        t('interest', { amount: format.kurus(accruing.total), day: format.day(accruing.from) }),
     ]),
   };
 }
@@ -46,6 +49,8 @@ export function ClosedStatement({ ledger }: CardProps) {
   const { headline, detail, notes } = useWording(ledger);
   const { status, closedStatement } = ledger;
   const tone = STATUS_TONES[status];
+  const { cramped } = useTextScale();
+  const side = cramped ? 'text-left' : 'text-right';
   return (
     <Panel
       tone={tone}
@@ -53,11 +58,11 @@ export function ClosedStatement({ ledger }: CardProps) {
       className="gap-1">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <Balance ledger={ledger} name="closed" />
-        <View className="min-w-[50%] flex-1 gap-0.5">
-          <Text weight="semibold" tone={tone} className="text-right">
+        <View className={clsx('flex-1 gap-0.5', cramped ? 'min-w-full' : 'min-w-[50%]')}>
+          <Text weight="semibold" tone={tone} className={side}>
             {headline}
           </Text>
-          <Text figure size="caption" tone={tone} className="text-right">
+          <Text figure size="caption" tone={tone} className={side}>
             {detail}
           </Text>
         </View>

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { cardRoutes, NextDue, useCardFormat, type CardProps } from '~/entity/card';
+import { useTranslation } from '~/shared/i18n';
 import { Row, Tile } from '~/shared/ui';
 import { useLiraValue } from '../../model/useLiraValue';
 
@@ -9,7 +9,7 @@ export function ForeignBalance({ ledger }: CardProps) {
   const format = useCardFormat(ledger);
   return (
     <Row
-      leading={<Tile label={format.unit} tone="info" />}
+      leading={<Tile repeated label={format.unit} tone="info" />}
       title={t(ledger.currency ?? 'add')}
       subtitle={<NextDue ledger={ledger} />}
       value={format.kurus(ledger.totalOwed)}

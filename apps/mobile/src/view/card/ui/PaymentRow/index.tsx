@@ -1,7 +1,7 @@
 import { findConversion } from '@kesedar/core/card';
 import type { Payment } from '@kesedar/core/record';
-import { useTranslation } from 'react-i18next';
 import { useCardFormat, type CardProps } from '~/entity/card';
+import { useTranslation } from '~/shared/i18n';
 import { Row, showMenu, Tile } from '~/shared/ui';
 import { paymentMenu } from '../../model/menus';
 

@@ -1,8 +1,8 @@
 import { instalmentOutlook, type RunningPlan } from '@kesedar/core/card';
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCardFormat, useCardLedgers } from '~/entity/card';
+import { useTranslation } from '~/shared/i18n';
 import {
   Band,
   BigAmount,

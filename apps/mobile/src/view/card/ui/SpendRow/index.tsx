@@ -1,6 +1,6 @@
-import { spendKindOf, type CardSpend } from '@kesedar/core/card';
-import { useTranslation } from 'react-i18next';
+import { isEstimatedInterest, spendKindOf, type CardSpend } from '@kesedar/core/card';
 import type { CardProps } from '~/entity/card';
+import { useTranslation } from '~/shared/i18n';
 import { dotted, Row, showMenu, Tile } from '~/shared/ui';
 import { spendMenu } from '../../model/menus';
 
@@ -27,7 +27,9 @@ export function SpendRow({ spend, ledger, part, details, ...figures }: SpendRowP
   const { t } = useTranslation('cards');
   const kind = spendKindOf(spend);
   const kindName = t(`kinds.${kind}`);
-  const title = spend.description || kindName;
+  const title = isEstimatedInterest(spend)
+    ? t('due.estimated', { text: kindName })
+    : spend.description || kindName;
   const tile =
     part !== undefined
       ? {

@@ -1,14 +1,15 @@
 import { daysBetween } from '@kesedar/core/calendar';
 import {
   bearsInterest,
+  isPaidAhead,
   isRunningPlan,
   movedToCut,
   planProgress,
   type CardSpend,
 } from '@kesedar/core/card';
 import { sumBy } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
-import { useCardFormat, type CardProps } from '~/entity/card';
+import { useCardFormat, useSpendDate, type CardProps } from '~/entity/card';
+import { useTranslation } from '~/shared/i18n';
 import { SpendRow } from '../SpendRow';
 
 const DAYS_SHOWN_WITHOUT_YEAR = 300;
@@ -20,7 +21,7 @@ export function SpendingRow(props: CardProps & { spend: CardSpend }) {
   const format = useCardFormat(ledger);
   const { amount, instalments, settledParts = 0, lastCut } = spend;
   const recent = daysBetween(spend.date, ledger.today) < DAYS_SHOWN_WITHOUT_YEAR;
-  const day = (recent ? format.shortDay : format.day)(spend.date);
+  const day = useSpendDate(ledger)(spend, recent ? format.shortDay : format.day);
 
   const movedTo = movedToCut(spend, ledger.calendar);
 
@@ -31,6 +32,7 @@ export function SpendingRow(props: CardProps & { spend: CardSpend }) {
     const rest = isFinanced
       ? t('principalLeft', { amount: format.kurus(principalLeft, { decimals: 0 }) })
       : t('toCome', { amount: format.brief(toCome) });
+    const standing = toCome === 0 ? ending : rest;
     return (
       <SpendRow
         {...props}
@@ -40,7 +42,7 @@ export function SpendingRow(props: CardProps & { spend: CardSpend }) {
           isFinanced ? format.brief(amount) : t('inTotal', { amount: format.brief(amount) }),
         ]}
         value={format.brief(partAmount)}
-        note={toCome === 0 ? ending : rest}
+        note={amount > 0 && isPaidAhead(spend, ledger) ? t('paidAhead') : standing}
       />
     );
   }

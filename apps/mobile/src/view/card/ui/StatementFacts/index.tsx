@@ -2,9 +2,9 @@ import { addMonths } from '@kesedar/core/calendar';
 import { isCutStatement, statementOfMonth, type StatementSummary } from '@kesedar/core/card';
 import { MINIMUM_PAYMENT, ruleOn } from '@kesedar/core/regulation';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCardFormat, type CardProps } from '~/entity/card';
+import { useTranslation } from '~/shared/i18n';
 import { Badge, BigAmount, Fact, IconButton, Panel, Text } from '~/shared/ui';
 
 export function StatementFacts({ statement, ledger }: CardProps & { statement: StatementSummary }) {

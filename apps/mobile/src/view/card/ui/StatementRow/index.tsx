@@ -1,6 +1,6 @@
 import { isCutStatement, statementOutcome, type StatementSummary } from '@kesedar/core/card';
-import { useTranslation } from 'react-i18next';
 import { cardRoutes, useCardFormat, type CardProps } from '~/entity/card';
+import { useTranslation } from '~/shared/i18n';
 import { Row, Tile } from '~/shared/ui';
 import { STATUS_TONES } from '../../model/tones';
 

@@ -4,8 +4,8 @@ import {
   type StatementLine,
   type StatementSummary,
 } from '@kesedar/core/card';
-import { useTranslation } from 'react-i18next';
 import { useCardFormat, type CardProps } from '~/entity/card';
+import { useTranslation } from '~/shared/i18n';
 import { Fact, Panel, Rule, Text } from '~/shared/ui';
 
 interface StatementTotalProps extends CardProps {

@@ -6,8 +6,8 @@ import {
 } from '@kesedar/core/card';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useCardFormat, withRoutedCard, type CardProps } from '~/entity/card';
+import { useCardFormat, useSpendDate, withRoutedCard, type CardProps } from '~/entity/card';
+import { useTranslation } from '~/shared/i18n';
 import { Header, List, Row, Screen, SectionTitle, Text, Tile } from '~/shared/ui';
 import { statementMenu } from '../../model/menus';
 import { PaymentRow } from '../PaymentRow';
@@ -23,6 +23,7 @@ const ICONS = {
 function Line({ line, ledger }: CardProps & { line: StatementLine }) {
   const { t } = useTranslation('cards', { keyPrefix: 'statement' });
   const format = useCardFormat(ledger);
+  const dateOf = useSpendDate(ledger);
   const value = format.kurus(line.amount);
   if (line.kind === 'payment') return <PaymentRow payment={line.payment} ledger={ledger} />;
   if (line.kind !== 'charge') {
@@ -42,7 +43,7 @@ function Line({ line, ledger }: CardProps & { line: StatementLine }) {
       spend={spend}
       ledger={ledger}
       part={isPart && spend.instalments > 1 ? part : undefined}
-      details={[format.nearDay(spend.date, ledger.today), !isPart && t(part)]}
+      details={[dateOf(spend, (day) => format.nearDay(day, ledger.today)), !isPart && t(part)]}
       value={value}
       note={interest > 0 ? t('ofItInterest', { amount: format.kurus(interest) }) : undefined}
     />

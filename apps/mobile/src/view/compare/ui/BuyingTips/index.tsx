@@ -11,7 +11,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { historyQuery } from '~/entity/quote';
-import { useNow } from '~/shared/lib';
+import { useServerNow } from '~/shared/lib';
 import type { Tone } from '~/shared/theme';
 import { Icon, Panel, Sheet, Text } from '~/shared/ui';
 import { useOfferWords } from '../../model/useOfferWords';
@@ -56,7 +56,7 @@ interface BuyingTipsProps {
 /** When to buy, and which weight. */
 export function BuyingTips({ offers, cheapest, method, onPick }: BuyingTipsProps) {
   const { t, aGram, namesOf, difference } = useOfferWords();
-  const now = useNow();
+  const now = useServerNow();
   const month = useQuery(historyQuery(offerSeriesId(cheapest.offer.productKey, method), '1M'));
   const recent = againstRecentDays(cheapest.price, month.data ?? [], now);
   const timing = recent && { ...recent, ...difference(recent.percent) };

@@ -1,9 +1,10 @@
 import { GOLD_PRODUCTS, PAYMENT_METHODS, PRODUCT_KEYS } from '@kesedar/core/offer';
 import { partition } from 'es-toolkit';
 import { View } from 'react-native';
-import { useIsOnline, useIsNarrow } from '~/shared/lib';
+import { useIsOnline } from '~/shared/lib';
+import { useTextScale } from '~/shared/theme';
 import { Chips, ErrorState, PillSwitch, Screen, Skeleton, TabHeader } from '~/shared/ui';
-import { useOfferBoard } from '../../api/useOfferBoard';
+import { OfferRunner, useOfferBoard } from '../../api/useOfferBoard';
 import { useMethodChoice, useProductChoice } from '../../model/useChoice';
 import { useOfferWords } from '../../model/useOfferWords';
 import { Ranking } from '../Ranking';
@@ -17,7 +18,7 @@ export function CompareView() {
   const [method, setMethod] = useMethodChoice();
   const { data: board, error, refetch } = useOfferBoard();
   const isLive = useIsOnline() && !error;
-  const isNarrow = useIsNarrow();
+  const { narrow } = useTextScale();
 
   const methodSwitch = (
     <PillSwitch
@@ -25,19 +26,19 @@ export function CompareView() {
       options={PAYMENT_METHODS.map((value) => ({ value, label: t(`method.${value}`) }))}
       value={method}
       onChange={setMethod}
-      className={isNarrow ? 'mb-2' : 'mr-2.5 w-[164px]'}
+      look="quiet"
+      width={narrow ? undefined : 144}
+      className={narrow ? 'mb-2' : 'mr-2.5'}
     />
   );
   return (
     <Screen
       onRefresh={refetch}
       header={
-        <TabHeader title={t('tabs.compare', { ns: 'common' })}>
-          {!isNarrow && methodSwitch}
-        </TabHeader>
+        <TabHeader title={t('tabs.compare', { ns: 'common' })}>{!narrow && methodSwitch}</TabHeader>
       }>
       <View className="mb-3">
-        {isNarrow && methodSwitch}
+        {narrow && methodSwitch}
         <Chips
           layout="scroll"
           label={t('product')}
@@ -46,6 +47,7 @@ export function CompareView() {
           onChange={setProductKey}
         />
       </View>
+      <OfferRunner />
       {board ? (
         <Ranking
           {...{ board, productKey, method, isLive }}

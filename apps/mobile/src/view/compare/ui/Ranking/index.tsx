@@ -8,7 +8,7 @@ import {
 } from '@kesedar/core/offer';
 import { AlertsOn } from '~/entity/alert';
 import { PriceChart } from '~/entity/quote';
-import { useNow, useToday } from '~/shared/lib';
+import { useServerNow, useToday } from '~/shared/lib';
 import { Band, Button, dotted, EmptyState, Notice, Text } from '~/shared/ui';
 import { newestTime } from '../../model/offerTimes';
 import { useOfferWords } from '../../model/useOfferWords';
@@ -28,7 +28,7 @@ interface RankingProps {
 export function Ranking({ board, productKey, method, isLive, onPick, onRetry }: RankingProps) {
   const { t, format, namesOf } = useOfferWords();
   const today = useToday();
-  const rows = rankOffers(board.offers, productKey, method, useNow());
+  const rows = rankOffers(board.offers, productKey, method, useServerNow());
   const headline = headlineOf(rows, method);
 
   const unreachable = board.unreachable
@@ -79,7 +79,12 @@ export function Ranking({ board, productKey, method, isLive, onPick, onRetry }: 
       ) : (
         <Notice icon="card-outline" title={t('noCardSeller')} />
       )}
-      <PriceChart instrumentId={offerSeriesId(productKey, method)} initialRange="1W" tone="amber" />
+      <PriceChart
+        of="cheapest"
+        instrumentId={offerSeriesId(productKey, method)}
+        initialRange="1W"
+        tone="amber"
+      />
       {headline?.rank && (
         <BuyingTips offers={board.offers} cheapest={headline} method={method} onPick={onPick} />
       )}

@@ -9,7 +9,7 @@ import {
 import { router } from 'expo-router';
 import { Linking, View } from 'react-native';
 import { PriceChart } from '~/entity/quote';
-import { useNow, useToday } from '~/shared/lib';
+import { useServerNow, useToday } from '~/shared/lib';
 import { toneOfChange } from '~/shared/theme';
 import { Button, dotted, Fact, Notice, Panel, showFailure, Text } from '~/shared/ui';
 import { useOfferWords } from '../../model/useOfferWords';
@@ -18,7 +18,7 @@ import { OfferPrice } from '../OfferPrice';
 function useAge(at: string) {
   const { t, format } = useOfferWords();
   const today = useToday();
-  const minutes = Math.ceil((useNow() - Date.parse(at)) / MINUTE_MS);
+  const minutes = Math.ceil((useServerNow() - Date.parse(at)) / MINUTE_MS);
   if (minutes < 1) return t('sheet.justNow');
   return minutes < 60 ? t('sheet.minutesAgo', { minutes }) : format.moment(at, today);
 }
@@ -73,7 +73,7 @@ export function SellerDetails({ row, onLeave }: { row: RankedOffer; onLeave: () 
         )}
         <Fact label={t(offer.frozen ? 'sheet.sameSince' : 'sheet.checked')} value={age} />
       </Panel>
-      <View className="mt-4 flex-row gap-3">
+      <View className="mt-4 flex-row flex-wrap gap-3">
         <Button
           variant="outlined"
           label={t('sheet.visit')}

@@ -1,15 +1,15 @@
 import type { RankedOffer } from '@kesedar/core/offer';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useIsNarrow } from '~/shared/lib';
+import { useTranslation } from '~/shared/i18n';
+import { useTextScale } from '~/shared/theme';
 import { SectionTitle, Sheet, Text } from '~/shared/ui';
 import { SellerDetails } from '../SellerDetails';
 import { SellerRow } from '../SellerRow';
 
 export function SellerList({ rows }: { rows: RankedOffer[] }) {
   const { t } = useTranslation('compare');
-  const isNarrow = useIsNarrow();
+  const { narrow } = useTextScale();
   // The seller stays chosen while its sheet slides away.
   const [sheet, setSheet] = useState({ sellerId: '', visible: false });
   const chosen = rows.find(({ offer }) => offer.sellerId === sheet.sellerId);
@@ -21,7 +21,7 @@ export function SellerList({ rows }: { rows: RankedOffer[] }) {
       <SectionTitle
         title={t('sellers')}
         aside={
-          !isNarrow && (
+          !narrow && (
             <View aria-hidden className="flex-row gap-2">
               <Text size="caption" tone="muted">
                 {t('buyBack')}

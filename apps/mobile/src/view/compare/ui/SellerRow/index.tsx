@@ -1,14 +1,14 @@
 import type { RankedOffer } from '@kesedar/core/offer';
 import clsx from 'clsx';
 import { View } from 'react-native';
-import { useToday, useIsNarrow } from '~/shared/lib';
-import { TINT_CLASS } from '~/shared/theme';
+import { useToday } from '~/shared/lib';
+import { TINT_CLASS, useTextScale } from '~/shared/theme';
 import { dotted, Text, Touchable } from '~/shared/ui';
 import { useOfferWords } from '../../model/useOfferWords';
 
 export function SellerRow({ row, onPress }: { row: RankedOffer; onPress: () => void }) {
   const { t, format, wholeLira } = useOfferWords();
-  const isNarrow = useIsNarrow();
+  const { narrow, stacked } = useTextScale();
   const today = useToday();
   const { offer, rank } = row;
   const tone = rank ? 'ink' : 'muted';
@@ -35,7 +35,7 @@ export function SellerRow({ row, onPress }: { row: RankedOffer; onPress: () => v
     <Touchable
       aria-label={dotted(offer.sellerName, price, note, detail, namedBuyBack)}
       onPress={onPress}
-      className="min-h-[60px] flex-row items-center gap-2 py-2">
+      className="min-h-[60px] flex-row flex-wrap content-center items-center gap-x-2 py-2">
       <View
         className={clsx(
           'mr-0.5 h-7 w-7 items-center justify-center rounded-lg',
@@ -51,15 +51,20 @@ export function SellerRow({ row, onPress }: { row: RankedOffer; onPress: () => v
         </Text>
         <Text size="caption" tone="muted">
           {detail}
-          {isNarrow && namedBuyBack && `\n${namedBuyBack}`}
+          {narrow && namedBuyBack && `\n${namedBuyBack}`}
         </Text>
       </View>
-      {!isNarrow && (
+      {!narrow && (
         <Text figure tone="muted">
           {buyBack || '–'}
         </Text>
       )}
-      <View className="min-w-20 items-end gap-0.5">
+      <View
+        className={
+          stacked
+            ? 'w-full flex-row flex-wrap items-baseline gap-x-3 pl-[38px]'
+            : 'min-w-20 items-end gap-0.5'
+        }>
         <Text figure size="row" weight="semibold" tone={tone}>
           {price}
         </Text>

@@ -1,11 +1,12 @@
 import type { CardHabit } from '@kesedar/core/card';
 import { isCarrying, presentCourse, rankDebts } from '@kesedar/core/payoff';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { offerNewDebt, useDebts } from '~/entity/debt';
 import { Assumptions, HabitSwitch, useRoundLira } from '~/entity/forecast';
+import { useBook } from '~/shared/db';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { Band, BigAmount, Button, EmptyState, Header, Notice, Screen, Text } from '~/shared/ui';
 import { useDebtName } from '../../model/useDebtName';
 import { PayingMore } from '../PayingMore';
@@ -17,9 +18,10 @@ export function DebtFreeView() {
   const format = useFormat();
   const lira = useRoundLira();
   const nameOf = useDebtName();
+  const book = useBook();
   const debts = useDebts();
   const [habit, setHabit] = useState<CardHabit>('full');
-  const ranked = useMemo(() => rankDebts(debts, habit), [debts, habit]);
+  const ranked = useMemo(() => rankDebts(book, debts, habit), [book, debts, habit]);
   const present = useMemo(() => presentCourse(ranked.all, debts.today), [ranked, debts.today]);
   const header = <Header title={t('payoff.title')} />;
 

@@ -1,9 +1,10 @@
 import { fallingDebt, type PayoffPlan, type PresentCourse } from '@kesedar/core/payoff';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useRoundLira } from '~/entity/forecast';
 import { useFormat } from '~/shared/format';
-import { dotted, TrendChart } from '~/shared/ui';
+import { useTranslation } from '~/shared/i18n';
+import { ChartTitle, dotted, TrendChart } from '~/shared/ui';
 
 export function FallingChart({ plan, present }: { plan: PayoffPlan; present: PresentCourse }) {
   const { t } = useTranslation('planning', { keyPrefix: 'more' });
@@ -18,13 +19,16 @@ export function FallingChart({ plan, present }: { plan: PayoffPlan; present: Pre
     return format.month(month?.payments.at(-1)?.date ?? month?.to ?? present.today);
   };
   return (
-    <TrendChart
-      label={t('chart')}
-      height={140}
-      values={owed}
-      axis={monthAt}
-      tooltip={(index) => dotted(monthAt(index), lira(owed[index] ?? 0))}
-      reference={{ value: without, label: t('without') }}
-    />
+    <View>
+      <ChartTitle title={t('chart')} />
+      <TrendChart
+        label={t('chart')}
+        height={140}
+        values={owed}
+        axis={monthAt}
+        tooltip={(index) => dotted(monthAt(index), lira(owed[index] ?? 0))}
+        reference={{ value: without, label: t('without') }}
+      />
+    </View>
   );
 }

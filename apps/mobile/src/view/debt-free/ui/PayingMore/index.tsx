@@ -10,7 +10,6 @@ import {
 } from '@kesedar/core/payoff';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   ChoiceField,
@@ -20,6 +19,7 @@ import {
   useSchemaForm,
 } from '~/shared/form';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { Band, SectionTitle } from '~/shared/ui';
 import { FallingChart } from '../FallingChart';
 import { PlanChoice } from '../PlanChoice';
@@ -57,7 +57,7 @@ export function PayingMore({ present }: { present: PresentCourse }) {
         />
         {chosen && (
           <>
-            <View role="radiogroup" aria-label={t('order')} className="flex-row gap-2">
+            <View role="radiogroup" aria-label={t('order')} className="flex-row flex-wrap gap-2">
               {plans.map((plan) => (
                 <PlanChoice
                   key={plan.order}

@@ -1,8 +1,9 @@
 import { MOST_PAYOFF_YEARS, type PayoffPlan } from '@kesedar/core/payoff';
 import { clsx } from 'clsx';
-import { useTranslation } from 'react-i18next';
 import { useRoundLira } from '~/entity/forecast';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
+import { useTextScale } from '~/shared/theme';
 import { Text, Touchable } from '~/shared/ui';
 
 interface PlanChoiceProps {
@@ -16,6 +17,7 @@ export function PlanChoice({ plan, chosen, onPress }: PlanChoiceProps) {
   const { t } = useTranslation('planning', { keyPrefix: 'more' });
   const format = useFormat();
   const lira = useRoundLira();
+  const { cramped } = useTextScale();
   return (
     <Touchable
       role="radio"
@@ -23,6 +25,7 @@ export function PlanChoice({ plan, chosen, onPress }: PlanChoiceProps) {
       onPress={onPress}
       className={clsx(
         'flex-1 rounded-2xl border-2 p-3',
+        cramped && 'min-w-full',
         chosen ? 'border-gain bg-gain-tint' : 'border-surface bg-surface'
       )}>
       <Text weight="medium">{t(order)}</Text>

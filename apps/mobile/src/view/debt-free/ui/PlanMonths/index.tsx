@@ -1,9 +1,9 @@
 import type { PlannedMonth } from '@kesedar/core/payoff';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRoundLira } from '~/entity/forecast';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { dotted, Fact, Panel, Rule, TextLink } from '~/shared/ui';
 import { useDebtName } from '../../model/useDebtName';
 

@@ -1,9 +1,9 @@
 import { monthlyCostOf, type rankDebts } from '@kesedar/core/payoff';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { DEBT_DISPLAYS, useDebtOverview } from '~/entity/debt';
 import { useRoundLira } from '~/entity/forecast';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { Row, SectionTitle, Tile } from '~/shared/ui';
 import { useDebtName } from '../../model/useDebtName';
 

@@ -1,12 +1,12 @@
 import { canBeSold, saleForDebt, type PayoffDebt } from '@kesedar/core/payoff';
 import type { ValuedHolding } from '@kesedar/core/portfolio';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRoundLira } from '~/entity/forecast';
 import { useHoldingText, useValuation } from '~/entity/holding';
 import { ChoiceField } from '~/shared/form';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { Band, Fact, Notice, SectionTitle, Text } from '~/shared/ui';
 import { useDebtName } from '../../model/useDebtName';
 

@@ -1,9 +1,9 @@
 import { comingMonths, dueHeadline, type DebtOverview } from '@kesedar/core/debt';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { HeadlineNotice, totalText } from '~/entity/debt';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { BigAmount, Notice, Text } from '~/shared/ui';
 import { MonthlyPayments } from '~/widget/monthly-payments';
 

@@ -1,34 +1,42 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { offerNewDebt, useDebtOverview } from '~/entity/debt';
+import { useRecords } from '~/shared/db';
+import { useTranslation } from '~/shared/i18n';
 import {
   Band,
   Button,
   EmptyState,
+  EyeButton,
   IconButton,
   ImportButton,
   ImportOfflineNote,
+  Row,
   Screen,
   TabHeader,
+  Tile,
 } from '~/shared/ui';
+import { AddButton, RoomForAddButton } from '~/widget/add';
 import { DebtLists } from '../DebtLists';
 import { DebtSummary } from '../DebtSummary';
 import { PlanningTiles } from '../PlanningTiles';
 
 export function DebtsView() {
-  const { t } = useTranslation(['debts', 'common']);
+  const { t } = useTranslation(['debts', 'common', 'planning']);
   const debts = useDebtOverview();
+  const isHome = useRecords('Transaction').length === 0 && debts.count > 0;
   return (
     <Screen
+      floating={debts.count > 0 && <AddButton />}
       header={
         <TabHeader title={t('common:tabs.debts')}>
+          {isHome && <EyeButton />}
           <IconButton
             icon="calendar-outline"
             label={t('calendar.title')}
             onPress={() => router.navigate('/calendar')}
           />
           <ImportButton />
-          <IconButton icon="add" label={t('add')} onPress={offerNewDebt} />
         </TabHeader>
       }>
       {debts.count === 0 ? (
@@ -50,8 +58,19 @@ export function DebtsView() {
           <PlanningTiles />
           <Band />
           <DebtLists debts={debts} />
+          <Band />
         </>
       )}
+      <View className="mt-2">
+        <Row
+          chevron
+          leading={<Tile icon="calculator-outline" />}
+          title={t('planning:purchase.title')}
+          subtitle={t('planning:tiles.purchase')}
+          onPress={() => router.navigate('/cash-or-instalments')}
+        />
+      </View>
+      {debts.count > 0 && <RoomForAddButton />}
     </Screen>
   );
 }

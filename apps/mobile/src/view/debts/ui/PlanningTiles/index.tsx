@@ -1,83 +1,58 @@
-import { rankDebts } from '@kesedar/core/payoff';
-import { router } from 'expo-router';
+import { presentCourse, rankDebts } from '@kesedar/core/payoff';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDebts } from '~/entity/debt';
 import { useForecast, useRoundLira } from '~/entity/forecast';
+import { useBook } from '~/shared/db';
 import { useFormat } from '~/shared/format';
-import { Icon, Panel, Text } from '~/shared/ui';
+import { useTranslation } from '~/shared/i18n';
+import { FigureLink } from '~/shared/ui';
 
-interface PlanningTileProps {
-  title: string;
-  line: string;
-  path: string;
-  tone?: 'muted' | 'loss';
-  className?: string;
-}
+const TILE_CLASS = 'min-w-[45%] rounded-2xl bg-surface';
 
-function PlanningTile({
-  title,
-  line,
-  path,
-  tone = 'muted',
-  className = 'grow basis-36',
-}: PlanningTileProps) {
+function MonthAheadTile() {
+  const { t } = useTranslation('planning');
+  const lira = useRoundLira();
+  const forecast = useForecast('full');
+  const lowest = forecast?.isStale ? undefined : forecast?.lowest.balance;
   return (
-    <Panel onPress={() => router.navigate(path)} className={className}>
-      <View className="flex-row items-center gap-1">
-        <Text weight="semibold" className="flex-1">
-          {title}
-        </Text>
-        <Icon name="chevron-forward" size={14} tone="muted" />
-      </View>
-      <Text size="caption" tone={tone}>
-        {line}
-      </Text>
-    </Panel>
+    <FigureLink
+      label={t('ahead.title')}
+      value={
+        lowest === undefined
+          ? t(forecast ? 'tiles.stale' : 'tiles.invite')
+          : t(lowest < 0 ? 'tiles.short' : 'tiles.free', { amount: lira(Math.abs(lowest)) })
+      }
+      alarming={lowest !== undefined && lowest < 0}
+      path="/ahead"
+      className={TILE_CLASS}
+    />
   );
 }
 
-export function PlanningTiles() {
+function DebtFreeTile() {
   const { t } = useTranslation('planning');
   const format = useFormat();
-  const lira = useRoundLira();
+  const book = useBook();
   const debts = useDebts();
-  const forecast = useForecast('full');
-  const { all, monthlyCost } = useMemo(() => rankDebts(debts, 'full'), [debts]);
-
-  function outlook(): Pick<PlanningTileProps, 'line' | 'tone'> {
-    if (!forecast) return { line: t('tiles.invite') };
-    if (forecast.isStale) return { line: t('tiles.stale') };
-    const { balance, date } = forecast.lowest;
-    return balance < 0
-      ? {
-          line: t('tiles.short', { amount: lira(-balance), day: format.shortDay(date) }),
-          tone: 'loss',
-        }
-      : {
-          line: t('tiles.free', { amount: lira(balance), day: format.shortDay(forecast.horizon) }),
-        };
-  }
-
+  const course = useMemo(
+    () => presentCourse(rankDebts(book, debts, 'full').all, debts.today),
+    [book, debts]
+  );
+  if (course.debts.length === 0) return null;
   return (
-    <View className="mt-2 flex-row flex-wrap gap-2">
-      <PlanningTile title={t('ahead.title')} path="/ahead" className="w-full" {...outlook()} />
-      {all.length > 0 && (
-        <PlanningTile
-          title={t('payoff.title')}
-          line={
-            monthlyCost > 0 ? t('tiles.cost', { amount: lira(monthlyCost) }) : t('tiles.noCost')
-          }
-          path="/debt-free"
-        />
-      )}
-      <PlanningTile
-        title={t('purchase.title')}
-        line={t('tiles.purchase')}
-        path="/cash-or-instalments"
-        className="grow basis-[184px]"
-      />
-    </View>
+    <FigureLink
+      label={t('payoff.title')}
+      value={course.freeOn ? format.month(course.freeOn) : t('tiles.noEnd')}
+      path="/debt-free"
+      className={TILE_CLASS}
+    />
   );
 }
+
+export const PlanningTiles = () => (
+  <View className="mt-3 flex-row flex-wrap gap-2">
+    <MonthAheadTile />
+    <DebtFreeTile />
+  </View>
+);

@@ -1,18 +1,17 @@
-import { CURRENCIES, signOf } from '@kesedar/core/money';
+import { signOf } from '@kesedar/core/money';
 import { heldOn, holdingRulesOf, isQuoted, TRANSACTION_RULES } from '@kesedar/core/portfolio';
 import type { ComponentType } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TRANSACTION_DISPLAYS, useHoldingText, type TransactionDisplay } from '~/entity/holding';
 import { ChoiceField, NumberField } from '~/shared/form';
+import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { useToday } from '~/shared/lib';
 import type { FormPartProps } from '../../model/useTransactionForm';
 import { OpeningFields, PayoutFields, RenewalFields } from '../DepositFields';
 import { TypeField } from '../HoldingFields';
 import { PlaceField } from '../PlaceField';
 import { WithShortcut } from '../WithShortcut';
-
-const CURRENCY_OPTIONS = CURRENCIES.map((value) => ({ value, label: value }));
 
 interface Props extends FormPartProps {
   withCurrency: boolean;
@@ -49,8 +48,9 @@ function MoneyField({
   ...field
 }: Props & { label: string; autoFocus?: boolean }) {
   const { t } = useTranslation('portfolio');
+  const { currencyOptions } = useFormat();
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row flex-wrap gap-3">
       <NumberField
         {...state.proposed('price')}
         selectTextOnFocus
@@ -63,7 +63,7 @@ function MoneyField({
           control="sheet"
           name="currency"
           label={t('form.currency')}
-          options={CURRENCY_OPTIONS}
+          options={currencyOptions}
           className="w-[108px]"
         />
       )}
@@ -130,7 +130,7 @@ function BonusFields({ state }: Props) {
 function SplitFields() {
   const { t } = useTranslation('portfolio', { keyPrefix: 'form' });
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row flex-wrap gap-3">
       <NumberField large name="divisor" label={t('divisor')} className="flex-1" />
       <NumberField large name="factor" label={t('factor')} className="flex-1" />
     </View>

@@ -1,8 +1,8 @@
 import { balanceFormSchema, planBalance, type ValuedHolding } from '@kesedar/core/portfolio';
-import { useTranslation } from 'react-i18next';
 import { useRoutedHolding } from '~/entity/holding';
 import { commit } from '~/shared/db';
 import { FormScreen, NumberField, useSchemaForm } from '~/shared/form';
+import { useTranslation } from '~/shared/i18n';
 import { currentDay, currentTime, newId } from '~/shared/lib';
 import { MissingScreen } from '~/shared/ui';
 import { HoldingHeading } from '../HoldingFields';

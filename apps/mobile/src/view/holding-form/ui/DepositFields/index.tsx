@@ -1,8 +1,8 @@
 import { extendedDaysOf, termWithholdingOf } from '@kesedar/core/portfolio';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChoiceField, NumberField } from '~/shared/form';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { Notice, Text } from '~/shared/ui';
 import type { FormPartProps } from '../../model/useTransactionForm';
 
@@ -16,7 +16,7 @@ function TermFields({ state }: FormPartProps) {
   const days = term && extendedDaysOf(term);
   return (
     <>
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <NumberField name="yearlyRate" label={t('yearlyRate')} unit="%" className="flex-1" />
         <NumberField whole name="days" label={t('days')} unit={t('daysUnit')} className="flex-1" />
       </View>

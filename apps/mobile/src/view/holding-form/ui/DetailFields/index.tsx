@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useHoldingText } from '~/entity/holding';
 import { NumberField } from '~/shared/form';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { Text } from '~/shared/ui';
 import type { FormPartProps } from '../../model/useTransactionForm';
 import { WithShortcut } from '../WithShortcut';
@@ -34,7 +34,7 @@ export function RateFields({ state: { values, proposed } }: FormPartProps) {
   const { t } = useTranslation('portfolio', { keyPrefix: 'form' });
   return (
     <View className="gap-1.5">
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <NumberField
           {...proposed('usdTry')}
           label={t('rate', { currency: 'USD' })}

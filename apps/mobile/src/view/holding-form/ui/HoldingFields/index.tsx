@@ -1,9 +1,9 @@
 import { holdingTypesOf, type HoldingKey } from '@kesedar/core/portfolio';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { HoldingTile, useHoldingText } from '~/entity/holding';
 import { ChoiceField } from '~/shared/form';
+import { useTranslation } from '~/shared/i18n';
 import { dotted, Row } from '~/shared/ui';
 
 interface HoldingHeadingProps {

@@ -9,8 +9,8 @@ import {
 import { union } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { InstrumentSearch } from '~/entity/quote';
+import { useTranslation } from '~/shared/i18n';
 import { Chips, Header, Screen, TextLink, type HeaderProps } from '~/shared/ui';
 import { UnlistedCode } from '../UnlistedCode';
 

@@ -5,11 +5,11 @@ import {
   priceCurrencyOf,
   type ValuedHolding,
 } from '@kesedar/core/portfolio';
-import { useTranslation } from 'react-i18next';
 import { useRoutedHolding } from '~/entity/holding';
 import { commit } from '~/shared/db';
 import { FormScreen, NumberField, useSchemaForm } from '~/shared/form';
-import { currentTime, goBack } from '~/shared/lib';
+import { useTranslation } from '~/shared/i18n';
+import { serverTime, goBack } from '~/shared/lib';
 import { Button, commitWithUndo, MissingScreen } from '~/shared/ui';
 import { HoldingHeading } from '../HoldingFields';
 
@@ -23,7 +23,7 @@ function ManualPriceForm({ valued: { holding, price } }: { valued: ValuedHolding
     form.reset();
     if (
       await commitWithUndo(
-        [planManualPrice(holding, undefined, currentTime())],
+        [planManualPrice(holding, undefined, serverTime())],
         t('form.priceCleared')
       )
     )
@@ -33,7 +33,7 @@ function ManualPriceForm({ valued: { holding, price } }: { valued: ValuedHolding
     <FormScreen
       title={t('holding.setPrice')}
       form={form}
-      onSave={(values) => commit([planManualPrice(holding, values.price, currentTime())])}>
+      onSave={(values) => commit([planManualPrice(holding, values.price, serverTime())])}>
       <HoldingHeading holding={holding} />
       <NumberField
         large

@@ -1,6 +1,6 @@
 import type { HoldingKey, previewMerge } from '@kesedar/core/portfolio';
-import { useTranslation } from 'react-i18next';
 import { useHoldingText } from '~/entity/holding';
+import { useTranslation } from '~/shared/i18n';
 import { Fact, Notice, Panel, Rule } from '~/shared/ui';
 
 interface MergePreviewProps {

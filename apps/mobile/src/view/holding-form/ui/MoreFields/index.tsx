@@ -1,8 +1,8 @@
 import { partition } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { holdingDisplayOf } from '~/entity/holding';
 import { TextField } from '~/shared/form';
+import { useTranslation } from '~/shared/i18n';
 import { TextLink } from '~/shared/ui';
 import type { Folds } from '../../model/useFolds';
 import type { FormPartProps } from '../../model/useTransactionForm';

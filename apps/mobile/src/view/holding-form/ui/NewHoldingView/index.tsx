@@ -7,7 +7,7 @@ import {
 } from '@kesedar/core/portfolio';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '~/shared/i18n';
 import { goBack, newId, useToday } from '~/shared/lib';
 import { showToast } from '~/shared/ui';
 import { InstrumentPicker } from '../InstrumentPicker';

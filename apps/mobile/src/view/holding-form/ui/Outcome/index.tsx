@@ -1,7 +1,6 @@
 import { Big } from '@kesedar/core/money';
 import { fineGoldIn, isQuoted, type TransactionDraft } from '@kesedar/core/portfolio';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   TermFacts,
   toneOfFigure,
@@ -10,6 +9,7 @@ import {
   type TransactionDisplay,
 } from '~/entity/holding';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { useToday } from '~/shared/lib';
 import { Fact, Panel, Text } from '~/shared/ui';
 import type { FormPartProps } from '../../model/useTransactionForm';

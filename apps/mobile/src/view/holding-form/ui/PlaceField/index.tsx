@@ -2,9 +2,9 @@ import { knownPlaces, placeName, type HoldingKey } from '@kesedar/core/portfolio
 import { compact, union } from 'es-toolkit';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { usePositions } from '~/entity/holding';
 import { ChoiceField, TextField, useField } from '~/shared/form';
+import { useTranslation } from '~/shared/i18n';
 import { WithShortcut } from '../WithShortcut';
 
 /** No place is stored with a space round it. */

@@ -7,11 +7,11 @@ import {
 } from '@kesedar/core/portfolio';
 import { remove } from '@kesedar/core/record';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { holdingDisplayOf, TRANSACTION_DISPLAYS, useHoldingText } from '~/entity/holding';
 import { commit } from '~/shared/db';
 import { DateField, FormScreen, NumberField } from '~/shared/form';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { currentTime, goBack, newId, useToday } from '~/shared/lib';
 import { commitWithUndo, IconButton, Notice, PillSwitch } from '~/shared/ui';
 import { useFolds } from '../../model/useFolds';

@@ -1,8 +1,8 @@
 import { usStockId } from '@kesedar/core/market';
 import { holdingKeyOf, securityCodeOf, type HoldingType } from '@kesedar/core/portfolio';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCatalogue } from '~/entity/quote';
+import { useTranslation } from '~/shared/i18n';
 import { Row, Text, TextLink, Tile } from '~/shared/ui';
 
 interface UnlistedCodeProps {

@@ -1,7 +1,7 @@
 import { planActionDismissal, planActions } from '@kesedar/core/portfolio';
 import { sortBy } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { ActionCard, useFoundActions } from '~/entity/holding';
+import { useTranslation } from '~/shared/i18n';
 import { currentTime, goBack } from '~/shared/lib';
 import { Button, commitWithUndo, EmptyState, Header, List, Screen, Text } from '~/shared/ui';
 

@@ -1,9 +1,9 @@
 import { daysBetween } from '@kesedar/core/calendar';
 import { currentTermOf } from '@kesedar/core/portfolio';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { addTransaction, TermFacts, useHoldingText } from '~/entity/holding';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { useToday } from '~/shared/lib';
 import { Button, Fact, Notice, Panel, ProgressBar, Text } from '~/shared/ui';
 import type { HoldingProps } from '../../model/props';

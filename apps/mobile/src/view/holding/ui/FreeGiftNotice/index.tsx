@@ -1,7 +1,7 @@
 import { freeGiftsIn, planGiftValues, type ValuedHolding } from '@kesedar/core/portfolio';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDayValues } from '~/entity/holding';
+import { useTranslation } from '~/shared/i18n';
 import { commitWithUndo, Notice } from '~/shared/ui';
 
 /** Offers its day's value to a gift that is stored as costing nothing. */

@@ -1,9 +1,9 @@
 import { isEquityHeavy, type ValuedHolding } from '@kesedar/core/portfolio';
 import { put } from '@kesedar/core/record';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SaleProceeds, useHoldingText } from '~/entity/holding';
 import { commit } from '~/shared/db';
+import { useTranslation } from '~/shared/i18n';
 import { Rule, showFailure, Text, Toggle } from '~/shared/ui';
 
 export function FundProceeds({ valued }: { valued: ValuedHolding }) {

@@ -1,9 +1,9 @@
 import { isSecurity } from '@kesedar/core/market';
 import type { ValuedHolding } from '@kesedar/core/portfolio';
 import { union } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { EVERY_RANGE, PriceChart } from '~/entity/quote';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 
 /** The price history, with the user's trades on it and a line at average cost. */
 export function HoldingChart({
@@ -18,7 +18,7 @@ export function HoldingChart({
     <PriceChart
       instrumentId={price?.quote?.instrumentId ?? holding.instrumentId}
       ranges={EVERY_RANGE}
-      namesSide={!isSecurity(holding.instrumentId)}
+      of={isSecurity(holding.instrumentId) ? 'price' : 'askPrice'}
       trades={union(
         position.steps.map(({ transaction }) => transaction),
         position.splits

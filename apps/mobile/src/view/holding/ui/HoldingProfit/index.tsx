@@ -1,7 +1,6 @@
 import type { Currency } from '@kesedar/core/money';
 import { fineGoldIn, hasKnownProfit, isInvested, isQuoted } from '@kesedar/core/portfolio';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   openHolding,
@@ -10,6 +9,7 @@ import {
   toneOfFigure,
   useHoldingText,
 } from '~/entity/holding';
+import { useTranslation } from '~/shared/i18n';
 import { Fact, TextLink } from '~/shared/ui';
 import type { HoldingProps } from '../../model/props';
 

@@ -1,10 +1,10 @@
 import { bankOf, instrumentOf, isSecurity } from '@kesedar/core/market';
 import type { Currency } from '@kesedar/core/money';
 import { currentTermOf, isQuoted, type ValuedHolding } from '@kesedar/core/portfolio';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DayMove, toneOfFigure, useHoldingText } from '~/entity/holding';
 import { useInstrumentNames, useIsStale, useQuoteAge } from '~/entity/quote';
+import { useTranslation } from '~/shared/i18n';
 import { BigAmount, dotted, Text } from '~/shared/ui';
 
 function originOf(quotedId: string | undefined) {

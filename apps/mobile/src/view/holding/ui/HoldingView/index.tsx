@@ -1,5 +1,4 @@
 import { useMemo, type ComponentType } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   GapNotices,
@@ -11,6 +10,7 @@ import {
 } from '~/entity/holding';
 import { refreshPrices } from '~/entity/quote';
 import { useSetting } from '~/shared/db';
+import { useTranslation } from '~/shared/i18n';
 import { Band, Header, List, MissingScreen, Screen, SectionTitle } from '~/shared/ui';
 import type { HoldingProps } from '../../model/props';
 import { useHoldingMenu } from '../../model/useHoldingMenu';

@@ -1,7 +1,7 @@
 import { splitsDistorting } from '@kesedar/core/portfolio';
 import { union } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { ActionCard, openFoundActions, useFoundActions } from '~/entity/holding';
+import { useTranslation } from '~/shared/i18n';
 import { TextLink } from '~/shared/ui';
 import type { HoldingProps } from '../../model/props';
 import { FreeGiftNotice } from '../FreeGiftNotice';

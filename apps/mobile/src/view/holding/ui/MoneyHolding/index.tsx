@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { openHolding } from '~/entity/holding';
+import { useTranslation } from '~/shared/i18n';
 import { Button } from '~/shared/ui';
 import type { HoldingProps } from '../../model/props';
 import { HoldingProfit } from '../HoldingProfit';

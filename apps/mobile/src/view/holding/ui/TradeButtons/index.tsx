@@ -5,7 +5,7 @@ import type { HoldingProps } from '../../model/props';
 export function TradeButtons({ valued: { holding, closed } }: HoldingProps) {
   const text = useHoldingText();
   const button = (kind: 'buy' | 'sell') => ({
-    label: text.kind(kind, holding),
+    label: text.trade(kind, holding),
     onPress: () => addTransaction(holding.id, kind),
     className: 'flex-1',
   });

@@ -1,8 +1,8 @@
 import { planHoldingChange, usListingOf, type ValuedHolding } from '@kesedar/core/portfolio';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { useHoldingText } from '~/entity/holding';
 import { useQuotes } from '~/entity/quote';
+import { useTranslation } from '~/shared/i18n';
 import { commitWithUndo, Notice } from '~/shared/ui';
 
 /** Offers to re-file a US stock that a broker's statement brought in under a Turkish code. */

@@ -1,9 +1,9 @@
 import type { AssetPlan } from '@kesedar/core/import';
 import { omit, sum } from 'es-toolkit';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { HoldingTile, useHoldingText } from '~/entity/holding';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { dotted, Row, TextLink } from '~/shared/ui';
 import { OutcomeSection } from '../OutcomeSection';
 

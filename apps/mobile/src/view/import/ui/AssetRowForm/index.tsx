@@ -6,11 +6,9 @@ import {
   LISTED_SIDES,
   type AssetRow,
 } from '@kesedar/core/import';
-import { CURRENCIES } from '@kesedar/core/money';
 import { holdingKeyOf, holdingTypesOf, placeName } from '@kesedar/core/portfolio';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { InstrumentTile, useInstrumentNames } from '~/entity/quote';
 import {
   ChoiceField,
@@ -22,6 +20,8 @@ import {
   useProposals,
   useSchemaForm,
 } from '~/shared/form';
+import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { useToday } from '~/shared/lib';
 import { Panel, Row, Tile } from '~/shared/ui';
 import type { RowFormProps } from '../../model/props';
@@ -31,6 +31,7 @@ const KEPT = ['physical', 'account'] as const;
 
 export function AssetRowForm({ row, title, onSave }: RowFormProps<AssetRow>) {
   const { t } = useTranslation(['imports', 'common']);
+  const { currencyOptions } = useFormat();
   const today = useToday();
   const namesOf = useInstrumentNames();
   const form = useSchemaForm(assetRowForm(today, row), assetRowValues(row));
@@ -98,11 +99,7 @@ export function AssetRowForm({ row, title, onSave }: RowFormProps<AssetRow>) {
         />
       ))}
       <DateField name="date" label={t('common:date')} max={today} />
-      <ChoiceField
-        name="currency"
-        label={t('row.currency')}
-        options={CURRENCIES.map((value) => ({ value, label: value }))}
-      />
+      <ChoiceField name="currency" label={t('row.currency')} options={currencyOptions} />
       <TextField name="bank" label={t('account')} hint={t('row.accountHint')} />
     </FormScreen>
   );

@@ -2,10 +2,10 @@ import { DOCUMENT_KINDS, type ImportBatch } from '@kesedar/core/document';
 import { importsBuiltOn, undoOf } from '@kesedar/core/import';
 import { remove } from '@kesedar/core/record';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBook } from '~/shared/db';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import {
   commitWithUndo,
   confirmFirst,

@@ -3,9 +3,9 @@ import type { Card, CardLedger } from '@kesedar/core/card';
 import { cardOutcome, type Correction } from '@kesedar/core/import';
 import { toLira } from '@kesedar/core/money';
 import type { Write } from '@kesedar/core/record';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { dotted, Fact, Rule, Text } from '~/shared/ui';
 import { OutcomeSection } from '../OutcomeSection';
 

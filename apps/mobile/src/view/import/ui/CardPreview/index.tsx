@@ -15,13 +15,14 @@ import { toLira } from '@kesedar/core/money';
 import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useWatch, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useWatch, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import type { z } from 'zod';
 import { cardRoutes } from '~/entity/card';
 import { useBook } from '~/shared/db';
+import type { SchemaForm } from '~/shared/form';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { useToday } from '~/shared/lib';
 import { Band, showMenu, TextLink } from '~/shared/ui';
 import { chooseCard } from '../../model/draft';
@@ -34,7 +35,7 @@ import { SumCheck } from '../SumCheck';
 
 interface CardPreviewProps<Input extends FieldValues, Figures> extends PreviewProps<CardReading> {
   card?: Card;
-  form: UseFormReturn<Input, unknown, Figures>;
+  form: SchemaForm<Input, Figures>;
   schema: z.ZodType<Figures>;
   /** Plans without `figures` while one of them is missing or half typed. */
   plan: (book: Book, review: CardReview<Figures | undefined>, context: ImportContext) => CardPlan;

@@ -1,5 +1,4 @@
 import { cardRowForm, cardRowValues, type ListedCardRow } from '@kesedar/core/import';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   ChoiceField,
@@ -9,6 +8,7 @@ import {
   TextField,
   useSchemaForm,
 } from '~/shared/form';
+import { useTranslation } from '~/shared/i18n';
 import type { RowFormProps } from '../../model/props';
 
 export function CardRowForm({ row, ...screen }: RowFormProps<ListedCardRow>) {
@@ -33,7 +33,7 @@ export function CardRowForm({ row, ...screen }: RowFormProps<ListedCardRow>) {
           label: t(`kinds.${value}`),
         }))}
       />
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <NumberField whole name="part" label={t('row.part')} className="flex-1" />
         <NumberField whole name="parts" label={t('row.parts')} className="flex-1" />
       </View>

@@ -2,7 +2,7 @@ import { COLUMN_ROLES, docTypeOfColumns, type ColumnRole } from '@kesedar/core/d
 import { useMutation } from '@tanstack/react-query';
 import { compact } from 'es-toolkit';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '~/shared/i18n';
 import { goBack } from '~/shared/lib';
 import {
   Badge,

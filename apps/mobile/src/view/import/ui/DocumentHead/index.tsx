@@ -2,7 +2,7 @@ import type { Reading } from '@kesedar/core/document';
 import { uniq } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '~/shared/i18n';
 import { Notice, Panel, Row, TextLink, Tile } from '~/shared/ui';
 import { useReview } from '../../model/draft';
 import type { DocumentTile } from '../../model/props';

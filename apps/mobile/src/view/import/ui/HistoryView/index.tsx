@@ -1,6 +1,6 @@
 import { orderBy } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { useRecords } from '~/shared/db';
+import { useTranslation } from '~/shared/i18n';
 import { goBack } from '~/shared/lib';
 import { Button, EmptyState, Header, List, Screen } from '~/shared/ui';
 import { BatchRow } from '../BatchRow';

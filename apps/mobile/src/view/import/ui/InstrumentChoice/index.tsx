@@ -1,7 +1,7 @@
 import { securityCodeOf } from '@kesedar/core/portfolio';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useTranslation } from 'react-i18next';
 import { InstrumentSearch } from '~/entity/quote';
+import { useTranslation } from '~/shared/i18n';
 import { Header, Screen, Text, TextLink } from '~/shared/ui';
 
 const UNLISTED_KINDS = ['stock', 'fund'] as const;

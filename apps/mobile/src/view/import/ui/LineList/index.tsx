@@ -6,8 +6,8 @@ import {
   type LineGroup,
 } from '@kesedar/core/import';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '~/shared/i18n';
 import { dotted, PillSwitch, SectionTitle, Skeleton, Text, TextLink } from '~/shared/ui';
 import { tickLines, type Draft } from '../../model/draft';
 import { openNewRow } from '../../model/routes';

@@ -1,7 +1,7 @@
 import { needsCorrecting, type JudgedLine } from '@kesedar/core/import';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '~/shared/i18n';
 import { Badge, Checkbox, dotted, Row, Span } from '~/shared/ui';
 import { tickLines } from '../../model/draft';
 import { openRow } from '../../model/routes';

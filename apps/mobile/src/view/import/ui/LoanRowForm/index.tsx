@@ -1,8 +1,8 @@
 import type { LoanRow } from '@kesedar/core/document';
 import { LOAN_ROW_PARTS, loanRowForm, loanRowValues } from '@kesedar/core/import';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DateField, FormScreen, NumberField, useSchemaForm } from '~/shared/form';
+import { useTranslation } from '~/shared/i18n';
 import type { RowFormProps } from '../../model/props';
 
 const HALF = 'min-w-36 flex-1';

@@ -1,10 +1,10 @@
 import { cardForm, cardFormValues, type CardEntry } from '@kesedar/core/card';
 import { cardDescribedBy, importedCardId } from '@kesedar/core/import';
-import { useTranslation } from 'react-i18next';
-import { CardFields } from '~/entity/card';
 import { loadDevice, useRecords } from '~/shared/db';
 import { FormScreen, useSchemaForm } from '~/shared/form';
+import { useTranslation } from '~/shared/i18n';
 import { currentDay } from '~/shared/lib';
+import { CardFields } from '~/widget/card-fields';
 import { chooseCard, useDraft } from '../../model/draft';
 
 /** The card is only stored with the import, so undoing that removes it too. */

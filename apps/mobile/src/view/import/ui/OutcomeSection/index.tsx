@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '~/shared/i18n';
 import { Band, SectionTitle } from '~/shared/ui';
 
 export function OutcomeSection({ aside, children }: { aside?: string; children: ReactNode }) {

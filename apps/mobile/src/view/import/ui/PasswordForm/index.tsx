@@ -1,7 +1,7 @@
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { TextField, useSchemaForm } from '~/shared/form';
+import { useTranslation } from '~/shared/i18n';
 import { Button } from '~/shared/ui';
 
 const passwordForm = z.object({ password: z.string().min(1, 'required') });

@@ -1,7 +1,7 @@
 import { openSettings } from 'expo-linking';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '~/shared/i18n';
 import { useIsOnline } from '~/shared/lib';
 import {
   Button,

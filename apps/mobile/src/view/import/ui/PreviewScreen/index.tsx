@@ -9,10 +9,10 @@ import {
   type PlanQuestion,
 } from '@kesedar/core/import';
 import { useState, type ReactNode } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import type { FieldValues } from 'react-hook-form';
 import { useBook } from '~/shared/db';
-import { FormScreen, useDiscardGuard } from '~/shared/form';
+import { FormScreen, useDiscardGuard, type SchemaForm } from '~/shared/form';
+import { useTranslation } from '~/shared/i18n';
 import { confirmFirst, showMenu, showToast, Skeleton } from '~/shared/ui';
 import { applyImport } from '../../model/applyImport';
 import type { Draft } from '../../model/draft';
@@ -26,7 +26,7 @@ type PlanOn = (book: Book) => ImportPlan;
 interface PreviewScreenProps<Input extends FieldValues, Output> extends PreviewProps {
   subject: string;
   action?: ReactNode;
-  form: UseFormReturn<Input, unknown, Output>;
+  form: SchemaForm<Input, Output>;
   questions?: readonly PlanQuestion[];
   /** Gives nothing while the screen still has something to ask. */
   prepare: (figures: Output) => PlanOn | undefined;

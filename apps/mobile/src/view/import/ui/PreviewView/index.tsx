@@ -1,5 +1,6 @@
 import type { DocType, ReadingOf } from '@kesedar/core/document';
-import { createElement, useEffect } from 'react';
+import { Redirect } from 'expo-router';
+import { createElement, useEffect, useState } from 'react';
 import { MissingScreen } from '~/shared/ui';
 import { endReview, useReview, type Draft } from '../../model/draft';
 import { DOCUMENT_DISPLAYS } from '../../model/kinds';
@@ -14,6 +15,9 @@ export function PreviewView() {
   const { draft, sheet, upload } = useReview();
   const files = upload?.files;
   useEffect(() => files && (() => endReview(files)), [files]);
+  // A preview is kept in memory alone, so a reloaded page has to start again.
+  const [isLost] = useState(!draft && !sheet);
+  if (isLost) return <Redirect href="/import" />;
   if (draft) return previewOf<DocType>(draft.reading.docType, draft);
   return sheet ? <ColumnsView /> : <MissingScreen />;
 }

@@ -1,6 +1,6 @@
 import type { DocumentRow } from '@kesedar/core/import';
 import { useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '~/shared/i18n';
 import { MissingScreen } from '~/shared/ui';
 import { addLine, correctLine, useDraft } from '../../model/draft';
 import { DOCUMENT_DISPLAYS } from '../../model/kinds';

@@ -9,13 +9,14 @@ import {
 import { toKurus, type Kurus } from '@kesedar/core/money';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BalanceSideField, useCardLedgers } from '~/entity/card';
+import { useCardLedgers } from '~/entity/card';
 import { DateField, NumberField, useProposals, useSchemaForm } from '~/shared/form';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { useToday } from '~/shared/lib';
 import { TextLink } from '~/shared/ui';
+import { BalanceSideField } from '~/widget/card-fields';
 import type { PreviewProps } from '../../model/props';
 import { useDocumentCard } from '../../model/useDocumentCard';
 import { CardPreview } from '../CardPreview';

@@ -1,8 +1,8 @@
 import { gapToPrintedTotal, type CardRow, type ReadingFields } from '@kesedar/core/document';
 import type { StatementFigures, SummaryFigures } from '@kesedar/core/import';
 import { toLira } from '@kesedar/core/money';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { Notice } from '~/shared/ui';
 
 interface SumCheckProps {

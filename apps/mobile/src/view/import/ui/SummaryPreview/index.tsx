@@ -7,9 +7,9 @@ import {
 } from '@kesedar/core/import';
 import { uniq } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { ChoiceField, DateField, NumberField, useSchemaForm } from '~/shared/form';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { useToday } from '~/shared/lib';
 import { Chips } from '~/shared/ui';
 import type { PreviewProps } from '../../model/props';

@@ -1,7 +1,7 @@
 import { mediaTypeOf } from '@kesedar/core/import';
 import { sumBy } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { Button, Notice, Panel, ProgressBar, Row, Skeleton, Tile } from '~/shared/ui';
 import { describeReadingFailure } from '../../api/readDocument';
 import type { UploadState } from '../../model/useUpload';

@@ -1,12 +1,11 @@
 import type { Currency } from '@kesedar/core/money';
 import { allocationOf, type Valuation } from '@kesedar/core/portfolio';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { DonutChart } from 'react-native-chart-kit/v2';
 import { HOLDING_DISPLAYS, useHoldingText } from '~/entity/holding';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { usePalette } from '~/shared/theme';
-import { Band, dotted, Fact, Text } from '~/shared/ui';
+import { DonutChart, Band, dotted, Fact, Text } from '~/shared/ui';
 import { Topic } from '../Topic';
 
 const SIZE = 196;

@@ -9,9 +9,9 @@ import {
 } from '@kesedar/core/portfolio';
 import { compact } from 'es-toolkit';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { toneOfFigure, useDayValues, useHoldingText } from '~/entity/holding';
 import { useQuotes } from '~/entity/quote';
+import { useTranslation } from '~/shared/i18n';
 import { useToday } from '~/shared/lib';
 import { useInvestment } from '../../model/useInvestment';
 import { LiraBars, type LiraBar } from '../LiraBars';

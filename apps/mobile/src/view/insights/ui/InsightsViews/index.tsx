@@ -5,7 +5,6 @@ import {
   type Valuation,
   type ValuedHolding,
 } from '@kesedar/core/portfolio';
-import { useTranslation } from 'react-i18next';
 import {
   FoundNotice,
   HoldingRow,
@@ -15,6 +14,7 @@ import {
   useValuation,
 } from '~/entity/holding';
 import { useSetting } from '~/shared/db';
+import { useTranslation } from '~/shared/i18n';
 import { dotted, EmptyState, Header, MissingScreen, Notice, Screen } from '~/shared/ui';
 import { useInvestment } from '../../model/useInvestment';
 import { Allocation } from '../Allocation';

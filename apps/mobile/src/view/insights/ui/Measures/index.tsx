@@ -11,10 +11,10 @@ import {
   type ValuedHolding,
 } from '@kesedar/core/portfolio';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PerCurrencyTiles, toneOfFigure, useHoldingText } from '~/entity/holding';
 import { useInflation } from '~/entity/quote';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { useToday } from '~/shared/lib';
 import { useInvestment } from '../../model/useInvestment';
 import { LiraBars } from '../LiraBars';

@@ -1,8 +1,14 @@
 import type { Currency } from '@kesedar/core/money';
 import { placesIn, type Valuation } from '@kesedar/core/portfolio';
-import { useTranslation } from 'react-i18next';
-import { PlaceRow } from '~/entity/holding';
+import { PlaceRow, showPlace } from '~/entity/holding';
+import { useTranslation } from '~/shared/i18n';
+import { goBack } from '~/shared/lib';
 import { Topic } from '../Topic';
+
+function listHoldingsAt(place: string) {
+  showPlace(place);
+  goBack();
+}
 
 export function Places({ valuation, currency }: { valuation: Valuation; currency: Currency }) {
   const { t } = useTranslation('insights');
@@ -11,7 +17,12 @@ export function Places({ valuation, currency }: { valuation: Valuation; currency
   return (
     <Topic title={t('places')}>
       {places.map((total) => (
-        <PlaceRow key={total.place} {...total} currency={currency} />
+        <PlaceRow
+          key={total.place}
+          {...total}
+          currency={currency}
+          onPress={() => listHoldingsAt(total.place)}
+        />
       ))}
     </Topic>
   );

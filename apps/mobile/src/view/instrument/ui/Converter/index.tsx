@@ -3,11 +3,11 @@ import { bankOf, convertTyped, dealPrice, isSecurity, type Conversion } from '@k
 import { priceCurrencyOf } from '@kesedar/core/portfolio';
 import { useMemo, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useHoldingText } from '~/entity/holding';
 import { NumberField } from '~/shared/form';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { useToday } from '~/shared/lib';
 import { PillSwitch, SectionTitle } from '~/shared/ui';
 
@@ -41,11 +41,12 @@ export function Converter({ quote }: { quote: Quote }) {
           aside={
             !isSecurity(id) && (
               <PillSwitch
+                look="quiet"
                 label={t('converter.side')}
                 options={SIDES.map((value) => ({ value, label: t(`converter.${value}`) }))}
                 value={side}
                 onChange={setSide}
-                className="w-44"
+                width={160}
               />
             )
           }

@@ -2,7 +2,6 @@ import { isQuotable } from '@kesedar/core/market';
 import { holdingKeyOf } from '@kesedar/core/portfolio';
 import { xor } from 'es-toolkit';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { AlertsOn } from '~/entity/alert';
 import {
   PriceChart,
@@ -13,6 +12,7 @@ import {
   useQuote,
 } from '~/entity/quote';
 import { changeSettings, useSetting } from '~/shared/db';
+import { useTranslation } from '~/shared/i18n';
 import {
   Band,
   Button,

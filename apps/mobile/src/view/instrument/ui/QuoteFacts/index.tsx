@@ -1,10 +1,10 @@
 import type { Quote } from '@kesedar/core/api';
 import { bankOf, dealPrice, isSecurity, spreadOf } from '@kesedar/core/market';
 import { priceCurrencyOf } from '@kesedar/core/portfolio';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { digitsOf, useIsStale } from '~/entity/quote';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { useToday } from '~/shared/lib';
 import { Fact, Notice, Panel, Text } from '~/shared/ui';
 import { sourceName } from '../../model/sourceName';
@@ -27,7 +27,10 @@ export function QuoteFacts({ quote }: { quote: Quote }) {
           title={t('banks.outOfHours')}
           message={
             valuation
-              ? t('banks.inHoursPrices', { bid: price(valuation.bid), ask: price(valuation.ask) })
+              ? t(valuation.isMarket ? 'banks.marketPrices' : 'banks.inHoursPrices', {
+                  bid: price(valuation.bid),
+                  ask: price(valuation.ask),
+                })
               : t('banks.outOfHoursHint')
           }
           className="mb-3"
@@ -35,13 +38,13 @@ export function QuoteFacts({ quote }: { quote: Quote }) {
       )}
       {!isSecurity(id) && (
         <>
-          <View className="mb-3 flex-row gap-2">
+          <View className="mb-3 flex-row flex-wrap gap-2">
             {SIDES.map((side) => (
               <Panel key={side} className="flex-1">
                 <Text size="caption" tone="muted">
                   {t(side)}
                 </Text>
-                <Text figure confined size="section" tone={tone}>
+                <Text figure size="section" tone={tone}>
                   {price(quote[side])}
                 </Text>
                 <Text size="caption" tone="muted">

@@ -2,10 +2,10 @@ import type { Quote } from '@kesedar/core/api';
 import { changeOf, isSecurity, isWidenedQuote } from '@kesedar/core/market';
 import { Big } from '@kesedar/core/money';
 import { priceCurrencyOf } from '@kesedar/core/portfolio';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { arrowOf, digitsOf, useIsStale, useQuoteAge } from '~/entity/quote';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { toneOfChange } from '~/shared/theme';
 import { Badge, BigAmount, dotted, Text } from '~/shared/ui';
 

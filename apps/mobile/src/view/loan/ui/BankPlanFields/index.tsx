@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { DateField, NumberField } from '~/shared/form';
+import { useTranslation } from '~/shared/i18n';
 import { TextLink } from '~/shared/ui';
 
 /** Folded away until asked for, since most loans follow the formula. */

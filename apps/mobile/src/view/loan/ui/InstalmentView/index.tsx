@@ -9,11 +9,11 @@ import {
 } from '@kesedar/core/loan';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useLoan } from '~/entity/debt';
 import { commit } from '~/shared/db';
 import { DateField, FormScreen, NumberField, useSchemaForm } from '~/shared/form';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { useToday } from '~/shared/lib';
 import { Fact, MissingScreen, Panel, Rule } from '~/shared/ui';
 import { partsOf } from '../../model/parts';
@@ -47,7 +47,7 @@ function InstalmentForm({ repayment, row }: { repayment: LoanRepayment; row: Sch
         if (!meant) return false;
         await correct();
         const [date = today] = [dueDate ?? row.dueDate, today].sort();
-        return () => router.replace(prepayPath(loan.id, { amount: extra, date }));
+        return () => router.replace(prepayPath(repayment, { amount: extra, date }));
       }}>
       <NumberField
         large

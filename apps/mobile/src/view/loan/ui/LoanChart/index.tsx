@@ -1,8 +1,8 @@
 import type { ScheduleRow } from '@kesedar/core/loan';
 import clsx from 'clsx';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { Text } from '~/shared/ui';
 
 const HEIGHT = 88;

@@ -13,11 +13,11 @@ import { remove } from '@kesedar/core/record';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useLoan } from '~/entity/debt';
 import { commit } from '~/shared/db';
 import { DateField, DeleteButton, FormScreen, NumberField, useSchemaForm } from '~/shared/form';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { useToday } from '~/shared/lib';
 import { commitWithUndo, MissingScreen } from '~/shared/ui';
 import { prepayPath } from '../../model/prepayPath';
@@ -57,7 +57,7 @@ function ClosingForm({ repayment }: { repayment: LoanRepayment }) {
           return commitWithUndo([planLoanClosing(loan.id, paid)], t('closing.done'));
         if (!meant) return false;
         await commit(reopening);
-        return () => router.replace(prepayPath(loan.id, paid));
+        return () => router.replace(prepayPath(repayment, paid));
       }}>
       <PayoffFacts payoff={day ? loanPayoff(open, day) : undefined} />
       <NumberField

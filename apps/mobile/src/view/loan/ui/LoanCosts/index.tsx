@@ -1,8 +1,8 @@
 import { feesIn, scheduleTotals, type InstalmentParts, type LoanTerms } from '@kesedar/core/loan';
 import { rateWithTaxes, totalCharges, type Kurus } from '@kesedar/core/money';
-import { useTranslation } from 'react-i18next';
 import { RATE_DIGITS } from '~/entity/debt';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { Fact } from '~/shared/ui';
 
 interface LoanCostsProps {

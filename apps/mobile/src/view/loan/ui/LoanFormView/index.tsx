@@ -1,10 +1,10 @@
 import { LOAN_KINDS, planLoan } from '@kesedar/core/loan';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLoan } from '~/entity/debt';
 import { commit } from '~/shared/db';
 import { ChoiceField, DateField, FormScreen, NumberField, TextField } from '~/shared/form';
+import { useTranslation } from '~/shared/i18n';
 import { goBack, newId, useToday } from '~/shared/lib';
 import { MissingScreen, Notice } from '~/shared/ui';
 import { useLoanForm } from '../../model/useLoanForm';
@@ -45,7 +45,7 @@ export function LoanFormView() {
         options={LOAN_KINDS.map((value) => ({ value, label: t(`kinds.${value}`) }))}
       />
       <NumberField large name="principal" label={t('parts.principal')} unit="TRY" />
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <NumberField
           name="monthlyRate"
           label={t('debts:fields.monthlyRate')}

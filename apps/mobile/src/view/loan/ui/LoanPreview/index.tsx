@@ -7,8 +7,8 @@ import {
   type LoanTerms,
 } from '@kesedar/core/loan';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { Fact, Panel, Rule, Text } from '~/shared/ui';
 import { LoanCosts } from '../LoanCosts';
 

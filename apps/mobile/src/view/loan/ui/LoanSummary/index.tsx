@@ -6,10 +6,10 @@ import {
   type LoanRepayment,
 } from '@kesedar/core/loan';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BalanceGauge, DueNotice, LoanProgress, useNextDue, usePayDue } from '~/entity/debt';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { useToday } from '~/shared/lib';
 import { Band, Fact, Notice, Panel, Rule, SectionTitle } from '~/shared/ui';
 import { LoanChart } from '../LoanChart';
@@ -32,7 +32,7 @@ function NextSteps({ repayment }: { repayment: LoanRepayment }) {
           title={closing ? t('closedOn', { day: format.day(closing.payment.date) }) : t('paidOff')}
           message={closing && t('closedWith', { amount: format.kurus(closing.amount) })}
         />
-        {closing && fallsShort(closing) && <ShortClosing closing={closing} />}
+        {closing && fallsShort(closing) && <ShortClosing repayment={repayment} closing={closing} />}
       </>
     );
   }

@@ -2,8 +2,8 @@ import { loanLines, planLoanRemoval, type LoanLine, type LoanRepayment } from '@
 import { remove } from '@kesedar/core/record';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { debtMenu, useLoan, useLoanName } from '~/entity/debt';
+import { useTranslation } from '~/shared/i18n';
 import { useToday } from '~/shared/lib';
 import { Button, commitWithUndo, Header, List, MissingScreen, Screen, TextLink } from '~/shared/ui';
 import { LoanSummary } from '../LoanSummary';

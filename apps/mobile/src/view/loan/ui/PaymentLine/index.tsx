@@ -1,8 +1,8 @@
 import type { ClosingRow, PrepaidRow } from '@kesedar/core/loan';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { Badge, Icon, Touchable } from '~/shared/ui';
 import { Figures } from '../Figures';
 

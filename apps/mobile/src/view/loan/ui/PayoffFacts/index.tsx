@@ -1,7 +1,7 @@
 import type { loanPayoff } from '@kesedar/core/loan';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { BigAmount, Fact, Notice, Panel, Text } from '~/shared/ui';
 
 type Payoff = ReturnType<typeof loanPayoff>;

@@ -1,10 +1,10 @@
 import { PREPAYMENT_EFFECTS, type Prepayment, type PrepaymentPreview } from '@kesedar/core/loan';
 import clsx from 'clsx';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useField } from '~/shared/form';
 import { useFormat } from '~/shared/format';
-import type { Tone } from '~/shared/theme';
+import { useTranslation } from '~/shared/i18n';
+import { useTextScale, type Tone } from '~/shared/theme';
 import { Icon, Text, Touchable } from '~/shared/ui';
 
 type Effect = Prepayment['lowers'];
@@ -15,7 +15,7 @@ function Figure({ label, value = '–', tone }: { label: string; value?: string;
       <Text size="caption" tone="muted">
         {label}
       </Text>
-      <Text figure confined weight="semibold" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
+      <Text figure weight="semibold" tone={tone}>
         {value}
       </Text>
     </View>
@@ -47,9 +47,10 @@ export function PrepaymentChoice({
   previewOf: (lowers: Effect) => PrepaymentPreview | undefined;
 }) {
   const { t } = useTranslation('loans');
+  const { cramped } = useTextScale();
   const { value, change } = useField<Effect>('lowers');
   return (
-    <View role="radiogroup" aria-label={t('prepay.choice')} className="flex-row gap-2">
+    <View role="radiogroup" aria-label={t('prepay.choice')} className="flex-row flex-wrap gap-2">
       {PREPAYMENT_EFFECTS.map((effect) => {
         const chosen = effect === value;
         return (
@@ -60,6 +61,7 @@ export function PrepaymentChoice({
             onPress={() => change(effect)}
             className={clsx(
               'flex-1 gap-2 rounded-2xl border-2 p-3',
+              cramped && 'min-w-full',
               chosen ? 'border-action bg-gain-tint' : 'border-surface bg-surface'
             )}>
             <View className="grow flex-row gap-1">

@@ -13,7 +13,6 @@ import { remove } from '@kesedar/core/record';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useLoan } from '~/entity/debt';
 import {
   DateField,
@@ -24,6 +23,7 @@ import {
   useSchemaForm,
 } from '~/shared/form';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { newId, useToday } from '~/shared/lib';
 import { commitWithUndo, Fact, MissingScreen, Panel, Rule } from '~/shared/ui';
 import { PrepaymentChoice } from '../PrepaymentChoice';

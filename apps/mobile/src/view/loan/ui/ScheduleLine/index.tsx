@@ -7,12 +7,12 @@ import {
 } from '@kesedar/core/loan';
 import clsx from 'clsx';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { commit } from '~/shared/db';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { useToday } from '~/shared/lib';
-import { Badge, Icon, Panel, showFailure, Text, Touchable } from '~/shared/ui';
+import { Badge, feelSaved, Icon, Panel, showFailure, Text, Touchable } from '~/shared/ui';
 import { Figures } from '../Figures';
 
 interface ScheduleLineProps {
@@ -40,7 +40,9 @@ export function ScheduleLine({ loanId, row, closed }: ScheduleLineProps) {
         aria-checked={paid}
         disabled={closed}
         feedback="shrink"
-        onPress={() => commit([planInstalment(loanId, row, { paid: !paid })]).catch(showFailure)}
+        onPress={() =>
+          commit([planInstalment(loanId, row, { paid: !paid })]).then(feelSaved, showFailure)
+        }
         className="-mx-1 p-1">
         <View
           className={clsx(

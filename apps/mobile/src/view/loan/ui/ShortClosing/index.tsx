@@ -1,19 +1,24 @@
-import type { ClosingRow } from '@kesedar/core/loan';
+import type { ClosingRow, LoanRepayment } from '@kesedar/core/loan';
 import { remove } from '@kesedar/core/record';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { commitWithUndo, Notice } from '~/shared/ui';
 import { prepayPath } from '../../model/prepayPath';
 
+interface ShortClosingProps {
+  repayment: LoanRepayment;
+  closing: ClosingRow;
+}
+
 /** On a loan that is recorded as closed by far less than was owed. */
-export function ShortClosing({ closing: { payment, principal } }: { closing: ClosingRow }) {
+export function ShortClosing({ repayment, closing: { payment, principal } }: ShortClosingProps) {
   const { t } = useTranslation('loans');
   const format = useFormat();
 
   async function turnIntoPrepayment() {
     if (await commitWithUndo([remove('Payment', payment.id)], t('reopened')))
-      router.navigate(prepayPath(payment.targetId, payment));
+      router.navigate(prepayPath(repayment, payment));
   }
 
   return (

@@ -1,8 +1,8 @@
 import { usualTaxes } from '@kesedar/core/loan';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NumberField } from '~/shared/form';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { useToday } from '~/shared/lib';
 import { Text } from '~/shared/ui';
 import type { useLoanForm } from '../../model/useLoanForm';
@@ -16,7 +16,7 @@ export function TaxFields({ values: { kind, startDate }, proposed }: TaxFieldsPr
   const { kkdf, bsmv, from } = usualTaxes(kind, startDate || today);
   return (
     <View className="gap-1.5">
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         {(['kkdf', 'bsmv'] as const).map((tax) => (
           <NumberField
             key={tax}

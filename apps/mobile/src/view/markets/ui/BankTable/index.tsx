@@ -1,14 +1,14 @@
 import { BANK_ORDERS, bankTable, type BankOrder, type Metal } from '@kesedar/core/market';
 import { EXCHANGE_TAX, ruleOn } from '@kesedar/core/regulation';
-import clsx from 'clsx';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useQuotes } from '~/entity/quote';
 import { useFormat } from '~/shared/format';
-import { useNow, useToday } from '~/shared/lib';
+import { useTranslation } from '~/shared/i18n';
+import { useServerNow, useToday } from '~/shared/lib';
 import { Icon, PillSwitch, showMenu, Text, Touchable } from '~/shared/ui';
-import { BANK_COLUMNS, BANK_LAYOUT, BankRow } from '../BankRow';
+import { useBankLayout } from '../../model/tableLayouts';
+import { BANK_COLUMNS, BankRow } from '../BankRow';
 import { ColumnLabel, TableTitle } from '../TableHead';
 
 const METALS = ['gold', 'silver'] as const;
@@ -23,7 +23,8 @@ interface BanksProps {
 
 function Banks({ metal, order, limit, ...head }: BanksProps) {
   const { t } = useTranslation('markets');
-  const rows = bankTable(useQuotes().values(), metal, order, useNow()).slice(0, limit);
+  const rows = bankTable(useQuotes().values(), metal, order, useServerNow()).slice(0, limit);
+  const layout = useBankLayout();
   const allShut = rows.length > 0 && rows.every(({ quote }) => quote.outOfHours);
   return (
     <>
@@ -35,13 +36,15 @@ function Banks({ metal, order, limit, ...head }: BanksProps) {
           </Text>
         </View>
       )}
-      <View className={clsx('mt-1 items-center', BANK_LAYOUT.row)}>
-        <TableTitle {...head} className={BANK_LAYOUT.name} />
-        <View className={BANK_LAYOUT.figures}>
-          {BANK_COLUMNS.map((column) => (
-            <ColumnLabel key={column} label={t(column)} className={BANK_LAYOUT.column} />
-          ))}
-        </View>
+      <View className="mt-1 flex-row flex-wrap items-center">
+        <TableTitle {...head} style={layout.name} />
+        {!layout.stacked && (
+          <View style={layout.figures}>
+            {BANK_COLUMNS.map((column) => (
+              <ColumnLabel key={column} label={t(column)} style={layout.column} />
+            ))}
+          </View>
+        )}
       </View>
       {rows.map((row) => (
         <BankRow key={row.quote.instrumentId} {...row} namesHours={!allShut} />
@@ -85,12 +88,13 @@ export function BankTable() {
           options={METALS.map((value) => ({ value, label: t(`banks.${value}`) }))}
           value={metal}
           onChange={setMetal}
-          className="w-36"
+          look="quiet"
+          width={144}
         />
         <Touchable
           onPress={chooseOrder}
-          className="min-h-11 flex-1 flex-row items-center justify-end gap-1">
-          <Text confined weight="medium" tone="gain" className="shrink text-right">
+          className="min-h-11 shrink grow flex-row items-center justify-end gap-1">
+          <Text weight="medium" tone="gain" className="shrink text-right">
             {t(`banks.orders.${order}`)}
           </Text>
           <Icon name="swap-vertical" size={16} tone="gain" />

@@ -1,10 +1,10 @@
 import { BUILT_IN_INSTRUMENTS } from '@kesedar/core/market';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PriceStatus, refreshPrices, usePriceStatus } from '~/entity/quote';
 import { useSetting } from '~/shared/db';
+import { useTranslation } from '~/shared/i18n';
 import {
   Band,
   Button,

@@ -1,10 +1,5 @@
-import { useEffect, useRef } from 'react';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
+import { useEffect, useState } from 'react';
+import { Animated } from 'react-native';
 import { usePalette } from '~/shared/theme';
 
 const BEHIND_ROW = {
@@ -16,24 +11,21 @@ const BEHIND_ROW = {
   borderRadius: 12,
 } as const;
 
+function Glow({ risen }: { risen: boolean }) {
+  const backgroundColor = usePalette()[risen ? 'gain-tint' : 'loss-tint'];
+  const [opacity] = useState(() => new Animated.Value(0));
+  useEffect(() => {
+    const useNativeDriver = process.env.EXPO_OS !== 'web';
+    const fade = (toValue: number, duration: number) =>
+      Animated.timing(opacity, { toValue, duration, useNativeDriver, isInteraction: false });
+    Animated.sequence([fade(0.7, 200), fade(0, 1200)]).start();
+  }, [opacity]);
+  return <Animated.View style={[BEHIND_ROW, { opacity, backgroundColor }]} />;
+}
+
 /** Tints the row behind it for a moment when the price rises or falls. */
 export function PriceFlash({ price }: { price: number }) {
-  const { 'gain-tint': up, 'loss-tint': down } = usePalette();
-  const lastPrice = useRef(price);
-  const glow = useSharedValue(0);
-
-  useEffect(() => {
-    const direction = Math.sign(price - lastPrice.current);
-    lastPrice.current = price;
-    if (direction !== 0)
-      glow.set(
-        withSequence(withTiming(direction, { duration: 200 }), withTiming(0, { duration: 1200 }))
-      );
-  }, [price, glow]);
-
-  const tint = useAnimatedStyle(
-    () => ({ opacity: 0.7 * Math.abs(glow.get()), backgroundColor: glow.get() < 0 ? down : up }),
-    [up, down]
-  );
-  return <Animated.View style={[BEHIND_ROW, tint]} />;
+  const [last, setLast] = useState<{ price: number; risen?: boolean }>({ price });
+  if (price !== last.price) setLast({ price, risen: price > last.price });
+  return last.risen !== undefined && <Glow key={last.price} risen={last.risen} />;
 }

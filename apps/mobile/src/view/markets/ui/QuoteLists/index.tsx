@@ -1,11 +1,12 @@
 import type { Quote } from '@kesedar/core/api';
 import { isSecurity } from '@kesedar/core/market';
-import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
+import { Fragment, memo } from 'react';
 import { View } from 'react-native';
+import { useTranslation } from '~/shared/i18n';
 import { Band } from '~/shared/ui';
 import { useDayLines } from '../../api/useDayLines';
-import { QUOTE_COLUMN, QuoteRow } from '../QuoteRow';
+import { useQuoteLayout } from '../../model/tableLayouts';
+import { QuoteRow } from '../QuoteRow';
 import { ColumnLabel, TableTitle } from '../TableHead';
 
 interface QuoteListsProps {
@@ -14,23 +15,27 @@ interface QuoteListsProps {
   known?: readonly Quote[];
 }
 
-export function QuoteLists({ lists, known }: QuoteListsProps) {
+const Tables = memo(function Tables({
+  lists,
+  known,
+  dayLines,
+}: QuoteListsProps & { dayLines: ReturnType<typeof useDayLines> }) {
   const { t } = useTranslation('markets');
-  const dayLines = useDayLines(lists.flatMap(({ ids }) => ids));
+  const layout = useQuoteLayout();
   return lists
     .filter(({ ids }) => ids.length > 0)
     .map(({ ids, ...head }, index) => (
       <Fragment key={head.title}>
         {index > 0 && <Band />}
         <View className="-mb-3 mt-1">
-          <View className="-mb-1 flex-row items-center">
-            <TableTitle {...head} className="flex-1" />
+          <View className="-mb-1 flex-row flex-wrap items-center justify-end">
+            <TableTitle {...head} className="flex-1" style={layout.name} />
             {ids.every(isSecurity) ? (
               <ColumnLabel label={t('securities.price')} />
             ) : (
               <>
                 <ColumnLabel label={t('bid')} />
-                <ColumnLabel label={t('ask')} className={QUOTE_COLUMN} />
+                <ColumnLabel label={t('ask')} style={layout.lastColumn} />
               </>
             )}
           </View>
@@ -39,10 +44,15 @@ export function QuoteLists({ lists, known }: QuoteListsProps) {
               key={id}
               id={id}
               known={known?.find(({ instrumentId }) => instrumentId === id)}
-              dayPrices={dayLines.get(id)}
+              dayPrices={dayLines?.find(({ instrumentId }) => instrumentId === id)?.prices}
             />
           ))}
         </View>
       </Fragment>
     ));
+});
+
+/** The small charts are asked for only while the tab is in front. A change of tab redraws no table. */
+export function QuoteLists(props: QuoteListsProps) {
+  return <Tables {...props} dayLines={useDayLines(props.lists.flatMap(({ ids }) => ids))} />;
 }

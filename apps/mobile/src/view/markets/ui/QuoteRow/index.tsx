@@ -1,18 +1,17 @@
 import type { Quote } from '@kesedar/core/api';
 import { bankOf, isSecurity } from '@kesedar/core/market';
 import { priceCurrencyOf } from '@kesedar/core/portfolio';
-import clsx from 'clsx';
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { digitsOf, QuoteChange, useInstrumentNames, useIsStale, useQuote } from '~/entity/quote';
 import { useFormat } from '~/shared/format';
-import { useIsNarrow } from '~/shared/lib';
+import { useTranslation } from '~/shared/i18n';
+import { useTextScale } from '~/shared/theme';
 import { Text, Touchable } from '~/shared/ui';
 import { openInstrument } from '../../model/openInstrument';
+import { useQuoteLayout } from '../../model/tableLayouts';
 import { DayLine } from '../DayLine';
 import { PriceFlash } from '../PriceFlash';
-
-export const QUOTE_COLUMN = 'w-[29%] min-w-[90px]';
 
 interface QuoteRowProps {
   id: string;
@@ -21,7 +20,7 @@ interface QuoteRowProps {
   dayPrices?: readonly number[];
 }
 
-export function QuoteRow({ id, known, dayPrices = [] }: QuoteRowProps) {
+export const QuoteRow = memo(function QuoteRow({ id, known, dayPrices = [] }: QuoteRowProps) {
   const { t } = useTranslation('markets');
   const format = useFormat();
   const { title, subtitle } = useInstrumentNames()(id);
@@ -29,7 +28,8 @@ export function QuoteRow({ id, known, dayPrices = [] }: QuoteRowProps) {
   const tone = useIsStale(quote?.at) || !quote ? 'muted' : 'ink';
   const twoSided = !isSecurity(id);
   const qualifier = bankOf(id) ? subtitle : priceCurrencyOf(id) === 'USD' && 'USD';
-  const hasRoom = !useIsNarrow();
+  const hasRoom = !useTextScale().narrow;
+  const layout = useQuoteLayout();
   const dayLine = (width: number, height: number) =>
     quote &&
     hasRoom &&
@@ -47,22 +47,24 @@ export function QuoteRow({ id, known, dayPrices = [] }: QuoteRowProps) {
     return (
       <Text
         figure
-        confined
         size="row"
         weight={side === 'ask' ? 'semibold' : 'regular'}
         tone={tone}
         aria-label={twoSided ? `${t(side)} ${price}` : undefined}
-        className={clsx('pl-2 text-right', twoSided && side === 'ask' && QUOTE_COLUMN)}>
+        className="pl-2 text-right"
+        style={twoSided && side === 'ask' && layout.lastColumn}>
         {price}
       </Text>
     );
   }
 
   return (
-    <Touchable onPress={() => openInstrument(id)} className="flex-row items-center py-[7px]">
+    <Touchable
+      onPress={() => openInstrument(id)}
+      className="flex-row flex-wrap items-center justify-end py-[7px]">
       {quote && <PriceFlash price={quote.last} />}
-      <View className="flex-1">
-        <Text confined size="row" weight="semibold" tone={tone}>
+      <View className="flex-1" style={twoSided && layout.name}>
+        <Text size="row" weight="semibold" tone={tone}>
           {qualifier ? `${title} (${qualifier})` : title}
         </Text>
         {twoSided ? (
@@ -92,4 +94,4 @@ export function QuoteRow({ id, known, dayPrices = [] }: QuoteRowProps) {
       )}
     </Touchable>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { isQuotable } from '@kesedar/core/market';
-import { useTranslation } from 'react-i18next';
 import { InstrumentSearch } from '~/entity/quote';
+import { useTranslation } from '~/shared/i18n';
 import { Header, Screen } from '~/shared/ui';
 import { openInstrument } from '../../model/openInstrument';
 

@@ -1,8 +1,8 @@
 import { difference } from 'es-toolkit';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSetting } from '~/shared/db';
+import { useTranslation } from '~/shared/i18n';
 import { Button, ChartNote, Skeleton } from '~/shared/ui';
 import { useMovers } from '../../api/useMovers';
 import { ofKind, useHeld, type SecurityKind } from '../../model/useHeld';

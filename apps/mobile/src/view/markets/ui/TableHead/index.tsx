@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import { View } from 'react-native';
+import { View, type TextProps, type ViewProps } from 'react-native';
 import { Icon, Text, Touchable } from '~/shared/ui';
 
 interface TableTitleProps {
@@ -7,15 +7,17 @@ interface TableTitleProps {
   /** Makes the title a way to the whole section. */
   onMore?: () => void;
   className?: string;
+  style?: ViewProps['style'];
 }
 
-export function TableTitle({ title, onMore, className }: TableTitleProps) {
+export function TableTitle({ title, onMore, className, style }: TableTitleProps) {
   const Box = onMore ? Touchable : View;
   return (
     <Box
       className={clsx('min-h-11 flex-row items-center gap-0.5', className)}
+      style={style}
       {...(onMore && { onPress: onMore })}>
-      <Text confined role="heading" size="section" className="shrink">
+      <Text role="heading" size="section" className="shrink">
         {title}
       </Text>
       {onMore && <Icon name="chevron-forward" size={16} tone="muted" />}
@@ -23,9 +25,9 @@ export function TableTitle({ title, onMore, className }: TableTitleProps) {
   );
 }
 
-export function ColumnLabel({ label, className }: { label: string; className?: string }) {
+export function ColumnLabel({ label, style }: { label: string; style?: TextProps['style'] }) {
   return (
-    <Text confined size="caption" tone="muted" className={clsx('text-right', className)}>
+    <Text size="caption" tone="muted" className="text-right" style={style}>
       {label}
     </Text>
   );

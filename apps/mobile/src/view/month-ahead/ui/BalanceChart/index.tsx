@@ -1,10 +1,11 @@
 import type { Day } from '@kesedar/core/calendar';
 import type { Kurus } from '@kesedar/core/money';
 import { range } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useRoundLira } from '~/entity/forecast';
 import { useFormat } from '~/shared/format';
-import { dotted, TrendChart } from '~/shared/ui';
+import { useTranslation } from '~/shared/i18n';
+import { ChartTitle, dotted, TrendChart } from '~/shared/ui';
 
 /** Enough for the line to step, as a balance does, rather than slope. */
 const POINTS_A_DAY = 8;
@@ -18,16 +19,19 @@ export function BalanceChart({ days }: { days: readonly { date: Day; balance: Ku
   const lowest = Math.min(...values);
   const dayAt = (index: number) => format.shortDay(points[index]?.date ?? '');
   return (
-    <TrendChart
-      label={t('ahead.chart')}
-      height={132}
-      values={values}
-      axis={dayAt}
-      tooltip={(index) => dotted(dayAt(index), lira(values[index] ?? 0))}
-      reference={{ value: 0, label: t('ahead.zero') }}
-      markers={[
-        { index: values.indexOf(lowest) + POINTS_A_DAY / 2, tone: lowest < 0 ? 'red' : 'green' },
-      ]}
-    />
+    <View>
+      <ChartTitle title={t('ahead.chart')} />
+      <TrendChart
+        label={t('ahead.chart')}
+        height={132}
+        values={values}
+        axis={dayAt}
+        tooltip={(index) => dotted(dayAt(index), lira(values[index] ?? 0))}
+        reference={{ value: 0 }}
+        markers={[
+          { index: values.indexOf(lowest) + POINTS_A_DAY / 2, tone: lowest < 0 ? 'red' : 'green' },
+        ]}
+      />
+    </View>
   );
 }

@@ -3,9 +3,9 @@ import { kurusText } from '@kesedar/core/form';
 import { put, repeatableId } from '@kesedar/core/record';
 import { firstAnswersForm } from '@kesedar/core/regular';
 import { noop } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { commit, useBook } from '~/shared/db';
 import { FormScreen, NumberField, useProposals, useSchemaForm } from '~/shared/form';
+import { useTranslation } from '~/shared/i18n';
 import { useToday } from '~/shared/lib';
 import { Notice } from '~/shared/ui';
 

@@ -1,10 +1,10 @@
 import type { CardHabit } from '@kesedar/core/card';
 import type { Forecast } from '@kesedar/core/forecast';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { sumsText } from '~/entity/debt';
 import { useRoundLira } from '~/entity/forecast';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { BigAmount, Text } from '~/shared/ui';
 
 interface HeadlineProps {

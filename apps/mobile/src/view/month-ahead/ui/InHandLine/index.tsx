@@ -1,8 +1,8 @@
 import type { Forecast } from '@kesedar/core/forecast';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRoundLira } from '~/entity/forecast';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { Icon, Text, Touchable } from '~/shared/ui';
 import { openInHand } from '../../model/routes';
 

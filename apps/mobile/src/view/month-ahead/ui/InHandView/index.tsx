@@ -2,7 +2,6 @@ import { liraCashOf, planMoneyInHand } from '@kesedar/core/forecast';
 import { kurusText } from '@kesedar/core/form';
 import { remove } from '@kesedar/core/record';
 import { moneyInHandForm } from '@kesedar/core/regular';
-import { useTranslation } from 'react-i18next';
 import { commit, useBook } from '~/shared/db';
 import {
   DateField,
@@ -12,6 +11,7 @@ import {
   useProposals,
   useSchemaForm,
 } from '~/shared/form';
+import { useTranslation } from '~/shared/i18n';
 import { useToday } from '~/shared/lib';
 
 export function InHandView() {

@@ -2,10 +2,10 @@ import { daySchema, type Month } from '@kesedar/core/calendar';
 import { kurusText } from '@kesedar/core/form';
 import { monthChangeForm, planMonthChange, type Regular } from '@kesedar/core/regular';
 import { useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { commit, useRecord, useRecords } from '~/shared/db';
 import { FormScreen, NumberField, useSchemaForm } from '~/shared/form';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { MissingScreen } from '~/shared/ui';
 
 function MonthChangeForm({ regular, month }: { regular: Regular; month: Month }) {

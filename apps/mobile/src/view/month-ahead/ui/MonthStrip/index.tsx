@@ -1,11 +1,11 @@
 import type { Month } from '@kesedar/core/calendar';
 import type { Forecast } from '@kesedar/core/forecast';
 import { clsx } from 'clsx';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useRoundLira } from '~/entity/forecast';
 import { useFormat } from '~/shared/format';
-import { Text, Touchable } from '~/shared/ui';
+import { useTranslation } from '~/shared/i18n';
+import { SideScroll, Text, Touchable } from '~/shared/ui';
 
 interface MonthStripProps {
   months: Forecast['months'];
@@ -20,11 +20,8 @@ export function MonthStrip({ months, lowestAhead, chosen, onChoose }: MonthStrip
   const format = useFormat();
   const lira = useRoundLira();
   return (
-    <View role="radiogroup" aria-label={t('ahead.months')} className="-mx-6">
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerClassName="gap-2 px-6">
+    <View role="radiogroup" aria-label={t('ahead.months')}>
+      <SideScroll className="gap-2 px-6">
         {[{ month: undefined, lowest: lowestAhead }, ...months.slice(1)].map(
           ({ month, lowest }) => (
             <Touchable
@@ -44,7 +41,7 @@ export function MonthStrip({ months, lowestAhead, chosen, onChoose }: MonthStrip
             </Touchable>
           )
         )}
-      </ScrollView>
+      </SideScroll>
     </View>
   );
 }

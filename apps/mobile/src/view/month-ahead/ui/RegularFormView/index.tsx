@@ -5,7 +5,6 @@ import { REGULAR_KINDS, regularForm, regularFormValues, type Regular } from '@ke
 import { range } from 'es-toolkit';
 import { useLocalSearchParams } from 'expo-router';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { commit, useRecord, useRecords } from '~/shared/db';
 import {
   ChoiceField,
@@ -18,6 +17,7 @@ import {
   useSchemaForm,
 } from '~/shared/form';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { newId } from '~/shared/lib';
 import { MissingScreen } from '~/shared/ui';
 

@@ -1,10 +1,10 @@
 import { addDays } from '@kesedar/core/calendar';
 import { occurrencesOf, REGULAR_KINDS, type Regular } from '@kesedar/core/regular';
 import { sortBy } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBook } from '~/shared/db';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { useToday } from '~/shared/lib';
 import { Button, dotted, Header, Row, Screen, SectionTitle, Text, Tile } from '~/shared/ui';
 import { addRegular, editRegular } from '../../model/routes';

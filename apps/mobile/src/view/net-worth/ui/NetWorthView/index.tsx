@@ -2,13 +2,13 @@ import { toLira, type Currency } from '@kesedar/core/money';
 import type { WorthSheet } from '@kesedar/core/worth';
 import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { offerNewDebt, sumsText } from '~/entity/debt';
 import { useHoldingText, useValuation } from '~/entity/holding';
 import { PriceStatus, refreshPrices } from '~/entity/quote';
 import { useSetting } from '~/shared/db';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import {
   Band,
   CurrencySwitch,
@@ -67,8 +67,8 @@ export function NetWorthView() {
       <Text tone="muted">{t('meaning')}</Text>
       <WorthTotal worth={worth} currency={currency} />
       <WorthBars sheet={sheet} />
-      <View className="mt-3 flex-row items-center gap-2">
-        <View className="flex-1">
+      <View className="mt-3 flex-row flex-wrap items-center gap-x-2">
+        <View className="shrink grow">
           <PriceStatus />
         </View>
         <CurrencySwitch />

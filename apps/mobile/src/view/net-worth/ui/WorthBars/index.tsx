@@ -1,8 +1,9 @@
 import type { WorthPart, WorthSheet } from '@kesedar/core/worth';
 import { sumBy } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '~/shared/i18n';
 import { usePalette, type Colour } from '~/shared/theme';
+import { ChartTitle } from '~/shared/ui';
 import { CLASS_DISPLAYS } from '../../model/classes';
 
 function colourOf(part: WorthPart): Colour {
@@ -39,6 +40,7 @@ export function WorthBars({ sheet: { have, owe } }: { sheet: WorthSheet }) {
   const whole = Math.max(have.total, owe.total);
   return (
     <View accessible role="img" aria-label={t('chart')} className="mt-3 gap-1.5">
+      <ChartTitle title={t('chart')} />
       <Bar
         whole={whole}
         segments={have.parts.map((part) => ({ amount: part.amount, colour: colourOf(part) }))}

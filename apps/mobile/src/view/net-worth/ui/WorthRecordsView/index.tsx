@@ -1,10 +1,10 @@
 import { DEBT_KINDS, type DebtKind } from '@kesedar/core/debt';
 import { HOLDING_CLASSES, holdingClassOf, type HoldingClass } from '@kesedar/core/worth';
 import { useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { DebtRows } from '~/entity/debt';
 import { HoldingRow, useValuation } from '~/entity/holding';
 import { useSetting } from '~/shared/db';
+import { useTranslation } from '~/shared/i18n';
 import { Header, List, MissingScreen, Screen, Text } from '~/shared/ui';
 
 function HoldingsOf({ kind }: { kind: HoldingClass }) {

@@ -2,10 +2,10 @@ import { LIRA } from '@kesedar/core/market';
 import { toLira, type Currency } from '@kesedar/core/money';
 import type { WorthPart } from '@kesedar/core/worth';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { ASSET_ICONS, assetName } from '~/entity/asset';
 import { DEBT_DISPLAYS, debtSummary, sumsText, useDebts } from '~/entity/debt';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { dotted, Row, Tile } from '~/shared/ui';
 import { CLASS_DISPLAYS } from '../../model/classes';
 

@@ -1,8 +1,8 @@
 import { CURRENCIES, toLira, type Currency } from '@kesedar/core/money';
 import type { NetWorth } from '@kesedar/core/worth';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { BigAmount, dotted, Text } from '~/shared/ui';
 
 /** In one currency, and under it in the other two and in gold. */

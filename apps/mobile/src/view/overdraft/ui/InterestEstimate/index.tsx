@@ -1,8 +1,8 @@
 import type { Decimal, Kurus } from '@kesedar/core/money';
 import type { OverdraftEstimate } from '@kesedar/core/overdraft';
-import { useTranslation } from 'react-i18next';
 import { RATE_DIGITS } from '~/entity/debt';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { Fact, Panel, Rule, Text } from '~/shared/ui';
 
 interface InterestEstimateProps {

@@ -1,6 +1,6 @@
 import { isInterest, type Movement } from '@kesedar/core/overdraft';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { useToday } from '~/shared/lib';
 import { dotted, Row, Tile } from '~/shared/ui';
 

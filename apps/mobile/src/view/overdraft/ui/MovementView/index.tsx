@@ -20,8 +20,7 @@ import { sumBy } from 'es-toolkit';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { AmountOffers, useOverdraft } from '~/entity/debt';
+import { useOverdraft } from '~/entity/debt';
 import { commit } from '~/shared/db';
 import {
   ChoiceField,
@@ -33,8 +32,10 @@ import {
   useSchemaForm,
 } from '~/shared/form';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { newId, useToday } from '~/shared/lib';
 import { Fact, MissingScreen, Panel } from '~/shared/ui';
+import { AmountOffers } from '~/widget/amount-offers';
 
 function Outcome({ entry, usage }: { entry: MovementEntry; usage: OverdraftUsage }) {
   const { t } = useTranslation('overdrafts');

@@ -9,11 +9,11 @@ import {
 } from '@kesedar/core/overdraft';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useOverdraft } from '~/entity/debt';
 import { commit } from '~/shared/db';
 import { DateField, FormScreen, NumberField, TextField, useSchemaForm } from '~/shared/form';
+import { useTranslation } from '~/shared/i18n';
 import { goBack, newId, useToday } from '~/shared/lib';
 import { MissingScreen } from '~/shared/ui';
 import { InterestEstimate } from '../InterestEstimate';
@@ -65,7 +65,7 @@ export function OverdraftFormView() {
       {!edited && (
         <DateField name="since" label={t('form.since')} hint={t('form.sinceHint')} max={today} />
       )}
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <NumberField
           name="monthlyRate"
           label={t('debts:fields.monthlyRate')}

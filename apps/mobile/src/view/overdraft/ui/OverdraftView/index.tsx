@@ -1,6 +1,5 @@
 import { planOverdraftRemoval, type OverdraftUsage } from '@kesedar/core/overdraft';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   BalanceGauge,
@@ -11,6 +10,7 @@ import {
   usePayDue,
 } from '~/entity/debt';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import {
   Band,
   Button,

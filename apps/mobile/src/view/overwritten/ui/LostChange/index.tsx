@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { letGo, putBack, type Overruled } from '~/entity/account';
+import { useTranslation } from '~/shared/i18n';
 import {
   Button,
   confirmFirst,
@@ -45,7 +45,7 @@ export function LostChange({ entry, onAnswer }: { entry: Overruled; onAnswer: ()
           <Fact key={fact.label} {...fact} />
         ))}
       </Panel>
-      <View className="mt-3 flex-row gap-3">
+      <View className="mt-3 flex-row flex-wrap gap-3">
         <Button
           variant="quiet"
           label={t('leave')}

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { letGo, useOverruled } from '~/entity/account';
+import { useTranslation } from '~/shared/i18n';
 import { Button, EmptyState, Header, List, Screen, showFailure, Text } from '~/shared/ui';
 import { LostChange } from '../LostChange';
 

@@ -2,11 +2,11 @@ import { liraValueOf } from '@kesedar/core/debt';
 import { kurusField } from '@kesedar/core/form';
 import { LIRA, unitOf } from '@kesedar/core/market';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useHoldingText } from '~/entity/holding';
 import { useQuotes } from '~/entity/quote';
 import { NumberField } from '~/shared/form';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 
 /** An amount in a debt's own unit, with what it is worth today under it. */
 export function AmountField({ unit, incoming }: { unit: string; incoming: boolean }) {

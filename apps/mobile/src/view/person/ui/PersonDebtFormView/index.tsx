@@ -4,11 +4,11 @@ import { DEBT_DIRECTIONS, PERSON_DEBT_UNITS, personDebtForm } from '@kesedar/cor
 import { put } from '@kesedar/core/record';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { usePersonDebt } from '~/entity/debt';
 import { useInstrumentNames } from '~/entity/quote';
 import { commit } from '~/shared/db';
 import { ChoiceField, DateField, FormScreen, TextField, useSchemaForm } from '~/shared/form';
+import { useTranslation } from '~/shared/i18n';
 import { goBack, newId, useToday } from '~/shared/lib';
 import { MissingScreen } from '~/shared/ui';
 import { AmountField } from '../AmountField';

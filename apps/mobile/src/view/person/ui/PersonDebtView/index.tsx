@@ -2,7 +2,6 @@ import { liraValueOf } from '@kesedar/core/debt';
 import { LIRA } from '@kesedar/core/market';
 import { planPersonDebtRemoval, type PersonLedger } from '@kesedar/core/person';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   BalanceGauge,
@@ -15,6 +14,7 @@ import {
 } from '~/entity/debt';
 import { PriceStatus, useQuotes } from '~/entity/quote';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { useToday } from '~/shared/lib';
 import {
   Band,

@@ -2,12 +2,13 @@ import { kurusText } from '@kesedar/core/form';
 import { personRepaymentForm, type PersonLedger, type PersonRepayment } from '@kesedar/core/person';
 import { put, remove } from '@kesedar/core/record';
 import { useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
-import { AmountOffers, usePersonDebt } from '~/entity/debt';
+import { usePersonDebt } from '~/entity/debt';
 import { commit } from '~/shared/db';
 import { DateField, DeleteButton, FormScreen, useEdited, useSchemaForm } from '~/shared/form';
+import { useTranslation } from '~/shared/i18n';
 import { newId, useToday } from '~/shared/lib';
 import { MissingScreen } from '~/shared/ui';
+import { AmountOffers } from '~/widget/amount-offers';
 import { AmountField } from '../AmountField';
 
 function RepaymentForm({ ledger, edited }: { ledger: PersonLedger; edited?: PersonRepayment }) {

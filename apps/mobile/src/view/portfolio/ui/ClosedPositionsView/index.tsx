@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   GapNotices,
@@ -9,6 +8,7 @@ import {
   useValuation,
 } from '~/entity/holding';
 import { useSetting } from '~/shared/db';
+import { useTranslation } from '~/shared/i18n';
 import { goBack } from '~/shared/lib';
 import { Band, BigAmount, Button, EmptyState, Header, List, Row, Screen, Text } from '~/shared/ui';
 

@@ -1,7 +1,7 @@
 import type { Currency } from '@kesedar/core/money';
 import { fineGoldIn, type Valuation } from '@kesedar/core/portfolio';
-import { useTranslation } from 'react-i18next';
 import { useHoldingText } from '~/entity/holding';
+import { useTranslation } from '~/shared/i18n';
 import { SectionTitle } from '~/shared/ui';
 
 interface GroupTitleProps {

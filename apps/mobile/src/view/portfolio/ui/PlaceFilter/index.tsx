@@ -1,24 +1,19 @@
 import type { Currency } from '@kesedar/core/money';
 import { placeName } from '@kesedar/core/portfolio';
 import { sortBy } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { PlaceRow } from '~/entity/holding';
+import { PlaceRow, showPlace } from '~/entity/holding';
+import { useTranslation } from '~/shared/i18n';
 import { Chips } from '~/shared/ui';
 import type { PlaceChoice } from '../../model/useHoldingList';
 
 /** No place is stored with a space round it. */
 const EVERYWHERE = ' ';
 
-/** Absent until holdings are kept in more than one place. */
-export function PlaceFilter({
-  places,
-  chosen,
-  choose,
-  currency,
-}: PlaceChoice & { currency: Currency }) {
+/** Absent until a place is picked in Insights. */
+export function PlaceFilter({ places, chosen, currency }: PlaceChoice & { currency: Currency }) {
   const { t } = useTranslation('portfolio', { keyPrefix: 'places' });
-  if (places.length < 2) return null;
+  if (!chosen) return null;
   // By name, so that a move in prices does not shuffle the chips under a finger.
   const options = sortBy(places, [
     ({ place }) => Number(!place),
@@ -30,10 +25,10 @@ export function PlaceFilter({
         layout="scroll"
         label={t('filter')}
         options={[{ value: EVERYWHERE, label: t('all') }, ...options]}
-        value={chosen?.place ?? EVERYWHERE}
-        onChange={choose}
+        value={chosen.place}
+        onChange={showPlace}
       />
-      {chosen && <PlaceRow {...chosen} currency={currency} />}
+      <PlaceRow {...chosen} currency={currency} />
     </View>
   );
 }

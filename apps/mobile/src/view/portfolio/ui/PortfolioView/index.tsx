@@ -1,7 +1,6 @@
 import { splitsDistorting } from '@kesedar/core/portfolio';
 import { router } from 'expo-router';
-import { useDeferredValue } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import {
   FoundNotice,
@@ -11,25 +10,26 @@ import {
   useValuation,
 } from '~/entity/holding';
 import { refreshPrices } from '~/entity/quote';
-import { changeSettings, useSetting } from '~/shared/db';
+import { useSetting } from '~/shared/db';
+import { useTranslation } from '~/shared/i18n';
 import {
   Band,
   Button,
   EmptyState,
-  IconButton,
+  EyeButton,
   ImportButton,
   ImportOfflineNote,
   List,
   Screen,
-  showFailure,
   Skeleton,
   TabHeader,
   TextLink,
   Wordmark,
 } from '~/shared/ui';
+import { AddButton, RoomForAddButton } from '~/widget/add';
 import { NetWorthCard } from '~/widget/net-worth';
 import { PortfolioHistory } from '~/widget/portfolio-history';
-import { Welcome } from '~/widget/welcome';
+import { useIsNewcomer, Welcome } from '~/widget/welcome';
 import { useHoldingList } from '../../model/useHoldingList';
 import { GroupTitle } from '../GroupTitle';
 import { PlaceFilter } from '../PlaceFilter';
@@ -38,27 +38,32 @@ import { Total } from '../Total';
 
 const addHolding = () => router.navigate('/holding/new');
 
-function PortfolioHeader() {
-  const { t } = useTranslation('portfolio');
-  const hidden = useSetting('amountsHidden');
+const PortfolioHeader = memo(function PortfolioHeader() {
   return (
     <TabHeader title={<Wordmark />}>
-      <IconButton
-        icon={hidden ? 'eye-off-outline' : 'eye-outline'}
-        label={t(hidden ? 'showAmounts' : 'hideAmounts')}
-        onPress={() => changeSettings({ amountsHidden: !hidden }).catch(showFailure)}
-      />
+      <EyeButton />
       <ImportButton />
-      <IconButton icon="add" label={t('addHolding')} onPress={addHolding} />
     </TabHeader>
   );
-}
+});
+
+const History = memo(function History() {
+  const { t } = useTranslation('portfolio');
+  return (
+    <PortfolioHistory
+      action={
+        <TextLink chevron label={t('insights')} onPress={() => router.navigate('/insights')} />
+      }
+    />
+  );
+});
 
 export function PortfolioView() {
   const { t } = useTranslation(['portfolio', 'common']);
   const currency = useSetting('displayCurrency');
   const valuation = useValuation();
   const { items, ...filter } = useHoldingList(valuation);
+  const isNewcomer = useIsNewcomer();
   const found = useFoundActions();
 
   // The total is what people open the app for, so it does not wait for the rows and debts.
@@ -69,26 +74,18 @@ export function PortfolioView() {
       <Screen header={<PortfolioHeader />}>
         <Total valuation={valuation} currency={currency} />
         <NetWorthCard valuation={valuation} />
-        <EmptyState title={t('empty.title')} message={t('empty.message')}>
+        <EmptyState title={t('empty.title')} message={t('empty.message')} aboveNote={isNewcomer}>
           <Button label={t('common:add')} onPress={addHolding} />
           <ImportButton wide />
         </EmptyState>
-        <Welcome />
-      </Screen>
-    );
-  }
-  if (firstFrame) {
-    return (
-      <Screen header={<PortfolioHeader />}>
-        <Total valuation={valuation} currency={currency} />
-        <Skeleton rows={4} />
+        {isNewcomer && <Welcome />}
       </Screen>
     );
   }
   return (
-    <Screen header={<PortfolioHeader />} scroll={false}>
+    <Screen header={<PortfolioHeader />} floating={<AddButton />} scroll={false}>
       <List
-        data={items}
+        data={firstFrame ? [] : items}
         keyExtractor={(item) => ('holding' in item ? item.holding.id : item.type)}
         getItemType={(item) => ('holding' in item ? 'holding' : 'group')}
         renderItem={({ item }) =>
@@ -106,24 +103,29 @@ export function PortfolioView() {
         ListHeaderComponent={
           <View>
             <Total valuation={valuation} currency={currency} />
-            <ImportOfflineNote />
-            <GapNotices holdings={valuation.holdings} currency={currency} />
-            <FoundNotice found={found} />
-            <PortfolioHistory
-              action={
-                <TextLink
-                  chevron
-                  label={t('insights')}
-                  onPress={() => router.navigate('/insights')}
-                />
-              }
-            />
-            <NetWorthCard valuation={valuation} />
-            {items.length > 0 && <Band />}
-            <PlaceFilter {...filter} currency={currency} />
+            {firstFrame ? (
+              <Skeleton rows={4} />
+            ) : (
+              <>
+                <ImportOfflineNote />
+                <GapNotices holdings={valuation.holdings} currency={currency} />
+                <FoundNotice found={found} />
+                <History />
+                <NetWorthCard valuation={valuation} />
+                {items.length > 0 && <Band />}
+                <PlaceFilter {...filter} currency={currency} />
+              </>
+            )}
           </View>
         }
-        ListFooterComponent={<RecordLinks valuation={valuation} currency={currency} />}
+        ListFooterComponent={
+          firstFrame ? null : (
+            <>
+              <RecordLinks valuation={valuation} currency={currency} />
+              <RoomForAddButton />
+            </>
+          )
+        }
       />
     </Screen>
   );

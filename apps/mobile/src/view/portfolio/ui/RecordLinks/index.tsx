@@ -1,9 +1,9 @@
 import type { Currency } from '@kesedar/core/money';
 import type { Valuation } from '@kesedar/core/portfolio';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useHoldingText } from '~/entity/holding';
+import { useTranslation } from '~/shared/i18n';
 import { Band, Row, Tile } from '~/shared/ui';
 
 export function RecordLinks({ valuation, currency }: { valuation: Valuation; currency: Currency }) {

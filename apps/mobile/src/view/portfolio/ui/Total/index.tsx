@@ -1,10 +1,10 @@
 import type { Currency } from '@kesedar/core/money';
 import type { Valuation } from '@kesedar/core/portfolio';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ProfitSheet, toneOfFigure, useHoldingText } from '~/entity/holding';
+import { ProfitSheet, toneOfFigure, useAwaitingPrices, useHoldingText } from '~/entity/holding';
 import { PriceStatus, usePriceStatus } from '~/entity/quote';
+import { useTranslation } from '~/shared/i18n';
 import {
   Badge,
   BigAmount,
@@ -24,6 +24,7 @@ export function Total({ valuation, currency }: { valuation: Valuation; currency:
   const { holdings, open, rates } = valuation;
   const figures = valuation.figures[currency];
   const held = holdings.length > 0;
+  const isPartial = useAwaitingPrices(holdings);
   const tone = toneOfFigure(figures.unrealised);
 
   const aside = (figure: 'today' | 'realised') => (
@@ -34,13 +35,13 @@ export function Total({ valuation, currency }: { valuation: Valuation; currency:
   );
   return (
     <View>
-      <View className="flex-row items-center gap-2">
-        <Text confined tone="muted" className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <Text tone="muted" className="shrink grow">
           {dotted(t('totalValue'), held && live && time)}
         </Text>
         <CurrencySwitch />
       </View>
-      {loading && figures.value === null ? (
+      {isPartial || (loading && figures.value === null) ? (
         <Skeleton height={78} />
       ) : (
         <BigAmount
@@ -48,7 +49,7 @@ export function Total({ valuation, currency }: { valuation: Valuation; currency:
           tone={held && stale ? 'muted' : 'ink'}
         />
       )}
-      {held && figures.unrealised !== null && (
+      {held && !isPartial && figures.unrealised !== null && (
         <Touchable
           accessibilityHint={t('holding.profitIn', { currency })}
           onPress={() => setExplaining(true)}

@@ -5,11 +5,11 @@ import {
   type CardChoice,
   type Purchase,
 } from '@kesedar/core/purchase';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDebtOverview } from '~/entity/debt';
 import { useForecast, useRoundLira } from '~/entity/forecast';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { dotted, Fact, Rule } from '~/shared/ui';
 
 export function Effects({ purchase, card }: { purchase: Purchase; card?: CardChoice }) {

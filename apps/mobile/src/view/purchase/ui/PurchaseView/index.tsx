@@ -9,13 +9,14 @@ import {
 } from '@kesedar/core/purchase';
 import { router } from 'expo-router';
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { cardRoutes, InstalmentsField } from '~/entity/card';
+import { cardRoutes } from '~/entity/card';
 import { useDebts } from '~/entity/debt';
 import { Assumptions } from '~/entity/forecast';
 import { NumberField, useLiveErrors, useProposals, useSchemaForm } from '~/shared/form';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { Button, dotted, Header, Notice, Screen, showMenu } from '~/shared/ui';
+import { InstalmentsField } from '~/widget/card-fields';
 import { Effects } from '../Effects';
 import { Verdict } from '../Verdict';
 

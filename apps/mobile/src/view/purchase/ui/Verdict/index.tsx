@@ -1,7 +1,7 @@
 import { comparePurchase, type Purchase } from '@kesedar/core/purchase';
-import { useTranslation } from 'react-i18next';
 import { useRoundLira } from '~/entity/forecast';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { Panel, Text } from '~/shared/ui';
 
 export function Verdict({ purchase }: { purchase: Purchase }) {

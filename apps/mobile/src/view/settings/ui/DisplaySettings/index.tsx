@@ -1,20 +1,29 @@
-import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { changeSettings, useSetting } from '~/shared/db';
+import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
+import { TEXT_SIZES } from '~/shared/theme';
 import {
   CurrencySwitch,
   Row,
   SectionTitle,
   showFailure,
   showMenu,
+  Text,
   Tile,
   type IconName,
 } from '~/shared/ui';
 
-function SettingChoice({ name, icon }: { name: 'language' | 'theme'; icon: IconName }) {
+interface SettingChoiceProps {
+  name: 'language' | 'theme' | 'textSize';
+  icon: IconName;
+  choices: [value: string | number, label: string][];
+}
+
+function SettingChoice({ name, icon, choices }: SettingChoiceProps) {
   const { t } = useTranslation('settings');
   const current = useSetting(name);
-  const labels: Record<string, string> = t(`${name}s`, { returnObjects: true });
-  const items = Object.entries(labels).map(([value, label]) => ({
+  const items = choices.map(([value, label]) => ({
     label,
     selected: value === current,
     onPress: () => changeSettings({ [name]: value }).catch(showFailure),
@@ -24,7 +33,7 @@ function SettingChoice({ name, icon }: { name: 'language' | 'theme'; icon: IconN
       chevron
       leading={<Tile icon={icon} />}
       title={t(name)}
-      subtitle={labels[current]}
+      subtitle={items.find(({ selected }) => selected)?.label}
       onPress={() => showMenu(t(name), items)}
     />
   );
@@ -32,12 +41,26 @@ function SettingChoice({ name, icon }: { name: 'language' | 'theme'; icon: IconN
 
 export function DisplaySettings() {
   const { t } = useTranslation('settings');
+  const format = useFormat();
+  const named = (list: 'languages' | 'themes') => Object.entries(t(list, { returnObjects: true }));
+  const nameOfSize = (size: number) =>
+    size === 1 ? t('usualTextSize') : format.percent(100 * size);
   return (
     <>
       <SectionTitle title={t('display')} />
-      <Row title={t('currency')} trailing={<CurrencySwitch />} />
-      <SettingChoice name="language" icon="language-outline" />
-      <SettingChoice name="theme" icon="contrast-outline" />
+      <View className="min-h-16 flex-row flex-wrap content-center items-center justify-between gap-x-3 py-2">
+        <Text size="row" weight="semibold">
+          {t('currency')}
+        </Text>
+        <CurrencySwitch />
+      </View>
+      <SettingChoice name="language" icon="language-outline" choices={named('languages')} />
+      <SettingChoice name="theme" icon="contrast-outline" choices={named('themes')} />
+      <SettingChoice
+        name="textSize"
+        icon="text-outline"
+        choices={TEXT_SIZES.map((size) => [size, nameOfSize(size)])}
+      />
     </>
   );
 }

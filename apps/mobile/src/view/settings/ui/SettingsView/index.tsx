@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '~/shared/i18n';
 import { Band, Row, Screen, SectionTitle, TabHeader, Tile } from '~/shared/ui';
 import { AccountSettings, DataRemoval, UnreadNotice } from '~/widget/account';
 import { AppLockSetting } from '~/widget/app-lock';

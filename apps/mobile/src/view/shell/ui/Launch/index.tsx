@@ -1,7 +1,7 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { InsecurePageError, NewerDatabaseError } from '~/shared/db';
+import { useTranslation } from '~/shared/i18n';
 import { Button, EmptyState, Screen } from '~/shared/ui';
 import { useLaunch } from '../../model/useLaunch';
 
@@ -22,6 +22,7 @@ export function Launch({ children }: { children: ReactNode }) {
   }, [ready, error]);
 
   if (ready) return children;
+  if (!openElsewhere && !error) return null;
   return (
     <Screen>
       {openElsewhere && (

@@ -1,40 +1,35 @@
 import { Stack } from 'expo-router';
-import { useDeferredValue } from 'react';
-import { AlertRunner } from '~/entity/alert';
-import { PendingRatesRunner } from '~/entity/holding';
+import { useDeferredValue, type ReactNode } from 'react';
 import { QuoteRunner } from '~/entity/quote';
-import { RulesRunner } from '~/entity/rules';
-import { PromptHost, SheetHost, ToastHost } from '~/shared/ui';
-import { SyncRunner } from '~/widget/account';
+import { PromptHost, SheetHost, TapShield, ToastHost } from '~/shared/ui';
 import { AppLock } from '~/widget/app-lock';
-import { ReminderRunner } from '~/widget/reminders';
-import { useImportCleanup } from '../../model/useImportCleanup';
 import { useInterruptionNotice } from '../../model/useInterruptionNotice';
 import { Preferences } from '../Preferences';
+import { SCENES } from '../Scene';
 
 // From iOS 26 a swipe anywhere goes back, also one across a chart. This keeps it to the edge.
-const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  fullScreenGestureEnabled: false,
+  presentation: SCENES.presentation,
+};
 
-export function Navigation() {
+export function Navigation({ background }: { background: ReactNode }) {
   useInterruptionNotice();
-  useImportCleanup();
   const firstFrame = useDeferredValue(false, true);
   return (
     <Preferences>
       <AppLock>
         <SheetHost>
           <ToastHost>
-            <Stack screenOptions={SCREEN_OPTIONS} />
+            <Stack screenOptions={SCREEN_OPTIONS} screenLayout={SCENES.stacked} />
           </ToastHost>
+          <TapShield />
           <PromptHost />
           {!firstFrame && (
             <>
               <QuoteRunner />
-              <AlertRunner />
-              <RulesRunner />
-              <PendingRatesRunner />
-              <ReminderRunner />
-              <SyncRunner />
+              {background}
             </>
           )}
         </SheetHost>

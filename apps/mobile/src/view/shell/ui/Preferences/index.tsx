@@ -1,19 +1,34 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSetting } from '~/shared/db';
 import { createFormat, FormatContext } from '~/shared/format';
 import { useAppliedLanguage, useLanguage } from '~/shared/i18n';
-import { useAppliedTheme, useIsDark, usePalette } from '~/shared/theme';
+import {
+  TextScaleContext,
+  textScaleOf,
+  useAppliedTheme,
+  useIsDark,
+  usePalette,
+} from '~/shared/theme';
+import { showFailure } from '~/shared/ui';
 
-/** Applies the chosen language, theme and hiding of amounts to everything inside. */
+/** Applies the chosen language, theme, text size and hiding of amounts to everything inside. */
 export function Preferences({ children }: { children: ReactNode }) {
-  useAppliedLanguage(useSetting('language'));
+  useAppliedLanguage(useSetting('language'), showFailure);
   useAppliedTheme(useSetting('theme'));
 
   const language = useLanguage();
   const hidden = useSetting('amountsHidden');
   const format = useMemo(() => createFormat(language, hidden), [language, hidden]);
+
+  const textSize = useSetting('textSize');
+  const { width, fontScale } = useWindowDimensions();
+  const textScale = useMemo(
+    () => textScaleOf(textSize, { width, fontScale }),
+    [textSize, width, fontScale]
+  );
 
   const base = useIsDark() ? DarkTheme : DefaultTheme;
   const { canvas } = usePalette();
@@ -25,7 +40,9 @@ export function Preferences({ children }: { children: ReactNode }) {
   return (
     <ThemeProvider value={theme}>
       <StatusBar style={theme.dark ? 'light' : 'dark'} />
-      <FormatContext value={format}>{children}</FormatContext>
+      <FormatContext value={format}>
+        <TextScaleContext value={textScale}>{children}</TextScaleContext>
+      </FormatContext>
     </ThemeProvider>
   );
 }

@@ -1,28 +1,29 @@
 import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { LanguageProvider } from '~/shared/i18n';
 import { queryClient, watchPresence } from '~/shared/lib';
 import { Launch } from '../Launch';
 import { Navigation } from '../Navigation';
+import { TouchRoot } from '../TouchRoot';
 
 watchPresence();
 
 /** In a wide window the app is a phone-width column. */
-export function Shell() {
+export function Shell({ background }: { background: ReactNode }) {
   return (
-    <GestureHandlerRootView>
-      <KeyboardProvider>
-        <QueryClientProvider client={queryClient}>
-          <View className="flex-1 items-center bg-surface">
-            <View className="w-full max-w-[480px] flex-1 overflow-hidden bg-canvas">
+    <TouchRoot>
+      <QueryClientProvider client={queryClient}>
+        <View className="flex-1 items-center bg-surface">
+          <View className="w-full max-w-[480px] flex-1 overflow-hidden bg-canvas">
+            <LanguageProvider>
               <Launch>
-                <Navigation />
+                <Navigation background={background} />
               </Launch>
-            </View>
+            </LanguageProvider>
           </View>
-        </QueryClientProvider>
-      </KeyboardProvider>
-    </GestureHandlerRootView>
+        </View>
+      </QueryClientProvider>
+    </TouchRoot>
   );
 }

@@ -1,8 +1,14 @@
 import { Tabs, type BottomTabBarProps, type BottomTabNavigationOptions } from 'expo-router/js-tabs';
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { useTranslation } from '~/shared/i18n';
+import { typeAt, useTextScale } from '~/shared/theme';
 import { Icon, Text, Touchable } from '~/shared/ui';
 import { SyncAlerts } from '~/widget/account';
+import { useFirstTab } from '../../model/useFirstTab';
+import { useTabsAhead } from '../../model/useTabsAhead';
+import { FirstTab } from '../FirstTab';
+import { SCENES } from '../Scene';
 
 const TABS = [
   { name: 'index', icon: 'pie-chart-outline' },
@@ -12,6 +18,9 @@ const TABS = [
   { name: 'settings', icon: 'settings-outline' },
 ] as const;
 
+/** What the five names need at the usual text size. They grow only while they fit. */
+const LABELS_WIDTH = 230;
+
 const SCREEN_OPTIONS: BottomTabNavigationOptions = {
   headerShown: false,
   transitionSpec: { animation: 'timing', config: { duration: 100 } },
@@ -19,7 +28,10 @@ const SCREEN_OPTIONS: BottomTabNavigationOptions = {
     const across = (...outputRange: number[]) =>
       progress.interpolate({ inputRange: [-1, 0, 1], outputRange });
     return {
-      sceneStyle: { opacity: across(0, 1, 0), transform: [{ translateX: across(-32, 0, 32) }] },
+      sceneStyle: {
+        opacity: across(0, 1, 0),
+        transform: [{ translateX: across(-SCENES.tabSlide, 0, SCENES.tabSlide) }],
+      },
     };
   },
 };
@@ -29,7 +41,10 @@ const BAR_ROLE: ViewProps =
   process.env.EXPO_OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  useTabsAhead({ state, navigation });
   const { t } = useTranslation();
+  const { scale, lineWidth } = useTextScale();
+  const labelType = typeAt('caption', Math.min(scale, lineWidth / LABELS_WIDTH));
   return (
     <View
       {...BAR_ROLE}
@@ -46,7 +61,11 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             onPress={() => navigation.navigate(name)}
             className="min-h-[54px] min-w-[17%] grow items-center gap-0.5 pt-2">
             <Icon name={icon} size={24} tone={tone} />
-            <Text size="caption" weight={current ? 'semibold' : 'regular'} tone={tone} confined>
+            <Text
+              size="caption"
+              weight={current ? 'semibold' : 'regular'}
+              tone={tone}
+              style={labelType}>
               {t(`tabs.${name}`)}
             </Text>
           </Touchable>
@@ -64,12 +83,20 @@ const footerOf = (props: BottomTabBarProps) => (
   </>
 );
 
-export function TabLayout() {
+const TabsFrom = memo(function TabsFrom({ first }: { first: string }) {
   return (
-    <Tabs tabBar={footerOf} screenOptions={SCREEN_OPTIONS}>
+    <Tabs
+      initialRouteName={first}
+      backBehavior="initialRoute"
+      layout={(props) => <FirstTab name={first} {...props} />}
+      tabBar={footerOf}
+      screenLayout={SCENES.tabbed}
+      screenOptions={SCREEN_OPTIONS}>
       {TABS.map(({ name }) => (
         <Tabs.Screen key={name} name={name} />
       ))}
     </Tabs>
   );
-}
+});
+
+export const TabLayout = () => <TabsFrom first={useFirstTab()} />;

@@ -1,8 +1,8 @@
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_MINUTES, signInCodeSchema } from '@kesedar/core/sync';
 import { Redirect, router } from 'expo-router';
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { signIn } from '~/entity/account';
+import { useTranslation } from '~/shared/i18n';
 import { Button, showToast } from '~/shared/ui';
 import { useMailedCode } from '../../model/flow';
 import { useAnswer } from '../../model/useAnswer';

@@ -1,10 +1,9 @@
 import { emailSchema } from '@kesedar/core/sync';
 import { router } from 'expo-router';
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useSetting } from '~/shared/db';
 import { TextField } from '~/shared/form';
-import { useLanguage } from '~/shared/i18n';
+import { useLanguage, useTranslation } from '~/shared/i18n';
 import { Button, Notice } from '~/shared/ui';
 import { mailCode } from '../../model/flow';
 import { useAnswer } from '../../model/useAnswer';

@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   discardKeptRecords,
@@ -10,6 +9,7 @@ import {
   useAccount,
   useQueue,
 } from '~/entity/account';
+import { useTranslation } from '~/shared/i18n';
 import { goBack } from '~/shared/lib';
 import { Button, confirmFirst, MissingScreen, Row, showFailure, Tile } from '~/shared/ui';
 import { Question } from '../Question';

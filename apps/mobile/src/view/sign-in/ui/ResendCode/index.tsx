@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useLanguage } from '~/shared/i18n';
+import { useLanguage, useTranslation } from '~/shared/i18n';
 import { showToast, Text, TextLink } from '~/shared/ui';
 import { describeRefusal, mailCode } from '../../model/flow';
 

@@ -1,11 +1,11 @@
 import { monthOf } from '@kesedar/core/calendar';
 import type { TransactionKind } from '@kesedar/core/portfolio';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TransactionRow } from '~/entity/holding';
 import { useSetting } from '~/shared/db';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { Chips, EmptyState, Header, List, Screen, SearchBox, SectionTitle } from '~/shared/ui';
 import { useActivitySearch } from '../../model/useActivitySearch';
 

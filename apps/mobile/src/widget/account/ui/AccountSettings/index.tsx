@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { readQueue, signOut, useAccount } from '~/entity/account';
+import { useTranslation } from '~/shared/i18n';
 import { confirmFirst, Notice, Row, SectionTitle, showFailure, TextLink, Tile } from '~/shared/ui';
 import { SignInInvitation } from '../SignInInvitation';
 import { SyncState } from '../SyncState';

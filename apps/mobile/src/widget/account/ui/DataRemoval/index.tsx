@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { deleteAccount, deleteEverywhere, readQueue, signOut, useAccount } from '~/entity/account';
 import { useSetting } from '~/shared/db';
+import { useTranslation } from '~/shared/i18n';
 import { confirmFirst, Row, showFailure, showMenu, showToast, Tile } from '~/shared/ui';
 
 type Removal = 'guest' | 'phone' | 'everywhere' | 'account';

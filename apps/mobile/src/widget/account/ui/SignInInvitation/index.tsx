@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { useSetting } from '~/shared/db';
+import { useTranslation } from '~/shared/i18n';
 import { Button, Panel, Row, Tile } from '~/shared/ui';
 
 export function SignInInvitation() {

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useAccount, useOverruled, useQueue } from '~/entity/account';
 import { changeSettings, useSetting, useUnreadCount } from '~/shared/db';
+import { useTranslation } from '~/shared/i18n';
 import { IconButton, showFailure } from '~/shared/ui';
 import { AlertStrip } from '../AlertStrip';
 

@@ -1,7 +1,6 @@
 import { SYNC_LIMITS } from '@kesedar/core/sync';
 import { isAxiosError } from 'axios';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   RecordCounts,
@@ -12,7 +11,7 @@ import {
   type Account,
 } from '~/entity/account';
 import { useFormat } from '~/shared/format';
-import { describeFailure } from '~/shared/i18n';
+import { describeFailure, useTranslation } from '~/shared/i18n';
 import { useIsOnline, useToday } from '~/shared/lib';
 import { dotted, IconButton, Notice, Row, Tile } from '~/shared/ui';
 

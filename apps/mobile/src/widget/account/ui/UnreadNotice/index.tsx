@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useUnreadCount } from '~/shared/db';
+import { useTranslation } from '~/shared/i18n';
 import { Notice } from '~/shared/ui';
 
 export function UnreadNotice() {

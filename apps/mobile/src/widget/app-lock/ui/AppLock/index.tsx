@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler, View } from 'react-native';
+import { useTranslation } from '~/shared/i18n';
 import { useBackKey } from '~/shared/lib';
 import { Button, EmptyState, Screen } from '~/shared/ui';
 import { useLock } from '../../model/useLock';

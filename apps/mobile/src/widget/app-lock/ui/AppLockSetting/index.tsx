@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { changeSettings, useSetting } from '~/shared/db';
+import { useTranslation } from '~/shared/i18n';
 import { Row, showFailure, Tile, Toggle } from '~/shared/ui';
 import { canCheckOwner, checkOwner } from '../../api/owner';
 

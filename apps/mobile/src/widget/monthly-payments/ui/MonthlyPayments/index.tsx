@@ -1,8 +1,8 @@
 import type { Month } from '@kesedar/core/calendar';
 import type { comingMonths } from '@kesedar/core/debt';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { usePalette } from '~/shared/theme';
 import { MonthBars, Text } from '~/shared/ui';
 

@@ -1,11 +1,11 @@
 import { toDecimal, type Decimal } from '@kesedar/core/money';
 import type { TimelinePoint, TimelineRange } from '@kesedar/core/timeline';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useHoldingText } from '~/entity/holding';
 import { refreshPrices, useDateAxis, useInstrumentNames } from '~/entity/quote';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { useToday } from '~/shared/lib';
 import { ChartNote, dotted, Skeleton, Text, TextLink, TrendChart } from '~/shared/ui';
 import { useTimeline } from '../../model/useTimeline';

@@ -1,9 +1,9 @@
 import { TIMELINE_RANGES, type TimelineRange } from '@kesedar/core/timeline';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSetting } from '~/shared/db';
+import { useTranslation } from '~/shared/i18n';
 import { Chips, TextLink } from '~/shared/ui';
 import { HistoryChart } from '../HistoryChart';
 

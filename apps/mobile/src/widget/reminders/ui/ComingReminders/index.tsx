@@ -1,8 +1,8 @@
 import { planReminders, REMINDER_TIME } from '@kesedar/core/reminder';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DebtTile, sumText, useDebts, useDueWords } from '~/entity/debt';
 import { useFormat } from '~/shared/format';
+import { useTranslation } from '~/shared/i18n';
 import { useNow, useToday } from '~/shared/lib';
 import { dotted, Row, Sheet, Tile } from '~/shared/ui';
 

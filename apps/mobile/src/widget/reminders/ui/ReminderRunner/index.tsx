@@ -1,11 +1,13 @@
+import { debtsOf } from '@kesedar/core/debt';
 import { planReminders, type Reminder } from '@kesedar/core/reminder';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useEffect, useRef } from 'react';
-import { debtPath, sumText, useDebts, useDueWords, type DueWords } from '~/entity/debt';
-import { useSetting } from '~/shared/db';
+import { useDeferredValue, useEffect, useMemo, useRef } from 'react';
+import { debtPath, sumText, useDueWords, type DueWords } from '~/entity/debt';
+import { useBook, useSetting } from '~/shared/db';
 import { useFormat, type Format } from '~/shared/format';
 import { i18n } from '~/shared/i18n';
+import { useToday } from '~/shared/lib';
 import {
   askPermission,
   notifier,
@@ -30,7 +32,10 @@ const sayFailed = () => showToast(i18n.t('reminders:failed'), { icon: 'alert-cir
 
 /** Keeps the phone's reminders in step with the records, however those change. */
 export function ReminderRunner() {
-  const debts = useDebts();
+  // The screen shows a change first.
+  const book = useDeferredValue(useBook());
+  const today = useToday();
+  const debts = useMemo(() => debtsOf(book, today), [book, today]);
   const leadDays = useSetting('reminderLeadDays');
   const words = useDueWords();
   const format = useFormat();

@@ -1,34 +1,35 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { offerNewDebt } from '~/entity/debt';
 import { changeSettings, useSetting } from '~/shared/db';
+import { useTranslation } from '~/shared/i18n';
 import { IconButton, Panel, showFailure, Text, TextLink } from '~/shared/ui';
+
+export function useIsNewcomer() {
+  const welcomed = useSetting('welcomed');
+  return !useSetting('session') && !welcomed;
+}
 
 /** A first-run note on the empty Portfolio. Nothing waits for it to be read. */
 export function Welcome() {
-  const { t } = useTranslation('settings', { keyPrefix: 'welcome' });
-  const welcomed = useSetting('welcomed');
-  const session = useSetting('session');
-  if (welcomed || session) return null;
+  const { t } = useTranslation(['everyday', 'debts']);
   return (
-    <Panel className="flex-row items-start">
-      <View className="-mb-2.5 flex-1">
-        <Text weight="semibold">{t('title')}</Text>
-        <Text size="caption" tone="muted">
-          {t('message')}
-        </Text>
-        <TextLink
-          chevron
-          label={t('returning')}
-          onPress={() => router.push('/sign-in')}
-          className="-mt-1.5"
-        />
+    <Panel>
+      <Text weight="semibold" className="pr-7">
+        {t('welcome.title')}
+      </Text>
+      <Text size="caption" tone="muted">
+        {t('welcome.message')}
+      </Text>
+      <View className="-mb-3 -mt-1.5 flex-row flex-wrap gap-x-5">
+        <TextLink chevron label={t('debts:add')} onPress={offerNewDebt} />
+        <TextLink chevron label={t('welcome.signIn')} onPress={() => router.push('/sign-in')} />
       </View>
-      <View className="-mr-3 -mt-2.5">
+      <View className="absolute right-0 top-0">
         <IconButton
           icon="close"
           tone="muted"
-          label={t('dismiss')}
+          label={t('welcome.dismiss')}
           onPress={() => changeSettings({ welcomed: true }).catch(showFailure)}
         />
       </View>

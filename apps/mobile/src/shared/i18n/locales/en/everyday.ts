@@ -1,0 +1,30 @@
+export const everyday = {
+  kinds: { spending: 'Spending', payment: 'Payment', holding: 'Holding', document: 'Document' },
+  again: 'Again',
+  buy: 'Buy {{quantity}}',
+  buyAt: 'Buy {{quantity}} at {{price}}',
+  newDebt: 'New debt',
+  newDebtHint: 'Card, loan, overdraft or a person',
+  noCard: {
+    title: 'Add your card first',
+    message: 'Spending goes on a credit card, so that it lands on the right statement.',
+  },
+  whichPayment: 'Which did you pay?',
+  payUndated: 'To pay early, or to repay what has no date, open that debt.',
+  seeDebts: 'See your debts',
+  card: 'Card',
+  spendSaved: 'Added to {{card}}',
+  paymentSaved: 'Payment added to {{card}}',
+  suggestions: 'Past descriptions',
+  welcome: {
+    title: 'Welcome to Kesedar',
+    message: 'It tracks your cards and loans too. No account needed: records stay on this device.',
+    signIn: 'Sign in',
+    dismiss: 'Dismiss the welcome',
+  },
+  charts: {
+    price: 'Price history',
+    askPrice: 'Sell price history',
+    cheapest: 'Cheapest price over time',
+  },
+};

@@ -1,0 +1,2 @@
+// A browser makes room for its keyboard by itself.
+export { ScrollView as KeyboardAwareScrollView, View as KeyboardStickyView } from 'react-native';

@@ -1,0 +1,2 @@
+export { SheetPanel } from '../Sheet/SheetPanel';
+export { ScrubArea } from '../TrendChart/ScrubArea';

@@ -1,0 +1,22 @@
+import { screen } from '@testing-library/react-native';
+import { openApp, tap } from '#test/app';
+import { aPayment, aStatement, cardWrites } from '../../../../../../dev/card-records';
+
+const writes = cardWrites({
+  card: { cutDay: 1, limit: 100_000_00 },
+  printed: [aStatement('2027-01-01', 10_000)],
+  payments: [aPayment('2027-01-05', 2000)],
+});
+
+test('the rest of a statement is asked for with word that its minimum is paid', async () => {
+  await openApp({ url: '/debts', writes });
+  expect(await screen.findByText(/Everyday card.·.Minimum paid/)).toBeOnTheScreen();
+});
+
+test('interest that a payment records is listed as an estimate', async () => {
+  await openApp({ url: '/card/card', now: '2027-02-03T12:00', writes });
+  await tap('Add payment');
+  await tap('Full statement (estimate)', 'radio');
+  await tap('Save');
+  expect(await screen.findByText('Interest (estimate)')).toBeOnTheScreen();
+});

@@ -1,0 +1,1 @@
+export { AddButton, RoomForAddButton } from './ui/AddButton';

@@ -1,0 +1,1 @@
+export { AmountOffers } from './ui/AmountOffers';

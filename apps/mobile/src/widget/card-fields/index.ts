@@ -1,0 +1,3 @@
+export { BalanceSideField } from './ui/BalanceSideField';
+export { CardFields } from './ui/CardFields';
+export { InstalmentsField } from './ui/InstalmentsField';
