@@ -1,9 +1,8 @@
 // Routes that answer for many instruments at once. Each instrument succeeds or fails by itself.
 import { z } from 'zod';
 import { daySchema } from '../calendar';
+import { MAX_BATCH_IDS } from './limits';
 import { priceSchema } from './market';
-
-export const MAX_BATCH_IDS = 500;
 
 const idSchema = z.string().min(1).max(80);
 

@@ -3,7 +3,6 @@ export {
   dailyClosesSchema,
   dayLineSchema,
   idsQuerySchema,
-  MAX_BATCH_IDS,
   stockActionsSchema,
   type CorporateAction,
   type DailyCloses,
@@ -11,6 +10,7 @@ export {
   type FetchState,
   type StockActions,
 } from './batches';
+export { MAX_BATCH_IDS, MAX_RATE_DATES } from './limits';
 export { errorReplySchema, type ErrorReply } from './error';
 export {
   dayRatesSchema,
@@ -19,7 +19,6 @@ export {
   historyRangeSchema,
   inflationPointSchema,
   instrumentSchema,
-  MAX_RATE_DATES,
   moversSchema,
   pricePointSchema,
   quoteSchema,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { daySchema, instantSchema } from '../calendar';
+import { MAX_RATE_DATES } from './limits';
 
 export const priceSchema = z.number().positive();
 
@@ -77,8 +78,6 @@ export const pricePointSchema = z.object({
   estimated: z.boolean().optional().describe("Scaled from the market's price, not read as such"),
 });
 export type PricePoint = z.infer<typeof pricePointSchema>;
-
-export const MAX_RATE_DATES = 100;
 
 export const ratesQuerySchema = z.object({
   dates: z

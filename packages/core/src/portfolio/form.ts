@@ -1,4 +1,5 @@
 // Checks the transaction form, and turns it into writes.
+import { memoize } from 'es-toolkit';
 import { z } from 'zod';
 import type { Day } from '../calendar';
 import { dayField, decimalField, labelField, optionalField, precisionFault } from '../form';
@@ -17,6 +18,8 @@ import { planHoldings, planTransactionEdit, planTransactions } from './writes';
 
 type Values = TransactionFormValues;
 type Fault = readonly [field: keyof Values, message: string] | undefined;
+
+const fieldsOf = memoize((kind: Values['kind']) => TRANSACTION_RULES[kind].fields());
 
 /** The same fields hold money for one holding, and grams or coins for another. */
 function precisionFaultOf(values: Values, terms: TransactionTerms, context: DraftContext): Fault {
@@ -69,7 +72,7 @@ export function transactionFormSchema(context: DraftContext, today: Day) {
       return z.NEVER;
     };
     const values = { ...typed, toBank: placeOf(typed.toBank, holdings) };
-    const own = TRANSACTION_RULES[values.kind].fields.safeParse(values);
+    const own = fieldsOf(values.kind).safeParse(values);
     const common = commonFields.safeParse(values);
     if (!own.success || !common.success) {
       const issues = [own, common].flatMap(({ error }) => error?.issues ?? []);

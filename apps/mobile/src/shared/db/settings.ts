@@ -25,7 +25,7 @@ const settingsSchema = preferencesSchema.extend({
   unfinished: z.enum(['import', 'restore']).optional(),
   importConsented: z.boolean().default(false),
   /** Which column is which, for the sheets whose columns the user had to name. */
-  sheetColumns: z.array(sheetColumnsSchema).default([]),
+  sheetColumns: z.array(z.lazy(() => sheetColumnsSchema)).default([]),
   session: z
     .object({
       userId: z.string(),

@@ -39,7 +39,7 @@ export async function readBook(db: DeviceDb) {
       entities: listOf(records.entity),
       ids: listOf(records.id),
       stamps: listOf(records.updatedAt),
-      fields: sql`ifnull(group_concat(data), '')`.mapWith((all) => JSON.parse(`[${all}]`)),
+      fields: sql`'[' || ifnull(group_concat(data), '') || ']'`.mapWith(JSON.parse),
     })
     .from(records)
     .where(sql`not deleted and not unread`);

@@ -10,7 +10,7 @@ export const languageFor = (choice: Language | 'system', locales: readonly Local
 export async function applyLanguage(language: Language) {
   if (!i18n.hasResourceBundle(language, 'common')) {
     for (const [namespace, words] of Object.entries(await fetchWords(language)))
-      i18n.addResourceBundle(language, namespace, words);
+      i18n.addResourceBundle(language, namespace, words, false, false, { skipCopy: true });
   }
   if (i18n.language !== language) await i18n.changeLanguage(language);
 }

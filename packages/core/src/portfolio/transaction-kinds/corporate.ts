@@ -5,7 +5,7 @@ import { Big, NOTHING, parseFixed, subtractAmounts, toDecimal, type Fixed } from
 import type { TransactionTerms } from '../records';
 import { atDayRates, feeOf, grossOf, ratedFields, type TransactionRules } from './rules';
 
-const ratioField = decimalField({ max: 100_000, decimals: 7 });
+const ratioField = () => decimalField({ max: 100_000, decimals: 7 });
 const SPLIT = { side: 'split', currency: 'TRY' } as const;
 
 export const afterSplit = (quantity: Fixed, { factor = '1', divisor = '1' }: TransactionTerms) =>
@@ -16,9 +16,10 @@ export const dividend: TransactionRules = {
   price: 'none',
   // It may be paid after the last share was sold.
   needs: 'heldOnce',
-  fields: ratedFields
-    .extend({ price: decimalField({ decimals: 2 }) })
-    .transform(({ price, ...rates }) => ({ ...rates, side: 'dividend' as const, total: price })),
+  fields: () =>
+    ratedFields()
+      .extend({ price: decimalField({ decimals: 2 }) })
+      .transform(({ price, ...rates }) => ({ ...rates, side: 'dividend' as const, total: price })),
   apply(transaction, ledger) {
     const income = atDayRates(grossOf(transaction) - feeOf(transaction), transaction);
     ledger.record(transaction, income, income);
@@ -30,9 +31,10 @@ export const split: TransactionRules = {
   price: 'none',
   needs: 'heldOvernight',
   family: 'splitting',
-  fields: z
-    .object({ divisor: ratioField, factor: ratioField })
-    .transform((ratio) => ({ ...SPLIT, ...ratio })),
+  fields: () =>
+    z
+      .object({ divisor: ratioField(), factor: ratioField() })
+      .transform((ratio) => ({ ...SPLIT, ...ratio })),
   apply(transaction, ledger) {
     const held = ledger.quantity;
     const limit = transaction.appliesTo ? parseFixed(transaction.appliesTo) : held;
@@ -48,8 +50,9 @@ export const split: TransactionRules = {
 /** A split that only adds shares, typed as the percentage announced. */
 export const bonus: TransactionRules = {
   ...split,
-  fields: z.object({ bonusPercent: ratioField }).transform(({ bonusPercent }) => ({
-    ...SPLIT,
-    factor: toDecimal(new Big(bonusPercent).times('0.01').plus(1)),
-  })),
+  fields: () =>
+    z.object({ bonusPercent: ratioField() }).transform(({ bonusPercent }) => ({
+      ...SPLIT,
+      factor: toDecimal(new Big(bonusPercent).times('0.01').plus(1)),
+    })),
 };

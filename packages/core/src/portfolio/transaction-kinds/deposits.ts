@@ -7,20 +7,21 @@ import { MAX_TERM_DAYS, type TransactionTerms } from '../records';
 import { atDayRates, ratedFields, type TransactionRules } from './rules';
 import { acquiringAt } from './trades';
 
-const termFields = ratedFields.extend({
-  yearlyRate: decimalField({ max: 200, decimals: 4, allowZero: true }),
-  days: wholeNumberField(1, MAX_TERM_DAYS),
-  withholding: decimalField({ max: 100, decimals: 4, allowZero: true }),
-});
+const termFields = () =>
+  ratedFields().extend({
+    yearlyRate: decimalField({ max: 200, decimals: 4, allowZero: true }),
+    days: wholeNumberField(1, MAX_TERM_DAYS),
+    withholding: decimalField({ max: 100, decimals: 4, allowZero: true }),
+  });
 
-const withTerm = <Fields extends z.output<typeof termFields>>({
+const withTerm = <Fields extends z.output<ReturnType<typeof termFields>>>({
   yearlyRate,
   days,
   withholding,
   ...rest
 }: Fields) => ({ ...rest, term: { yearlyRate, days, withholding } });
 
-const interestField = decimalField({ decimals: 2, allowZero: true });
+const interestField = () => decimalField({ decimals: 2, allowZero: true });
 
 const interestOf = ({ interest = '0' }: TransactionTerms) => parseFixed(interest);
 
@@ -33,9 +34,10 @@ function principalIn(ledger: Ledger) {
 export const open: TransactionRules = {
   flow: 'in',
   price: 'none',
-  fields: termFields
-    .extend({ quantity: decimalField({ decimals: 2 }) })
-    .transform((fields) => ({ ...withTerm(fields), side: 'open' as const, unitPrice: '1' })),
+  fields: () =>
+    termFields()
+      .extend({ quantity: decimalField({ decimals: 2 }) })
+      .transform((fields) => ({ ...withTerm(fields), side: 'open' as const, unitPrice: '1' })),
   apply: acquiringAt((transaction, principal) => atDayRates(principal, transaction)),
 };
 
@@ -43,9 +45,10 @@ export const renew: TransactionRules = {
   flow: 'out',
   price: 'none',
   needs: 'runningTerm',
-  fields: termFields
-    .extend({ interest: interestField, interestUse: z.enum(['added', 'paidOut']) })
-    .transform((fields) => ({ ...withTerm(fields), side: 'renew' as const })),
+  fields: () =>
+    termFields()
+      .extend({ interest: interestField(), interestUse: z.enum(['added', 'paidOut']) })
+      .transform((fields) => ({ ...withTerm(fields), side: 'renew' as const })),
   apply(transaction, ledger) {
     const interest = interestOf(transaction);
     const earned = atDayRates(interest, transaction);
@@ -59,9 +62,10 @@ export const close: TransactionRules = {
   flow: 'out',
   price: 'none',
   needs: 'runningTerm',
-  fields: ratedFields
-    .extend({ interest: interestField })
-    .transform((fields) => ({ ...fields, side: 'close' as const })),
+  fields: () =>
+    ratedFields()
+      .extend({ interest: interestField() })
+      .transform((fields) => ({ ...fields, side: 'close' as const })),
   apply(transaction, ledger) {
     const principal = principalIn(ledger);
     const proceeds = atDayRates(principal + interestOf(transaction), transaction);

@@ -8,8 +8,8 @@ import { acquiringAt, releasingAt } from './trades';
 const dayValueOf = (transaction: Transaction) =>
   transaction.unitPrice ? atDayRates(grossOf(transaction), transaction) : UNKNOWN;
 
-const valuedFields = (side: 'owned' | 'gift' | 'giveaway') =>
-  ratedFields
+const valuedFields = (side: 'owned' | 'gift' | 'giveaway') => () =>
+  ratedFields()
     .extend({
       quantity: decimalField(),
       dayValue: optionalField(decimalField()),
@@ -39,8 +39,9 @@ export const giveaway: TransactionRules = {
 export const freeGift: TransactionRules = {
   flow: 'in',
   price: 'none',
-  fields: ratedFields
-    .extend({ quantity: decimalField() })
-    .transform((fields) => ({ ...fields, side: 'buy' as const, unitPrice: '0' })),
+  fields: () =>
+    ratedFields()
+      .extend({ quantity: decimalField() })
+      .transform((fields) => ({ ...fields, side: 'buy' as const, unitPrice: '0' })),
   apply: acquiringAt(() => NOTHING),
 };

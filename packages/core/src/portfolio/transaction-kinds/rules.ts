@@ -21,19 +21,16 @@ export interface TransactionRules {
   needs?: 'heldOvernight' | 'heldOnce' | 'runningTerm';
   /** Kinds of one family share a form, which switches between them. */
   family?: 'acquiring' | 'parting' | 'splitting';
-  /** From the form's text to what is stored, apart from the date and the note. */
-  fields: z.ZodType<Omit<TransactionTerms, 'date'>>;
+  /** From the form's text to what is stored, apart from the date and the note. A launch needs none. */
+  fields: () => z.ZodType<Omit<TransactionTerms, 'date'>>;
   /** Changes quantity and cost, and records the step with the cash that it moved. */
   apply: (transaction: Transaction, ledger: Ledger, ledgerOf: (id: string) => Ledger) => void;
 }
 
-const rateField = optionalField(decimalField({ max: 100_000 }));
+const rateField = () => optionalField(decimalField({ max: 100_000 }));
 
-export const ratedFields = z.object({
-  currency: currencySchema,
-  usdTry: rateField,
-  eurTry: rateField,
-});
+export const ratedFields = () =>
+  z.object({ currency: currencySchema, usdTry: rateField(), eurTry: rateField() });
 
 export const unitsOf = ({ quantity = '0' }: TransactionTerms) => parseFixed(quantity);
 

@@ -20,8 +20,8 @@ export const releasingAt = (proceedsOf: Pricing) => (transaction: Transaction, l
   ledger.record(transaction, proceeds, subtractAmounts(proceeds, ledger.release(units)));
 };
 
-const tradeFields = (side: 'buy' | 'sell') =>
-  ratedFields
+const tradeFields = (side: 'buy' | 'sell') => () =>
+  ratedFields()
     .extend({
       quantity: decimalField(),
       pricedBy: z.enum(['unitPrice', 'total']),

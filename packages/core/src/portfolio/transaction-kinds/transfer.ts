@@ -5,10 +5,14 @@ import { holdingIdOf } from '../holding-keys';
 import { holdingSchema, type HoldingKey } from '../records';
 import { unitsOf, type TransactionRules } from './rules';
 
-const { type, instrumentId } = holdingSchema.shape;
-const destinationFields = z.object({ instrumentId, toType: type, toBank: labelField });
+function destinationFields() {
+  const { type, instrumentId } = holdingSchema.shape;
+  return z.object({ instrumentId, toType: type, toBank: labelField });
+}
 
-export const destinationOf = (fields: z.infer<typeof destinationFields>): HoldingKey => ({
+export const destinationOf = (
+  fields: z.infer<ReturnType<typeof destinationFields>>
+): HoldingKey => ({
   type: fields.toType,
   instrumentId: fields.instrumentId,
   bank: fields.toBank.trim(),
@@ -18,12 +22,15 @@ export const destinationOf = (fields: z.infer<typeof destinationFields>): Holdin
 export const transfer: TransactionRules = {
   flow: 'none',
   price: 'none',
-  fields: destinationFields.extend({ quantity: decimalField() }).transform((fields) => ({
-    side: 'transfer' as const,
-    currency: 'TRY' as const,
-    quantity: fields.quantity,
-    toHoldingId: holdingIdOf(destinationOf(fields)),
-  })),
+  fields: () =>
+    destinationFields()
+      .extend({ quantity: decimalField() })
+      .transform((fields) => ({
+        side: 'transfer' as const,
+        currency: 'TRY' as const,
+        quantity: fields.quantity,
+        toHoldingId: holdingIdOf(destinationOf(fields)),
+      })),
   apply(transaction, source, ledgerOf) {
     const destination = ledgerOf(transaction.toHoldingId ?? transaction.holdingId);
     if (destination === source) return source.record(transaction);
