@@ -1,8 +1,16 @@
 import type { TransactionKind, TransactionTerms } from '@kesedar/core/portfolio';
 import { router } from 'expo-router';
+import { NavigationContext } from 'expo-router/react-navigation';
+import { use } from 'react';
 
-export const openHolding = (id: string, page?: 'edit' | 'price' | 'balance' | 'insights') =>
-  router.navigate(page ? `/holding/${id}/${page}` : `/holding/${id}`);
+/** By the route's name, because for an address the router first sorts and compiles every route. */
+export function useOpenHolding() {
+  const screen = use(NavigationContext);
+  return (id: string) => screen?.navigate('holding/[id]/index', { id });
+}
+
+export const openHoldingPage = (id: string, page: 'edit' | 'price' | 'balance' | 'insights') =>
+  router.navigate(`/holding/${id}/${page}`);
 
 export type GivenTerms = Partial<
   Pick<TransactionTerms, 'date' | 'quantity' | 'unitPrice' | 'total'>

@@ -2,7 +2,7 @@ import { isQuoted, planHoldingRemoval, type ValuedHolding } from '@kesedar/core/
 import { compact } from 'es-toolkit';
 import {
   addTransaction,
-  openHolding,
+  openHoldingPage,
   TRANSACTION_DISPLAYS,
   useHoldingText,
   usePositions,
@@ -49,9 +49,13 @@ export function useHoldingMenu({ holding, position }: ValuedHolding) {
     isQuoted(holding) && {
       label: t('holding.setPrice'),
       icon: 'pricetag-outline',
-      onPress: () => openHolding(id, 'price'),
+      onPress: () => openHoldingPage(id, 'price'),
     },
-    { label: t('holding.edit'), icon: 'create-outline', onPress: () => openHolding(id, 'edit') },
+    {
+      label: t('holding.edit'),
+      icon: 'create-outline',
+      onPress: () => openHoldingPage(id, 'edit'),
+    },
     { label: t('holding.delete'), icon: 'trash-outline', tone: 'loss', onPress: remove },
   ]);
 }

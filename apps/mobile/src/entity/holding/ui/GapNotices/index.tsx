@@ -2,7 +2,7 @@ import type { Currency } from '@kesedar/core/money';
 import { gapsIn, isQuoted, type ValuedHolding } from '@kesedar/core/portfolio';
 import { useTranslation } from '~/shared/i18n';
 import { Notice } from '~/shared/ui';
-import { openHolding } from '../../model/links';
+import { openHoldingPage } from '../../model/links';
 import { useHoldingText } from '../../model/useHoldingText';
 import { useAwaitingPrices } from '../../model/useValuation';
 
@@ -29,7 +29,7 @@ export function GapNotices({
     if (!first || (gap === 'unpriced' && loading)) return null;
     const setPrice = {
       label: t('holding.setPrice'),
-      onPress: () => openHolding(first.holding.id, 'price'),
+      onPress: () => openHoldingPage(first.holding.id, 'price'),
     };
     return (
       <Notice

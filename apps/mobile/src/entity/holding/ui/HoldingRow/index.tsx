@@ -8,7 +8,7 @@ import { useTranslation } from '~/shared/i18n';
 import { useToday } from '~/shared/lib';
 import { dotted, Row, Span } from '~/shared/ui';
 import { holdingDisplayOf, type HoldingDisplay } from '../../model/displays';
-import { openHolding } from '../../model/links';
+import { useOpenHolding } from '../../model/links';
 import { toneOfFigure, useHoldingText } from '../../model/useHoldingText';
 import { DayMove } from '../DayMove';
 import { HoldingTile } from '../HoldingTile';
@@ -27,6 +27,7 @@ export function HoldingRow({ valued, currency, doubted }: HoldingRowProps) {
   const format = useFormat();
   const text = useHoldingText();
   const today = useToday();
+  const openHolding = useOpenHolding();
   const namesOf = useInstrumentNames();
   const { holding, price, oversold, sums } = valued;
   const { screen, showsName } = holdingDisplayOf(holding);

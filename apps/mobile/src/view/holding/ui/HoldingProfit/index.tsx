@@ -3,7 +3,7 @@ import { fineGoldIn, hasKnownProfit, isInvested, isQuoted } from '@kesedar/core/
 import { useState } from 'react';
 import { View } from 'react-native';
 import {
-  openHolding,
+  openHoldingPage,
   PerCurrencyTiles,
   ProfitSheet,
   toneOfFigure,
@@ -74,7 +74,7 @@ export function HoldingProfit({ valued, currency, rates, doubted }: HoldingProfi
           <TextLink
             chevron
             label={t('insights')}
-            onPress={() => openHolding(holding.id, 'insights')}
+            onPress={() => openHoldingPage(holding.id, 'insights')}
             className="-mb-3 self-start"
           />
         )}

@@ -1,4 +1,4 @@
-import { openHolding } from '~/entity/holding';
+import { openHoldingPage } from '~/entity/holding';
 import { useTranslation } from '~/shared/i18n';
 import { Button } from '~/shared/ui';
 import type { HoldingProps } from '../../model/props';
@@ -12,7 +12,7 @@ export function MoneyHolding(props: HoldingProps) {
         variant="quiet"
         icon="create-outline"
         label={t('money.setBalance')}
-        onPress={() => openHolding(props.valued.holding.id, 'balance')}
+        onPress={() => openHoldingPage(props.valued.holding.id, 'balance')}
         className="mt-3"
       />
       <HoldingProfit {...props} />

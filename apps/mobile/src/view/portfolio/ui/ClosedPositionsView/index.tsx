@@ -2,9 +2,9 @@ import { View } from 'react-native';
 import {
   GapNotices,
   HoldingTile,
-  openHolding,
   toneOfFigure,
   useHoldingText,
+  useOpenHolding,
   useValuation,
 } from '~/entity/holding';
 import { useSetting } from '~/shared/db';
@@ -15,6 +15,7 @@ import { Band, BigAmount, Button, EmptyState, Header, List, Row, Screen, Text } 
 export function ClosedPositionsView() {
   const { t } = useTranslation(['portfolio', 'common']);
   const text = useHoldingText();
+  const openHolding = useOpenHolding();
   const currency = useSetting('displayCurrency');
   const { closed, closedFigures } = useValuation();
   const { realised } = closedFigures[currency];
