@@ -18,6 +18,9 @@ function toolkitAddress(name) {
   return `es-toolkit/${part}/${lowerFirst(name)}`;
 }
 
+// The router imports the index of react-native-web, which would set up every component.
+const isWebComponent = (address) => address.startsWith('./exports/');
+
 module.exports = (babel) => ({
   // A shorter mark on each of the two thousand modules that a browser fetches.
   assumptions: { enumerableModuleMeta: babel.caller((caller) => caller?.platform === 'web') },
@@ -27,8 +30,15 @@ module.exports = (babel) => ({
       test: (file = '') => /packages.core.src.(money|calendar)/.test(file),
       assumptions: { constantReexports: true },
     },
+    {
+      test: (file = '', { caller }) => caller?.platform === 'web' && /mobile.src./.test(file),
+      plugins: [require.resolve('./babel.plain-views')],
+    },
   ],
-  presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
+  presets: [
+    ['babel-preset-expo', { jsxImportSource: 'nativewind', web: { lazyImports: isWebComponent } }],
+    'nativewind/babel',
+  ],
   plugins: [
     [
       'transform-imports',

@@ -15,8 +15,34 @@
         height: 100%;
         overflow: hidden;
       }
+      html.dark {
+        color-scheme: dark;
+      }
       #root {
         display: flex;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
+      /* React Native's defaults, for the plain elements that stand in for its View and Text. */
+      :where(.view) {
+        position: relative;
+        z-index: 0;
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        align-content: flex-start;
+        align-items: stretch;
+        min-width: 0;
+        min-height: 0;
+      }
+      :where(.words) {
+        position: relative;
+      }
+      :where(.clamped) {
+        display: -webkit-box;
+        -webkit-box-orient: vertical;
+        max-width: 100%;
+        overflow: clip;
       }
     </style>
   </head>

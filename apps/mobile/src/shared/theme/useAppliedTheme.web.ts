@@ -6,8 +6,5 @@ import { useColorScheme } from 'react-native';
 export function useAppliedTheme(theme: 'system' | 'light' | 'dark') {
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   const applied = theme === 'system' ? system : theme;
-  useEffect(() => {
-    colorScheme.set(applied);
-    document.documentElement.style.colorScheme = applied;
-  }, [applied]);
+  useEffect(() => colorScheme.set(applied), [applied]);
 }

@@ -53,18 +53,13 @@ export function Chips<Value extends string | number>({
       )}>
       {options.map((option) => {
         const chosen = option.value === value;
-        return (
+        const chip = (
           <Touchable
             key={option.value}
             role="radio"
             aria-checked={chosen}
             feedback="shrink"
             onPress={() => onChange(option.value)}
-            onLayout={
-              layout === 'scroll'
-                ? ({ nativeEvent }) => place(option.value, nativeEvent.layout.x)
-                : undefined
-            }
             className={clsx(bare ? 'py-1' : 'p-1', layout === 'wrap' && 'max-w-full')}>
             <View
               className={clsx(
@@ -77,6 +72,14 @@ export function Chips<Value extends string | number>({
               </Text>
             </View>
           </Touchable>
+        );
+        if (layout !== 'scroll') return chip;
+        return (
+          <View
+            key={option.value}
+            onLayout={({ nativeEvent }) => place(option.value, nativeEvent.layout.x)}>
+            {chip}
+          </View>
         );
       })}
     </View>

@@ -1,10 +1,6 @@
 import clsx from 'clsx';
-import {
-  Text as NativeText,
-  type TextProps as NativeTextProps,
-  type TextStyle,
-} from 'react-native';
 import { TEXT_CLASS, typeAt, useTextScale, type Tone, type TypeSize } from '../../theme';
+import { TABULAR, Words, type WordsProps } from './Words';
 
 const SIZE_CLASS = {
   hero: 'text-hero',
@@ -18,12 +14,9 @@ const SIZE_CLASS = {
 const WEIGHT_CLASS = { regular: 'font-400', medium: 'font-500', semibold: 'font-600' };
 const BOLD_SIZES = new Set(['hero', 'title', 'heading', 'section']);
 
-// NativeWind drops the tabular-nums class on phones.
-const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
-
 const CONFINED_SCALE = 1.2;
 
-interface TextProps extends NativeTextProps {
+interface TextProps extends WordsProps {
   size?: TypeSize;
   weight?: keyof typeof WEIGHT_CLASS;
   tone?: Tone;
@@ -46,9 +39,15 @@ export function Text({
   const { scale, type } = useTextScale();
   const scaled = type && (confined ? typeAt(size, Math.min(scale, CONFINED_SCALE)) : type[size]);
   return (
-    <NativeText
+    <Words
       allowFontScaling={false}
-      className={clsx(SIZE_CLASS[size], WEIGHT_CLASS[weight], TEXT_CLASS[tone], className)}
+      className={clsx(
+        SIZE_CLASS[size],
+        WEIGHT_CLASS[weight],
+        TEXT_CLASS[tone],
+        figure && 'web:tabular-nums',
+        className
+      )}
       style={figure || scaled ? [figure && TABULAR, scaled, style] : style}
       {...props}
     />
@@ -62,8 +61,8 @@ export function useInputType(size: TypeSize) {
 }
 
 /** A stretch of another colour inside a Text. */
-export function Span({ tone, ...props }: NativeTextProps & { tone: Tone }) {
-  return <NativeText className={TEXT_CLASS[tone]} {...props} />;
+export function Span({ tone, ...props }: WordsProps & { tone: Tone }) {
+  return <Words className={TEXT_CLASS[tone]} {...props} />;
 }
 
 /** The parts of a caption that are there, with a dot between them. */

@@ -1,15 +1,11 @@
 import { useState } from 'react';
-import { Pressable, type PressableProps, type ViewStyle } from 'react-native';
+import { Pressable, type ViewStyle } from 'react-native';
+import type { TouchableProps } from './props';
 
 const PRESSED = {
   shrink: { transform: [{ scale: 0.96 }] },
   dim: { opacity: 0.55 },
 } satisfies Record<string, ViewStyle>;
-
-interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
-  feedback?: keyof typeof PRESSED;
-  onPress?: () => unknown;
-}
 
 /** Whatever can be tapped: a button to screen readers, and visibly pressed. */
 export function Touchable({ feedback = 'dim', onPress, ...props }: TouchableProps) {

@@ -1,4 +1,3 @@
-import clsx from 'clsx';
 import { View, type TextProps, type ViewProps } from 'react-native';
 import { Icon, Text, Touchable } from '~/shared/ui';
 
@@ -13,15 +12,14 @@ interface TableTitleProps {
 export function TableTitle({ title, onMore, className, style }: TableTitleProps) {
   const Box = onMore ? Touchable : View;
   return (
-    <Box
-      className={clsx('min-h-11 flex-row items-center gap-0.5', className)}
-      style={style}
-      {...(onMore && { onPress: onMore })}>
-      <Text role="heading" size="section" className="shrink">
-        {title}
-      </Text>
-      {onMore && <Icon name="chevron-forward" size={16} tone="muted" />}
-    </Box>
+    <View {...{ className, style }}>
+      <Box className="min-h-11 flex-row items-center gap-0.5" {...(onMore && { onPress: onMore })}>
+        <Text role="heading" size="section" className="shrink">
+          {title}
+        </Text>
+        {onMore && <Icon name="chevron-forward" size={16} tone="muted" />}
+      </Box>
+    </View>
   );
 }
 
