@@ -85,8 +85,8 @@ export function betterOf(
   ];
 
   // Gaps are filled from the other reading, so the checks that depend on them are made again.
-  const remaining = kept.warnings.filter(
-    (warning) => !['missing', 'sum_mismatch'].includes(warning.code)
+  const remaining = kept.warnings.filter(({ code, field }) =>
+    code === 'missing' ? field && theirs?.[field] === undefined : code !== 'sum_mismatch'
   );
   const borrowed = other.warnings.filter(
     (warning) => warning.code === 'doubtful' && warning.field && own?.[warning.field] === undefined

@@ -16,6 +16,9 @@ test.each([
   ['Limit:', 'Limit Aşım Tutarı'],
   ['Limit (TL)', 'Günlük Limit'],
   ['Kart Limiti', 'Limit'],
+  ['Kart Limitiniz', 'Kullanılabilir Alışveriş Limitiniz'],
+  ['Kart Limitiniz', 'Nakit Çekim Limitiniz'],
+  ['Toplam Limit', 'Harcanabilir Kart Limiti'],
   ['Credit Limit', 'Available Credit Limit'],
 ])('"%s" is the limit, and "%s" is not', (limit, left) => {
   const { fields } = readText(

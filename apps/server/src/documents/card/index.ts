@@ -10,6 +10,7 @@ import { withOneAmountColumn, type CardTable } from './amounts';
 import { cardNumbers } from './card-numbers';
 import { inEachCurrency } from './currencies';
 import { readCardRows } from './rows';
+import { withStemmed } from './stems';
 import {
   foreignBalances,
   holdsSeveralStatements,
@@ -88,7 +89,7 @@ export function readCardDocument(source: Source): CardReading | undefined {
   const labels = findLabelled(lines, summaryTerms)
     .filter((label) => !headsColumn(label, tables))
     .flatMap(inEachCurrency);
-  const found = summaryCandidates(labels, dateOrder);
+  const known = summaryCandidates(labels, dateOrder);
   const { isFaint, ...cards } = cardNumbers(lines, labels, opening);
 
   const isAccountList = tables.some((table) => hasColumn(table, 'balance'));
@@ -97,13 +98,14 @@ export function readCardDocument(source: Source): CardReading | undefined {
     lines.some(namesCard) ||
     tables.some((table) => hasColumn(table, 'points') || hasColumn(table, 'cardDetail'));
   const hasCardFigures =
-    found.minPayment.length > 0 ||
-    (found.periodDebt.length > 0 && found.cutDate.length + found.dueDate.length > 0);
+    known.minPayment.length > 0 ||
+    (known.periodDebt.length > 0 && known.cutDate.length + known.dueDate.length > 0);
   if (!hasCardFigures && (isAccountList || !mentionsCard)) return undefined;
 
   if (holdsSeveralStatements(labels, dateOrder)) throw new DocumentRefused('several_documents');
 
-  const docType = typeOf(found, opening);
+  const docType = typeOf(known, opening);
+  const { found, unplaced } = withStemmed(known, FIELDS_OF[docType], tables, source);
   const present = FIELDS_OF[docType].filter((field) => found[field].length > 0);
   const fields: ReadingFields = Object.fromEntries(
     present.map((field) => [field, found[field][0]?.value])
@@ -136,6 +138,9 @@ export function readCardDocument(source: Source): CardReading | undefined {
       ...[...doubtful, ...(isFaint ? ['last4' as const] : [])].map(
         (field) => ({ code: 'doubtful', field }) as const
       ),
+      ...unplaced
+        .filter((field) => totals[field] === undefined)
+        .map((field) => ({ code: 'missing', field }) as const),
       ...read.warnings,
     ],
   };

@@ -15,7 +15,7 @@ import {
 import { valuesOf, type Labelled } from '../layout/labels';
 import { groupWhile, onOnePage, sliceCell, type Cell } from '../layout/lines';
 import { BALANCES } from './currencies';
-import { MARKED_AS_CREDIT, type SummaryKey } from './words';
+import { MARKED_AS_CREDIT, OF_OTHER_LIMIT, type SummaryKey } from './words';
 
 interface Found<Value> {
   value: Value;
@@ -90,9 +90,12 @@ function dayOfList(labels: Labels, order: DateOrder) {
 }
 
 const BARE: SummaryKey[] = ['bareDate', 'bareLimit'];
+const LIMITS: SummaryKey[] = ['limit', 'totalLimit'];
 
 export function summaryCandidates(all: Labels, order: DateOrder): Candidates {
-  const labels = all.filter(({ key, isAlone }) => isAlone || !BARE.includes(key));
+  const labels = all
+    .filter(({ key, isAlone }) => isAlone || !BARE.includes(key))
+    .filter(({ key, qualifier }) => !LIMITS.includes(key) || !OF_OTHER_LIMIT.test(qualifier));
   const daysOf = (key: SummaryKey) => valuesOf(labels, key, dayParser(order));
   const [cutDate, nextCutDate] = thisAndNext(daysOf('cutDate'), daysOf('nextCutDate'));
   const periodEnd = valuesOf(labels, 'period', (cell) =>

@@ -95,6 +95,10 @@ export const summaryTerms = vocabulary({
 });
 export type SummaryKey = ReturnType<typeof summaryTerms>[number]['key'];
 
+/** Stems that make a limit another than the card's own: what is left of it, or one for a purpose. */
+export const OF_OTHER_LIMIT =
+  /puan|\b(?:kalan|kullanil|harcanab|bos\b|nakit|avans|cek|taksit|ek\b|sanal|asim|asan|arti|gunluk|temassiz|internet|yurt|available|remaining|used|cash|over)/;
+
 const POINTS = '(bonus|(world|maxi|para|altın)?puan|mil|chip/para|paraf para|bankkart lira)';
 
 const columnTerms = vocabulary({

@@ -8,6 +8,8 @@ import { pattern, spanOf, type Term, type Vocabulary } from './phrases';
 export interface Labelled<Key> {
   key: Key;
   label: string;
+  /** The words that lead up to it in its cell, back to a figure or a mark. */
+  qualifier: string;
   /** A unit named with the label, as in "Dönem Borcu USD". */
   unit?: string;
   /** The value as far as its line goes, then with the lines it may have wrapped onto. */
@@ -211,6 +213,11 @@ export function findLabelled<Key>(printed: readonly Line[], termsIn: Vocabulary<
         found.push({
           key: term.key,
           label,
+          qualifier:
+            before.folded
+              .slice(terms[order - 1]?.end)
+              .split(/[^a-z ]/)
+              .at(-1) ?? '',
           unit: unitIn(
             `${fillerOf(rest)} ${fillerOf(value)} ${isFiller(before) ? before.folded : ''}`
           ),

@@ -71,7 +71,16 @@ const UNSURE_IN_PHRASE = /\(\?[=!][^)]*\)|(?:\[.*?\]|\\.|[^abdefhjkmnpqrtv-z()|?
 const outlineOf = (list: readonly string[]) =>
   pattern()`${list.map((phrase) => foldText(phrase).replace(UNSURE_IN_PHRASE, '')).join('|')}`;
 
-/** Finds known phrases from left to right. Of two that overlap, the earlier and longer is meant. */
+/** Of two terms that overlap, the earlier and longer is meant. */
+export function withoutOverlaps<Key>(found: Term<Key>[]) {
+  const terms: Term<Key>[] = [];
+  for (const term of found.sort((one, other) => one.start - other.start || other.end - one.end)) {
+    if (term.start >= (terms.at(-1)?.end ?? 0)) terms.push(term);
+  }
+  return terms;
+}
+
+/** Finds known phrases from left to right. */
 export function vocabulary<Key extends string>(
   entries: Record<Key, readonly string[]>
 ): Vocabulary<Key> {
@@ -87,10 +96,6 @@ export function vocabulary<Key extends string>(
       if (!outline.test(sureLetters)) continue;
       for (const match of matchesOf(matcher, folded)) found.push({ key, ...spanOf(match) });
     }
-    const terms: Term<Key>[] = [];
-    for (const term of found.sort((one, other) => one.start - other.start || other.end - one.end)) {
-      if (term.start >= (terms.at(-1)?.end ?? 0)) terms.push(term);
-    }
-    return terms;
+    return withoutOverlaps(found);
   });
 }
