@@ -12,6 +12,28 @@ test.each([
   ['YURT DIŞI KULLANIM ÜCRETİ', 'fee'],
   ['İHTARNAME MASRAFI', 'fee'],
   ['Aylık Kullanım Ücreti', 'fee'],
+  ['KAYIP ÇALINTI KART BEDELİ', 'fee'],
+  ['Yurt Dışı İşlem Kom.', 'fee'],
+  ['NAKİT ÇEKİM ÜCR.', 'fee'],
+  ['Hesap İşletim Masrafı', 'fee'],
+  ['GECİKME ZAMMI', 'fee'],
+  ['Kambiyo Gider Vergisi', 'fee'],
+  ['Banka ve Sigorta Muameleleri Vergisi', 'fee'],
+  ['Kaynak Kullanımını Destekleme Fonu', 'fee'],
+  ['LİMİT AŞIM', 'fee'],
+  ['Ürün Ücreti', 'fee'],
+  ['Akbank Yıllık Ücret', 'fee'],
+  ['Foreign Transaction Fee', 'fee'],
+  ['ÇINAR MARKET TAKSİTLENDİRME FAİZİ', 'fee'],
+  ['ÇINAR SPOR KULÜBÜ YILLIK ÜYELİK ÜCRETİ', 'purchase'],
+  ['FAİZ KIRTASİYE', 'purchase'],
+  ['CEZAYİR LOKANTASI', 'purchase'],
+  ['ZÜMRÜT CHARGE', 'purchase'],
+  ['GECİKME TAZMİNATI', 'fee'],
+  ['LALE SİTESİ AİDATI', 'purchase'],
+  ['VERGİ ÖDEMESİ', 'purchase'],
+  ['MOTORLU TAŞITLAR VERGİSİ', 'purchase'],
+  ['NORTH MUSIC ÜYELİK', 'purchase'],
   ['AYLIK OTOPARK ÜCRETİ', 'purchase'],
   ['ÇINAR OTOPARK ÜCRETİ', 'purchase'],
   ['ADA KARGO GÖNDERİM ÜCRETİ', 'purchase'],
@@ -19,6 +41,25 @@ test.each([
 ])('%s is a %s', (description, kind) => {
   const { rows, warnings } = statement('45,00', HEADER, `20.11.2026 ${description} 45,00`);
   expect([rows[0].kind, warnings]).toEqual([kind, []]);
+});
+
+test.each([
+  ['KART KONSİYERJ BEDELİ', 'fee'],
+  ['ZÜMRÜT YILLIK ÜYELİK ÜCRETİ', 'fee'],
+  ['ZÜMRÜT HİZMET BEDELİ', 'purchase'],
+  ['KART TESLİM KARGO ÜCRETİ', 'purchase'],
+  ['HGS İŞLEM ÜCRETİ', 'purchase'],
+])('%s may be the bank’s or a shop’s, and is a doubted %s', (description, kind) => {
+  const { rows, warnings } = statement('45,00', HEADER, `20.11.2026 ${description} 45,00`);
+  expect([rows[0].kind, warnings]).toEqual([kind, [{ code: 'doubtful', row: 0 }]]);
+});
+
+test('a fee told by its stems may stand without a date', () => {
+  const rows = ['20.11.2026 ÇINAR MARKET 100,00', 'GECİKME ZAMMI 45,00'];
+  expect(statement('145,00', HEADER, ...rows)).toMatchObject({
+    rows: [{ amount: 100 }, { kind: 'fee', amount: 45, date: '2026-12-07' }],
+    warnings: [],
+  });
 });
 
 test('with no headings, the price before a part is not taken for the part', () => {

@@ -8,6 +8,7 @@ import { onOnePage, type Line } from '../layout/lines';
 import { inColumn, joinRows, leaveOut, rowsOf } from '../layout/rows';
 import { withStackedDates } from '../layout/stacked-dates';
 import { amountOn, type CardTable } from './amounts';
+import { isPlainlyFee } from './charges';
 import { toEntry, type CardTableRow, type Entry } from './entry';
 import {
   BILLED_HEADING,
@@ -26,7 +27,10 @@ import {
 
 /** Totals, rates and summary figures have no date either, and are not transactions. */
 const standsWithoutDate = (wording: string) =>
-  (FEE.test(wording) || TRANSFER.test(wording) || wording.includes('aktarilan')) &&
+  (FEE.test(wording) ||
+    isPlainlyFee(wording) ||
+    TRANSFER.test(wording) ||
+    wording.includes('aktarilan')) &&
   wording.length < 50 &&
   !TOTAL.test(wording) &&
   summaryTerms(wording)[0]?.start !== 0;

@@ -2,8 +2,9 @@
 import type { CardRow } from '@kesedar/core/document';
 import { partition } from 'es-toolkit';
 import type { Sign } from '../layout/figures';
+import { chargeOf } from './charges';
 import type { Entry } from './entry';
-import { CARD_PAYMENT, FEE, TRANSFER } from './words';
+import { CARD_PAYMENT, TRANSFER } from './words';
 
 /** The signs with which a document marks money coming back to the card. */
 export type CreditSigns = readonly Sign[];
@@ -54,6 +55,6 @@ export function kindReader(entries: readonly Entry[], creditSigns: CreditSigns) 
     }
     if (sign === 'none' && !paymentsAreSigned && REFUND.test(wording)) return 'refund';
     if (sign !== 'minus' && !paymentsAreSigned && isCardPayment(wording)) return 'payment';
-    return FEE.test(wording) ? 'fee' : 'purchase';
+    return chargeOf(wording).kind;
   };
 }

@@ -18,6 +18,7 @@ import { LIRA } from '../layout/figures';
 import { leaveOut } from '../layout/rows';
 import type { Source } from '../source';
 import { withOtherAmountColumns, type CardTable } from './amounts';
+import { chargeOf } from './charges';
 import { readEntries } from './entries';
 import type { Entry } from './entry';
 import { kindReader, PURCHASES_NEGATIVE, signConventions, type CreditSigns } from './kinds';
@@ -149,6 +150,7 @@ export function readCardRows(tables: CardTable[], source: CardSource) {
       entry.suspect ||
       misread.has(billed) ||
       isAgainstSign ||
+      ((kind === 'fee' || kind === 'purchase') && chargeOf(entry.wording).isUnsure) ||
       dateWasInferred ||
       (entry.unclear && !isProved);
     return [

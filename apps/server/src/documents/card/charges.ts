@@ -1,0 +1,64 @@
+// Whether a charge is the bank's own or a shop's, told by the stems of its words.
+import { issuerNamedIn } from '../issuers';
+import { FEE } from './words';
+
+const CHARGE =
+  /\b(?:(?:ucret|masraf|aidat|komisyon|faiz|vergi|ceza|kesinti|tazminat)(?:l[ae]r|)(?:s?[iu](?:n[iu]z|)|)|ucrt?|msrf|bedeli|zammi|kur farki|murabaha kari|destekleme fonu|fees?$)\b/g;
+/** These name a charge only among a bank's own words, since shops bear them too. */
+const PAID_SERVICE =
+  /\b(?:asim|uyelik|bilgilendirme|bildirim|ihtar|sorgulama|yenileme|(?:bedel|kom|fz|fees?|charges?|commission|tax)\b)/;
+/** No shop bills these, though the row may name the shop whose purchase they are on. */
+const ON_CREDIT =
+  /faizi|faiz(?: tutari|)$|\b(?:taksit|tk)\S* faiz|b\W?s\W?m\W?v|k\W?k\W?d\W?f|vade fark|kar payi|taksitlendir|ertele/;
+
+/** Stems, and after them whole words. */
+const BANKING =
+  /^(?:kart|ekkart|kredi|ekstre|hesa[pb]|ozet|nakit|avans|limit|asim|artir|artis|taksit|ertele|atlat|otele|yapilandir|gecik|temerrut|akdi|alisveris|donem|aylik|yillik|islem|hizmet|servis|kullanim|uyelik|yenile|basim|basili|gonderi|teslim|kurye|posta|kayip|calinti|degisi|sifre|sorgu|bakiye|borc|bildirim|bilgilendir|ihtar|takip|tahsil|odeme|fatura|kurum|otomatik|talimat|havale|transfer|swift|doviz|cevri|donusum|kambiyo|yurt|uluslararasi|yabanci|ortak|diger|banka|sube|mobil|internet|dijital|sanal|cek[im]|tutar|damga|gider|muamele|kaynak|arsiv|belge|dekont|kopya|itiraz|tahsis|tahakkuk|isletim|bakim|urun|paket|program|asil|anlik|acil|hizli|sonradan|gecmis|yasal|annual|monthly|foreign|transaction|currency|conversion|advance|overlimit|payment|service|member|replacement|statement|finance|withdrawal)|^(?:bedel|kom|fees?|charges?|commission|tax|sms|eft|fast|atm|pos|bsmv|kkdf|para|kur|dis[i]?|ici|gec|ile|icin|yil[i]?|dahil|fon[u]?|try|usd|eur|card|cash|late|over|visa|mastercard|troy|bonus|world|maximum|axess|wings|paraf|advantage|bankkart|gold|platinum|classic|ocak|subat|mart|nisan|mayis|haziran|temmuz|agustos|eylul|ekim|kasim|aralik)$/;
+
+/** A company, a trade that charges fees of its own, a public due, or a terminal's country. */
+const SHOP =
+  /\b(?:ltd|sti|a\.s|tic|san|site(?:si|)|apt|hgs|ogs|mtv|gib|sgk|kurs[u]?|ders|tur|hal|oda(?:si|)|spor|gym|club|com)\b|\b(?:otopark|park|kargo|okul|kolej|universite|egitim|sinav|kres|apartman|yonetim|kulu[pb]|derne[kg]|vakfi|fitness|salon|hastane|klinik|muayene|noter|belediye|emlak|tapu|trafik|tasit|dairesi|kopru|otoyol|gecis|market|magaza|kirtasiye|gida|restoran|otel|bilet|bagaj|nakliye|montaj|tamir|kira|abone|elektrik|dogalgaz|komisyoncu)|^(?:vergi|aidat|ceza) (?:odeme|tahsil)/;
+/** With one of these, even a row that names a shop may be what the bank took for paying it. */
+const BY_BANK =
+  /^(?:kredi |ek |)(?:karti?|ekstre)\b|\b(?:kart|islem|odeme|tahsilat|talimat|yukleme)[a-z]* (?:ucr|masraf|komis)/;
+
+const isBanking = (word: string) => word.length < 3 || BANKING.test(word);
+
+export interface Charge {
+  kind: 'fee' | 'purchase';
+  /** It is worded like a fee, and has words that may name a shop. */
+  isUnsure?: boolean;
+}
+
+export function chargeOf(wording: string): Charge {
+  const isKnown = FEE.test(wording);
+  const namesCharge = isKnown || wording.search(CHARGE) >= 0;
+  if (!namesCharge && !PAID_SERVICE.test(wording)) return { kind: 'purchase' };
+  if (isKnown && ON_CREDIT.test(wording)) return { kind: 'fee' };
+  if (SHOP.test(wording))
+    return {
+      kind: 'purchase',
+      isUnsure: namesCharge && BY_BANK.test(wording),
+    };
+
+  // A shop's charge opens with the shop's name, and the bank's own with its service.
+  // Faiz is also a name.
+  const isPhrase = isKnown && !wording.startsWith('faiz ');
+  const opening = isPhrase ? wording.slice(0, wording.search(FEE)) : wording.replace(CHARGE, ' ');
+  const words = opening.replace('ve sigorta', '').match(/[a-z]+/g) ?? [];
+  const strange = words.filter((word) => !isBanking(word));
+  if (strange.length === 0 || (namesCharge && issuerNamedIn(strange.join(' '))))
+    return { kind: 'fee' };
+  if (!namesCharge) return { kind: 'purchase' };
+  const opensAsBank = words[0] !== strange[0];
+  return {
+    kind: isPhrase || opensAsBank ? 'fee' : 'purchase',
+    isUnsure: !(isPhrase && opensAsBank),
+  };
+}
+
+/** A row with no date needs more proof, and a plural names a sum of rows. */
+export function isPlainlyFee(wording: string) {
+  const { kind, isUnsure } = chargeOf(wording);
+  return kind === 'fee' && !isUnsure && !/l[ae]r(?:i|iniz|)\b/.test(wording);
+}
