@@ -82,3 +82,41 @@ test.each([
   const { rows } = read(`Sembol;Adet;${headings}`, `ABC;10;${market};40,50`);
   expect(rows).toMatchObject([{ unitCost: 40.5, currency }]);
 });
+
+const BY_MARKET = 'Sembol;Pazar;Adet;Ort. Maliyet';
+
+test.each([
+  ['a note in lira', true, 'Tutarlar TL cinsindendir', BY_MARKET, 'ABC;NASDAQ;10;8.400,50'],
+  ['other costs in lira', true, BY_MARKET, 'ABC;NASDAQ;10;8.400,50', 'SISE;BIST;10;40,50 TL'],
+  ['a total in lira', true, BY_MARKET, 'ABC;NASDAQ;10;8.400,50', 'Toplam;;;84.005,00 TL'],
+  [
+    'one total for all',
+    true,
+    BY_MARKET,
+    'ABC;ABD;1;8.400,50',
+    'SISE;BIST;1;40',
+    'Toplam;;;8.440,50',
+  ],
+  ['a like value in lira', true, `${BY_MARKET};Değer (TL)`, 'ABC;NASDAQ;10;8.400,50;90.000,00'],
+  ['a converted value', false, `${BY_MARKET};Değer (TL)`, 'ABC;NASDAQ;10;200,50;90.000,00'],
+  ['no currency at all', false, BY_MARKET, 'ABC;NASDAQ;10;200,50', 'SISE;BIST;10;40,50'],
+  ['its own dollars', false, BY_MARKET, 'ABC;NASDAQ;10;$200,50', 'SISE;BIST;10;40,50 TL'],
+])('a US holding beside %s is doubted: %s', (_beside, isDoubted, ...lines) => {
+  const { rows, warnings } = read(...lines);
+  expect(rows[0].currency).toBe('USD');
+  expect(warnings).toEqual(isDoubted ? [{ code: 'doubtful', row: 0 }] : []);
+});
+
+test('a US trade on a sheet in lira is doubted', () => {
+  const { warnings } = read(
+    'Tarih;Sembol;Pazar;İşlem;Adet;Fiyat',
+    '13.03.2026;SISE;BIST;Alış;10;40,50 TL',
+    '14.03.2026;ABC;NYSE;Alış;10;8.400,50'
+  );
+  expect(warnings).toEqual([{ code: 'doubtful', row: 1 }]);
+});
+
+test('a title’s lira outweighs its market', () => {
+  const { rows } = read('ABD Hisseleri (TL)', 'Sembol;Adet;Ort. Maliyet', 'ABC;10;8.400,50');
+  expect(rows).toMatchObject([{ unitCost: 8400.5, currency: 'TRY' }]);
+});

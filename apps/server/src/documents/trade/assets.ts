@@ -119,13 +119,15 @@ const isOnUsMarket = ({ lines }: Row<TradeKey>) =>
       /^(?:abd|usa?|nasdaq|nyse)\b(?!.*fon)/.test(folded)
   );
 
-/** As the row's own cells give it, or else its headings, or else its market. */
-export function currencyOf(row: Row<TradeKey>, table: Table<TradeKey>) {
+/** As the row's own cells give it, or else its headings. */
+export function printedCurrencyOf(row: Row<TradeKey>, table: Table<TradeKey>) {
   const own = table.positioned ? PRICED.map((role) => inColumn(row.lines, role)) : [row];
   const place = [...own, ...columnsFor(table, ...PRICED)].find(({ folded }) => currencyIn(folded));
-  if (place) return currencyIn(place.folded);
-  return isOnUsMarket(row) ? 'USD' : undefined;
+  return place && currencyIn(place.folded);
 }
+
+export const currencyOf = (row: Row<TradeKey>, table: Table<TradeKey>) =>
+  printedCurrencyOf(row, table) ?? (isOnUsMarket(row) ? 'USD' : undefined);
 
 /** The row's own bank under its usual name, or a broker or account as it is written. */
 export function bankOf(row: Row<TradeKey>) {

@@ -17,6 +17,7 @@ import { allPieces, inColumn, isTotal, leaveOut, type Row } from '../layout/rows
 import type { Source } from '../source';
 import { assetOf, bankOf, currencyOf } from './assets';
 import { listsHoldings, PAID } from './columns';
+import { liraDoubter } from './dollars';
 import { readHoldingsScreen } from './holdings-screen';
 import { numberOf, readsTwoWays } from './numbers';
 import { figuresByRole } from './printed';
@@ -111,6 +112,7 @@ function readHoldings(tables: Table<TradeKey>[], source: Source) {
   /** Rows with a date or a side are trades, under headings that are not known. */
   let trades = 0;
   const titles = titlesOver(source.lines);
+  const mayBeLira = liraDoubter(source);
   for (const table of tables.filter(listsHoldings)) {
     for (const row of rowsWithQuantity(table).filter(hasFigure)) {
       const { doubtful, ...numbers } = costOf(row, table, source);
@@ -149,6 +151,7 @@ function readHoldings(tables: Table<TradeKey>[], source: Source) {
           inUnits.doubtful ||
           isFromPicture(row) ||
           hasUnfinishedFigure(row) ||
+          mayBeLira(row, table, { ...data, price: data.unitCost }) ||
           mayBeSold(row),
       });
       if (findDates(row.folded).length > 0 || wordedSide(row, wordingOf(row, table))) trades += 1;

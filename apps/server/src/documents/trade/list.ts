@@ -8,6 +8,7 @@ import { inColumn, isTotal, leaveOut, piecesFor, type Row } from '../layout/rows
 import type { Source } from '../source';
 import { applyCharges, type Booked } from './charges';
 import { listsHoldings, namesAssets } from './columns';
+import { liraDoubter } from './dollars';
 import { readEvent, type FoundEvent } from './events';
 import { markedRows } from './marks';
 import { metalAsset, metalIn } from './metals';
@@ -140,6 +141,7 @@ export function readTradeList(tables: Table<TradeKey>[], source: Source) {
   const inGrams = metal !== undefined && /\b(?:gr|gram|xau|xag)\b/.test(title);
   const [trades, events, leftOut]: [FoundTrade[], FoundEvent[], LeftOut[]] = [[], [], []];
   const titles = titlesOver(source.lines);
+  const mayBeLira = liraDoubter(source);
   const trail: Trail = {};
   /** The trades whose own row words a rate of commission, and whether a note does so for all. */
   const rated = { rows: new Set<TradeRow>(), all: false };
@@ -182,11 +184,17 @@ export function readTradeList(tables: Table<TradeKey>[], source: Source) {
       if (found === 'charge') charges.push(row);
       else if (typeof found === 'string') leftOut.push(leaveOut(row, found));
       else if ('event' in found) {
-        events.push({ ...found, doubtful: found.doubtful || isDitto });
-        if (found.event.kind === 'dividend') booked.push({ row, entry: found.event });
+        const { event } = found;
+        const isUnsure =
+          event.kind === 'dividend' &&
+          mayBeLira(row, table, { currency: event.currency, price: event.amount });
+        events.push({ event, doubtful: found.doubtful || isDitto || isUnsure });
+        if (event.kind === 'dividend') booked.push({ row, entry: event });
       } else {
         const status = inColumn(row.lines, 'status').folded;
         found.doubtful ||= isDitto || (marksDone && /[a-z]/.test(status) && !isCarriedOut(status));
+        const { currency, quantity, unitPrice: price } = found.row;
+        found.doubtful ||= mayBeLira(row, table, { currency, quantity, price });
         found.sideUnsure ||=
           found.row.side === 'buy' && !found.row.through && marked?.has(found.row.line);
         trades.push(found);

@@ -29,7 +29,8 @@ const isTitle = (line: Line) =>
 const singular = (folded: string) => folded.replace(/l[ae]r(?:i|im|)\b/g, '');
 
 function currencyOf(folded: string) {
-  if (/\b(?:abd|amerikan?|nasdaq|nyse)\b/.test(folded)) return 'USD';
+  if (/\b(?:abd|amerikan?|nasdaq|nyse)\b/.test(folded))
+    return unitIn(folded) === LIRA ? LIRA : 'USD';
   const unit = /\b(?:bist|tefas|fon)/.test(folded) ? LIRA : unitIn(folded);
   return unit === GRAMS ? undefined : unit;
 }
