@@ -157,3 +157,35 @@ test('taking a profit is not taken for a purchase unasked', async () => {
   const reading = await readCsv('Tarih;Hisse;Adet;Fiyat;Açıklama\n16.03.2026;SISE;9;40;kâr aldım');
   expect(unsureIn(reading)).toEqual([0]);
 });
+
+/** The library writes no fills or fonts, so the last quantity's format is given one afterwards. */
+function written(bookType) {
+  const sheet = utils.aoa_to_sheet([HEADINGS, ...TRADES]);
+  sheet.C3.z = '0';
+  return write(utils.book_new(sheet), { type: 'buffer', bookType });
+}
+
+test.each([
+  ['<Font ss:Color="#FF0000"/>', [0, 1]],
+  ['<Interior ss:Color="#FFC7CE" ss:Pattern="Solid"/>', [0, 1]],
+  ['<Font ss:Color="#000000" ss:Size="14"/><Interior/>', []],
+])('in Excel 2003 XML, a cell styled %s leaves rows %j unsure', async (style, unsure) => {
+  const markup = written('xlml')
+    .toString()
+    .replace(/<NumberFormat ss:Format="0"\/>/, style);
+  const reading = await read(Buffer.from(markup));
+  expect([reading.rows.length, unsureIn(reading)]).toEqual([2, unsure]);
+});
+
+test.each([
+  ['filled', 1, [0, 1]],
+  ['plain', 0, []],
+])('in an XLSB, a %s cell with fill %i leaves rows %j unsure', async (_look, fillId, unsure) => {
+  const parts = unzipSync(written('xlsb'));
+  const styles = Buffer.from(parts['xl/styles.bin']);
+  // The second fill becomes pink, and the last cell format takes `fillId`.
+  styles.set([1, 0, 0, 0, 5, 0, 0, 0, 255, 199, 206], styles.lastIndexOf('2d44', 'hex') + 2);
+  styles.writeUInt16LE(fillId, styles.lastIndexOf('2f10', 'hex') + 8);
+  const reading = await read(zipSync({ ...parts, 'xl/styles.bin': styles }));
+  expect([reading.rows.length, unsureIn(reading)]).toEqual([2, unsure]);
+});

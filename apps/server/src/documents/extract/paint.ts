@@ -4,6 +4,8 @@ import { utils, type CellObject, type WorkBook } from '@e965/xlsx';
 import { memoize } from 'es-toolkit';
 import type { Paint } from '../layout/lines';
 import { fontsOfCells } from './xls-fonts';
+import { looksOfXlsb } from './xlsb-paint';
+import { looksOfXml } from './xml-paint';
 
 interface Colour {
   rgb?: string;
@@ -22,6 +24,11 @@ interface Font {
   bold?: unknown;
   italic?: unknown;
   strike?: unknown;
+}
+
+export interface Look {
+  fill?: Fill;
+  font?: Font;
 }
 
 /** What a workbook read with `bookFiles` has beyond its published type. */
@@ -54,13 +61,19 @@ function paintOf({ patternType = 'none', fgColor }: Fill = {}, ink: string): Pai
 
 const attributeOf = (tag: string, wanted: RegExp) => wanted.exec(tag)?.[1] ?? '';
 
-function markupOf({ files, Workbook }: StyledBook, name: string) {
-  const textOf = (path: string) => new TextDecoder().decode(files?.[path]?.content);
+const textOf = (bytes?: Uint8Array) => new TextDecoder().decode(bytes);
+
+const paintOfLook = (look?: Look) => paintOf(look?.fill, inkOf(look?.font));
+
+/** A sheet's own file within the workbook's archive. */
+function partOf({ files = {}, Workbook }: StyledBook, name: string) {
+  const links = files['xl/_rels/workbook.xml.rels'] ?? files['xl/_rels/workbook.bin.rels'];
   const sheet = Workbook?.Sheets?.find((other) => other.name === name);
-  const link = textOf('xl/_rels/workbook.xml.rels')
+  const id = sheet && ('strRelID' in sheet ? sheet.strRelID : 'id' in sheet && sheet.id);
+  const link = textOf(links?.content)
     .split('<')
-    .find((tag) => sheet && 'id' in sheet && attributeOf(tag, / Id="([^"]*)/) === sheet.id);
-  return textOf(`xl/${attributeOf(link ?? '', / Target="(?:\/xl\/|)([^"]*)/)}`);
+    .find((tag) => attributeOf(tag, / Id="([^"]*)/) === id);
+  return files[`xl/${attributeOf(link ?? '', / Target="(?:\/xl\/|)([^"]*)/)}`]?.content;
 }
 
 function paintsOfXls({ cfb, Sheets, SheetNames }: StyledBook, name: string) {
@@ -75,15 +88,25 @@ function paintsOfXls({ cfb, Sheets, SheetNames }: StyledBook, name: string) {
   );
 }
 
+function paintsOfXml({ Sheets }: StyledBook, name: string, bytes: Uint8Array) {
+  const looks = looksOfXml(bytes);
+  const rows: ((CellObject & { ixfe?: string }) | undefined)[][] = Sheets[name]?.['!data'] ?? [];
+  return rows.map((cells) => cells.map((cell) => paintOfLook(looks.get(cell?.ixfe))));
+}
+
 /** By row and column, with holes for plain cells. */
-export function paintsOf(book: StyledBook, name: string) {
+export function paintsOf(book: StyledBook, name: string, bytes: Uint8Array) {
+  if (book.bookType === 'xlml') return paintsOfXml(book, name, bytes);
+  const binaryStyles = book.files?.['xl/styles.bin']?.content;
+  if (binaryStyles)
+    return looksOfXlsb(binaryStyles, partOf(book, name)).map((looks) => looks.map(paintOfLook));
   const { CellXf, Fills = [], Fonts = [] } = book.Styles ?? {};
   if (!CellXf) return paintsOfXls(book, name);
   const styles = CellXf.map(({ fillId = 0, fontId = 0 }) =>
     paintOf(Fills[fillId], inkOf(Fonts[fontId]))
   );
   const paints: (Paint | undefined)[][] = [];
-  const markup = styles.some(Boolean) ? markupOf(book, name) : '';
+  const markup = styles.some(Boolean) ? textOf(partOf(book, name)) : '';
   for (const [tag] of markup.matchAll(/<(?:\w+:|)c [^<>/]*>/g)) {
     const paint = styles[Number(attributeOf(tag, / s="(\d+)/))];
     if (!paint) continue;

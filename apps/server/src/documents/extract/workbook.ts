@@ -69,7 +69,7 @@ export function gridsOf(bytes: Uint8Array): Grid[] {
   return sheets.map((rows, index) =>
     Object.assign(
       rows.map((row) => row.map((cell) => textOf(cell, Workbook?.WBProps?.date1904, mark))),
-      { name: names[index], paints: paintsOf(book, names[index] ?? '') }
+      { name: names[index], paints: paintsOf(book, names[index] ?? '', bytes) }
     )
   );
 }
