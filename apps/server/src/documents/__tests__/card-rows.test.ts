@@ -117,3 +117,17 @@ test('a later part of a count of one is no single payment', () => {
   );
   expect(warnings).toEqual([{ code: 'parts_unknown', row: 0 }]);
 });
+
+test.each([
+  ['GİB MTV 2.TAKSİT TAHSİLATI İZMİR TR', undefined, undefined, []],
+  ['EMLAK VERGİSİ 2026 2. TAKSİT ÖDEMESİ', undefined, undefined, []],
+  ['MTV 1.TAKSİT ÖDEMESİ 2/3 taksidi', 2, 3, []],
+  ['MTV 1.TAKSİT ÖDEMESİ 500,00x3=1.500,00 2.Taksit', 2, 3, []],
+  ['GİB MTV 2.Taksit İZMİR 500,00x3=1.500,00', 2, 3, []],
+  ['GİB MTV 2.Taksit', 2, undefined, ['parts_unknown']],
+  ['YUVA MOBİLYA 2.TAKSİT İZMİR TR', 2, undefined, ['parts_unknown']],
+])('a tax’s own part is not the card’s: %s is part %s of %s', (printed, part, parts, codes) => {
+  const { rows, warnings } = statement('500,00', HEADER, `20.10.2026 ${printed} 500,00`);
+  expect(rows).toMatchObject([{ amount: 500, kind: 'purchase', part, parts }]);
+  expect(warnings.map(({ code }) => code)).toEqual(codes);
+});

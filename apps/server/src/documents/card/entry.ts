@@ -82,7 +82,7 @@ function partOf(description: Cell, rows: CardTableRow[], table: CardTable) {
     ({ heading, text }) => heading.startsWith('kalan taksit') && /^\d\d?$/.test(text)
   );
   const instalment = instalmentOf(
-    { whole: joinCells(rows).folded, column, closingPair, partsLeft: left?.text },
+    { whole: joinCells(rows).folded, column, closingPair, partsLeft: left?.text, isSinglePayment },
     table.habits
   );
   const bought = instalment.part && table.habits.purchaseDay?.exec(description.text.trim())?.[0];

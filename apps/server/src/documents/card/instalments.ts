@@ -36,6 +36,13 @@ const LOOSE_PAIR = /^(\d\d?)(?: ?[- ] ?|'?[dt][ae]n? )(\d\d?)(?![\d.,])/;
 /** In the instalment column: 216, or a count beside an amount in a manner that is not known. */
 const UNREAD_MARK = pattern()`^(?![01]$)[a-z]?\d[\dil]{0,4}$|^(?![01] )\d\d? (?:ay|taksit)|^\D{0,9}[1-9]\d?(?![.,]\d)\D{1,20}(?:[2-9]|\d\d)\D{0,12}$|${MONEY} ?[x/] ?[1-9]|[1-9] ?[x/] ?${MONEY}`;
 
+/** A tax or a bill that falls due in parts numbers them itself: MTV 1. Taksit Tahsilatı. */
+const DUE =
+  /\b(?:mtv|gib|vergi|v\.d|sgk|bag-?kur|kyk|harc(?:i|)\b|belediye|emlak|fatura|aidat|police|prim(?:i|)\b)/;
+const PART_OF_DUE = pattern()`(?<=${DUE}[a-z .-]{0,30}(?:20\d\d[ /-]|))\d\d? ?\. ?${TAKSIT}`;
+/** A bank puts its own mark after the merchant's words, and not among them. */
+const MERCHANT_GOES_ON = /^ (?!try|anapara|faiz|kalan|toplam|tutar|bsmv|kkdf)[a-z]{3}/;
+
 const PURCHASE_TOTAL = pattern()`${PRICED}(?:'? ?l[il]?k(?: ?${OF_PURCHASE})?| ?${OF_PURCHASE})`;
 const NAMED_AMOUNT = pattern()`(?:(?:i?s?lem tutari?|usd kars?i?li?g?i?) ?:?|(?:toplam|fz|vr\/fn|kur|oran|ilave) ?:) ?${PRICED}`;
 const BRACKETED = /\([^()]*\d[.,][\d-][^()]*\)/;
@@ -81,9 +88,11 @@ interface RowText {
   closingPair?: string;
   /** A bare number under "Kalan Taksit". */
   partsLeft?: string;
+  /** The table has a column for instalments, and this row leaves it empty. */
+  isSinglePayment?: boolean;
 }
 
-export function instalmentOf(
+function markedPart(
   { whole, column, closingPair = '', partsLeft }: RowText,
   { partMarks = [] }: Habits
 ): Instalment {
@@ -116,4 +125,15 @@ export function instalmentOf(
     : Number(own.parts) || part + left || (numbersOf(COUNT, whole)?.[0] ?? 0);
   if (part === 1 && parts === 1) return {};
   return parts >= part && parts < 100 ? { part, parts } : { part, incomplete: true };
+}
+
+export function instalmentOf(text: RowText, habits: Habits): Instalment {
+  const marked = markedPart(text, habits);
+  const own = marked.part ? PART_OF_DUE.exec(text.whole) : null;
+  if (!own) return marked;
+  const after = text.whole.slice(own.index + own[0].length);
+  if (!text.isSinglePayment && !MERCHANT_GOES_ON.test(after)) return marked;
+  const rest = markedPart({ ...text, whole: text.whole.slice(0, own.index) + after }, habits);
+  // A count that is left with no part shows that the mark was the card's after all.
+  return rest.part || !(rest.incomplete || marked.parts) ? rest : marked;
 }
