@@ -2,6 +2,7 @@
 import { expect, test } from 'vitest';
 import { readLines } from '../built-in';
 import { betterOf } from '../compare';
+import { cardEndings } from '../extract/misreadings';
 import { restoreStars } from '../extract/misreadings';
 import { HEAD, linesOfText, readRecognised } from './support';
 
@@ -52,4 +53,14 @@ test.each([
   }));
   restoreStars(words);
   expect(words.map((word) => word.text).join(' ')).toBe(text);
+});
+
+test.each([
+  ['5400 1244 **4* 7310', ['7310'], ['**4*', '5400', '1244']],
+  ['12,50 **** 7310 **** 5678', ['7310', '5678'], ['****']],
+  ['SİPARİŞ 1244 7310', [], []],
+])('of the words %s, %j must be clear and %j need not', (line, endings, masks) => {
+  const found = cardEndings(line.split(' ').map((text) => ({ text, y: 0 })));
+  const texts = (words) => [...new Set(words.map(({ text }) => text))];
+  expect([texts(found.endings), texts(found.masks)]).toEqual([endings, masks]);
 });

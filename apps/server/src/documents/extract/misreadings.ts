@@ -54,3 +54,20 @@ export function restoreStars(words: Run[]) {
     for (const word of [first, second, third, ending]) word.size = size;
   }
 }
+
+const hasStars = ({ text }: Run) => /[*#]\S{0,2}[*#]/.test(text);
+
+/** The words that end card numbers, and those before them, whose faintness says nothing of the ending. */
+export function cardEndings(words: Run[]) {
+  const upTo = (index: number, count: number) =>
+    words.slice(Math.max(0, index + 1 - count), index + 1).filter(({ y }) => y === words[index]?.y);
+  const endings = words.filter(
+    (word, index) => /(?<![.,/])\d{4}$/.test(word.text) && upTo(index, 3).some(hasStars)
+  );
+  // Stars beside digits come out as digits: 11** as 1144.
+  const groups = endings
+    .flatMap((ending) => upTo(words.indexOf(ending), 4))
+    .filter(({ text }) => /^[\d*#]{3,6}$/.test(text));
+  const masks = [...words.filter(hasStars), ...groups].filter((word) => !endings.includes(word));
+  return { endings, masks };
+}

@@ -4,7 +4,7 @@ import { isUnclear } from '../doubt';
 import type { Run } from '../layout/lines';
 import { clean } from './clean';
 import { recognise } from './engine';
-import { FOUR_DIGITS_WIDE, restoreStars } from './misreadings';
+import { cardEndings, FOUR_DIGITS_WIDE, restoreStars } from './misreadings';
 import { edit, toPicture, type Picture } from './picture';
 import { liftPlusSigns, restorePlusSigns } from './plus-signs';
 
@@ -68,14 +68,8 @@ function closeWideSpaces(words: Run[]) {
 
 /** The stars of a card number read badly and spoil the digits beside them, so those are read alone. */
 async function rereadCardEndings(words: Run[], picture: Picture) {
-  const hasStars = (word?: Run) => /[*#]\S{0,2}[*#]/.test(word?.text ?? '');
-  const endings = words.filter(
-    (word, index) =>
-      /(?<![.,/])\d{4}$/.test(word.text) &&
-      [0, 1, 2].some((back) => hasStars(words[index - back]) && words[index - back]?.y === word.y)
-  );
-  for (const stars of words.filter((word) => hasStars(word) && !endings.includes(word)))
-    stars.confidence = 100;
+  const { endings, masks } = cardEndings(words);
+  for (const mask of masks) mask.confidence = 100;
   for (const word of endings.slice(0, MAX_WORDS_CHECKED)) {
     const alone = await readAlone(
       { ...word, left: Math.max(word.left, word.right - FOUR_DIGITS_WIDE * word.size) },
