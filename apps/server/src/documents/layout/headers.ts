@@ -95,9 +95,9 @@ const headless = (headings: readonly Cell[], row: Line | undefined): Cell[] =>
         .map((cell) => ({ ...cell, text: '', folded: '', y: headings[0]?.y ?? cell.y }))
     : [];
 
-/** A program heads its columns SatisFiyati or satis_fiyati. */
+/** A program heads its columns SatisFiyati, satis_fiyati or IBCommission. */
 function inWords(heading: Cell): Cell {
-  const text = heading.text.replace(/_|([a-zçğıöşü])(?=[A-ZÇİÖŞÜ])/g, '$1 ');
+  const text = heading.text.replace(/_|([a-zçğıöşü](?=[A-ZÇİÖŞÜ])|[A-Z](?=[A-Z][a-z]{3}))/g, '$1 ');
   return text === heading.text ? heading : cellAt(heading, text, foldText(text));
 }
 

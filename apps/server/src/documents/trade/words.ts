@@ -8,7 +8,7 @@ const ASSET =
   '(fon|(hisse|pay) senedi|hisse|senet|kağıt|menkul( kıymet)?|kıymet|varlık|enstrüman|şirket|ürün|maden)';
 const SIDE = '(alış|alım|alınan|aldığım|satış|satılan|sattığım|giriş|giren|çıkış|çıkan)';
 const TODAYS =
-  '(son|güncel|anlık|bugünkü|mevcut|cari|şu an(ki)?|şimdi(ki)?|kapanış|piyasa|last|current|market)';
+  '(son|güncel|anlık|bugünkü|mevcut|cari|şu an(ki)?|şimdi(ki)?|kapanış|piyasa|last|current|market|close|closing)';
 
 /** The same words head the columns of a list and label the values of a receipt. */
 export const tradeTerms = vocabulary({
@@ -101,7 +101,7 @@ export const tradeTerms = vocabulary({
     '(hisse|pay|lot|adet|gram) başI(na)?( net| brüt)?( temettü)?( tutar(ı)?)?',
     '^(alIş|satIş)$',
     '^kaçtan( aldım| sattım)?$',
-    '(unit |purchase |buy |sell )?price(/share| per share)?',
+    '(unit |purchase |buy |sell |trade |^t )?price(/share| per share)?',
   ],
   amount: [
     `(işlem |gerç(ekleşen)? |brüt |(brüt )?temettü |tl |${SIDE} )?(tutar(ı)?|bedel(i)?)`,
@@ -112,18 +112,22 @@ export const tradeTerms = vocabulary({
     '^temettü( geliri)?',
     '(gross )?amount',
     'proceeds',
+    'trade money',
   ],
   total: [
     '(genel )?toplam( işlem)?( tutar(ı)?| fiyat(ı)?| bedel| ödeme)?',
     '(net( temettü)?|ödenen|ödediğim|ödenecek|yatırılan|yatırdığım|harcanan|tahsil edilen|(hesaba|ele) geçen|hesaptan çekilen)( tutar(ı)?| para)?',
     '(komisyon|masraf(lar)?) dahil (toplam|tutar)',
     'total( amount)?',
-    'net amount',
+    'net (amount|proceeds|cash(?!.?bal))',
   ],
   fee: [
     '(işlem |toplam )?(ücret(i|ler)?|kom(isyon(u)?)?|kurtaj|masraf(ı|lar)?|kesinti(si|ler)?|borsa payı)( tutarI)?',
     '(bsmv|kmv|kdv|stopaj|vergi|işçilik|kambiyo( muamele(leri)?| işlem(leri)?| gider)? vergisi)( tutarI)?',
     'fee(s)?',
+    'charge(s)?',
+    'transaction costs',
+    'stamp duty',
     'comm(ission)?(s)?(/fee)?',
     '(withholding )?tax(es)?',
   ],
@@ -147,7 +151,17 @@ export const tradeTerms = vocabulary({
   ],
   marketPrice: [`${TODAYS} (birim |satış |alış )?(fiyat(ı)?|kur|price)`, `^${TODAYS}(?=.?[(]|$)`],
   marketValue: [`(toplam |${TODAYS} )?(değer(i)?|value)`, `${TODAYS} (tutar(ı)?|toplam)`],
-  gain: ['kar/zarar', 'k/z', '^(net )?kar(?! pay)', 'kazanç', 'getiri', 'gain', 'profit', 'p/l'],
+  gain: [
+    'kar/zarar',
+    'k/z',
+    '^(net )?kar(?! pay)',
+    'kazanç',
+    'getiri',
+    'gain',
+    'profit',
+    'p/l',
+    'pnl',
+  ],
   balance: [
     '(kalan )?bakiye(si)?',
     'kalan( adet| pay| lot)?',
