@@ -13,6 +13,8 @@ export const FAULT = 5;
 const WEIGHTS: Partial<Record<ReadingWarning['code'], number>> = {
   doubtful: 1,
   parts_unknown: 1,
+  kind_unsure: 1,
+  currency_unsure: 1,
   side_unsure: 0,
 };
 

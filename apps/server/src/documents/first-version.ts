@@ -40,6 +40,12 @@ function withPlainTrades({ events = [], ...reading }: TradeReading): TradeReadin
   };
 }
 
+const LATER_DOUBTS = new Set<ReadingWarning['code']>([
+  'unknown_code',
+  'kind_unsure',
+  'currency_unsure',
+]);
+
 export function forFirstVersion(reply: DocumentReply): Reading | undefined {
   if (reply.docType === 'unplacedSheet') return undefined;
   const reading = isTradeReading(reply) ? withPlainTrades(reply) : isCardReading(reply) && reply;
@@ -50,7 +56,7 @@ export function forFirstVersion(reply: DocumentReply): Reading | undefined {
     foreign: reading.foreign?.filter(({ amount }) => amount !== 0),
     warnings: [
       ...reading.warnings.map((warning) =>
-        warning.code === 'unknown_code' ? { ...warning, ...doubtful } : warning
+        LATER_DOUBTS.has(warning.code) ? { ...warning, ...doubtful } : warning
       ),
       // It cannot ask, so every row that a question bears on is to be checked.
       ...(reading.questions ? reading.rows.map((_row, row) => ({ ...doubtful, row })) : []),

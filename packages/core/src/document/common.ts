@@ -52,6 +52,10 @@ const READING_WARNINGS = [
   'amount_mismatch',
   /** The document does not settle whether `row` is a buy or a sale. */
   'side_unsure',
+  /** `row` may be the bank's own charge as well as a purchase. */
+  'kind_unsure',
+  /** `row` or `event` is in dollars by its market alone, and may be in lira. */
+  'currency_unsure',
   /** `row` is an instalment whose count is not printed. */
   'parts_unknown',
   /** The catalogue lacks the code or name that `row` or `event` prints. */

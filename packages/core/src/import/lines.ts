@@ -1,4 +1,4 @@
-import { memoize, range } from 'es-toolkit';
+import { memoize, range, uniq } from 'es-toolkit';
 import { DAY_MS, daysBetween, type Day } from '../calendar';
 import type { ReadingWarning } from '../document';
 import { repeatableId, withFields } from '../record';
@@ -32,6 +32,8 @@ export interface ReadLine<Row> {
   row: Row;
   /** What the reader was unsure of, until the user has been through the row. */
   doubt?: ReadingWarning['code'];
+  /** What else to check while `doubt` stands, since one tick settles them all. */
+  otherDoubts?: ReadingWarning['code'][];
   /** The catalogue lacks its code or name. */
   unknownCode?: boolean;
   corrected?: boolean;
@@ -106,6 +108,8 @@ export const needsCorrecting = ({ heldBack }: Pick<Line<unknown>, 'heldBack'>) =
 const DOUBTS_OF_FIGURES = new Set<ReadLine<unknown>['doubt']>([
   'doubtful',
   'side_unsure',
+  'kind_unsure',
+  'currency_unsure',
   'model_disagrees',
 ]);
 
@@ -184,9 +188,11 @@ export function readLines<Row>(
   return rows.map((row, index) => {
     const codes = about(index).map(({ code }) => code);
     const doubts = codes.filter((code) => code !== 'unknown_code');
+    const [doubt = doubts[0], ...others] = uniq(doubts.filter((doubt) => isDoubted({ doubt })));
     return {
       row,
-      doubt: doubts.find((doubt) => isDoubted({ doubt })) ?? doubts[0],
+      doubt,
+      otherDoubts: others.length > 0 ? others : undefined,
       unknownCode: doubts.length < codes.length,
     };
   });

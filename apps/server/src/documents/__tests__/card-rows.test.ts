@@ -1,5 +1,6 @@
 // Single rows of constructed statements.
 import { expect, test } from 'vitest';
+import { forFirstVersion } from '../first-version';
 import { HEAD, HEADER, readText } from './support';
 
 const statement = (debt, ...lines) =>
@@ -51,7 +52,7 @@ test.each([
   ['HGS İŞLEM ÜCRETİ', 'purchase'],
 ])('%s may be the bank’s or a shop’s, and is a doubted %s', (description, kind) => {
   const { rows, warnings } = statement('45,00', HEADER, `20.11.2026 ${description} 45,00`);
-  expect([rows[0].kind, warnings]).toEqual([kind, [{ code: 'doubtful', row: 0 }]]);
+  expect([rows[0].kind, warnings]).toEqual([kind, [{ code: 'kind_unsure', row: 0 }]]);
 });
 
 test('a fee told by its stems may stand without a date', () => {
@@ -130,4 +131,10 @@ test.each([
   const { rows, warnings } = statement('500,00', HEADER, `20.10.2026 ${printed} 500,00`);
   expect(rows).toMatchObject([{ amount: 500, kind: 'purchase', part, parts }]);
   expect(warnings.map(({ code }) => code)).toEqual(codes);
+});
+
+test.each(['kind_unsure', 'currency_unsure'])('release 1.0 gets %s as a plain doubt', (code) => {
+  const reading = statement('45,00', HEADER, '20.11.2026 ÇINAR MARKET 45,00');
+  const { warnings } = forFirstVersion({ ...reading, warnings: [{ code, row: 0 }] });
+  expect(warnings).toEqual([{ code: 'doubtful', row: 0 }]);
 });

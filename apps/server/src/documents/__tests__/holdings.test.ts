@@ -104,7 +104,7 @@ test.each([
 ])('a US holding beside %s is doubted: %s', (_beside, isDoubted, ...lines) => {
   const { rows, warnings } = read(...lines);
   expect(rows[0].currency).toBe('USD');
-  expect(warnings).toEqual(isDoubted ? [{ code: 'doubtful', row: 0 }] : []);
+  expect(warnings).toEqual(isDoubted ? [{ code: 'currency_unsure', row: 0 }] : []);
 });
 
 test('a US trade on a sheet in lira is doubted', () => {
@@ -113,7 +113,7 @@ test('a US trade on a sheet in lira is doubted', () => {
     '13.03.2026;SISE;BIST;Alış;10;40,50 TL',
     '14.03.2026;ABC;NYSE;Alış;10;8.400,50'
   );
-  expect(warnings).toEqual([{ code: 'doubtful', row: 1 }]);
+  expect(warnings).toEqual([{ code: 'currency_unsure', row: 1 }]);
 });
 
 test('a title’s lira outweighs its market', () => {

@@ -150,11 +150,12 @@ export function readCardRows(tables: CardTable[], source: CardSource) {
       entry.suspect ||
       misread.has(billed) ||
       isAgainstSign ||
-      ((kind === 'fee' || kind === 'purchase') && chargeOf(entry.wording).isUnsure) ||
       dateWasInferred ||
       (entry.unclear && !isProved);
+    const isKindOpen = (kind === 'fee' || kind === 'purchase') && chargeOf(entry.wording).isUnsure;
     return [
       ...(isDoubtful ? [{ code: 'doubtful', row } as const] : []),
+      ...(isKindOpen ? [{ code: 'kind_unsure', row } as const] : []),
       // A part with no count is judged by the checks that every reading passes.
       ...(entry.incomplete && !entry.part ? [{ code: 'parts_unknown', row } as const] : []),
     ];

@@ -13,6 +13,7 @@ import type { TradeKey } from './words';
 export interface FoundEvent {
   event: TradeEvent;
   doubtful: boolean;
+  currencyUnsure?: boolean;
 }
 
 const MOST_PER_SHARE = 100;

@@ -12,12 +12,18 @@ import { numberOf, readsTwoWays } from './numbers';
 import { inWords } from './printed';
 import { sideIn, tradeTerms } from './words';
 
+export interface FoundHolding {
+  row: HoldingRow;
+  doubtful?: boolean;
+  currencyUnsure?: boolean;
+}
+
 const TITLE = /\b(?:portfoy|varliklar|yatirimlar|pozisyonlar)/;
 
 const opensHolding = ({ cells: [first] }: Line) => first && LOOKS.symbol(first);
 
 export function readHoldingsScreen(source: Source) {
-  const held: { row: HoldingRow; doubtful?: boolean }[] = [];
+  const held: FoundHolding[] = [];
   const leftOut: LeftOut[] = [];
   const [title = [], ...blocks] = groupWhile(source.lines, (line) => !opensHolding(line));
   const isOfTrades = blocks.flat().some(({ folded }) => sideIn(folded) ?? findDates(folded)[0]);

@@ -18,7 +18,7 @@ import type { Source } from '../source';
 import { assetOf, bankOf, currencyOf } from './assets';
 import { listsHoldings, PAID } from './columns';
 import { liraDoubter } from './dollars';
-import { readHoldingsScreen } from './holdings-screen';
+import { readHoldingsScreen, type FoundHolding } from './holdings-screen';
 import { numberOf, readsTwoWays } from './numbers';
 import { figuresByRole } from './printed';
 import { filled, hasUnfinishedFigure } from './row';
@@ -107,7 +107,7 @@ function costOf(row: Row<TradeKey>, table: Table<TradeKey>, source: Source) {
 }
 
 function readHoldings(tables: Table<TradeKey>[], source: Source) {
-  const held: { row: HoldingRow; doubtful?: boolean }[] = [];
+  const held: FoundHolding[] = [];
   const leftOut: LeftOut[] = [];
   /** Rows with a date or a side are trades, under headings that are not known. */
   let trades = 0;
@@ -151,8 +151,8 @@ function readHoldings(tables: Table<TradeKey>[], source: Source) {
           inUnits.doubtful ||
           isFromPicture(row) ||
           hasUnfinishedFigure(row) ||
-          mayBeLira(row, table, { ...data, price: data.unitCost }) ||
           mayBeSold(row),
+        currencyUnsure: mayBeLira(row, table, { ...data, price: data.unitCost }),
       });
       if (findDates(row.folded).length > 0 || wordedSide(row, wordingOf(row, table))) trades += 1;
     }
@@ -182,8 +182,9 @@ export function readHoldingList(source: Source): HoldingListReading | undefined 
     rows: held.map(({ row }) => row),
     leftOut,
     questions: questionsOf(tables),
-    warnings: held.flatMap(({ doubtful }, row) =>
-      doubtful ? ({ code: 'doubtful', row } as const) : []
-    ),
+    warnings: held.flatMap(({ doubtful, currencyUnsure }, row) => [
+      ...(doubtful ? [{ code: 'doubtful', row } as const] : []),
+      ...(currencyUnsure ? [{ code: 'currency_unsure', row } as const] : []),
+    ]),
   };
 }

@@ -29,9 +29,11 @@ function toReading(
   for (const [row, trade] of trades.entries()) {
     if (trade.doubtful || trade.row.date > today) warnings.push({ code: 'doubtful', row });
     if (trade.sideUnsure) warnings.push({ code: 'side_unsure', row });
+    if (trade.currencyUnsure) warnings.push({ code: 'currency_unsure', row });
   }
-  for (const [event, { doubtful }] of events.entries()) {
+  for (const [event, { doubtful, currencyUnsure }] of events.entries()) {
     if (doubtful) warnings.push({ code: 'doubtful', event });
+    if (currencyUnsure) warnings.push({ code: 'currency_unsure', event });
   }
   const rows = trades.map(({ row }) => row);
   const onlyMetal =

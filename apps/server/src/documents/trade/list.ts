@@ -185,16 +185,16 @@ export function readTradeList(tables: Table<TradeKey>[], source: Source) {
       else if (typeof found === 'string') leftOut.push(leaveOut(row, found));
       else if ('event' in found) {
         const { event } = found;
-        const isUnsure =
+        const currencyUnsure =
           event.kind === 'dividend' &&
           mayBeLira(row, table, { currency: event.currency, price: event.amount });
-        events.push({ event, doubtful: found.doubtful || isDitto || isUnsure });
+        events.push({ event, doubtful: found.doubtful || isDitto, currencyUnsure });
         if (event.kind === 'dividend') booked.push({ row, entry: event });
       } else {
         const status = inColumn(row.lines, 'status').folded;
         found.doubtful ||= isDitto || (marksDone && /[a-z]/.test(status) && !isCarriedOut(status));
         const { currency, quantity, unitPrice: price } = found.row;
-        found.doubtful ||= mayBeLira(row, table, { currency, quantity, price });
+        found.currencyUnsure = mayBeLira(row, table, { currency, quantity, price });
         found.sideUnsure ||=
           found.row.side === 'buy' && !found.row.through && marked?.has(found.row.line);
         trades.push(found);

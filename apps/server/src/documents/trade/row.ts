@@ -20,6 +20,7 @@ import { sideIn, type TradeKey } from './words';
 export interface FoundTrade {
   row: TradeRow;
   sideUnsure?: boolean;
+  currencyUnsure?: boolean;
   doubtful?: boolean;
 }
 

@@ -24,7 +24,7 @@ describe.each([
   ],
   ['Loan', (marks) => importLoan(bookOf(), loanWith(marks))],
 ])('a %s', (entity, importWith) => {
-  test.each(['doubtful', 'side_unsure', 'model_disagrees'])(
+  test.each(['doubtful', 'side_unsure', 'kind_unsure', 'currency_unsure', 'model_disagrees'])(
     'waits for a tick on a row that is %s',
     (doubt) => {
       const { book, lines } = importWith({ doubt });

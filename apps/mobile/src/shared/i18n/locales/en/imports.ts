@@ -91,6 +91,8 @@ export const imports = {
     due_before_cut: 'The due date is before the cut',
     amount_mismatch: 'Quantity × price is not the amount',
     side_unsure: 'Check whether you bought or sold',
+    kind_unsure: 'Check whether this is a purchase or a bank charge',
+    currency_unsure: 'Check whether this is in dollars or lira',
     parts_unknown: 'Tap to add the number of instalments',
     unknown_code: 'Check which fund or stock this is',
     rows_skipped: 'Rows that could not be read: {{lines}}',

@@ -92,6 +92,8 @@ export const imports: typeof english = {
     due_before_cut: 'Son ödeme tarihi kesimden önce',
     amount_mismatch: 'Miktar × fiyat, tutarı vermiyor',
     side_unsure: 'Alış mı satış mı, kontrol edin',
+    kind_unsure: 'Harcama mı, bankanın ücreti veya faizi mi, kontrol edin',
+    currency_unsure: 'Tutar dolar mı TL mi, kontrol edin',
     parts_unknown: 'Taksit sayısını eklemek için dokunun',
     unknown_code: 'Hangi fon veya hisse olduğunu kontrol edin',
     rows_skipped: 'Okunamayan satır: {{lines}}',

@@ -31,6 +31,7 @@ export function LineRow({ line, index, fixed, details, note, record, ...texts }:
   const open = fixed ? undefined : () => openRow(index);
   const flag = flagOf(line);
   const doubt = !needsCorrecting(line) && line.duplicate !== 'recorded' && line.doubt;
+  const doubts = doubt ? [doubt, ...(line.otherDoubts ?? [])] : [];
   return (
     <View className="-ml-2.5 flex-row items-center gap-1">
       <Checkbox
@@ -46,7 +47,9 @@ export function LineRow({ line, index, fixed, details, note, record, ...texts }:
             <>
               {dotted(...details)}
               {flag === 'probable' && record && `\n${t('resembles', { record })}`}
-              {doubt && <Span tone="gold">{`\n${t(`warnings.${doubt}`)}`}</Span>}
+              {doubts.map((code) => (
+                <Span key={code} tone="gold">{`\n${t(`warnings.${code}`)}`}</Span>
+              ))}
             </>
           }
           note={
