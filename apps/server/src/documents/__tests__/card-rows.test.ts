@@ -39,6 +39,20 @@ test.each([
   ['ÇINAR OTOPARK ÜCRETİ', 'purchase'],
   ['ADA KARGO GÖNDERİM ÜCRETİ', 'purchase'],
   ['EK DERS ÜCRETİ', 'purchase'],
+  ['KART BORCU SİGORTA PRİMİ', 'fee'],
+  ['Kredi Kartı Ödeme Güvencesi', 'fee'],
+  ['KART BORCU ÖDEME GÜVENCESİ PRİMİ', 'fee'],
+  ['KART KORUMA PLANI', 'fee'],
+  ['BASILI EKSTRE', 'fee'],
+  ['ŞİFRE GÖNDERİMİ', 'fee'],
+  ['TAKSİT ERTELEME ÜCRETİ', 'fee'],
+  ['ERTELENEN EKSTRE TUTARI', 'purchase'],
+  ['ZÜMRÜT SİGORTA PRİM TAHSİLATI', 'purchase'],
+  ['ZÜMRÜT SİGORTA KREDİ KARTI TAHSİLATI', 'purchase'],
+  ['AK SİGORTA', 'purchase'],
+  ['ZÜMRÜT BASIM YAYIN', 'purchase'],
+  ['YUVA MOBİLYA ERTELEMELİ SATIŞ', 'purchase'],
+  ['SGK YAPILANDIRMA', 'purchase'],
 ])('%s is a %s', (description, kind) => {
   const { rows, warnings } = statement('45,00', HEADER, `20.11.2026 ${description} 45,00`);
   expect([rows[0].kind, warnings]).toEqual([kind, []]);
@@ -50,6 +64,11 @@ test.each([
   ['ZÜMRÜT HİZMET BEDELİ', 'purchase'],
   ['KART TESLİM KARGO ÜCRETİ', 'purchase'],
   ['HGS İŞLEM ÜCRETİ', 'purchase'],
+  ['HAYAT SİGORTASI PRİMİ', 'purchase'],
+  ['ZÜMRÜT KART BORCU SİGORTASI', 'fee'],
+  ['EKSTRE ATLAT', 'fee'],
+  ['TAKSİT ERTELEME', 'fee'],
+  ['ÇINAR MARKET TAKSİT ERTELEME', 'purchase'],
 ])('%s may be the bank’s or a shop’s, and is a doubted %s', (description, kind) => {
   const { rows, warnings } = statement('45,00', HEADER, `20.11.2026 ${description} 45,00`);
   expect([rows[0].kind, warnings]).toEqual([kind, [{ code: 'kind_unsure', row: 0 }]]);
@@ -137,4 +156,34 @@ test.each(['kind_unsure', 'currency_unsure'])('release 1.0 gets %s as a plain do
   const reading = statement('45,00', HEADER, '20.11.2026 ÇINAR MARKET 45,00');
   const { warnings } = forFirstVersion({ ...reading, warnings: [{ code, row: 0 }] });
   expect(warnings).toEqual([{ code: 'doubtful', row: 0 }]);
+});
+
+test('a deferral that a credit of its amount answers is the debt, and no fee', () => {
+  const moved = ['20.11.2026 EKSTRE ATLAT 900,00', '20.11.2026 EKSTRE ATLAT 900,00+'];
+  const { rows, warnings } = statement('45,00', HEADER, ...moved, '21.11.2026 ÇINAR MARKET 45,00');
+  expect([rows[0].kind, warnings]).toEqual(['purchase', []]);
+});
+
+test.each([
+  ['YUVA MOBİLYA FAİZ DAHİL', 'purchase', []],
+  ['YUVA MOBİLYA VADE FARKI DAHİL', 'purchase', []],
+  ['TAKSİTLİ NAKİT AVANS ANAPARA+FAİZ', 'purchase', []],
+  ['NAKİT AVANS Anapara ve Faizi', 'purchase', []],
+  ['EKSTRE TAKSİTLENDİRME', 'purchase', []],
+  ['YILLIK KART ÜCRETİ BSMV DAHİL', 'fee', []],
+  ['TAKSİTLİ NAKİT AVANS FAİZ', 'fee', ['kind_unsure']],
+  ['YUVA MOBİLYA VADE FARKI', 'fee', ['kind_unsure']],
+])('a part with no row for its principal, %s, is a %s', (description, kind, codes) => {
+  const reading = statement('500,00', HEADER, `20.10.2026 ${description} 2/6 taksidi 500,00`);
+  expect(reading.rows).toMatchObject([{ kind, amount: 500, part: 2, parts: 6 }]);
+  expect(reading.warnings.map(({ code }) => code)).toEqual(codes);
+});
+
+test('interest beside the principal of its part is a fee', () => {
+  const principal = '20.10.2026 NAKİT AVANS 2/6 taksidi 500,00';
+  const interest = '20.10.2026 NAKİT AVANS FAİZİ 2/6 taksidi 40,00';
+  expect(statement('540,00', HEADER, principal, interest)).toMatchObject({
+    rows: [{ kind: 'purchase' }, { kind: 'fee' }],
+    warnings: [],
+  });
 });

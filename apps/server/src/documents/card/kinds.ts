@@ -2,7 +2,7 @@
 import type { CardRow } from '@kesedar/core/document';
 import { partition } from 'es-toolkit';
 import type { Sign } from '../layout/figures';
-import { chargeOf } from './charges';
+import { chargeAmong } from './charges';
 import type { Entry } from './entry';
 import { CARD_PAYMENT, TRANSFER } from './words';
 
@@ -13,9 +13,9 @@ const ANY_SIGN: CreditSigns = ['plus', 'minus'];
 export const PURCHASES_NEGATIVE: CreditSigns = ['plus', 'none'];
 
 const REFUND = /\b(?:i?ade|iadesi|iptal|iptali)\b/;
-/** Bills paid by card and payment companies have "ödeme" in their names. */
+/** Bills paid by card, payment companies and insurers have "ödeme" or "tahsilat" in their rows. */
 const MERCHANT =
-  /fatura|odeme (?:hiz|kur|sis|ve elek)|\b(?:paytr|iyzi(?:co|)|moka|sipay|payu) odeme/;
+  /fatura|sigorta|odeme (?:hiz|kur|sis|ve elek|guvence|koruma)|\b(?:paytr|iyzi(?:co|)|moka|sipay|payu) odeme/;
 
 const isCardPayment = (wording: string) =>
   (CARD_PAYMENT.test(wording) || /^(?:otomatik |)odeme(?: donem ici| odeme|)$/.test(wording)) &&
@@ -47,7 +47,8 @@ export function kindReader(entries: readonly Entry[], creditSigns: CreditSigns) 
   const merchants = new Set(charges.map(({ wording }) => wording));
   const paymentsAreSigned = credits.some(({ wording }) => isCardPayment(wording));
 
-  return ({ wording, sign }: Entry): CardRow['kind'] => {
+  return (entry: Entry): CardRow['kind'] => {
+    const { wording, sign } = entry;
     if (creditSigns.includes(sign)) {
       const isTransfer =
         TRANSFER.test(wording) && !MERCHANT.test(wording) && !merchants.has(wording);
@@ -55,6 +56,6 @@ export function kindReader(entries: readonly Entry[], creditSigns: CreditSigns) 
     }
     if (sign === 'none' && !paymentsAreSigned && REFUND.test(wording)) return 'refund';
     if (sign !== 'minus' && !paymentsAreSigned && isCardPayment(wording)) return 'payment';
-    return chargeOf(wording).kind;
+    return chargeAmong(entry, entries).kind;
   };
 }

@@ -18,7 +18,7 @@ import { LIRA } from '../layout/figures';
 import { leaveOut } from '../layout/rows';
 import type { Source } from '../source';
 import { withOtherAmountColumns, type CardTable } from './amounts';
-import { chargeOf } from './charges';
+import { chargeAmong } from './charges';
 import { readEntries } from './entries';
 import type { Entry } from './entry';
 import { kindReader, PURCHASES_NEGATIVE, signConventions, type CreditSigns } from './kinds';
@@ -138,6 +138,7 @@ export function readCardRows(tables: CardTable[], source: CardSource) {
   }
 
   const misread = mayBeMisread(read.billed);
+  const entries = read.billed.map(({ entry }) => entry);
   const warnings = read.billed.flatMap((billed, row): ReadingWarning[] => {
     const [{ entry }, { kind }] = [billed, billed.row];
     const isProved = read.gap === 0 && (kind !== 'payment' || periodDebt !== undefined);
@@ -152,7 +153,8 @@ export function readCardRows(tables: CardTable[], source: CardSource) {
       isAgainstSign ||
       dateWasInferred ||
       (entry.unclear && !isProved);
-    const isKindOpen = (kind === 'fee' || kind === 'purchase') && chargeOf(entry.wording).isUnsure;
+    const isKindOpen =
+      (kind === 'fee' || kind === 'purchase') && chargeAmong(entry, entries).isUnsure;
     return [
       ...(isDoubtful ? [{ code: 'doubtful', row } as const] : []),
       ...(isKindOpen ? [{ code: 'kind_unsure', row } as const] : []),
