@@ -49,6 +49,7 @@ test.each([
   ['ERTELENEN EKSTRE TUTARI', 'purchase'],
   ['ZÜMRÜT SİGORTA PRİM TAHSİLATI', 'purchase'],
   ['ZÜMRÜT SİGORTA KREDİ KARTI TAHSİLATI', 'purchase'],
+  ['SİGORTA POLİÇE ÖDEMESİ', 'purchase'],
   ['AK SİGORTA', 'purchase'],
   ['ZÜMRÜT BASIM YAYIN', 'purchase'],
   ['YUVA MOBİLYA ERTELEMELİ SATIŞ', 'purchase'],

@@ -2,8 +2,7 @@
 import { expect, test } from 'vitest';
 import { readLines } from '../built-in';
 import { betterOf } from '../compare';
-import { cardEndings } from '../extract/misreadings';
-import { restoreStars } from '../extract/misreadings';
+import { cardEndings, restoreStars } from '../extract/misreadings';
 import { HEAD, linesOfText, readRecognised } from './support';
 
 const SUMMARY = [...HEAD, 'Dönem Borcu 600,00 TL', 'Asgari Ödeme Tutarı 240,00 TL'];

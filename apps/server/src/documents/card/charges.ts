@@ -32,8 +32,10 @@ const DEFERRAL =
   /\b(?:atlat(?:ma|)|ertele(?:me|)|otele(?:me|)|taksitlendirme|yapilandirma)(?:si|)\b/;
 /** The row's amount holds its interest, and is not the interest. */
 const WITH_INTEREST =
-  /(?:faiz|vade fark|kar payi)[a-z]*(?:[ ,/+]+(?:ve|bsmv|kkdf|vergi[a-z]*))* dahil|anapara ?(?:\+|ve|ile|\/|&) ?faiz|\bfaiz ?(?:\+|ve) ?anapara/;
+  /(?:faiz|vade fark|kar payi)[a-z ,/+]{0,20} dahil|anapara ?(?:\+|ve|ile|\/|&) ?faiz|\bfaiz ?(?:\+|ve) ?anapara/;
 const INTEREST = /faiz|vade fark|kar payi/;
+/** A bank that numbers the interest itself bills it apart: 2.Vade Farkı. */
+const NUMBERED_INTEREST = /\d\. ?(?:faiz|vade fark|kar payi)/;
 
 const isBanking = (word: string) => word.length < 3 || BANKING.test(word);
 
@@ -53,7 +55,8 @@ function premiumOf(wording: string): Charge | undefined {
   if (CARD_COVER.test(wording))
     return { kind: 'fee', isUnsure: strange.length > 0 && !issuerNamedIn(strange.join(' ')) };
   const isBare = strange.length === 0 && /^(?:hayat |issizlik |)sigorta/.test(wording);
-  return isBare ? { kind: 'purchase', isUnsure: true } : undefined;
+  // A payment is one that the holder made.
+  return isBare && !wording.includes('odeme') ? { kind: 'purchase', isUnsure: true } : undefined;
 }
 
 function chargeOf(wording: string): Charge {
@@ -92,6 +95,7 @@ export function chargeAmong(entry: Entry, entries: readonly Entry[]): Charge {
   if (charge.kind === 'fee' && (part || entry.incomplete) && WITH_INTEREST.test(entry.row.folded))
     return { kind: 'purchase' };
   if (charge.kind === 'fee' && parts && INTEREST.test(wording)) {
+    if (NUMBERED_INTEREST.test(entry.row.folded)) return charge;
     const hasPrincipal = entries.some(
       (other) =>
         other.part === part && other.parts === parts && chargeOf(other.wording).kind === 'purchase'

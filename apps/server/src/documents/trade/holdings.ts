@@ -3,7 +3,6 @@ import {
   holdingRowSchema,
   tradeAddsUp,
   type HoldingListReading,
-  type HoldingRow,
   type LeftOut,
 } from '@kesedar/core/document';
 import { Big, toDecimal } from '@kesedar/core/money';
