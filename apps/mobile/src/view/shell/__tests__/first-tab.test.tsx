@@ -55,7 +55,7 @@ test.each([
   await expectTab('Debts');
 });
 
-test('with only debts, amounts can be hidden without leaving Debts', async () => {
+test('amounts can be hidden without leaving Debts', async () => {
   await openApp({ writes: cardWrites() });
   await tap('Hide amounts');
   await screen.findByRole('button', { name: 'Show amounts' });

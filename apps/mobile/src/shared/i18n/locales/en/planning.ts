@@ -11,6 +11,7 @@ export const planning = {
     short: '{{amount}} short',
     free: '{{amount}} spare',
     noEnd: 'Make a plan',
+    onMinimums: '{{month}}, on minimums',
     purchase: 'See which costs less',
   },
   ahead: {
@@ -115,6 +116,7 @@ export const planning = {
     cost: 'A month’s interest and taxes',
     present: 'As things stand you are debt-free in {{month}}, after {{amount}} of interest.',
     presentFree: 'As things stand you are debt-free in {{month}}, with no interest.',
+    onMinimums: 'Late or carrying debt, so counted on minimum payments: {{names}}',
     endless: 'Never paid off: {{names}}',
     endlessWhy:
       'What the bank asks for covers no more than the interest, so only paying more brings it down.',

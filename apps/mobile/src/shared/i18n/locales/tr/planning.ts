@@ -13,6 +13,7 @@ export const planning: typeof english = {
     short: '{{amount}} açık',
     free: '{{amount}} kalıyor',
     noEnd: 'Plan yap',
+    onMinimums: 'Asgariyle {{month}}',
     purchase: 'Hangisi daha ucuz?',
   },
   ahead: {
@@ -116,6 +117,7 @@ export const planning: typeof english = {
     cost: 'Bir aylık faiz ve vergi',
     present: 'Böyle giderse borçlarınız {{month}} içinde biter, toplam {{amount}} faiz ödersiniz.',
     presentFree: 'Böyle giderse borçlarınız {{month}} içinde faizsiz biter.',
+    onMinimums: 'Borcu geciktiği ya da devrettiği için asgari ödemeyle hesaplandı: {{names}}',
     endless: 'Böyle bitmez: {{names}}',
     endlessWhy:
       'Bankanın istediği ödeme ancak faizi karşılar; borç yalnızca fazlasını öderseniz azalır.',

@@ -23,6 +23,7 @@ export function DebtFreeView() {
   const [habit, setHabit] = useState<CardHabit>('full');
   const ranked = useMemo(() => rankDebts(book, debts, habit), [book, debts, habit]);
   const present = useMemo(() => presentCourse(ranked.all, debts.today), [ranked, debts.today]);
+  const carrying = debts.accounts.card.filter(isCarrying).map(({ card }) => card.name);
   const header = <Header title={t('payoff.title')} />;
 
   if (ranked.all.length === 0) {
@@ -50,6 +51,11 @@ export function DebtFreeView() {
                 month: format.longMonth(present.freeOn),
                 amount: lira(present.cost),
               })}
+            </Text>
+          )}
+          {carrying.length > 0 && (
+            <Text size="caption" tone="muted">
+              {t('payoff.onMinimums', { names: carrying.join(', ') })}
             </Text>
           )}
         </View>

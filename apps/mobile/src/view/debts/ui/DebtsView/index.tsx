@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { offerNewDebt, useDebtOverview } from '~/entity/debt';
-import { useRecords } from '~/shared/db';
 import { useTranslation } from '~/shared/i18n';
 import {
   Band,
@@ -24,13 +23,12 @@ import { PlanningTiles } from '../PlanningTiles';
 export function DebtsView() {
   const { t } = useTranslation(['debts', 'common', 'planning']);
   const debts = useDebtOverview();
-  const isHome = useRecords('Transaction').length === 0 && debts.count > 0;
   return (
     <Screen
       floating={debts.count > 0 && <AddButton />}
       header={
         <TabHeader title={t('common:tabs.debts')}>
-          {isHome && <EyeButton />}
+          {debts.count > 0 && <EyeButton />}
           <IconButton
             icon="calendar-outline"
             label={t('calendar.title')}

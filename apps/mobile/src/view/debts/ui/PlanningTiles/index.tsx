@@ -1,4 +1,4 @@
-import { presentCourse, rankDebts } from '@kesedar/core/payoff';
+import { isCarrying, presentCourse, rankDebts } from '@kesedar/core/payoff';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useDebts } from '~/entity/debt';
@@ -40,10 +40,14 @@ function DebtFreeTile() {
     [book, debts]
   );
   if (course.debts.length === 0) return null;
+
+  const month = course.freeOn && format.month(course.freeOn);
+  // The bars above it count every statement as paid in full, and so may end years earlier.
+  const isOnMinimums = debts.accounts.card.some(isCarrying);
   return (
     <FigureLink
       label={t('payoff.title')}
-      value={course.freeOn ? format.month(course.freeOn) : t('tiles.noEnd')}
+      value={month && isOnMinimums ? t('tiles.onMinimums', { month }) : (month ?? t('tiles.noEnd'))}
       path="/debt-free"
       className={TILE_CLASS}
     />
