@@ -1,5 +1,5 @@
 // Which of a document's rows are recorded already, and the holding that each belongs to.
-import { memoize, once, uniq } from 'es-toolkit';
+import { memoize, once, sortBy, uniq } from 'es-toolkit';
 import type { Book } from '../book';
 import { daysBetween, type Day } from '../calendar';
 import { parseFixed, toDecimal } from '../money';
@@ -8,6 +8,7 @@ import {
   placeOf,
   positionsOf,
   type HoldingKey,
+  type Position,
   type Transaction,
   type TransactionTerms,
 } from '../portfolio';
@@ -104,9 +105,37 @@ function assetMatchers(book: Book, namedBy: Filing): Matcher<AssetRow, Transacti
   ];
 }
 
+const unitsOf = ({ quantity = 0 }: AssetRow) => parseFixed(toDecimal(quantity));
+
+/** Whether the rows sell, earn on or list units that the position has and they did not buy. */
+function needUnitsOf(position: Position, rows: readonly AssetRow[]) {
+  let [own, hasBought] = [0n, false];
+  for (const row of sortBy(rows, ['date', ({ side }) => side !== 'buy'])) {
+    if (row.side === 'opening') continue;
+    if (row.side === 'held') {
+      const held = heldAfter(position, row.date);
+      return held > 0n && held <= unitsOf(row);
+    }
+    if (!hasBought && row.side !== 'buy') return heldAfter(position, row.date) > 0n;
+    hasBought = true;
+    if (row.side === 'split')
+      own = (own * parseFixed(row.factor ?? 1)) / parseFixed(row.divisor || 1);
+    else if (row.side !== 'dividend') own += row.side === 'sell' ? -unitsOf(row) : unitsOf(row);
+    if (own < 0n) return heldAfter(position, row.date) > 0n;
+  }
+  return false;
+}
+
+/** A holding that only other documents filled may be another broker's, though it names none. */
+function mayBeTheirs(position: Position | undefined, rows: readonly AssetRow[]) {
+  if (!position) return false;
+  const isTyped = position.steps.some(({ transaction: it }) => !it.importBatchId && !it.actionId);
+  return isTyped || needUnitsOf(position, rows);
+}
+
 /**
  * Rows go where the user keeps those of them that are recorded. Else they join the user's only
- * holding of the thing, if it or the document names no place.
+ * holding of the thing, if they name no place, or it names none and may be theirs.
  */
 function destinations(
   book: Book,
@@ -121,7 +150,14 @@ function destinations(
     const [only, another] = book.Holding.filter(isSameThing);
     const isOneAccount = named.every((other) => !isSameThing(other) || other.bank === key.bank);
     const isRecordedThere = linesOf(key).some(({ match }) => match && match.holdingId === only?.id);
-    const joins = only && !another && !(only.bank && key.bank) && (isOneAccount || isRecordedThere);
+    const isTied = () =>
+      !key.bank ||
+      mayBeTheirs(
+        positionsOf(book).find(({ holding }) => holding.id === only?.id),
+        linesOf(key).map(({ row }) => row)
+      );
+    const isOpen = only && !another && !(only.bank && key.bank);
+    const joins = isOpen && (isRecordedThere || (isOneAccount && isTied()));
     const holding = joins && !linesOf(key)[0]?.row.exported ? { ...key, bank: only.bank } : key;
     return { holding, holdingId: holdingIdOf(holding) };
   });
@@ -131,7 +167,7 @@ function destinations(
 function againstHolding(book: Book, line: AssetLine): AssetLine {
   const position = positionsOf(book).find(({ holding }) => holding.id === line.holdingId);
   const held = heldAfter(position, line.row.date);
-  const missing = parseFixed(toDecimal(line.row.quantity ?? 0)) - held;
+  const missing = unitsOf(line.row) - held;
   if (held <= 0n || line.heldBack) return line;
   const judged: AssetLine =
     missing === 0n

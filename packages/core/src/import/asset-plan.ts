@@ -17,7 +17,7 @@ import { judgeAssetLines, type AssetLine } from './asset-lines';
 import { termsOfRow, type AssetRow } from './asset-rows';
 import type { ImportContext } from './batch';
 import { confirmedBy, importMarker, indexBy, type Line } from './lines';
-import { heldAfter, OPENING, planOpeningsReplaced, shortfallOf } from './openings';
+import { OPENING, planOpeningsReplaced, restOfListed, shortfallOf } from './openings';
 
 export interface AssetReview {
   /** The account of the rows that name none. */
@@ -60,10 +60,8 @@ function entriesOf(book: Book, lines: readonly AssetLine[], batchId: string): En
       if (replaces?.date === row.date)
         Object.assign(terms, { usdTry: replaces.usdTry, eurTry: replaces.eurTry });
       if (row.side === 'opening' || row.side === 'held') terms.fingerprint = OPENING;
-      if (row.side === 'held') {
-        const held = fixedToDecimal(heldAfter(positions.get(line.holdingId), row.date));
-        terms.quantity = toDecimal(new Big(row.quantity ?? 0).minus(held));
-      }
+      if (row.side === 'held')
+        Object.assign(terms, restOfListed(terms, positions.get(line.holdingId)));
       return withFields(row.exported ?? {}, { id, holding, terms, line });
     });
 }
