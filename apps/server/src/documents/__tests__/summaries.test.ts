@@ -82,6 +82,27 @@ test.each([
   expect([reading.fields.asOf, reading.rows.length]).toEqual([asOf, 1]);
 });
 
+test.each([
+  ['İnternet Bankacılığı;07.01.2027 21:14', '2027-01-07'],
+  ['20.12.2026, 09:05:30;Hareketler', '2026-12-20'],
+  ['İnternet Bankacılığı;19.12.2026 21:14', undefined],
+  ['İnternet Bankacılığı;18.01.2027 21:14', undefined],
+  ['İnternet Bankacılığı;07.01.2027', undefined],
+  ['Son Giriş;05.01.2027 10:00', undefined],
+  ['Hesap Kesim Tarihi;05.01.2027 23:59', undefined],
+])('a list with "%s" at the head of its page is as of %s', async (top, asOf) => {
+  const head = [top, 'Dönem İçi Hareketler', 'Kart No;5400 00** **** 1234', ''];
+  const rows = ['Tarih;Açıklama;Tutar', '20.12.2026;ÇINAR MARKET;100,00'];
+  const reading = await readCsv([...head, ...rows].join('\n'));
+  expect([reading.fields.asOf, reading.rows.length]).toEqual([asOf, 1]);
+});
+
+test('the time of a list’s first row does not date the list', async () => {
+  const rows = ['Tarih;Açıklama;Tutar', '20.12.2026 14:05;ÇINAR MARKET;100,00'];
+  const reading = await readCsv(['Kredi Kartı Dönem İçi Hareketler', ...rows].join('\n'));
+  expect([reading.fields.asOf, reading.rows.length]).toEqual([undefined, 1]);
+});
+
 const planWith = (rate) =>
   printed(
     'İhtiyaç Kredisi Ödeme Planı',

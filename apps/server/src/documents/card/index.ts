@@ -9,6 +9,7 @@ import { OPENING_LINES, type Source } from '../source';
 import { withOneAmountColumn, type CardTable } from './amounts';
 import { cardNumbers } from './card-numbers';
 import { inEachCurrency } from './currencies';
+import { printingDay } from './printing-day';
 import { readCardRows } from './rows';
 import { withStemmed } from './stems';
 import {
@@ -126,10 +127,12 @@ export function readCardDocument(source: Source): CardReading | undefined {
         found[field].every(({ unclear }) => unclear) ||
         found[field].some(({ value }) => value !== fields[field])
     );
+  const asOf = totals.asOf ?? printingDay(source, rows);
+  const figures = asOf ? { ...totals, asOf } : totals;
   return {
     docType,
     ...cards,
-    fields: pick(totals, FIELDS_OF[docType]),
+    fields: pick(figures, FIELDS_OF[docType]),
     rows,
     foreign: foreign.length > 0 ? foreign : undefined,
     leftOut: sortBy(read.leftOut, ['line']),
@@ -139,7 +142,7 @@ export function readCardDocument(source: Source): CardReading | undefined {
         (field) => ({ code: 'doubtful', field }) as const
       ),
       ...unplaced
-        .filter((field) => totals[field] === undefined)
+        .filter((field) => figures[field] === undefined)
         .map((field) => ({ code: 'missing', field }) as const),
       ...read.warnings,
     ],
