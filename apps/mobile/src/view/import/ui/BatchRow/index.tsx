@@ -72,11 +72,9 @@ export function BatchRow({ batch }: { batch: ImportBatch }) {
     if (/^[a-z]/.test(code)) return nameOf({ instrumentId: code });
     return /^XA[UG]$/.test(code) ? nameOf({ symbol: code }) : code;
   }
-  const records = batch.count ?? batch.changes.length;
   const details = dotted(
     isOfHoldings ? batch.subject.split(', ').map(nameOfCode).join(', ') : batch.subject,
-    format.day(batch.createdAt),
-    records > 0 && t('history.changes', { count: records })
+    format.day(batch.createdAt)
   );
   return (
     <Row
