@@ -106,6 +106,8 @@ test('a row that does not add up is imported only once it is corrected', async (
   await tap('Confirm');
   await see(/^Nothing new is ticked/);
   await tap(/^Import AAL/, 'checkbox');
+  await see('Correct this row');
+  await see('Does not add up');
   await enter('Amount before fees', '101715');
   await tap('Done');
   await see('1 new');
@@ -152,6 +154,7 @@ test('offline, the history undoes two imports together and lets an entry go', as
   act(() => onlineManager.setOnline(false));
   await tap('Import history');
   await see(/A later import builds on this one/);
+  expect(screen.queryByText(/\d records?/)).toBeNull();
   fireEvent.press(screen.getAllByRole('button', { name: 'Undo' })[1]);
   await tap('Undo both');
   await see('Import undone');

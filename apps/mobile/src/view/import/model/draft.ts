@@ -5,6 +5,7 @@ import {
   linesOfReading,
   type DocumentRow,
   type DraftLine,
+  type JudgedLine,
   type PlanAnswer,
   type PlanAnswers,
 } from '@kesedar/core/import';
@@ -25,6 +26,8 @@ export interface Draft<Read extends Reading = Reading> {
   card?: Card;
   /** What the form for a new row starts with. */
   newRow?: Partial<DocumentRow>;
+  /** The row being corrected, as the preview judged it against the records. */
+  opened?: JudgedLine<unknown>;
 }
 
 /** A document from its first reply until the user leaves. Answering about it reads it again. */
@@ -82,6 +85,8 @@ export function tickLines(indices: readonly number[], chosen: boolean) {
 
 export const correctLine = (index: number, row: DocumentRow) =>
   change(({ lines }) => ({ lines: correctedLines(lines, index, row) }));
+
+export const startCorrecting = (opened: Draft['opened']) => change(() => ({ opened }));
 
 export const startRow = (newRow: Partial<DocumentRow>) => change(() => ({ newRow }));
 

@@ -1,9 +1,11 @@
-import type { DocumentRow } from '@kesedar/core/import';
+import type { DocumentRow, JudgedLine } from '@kesedar/core/import';
 import { router } from 'expo-router';
-import { startRow } from './draft';
+import { startCorrecting, startRow } from './draft';
 
-export const openRow = (index: number) =>
+export function openRow(index: number, line?: JudgedLine<unknown>) {
+  startCorrecting(line);
   router.navigate({ pathname: '/import/row', params: { index } });
+}
 
 export function openNewRow(row: Partial<DocumentRow> = {}) {
   startRow(row);

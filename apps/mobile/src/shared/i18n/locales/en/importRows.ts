@@ -35,6 +35,8 @@ export const importRows = {
     corrects: 'Corrects your record',
     untracked: 'For an earlier debt',
   },
+  leaveUnticked:
+    'The statement it paid is not recorded. Leave it unticked, or it comes off your new spending',
   resembles: 'Your record: {{record}}',
   include: 'Import {{title}}, {{value}}',
   kinds: { purchase: 'Purchase', refund: 'Refund', payment: 'Payment', fee: 'Fee or interest' },
@@ -118,6 +120,8 @@ export const importRows = {
   row: {
     add: 'Add a row',
     edit: 'Correct this row',
+    faulty: 'Needs correcting',
+    partsUnknown: 'Add the number of instalments',
     billedHint: 'For a plan, the amount of this one instalment.',
     description: 'Description',
     kind: 'Kind',

@@ -83,9 +83,10 @@ export const imports = {
   figureKind: 'This figure is',
   was: 'was {{value}}',
   compare: 'Compare these with the document',
+  misread: 'May be misread',
   warnings: {
     missing: 'Not found',
-    doubtful: 'Hard to read',
+    doubtful: 'May be misread. Compare this row’s figures with the document',
     sum_mismatch: 'The rows do not add up',
     minimum_above_debt: 'The minimum is more than the debt',
     due_before_cut: 'The due date is before the cut',
@@ -113,7 +114,7 @@ export const imports = {
     advice: 'A row or the total may be misread. Tap a row to correct it.',
   },
   cutFromCard: 'Not in the document, so taken from the card',
-  undated: 'The document has no date. Which day is it from?',
+  undated: 'On which day did you get this list?',
   asOfToday: 'Today',
   asOfLastRow: 'Its last row, {{day}}',
   questions: {
@@ -196,8 +197,6 @@ export const imports = {
   history: {
     title: 'Import history',
     statementOf: '{{month}} statement',
-    changes_one: '{{count}} record',
-    changes_other: '{{count}} records',
     undone: 'Undone',
     builtOn_one: 'A later import builds on this one',
     builtOn_other: '{{count}} later imports build on this one',

@@ -36,6 +36,8 @@ export const importRows: typeof english = {
     corrects: 'Kaydınızı düzeltir',
     untracked: 'Önceki borca ait',
   },
+  leaveUnticked:
+    'Ödediğiniz ekstre kayıtlı değil. İşaretlemeyin, yoksa bu tutar yeni harcamalarınızdan düşülür',
   resembles: 'Kaydınız: {{record}}',
   include: 'Aktar: {{title}}, {{value}}',
   kinds: { purchase: 'Harcama', refund: 'İade', payment: 'Ödeme', fee: 'Ücret veya faiz' },
@@ -119,6 +121,8 @@ export const importRows: typeof english = {
   row: {
     add: 'Satır ekle',
     edit: 'Satırı düzelt',
+    faulty: 'Düzeltme gerekli',
+    partsUnknown: 'Taksit sayısını ekleyin',
     billedHint: 'Taksitli alışverişte yalnızca bu taksitin tutarı.',
     description: 'Açıklama',
     kind: 'İşlem türü',

@@ -84,9 +84,10 @@ export const imports: typeof english = {
   figureKind: 'Tutar türü',
   was: 'Önceki: {{value}}',
   compare: 'Bunları belgeyle karşılaştırın',
+  misread: 'Yanlış okunmuş olabilir',
   warnings: {
     missing: 'Bulunamadı',
-    doubtful: 'Net okunamadı',
+    doubtful: 'Yanlış okunmuş olabilir. Satırdaki rakamları belgeyle karşılaştırın',
     sum_mismatch: 'Satırların toplamı tutmuyor',
     minimum_above_debt: 'Asgari ödeme borçtan fazla',
     due_before_cut: 'Son ödeme tarihi kesimden önce',
@@ -114,7 +115,7 @@ export const imports: typeof english = {
     advice: 'Bir satır veya toplam yanlış okunmuş olabilir. Düzeltmek için satıra dokunun.',
   },
   cutFromCard: 'Belgede yok; kartın kesim gününden alındı',
-  undated: 'Belgede tarih yok. Hangi güne ait?',
+  undated: 'Bu listeyi hangi gün aldınız?',
   asOfToday: 'Bugün',
   asOfLastRow: 'Son işlem günü, {{day}}',
   questions: {
@@ -195,8 +196,6 @@ export const imports: typeof english = {
   history: {
     title: 'Yükleme geçmişi',
     statementOf: '{{month}} ekstresi',
-    changes_one: '{{count}} kayıt',
-    changes_other: '{{count}} kayıt',
     undone: 'Geri alındı',
     builtOn_one: 'Sonraki bir yükleme buna dayanıyor',
     builtOn_other: 'Sonraki {{count}} yükleme buna dayanıyor',

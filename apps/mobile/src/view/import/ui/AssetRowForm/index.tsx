@@ -29,7 +29,7 @@ import { InstrumentChoice } from '../InstrumentChoice';
 
 const KEPT = ['physical', 'account'] as const;
 
-export function AssetRowForm({ row, title, onSave }: RowFormProps<AssetRow>) {
+export function AssetRowForm({ row, title, notice, onSave }: RowFormProps<AssetRow>) {
   const { t } = useTranslation(['imports', 'common']);
   const { currencyOptions } = useFormat();
   const today = useToday();
@@ -65,6 +65,7 @@ export function AssetRowForm({ row, title, onSave }: RowFormProps<AssetRow>) {
       form={form}
       saveLabel={t('common:done')}
       onSave={onSave}>
+      {notice}
       <FieldFrame label={t('row.asset')} error={errors.instrumentId}>
         <Panel className="!py-1">
           <Row

@@ -11,11 +11,12 @@ import {
 import { useTranslation } from '~/shared/i18n';
 import type { RowFormProps } from '../../model/props';
 
-export function CardRowForm({ row, ...screen }: RowFormProps<ListedCardRow>) {
+export function CardRowForm({ row, notice, ...screen }: RowFormProps<ListedCardRow>) {
   const { t } = useTranslation(['imports', 'common']);
   const form = useSchemaForm(cardRowForm, cardRowValues(row));
   return (
     <FormScreen {...screen} form={form} saveLabel={t('common:done')}>
+      {notice}
       <NumberField
         large
         name="amount"

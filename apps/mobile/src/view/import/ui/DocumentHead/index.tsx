@@ -29,7 +29,10 @@ export function DocumentHead({ reading, tile, subject, action }: DocumentHeadPro
   const doubts = warnings.flatMap(({ code, row, event, field, count }) =>
     (row ?? event) !== undefined || code === 'sum_mismatch'
       ? []
-      : [field && t(`fields.${field}`), t(`warnings.${code}`, { lines: count })]
+      : [
+          field && t(`fields.${field}`),
+          code === 'doubtful' ? t('misread') : t(`warnings.${code}`, { lines: count }),
+        ]
           .filter(Boolean)
           .join(': ')
   );

@@ -5,6 +5,7 @@ import { useTranslation } from '~/shared/i18n';
 import { Badge, Checkbox, dotted, Row, Span } from '~/shared/ui';
 import { tickLines } from '../../model/draft';
 import { openRow } from '../../model/routes';
+import { doubtsOf, flagOf } from '../../model/warnings';
 
 export interface LineWords {
   title: string;
@@ -21,17 +22,10 @@ interface LineRowProps extends LineWords {
   fixed?: boolean;
 }
 
-function flagOf(line: JudgedLine<unknown>) {
-  if (needsCorrecting(line) && line.duplicate !== 'recorded') return line.heldBack;
-  return line.duplicate ?? line.heldBack ?? (line.replaces ? 'corrects' : undefined);
-}
-
 export function LineRow({ line, index, fixed, details, note, record, ...texts }: LineRowProps) {
   const { t } = useTranslation('imports');
-  const open = fixed ? undefined : () => openRow(index);
+  const open = fixed ? undefined : () => openRow(index, line);
   const flag = flagOf(line);
-  const doubt = !needsCorrecting(line) && line.duplicate !== 'recorded' && line.doubt;
-  const doubts = doubt ? [doubt, ...(line.otherDoubts ?? [])] : [];
   return (
     <View className="-ml-2.5 flex-row items-center gap-1">
       <Checkbox
@@ -47,14 +41,18 @@ export function LineRow({ line, index, fixed, details, note, record, ...texts }:
             <>
               {dotted(...details)}
               {flag === 'probable' && record && `\n${t('resembles', { record })}`}
-              {doubts.map((code) => (
+              {flag === 'untracked' && `\n${t('leaveUnticked')}`}
+              {doubtsOf(line).map((code) => (
                 <Span key={code} tone="gold">{`\n${t(`warnings.${code}`)}`}</Span>
               ))}
             </>
           }
           note={
             flag ? (
-              <Badge label={t(`flags.${flag}`)} tone={flag === 'recorded' ? 'muted' : 'gold'} />
+              // Large text gives the note a whole line, which a badge by itself would fill.
+              <View className="shrink flex-row">
+                <Badge label={t(`flags.${flag}`)} tone={flag === 'recorded' ? 'muted' : 'gold'} />
+              </View>
             ) : (
               note
             )

@@ -75,7 +75,7 @@ export function LoanPreview({ draft, tile }: PreviewProps<LoanReading>) {
   function prepare(figures: LoanFigures) {
     if (plan.terms) return planWith(figures);
     const faulty = plan.lines.findIndex(({ included }) => !included);
-    if (faulty >= 0) openRow(faulty);
+    if (faulty >= 0) openRow(faulty, plan.lines[faulty]);
     else if (lines) openNewRow();
     return undefined;
   }

@@ -7,11 +7,12 @@ import type { RowFormProps } from '../../model/props';
 
 const HALF = 'min-w-36 flex-1';
 
-export function LoanRowForm({ row, ...screen }: RowFormProps<LoanRow>) {
+export function LoanRowForm({ row, notice, ...screen }: RowFormProps<LoanRow>) {
   const { t } = useTranslation(['imports', 'common']);
   const form = useSchemaForm(loanRowForm, loanRowValues(row));
   return (
     <FormScreen {...screen} form={form} saveLabel={t('common:done')}>
+      {notice}
       <NumberField large name="amount" label={t('common:amount')} unit="TRY" />
       <View className="flex-row flex-wrap gap-3">
         <NumberField whole name="no" label={t('row.part')} className={HALF} />

@@ -4,6 +4,7 @@ import { useTranslation } from '~/shared/i18n';
 import { MissingScreen } from '~/shared/ui';
 import { addLine, correctLine, useDraft } from '../../model/draft';
 import { DOCUMENT_DISPLAYS } from '../../model/kinds';
+import { RowNotice } from '../RowNotice';
 
 /** Corrects the row at `index`, or adds one. */
 export function RowView() {
@@ -19,6 +20,7 @@ export function RowView() {
     <RowForm
       title={t(edited ? 'row.edit' : 'row.add')}
       row={edited ?? draft.newRow ?? {}}
+      notice={edited && draft.opened && <RowNotice line={draft.opened} />}
       onSave={async (row: DocumentRow) => (edited ? correctLine(index, row) : addLine(row))}
     />
   );
