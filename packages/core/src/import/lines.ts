@@ -171,9 +171,15 @@ export function groupOf({ duplicate, heldBack, doubt }: Line<unknown>): LineGrou
   return (duplicate ?? heldBack ?? doubt) ? 'toCheck' : 'fresh';
 }
 
+/** The payment of an unrecorded statement belongs in no record, unless it was misread. */
+const isRightlyOut = (line: JudgedLine<unknown>) =>
+  line.heldBack === 'untracked' && !isDoubted(line);
+
 /** The rows that the records would lack, though the user never chose to leave them out. */
 export const unresolvedLines = (lines: readonly JudgedLine<unknown>[]) =>
-  lines.filter((line) => !line.included && !line.duplicate && line.chosen !== false);
+  lines.filter(
+    (line) => !line.included && !line.duplicate && line.chosen !== false && !isRightlyOut(line)
+  );
 
 export const isAllRecorded = (lines: readonly JudgedLine<unknown>[]) =>
   lines.every(({ included, duplicate }) => included || duplicate);

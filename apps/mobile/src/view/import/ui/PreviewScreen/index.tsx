@@ -4,7 +4,6 @@ import {
   effectiveWrites,
   foreignPartsOf,
   isAllRecorded,
-  isDoubted,
   unresolvedLines,
   type ImportPlan,
   type PlanQuestion,
@@ -55,9 +54,7 @@ export function PreviewScreen<Input extends FieldValues, Output>({
   // The rows and the card lie outside the form, which asks only about its own fields.
   useDiscardGuard(isCorrected(draft) && !applied);
 
-  async function mayApply({ lines: all, writes }: ImportPlan) {
-    // Leaving out the payment of an unrecorded statement is right, unless it was misread.
-    const lines = all.filter((line) => line.heldBack !== 'untracked' || isDoubted(line));
+  async function mayApply({ lines, writes }: ImportPlan) {
     const count =
       unresolvedLines(lines).length +
       (draft.reading.leftOut ?? []).filter(isLoss).length +
