@@ -35,7 +35,11 @@ async function runStatement(sqlite: SQLiteDatabase, sql: string, params: SQLiteB
   }
 }
 
+let onOpening = noop;
+export const whenOpening = new Promise<void>((resolve) => (onOpening = resolve));
+
 async function open() {
+  onOpening();
   const sqlite = await openDatabaseAsync('kesedar.db');
   const [[stated]] = await Promise.all([
     runStatement(sqlite, 'pragma user_version'),
@@ -55,17 +59,12 @@ async function open() {
   return { sqlite, db };
 }
 
-let onConnected = noop;
-export const whenConnected = new Promise<void>((resolve) => (onConnected = resolve));
-
 let connection: ReturnType<typeof open> | undefined;
 const connect = () =>
-  (connection ??= open()
-    .finally(onConnected)
-    .catch((error: unknown) => {
-      connection = undefined;
-      throw error;
-    }));
+  (connection ??= open().catch((error: unknown) => {
+    connection = undefined;
+    throw error;
+  }));
 
 let lastInLine: Promise<unknown> = Promise.resolve();
 let lastWrite = lastInLine;
