@@ -117,7 +117,7 @@ export const planning: typeof english = {
     cost: 'Bir aylık faiz ve vergi',
     present: 'Böyle giderse borçlarınız {{month}} içinde biter, toplam {{amount}} faiz ödersiniz.',
     presentFree: 'Böyle giderse borçlarınız {{month}} içinde faizsiz biter.',
-    onMinimums: 'Borcu geciktiği ya da devrettiği için asgari ödemeyle hesaplandı: {{names}}',
+    onMinimums: 'Borcu geciktiği veya devrettiği için asgari ödemeyle hesaplandı: {{names}}',
     endless: 'Böyle bitmez: {{names}}',
     endlessWhy:
       'Bankanın istediği ödeme ancak faizi karşılar; borç yalnızca fazlasını öderseniz azalır.',
