@@ -30,6 +30,11 @@ module.exports = (babel) => ({
       test: (file = '') => /packages.core.src.(money|calendar)/.test(file),
       assumptions: { constantReexports: true },
     },
+    // The sums that a launch runs share their files with schemas that it does not.
+    {
+      test: (file = '') => /packages.core.src/.test(file),
+      presets: [['babel-preset-expo', { lazyImports: ['zod'] }]],
+    },
     {
       test: (file = '', { caller }) => caller?.platform === 'web' && /mobile.src./.test(file),
       plugins: [require.resolve('./babel.plain-views')],

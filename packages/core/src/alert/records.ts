@@ -1,8 +1,7 @@
 import { z } from 'zod';
-import { daySchema, instantSchema } from '../calendar';
-import { positiveDecimalSchema } from '../money';
 import { PAYMENT_METHODS } from '../offer';
 import type { Stored } from '../record';
+import { daySchema, instantSchema, positiveDecimalSchema } from '../schema';
 
 export const QUOTE_ALERT_KINDS = ['above', 'below', 'move'] as const;
 export const QUOTE_SIDES = ['ask', 'bid'] as const;

@@ -1,6 +1,6 @@
 // Routes that answer for many instruments at once. Each instrument succeeds or fails by itself.
 import { z } from 'zod';
-import { daySchema } from '../calendar';
+import { daySchema } from '../schema';
 import { MAX_BATCH_IDS } from './limits';
 import { priceSchema } from './market';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { daySchema, instantSchema } from '../calendar';
+import { daySchema, instantSchema } from '../schema';
 import { MAX_RATE_DATES } from './limits';
 
 export const priceSchema = z.number().positive();

@@ -2,8 +2,8 @@ import crc32 from 'crc-32';
 import { omit } from 'es-toolkit';
 import { z } from 'zod';
 import { readingOf, type Book } from '../book';
-import { instantSchema } from '../calendar';
 import { ENTITIES, recordDataSchema, recordVersionSchema, type RecordData } from '../record';
+import { instantSchema } from '../schema';
 
 const BACKUP_VERSION = 2;
 

@@ -1,15 +1,11 @@
 import dayjs from 'dayjs';
 import { memoize } from 'es-toolkit';
-import { z } from 'zod';
 
 /** A calendar day as YYYY-MM-DD, so days compare and sort as text. */
 export type Day = string;
 
 /** A calendar month as YYYY-MM. */
 export type Month = string;
-
-export const daySchema = z.iso.date();
-export const instantSchema = z.iso.datetime();
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;

@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import { daySchema } from '../calendar';
-import { currencySchema, kurusSchema, positiveDecimalSchema } from '../money';
 import { importMarks, labelSchema, recordIdSchema, type Stored } from '../record';
+import { currencySchema, daySchema, kurusSchema, positiveDecimalSchema } from '../schema';
 
 export const MAX_CARD_INSTALMENTS = 48;
 export const MAX_OTHER_NUMBERS = 20;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { daySchema, daysBetween } from '../calendar';
+import { daysBetween } from '../calendar';
 import { labelSchema } from '../record';
+import { daySchema } from '../schema';
 import {
   amount,
   cardRowKind,

@@ -1,9 +1,9 @@
 // What readings of every kind share. Amounts are in lira. What was not read is absent, never guessed.
 import { z } from 'zod';
-import { daySchema } from '../calendar';
 import { last4Schema } from '../card';
 import { MAX_KURUS } from '../money';
 import { labelSchema } from '../record';
+import { daySchema } from '../schema';
 import { questionSchema, sheetSchema } from './questions';
 
 const MAX_LIRA = MAX_KURUS / 100;

@@ -1,7 +1,7 @@
 // Kesedar's own transactions sheet. Its rows are whole records, so nothing is guessed or rounded.
 import { z } from 'zod';
-import { positiveDecimalSchema } from '../money';
 import { holdingSchema, transactionSchema } from '../portfolio';
+import { positiveDecimalSchema } from '../schema';
 import { common, lineNumber } from './common';
 
 const holdingKey = holdingSchema.pick({ type: true, instrumentId: true, bank: true, serial: true });

@@ -1,8 +1,9 @@
 import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
-import { daySchema, daysBetween } from '../calendar';
+import { daysBetween } from '../calendar';
 import { LOAN_KINDS } from '../loan';
 import { toKurus } from '../money';
+import { daySchema } from '../schema';
 import { amount, common, lineNumber, type ReadingWarning } from './common';
 
 /** `balance` is the principal left after this instalment. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { instantSchema } from '../calendar';
 import { labelSchema, recordChangeSchema, recordIdSchema, type Stored } from '../record';
+import { instantSchema } from '../schema';
 import { docTypeSchema } from './kinds';
 
 export const importBatchSchema = z.object({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { daySchema } from '../calendar';
 import { labelSchema } from '../record';
+import { daySchema } from '../schema';
 import { amount, common, currencyCode, lineNumber, type ReadingWarning } from './common';
 import { tradeAddsUp } from './sums';
 

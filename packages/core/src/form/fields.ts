@@ -1,8 +1,9 @@
 // Form fields hold text. A number field's text is plain ("1234.5") whatever the screen shows.
 import { z } from 'zod';
-import { daySchema, type Day } from '../calendar';
+import type { Day } from '../calendar';
 import { Big, MAX_DECIMALS, MAX_KURUS, toDecimal, toKurus, toLira, type Kurus } from '../money';
 import { MAX_LABEL_LENGTH } from '../record';
+import { daySchema } from '../schema';
 import { fieldMessage } from './message';
 import { isPlainNumber } from './numbers';
 

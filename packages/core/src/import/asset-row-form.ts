@@ -10,7 +10,8 @@ import {
   type Proposals,
 } from '../form';
 import { instrumentOf } from '../market';
-import { Big, currencySchema, toDecimal } from '../money';
+import { Big, toDecimal } from '../money';
+import { currencySchema } from '../schema';
 import { instrumentIdOf, type AssetFigure, type AssetRow, type AssetSide } from './asset-rows';
 import { figureField, figureText, oncePerRow } from './row-fields';
 

@@ -10,7 +10,7 @@ import type {
   TradeRow,
 } from '../document';
 import { instrumentOf, metalOf, usStockId } from '../market';
-import { Big, currencySchema, toDecimal } from '../money';
+import { Big, toDecimal } from '../money';
 import {
   holdingIdOf,
   holdingTypeFor,
@@ -19,6 +19,7 @@ import {
   type TransactionTerms,
 } from '../portfolio';
 import { withFields } from '../record';
+import { currencySchema } from '../schema';
 import { readLines, type ReadLine } from './lines';
 import { oncePerRow } from './row-fields';
 

@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import { daySchema } from '../calendar';
-import { decimalSchema, kurusSchema } from '../money';
 import { labelSchema, recordIdSchema, type Stored } from '../record';
+import { daySchema, decimalSchema, kurusSchema } from '../schema';
 
 export const LOAN_KINDS = ['personal', 'vehicle', 'housing'] as const;
 export type LoanKind = (typeof LOAN_KINDS)[number];

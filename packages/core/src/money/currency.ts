@@ -1,5 +1,2 @@
-import { z } from 'zod';
-
 export const CURRENCIES = ['TRY', 'USD', 'EUR'] as const;
-export const currencySchema = z.enum(CURRENCIES);
-export type Currency = z.infer<typeof currencySchema>;
+export type Currency = (typeof CURRENCIES)[number];

@@ -1,14 +1,9 @@
 import Big from 'big.js';
-import { z } from 'zod';
 
 /** An exact decimal in plain notation, such as "0.118734". */
 export type Decimal = string;
 
 export const MAX_DECIMALS = 9;
-
-export const decimalSchema = z.string().regex(/^\d{1,15}$|^\d{1,15}\.\d{1,9}$/);
-
-export const positiveDecimalSchema = decimalSchema.regex(/[1-9]/);
 
 const ALREADY_PLAIN = /^[1-9]\d*$|^(?:0|[1-9]\d*)\.(\d*[1-9])$/;
 

@@ -1,6 +1,5 @@
 import Big from 'big.js';
 import memoizeOne from 'memoize-one';
-import { z } from 'zod';
 import type { Decimal } from './decimal';
 import { percentToFraction, sharing } from './fraction';
 
@@ -9,8 +8,6 @@ export type Kurus = number;
 
 /** ₺999,999,999.99: ninety thousand such amounts still sum exactly. */
 export const MAX_KURUS = 99_999_999_999;
-
-export const kurusSchema = z.int().min(-MAX_KURUS).max(MAX_KURUS);
 
 /** Rounds a fractional number of kuruş half up. Adding 0 turns −0 into 0. */
 const roundKurus = (kurus: Big.BigSource): Kurus =>

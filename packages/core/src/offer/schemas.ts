@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instantSchema } from '../calendar';
+import { instantSchema } from '../schema';
 import { productKeySchema } from './products';
 
 const liraSchema = z.number().positive();

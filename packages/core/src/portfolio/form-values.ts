@@ -3,8 +3,9 @@ import type { Day } from '../calendar';
 import { currentTermOf } from './deposit';
 import { holdingFormValues } from './holding-forms';
 import { holdingRulesOf, isQuoted, unitCurrencyOf } from './holding-kinds';
+import type { TransactionKind } from './names';
 import type { Position } from './positions';
-import type { HoldingKey, TransactionKind, TransactionTerms } from './records';
+import type { HoldingKey, TransactionTerms } from './records';
 import { bonusPercentOf } from './steps';
 import { TRANSACTION_RULES } from './transaction-kinds';
 

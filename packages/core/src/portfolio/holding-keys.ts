@@ -3,7 +3,8 @@ import { bankOf, instrumentOf, metalOf } from '../market';
 import { repeatableId } from '../record';
 import { foldText } from '../text';
 import { HOLDING_RULES } from './holding-kinds';
-import { HOLDING_TYPES, type HoldingKey } from './records';
+import { HOLDING_TYPES } from './names';
+import type { HoldingKey } from './records';
 
 export const holdingIdOf = ({ type, instrumentId, bank, serial }: HoldingKey) =>
   repeatableId('Holding', type, instrumentId, bank ?? '', ...(serial ? [serial] : []));

@@ -2,7 +2,8 @@
 import type { Instrument } from '../api';
 import { instrumentOf, isUsStock, LIRA, type Metal } from '../market';
 import { CURRENCIES, type Currency } from '../money';
-import type { HoldingKey, HoldingType, TransactionKind } from './records';
+import type { HoldingType, TransactionKind } from './names';
+import type { HoldingKey } from './records';
 
 /** Lira is stored as cash, but it has no price and cannot gain. */
 export type HoldingKind = HoldingType | 'lira';

@@ -76,7 +76,13 @@ export {
   planValueFill,
 } from './pending';
 export { BROKERS, knownPlaces, placeName, placeOf } from './places';
-export { assertNoOversell, positionsOf, type PortfolioBook, type Position } from './positions';
+export {
+  assertNoOversell,
+  positionsOf,
+  replayAhead,
+  type PortfolioBook,
+  type Position,
+} from './positions';
 export { quoteOfHolding, splitFactor, type MarketNow } from './price';
 export {
   doubtfulPrice,
@@ -86,18 +92,15 @@ export {
   transactionProposals,
   type DayMarket,
 } from './proposals';
+export { HOLDING_TYPES, TRANSACTION_KINDS, type HoldingType, type TransactionKind } from './names';
 export {
-  HOLDING_TYPES,
   holdingSchema,
   RATE_NAMES,
-  TRANSACTION_KINDS,
   transactionSchema,
   type DepositTerm,
   type Holding,
   type HoldingKey,
-  type HoldingType,
   type Transaction,
-  type TransactionKind,
   type TransactionTerms,
 } from './records';
 export { heldOvernight } from './replay';

@@ -66,6 +66,9 @@ function replaysOf(transactions: readonly Transaction[]) {
   return replays;
 }
 
+/** Does now what `positionsOf` would do for this list on its first call. */
+export const replayAhead = (transactions: readonly Transaction[]) => void replaysOf(transactions);
+
 /** Every holding that has transactions. Only those whose transactions changed are replayed. */
 export function positionsOf(book: PortfolioBook): Position[] {
   const replays = replaysOf(book.Transaction);

@@ -16,7 +16,8 @@ import { currentTermOf, depositWithholdingOf, interestPaidOn } from './deposit';
 import { convertPrice, exchangeTaxOn, holdingBefore, type DraftContext } from './draft';
 import type { TransactionFormValues as Values } from './form-values';
 import { holdingRulesOf, priceCurrencyOf } from './holding-kinds';
-import { MAX_TERM_DAYS, type RateName } from './records';
+import { MAX_TERM_DAYS } from './names';
+import type { RateName } from './records';
 import { countedOn, TRANSACTION_RULES } from './transaction-kinds';
 import { withholdingOnPart } from './withholding';
 

@@ -1,20 +1,14 @@
 import { z } from 'zod';
-import { daySchema, instantSchema } from '../calendar';
-import { currencySchema, decimalSchema, positiveDecimalSchema } from '../money';
 import { importMarks, labelSchema, recordIdSchema, type Stored } from '../record';
-
-export const HOLDING_TYPES = [
-  'gold-physical',
-  'gold-digital',
-  'silver-physical',
-  'silver-digital',
-  'stock',
-  'us-stock',
-  'fund',
-  'deposit',
-  'cash',
-] as const;
-export type HoldingType = (typeof HOLDING_TYPES)[number];
+import {
+  currencySchema,
+  daySchema,
+  decimalSchema,
+  instantSchema,
+  instrumentIdSchema,
+  positiveDecimalSchema,
+} from '../schema';
+import { HOLDING_TYPES, MAX_TERM_DAYS, TRANSACTION_KINDS } from './names';
 
 export const MAX_DISMISSED = 200;
 
@@ -22,7 +16,7 @@ const actionIdSchema = z.string().min(1).max(40);
 
 export const holdingSchema = z.object({
   type: z.enum(HOLDING_TYPES),
-  instrumentId: z.string().min(1).max(64),
+  instrumentId: instrumentIdSchema,
   /** Where it is kept: a bank's slug, or the name of a broker or any other place. */
   bank: labelSchema.optional(),
   /** Tells apart holdings that are alike in all of the above, such as two deposits at one bank. */
@@ -38,25 +32,6 @@ export type Holding = Stored<typeof holdingSchema>;
 
 /** What makes a holding one of its own. */
 export type HoldingKey = Pick<Holding, 'type' | 'instrumentId' | 'bank' | 'serial'>;
-
-export const TRANSACTION_KINDS = [
-  'buy',
-  'sell',
-  'owned',
-  'gift',
-  'freeGift',
-  'giveaway',
-  'transfer',
-  'dividend',
-  'bonus',
-  'split',
-  'open',
-  'renew',
-  'close',
-] as const;
-export type TransactionKind = (typeof TRANSACTION_KINDS)[number];
-
-export const MAX_TERM_DAYS = 3660;
 
 /** The rate and the withholding are percentages. */
 const depositTermSchema = z.object({

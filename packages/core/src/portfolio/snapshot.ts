@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { daySchema } from '../calendar';
-import { decimalSchema, toDecimal, type Decimal } from '../money';
+import { toDecimal, type Decimal } from '../money';
+import { daySchema, decimalSchema } from '../schema';
 
 export const portfolioSnapshotSchema = z.object({
   date: daySchema,

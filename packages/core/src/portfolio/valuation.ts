@@ -12,9 +12,9 @@ import {
 } from '../money';
 import { figuresOf, type Sums } from './figures';
 import { isInvested } from './holding-kinds';
+import { HOLDING_TYPES } from './names';
 import type { Position } from './positions';
 import { pricesIn, type MarketNow } from './price';
-import { HOLDING_TYPES } from './records';
 import { ValuedHolding } from './valued-holding';
 
 type Holdings = readonly ValuedHolding[];

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 import type { Stored } from './fields';
 
 export const ENTITIES = [
@@ -25,8 +25,7 @@ export const ENTITIES = [
   'ImportBatch',
   'PortfolioSnapshot',
 ] as const;
-export const entitySchema = z.enum(ENTITIES);
-export type Entity = z.infer<typeof entitySchema>;
+export type Entity = (typeof ENTITIES)[number];
 
 /** Each feature declares its own records into this, so that this folder imports no feature. */
 // eslint-disable-next-line @typescript-eslint/no-empty-object-type

@@ -1,7 +1,7 @@
 // How versions are stamped. A user's edit takes the time, and is at least a step after what it
 // replaces. The app's own write is a millisecond after, so any edit of the same version beats it.
 import { z } from 'zod';
-import { instantSchema } from '../calendar';
+import { instantSchema } from '../schema';
 import { withFields } from './fields';
 import type { RecordData, RecordVersion } from './version';
 

@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { daySchema } from '../calendar';
-import { currencySchema, kurusSchema } from '../money';
+import { currencySchema, daySchema, kurusSchema } from '../schema';
 import { importMarks, recordIdSchema, type Stored } from './fields';
 
 export const paymentSchema = z.object({

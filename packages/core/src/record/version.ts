@@ -1,7 +1,7 @@
 import { omit } from 'es-toolkit';
 import { z } from 'zod';
-import { instantSchema } from '../calendar';
-import { entitySchema } from './entities';
+import { instantSchema } from '../schema';
+import { ENTITIES } from './entities';
 import { recordIdSchema } from './fields';
 
 export const recordDataSchema = z.record(z.string(), z.unknown());
@@ -23,7 +23,7 @@ export type RecordVersion = z.infer<typeof recordVersionSchema>;
 
 /** What a write did to a record's fields. `null` is absent or deleted. */
 export const recordChangeSchema = z.object({
-  entity: entitySchema,
+  entity: z.enum(ENTITIES),
   id: recordIdSchema,
   before: recordDataSchema.nullable(),
   after: recordDataSchema.nullable(),

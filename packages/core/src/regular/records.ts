@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import { daySchema } from '../calendar';
-import { kurusSchema } from '../money';
 import { labelSchema, recordIdSchema, type Stored } from '../record';
+import { daySchema, kurusSchema } from '../schema';
 
 export const REGULAR_KINDS = ['income', 'bill'] as const;
 

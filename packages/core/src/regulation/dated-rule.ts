@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { daySchema, type Day } from '../calendar';
+import type { Day } from '../calendar';
+import { daySchema } from '../schema';
 
 export interface DatedRule<Entry extends { from: Day }> {
-  schema: z.ZodType<Entry[]>;
+  schema: () => z.ZodType<Entry[]>;
   shipped: Entry[];
   /** What `ruleOn` reads: the shipped entries until a newer table is adopted. */
   entries: Entry[];
@@ -13,12 +14,12 @@ const isOldestFirst = (entries: { from: Day }[]) =>
 
 /** Entries are oldest first. The first also stands for any earlier day. */
 export function datedRule<Fields extends z.ZodRawShape>(
-  fields: Fields,
+  fields: () => Fields,
   shipped: NoInfer<z.infer<z.ZodObject<Fields>> & { from: Day }>[]
 ) {
   type Entry = z.infer<z.ZodObject<Fields>> & { from: Day };
-  const entry = z.object({ from: daySchema, ...fields }) as unknown as z.ZodType<Entry>;
-  const schema = entry.array().nonempty().refine(isOldestFirst, 'Not oldest first');
+  const entry = () => z.object({ from: daySchema, ...fields() }) as unknown as z.ZodType<Entry>;
+  const schema = () => entry().array().nonempty().refine(isOldestFirst, 'Not oldest first');
   return { schema, shipped, entries: shipped } as DatedRule<Entry>;
 }
 

@@ -33,6 +33,9 @@ const feasts = (firstDays: string, days: number) =>
 
 /** Ramazan and Kurban Bayramı. Their half-day eves are working days. */
 export const FEASTS = datedRule(
-  { days: z.int().min(1).max(9), computed: z.boolean().describe('The real one may be a day off') },
+  () => ({
+    days: z.int().min(1).max(9),
+    computed: z.boolean().describe('The real one may be a day off'),
+  }),
   sortBy([...feasts(RAMAZAN_FIRST_DAYS, 3), ...feasts(KURBAN_FIRST_DAYS, 4)], ['from'])
 );

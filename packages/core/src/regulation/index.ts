@@ -1,5 +1,6 @@
 export { ruleOn } from './dated-rule';
-export { adoptRules, ruleTable, ruleTableSchema } from './served';
+export { adoptRules, ruleTable } from './served';
+export { ruleTableSchema } from './table-schema';
 export {
   CARD_INTEREST,
   CARD_TIERS,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { languageSchema } from '../text';
+import { languageSchema } from '../schema';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_MINUTES = 10;

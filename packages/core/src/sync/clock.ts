@@ -1,14 +1,15 @@
 // A device's clock is corrected by the server's, so that "later" means the same on all of them.
 import { clamp } from 'es-toolkit';
-import { z } from 'zod';
 import { DAY_MS } from '../calendar';
 import { withDraft, type QueuedVersion } from '../record';
 
 const UNNOTICED_MS = 1000;
 
 /** What to add to the device's clock, and the server's time when that was measured. */
-export const clockCorrectionSchema = z.object({ offset: z.number(), at: z.number() });
-export type ClockCorrection = z.infer<typeof clockCorrectionSchema>;
+export interface ClockCorrection {
+  offset: number;
+  at: number;
+}
 
 /** The server read its clock at some moment of the call, so only the excess is an error. */
 export function clockErrorOf(serverTime: number, sentAt: number, answeredAt: number) {

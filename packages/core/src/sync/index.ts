@@ -8,7 +8,7 @@ export {
   tokensSchema,
   type Tokens,
 } from './account';
-export { clockCorrectionSchema, correctedTime, restampEdits, type ClockCorrection } from './clock';
+export { correctedTime, restampEdits, type ClockCorrection } from './clock';
 export { mergeChanges, supersedes, type WrittenCopy } from './merge';
 export { orphansOf, planAdoptions, type Remains } from './orphans';
 export { differingFields, isLost, lostFields, planPutBack, recordsById } from './overruled';

@@ -1,7 +1,7 @@
 import { takeWhile } from 'es-toolkit';
 import { z } from 'zod';
-import { instantSchema } from '../calendar';
 import { ENTITIES, lineageSchema, recordVersionSchema } from '../record';
+import { instantSchema } from '../schema';
 
 /** A client of this protocol keeps the records that it cannot read. Release 1.0 names none. */
 export const SYNC_PROTOCOL = 2;

@@ -1,4 +1,2 @@
-import { z } from 'zod';
-
-export const languageSchema = z.enum(['tr', 'en']);
-export type Language = z.infer<typeof languageSchema>;
+export const LANGUAGES = ['tr', 'en'] as const;
+export type Language = (typeof LANGUAGES)[number];

@@ -5,9 +5,15 @@ export { instrumentNames } from './model/names';
 export { useCatalogue, useInstrumentNames } from './model/useCatalogue';
 export { useDailyCloses } from './model/useDailyCloses';
 export { useDateAxis } from './model/useDateAxis';
-export * from './model/usePast';
+export { useDayRates, useInflation } from './model/usePast';
 export { useQuoteAge } from './model/useQuoteAge';
-export * from './model/useQuotes';
+export {
+  useAwaitingQuote,
+  useIsStale,
+  usePriceStatus,
+  useQuote,
+  useQuotes,
+} from './model/useQuotes';
 export { InstrumentSearch } from './ui/InstrumentSearch';
 export { InstrumentTile } from './ui/InstrumentTile';
 export { PriceChart } from './ui/PriceChart';

@@ -1,5 +1,5 @@
 import { queryOptions, type QueryKey } from '@tanstack/react-query';
-import { desc, eq, notInArray } from 'drizzle-orm';
+import { desc, notInArray } from 'drizzle-orm';
 import { limitAsync, noop } from 'es-toolkit';
 import { queryClient } from '../lib/queryClient';
 import { inTurn, readInTurn } from './connection';
@@ -26,13 +26,13 @@ const saveReply = (key: string, body: unknown) =>
 export async function recallReply(queryKey: QueryKey) {
   const isAnswered = () => queryClient.getQueryData(queryKey) !== undefined;
   if (isAnswered()) return;
-  const key = JSON.stringify(queryKey);
-  const [saved] = await readInSpareTurn((db) =>
-    db.select().from(replies).where(eq(replies.key, key))
+  const [saved] = await readInSpareTurn(({ select }) =>
+    select('select body, saved_at from replies where key = ?', [JSON.stringify(queryKey)])
   );
   // An answer may have come during the read. Setting data would replace it, or clear its failure.
-  if (saved && !isAnswered())
-    queryClient.setQueryData(queryKey, saved.body, { updatedAt: saved.savedAt });
+  if (!saved || isAnswered()) return;
+  const [body, updatedAt] = saved as [string, number];
+  queryClient.setQueryData(queryKey, JSON.parse(body), { updatedAt });
 }
 
 /**

@@ -1,7 +1,8 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
-import { noop } from 'es-toolkit';
+import { noop, once } from 'es-toolkit';
 import { openDatabaseAsync, type SQLiteBindValue, type SQLiteDatabase } from 'expo-sqlite';
 import { MIGRATIONS } from './migrations';
+import { readerOf, type Reader } from './statements';
 
 export type DeviceDb = SqliteRemoteDatabase;
 
@@ -23,26 +24,11 @@ async function atomically<Result>(sqlite: SQLiteDatabase, work: () => Promise<Re
   }
 }
 
-/** Drizzle's own Expo driver is synchronous, which the web build cannot be. */
-async function runStatement(sqlite: SQLiteDatabase, sql: string, params: SQLiteBindValue[] = []) {
-  const statement = await sqlite.prepareAsync(sql);
-  try {
-    const cursor = await statement.executeForRawResultAsync<Record<string, unknown>>(params);
-    return await cursor.getAllAsync();
-  } finally {
-    // Finalising repeats a failure without its cause.
-    await statement.finalizeAsync().catch(noop);
-  }
-}
-
-let onOpening = noop;
-export const whenOpening = new Promise<void>((resolve) => (onOpening = resolve));
-
 async function open() {
-  onOpening();
   const sqlite = await openDatabaseAsync('kesedar.db');
+  const reader = readerOf(sqlite);
   const [[stated]] = await Promise.all([
-    runStatement(sqlite, 'pragma user_version'),
+    reader.select('pragma user_version'),
     // Deleted records must not linger in the file's free pages.
     sqlite.execAsync('pragma secure_delete = on'),
   ]);
@@ -52,15 +38,18 @@ async function open() {
     if (index < version) continue;
     await atomically(sqlite, () => sqlite.execAsync(`${step} pragma user_version = ${index + 1}`));
   }
-  const db = drizzle(async (sql, params: SQLiteBindValue[], method) => {
-    const rows = await runStatement(sqlite, sql, params);
-    return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
-  });
-  return { sqlite, db };
+  // Drizzle's own Expo driver is synchronous, which the web build cannot be.
+  const db = once(() =>
+    drizzle(async (sql, params: SQLiteBindValue[], method) => {
+      const rows = await reader.select(sql, params);
+      return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
+    })
+  );
+  return { sqlite, reader, db };
 }
 
 let connection: ReturnType<typeof open> | undefined;
-const connect = () =>
+export const connect = () =>
   (connection ??= open().catch((error: unknown) => {
     connection = undefined;
     throw error;
@@ -70,8 +59,8 @@ let lastInLine: Promise<unknown> = Promise.resolve();
 let lastWrite = lastInLine;
 
 /** Reads after the writes asked for earlier and before any later one, side by side with other reads. */
-export function readInTurn<Result>(work: (db: DeviceDb) => Promise<Result>) {
-  const turn = lastWrite.then(async () => work((await connect()).db));
+export function readInTurn<Result>(work: (reader: Reader) => Promise<Result>) {
+  const turn = lastWrite.then(async () => work((await connect()).reader));
   lastInLine = Promise.allSettled([lastInLine, turn]).then(noop);
   return turn;
 }
@@ -81,12 +70,12 @@ export function readInTurn<Result>(work: (db: DeviceDb) => Promise<Result>) {
  * on one connection would not be atomic. Calling it again from inside `work` would wait for ever.
  */
 export function inTurn<Result>(
-  work: (db: DeviceDb) => Promise<Result>,
+  work: (db: DeviceDb, reader: Reader) => Promise<Result>,
   onCommit: (result: Result) => void = noop
 ) {
   const turn = lastInLine.then(async () => {
-    const { sqlite, db } = await connect();
-    const result = await atomically(sqlite, () => work(db));
+    const { sqlite, reader, db } = await connect();
+    const result = await atomically(sqlite, () => work(db(), reader));
     onCommit(result);
     return result;
   });

@@ -1,17 +1,14 @@
 // Records and settings are read once at launch. Each transaction then updates this copy.
-import { shelve, type Book, type Shelf } from '@kesedar/core/book';
+import type { Book } from '@kesedar/core/book';
 import type { Entity } from '@kesedar/core/record';
 import { queryOptions } from '@tanstack/react-query';
 import { correctClock } from '../lib/clock';
 import { queryClient } from '../lib/queryClient';
 import { queryReader } from '../lib/queryReader';
-import { readInTurn, type DeviceDb } from './connection';
-import { readSettings, type Settings } from './settings';
-import { readBook, readUnread } from './versions';
-
-export interface Device extends Shelf {
-  settings: Settings;
-}
+import { readInTurn } from './connection';
+import { readStored, type Device } from './readStored';
+import type { Settings } from './settings';
+import type { Reader } from './statements';
 
 const QUERY_KEY = ['device'];
 
@@ -20,17 +17,8 @@ function withItsClock(device: Device) {
   return device;
 }
 
-export async function readDevice(db: DeviceDb): Promise<Device> {
-  const known = queryClient.getQueryData<Device>(QUERY_KEY);
-  if (known) return known;
-  const [book, unread, settings] = await Promise.all([
-    readBook(db),
-    readUnread(db),
-    readSettings(db),
-  ]);
-  // What could not be read is tried again at each launch, since the app may have been updated.
-  return withItsClock({ ...shelve({ book, unread: [] }, unread), settings });
-}
+export const readDevice = async (reader: Reader) =>
+  queryClient.getQueryData<Device>(QUERY_KEY) ?? withItsClock(await readStored(reader));
 
 export const publishDevice = (device: Device) =>
   void queryClient.setQueryData(QUERY_KEY, withItsClock(device));

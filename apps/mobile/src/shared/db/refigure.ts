@@ -5,7 +5,7 @@ import { publishDevice, readDevice } from './device';
 
 /** Figures are cached by the identity of their lists, so new lists have every one worked out anew. */
 export const refigure = () =>
-  inTurn(async (db) => {
-    const device = await readDevice(db);
+  inTurn(async (_db, reader) => {
+    const device = await readDevice(reader);
     publishDevice({ ...device, book: mapValues(device.book, (list) => [...list]) as Book });
   });

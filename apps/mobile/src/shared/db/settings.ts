@@ -1,31 +1,29 @@
 import { sheetColumnsSchema } from '@kesedar/core/document';
-import { currencySchema } from '@kesedar/core/money';
 import { MAX_LEAD_DAYS } from '@kesedar/core/reminder';
-import { clockCorrectionSchema } from '@kesedar/core/sync';
-import { languageSchema } from '@kesedar/core/text';
+import { currencySchema, languageSchema } from '@kesedar/core/schema';
 import { z } from 'zod';
 import type { DeviceDb } from './connection';
 import { settingsRow } from './tables';
 
 /** The settings that a backup carries. */
 export const preferencesSchema = z.object({
-  displayCurrency: currencySchema.default('TRY'),
-  language: z.enum(['system', ...languageSchema.options]).default('system'),
-  theme: z.enum(['system', 'light', 'dark']).default('system'),
-  reminderLeadDays: z.int().min(0).max(MAX_LEAD_DAYS).default(2),
-  favourites: z.array(z.string()).default([]),
+  displayCurrency: currencySchema,
+  language: z.enum(['system', ...languageSchema.options]),
+  theme: z.enum(['system', 'light', 'dark']),
+  reminderLeadDays: z.int().min(0).max(MAX_LEAD_DAYS),
+  favourites: z.array(z.string()),
 });
 
 const settingsSchema = preferencesSchema.extend({
-  amountsHidden: z.boolean().default(false),
+  amountsHidden: z.boolean(),
   /** Multiplies the phone's own text size. */
-  textSize: z.number().min(1).max(2).default(1),
-  appLock: z.boolean().default(false),
-  welcomed: z.boolean().default(false),
+  textSize: z.number().min(1).max(2),
+  appLock: z.boolean(),
+  welcomed: z.boolean(),
   unfinished: z.enum(['import', 'restore']).optional(),
-  importConsented: z.boolean().default(false),
+  importConsented: z.boolean(),
   /** Which column is which, for the sheets whose columns the user had to name. */
-  sheetColumns: z.array(z.lazy(() => sheetColumnsSchema)).default([]),
+  sheetColumns: z.array(z.lazy(() => sheetColumnsSchema)),
   session: z
     .object({
       userId: z.string(),
@@ -38,7 +36,7 @@ const settingsSchema = preferencesSchema.extend({
   lastEmail: z.string().optional(),
   /** The server ended the session, and the user has not acknowledged that. */
   sessionEnded: z.boolean().optional(),
-  clock: clockCorrectionSchema.optional(),
+  clock: z.object({ offset: z.number(), at: z.number() }).optional(),
   /** Whose account the records here were last synced with. It outlives signing out. */
   sync: z
     .object({
@@ -55,11 +53,6 @@ const settingsSchema = preferencesSchema.extend({
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
-
-export async function readSettings(db: DeviceDb) {
-  const [row] = await db.select().from(settingsRow);
-  return settingsSchema.parse(row?.data);
-}
 
 export async function storeSettings(db: DeviceDb, settings: Settings) {
   await db.update(settingsRow).set({ data: settingsSchema.parse(settings) });

@@ -17,7 +17,8 @@ import {
 import { currentTime } from '../lib/clock';
 import { atOnce } from '../lib/queryReader';
 import { inTurn, type DeviceDb } from './connection';
-import { publishDevice, readDevice, showSettings, type Device } from './device';
+import { publishDevice, readDevice, showSettings } from './device';
+import type { Device } from './readStored';
 import { storeSettings, type Settings } from './settings';
 import { outbox, overruled, records, remains, replies, visits } from './tables';
 import { isAmong, queueVersions, readVersions, storeVersions } from './versions';
@@ -96,8 +97,8 @@ export class DeviceTransaction {
 
 export async function transact<Result>(work: (transaction: DeviceTransaction) => Promise<Result>) {
   const { result } = await inTurn(
-    async (db) => {
-      const transaction = new DeviceTransaction(db, { ...(await readDevice(db)) });
+    async (db, reader) => {
+      const transaction = new DeviceTransaction(db, { ...(await readDevice(reader)) });
       return { transaction, result: await work(transaction) };
     },
     ({ transaction }) => publishDevice(transaction.state)

@@ -1,16 +1,7 @@
 // Rows cross to SQLite as one JSON text, which costs one call however many there are.
-import { EMPTY_BOOK, type Book } from '@kesedar/core/book';
-import type {
-  Entity,
-  HeldVersion,
-  QueuedVersion,
-  RecordData,
-  RecordName,
-  RecordVersion,
-} from '@kesedar/core/record';
+import type { HeldVersion, QueuedVersion, RecordName, RecordVersion } from '@kesedar/core/record';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
-import { mapValues } from 'es-toolkit';
 import type { DeviceDb } from './connection';
 import { outbox, records } from './tables';
 
@@ -22,36 +13,6 @@ export function isAmong(
 ) {
   const wanted = eachOf(names.map(({ entity, id }) => [entity, id]));
   return sql`(${table.entity}, ${table.id}) in (select value->>0, value->>1 from ${wanted})`;
-}
-
-interface BookColumns {
-  entities: Entity[];
-  ids: string[];
-  stamps: string[];
-  fields: RecordData[];
-}
-
-/** One pass through the table in file order, which gives each column as one list. */
-export async function readBook(db: DeviceDb) {
-  const listOf = (column: SQLiteColumn) => sql`json_group_array(${column})`.mapWith(JSON.parse);
-  const [columns] = await db
-    .select({
-      entities: listOf(records.entity),
-      ids: listOf(records.id),
-      stamps: listOf(records.updatedAt),
-      fields: sql`'[' || ifnull(group_concat(data), '') || ']'`.mapWith(JSON.parse),
-    })
-    .from(records)
-    .where(sql`not deleted and not unread`);
-
-  const { entities, ids, stamps, fields } = columns as BookColumns;
-  const book = mapValues(EMPTY_BOOK, (): RecordData[] => []);
-  fields.forEach((record, index) => {
-    record.id = ids[index];
-    record.updatedAt = stamps[index];
-    book[entities[index] as Entity].push(record);
-  });
-  return book as unknown as Book;
 }
 
 // One column, since the driver's work is by the cell.
@@ -69,8 +30,6 @@ export const readHeld = (db: DeviceDb, condition?: SQL) =>
   versionsIn<HeldVersion>(
     db.select(HELD).from(records).leftJoin(outbox, isQueuedAs).where(condition)
   );
-
-export const readUnread = (db: DeviceDb) => readHeld(db, sql`unread = 1`);
 
 export const readVersions = (db: DeviceDb, names: readonly RecordName[]) =>
   readHeld(db, isAmong(records, names));

@@ -1,8 +1,16 @@
 export { randomUUID as newId } from 'expo-crypto';
-export * from './clock';
-export * from './navigation';
-export * from './onDemand';
-export * from './presence';
-export * from './queryClient';
-export * from './queryReader';
-export * from './useBackKey';
+export {
+  currentDay,
+  currentTime,
+  serverTime,
+  useClock,
+  useNow,
+  useServerNow,
+  useToday,
+} from './clock';
+export { goBack } from './navigation';
+export { onDemand } from './onDemand';
+export { useIsOnline, watchPresence } from './presence';
+export { queryClient } from './queryClient';
+export { queryReader } from './queryReader';
+export { useBackKey } from './useBackKey';

@@ -1,5 +1,5 @@
 export * from './banks';
-export { FONTS } from './fonts';
+export { loadFonts } from './loadFonts';
 export type { Colour } from './palette';
 export * from './textScale';
 export * from './tones';

@@ -1,5 +1,6 @@
-import { daySchema, type Day } from '@kesedar/core/calendar';
+import type { Day } from '@kesedar/core/calendar';
 import type { DateOrder } from '@kesedar/core/document';
+import { daySchema } from '@kesedar/core/schema';
 import { matchesOf, pattern, spanOf, type Span } from './phrases';
 import { remembered } from './remembered';
 

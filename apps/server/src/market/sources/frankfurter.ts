@@ -1,5 +1,6 @@
 import type { DayRates } from '@kesedar/core/api';
-import { addDays, daysBetween, daySchema, istanbulDay } from '@kesedar/core/calendar';
+import { addDays, daysBetween, istanbulDay } from '@kesedar/core/calendar';
+import { daySchema } from '@kesedar/core/schema';
 import { range, round, sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { SourceRequest } from '../../outbound';

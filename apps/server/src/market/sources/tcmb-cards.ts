@@ -1,5 +1,6 @@
-import { addDays, daySchema, istanbulDay } from '@kesedar/core/calendar';
+import { addDays, istanbulDay } from '@kesedar/core/calendar';
 import { toDecimal } from '@kesedar/core/money';
+import { daySchema } from '@kesedar/core/schema';
 import { uniqBy } from 'es-toolkit';
 import { SourceError, turkishNumber, type SourceRequest } from '../../outbound';
 import { tableRows } from './reading';

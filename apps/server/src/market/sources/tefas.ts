@@ -1,4 +1,5 @@
-import { DAY_MS, daySchema, HOUR_MS, istanbulDay, MINUTE_MS } from '@kesedar/core/calendar';
+import { DAY_MS, HOUR_MS, istanbulDay, MINUTE_MS } from '@kesedar/core/calendar';
+import { daySchema } from '@kesedar/core/schema';
 import { groupBy, orderBy, retry } from 'es-toolkit';
 import { z } from 'zod';
 import { CONNECTION_FAILED, SourceError, type SourceRequest } from '../../outbound';

@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { decimalField, wholeNumberField } from '../../form';
 import { NOTHING, ONE, parseFixed, subtractAmounts } from '../../money';
 import type { Ledger } from '../ledger';
-import { MAX_TERM_DAYS, type TransactionTerms } from '../records';
+import { MAX_TERM_DAYS } from '../names';
+import type { TransactionTerms } from '../records';
 import { atDayRates, ratedFields, type TransactionRules } from './rules';
 import { acquiringAt } from './trades';
 

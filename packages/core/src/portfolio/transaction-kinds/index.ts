@@ -1,5 +1,6 @@
 // What each kind of transaction does.
-import type { TransactionKind, TransactionTerms } from '../records';
+import type { TransactionKind } from '../names';
+import type { TransactionTerms } from '../records';
 import { bonus, dividend, split } from './corporate';
 import { close, open, renew } from './deposits';
 import { freeGift, gift, giveaway, owned } from './gifts';

@@ -1,14 +1,8 @@
 // What a kind of transaction has to say about itself, and the parts that kinds share.
 import { z } from 'zod';
 import { decimalField, optionalField } from '../../form';
-import {
-  billionthsIn,
-  convert,
-  currencySchema,
-  multiply,
-  parseFixed,
-  type Fixed,
-} from '../../money';
+import { billionthsIn, convert, multiply, parseFixed, type Fixed } from '../../money';
+import { currencySchema } from '../../schema';
 import type { Ledger } from '../ledger';
 import type { Transaction, TransactionTerms } from '../records';
 

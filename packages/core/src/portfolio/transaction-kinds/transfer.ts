@@ -1,14 +1,14 @@
 import { differenceBy } from 'es-toolkit';
 import { z } from 'zod';
 import { decimalField, labelField } from '../../form';
+import { instrumentIdSchema } from '../../schema';
 import { holdingIdOf } from '../holding-keys';
-import { holdingSchema, type HoldingKey } from '../records';
+import { HOLDING_TYPES } from '../names';
+import type { HoldingKey } from '../records';
 import { unitsOf, type TransactionRules } from './rules';
 
-function destinationFields() {
-  const { type, instrumentId } = holdingSchema.shape;
-  return z.object({ instrumentId, toType: type, toBank: labelField });
-}
+const destinationFields = () =>
+  z.object({ instrumentId: instrumentIdSchema, toType: z.enum(HOLDING_TYPES), toBank: labelField });
 
 export const destinationOf = (
   fields: z.infer<ReturnType<typeof destinationFields>>

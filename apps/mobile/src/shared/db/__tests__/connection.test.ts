@@ -3,9 +3,9 @@ import { inTurn, readInTurn } from '../connection';
 import { replies } from '../tables';
 
 const keys = (wait = 0) =>
-  readInTurn(async (db) => {
+  readInTurn(async ({ select }) => {
     await delay(wait);
-    return (await db.select().from(replies)).map(({ key }) => key);
+    return (await select('select key from replies')).flat();
   });
 
 const add = (key, afterwards = () => {}) =>

@@ -1,8 +1,8 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
 import { usePalette, type Colour } from '../../theme';
+import { Glyph, type IconName } from './Glyph';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type { IconName };
 
 interface IconProps {
   name: IconName;
@@ -11,5 +11,5 @@ interface IconProps {
 }
 
 export const Icon = memo(function Icon({ name, size = 22, tone = 'ink' }: IconProps) {
-  return <Ionicons aria-hidden name={name} size={size} color={usePalette()[tone]} />;
+  return <Glyph name={name} size={size} color={usePalette()[tone]} />;
 });

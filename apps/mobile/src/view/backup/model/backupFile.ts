@@ -10,6 +10,7 @@ import {
 import { pick } from 'es-toolkit';
 import { adoptOrphans } from '~/entity/account';
 import {
+  DEFAULT_SETTINGS,
   loadDevice,
   noteVisits,
   preferencesSchema,
@@ -53,7 +54,9 @@ export const restoreBackup = (backup: Backup, choice: RestoreChoice) =>
     await device.queue(restored);
     await adoptOrphans(device, backup.records);
     await device.changeSettings(
-      preferencesSchema.catch(earlierPreferences).parse(backup.preferences)
+      preferencesSchema
+        .catch(earlierPreferences)
+        .parse({ ...DEFAULT_SETTINGS, ...backup.preferences })
     );
     return () =>
       transact(async (later) => {

@@ -1,6 +1,6 @@
 import { parentIdsOf } from '@kesedar/core/book';
-import { currencySchema } from '@kesedar/core/money';
 import type { RecordChange, RecordData } from '@kesedar/core/record';
+import { currencySchema } from '@kesedar/core/schema';
 import { differingFields, lostFields, recordsById } from '@kesedar/core/sync';
 import { isPlainObject } from 'es-toolkit';
 import { sumText } from '~/entity/debt';

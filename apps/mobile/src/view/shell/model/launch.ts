@@ -1,32 +1,29 @@
 import { queryOptions } from '@tanstack/react-query';
-import { delay, noop, once } from 'es-toolkit';
-import { loadAsync } from 'expo-font';
+import { noop } from 'es-toolkit';
 import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 import { recallQuotes } from '~/entity/quote';
 import { recallRules } from '~/entity/rules';
-import { claimDatabase, loadDevice } from '~/shared/db';
+import { claimDatabase, connect, loadDevice } from '~/shared/db';
 import { applyLanguage, languageFor } from '~/shared/i18n';
-import { FONTS } from '~/shared/theme';
+import { loadFonts } from '~/shared/theme';
 import { keepOfflineCopy } from './offlineCopy';
 
 export const useOpenElsewhere = create(() => false);
 
-const claimOnce = once(claimDatabase);
-
 /** Should they fail, the system's own letters will do. */
-const loadFonts = () => loadAsync(FONTS).catch(noop);
+const tryFonts = () => loadFonts().catch(noop);
 
 async function openDevice(onWait: () => void) {
-  await claimOnce(onWait);
+  await claimDatabase(onWait);
   useOpenElsewhere.setState(false);
   const [{ settings }, update] = await Promise.all([
     loadDevice(),
     keepOfflineCopy(),
     recallQuotes(),
     recallRules(),
-    // Once the database is under way.
-    delay(0).then(loadFonts),
+    // Once the reads are under way.
+    connect().then(tryFonts),
   ]);
   return { settings, update };
 }
@@ -39,7 +36,7 @@ export const launchQuery = queryOptions({
   queryFn: async () => {
     // Why the records do not open is said in the phone's language.
     const worded = applyLanguage(languageFor('system', getLocales()));
-    const readyToSay = () => worded.then(loadFonts);
+    const readyToSay = () => worded.then(tryFonts);
     const onWait = () => void readyToSay().then(() => useOpenElsewhere.setState(true), noop);
     const { settings, update } = await openDevice(onWait).finally(readyToSay);
     await applyLanguage(languageFor(settings.language, getLocales()));

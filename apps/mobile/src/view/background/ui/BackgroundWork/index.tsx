@@ -6,10 +6,12 @@ import { loadCharts, loadGestures } from '~/shared/ui';
 import { SyncRunner } from '~/widget/account';
 import { ReminderRunner } from '~/widget/reminders';
 import { useImportCleanup } from '../../model/useImportCleanup';
+import { useInterruptionNotice } from '../../model/useInterruptionNotice';
 
 /** What goes on unseen for as long as the app is open. */
 export function BackgroundWork() {
   useImportCleanup();
+  useInterruptionNotice();
   useEffect(() => void loadCharts().then(loadGestures), []);
   return (
     <>

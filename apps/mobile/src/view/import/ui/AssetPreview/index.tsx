@@ -1,8 +1,8 @@
 import type { Book } from '@kesedar/core/book';
 import type { ExportReading, HoldingListReading, TradeReading } from '@kesedar/core/document';
 import { IMPORT_KINDS, proposedPlace, type AssetPlan, type AssetRow } from '@kesedar/core/import';
-import { currencySchema } from '@kesedar/core/money';
 import { kindOf, knownPlaces, placeName } from '@kesedar/core/portfolio';
+import { currencySchema } from '@kesedar/core/schema';
 import { compact, uniq, uniqBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useCallback, useMemo } from 'react';

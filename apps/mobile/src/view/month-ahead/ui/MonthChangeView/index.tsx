@@ -1,6 +1,7 @@
-import { daySchema, type Month } from '@kesedar/core/calendar';
+import type { Month } from '@kesedar/core/calendar';
 import { kurusText } from '@kesedar/core/form';
 import { monthChangeForm, planMonthChange, type Regular } from '@kesedar/core/regular';
+import { daySchema } from '@kesedar/core/schema';
 import { useLocalSearchParams } from 'expo-router';
 import { commit, useRecord, useRecords } from '~/shared/db';
 import { FormScreen, NumberField, useSchemaForm } from '~/shared/form';

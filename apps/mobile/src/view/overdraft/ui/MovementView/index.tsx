@@ -1,4 +1,3 @@
-import { daySchema } from '@kesedar/core/calendar';
 import { kurusText } from '@kesedar/core/form';
 import {
   INTEREST_KINDS,
@@ -16,6 +15,7 @@ import {
   type MovementKind,
   type OverdraftUsage,
 } from '@kesedar/core/overdraft';
+import { daySchema } from '@kesedar/core/schema';
 import { sumBy } from 'es-toolkit';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';

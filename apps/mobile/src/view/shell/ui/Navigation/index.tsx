@@ -3,7 +3,6 @@ import { useDeferredValue, type ReactNode } from 'react';
 import { QuoteRunner } from '~/entity/quote';
 import { PromptHost, SheetHost, TapShield, ToastHost } from '~/shared/ui';
 import { AppLock } from '~/widget/app-lock';
-import { useInterruptionNotice } from '../../model/useInterruptionNotice';
 import { Preferences } from '../Preferences';
 import { SCENES } from '../Scene';
 
@@ -15,7 +14,6 @@ const SCREEN_OPTIONS = {
 };
 
 export function Navigation({ background }: { background: ReactNode }) {
-  useInterruptionNotice();
   const firstFrame = useDeferredValue(false, true);
   return (
     <Preferences>

@@ -1,0 +1,10 @@
+export {
+  currencySchema,
+  daySchema,
+  decimalSchema,
+  instantSchema,
+  instrumentIdSchema,
+  kurusSchema,
+  languageSchema,
+  positiveDecimalSchema,
+} from './values';
