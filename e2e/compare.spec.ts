@@ -55,3 +55,15 @@ test('after a restart with no server, Compare shows the last list and its time',
   await see(page, /^Prices from \d\d:\d\d$/);
   expect(await labelsOf(sellerRows(page))).toEqual(before);
 });
+
+test('four sellers are on the first screen, and a weight picked below them shows from the top', async ({
+  page,
+}) => {
+  await expect(sellerRows(page).nth(3)).toBeInViewport({ ratio: 1 });
+  await tap(page, /Cheapest per gram/);
+  await page.getByRole('dialog').getByRole('button', { name: /^10 g/ }).click();
+  await expect(page.getByText(/^Cheapest 10 g/)).toBeInViewport();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await tap(page, '5 g', 'radio');
+  await see(page, /^Cheapest 5 g/);
+});

@@ -70,7 +70,7 @@ export function BuyingTips({ offers, cheapest, method, onPick }: BuyingTipsProps
   }
 
   return (
-    <View className="mt-2 flex-row flex-wrap gap-2">
+    <View className="mt-4 flex-row flex-wrap gap-2">
       <Tip
         question={t('timing.title')}
         answer={timing ? t(`timing.${timing.side}`, timing) : '–'}

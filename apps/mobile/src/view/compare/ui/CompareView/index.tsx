@@ -1,5 +1,6 @@
-import { GOLD_PRODUCTS, PAYMENT_METHODS, PRODUCT_KEYS } from '@kesedar/core/offer';
+import { GOLD_PRODUCTS, PAYMENT_METHODS, PRODUCT_KEYS, type ProductKey } from '@kesedar/core/offer';
 import { partition } from 'es-toolkit';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useIsOnline } from '~/shared/lib';
 import { useTextScale } from '~/shared/theme';
@@ -20,6 +21,13 @@ export function CompareView() {
   const isLive = useIsOnline() && !error;
   const { narrow } = useTextScale();
 
+  // A weight picked below the sellers is shown from the top.
+  const [picks, setPicks] = useState(0);
+  function pickBelow(picked: ProductKey) {
+    setProductKey(picked);
+    setPicks(picks + 1);
+  }
+
   const methodSwitch = (
     <PillSwitch
       label={t('payment')}
@@ -34,6 +42,7 @@ export function CompareView() {
   return (
     <Screen
       onRefresh={refetch}
+      scrollKey={String(picks)}
       header={
         <TabHeader title={t('tabs.compare', { ns: 'common' })}>{!narrow && methodSwitch}</TabHeader>
       }>
@@ -49,11 +58,7 @@ export function CompareView() {
       </View>
       <OfferRunner />
       {board ? (
-        <Ranking
-          {...{ board, productKey, method, isLive }}
-          onPick={setProductKey}
-          onRetry={refetch}
-        />
+        <Ranking {...{ board, productKey, method, isLive }} onPick={pickBelow} onRetry={refetch} />
       ) : error ? (
         <ErrorState error={error} onRetry={refetch} />
       ) : (

@@ -85,13 +85,13 @@ export function Ranking({ board, productKey, method, isLive, onPick, onRetry }: 
         initialRange="1W"
         tone="amber"
       />
+      <Band />
+      <SellerList rows={rows} />
+      {unreachableNote}
       {headline?.rank && (
         <BuyingTips offers={board.offers} cheapest={headline} method={method} onPick={onPick} />
       )}
       <AlertsOn subject={productKey} method={method} />
-      <Band />
-      <SellerList rows={rows} />
-      {unreachableNote}
     </>
   );
 }
