@@ -1,4 +1,4 @@
-import { partition, uniqBy } from 'es-toolkit';
+import { partition, sumBy, uniqBy } from 'es-toolkit';
 import { addDays } from '../calendar';
 import { hasPassed, isOverdue } from './dues';
 import type { DueList } from './months';
@@ -32,6 +32,8 @@ export function dueHeadline({ dues: listed, today, quotes }: DueList) {
     first,
     ...liraTotalOf(dues, quotes),
     least: liraTotalOf(minimums, quotes).total,
+    /** The share of the total that is a card's estimated interest, which no balance holds yet. */
+    interest: sumBy(dues, (due) => (due.kind === 'card' ? due.interest : 0)),
     /** What falls due within the week besides, so that a small late payment hides no large one. */
     alsoSoon: span === 'overdue' ? liraTotalOf(spans.soon, quotes).total : 0,
   };

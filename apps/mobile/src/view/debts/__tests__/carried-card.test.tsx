@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { openApp, tap } from '#test/app';
-import { aPayment, aStatement, cardWrites } from '../../../../../../dev/card-records';
+import { aPayment, aSpend, aStatement, cardWrites } from '../../../../../../dev/card-records';
 
 const writes = cardWrites({
   card: { cutDay: 1, limit: 100_000_00 },
@@ -19,4 +19,15 @@ test('interest that a payment records is listed as an estimate', async () => {
   await tap('Full statement (estimate)', 'radio');
   await tap('Save');
   expect(await screen.findByText('Interest (estimate)')).toBeOnTheScreen();
+});
+
+test('an overdue sum above the total says that the difference is estimated interest', async () => {
+  await openApp({ url: '/debts', writes: cardWrites({ spends: [aSpend('2026-10-01', 9000)] }) });
+  const lira = (text) => Number(/₺([\d,]+)/.exec(text.props.children)[1].replace(',', ''));
+  const overdue = await screen.findByText(/^₺[\d,]+ is overdue/);
+  const [, interest] = /Includes about ₺(\d+) of interest, not yet in your total/.exec(
+    screen.getByText(/Includes about/).props.children
+  );
+  expect(lira(overdue)).toBe(9000 + Number(interest));
+  expect(screen.getByText(/^About ₺[\d,]+ overdue since/)).toBeOnTheScreen();
 });

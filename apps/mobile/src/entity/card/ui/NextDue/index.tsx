@@ -12,9 +12,10 @@ export function NextDue({ ledger }: CardProps) {
   const [due] = ledger.dues;
   if (!due) return t('clear', { day: format.shortDay(ledger.openStatement.cutDate) });
   const { status, dueDate, estimatedInterest } = due;
+  const asEstimate = status === 'overdue' ? 'overdueEstimated' : 'estimated';
   return (
     <Text size="caption" tone={TONES[status]}>
-      {t(estimatedInterest > 0 && status !== 'overdue' ? 'estimated' : status, {
+      {t(estimatedInterest > 0 ? asEstimate : status, {
         amount: format.kurus(due.amount, { decimals: due.amount < 1_00 ? 2 : 0 }),
         day: (status === 'due' ? format.weekday : format.shortDay)(dueDate),
       })}

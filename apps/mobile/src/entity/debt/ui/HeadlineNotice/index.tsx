@@ -18,10 +18,12 @@ export function HeadlineNotice({ headline }: { headline: DueHeadline }) {
   const words = useDueWords();
   const today = useToday();
   const pay = usePayDue();
-  const { span, dues, first, total, least, alsoSoon } = headline;
+  const { span, dues, first, total, least, interest, alsoSoon } = headline;
   const brief = (amount: Kurus) => format.kurus(amount, { decimals: 0 });
-  const besides =
-    alsoSoon > 0 ? t('due.alsoSoon', { amount: brief(alsoSoon), days: SOON_DAYS }) : undefined;
+  const besides = compact([
+    interest > 0 && t('due.withInterest', { amount: brief(interest) }),
+    alsoSoon > 0 && t('due.alsoSoon', { amount: brief(alsoSoon), days: SOON_DAYS }),
+  ]).join('\n');
   if (dues.length === 1)
     return <DueNotice due={first} by="name" lastLine={besides} onPress={() => pay(first)} />;
 

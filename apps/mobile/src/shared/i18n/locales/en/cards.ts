@@ -7,6 +7,7 @@ export const cards = {
     coming: '{{amount}} due {{day}}',
     estimated: 'About {{amount}} due {{day}}',
     overdue: '{{amount}} overdue since {{day}}',
+    overdueEstimated: 'About {{amount}} overdue since {{day}}',
     clear: 'Nothing due · closes {{day}}',
     available: '{{amount}} available',
     currentDebt: 'Bank, {{day}}: {{amount}} owed',

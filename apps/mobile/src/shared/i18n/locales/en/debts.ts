@@ -35,6 +35,7 @@ export const debts = {
     awaited: '{{amount}} was due to you {{when}}',
     soon: '{{amount}} due in the next {{days}} days',
     alsoSoon: '{{amount}} more is due in the next {{days}} days',
+    withInterest: 'Includes about {{amount}} of interest, not yet in your total',
     payments_one: '{{count}} payment',
     payments_other: '{{count}} payments',
     least: 'at least {{amount}}',

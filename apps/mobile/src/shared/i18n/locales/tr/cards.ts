@@ -8,6 +8,7 @@ export const cards: typeof english = {
     coming: '{{amount}} · son gün {{day}}',
     estimated: 'Tahmini {{amount}} · {{day}}',
     overdue: '{{amount}} gecikmede · {{day}}',
+    overdueEstimated: 'Tahmini {{amount}} gecikmede · {{day}}',
     clear: 'Borç yok · kesim {{day}}',
     available: 'Kalan limit {{amount}}',
     currentDebt: 'Bankaya göre borç {{amount}} · {{day}}',

@@ -43,6 +43,7 @@ export const debts: typeof english = {
     awaited: 'Vadesi {{when}} doldu: {{amount}}',
     soon: '{{days}} gün içinde {{amount}} ödenecek',
     alsoSoon: '{{days}} gün içinde {{amount}} daha ödenecek',
+    withInterest: 'Yaklaşık {{amount}} faiz dahil; toplam borca henüz eklenmedi',
     payments_one: '{{count}} ödeme',
     payments_other: '{{count}} ödeme',
     least: 'en az {{amount}}',
