@@ -127,15 +127,18 @@ export function balanceIn(ledger: CardLedger, currency: CardAccount['currency'])
 }
 
 /** The bank's mid-period figure beside the same figure computed for the same day. */
-export function bankComparison(account: CardAccount) {
+export function bankComparison(ledger: CardLedger) {
   const {
     bankCurrentDebt: bank,
     bankDebtAt: day,
     bankDebtKind: kind = 'currentDebt',
-  } = account.card;
-  if (bank === undefined || !day || account.currency) return undefined;
-  const spends = account.spends.filter((spend) => spend.firstCut || spend.date <= day);
-  const { closed, open, credit, periodSpending } = cardLedger({ ...account, spends }, day);
+  } = ledger.card;
+  if (bank === undefined || !day || ledger.currency) return undefined;
+  const spends = ledger.spends.filter((spend) => spend.firstCut || spend.date <= day);
+  const isOfThatDay = ledger.today === day && spends.length === ledger.spends.length;
+  const { closed, open, credit, periodSpending } = isOfThatDay
+    ? ledger
+    : cardLedger({ ...ledger, spends }, day);
   const computed = kind === 'periodSpending' ? periodSpending : closed + open - credit;
   return { kind, day, bank, computed, difference: bank - computed };
 }

@@ -35,9 +35,9 @@ export function billsRestOf(row: Billed, plan: CardSpend, calendar: CutCalendar)
   const billedBefore = row.period - partPeriod(plan, 1, calendar);
   const isNamed = namesClosing(row);
   if (row.billed <= 0 || plan.amount <= 0 || billedBefore < (isNamed ? 0 : 1)) return false;
-  if (!isNamed && !couldBeOf(row, plan)) return false;
+  if (billedBefore >= plan.instalments - 1 || (!isNamed && !couldBeOf(row, plan))) return false;
   const [own, ...later] = partsOf(plan).slice(billedBefore);
-  if (!own || later.length === 0) return false;
+  if (!own) return false;
   const rest = sumBy(later, principalOf);
   return (isNamed ? [own.amount, principalOf(own), 0] : [own.amount]).some(
     (due) =>

@@ -83,6 +83,14 @@ test.each([
   expect(bankComparison(ledger)).toMatchObject({ computed, difference: 1350_00 - computed });
 });
 
+test("on the bank's own day, a spend dated later is left out of the comparison", () => {
+  const card = { bankCurrentDebt: 1000_00, bankDebtAt: '2027-01-20' };
+  const computedWith = (...later) =>
+    bankComparison(ledgerOn('2027-01-20', { card, spends: [aSpend('2027-01-18', 900), ...later] }))
+      .computed;
+  expect([computedWith(), computedWith(aSpend('2027-01-21', 77))]).toEqual([900_00, 900_00]);
+});
+
 describe('the interest estimate', () => {
   const ledger = ledgerOn('2027-01-20', { spends: [aSpend('2027-01-10', 10_000)] });
 

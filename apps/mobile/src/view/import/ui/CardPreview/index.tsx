@@ -12,7 +12,7 @@ import {
   type SummaryFigures,
 } from '@kesedar/core/import';
 import { toLira } from '@kesedar/core/money';
-import { compact } from 'es-toolkit';
+import { compact, isEqual } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
@@ -89,7 +89,9 @@ export function CardPreview<
 
   function prepare(figures: Figures) {
     if (!card) void askForCard();
-    return planWith(figures);
+    const planOn = planWith(figures);
+    const shown = isEqual(figures, typed) && planned;
+    return planOn && ((records: Book) => (shown && records === book ? shown : planOn(records)));
   }
 
   function showCard() {
