@@ -92,6 +92,7 @@ test('acceptance 9: Undo returns the card and the holdings, and the batch shows 
   await page.reload();
   await openHistory(page);
   await tap(page, 'Undo');
+  await tap(page, 'Undo import');
   await expect(text(page, 'Undone')).toHaveCount(2);
   await page.goto('/');
   await tap(page, 'Portfolio', 'tab');

@@ -45,13 +45,19 @@ export function BatchRow({ batch }: { batch: ImportBatch }) {
 
   async function undo() {
     const others = later.map((other) => dotted(titleOf(other), format.day(other.createdAt)));
-    const agreed =
-      count === 0 ||
-      (await confirmFirst({
-        title: t('history.builtOn', { count }),
-        message: [t('history.undoAllWhy'), ...others].join('\n'),
-        confirm: t('history.undoAll', { count }),
-      }));
+    const agreed = await confirmFirst(
+      count === 0
+        ? {
+            title: t('history.undoOne'),
+            message: t('history.undoOneWhy'),
+            confirm: t('history.undoIt'),
+          }
+        : {
+            title: t('history.builtOn', { count }),
+            message: [t('history.undoAllWhy'), ...others].join('\n'),
+            confirm: t('history.undoAll', { count }),
+          }
+    );
     if (agreed) await undoImport(batch.id, count);
   }
 
