@@ -4,6 +4,7 @@ import { openApp, tap } from '#test/app';
 import { queryClient } from '~/shared/lib';
 import { aSpend, cardWrites } from '../../../../../../dev/card-records';
 import { recallRules } from '..';
+import { rulesQuery } from '../api/rules';
 
 const SHIPPED = ruleTable();
 const RAISED = { from: '2027-01-10', lowUpToLimit: 100_000_00, low: '35', high: '40' };
@@ -24,4 +25,15 @@ test("a figure on screen follows the server's newer rule, which is kept for the 
   adoptRules(SHIPPED);
   await recallRules();
   expect(ruleOn(MINIMUM_PAYMENT, '2027-01-15')).toEqual(RAISED);
+});
+
+test.each([
+  ['taken when they fit this one', RAISED, '35'],
+  ['passed over when they do not', { from: RAISED.from, low: 35 }, '20'],
+])('rules that another release kept are %s', async (_, entry, low) => {
+  adoptRules(SHIPPED);
+  const minimumPayment = [...SHIPPED.minimumPayment, entry];
+  queryClient.setQueryData(rulesQuery.queryKey, { ...SHIPPED, minimumPayment });
+  await recallRules();
+  expect(ruleOn(MINIMUM_PAYMENT, '2027-01-15').low).toBe(low);
 });

@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { recordsOf } from '@kesedar/core/backup';
 import { put, remove, reversalOf } from '@kesedar/core/record';
+import { range } from 'es-toolkit';
 
 const NOW = Date.parse('2027-01-07T11:00:00.000Z');
 const draw = (id, amount = 100) =>
@@ -46,6 +47,32 @@ test('what was saved is read back the same after a restart, and waits for sync',
   expect(book).toEqual((await app.loadDevice()).book);
   expect(book.Overdraft).toMatchObject([{ id: '007', bank }]);
   expect(await app.sql('select id from outbox')).toEqual([['007']]);
+});
+
+test.each([4999, 5000, 10_001])('%i transactions are read back whole, in pages', async (count) => {
+  const app = launch();
+  const writes = range(count).flatMap((index) => [
+    trade(`t${index}`, 'buy', String(index + 1)),
+    ...(index % 1000 === 7 ? [draw(`d${index}`, index)] : []),
+  ]);
+  await app.commit([trade('gone', 'buy', '1'), ...writes]);
+  await app.commit([remove('Transaction', 'gone')]);
+
+  const { book } = await launch(app.disk).loadDevice();
+  expect(book.Transaction.map(({ quantity }) => Number(quantity))).toEqual(range(1, count + 1));
+  expect(book.OverdraftDraw).toEqual((await app.loadDevice()).book.OverdraftDraw);
+  expect(book.OverdraftDraw).toBe(book.OverdraftDraw);
+});
+
+test("a record's own id and time win over copies among its fields", async () => {
+  const app = launch();
+  const { data, ...name } = draw('real');
+  const updatedAt = '2027-01-06T10:00:00.000Z';
+  const copies = { id: 'other', updatedAt: 'never' };
+  await app.transact((device) =>
+    device.store([{ ...name, updatedAt, deleted: false, data: { ...data, ...copies } }])
+  );
+  expect(await drawsAfterRestart(app)).toMatchObject([{ id: 'real', updatedAt }]);
 });
 
 test('a delete is soft, can be undone, and is later than what it replaces on a slow clock', async () => {
