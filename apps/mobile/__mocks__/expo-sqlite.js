@@ -16,7 +16,7 @@ exports.openDatabaseAsync = async () => {
           statement.bind(params);
           const rows = [];
           while (statement.step()) rows.push(statement.get());
-          return { getAllAsync: async () => rows };
+          return { getAllAsync: async () => rows, getFirstAsync: async () => rows[0] ?? null };
         },
         finalizeAsync: async () => void statement.free(),
       };

@@ -1,23 +1,24 @@
 import type { SQLiteBindValue, SQLiteDatabase, SQLiteStatement } from 'expo-sqlite';
 
-/** Runs a prepared statement, one run at a time. Each row is a list of its columns. */
-export type Run = (params: SQLiteBindValue[]) => Promise<unknown[][]>;
+/** Runs a prepared query, one run at a time, and gives the columns of its only row. */
+export type ReadRow = (params: SQLiteBindValue[]) => Promise<unknown[] | null>;
 
-const runOf =
-  (statement: SQLiteStatement): Run =>
-  async (params) =>
-    (await statement.executeForRawResultAsync<Record<string, unknown>>(params)).getAllAsync();
+const execute = (statement: SQLiteStatement, params: SQLiteBindValue[]) =>
+  statement.executeForRawResultAsync<Record<string, unknown>>(params);
 
-/** Plain SQL, which a launch uses without loading Drizzle. */
+/** Plain SQL, which a launch uses without loading Drizzle. Each call to SQLite is a wait. */
 export function readerOf(sqlite: SQLiteDatabase) {
-  async function prepared<Result>(texts: string[], work: (...runs: Run[]) => Promise<Result>) {
+  async function withStatements<Result>(
+    texts: string[],
+    work: (statements: SQLiteStatement[]) => Promise<Result>
+  ) {
     const statements = texts.map((sql) => sqlite.prepareAsync(sql));
     // Finalising repeats a failure without its cause.
     const finalise = () =>
       Promise.allSettled(statements.map(async (one) => (await one).finalizeAsync()));
     try {
-      const result = await work(...(await Promise.all(statements)).map(runOf));
-      // Each has been read to its end and holds no lock, so nothing need wait for this.
+      const result = await work(await Promise.all(statements));
+      // A write has run to its end, and an open read keeps out no write of its own connection.
       void finalise();
       return result;
     } catch (error) {
@@ -25,9 +26,24 @@ export function readerOf(sqlite: SQLiteDatabase) {
       throw error;
     }
   }
-  const select = (sql: string, params: SQLiteBindValue[] = []) =>
-    prepared([sql], (run) => run(params));
-  return { prepared, select };
+
+  return {
+    /** Any statement. Each row is a list of its columns. */
+    select: (sql: string, params: SQLiteBindValue[] = []) =>
+      withStatements([sql], async ([statement]) =>
+        (await execute(statement as SQLiteStatement, params)).getAllAsync()
+      ),
+    withQueries: <Result>(texts: string[], work: (...reads: ReadRow[]) => Promise<Result>) =>
+      withStatements(texts, (statements) =>
+        work(
+          ...statements.map(
+            (one): ReadRow =>
+              async (params) =>
+                (await execute(one, params)).getFirstAsync()
+          )
+        )
+      ),
+  };
 }
 
 export type Reader = ReturnType<typeof readerOf>;
