@@ -35,7 +35,7 @@ export { Sheet, SheetHost } from './Sheet';
 export { SideScroll } from './SideScroll';
 export { Skeleton } from './Skeleton';
 export { ignoreSecondTap, TapShield } from './TapShield';
-export { dotted, Span, Text, useInputType } from './Text';
+export { dotted, Span, Text, useInputType, unbroken } from './Text';
 export { TextLink } from './TextLink';
 export { Tile } from './Tile';
 export { commitWithUndo, hideToast, showFailure, showToast, ToastHost } from './Toast';

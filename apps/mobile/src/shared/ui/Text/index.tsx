@@ -65,6 +65,9 @@ export function Span({ tone, ...props }: WordsProps & { tone: Tone }) {
   return <Words className={TEXT_CLASS[tone]} {...props} />;
 }
 
+/** A date that moves to the next line whole. */
+export const unbroken = (words: string) => words.replaceAll(' ', '\u00a0');
+
 /** The parts of a caption that are there, with a dot between them. */
 export const dotted = (...parts: (string | null | undefined | false)[]) =>
   parts.filter(Boolean).join(' · ');

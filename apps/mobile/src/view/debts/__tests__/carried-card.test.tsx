@@ -31,3 +31,10 @@ test('an overdue sum above the total says that the difference is estimated inter
   expect(lira(overdue)).toBe(9000 + Number(interest));
   expect(screen.getByText(/^About ₺[\d,]+ overdue since/)).toBeOnTheScreen();
 });
+
+test('a payment missed on a Sunday has that date on the tab and on the card', async () => {
+  await openApp({ url: '/debts', writes: cardWrites({ spends: [aSpend('2026-10-01', 9000)] }) });
+  await screen.findByText(/^About ₺[\d,]+ overdue since 25.Oct$/);
+  await tap(/overdue since/);
+  expect(await screen.findByText('Overdue since Sun 25 Oct')).toBeOnTheScreen();
+});

@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import { useFormat } from '~/shared/format';
 import { useTranslation } from '~/shared/i18n';
-import { Row } from '~/shared/ui';
+import { Row, unbroken } from '~/shared/ui';
 import { cardRoutes } from '../../model/routes';
 import { useCardTotals } from '../../model/useCardLedgers';
 import { CardTile } from '../CardTile';
@@ -16,7 +16,7 @@ export function CardRow({ ledger }: CardProps) {
   const { card, foreign, closedStatement } = ledger;
   const { bankCurrentDebt = 0, bankDebtAt = '', bankDebtKind = 'currentDebt' } = card;
   const owing = [ledger, ...foreign].filter(({ dues }) => dues.length > 0);
-  const bankFigure = { amount: whole(bankCurrentDebt), day: format.shortDay(bankDebtAt) };
+  const bankFigure = { amount: whole(bankCurrentDebt), day: unbroken(format.shortDay(bankDebtAt)) };
   return (
     <Row
       leading={<CardTile card={card} />}

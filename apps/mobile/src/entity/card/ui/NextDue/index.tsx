@@ -1,5 +1,5 @@
 import { useTranslation } from '~/shared/i18n';
-import { Text } from '~/shared/ui';
+import { Text, unbroken } from '~/shared/ui';
 import { useCardFormat } from '../../model/useCardFormat';
 import type { CardProps } from '../withRoutedCard';
 
@@ -17,7 +17,7 @@ export function NextDue({ ledger }: CardProps) {
     <Text size="caption" tone={TONES[status]}>
       {t(estimatedInterest > 0 ? asEstimate : status, {
         amount: format.kurus(due.amount, { decimals: due.amount < 1_00 ? 2 : 0 }),
-        day: (status === 'due' ? format.weekday : format.shortDay)(dueDate),
+        day: unbroken((status === 'due' ? format.weekday : format.shortDay)(dueDate)),
       })}
     </Text>
   );

@@ -4,7 +4,7 @@ import { compact } from 'es-toolkit';
 import { useFormat } from '~/shared/format';
 import { useTranslation } from '~/shared/i18n';
 import { useToday } from '~/shared/lib';
-import { dotted, Notice } from '~/shared/ui';
+import { dotted, Notice, unbroken } from '~/shared/ui';
 import { sumText } from '../../model/sumText';
 import { useDueWords } from '../../model/useDueWords';
 
@@ -40,7 +40,7 @@ export function DueNotice({ due, by, lastLine, onPress }: DueNoticeProps) {
     dotted(
       words[by](due),
       due.minimumPaid ? t('cards:due.minimumPaid') : least,
-      format.weekday(due.date)
+      unbroken(format.weekday(due.date))
     ),
     words.grace(due, today),
     lastLine,

@@ -28,7 +28,7 @@ function useWording(ledger: CardLedger) {
   const minimum = minimumIsEstimate ? t('estimated', { text }) : text;
   const { accruing } = expectedStatement(ledger);
   return {
-    headline: t(status, { day: format.weekday(status === 'due' ? dueDate : payBy) }),
+    headline: t(status, { day: format.weekday(dueDate) }),
     detail: minimumLeft === 0 && isPartlyPaid ? t('minimumPaid') : minimum,
     notes: compact([
       status === 'due' && payBy > dueDate && t('payBy', { day: format.weekday(payBy) }),
