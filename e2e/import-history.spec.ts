@@ -63,6 +63,7 @@ test.describe('in Turkish', () => {
     await page.goto('/import/history');
     await see(page, 'Ara 2026 ekstresi');
     await tap(page, 'Geri al');
+    await tap(page, 'Yüklemeyi geri al');
     await see(page, 'Geri alındı');
     await page.goto('/backup');
     await see(page, 'Henüz kayıt yok');
