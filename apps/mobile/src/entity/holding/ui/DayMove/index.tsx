@@ -6,7 +6,7 @@ import { useFormat } from '~/shared/format';
 import { useTranslation } from '~/shared/i18n';
 import { useToday } from '~/shared/lib';
 import { toneOfChange } from '~/shared/theme';
-import { Span } from '~/shared/ui';
+import { Span, unbroken } from '~/shared/ui';
 
 interface DayMoveProps {
   quote: Quote | undefined;
@@ -27,7 +27,7 @@ export function DayMove({ quote, dated }: DayMoveProps) {
   const when = day < today ? `(${format.shortDay(day)})` : t('movedToday');
   return (
     <Span tone={stale ? 'muted' : toneOfChange(trendOf(quote))}>
-      {dated ? ` ${move}\u00a0${when.replace(' ', '\u00a0')}` : ` ${move}`}
+      {dated ? ` ${move}\u00a0${unbroken(when)}` : ` ${move}`}
     </Span>
   );
 }
